@@ -1,0 +1,116 @@
+import { z } from 'zod';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, parsePhone, parseRupiah, readCalendarDates, targetKind } from '@sesafar/rules';
+
+/** Why typed input could not be read. A zod issue carries the key as `params.problem`, for the app to translate. */
+export const fieldProblems = {
+  characters: 'Holds characters that cannot be stored',
+  number: 'Enter a number',
+  amount: 'Enter whole rupiah, such as 1.250.000',
+  date: 'Enter a real date, such as 2027-03-15',
+  ambiguous_date: 'Day and month could be either way round: write it like 2027-03-15 or 15 Mar 2027',
+  date_order: 'The end cannot come before the start',
+  future_date: 'This date cannot be in the future',
+  email: 'Enter an e-mail address, such as nama@example.com',
+  phone: 'Enter a phone number, such as 0812-3456-7890',
+  code: 'Enter the 6 digits of the code',
+  country: 'Enter a two-letter country code, such as ID',
+  passport_no: 'Enter the letters and digits of the passport number',
+  required: 'Required',
+} as const;
+export type FieldProblem = keyof typeof fieldProblems;
+
+/** The second argument of a `refine`. */
+export function problem(key: FieldProblem, field?: string): { message: string; params: object; path: string[] } {
+  return { message: fieldProblems[key], params: { problem: key }, path: field ? [field] : [] };
+}
+
+function unreadable(context: z.RefinementCtx, key: FieldProblem): never {
+  context.addIssue({ code: 'custom', ...problem(key) });
+  return z.NEVER;
+}
+
+// PostgreSQL stores neither NUL nor half a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** Free text that may be empty. */
+export function optionalText(maxLength: number): z.ZodString {
+  return z.string().trim().max(maxLength).refine((value) => !UNSTORABLE.test(value), problem('characters'));
+}
+
+export function text(maxLength: number): z.ZodString {
+  return optionalText(maxLength).min(1);
+}
+
+/** A name or a title: one line, with runs of white space folded. */
+export function line(maxLength: number): z.ZodString {
+  return text(maxLength).overwrite((value) => value.replace(/\s+/g, ' '));
+}
+
+const typed = z.string().trim().max(254);
+const numberOrTyped = z.union([z.number(), typed]);
+type Numeric = z.ZodType<number, number | string>;
+
+/** A number, or its digits as a query or a form holds them. */
+export function numeric(range: z.ZodNumber): Numeric {
+  return numberOrTyped
+    .transform((value, context) => {
+      if (typeof value === 'number') return value;
+      // In a count, "1.000" is a thousand. Elsewhere a dot or a comma starts the fraction.
+      if (range.format === 'safeint') return parseRupiah(value) ?? unreadable(context, 'number');
+      return /^-?\d+([.,]\d+)?$/.test(value) ? Number(value.replace(',', '.')) : unreadable(context, 'number');
+    })
+    .pipe(range);
+}
+
+export function count(min: number, max: number): Numeric {
+  return numeric(z.int().min(min).max(max));
+}
+
+export function rupiah(minIdr: number, maxIdr: number): Numeric {
+  return numberOrTyped
+    .transform((value, context) => (typeof value === 'number' ? value : (parseRupiah(value) ?? unreadable(context, 'amount'))))
+    .pipe(z.int().min(minIdr).max(maxIdr));
+}
+
+export const flag = z.union([z.boolean(), z.stringbool()]);
+
+export const id = z.guid().toLowerCase();
+export const byId = z.object({ id });
+
+export const calendarDate = typed.transform((value, context) => {
+  const [date, other] = readCalendarDates(value);
+  return other ? unreadable(context, 'ambiguous_date') : (date ?? unreadable(context, 'date'));
+});
+
+const emailAddress = z.email();
+const readTarget = {
+  email: (value: string, context: z.RefinementCtx): string =>
+    emailAddress.safeParse(value.toLowerCase()).data ?? unreadable(context, 'email'),
+  phone: (value: string, context: z.RefinementCtx): string => parsePhone(value) ?? unreadable(context, 'phone'),
+};
+export const email = typed.transform(readTarget.email);
+export const phone = typed.transform(readTarget.phone);
+export const target = typed.transform((value, context) => readTarget[targetKind(value)](value, context));
+
+/** An instant in an answer. The server gives a Date, and the caller gets ISO 8601 in UTC. */
+export const instant = z
+  .union([z.date(), z.string()])
+  .transform((value) => new Date(value).toISOString())
+  .pipe(z.string().meta({ format: 'date-time' }));
+
+export const pageQuery = z.object({
+  cursor: z.string().max(500).optional(),
+  limit: count(1, MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export interface Paged<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { paymentMethods, paymentStates, refundReasons, refundStates, walletTxTypes } from '@sesafar/rules';
+import { instant, line, problem } from './fields';
+
+export const bankAccount = z.object({
+  bankName: line(60),
+  accountNo: z
+    .string()
+    .max(60)
+    .overwrite((typed) => typed.replace(/[\s.-]/g, ''))
+    .refine((digits) => /^\d{5,34}$/.test(digits), problem('number')),
+  accountName: line(100),
+});
+export type BankAccount = z.output<typeof bankAccount>;
+
+export const payment = z.object({
+  id: z.string(),
+  payerId: z.string(),
+  method: z.enum(paymentMethods),
+  /** How the payer paid at the gateway: `card`, `bank_transfer`, `qris` or another of the provider's words. */
+  channel: z.string().nullable(),
+  state: z.enum(paymentStates),
+  amountIdr: z.number(),
+  receivedIdr: z.number(),
+  /** Whether it paid for what it was meant to. Money that did not is owed back. */
+  applied: z.boolean(),
+  createdAt: instant,
+  settledAt: instant.nullable(),
+});
+export type Payment = z.output<typeof payment>;
+
+export const refund = z.object({
+  id: z.string(),
+  paymentId: z.string(),
+  orderId: z.string().nullable(),
+  payerId: z.string(),
+  method: z.enum(paymentMethods),
+  amountIdr: z.number(),
+  reason: z.enum(refundReasons),
+  state: z.enum(refundStates),
+  /** Shown to the payer and to admins only. */
+  bankAccount: bankAccount.nullable(),
+  transferRef: z.string().nullable(),
+  createdAt: instant,
+  sentAt: instant.nullable(),
+});
+export type Refund = z.output<typeof refund>;
+
+export const walletTx = z.object({
+  id: z.string(),
+  userId: z.string(),
+  type: z.enum(walletTxTypes),
+  amountIdr: z.number(),
+  balanceAfter: z.number(),
+  orderId: z.string().nullable(),
+  gatewayRef: z.string().nullable(),
+  /** The order's title, a top-up's channel or a payout's transfer reference. */
+  label: z.string(),
+  createdAt: instant,
+});
+export type WalletTx = z.output<typeof walletTx>;
+
+/** Where the gateway's page sends the payer afterwards: the browser app's address or the phone app's scheme. */
+export const returnTo = z.enum(['browser', 'app']).default('browser');
+export type ReturnTo = z.output<typeof returnTo>;

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import {
+  actors, cancelRequestStates, categories, documentTypes, MAX_PRICE_IDR, MAX_QUANTITY, orderActions, orderRelations,
+  orderStatuses, paymentMethods, units,
+} from '@sesafar/rules';
+import { documentProblem } from './documents';
+import { count, id, instant, optionalText, rupiah } from './fields';
+import { payment, refund } from './money';
+
+export const orderAmount = rupiah(0, MAX_PRICE_IDR * MAX_QUANTITY);
+
+export const checkout = z.object({
+  offeringId: id,
+  slotId: id,
+  travellerIds: z.array(id).min(1).max(MAX_QUANTITY).refine((ids) => new Set(ids).size === ids.length, 'Names a traveller twice'),
+  quantity: count(1, MAX_QUANTITY),
+  paymentMethod: z.enum(paymentMethods),
+  notes: optionalText(1000).default(''),
+  /** The pilgrim whom a family member books for. */
+  pilgrimId: id.optional(),
+  /** The total that the booker saw. `price_changed` gives the new one as `details.totalIdr`. */
+  expectedTotalIdr: orderAmount.optional(),
+});
+export type Checkout = z.output<typeof checkout>;
+
+export const checkoutTraveller = z.object({
+  id: z.string(),
+  name: z.string(),
+  kinship: z.string(),
+  /** The booker manages the documents of `self` and `care`, and never those of `family`. */
+  tie: z.enum(['self', 'care', 'family']),
+  problems: z.array(documentProblem),
+  /** They are on another active per-person order for this slot. */
+  alreadyBooked: z.boolean(),
+});
+export type CheckoutTraveller = z.output<typeof checkoutTraveller>;
+
+const timelineEntry = z.object({ status: z.enum(orderStatuses), at: instant, by: z.enum(actors), note: z.string() });
+export type TimelineEntry = z.output<typeof timelineEntry>;
+
+const cancelRequest = z.object({
+  id: z.string(),
+  state: z.enum(cancelRequestStates),
+  reason: z.string(),
+  answer: z.string(),
+  createdAt: instant,
+  decidedAt: instant.nullable(),
+});
+
+export const order = z.object({
+  id: z.string(),
+  code: z.string(),
+  userId: z.string(),
+  pilgrimName: z.string(),
+  bookerId: z.string(),
+  partnerId: z.string(),
+  partnerName: z.string(),
+  offeringId: z.string(),
+  slotId: z.string(),
+  category: z.enum(categories),
+  unit: z.enum(units),
+  title: z.string(),
+  /** The key of the offering's first photo. */
+  photo: z.string().nullable(),
+  startDate: z.string(),
+  endDate: z.string(),
+  requiredDocs: z.array(z.enum(documentTypes)),
+  policyNote: z.string(),
+  travellerIds: z.array(z.string()),
+  travellers: z.array(z.object({ id: z.string(), name: z.string() })),
+  documentProblems: z.array(documentProblem),
+  priceIdr: z.number(),
+  quantity: z.number(),
+  totalIdr: z.number(),
+  paymentMethod: z.enum(paymentMethods),
+  status: z.enum(orderStatuses),
+  timeline: z.array(timelineEntry),
+  notes: z.string(),
+  partnerNote: z.string(),
+  /** Oldest first. Empty for those who only follow or fulfil the order. */
+  payments: z.array(payment),
+  refunds: z.array(refund),
+  refundInProgress: z.boolean(),
+  /** The latest request to cancel after confirmation. */
+  cancelRequest: cancelRequest.nullable(),
+  review: z.object({ stars: z.number(), text: z.string() }).nullable(),
+  expiresAt: instant,
+  /** When a paid order is rejected if its partner has not answered. */
+  answerBy: instant.nullable(),
+  createdAt: instant,
+  relation: z.enum(orderRelations),
+  allowedActions: z.array(z.enum(orderActions)),
+});
+export type Order = z.output<typeof order>;

@@ -1,0 +1,71 @@
+/** Every way in which the server says no: its HTTP status and its message in English. */
+export const refusals = {
+  invalid_request: [400, 'The request is malformed'],
+  unauthorized: [401, 'Sign in to continue'],
+  invalid_code: [401, 'That code is wrong or has expired'],
+  invalid_signature: [401, 'The signature does not hold'],
+  forbidden: [403, 'You are not allowed to do this'],
+  account_suspended: [403, 'This account is suspended'],
+  wallet_disabled: [403, 'The wallet is not enabled for this account'],
+  not_found: [404, 'Not found'],
+  key_reused: [409, 'This Idempotency-Key was used with another body'],
+  already_decided: [409, 'This has already been dealt with'],
+  limit_reached: [409, 'No more of these can be added'],
+  offering_unavailable: [409, 'This offering is no longer on sale for these dates'],
+  quota_full: [409, 'Full'],
+  quota_below_booked: [409, 'The quota cannot be less than what is booked'],
+  price_changed: [409, 'The price has changed'],
+  traveller_booked: [409, 'A traveller already has an order for these dates'],
+  too_many_holds: [409, 'Pay or cancel an unpaid order first'],
+  invalid_transition: [409, 'The order cannot take this step now'],
+  document_in_use: [409, 'An active order needs this document'],
+  document_replaced: [409, 'This document has been replaced or deleted'],
+  invitation_ended: [409, 'This invitation has expired or was withdrawn'],
+  account_in_use: [409, 'An order, a refund or a balance is still open'],
+  last_admin: [409, 'The last admin must stay'],
+  body_too_large: [413, 'The request is too large'],
+  file_too_large: [413, 'The file is over 10 MB'],
+  file_type: [415, 'The file must be JPEG, PNG or PDF'],
+  document_missing: [422, 'A required document is missing'],
+  insufficient_balance: [422, 'The wallet balance is too low'],
+  phone_unsupported: [422, 'Codes cannot be sent to this phone number. Use e-mail'],
+  rate_limited: [429, 'Too many tries. Wait a little'],
+  server_error: [500, 'Something went wrong on our side'],
+  gateway_unavailable: [503, 'The payment gateway did not answer. Try again'],
+  delivery_failed: [503, 'The code could not be sent. Try again'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type RefusalCode = keyof typeof refusals;
+export type RefusalDetails = Record<string, unknown>;
+
+export interface RefusalBody {
+  code: RefusalCode;
+  message: string;
+  details?: RefusalDetails;
+}
+
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+  readonly status: number;
+  readonly details?: RefusalDetails;
+
+  constructor(code: RefusalCode, details?: RefusalDetails, message: string = refusals[code][1]) {
+    super(message);
+    this.name = 'Refusal';
+    this.code = code;
+    this.status = refusals[code][0];
+    this.details = details;
+  }
+
+  toJSON(): RefusalBody {
+    return { code: this.code, message: this.message, details: this.details };
+  }
+}
+
+export function isRefusal(error: unknown, code?: RefusalCode): error is Refusal {
+  return error instanceof Refusal && (code === undefined || error.code === code);
+}
+
+export function invalidField(field: string, reason: string): Refusal {
+  return new Refusal('invalid_request', { field }, `${field}: ${reason}`);
+}

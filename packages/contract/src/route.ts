@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import type { Role, UserStatus } from '@sesafar/rules';
+
+/** Who may call a route. A `booker` is a pilgrim or a family member; a `partner` is an approved one. */
+export type Access = 'public' | 'user' | 'booker' | 'partner' | 'admin';
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  access: Access;
+  /** The path's parameters together with the query (GET, DELETE) or the body. */
+  input?: z.ZodType<object, object>;
+  /** The server sends only these fields. Without an output the answer is 204. */
+  output?: z.ZodType;
+  /** Answers 201 and takes an `Idempotency-Key`. */
+  creates?: true;
+  status?: 202;
+  /** A body that is not plain JSON: a multipart `file`, or text whose signature the handler checks. */
+  body?: 'file' | 'signed';
+}
+
+export type RouteTable = Record<string, Route>;
+
+export function hasAccess(access: Access, { role, status }: { role: Role; status: UserStatus }): boolean {
+  if (access === 'public' || access === 'user') return true;
+  if (access === 'booker') return role === 'pilgrim' || role === 'family';
+  return role === access && status === 'active';
+}
+
+export function sendsQuery(route: Route): boolean {
+  return route.method === 'GET' || route.method === 'DELETE';
+}
+
+export function successStatus(route: Route): number {
+  return route.status ?? (route.output ? (route.creates ? 201 : 200) : 204);
+}
+
+/** The output of a route that answers with a file. */
+export const download = z.custom<Blob>();
+
+/** A file as React Native's FormData takes it. */
+export interface DeviceFile {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+/** A file as the server received it: in a temporary place, under the sender's name for it. */
+export interface ReceivedFile {
+  path: string;
+  originalname: string;
+  size: number;
+}
+
+export const upload = z.custom((file) => file !== undefined, 'Attach a file') as z.ZodType<ReceivedFile, Blob | DeviceFile>;

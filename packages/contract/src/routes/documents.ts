@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { documentTypes } from '@sesafar/rules';
+import { passportNo, travelDocument } from '../documents';
+import { byId, calendarDate, id, pageOf, pageQuery, problem, text } from '../fields';
+import type { RouteTable } from '../route';
+
+export const documentsRoutes = {
+  listDocuments: {
+    method: 'GET', path: '/documents', summary: 'The current documents of the user and of those in their care', access: 'booker',
+    input: pageQuery.extend({ travellerId: id.optional() }),
+    output: pageOf(travelDocument),
+  },
+  addDocument: {
+    method: 'POST', path: '/documents', summary: 'Files a document. Any type but `other` replaces the one before', access: 'booker',
+    input: z
+      .object({
+        type: z.enum(documentTypes),
+        fileKey: id,
+        travellerId: id.optional(),
+        expiryDate: calendarDate.nullish(),
+        passportNo: passportNo.nullish(),
+        issuedDate: calendarDate.nullish(),
+      })
+      .refine(({ type, expiryDate }) => type !== 'passport' || Boolean(expiryDate), problem('required', 'expiryDate')),
+    output: travelDocument,
+    creates: true,
+  },
+  deleteDocument: {
+    method: 'DELETE', path: '/documents/:id', summary: 'Deletes a document and its file. `document_in_use` names the order that needs it', access: 'booker',
+    input: byId,
+  },
+  verifyDocument: {
+    method: 'POST', path: '/admin/documents/:id/verify', summary: 'Verifies this version of a document, correcting its expiry if need be', access: 'admin',
+    input: byId.extend({ expiryDate: calendarDate.optional() }),
+    output: travelDocument,
+  },
+  rejectDocument: {
+    method: 'POST', path: '/admin/documents/:id/reject', summary: 'Rejects this version of a document', access: 'admin',
+    input: byId.extend({ rejectReason: text(500) }),
+    output: travelDocument,
+  },
+} as const satisfies RouteTable;
