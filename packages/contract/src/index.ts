@@ -1,3 +1,4 @@
+export * from './catalog-filters';
 export * from './client';
 export * from './documents';
 export * from './events';
@@ -5,7 +6,12 @@ export * from './fields';
 export * from './http';
 export * from './money';
 export * from './notifications';
+export * from './offering-facts';
+export * from './offering-forms';
+export * from './offerings';
+export * from './operator-settings';
 export * from './orders';
+export * from './partners';
 export * from './people';
 export * from './refusals';
 export * from './route';

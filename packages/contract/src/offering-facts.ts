@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { cities, type Category } from '@sesafar/rules';
+import { count, flag, line, text } from './fields';
+
+export const roomSharings = ['quad', 'triple', 'double'] as const;
+export const mealPlans = ['none', 'breakfast', 'half_board', 'full_board'] as const;
+export const visaKinds = ['umrah', 'tourist', 'transit'] as const;
+export const amenities = [
+  'wifi',
+  'mosque_view',
+  'shuttle',
+  'indonesian_food',
+  'restaurant',
+  'laundry',
+  'wheelchair_access',
+  'prayer_room',
+  'family_rooms',
+  'kettle',
+] as const;
+export const vehicles = ['car', 'suv', 'van', 'minibus', 'coach', 'train'] as const;
+export const guideLanguages = [
+  'indonesian',
+  'javanese',
+  'sundanese',
+  'madurese',
+  'malay',
+  'arabic',
+  'english',
+] as const;
+export const handovers = ['home', 'airport', 'hotel', 'digital'] as const;
+
+export const MAX_TRIP_DAYS = 60;
+export const MAX_DISTANCE_METRES = 100_000;
+
+export const tripDays = count(1, MAX_TRIP_DAYS);
+export const stars = count(1, 5);
+export const metresToMosque = count(0, MAX_DISTANCE_METRES);
+
+type Stated<Field extends z.ZodType> = z.ZodOptional<
+  z.ZodType<z.output<Field> | undefined, z.input<Field> | '' | null>
+>;
+
+/** A field that may be left out. A blank, as a form or a link holds it, counts as left out. */
+export function ifStated<Field extends z.ZodType>(field: Field): Stated<Field> {
+  const dropBlank = (value: unknown): unknown =>
+    value === null || (typeof value === 'string' && !value.trim()) ? undefined : value;
+  return z.preprocess(dropBlank, field.optional()).optional() as Stated<Field>;
+}
+
+export function setOf<const Values extends readonly string[]>(
+  values: Values,
+): z.ZodArray<z.ZodType<Values[number], Values[number]>> {
+  return z
+    .array(z.enum(values) as z.ZodType<Values[number], Values[number]>)
+    .overwrite((chosen) => [...new Set(chosen)]);
+}
+
+/** A package's hotel in one city. */
+export const stay = z.object({
+  city: z.enum(cities),
+  hotelName: ifStated(line(100)),
+  stars: ifStated(stars),
+  distanceMetres: ifStated(metresToMosque),
+  nights: ifStated(tripDays),
+});
+export type Stay = z.output<typeof stay>;
+
+export const itineraryDay = z.object({ title: line(100), description: ifStated(text(500)) });
+export type ItineraryDay = z.output<typeof itineraryDay>;
+
+const meals = ifStated(z.enum(mealPlans));
+
+export const categoryFacts = {
+  package: z.object({
+    days: ifStated(tripDays),
+    departureCity: ifStated(line(60)),
+    airline: ifStated(line(60)),
+    directFlight: ifStated(flag),
+    visaIncluded: ifStated(flag),
+    roomSharing: ifStated(z.enum(roomSharings)),
+    meals,
+    /** In the order of the trip. */
+    stays: z.array(stay).max(6).optional(),
+    /** The first entry is day 1. */
+    itinerary: z.array(itineraryDay).max(MAX_TRIP_DAYS).optional(),
+  }),
+  visa: z.object({
+    visaKind: ifStated(z.enum(visaKinds)),
+    processingDays: ifStated(count(1, 90)),
+    validityDays: ifStated(count(1, 730)),
+    multipleEntry: ifStated(flag),
+  }),
+  hotel: z.object({
+    stars: ifStated(stars),
+    beds: ifStated(count(1, 12)),
+    meals,
+    amenities: setOf(amenities).optional(),
+  }),
+  transport: z.object({
+    routeFrom: ifStated(line(80)),
+    routeTo: ifStated(line(80)),
+    vehicle: ifStated(z.enum(vehicles)),
+    capacity: ifStated(count(1, 500)),
+  }),
+  guide: z.object({
+    languages: setOf(guideLanguages).optional(),
+    groupSize: ifStated(count(1, 200)),
+    hours: ifStated(count(1, 240)),
+  }),
+  extra: z.object({
+    contents: z.array(line(100)).max(30).optional(),
+    handover: ifStated(z.enum(handovers)),
+  }),
+} satisfies Record<Category, z.ZodObject>;
+
+/** The facts of all categories side by side. An offering holds only those of its own. */
+export const offeringFacts = z.object({
+  ...categoryFacts.package.shape,
+  ...categoryFacts.visa.shape,
+  ...categoryFacts.hotel.shape,
+  ...categoryFacts.transport.shape,
+  ...categoryFacts.guide.shape,
+  ...categoryFacts.extra.shape,
+});
+export type OfferingFacts = z.output<typeof offeringFacts>;

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { categories, cities, documentTypes, offeringStatuses, units } from '@sesafar/rules';
+import { instant } from './fields';
+import type { OfferingFacts } from './offering-facts';
+import { partnerSummary } from './partners';
+
+export const pictureSizes = ['card', 'full'] as const;
+export type PictureSize = (typeof pictureSizes)[number];
+
+const slotSeats = z.object({
+  id: z.string(),
+  startDate: z.string(),
+  endDate: z.string(),
+  quota: z.number(),
+  booked: z.number(),
+});
+
+export const slot = slotSeats.extend({
+  /** Sales are open, though it may be full. False once they close, and on an offering that has left the catalog. */
+  onSale: z.boolean(),
+});
+export type Slot = z.output<typeof slot>;
+
+const listing = {
+  id: z.string(),
+  partnerId: z.string(),
+  category: z.enum(categories),
+  title: z.string(),
+  city: z.enum(cities),
+  priceIdr: z.number(),
+  unit: z.enum(units),
+  status: z.enum(offeringStatuses),
+  /** The mean of the reviews to one decimal, or 0 while `reviewCount` is 0. */
+  rating: z.number(),
+  reviewCount: z.number(),
+  /** Checked against `categoryFacts` when they were saved. */
+  facts: z.looseObject({}) as z.ZodType<OfferingFacts, OfferingFacts>,
+  /** In a straight line from the offering's position to `mosqueOf(city)`. */
+  distanceMetres: z.number().nullable(),
+  /** The operator's reference price, only on a package that costs less than it. */
+  belowReferenceIdr: z.number().nullable(),
+};
+
+/** An offering in a list. Its `facts` leave out the itinerary. */
+export const offeringCard = z.object({
+  ...listing,
+  partnerName: z.string(),
+  /** The key of the first photo. */
+  photo: z.string().nullable(),
+  /** That photo's ThumbHash, in base64. */
+  placeholder: z.string().nullable(),
+  /** Of the slots that pass the filters, the first with a seat, or else the first. Null only on a saved offering that is no longer on sale. */
+  nextSlot: slotSeats.nullable(),
+  /** How many slots pass the filters, `nextSlot` included. */
+  slotCount: z.number(),
+});
+export type OfferingCard = z.output<typeof offeringCard>;
+
+export const offering = z.object({
+  ...listing,
+  partner: partnerSummary,
+  description: z.string(),
+  /** File keys, for `getOfferingPhoto`. */
+  photos: z.array(z.string()),
+  /** The ThumbHash of each photo, in the same order. */
+  placeholders: z.array(z.string()),
+  /** By date. Only the offering's partner gets those whose sales have closed. */
+  slots: z.array(slot),
+  requiredDocs: z.array(z.enum(documentTypes)),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  inclusions: z.array(z.string()),
+  exclusions: z.array(z.string()),
+  policyNote: z.string(),
+});
+export type Offering = z.output<typeof offering>;
+
+export const review = z.object({
+  id: z.string(),
+  offeringId: z.string(),
+  offeringTitle: z.string(),
+  /** A first name and an initial. Empty once the account is deleted. */
+  authorName: z.string(),
+  stars: z.number(),
+  text: z.string(),
+  createdAt: instant,
+});
+export type Review = z.output<typeof review>;

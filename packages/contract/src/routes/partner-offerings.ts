@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { byId, id } from '../fields';
+import { MAX_OFFERING_SLOTS, newSlot, offeringDetails, slotFields } from '../offering-forms';
+import { offering, slot } from '../offerings';
+import type { RouteTable } from '../route';
+
+const statusChange = { method: 'POST', access: 'partner', input: byId, output: offering } as const;
+
+export const partnerOfferingsRoutes = {
+  createOffering: {
+    method: 'POST',
+    path: '/partner/offerings',
+    summary: "Saves a draft in the partner's category",
+    access: 'partner',
+    input: offeringDetails.extend({ slots: z.array(newSlot).max(MAX_OFFERING_SLOTS) }),
+    output: offering,
+    creates: true,
+  },
+  updateOffering: {
+    method: 'PATCH',
+    path: '/partner/offerings/:id',
+    summary: 'Replaces the fields that are sent. Orders keep what they were bought with',
+    access: 'partner',
+    input: offeringDetails.partial().extend({ id }),
+    output: offering,
+  },
+  publishOffering: {
+    ...statusChange,
+    path: '/partner/offerings/:id/publish',
+    summary: 'Puts a draft or an archived offering in the catalog',
+  },
+  archiveOffering: {
+    ...statusChange,
+    path: '/partner/offerings/:id/archive',
+    summary: 'Takes an offering out of the catalog. Its orders run on',
+  },
+  updateSlot: {
+    method: 'PATCH',
+    path: '/partner/slots/:id',
+    summary: "Changes a slot's quota, or its dates while nothing is booked",
+    access: 'partner',
+    input: slotFields.partial().extend({ id }),
+    output: slot,
+  },
+} as const satisfies RouteTable;

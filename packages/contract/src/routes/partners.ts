@@ -1,0 +1,47 @@
+import { byId, id, optionalText, pageOf, pageQuery } from '../fields';
+import { review } from '../offerings';
+import { partner, partnerApplication, partnerPage } from '../partners';
+import type { RouteTable } from '../route';
+
+export const partnersRoutes = {
+  getPartnerPage: {
+    method: 'GET',
+    path: '/partners/:id',
+    summary: "A partner's licence and record. `listOfferings` takes its id as `partnerId`",
+    access: 'public',
+    input: byId,
+    output: partnerPage,
+  },
+  listPartnerReviews: {
+    method: 'GET',
+    path: '/partners/:id/reviews',
+    summary: "The reviews of all of a partner's offerings, newest first",
+    access: 'public',
+    input: pageQuery.extend({ id }),
+    output: pageOf(review),
+  },
+  applyAsPartner: {
+    method: 'POST',
+    path: '/partner/application',
+    summary: 'Applies to become a partner. The account is pending until an admin decides',
+    access: 'booker',
+    input: partnerApplication,
+    output: partner,
+    creates: true,
+  },
+  getPartnerApplication: {
+    method: 'GET',
+    path: '/partner/application',
+    summary: "The user's own application, and where it stands",
+    access: 'user',
+    output: partner,
+  },
+  approvePartner: {
+    method: 'POST',
+    path: '/admin/partners/:id/approve',
+    summary: 'Approves an application, once its licence has been checked',
+    access: 'admin',
+    input: byId.extend({ note: optionalText(1000).default('') }),
+    output: partner,
+  },
+} as const satisfies RouteTable;
