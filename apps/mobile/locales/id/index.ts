@@ -1,2 +1,3 @@
 export * from './kit';
 export * from './shell';
+export * from './tabs';
