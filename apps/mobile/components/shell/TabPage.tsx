@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Page, type PageProps } from '@/components/ui';
+
+/** The page of a tab. Whatever every tab's header shows belongs here. */
+export function TabPage(props: Omit<PageProps, 'back' | 'left'>): ReactElement {
+  return <Page width="wide" {...props} back={false} />;
+}

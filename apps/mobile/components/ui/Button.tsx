@@ -1,0 +1,108 @@
+import { colors, radii, sizes, space, strokes } from '@sesafar/design-tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import type { Tone } from './tones';
+import { Touchable } from './Touchable';
+
+const looks = {
+  primary: { ground: colors.olive, edge: colors.olive, ink: 'inverse' },
+  featured: { ground: colors.olive, edge: colors.gold, ink: 'inverse' },
+  danger: { ground: colors.wrong, edge: colors.wrong, ink: 'inverse' },
+  outline: { ground: colors.white, edge: colors.olive, ink: 'plain' },
+  dangerOutline: { ground: colors.white, edge: colors.wrong, ink: 'wrong' },
+  link: { ground: colors.clear, edge: colors.clear, ink: 'plain' },
+  plain: { ground: colors.clear, edge: colors.clear, ink: 'plain' },
+} as const satisfies Record<string, { ground: string; edge: string; ink: Tone }>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** `featured` is gold-edged: one to a screen. `link` is underlined, and `plain` is bare text. */
+  variant?: keyof typeof looks;
+  icon?: IconName;
+  small?: boolean;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** Takes the room left in a row. */
+  grow?: boolean;
+  /** A fuller name for screen readers, where a list repeats one label. */
+  accessibilityLabel?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  small,
+  busy,
+  disabled,
+  grow,
+  accessibilityLabel = label,
+}: ButtonProps): ReactElement {
+  const look = looks[variant];
+  const bare = variant === 'link' || variant === 'plain';
+  const compact = bare || small;
+  const ink = disabled ? 'muted' : look.ink;
+  const titled = variant === 'featured' && !small;
+  const size = compact ? 'label' : 'body';
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={busy}
+      disabled={Boolean(disabled) || busy}
+      onPress={onPress}
+      style={[styles.target, compact && styles.compactTarget, grow && styles.grow]}
+    >
+      <View
+        style={[
+          styles.face,
+          { backgroundColor: look.ground, borderColor: look.edge },
+          compact && styles.compactFace,
+          bare ? styles.bare : disabled && styles.disabled,
+        ]}
+      >
+        {busy ? <Spinner tone={ink} size="sm" /> : icon && <Icon name={icon} tone={ink} size={compact ? 'sm' : 'md'} />}
+        <Text
+          variant={titled ? 'heading' : size}
+          strong={!titled}
+          tone={ink}
+          underline={variant === 'link'}
+          align="center"
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+  compactTarget: { marginVertical: (sizes.pill - sizes.target) / 2 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  face: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radii.control,
+    borderWidth: strokes.outline,
+  },
+  compactFace: { minHeight: sizes.pill, paddingHorizontal: space.md, gap: space.xs },
+  bare: { paddingHorizontal: 0, borderWidth: 0 },
+  disabled: { backgroundColor: colors.rule, borderColor: colors.rule },
+});

@@ -1,0 +1,73 @@
+import { type ColorName, colors, type Space, space, strokes } from '@sesafar/design-tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
+
+const alignments = {
+  start: 'flex-start',
+  center: 'center',
+  end: 'flex-end',
+  stretch: 'stretch',
+  baseline: 'baseline',
+} as const;
+const justifications = { start: 'flex-start', center: 'center', end: 'flex-end', between: 'space-between' } as const;
+
+export interface BoxProps extends ViewProps {
+  gap?: Space;
+  padding?: Space;
+  paddingX?: Space;
+  paddingY?: Space;
+  align?: keyof typeof alignments;
+  justify?: keyof typeof justifications;
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+  /** Gives way in a row that is too narrow. */
+  shrink?: boolean;
+  ground?: ColorName;
+}
+
+export function Column({
+  gap = 'md',
+  padding,
+  paddingX = padding,
+  paddingY = padding,
+  align = 'stretch',
+  justify = 'start',
+  grow,
+  shrink,
+  ground,
+  style,
+  ...rest
+}: BoxProps): ReactElement {
+  return (
+    <View
+      {...rest}
+      style={[
+        { gap: space[gap], alignItems: alignments[align], justifyContent: justifications[justify] },
+        paddingX && { paddingHorizontal: space[paddingX] },
+        paddingY && { paddingVertical: space[paddingY] },
+        ground && { backgroundColor: colors[ground] },
+        grow && styles.grow,
+        shrink && styles.shrink,
+        style,
+      ]}
+    />
+  );
+}
+
+export function Row({ wrap, style, ...rest }: BoxProps & { wrap?: boolean }): ReactElement {
+  return <Column gap="sm" align="center" {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+export function Divider({ strong }: { strong?: boolean }): ReactElement {
+  return <PaperDivider style={strong ? styles.outline : styles.hairline} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  hairline: { height: strokes.hairline, backgroundColor: colors.rule },
+  outline: { height: strokes.outline, backgroundColor: colors.olive },
+});

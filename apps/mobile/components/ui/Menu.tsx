@@ -1,0 +1,94 @@
+import { colors, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Drawer, Sheet, type SheetProps } from './Sheet';
+import { shortCount, Tag } from './Tag';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  count?: number;
+  /** Where the user is now. */
+  current?: boolean;
+  danger?: boolean;
+}
+
+function MenuRow({ label, icon, onPress, count = 0, current, danger }: MenuItem): ReactElement {
+  const tone = danger ? 'wrong' : 'plain';
+  return (
+    <Touchable
+      aria-current={current ? 'page' : undefined}
+      onPress={onPress}
+      style={[styles.row, current && styles.current]}
+    >
+      <Icon name={icon} tone={tone} />
+      <Text variant="label" tone={tone} grow>
+        {label}
+      </Text>
+      {count > 0 && <Tag label={shortCount(count)} tone="solid" />}
+    </Touchable>
+  );
+}
+
+interface MenuSheetProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
+  items: readonly MenuItem[];
+  /** Comes in from the right, as a console's menu does on a phone. */
+  side?: boolean;
+}
+
+export function MenuSheet({ items, side, ...sheet }: MenuSheetProps): ReactElement {
+  const Frame = side ? Drawer : Sheet;
+  return (
+    <Frame {...sheet}>
+      <View>
+        {items.map((item) => (
+          <MenuRow
+            key={item.label}
+            {...item}
+            onPress={() => {
+              sheet.onClose();
+              item.onPress();
+            }}
+          />
+        ))}
+      </View>
+    </Frame>
+  );
+}
+
+/** A console's menu on a desk, for a page's `sidebar`. */
+export function SideMenu({ label, items }: { label: string; items: readonly MenuItem[] }): ReactElement {
+  return (
+    <View role="navigation" aria-label={label} style={styles.side}>
+      <ScrollView contentContainerStyle={styles.sideContent}>
+        {items.map((item) => (
+          <MenuRow key={item.label} {...item} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: sizes.target,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.control,
+  },
+  current: { backgroundColor: colors.cream },
+  side: {
+    width: widths.sideMenu,
+    borderRightWidth: strokes.outline,
+    borderColor: colors.olive,
+    backgroundColor: colors.white,
+  },
+  sideContent: { padding: space.md },
+});

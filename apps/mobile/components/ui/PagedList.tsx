@@ -1,0 +1,109 @@
+import { type Space, space } from '@sesafar/design-tokens';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useContentWidth } from './ContentWidth';
+import { Column } from './Layout';
+import { NotLoaded } from './Loaded';
+import { Notice } from './Notice';
+import type { QueryState } from './query-state';
+import { usePullToRefresh } from './Scroll';
+import { Spinner } from './Spinner';
+import { useColumns } from './use-columns';
+
+interface PagedQuery<Item> extends QueryState<{ items: readonly Item[] }> {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
+}
+
+/** The list reports its end once, perhaps during a refresh, so the wish for more is kept until it can be met. */
+function useNextPage({
+  data,
+  hasNextPage,
+  fetchStatus,
+  isFetchNextPageError,
+  fetchNextPage,
+}: PagedQuery<unknown>): () => void {
+  const [endedAt, setEndedAt] = useState<number>();
+  const due = hasNextPage && endedAt === data?.items.length && fetchStatus === 'idle' && !isFetchNextPageError;
+  useEffect(() => {
+    if (due) void fetchNextPage?.();
+  }, [due, fetchNextPage]);
+  return () => setEndedAt(data?.items.length);
+}
+
+interface PagedListProps<Item> extends Pick<ScrollViewProps, 'onScroll'> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** An `EmptyState`. */
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Makes it a grid with as many columns as fit. */
+  minItemWidth?: number;
+  gap?: Space;
+}
+
+/** An endless list with the states of `Loaded`. It scrolls by itself, so its page takes `scroll={false}`. */
+export function PagedList<Item extends { id: string | number }>({
+  query,
+  renderItem,
+  empty,
+  skeleton,
+  header,
+  footer,
+  minItemWidth = Infinity,
+  gap = 'md',
+  onScroll,
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation('kit');
+  const { columns, onLayout } = useColumns(minItemWidth, space[gap], 2 * space.lg);
+  const half = space[gap] / 2;
+  const cell = { padding: half };
+  const onEndReached = useNextPage(query);
+
+  return (
+    <View style={[styles.fill, useContentWidth()]} onLayout={onLayout}>
+      <FlashList
+        data={query.data?.items}
+        numColumns={columns}
+        keyExtractor={(item) => String(item.id)}
+        renderItem={({ item, index }) => <View style={[styles.cell, cell]}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={
+          header ? <Column style={[cell, { paddingBottom: space.md - half }]}>{header}</Column> : null
+        }
+        ListEmptyComponent={
+          <View style={cell}>{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</View>
+        }
+        ListFooterComponent={
+          <Column style={cell}>
+            {query.isFetchingNextPage && <Spinner size="lg" />}
+            {query.isFetchNextPageError && !query.isFetchingNextPage && (
+              <Notice
+                tone="waiting"
+                body={t('moreFailed')}
+                action={{ label: t('retry'), onPress: () => void query.fetchNextPage?.() }}
+              />
+            )}
+            {footer}
+          </Column>
+        }
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        onScroll={onScroll}
+        refreshControl={usePullToRefresh(query.refetch)}
+        keyboardShouldPersistTaps="handled"
+        // A new first row must come into view, not be added above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ padding: space.lg - half }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, cell: { flexGrow: 1 } });

@@ -1,0 +1,34 @@
+import { colors, strokes, widths } from '@sesafar/design-tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWide } from './use-wide';
+
+interface SplitViewProps {
+  list: ReactNode;
+  /** The chosen item, usually in a `Scroll`. On a phone it takes the list's place. */
+  detail: ReactNode;
+  /** Beside the list while nothing is chosen. */
+  placeholder?: ReactNode;
+}
+
+/** For a page that does not scroll: each side scrolls by itself. */
+export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactElement {
+  const wide = useWide();
+  const chosen = Boolean(detail);
+  return (
+    <View style={styles.split}>
+      {/* A covered list stays mounted, to keep its place. */}
+      <View style={wide ? styles.listPane : [styles.pane, chosen && styles.covered]}>{list}</View>
+      {chosen && <View style={styles.pane}>{detail}</View>}
+      {!chosen && wide && <View style={[styles.pane, styles.centred]}>{placeholder}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  listPane: { width: widths.listPane, maxWidth: '45%', borderRightWidth: strokes.hairline, borderColor: colors.rule },
+  covered: { display: 'none' },
+  centred: { justifyContent: 'center' },
+});

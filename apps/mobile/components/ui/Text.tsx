@@ -1,0 +1,61 @@
+import { fontWeights, typeScale, type TypeVariant } from '@sesafar/design-tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+import { type Tone, toneColors } from './tones';
+import { useTextScale } from './use-text-scale';
+
+export interface TextProps extends NativeTextProps {
+  children: ReactNode;
+  variant?: TypeVariant;
+  tone?: Tone;
+  strong?: boolean;
+  underline?: boolean;
+  align?: TextStyle['textAlign'];
+  /** Takes the rest of a row. */
+  grow?: boolean;
+  /** Makes it a heading for screen readers. The page's title is level 1. */
+  level?: 1 | 2 | 3;
+  /** The most that it may be enlarged, for bars whose size is fixed. */
+  maxScale?: number;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'plain',
+  strong,
+  underline,
+  align,
+  grow,
+  level,
+  maxScale,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const scale = Math.min(useTextScale(), maxScale ?? Infinity);
+  const type = typeScale[variant];
+  return (
+    <PaperText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={maxScale && maxScale / scale}
+      {...rest}
+      style={[
+        styles.text,
+        type,
+        { color: toneColors[tone], fontSize: type.fontSize * scale, lineHeight: type.lineHeight * scale },
+        align && { textAlign: align },
+        strong && styles.strong,
+        underline && styles.underline,
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
+  strong: { fontWeight: fontWeights.strong },
+  underline: { textDecorationLine: 'underline' },
+  grow: { flex: 1 },
+});

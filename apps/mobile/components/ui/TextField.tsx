@@ -1,0 +1,124 @@
+import { colors, sizes, space, typeScale } from '@sesafar/design-tokens';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Field, FieldBox, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { useTextScale } from './use-text-scale';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'onBlur' | 'onFocus'> {
+  value: string | null | undefined;
+  onChange: (text: string) => void;
+  onBlur?: () => void;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Large, spaced and centred, for a sign-in code. */
+  code?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  disabled,
+  grow,
+  value,
+  onChange,
+  onBlur,
+  icon,
+  leading,
+  trailing,
+  code,
+  style,
+  ...input
+}: TextFieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const fontSize = typeScale[code ? 'total' : 'body'].fontSize * useTextScale();
+  const lead = leading ?? (icon && <Icon name={icon} />);
+  return (
+    <Field {...{ label, hideLabel, hint, error, grow }}>
+      <FieldBox {...{ error, disabled, focused }}>
+        {lead ? <View style={styles.leading}>{lead}</View> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          readOnly={disabled}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.olive}
+          {...input}
+          value={value ?? ''}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          style={[
+            styles.input,
+            { fontSize },
+            Boolean(lead) && styles.led,
+            input.multiline && styles.multiline,
+            code && styles.code,
+            style,
+          ]}
+        />
+        {trailing}
+      </FieldBox>
+    </Field>
+  );
+}
+
+/** Its label is also its placeholder. */
+export function SearchField(props: TextFieldProps): ReactElement {
+  const { t } = useTranslation('kit');
+  return (
+    <TextField
+      hideLabel
+      role="searchbox"
+      icon="search"
+      placeholder={props.label}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        props.value ? (
+          <IconButton
+            icon="close-circle"
+            size="md"
+            tone="muted"
+            label={t('clearSearch')}
+            onPress={() => props.onChange('')}
+          />
+        ) : null
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { paddingLeft: space.md },
+  // The box draws the focus ring, around the icons too.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.target,
+    paddingHorizontal: space.md,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  led: { paddingLeft: space.sm },
+  multiline: { minHeight: sizes.textArea, paddingVertical: space.md, textAlignVertical: 'top' },
+  code: {
+    textAlign: 'center',
+    letterSpacing: space.sm,
+    paddingVertical: space.sm,
+    fontWeight: typeScale.total.fontWeight,
+  },
+});

@@ -1,0 +1,67 @@
+import { colors, durationsMs, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
+import { type ReactElement, useEffect, useId } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { create } from 'zustand';
+import { Text } from './Text';
+
+interface ToastOptions {
+  tone?: 'plain' | 'wrong';
+  action?: { label: string; onPress: () => void };
+}
+
+interface Toasts {
+  current?: ToastOptions & { message: string };
+  shownCount: number;
+  /** A sheet covers the app, so each has a host, and the newest host draws. */
+  hostIds: string[];
+}
+
+const useToasts = create<Toasts>(() => ({ shownCount: 0, hostIds: [] }));
+
+/** Says briefly that something happened. It can be called from anywhere. */
+export function toast(message: string, options?: ToastOptions): void {
+  useToasts.setState(({ shownCount }) => ({ current: { message, ...options }, shownCount: shownCount + 1 }));
+}
+
+export function ToastHost(): ReactElement | null {
+  const id = useId();
+  const { current, shownCount, hostIds } = useToasts();
+  useEffect(() => {
+    useToasts.setState((state) => ({ hostIds: [...state.hostIds, id] }));
+    return () => useToasts.setState((state) => ({ hostIds: state.hostIds.filter((other) => other !== id) }));
+  }, [id]);
+
+  if (!current || hostIds.at(-1) !== id) return null;
+  return (
+    <Snackbar
+      key={shownCount}
+      visible
+      elevation={0}
+      duration={durationsMs.toast}
+      onDismiss={() => useToasts.setState({ current: undefined })}
+      action={current.action && { ...current.action, textColor: colors.cream }}
+      wrapperStyle={styles.place}
+      style={[styles.toast, current.tone === 'wrong' && styles.wrong, !current.action && styles.passive]}
+    >
+      <Text variant="small" tone="inverse">
+        {current.message}
+      </Text>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of the tab bar and of a pinned footer.
+  place: { bottom: sizes.tabBar + space.lg, alignItems: 'center' },
+  toast: {
+    width: '92%',
+    maxWidth: widths.form,
+    borderRadius: radii.control,
+    borderWidth: strokes.hairline,
+    borderColor: colors.cream,
+    backgroundColor: colors.text,
+  },
+  wrong: { backgroundColor: colors.wrong },
+  passive: { pointerEvents: 'none' },
+});

@@ -1,0 +1,32 @@
+import type { kit as en } from '../en/kit';
+
+export const kit: typeof en = {
+  back: 'Kembali',
+  close: 'Tutup',
+  notNow: 'Nanti saja',
+  choose: 'Pilih',
+  switchTo: 'Pindah ke',
+  search: 'Cari',
+  clearSearch: 'Hapus pencarian',
+  noMatch: 'Tidak ada yang cocok. Coba kata lain.',
+  remove: 'Hapus {{label}}',
+  decrease: 'Kurangi {{label}}',
+  increase: 'Tambah {{label}}',
+  commonReasons: 'Alasan umum',
+  reasonNeeded: 'Tulis alasannya dulu',
+  rupiah: 'Rp',
+  notAnAmount: 'Tulis rupiah tanpa sen, misalnya 1.250.000',
+  notANumber: 'Tulis angka bulat',
+  loading: 'Memuat',
+  retry: 'Coba lagi',
+  slow: { title: 'Lebih lama dari biasanya', body: 'Koneksi sepertinya lambat. Tunggu sebentar, atau coba lagi.' },
+  failed: 'Gagal dimuat',
+  missing: { title: 'Sudah tidak tersedia', body: 'Mungkin sudah dihapus, atau tautannya keliru.' },
+  moreFailed: 'Lanjutannya gagal dimuat.',
+  offline: {
+    title: 'Anda sedang offline',
+    body: 'Halaman ini belum tersimpan di perangkat Anda. Isinya akan muncul begitu Anda tersambung.',
+  },
+  notRefreshed: 'Gagal diperbarui',
+  savedAt: 'Menampilkan data per {{when}}',
+};
