@@ -1,4 +1,3 @@
-import { accountsRoutes } from './accounts';
 import { authRoutes } from './auth';
 import { catalogRoutes } from './catalog';
 import { documentsRoutes } from './documents';
@@ -10,10 +9,10 @@ import { ordersRoutes } from './orders';
 import { partnerOfferingsRoutes } from './partner-offerings';
 import { partnersRoutes } from './partners';
 import { paymentsRoutes } from './payments';
+import { peopleRoutes } from './people';
 import { walletRoutes } from './wallet';
 
 export const routes = {
-  ...accountsRoutes,
   ...authRoutes,
   ...catalogRoutes,
   ...documentsRoutes,
@@ -25,5 +24,6 @@ export const routes = {
   ...partnerOfferingsRoutes,
   ...partnersRoutes,
   ...paymentsRoutes,
+  ...peopleRoutes,
   ...walletRoutes,
 };
