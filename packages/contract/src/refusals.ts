@@ -14,6 +14,7 @@ export const refusals = {
   offering_unavailable: [409, 'This offering is no longer on sale for these dates'],
   quota_full: [409, 'Full'],
   quota_below_booked: [409, 'The quota cannot be less than what is booked'],
+  dates_frozen: [409, 'The dates cannot change while anything is booked'],
   price_changed: [409, 'The price has changed'],
   traveller_booked: [409, 'A traveller already has an order for these dates'],
   too_many_holds: [409, 'Pay or cancel an unpaid order first'],

@@ -2,6 +2,7 @@ export * from './audit';
 export * from './catalog';
 export * from './documents';
 export * from './files';
+export * from './listings';
 export * from './money';
 export * from './notifications';
 export * from './order-relations';
