@@ -3,6 +3,7 @@ export * from './contact';
 export * from './document-gate';
 export * from './geo';
 export * from './limits';
+export * from './mosque';
 export * from './order-actions';
 export * from './order-code';
 export * from './rupiah';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, id } from '../fields';
+import { byId, flag, id } from '../fields';
 import { MAX_OFFERING_SLOTS, newSlot, offeringDetails, slotFields } from '../offering-forms';
 import { offering, slot } from '../offerings';
 import type { RouteTable } from '../route';
@@ -37,9 +37,9 @@ export const partnerOfferingsRoutes = {
   updateSlot: {
     method: 'PATCH',
     path: '/partner/slots/:id',
-    summary: "Changes a slot's quota, or its dates while nothing is booked",
+    summary: "Changes a slot's quota, closes or reopens its sales, or moves it while nothing is booked",
     access: 'partner',
-    input: slotFields.partial().extend({ id }),
+    input: slotFields.extend({ closed: flag }).partial().extend({ id }),
     output: slot,
   },
 } as const satisfies RouteTable;

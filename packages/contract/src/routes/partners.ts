@@ -24,7 +24,7 @@ export const partnersRoutes = {
     method: 'POST',
     path: '/partner/application',
     summary: 'Applies to become a partner. The account is pending until an admin decides',
-    access: 'booker',
+    access: 'user',
     input: partnerApplication,
     output: partner,
     creates: true,

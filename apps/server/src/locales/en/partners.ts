@@ -1,0 +1,8 @@
+import type { Message } from '..';
+
+export const partners = {
+  approved: (companyName: string, note: string): Message => ({
+    title: 'Your partner application is approved',
+    body: `We have checked the licence of ${companyName}. You can now publish offerings. ${note}`.trim(),
+  }),
+};

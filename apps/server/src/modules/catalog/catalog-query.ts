@@ -1,0 +1,72 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { CatalogSort, OfferingCard } from '@sesafar/contract';
+import { arg, onlyRow, statement, type Database } from '@sesafar/database';
+import { cardsOf, type Cards } from './cards';
+import { matching, nextSlot, slotPasses, type Filter } from './conditions';
+import { sorts } from './sorts';
+
+/** All that the text of a catalog query depends on. */
+export interface QueryShape {
+  filters: Filter[];
+  sort: CatalogSort;
+  hasCursor: boolean;
+}
+
+export interface CatalogRows extends Cards {
+  total: number;
+}
+
+// Up to this many, finding the next date of every match is quicker than walking the calendar for a page of them.
+const FEW_MATCHES = 200;
+
+/** Browsing by category and city is most of the traffic, and has few enough shapes to keep them all prepared. */
+function isBrowsing({ filters }: QueryShape): boolean {
+  return filters.every((name) => name === 'category' || name === 'city');
+}
+
+function pageFrom(source: SQL, { sort, hasCursor }: QueryShape, condition: SQL = sql`true`): SQL {
+  // PostgreSQL plans a prepared statement anew on every run if it can see the limit's value.
+  return sql`(
+    select * from ${source} source where ${condition} and ${hasCursor ? sorts[sort].afterCursor : sql`true`}
+    order by ${sorts[sort].order} limit (select ${arg('limit')}::integer)
+  )`;
+}
+
+/** The next date changes with the clock and with each booking, so no index holds the offerings in its order. */
+function soonestPage(shape: QueryShape): SQL {
+  const nextDate = (offeringId: SQL): SQL =>
+    sql`(select start_date from ${nextSlot(offeringId, slotPasses(shape.filters))} next)`;
+  const few = sql`(select total from tally) <= ${FEW_MATCHES}`;
+  const datedMatches = sql`(select ${nextDate(sql`matches.offering_id`)} as start_date, offering_id from matches where ${few})`;
+  const calendar = sql`(
+    select distinct start_date, offering_id
+    from (select start_date, offering_id from slots where not ${few} and ${slotPasses(shape.filters)}) dated
+    where case when offering_id in (select offering_id from matches) then start_date = ${nextDate(sql`dated.offering_id`)} end
+    order by start_date, offering_id
+  )`;
+  return sql`(${pageFrom(datedMatches, shape)} union all ${pageFrom(calendar, shape)})`;
+}
+
+function build(db: Database, shape: QueryShape) {
+  const page = shape.sort === 'soonest' ? soonestPage(shape) : pageFrom(sql`matches`, shape);
+  // Browsing reads its page straight off the index. Other filters cost more, so they run once for page and total.
+  return db.select({ total: sql<number>`total`, cards: sql<OfferingCard[]>`cards` }).from(sql`(
+    with matches as ${isBrowsing(shape) ? sql`not materialized` : sql`materialized`} ${matching(shape.filters)},
+      tally as (select count(*)::integer as total from matches)
+    select total, ${cardsOf(page, sorts[shape.sort].order, slotPasses(shape.filters))} from tally
+  ) catalog`);
+}
+
+const statements = new Map<string, ReturnType<typeof statement<CatalogRows[]>>>();
+
+export async function queryCatalog(
+  db: Database,
+  shape: QueryShape,
+  values: Record<string, unknown>,
+): Promise<CatalogRows> {
+  if (!isBrowsing(shape)) return onlyRow(await build(db, shape).execute(values));
+  const key = JSON.stringify(shape);
+  const run = statements.get(key) ?? statement((on) => build(on, shape));
+  statements.set(key, run);
+  return onlyRow(await run(db, values));
+}

@@ -1,0 +1,68 @@
+import { sql } from 'drizzle-orm';
+import type { Parsed } from '@sesafar/contract';
+import { arg, onlyRow, sqlStatement, statement } from '@sesafar/database';
+import type { Answer } from '../../http/handler';
+import { readCursor, toPage } from '../../http/paging';
+import type { Services } from '../../services';
+import { cardsOf, type Cards } from './cards';
+import { queryCatalog, type CatalogRows } from './catalog-query';
+import { filtersSetIn, hasSlot, matching, salesAreOpen, slotPasses } from './conditions';
+import { findShownOffering } from './read-offering';
+import { searchAsTyped, searchForgivingly } from './search';
+import { sorts } from './sorts';
+
+export async function listOfferings(
+  { db, clock }: Services,
+  { sort, cursor, limit, ...asked }: Parsed<'listOfferings'>,
+): Promise<Answer<'listOfferings'>> {
+  const filters = { ...asked, dateTo: asked.dateTo ?? asked.date };
+  const shape = { filters: filtersSetIn(filters), sort, hasCursor: cursor !== undefined };
+  const values = { ...filters, ...readCursor(cursor, sorts[sort].cursor), now: clock.now(), limit: limit + 1 };
+  const find = (q: string | undefined): Promise<CatalogRows> => queryCatalog(db, shape, { ...values, q });
+
+  const asTyped = await find(asked.q && searchAsTyped(asked.q));
+  // Only when nothing is found, or "Medan" would bring up every sedan.
+  const { cards, total } = asked.q && asTyped.total === 0 ? await find(await searchForgivingly(db, asked.q)) : asTyped;
+  return { ...toPage(cards, limit, sorts[sort].cursorOf), total };
+}
+
+const SIMILAR_SHOWN = 8;
+// Some of the nearest may be full, and asking that of every offering would be slow.
+const SIMILAR_CONSIDERED = 40;
+
+const nearestFirst = sql`gap, offering_id`;
+
+const nearestWithSeats = sql`(
+  select * from (
+    select offering_id, abs(price_idr - ${arg('priceIdr')}) as gap from ${matching(['category', 'city'])} matches
+    where offering_id <> ${arg('id')} order by ${nearestFirst} limit ${SIMILAR_CONSIDERED}
+  ) nearest
+  where ${hasSlot(sql`nearest.offering_id`, slotPasses(['seats']))} order by ${nearestFirst} limit ${SIMILAR_SHOWN}
+)`;
+
+const selectSimilar = sqlStatement<Cards>(sql`select ${cardsOf(nearestWithSeats, nearestFirst, salesAreOpen)}`);
+
+export async function listSimilarOfferings(
+  { db, clock }: Services,
+  id: string,
+): Promise<Answer<'listSimilarOfferings'>> {
+  const offering = await findShownOffering(db, id);
+  const { cards } = onlyRow(await selectSimilar(db, { ...offering, seats: 1, now: clock.now() }));
+  return { items: cards, nextCursor: null };
+}
+
+const MAX_DEPARTURE_CITIES = 50;
+
+const selectDepartureCities = statement((db) =>
+  db
+    .select({ name: sql<string>`initcap(departure_city)`, offerings: sql<number>`count(*)::integer` })
+    .from(sql`${matching(['category'])} matches`)
+    .where(sql`departure_city is not null`)
+    .groupBy(sql`departure_city`)
+    .orderBy(sql`count(*) desc, departure_city`)
+    .limit(MAX_DEPARTURE_CITIES),
+);
+
+export async function listDepartureCities({ db, clock }: Services): Promise<Answer<'listDepartureCities'>> {
+  return { items: await selectDepartureCities(db, { category: 'package', now: clock.now() }), nextCursor: null };
+}

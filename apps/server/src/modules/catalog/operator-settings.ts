@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm';
+import type { OperatorSettings } from '@sesafar/contract';
+import { offerings, operatorSettings, type Database } from '@sesafar/database';
+
+// What the Ministry of Religious Affairs reckons that a proper umrah package costs at the least.
+const DEFAULT_REFERENCE_PRICE_IDR = 23_000_000;
+
+const referencePriceIdr = sql`coalesce((select reference_price_idr from ${operatorSettings}), ${DEFAULT_REFERENCE_PRICE_IDR})`;
+
+export const belowReferenceIdr = sql`
+  case when ${offerings.category} = 'package' and ${offerings.priceIdr} < ${referencePriceIdr} then ${referencePriceIdr} end
+`.mapWith((amount: string): number | null => Number(amount));
+
+export async function readOperatorSettings(db: Database): Promise<OperatorSettings> {
+  const [saved] = await db.select().from(operatorSettings);
+  return { referencePriceIdr: saved?.referencePriceIdr ?? DEFAULT_REFERENCE_PRICE_IDR };
+}
+
+export async function changeOperatorSettings(
+  db: Database,
+  changes: Partial<OperatorSettings>,
+): Promise<OperatorSettings> {
+  const row = { ...changes, single: true };
+  await db.insert(operatorSettings).values(row).onConflictDoUpdate({ target: operatorSettings.single, set: row });
+  return readOperatorSettings(db);
+}

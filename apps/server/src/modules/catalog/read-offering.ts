@@ -1,0 +1,68 @@
+import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { Refusal, type Parsed, type Slot } from '@sesafar/contract';
+import { arg, offerings, partners, slots, statement, type Database } from '@sesafar/database';
+import type { Answer, Download } from '../../http/handler';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
+import { downloadPicture } from '../files/download-file';
+import { offeringIsListed, salesAreOpen } from './conditions';
+import { belowReferenceIdr } from './operator-settings';
+
+export type OfferingView = Answer<'getOffering'>;
+
+const hasId = eq(offerings.id, arg('id'));
+// Orders, saved lists and shared links still lead to an offering that has left the catalog.
+const hasIdAndWasPublished = and(hasId, isNotNull(offerings.publishedAt));
+
+function selectOffering(db: Database, slotCondition: SQL) {
+  const { id, companyName, licenseNo, verified, verifiedAt } = partners;
+  return db
+    .select({
+      ...getTableColumns(offerings),
+      belowReferenceIdr,
+      partner: { id, companyName, licenseNo, verified, verifiedAt },
+      slots: sql<Slot[]>`(
+        select coalesce(json_agg(slot order by "startDate", id), '[]') from (
+          select id, start_date as "startDate", end_date as "endDate", quota, booked, ${offeringIsListed} and ${salesAreOpen} as "onSale"
+          from ${slots} where ${slots.offeringId} = ${offerings.id} and ${slotCondition}
+        ) slot
+      )`,
+    })
+    .from(offerings)
+    .innerJoin(partners, eq(partners.id, offerings.partnerId));
+}
+
+const selectForAnyone = statement((db) => selectOffering(db, salesAreOpen).where(hasIdAndWasPublished));
+const selectForPartner = statement((db) => selectOffering(db, sql`true`).where(hasId));
+
+export async function getOffering({ db, clock }: Services, id: string): Promise<OfferingView> {
+  return found(await selectForAnyone(db, { id, now: clock.now() }));
+}
+
+/** An offering as its partner sees it: in any status, and with every slot. */
+export async function readOwnOffering(tx: Transaction, id: string): Promise<OfferingView> {
+  return found(await selectForPartner(tx, { id, now: tx.now }));
+}
+
+const selectShown = statement((db) => {
+  const { id, category, city, priceIdr, photos } = offerings;
+  return db.select({ id, category, city, priceIdr, photos }).from(offerings).where(hasIdAndWasPublished);
+});
+
+/** A few columns of an offering that anyone may open, or 404. */
+export async function findShownOffering(
+  db: Database,
+  id: string,
+): Promise<Pick<OfferingView, 'id' | 'category' | 'city' | 'priceIdr' | 'photos'>> {
+  return found(await selectShown(db, { id }));
+}
+
+export async function getOfferingPhoto(
+  services: Services,
+  { id, key, size }: Parsed<'getOfferingPhoto'>,
+): Promise<Download> {
+  const { photos } = await findShownOffering(services.db, id);
+  if (!photos.includes(key)) throw new Refusal('not_found');
+  return downloadPicture(services, key, size);
+}

@@ -1,0 +1,90 @@
+import { and, count, desc, eq, getTableColumns, lt, not, sql, type SQL } from 'drizzle-orm';
+import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
+import { offerings, onlyRow, reviews, users, type Database } from '@sesafar/database';
+import type { Answer } from '../../http/handler';
+import { readIdCursor, toPage } from '../../http/paging';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
+import { changeOffering } from './edit-offering';
+import { lockOffering } from './lock-offering';
+import { findShownOffering } from './read-offering';
+
+type NewReview = Pick<typeof reviews.$inferInsert, 'orderId' | 'offeringId' | 'userId' | 'stars' | 'text'>;
+
+const STARS = [1, 2, 3, 4, 5];
+
+const shown = (which: SQL): SQL | undefined => and(which, not(reviews.hidden));
+
+/** The mean is rounded as cards show it, so that a card that says 4.5 passes the filter "4.5+". */
+export async function rate(db: Database, which: SQL): Promise<{ rating: number; reviewCount: number }> {
+  const rating = sql`coalesce(round(avg(${reviews.stars}), 1), 0)`.mapWith(Number);
+  return onlyRow(await db.select({ rating, reviewCount: count() }).from(reviews).where(shown(which)));
+}
+
+async function rateAnew(tx: Transaction, offeringId: string): Promise<void> {
+  await changeOffering(tx, offeringId, await rate(tx, eq(reviews.offeringId, offeringId)));
+}
+
+/** The caller checks that the order is completed and the user's own. A second review of it is `already_decided`. */
+export async function addReview(tx: Transaction, review: NewReview): Promise<void> {
+  const { partnerId } = await lockOffering(tx, review.offeringId);
+  const added = await tx
+    .insert(reviews)
+    .values({ ...review, partnerId, createdAt: tx.now })
+    .onConflictDoNothing()
+    .returning();
+  if (added.length === 0) throw new Refusal('already_decided');
+  await rateAnew(tx, review.offeringId);
+}
+
+/** A hidden review is neither listed nor counted in a rating. */
+export async function setReviewHidden(tx: Transaction, id: string, hidden: boolean): Promise<void> {
+  const { offeringId } = found(await tx.select().from(reviews).where(eq(reviews.id, id)));
+  await lockOffering(tx, offeringId);
+  await tx.update(reviews).set({ hidden }).where(eq(reviews.id, id));
+  await rateAnew(tx, offeringId);
+}
+
+/** Anyone can read a review, so "Siti Nur Aminah" signs it as "Siti A." */
+function signature(name: string): string {
+  const [first = '', ...others] = name.split(' ');
+  const [initial] = others.at(-1) ?? '';
+  return initial ? `${first} ${initial.toUpperCase()}.` : first;
+}
+
+export async function listReviews(
+  db: Database,
+  which: SQL,
+  { cursor, limit }: PageQuery,
+): Promise<Answer<'listPartnerReviews'>> {
+  const before = readIdCursor(cursor);
+  const rows = await db
+    .select({ ...getTableColumns(reviews), offeringTitle: offerings.title, name: users.name })
+    .from(reviews)
+    .innerJoin(offerings, eq(offerings.id, reviews.offeringId))
+    .innerJoin(users, eq(users.id, reviews.userId))
+    .where(and(shown(which), before ? lt(reviews.id, before) : undefined))
+    .orderBy(desc(reviews.id))
+    .limit(limit + 1);
+  return toPage(
+    rows.map(({ name, ...row }) => ({ ...row, authorName: signature(name) })),
+    limit,
+    (row) => row.id,
+  );
+}
+
+export async function listOfferingReviews(
+  { db }: Services,
+  { id, ...page }: Parsed<'listOfferingReviews'>,
+): Promise<Answer<'listOfferingReviews'>> {
+  await findShownOffering(db, id);
+  const which = eq(reviews.offeringId, id);
+  const tallies = await db
+    .select({ stars: reviews.stars, count: count() })
+    .from(reviews)
+    .where(shown(which))
+    .groupBy(reviews.stars);
+  const starCounts = STARS.map((stars) => tallies.find((tally) => tally.stars === stars)?.count ?? 0);
+  return { ...(await listReviews(db, which, page)), starCounts };
+}

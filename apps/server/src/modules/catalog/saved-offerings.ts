@@ -1,0 +1,61 @@
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
+import { arg, onlyRow, savedOfferings, sqlStatement } from '@sesafar/database';
+import { MAX_PAGE_SIZE } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { readIdCursor, toPage } from '../../http/paging';
+import { markStale } from '../../realtime/rooms';
+import type { Services } from '../../services';
+import { lockUser } from '../people/users';
+import { cardsOf, type Cards } from './cards';
+import { offeringIsListed, salesAreOpen } from './conditions';
+import { findShownOffering } from './read-offering';
+
+// One page holds them all, so the app can draw every heart from one request.
+const MAX_SAVED = MAX_PAGE_SIZE;
+
+const saved = sql`(select * from unnest(${arg('ids')}::uuid[]) with ordinality as saved(offering_id, place))`;
+
+const selectCards = sqlStatement<Cards>(
+  sql`select ${cardsOf(saved, sql`place`, sql`${offeringIsListed} and ${salesAreOpen}`)}`,
+);
+
+export async function listSavedOfferings(
+  { db, clock }: Services,
+  viewer: Viewer,
+  { cursor, limit }: PageQuery,
+): Promise<Answer<'listSavedOfferings'>> {
+  const before = readIdCursor(cursor);
+  const rows = await db
+    .select()
+    .from(savedOfferings)
+    .where(and(eq(savedOfferings.userId, viewer.id), before ? lt(savedOfferings.id, before) : undefined))
+    .orderBy(desc(savedOfferings.id))
+    .limit(limit + 1);
+  const { items, nextCursor } = toPage(rows, limit, (row) => row.id);
+  const { cards } = onlyRow(await selectCards(db, { ids: items.map((row) => row.offeringId), now: clock.now() }));
+  return { items: cards, nextCursor };
+}
+
+export function saveOffering({ transact }: Services, viewer: Viewer, { id }: Parsed<'saveOffering'>): Promise<void> {
+  return transact(async (tx) => {
+    await findShownOffering(tx, id);
+    await lockUser(tx, viewer.id);
+    await tx.insert(savedOfferings).values({ userId: viewer.id, offeringId: id }).onConflictDoNothing();
+    if ((await tx.$count(savedOfferings, eq(savedOfferings.userId, viewer.id))) > MAX_SAVED) {
+      throw new Refusal('limit_reached', { limit: MAX_SAVED });
+    }
+    markStale(tx, [viewer.id], ['listSavedOfferings']);
+  });
+}
+
+export async function unsaveOffering(
+  services: Services,
+  viewer: Viewer,
+  { id }: Parsed<'unsaveOffering'>,
+): Promise<void> {
+  await services.db
+    .delete(savedOfferings)
+    .where(and(eq(savedOfferings.userId, viewer.id), eq(savedOfferings.offeringId, id)));
+  markStale(services, [viewer.id], ['listSavedOfferings']);
+}

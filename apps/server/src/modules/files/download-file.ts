@@ -1,0 +1,34 @@
+import { buffer } from 'node:stream/consumers';
+import { eq } from 'drizzle-orm';
+import type { Parsed, PictureSize } from '@sesafar/contract';
+import { files } from '@sesafar/database';
+import type { Download, Viewer } from '../../http/handler';
+import { found, permit } from '../../http/records';
+import type { Services } from '../../services';
+import { recordAudit } from '../audit/record-audit';
+import type { FileRow } from './attach-file';
+import { readBytes } from './stored-bytes';
+
+async function findFile({ db }: Services, key: string): Promise<FileRow> {
+  return found(await db.select().from(files).where(eq(files.key, key)));
+}
+
+/** Checks no rights: the record that the file is attached to does. */
+export async function downloadFile(services: Services, key: string, fileName?: string): Promise<Download> {
+  const { mediaType } = await findFile(services, key);
+  return { mediaType, fileName, body: await readBytes(services, { key }) };
+}
+
+/** A picture that anyone may see and any cache may keep. It must have gone through `attachPicture`. */
+export async function downloadPicture(services: Services, key: string, size: PictureSize): Promise<Download> {
+  return { mediaType: 'image/webp', immutable: true, body: await buffer(await readBytes(services, { key, size })) };
+}
+
+export async function getFile(services: Services, viewer: Viewer, { key }: Parsed<'getFile'>): Promise<Download> {
+  const { ownerId } = await findFile(services, key);
+  if (ownerId !== viewer.id) {
+    permit(viewer.role === 'admin');
+    await recordAudit(services, viewer, { action: 'getFile', subjectId: key });
+  }
+  return downloadFile(services, key);
+}

@@ -1,0 +1,61 @@
+import sharp, { type Sharp } from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { Refusal, type PictureSize } from '@sesafar/contract';
+
+export type PictureFormat = 'jpeg' | 'png';
+
+// A JPEG is shrunk while it is read, so it can be larger for the same memory.
+const MAX_MEGAPIXELS: Record<PictureFormat, number> = { jpeg: 110, png: 25 };
+// An A4 page at 300 dots an inch.
+const STORED_SIDE_PX = 3508;
+const PUBLIC_SIDE_PX: Record<PictureSize, number> = { card: 640, full: 1600 };
+// ThumbHash takes nothing larger.
+const PLACEHOLDER_SIDE_PX = 100;
+const STORED_QUALITY = 88;
+
+// Each picture is read once, so a cache or more threads would only hold on to memory.
+sharp.cache(false);
+sharp.concurrency(1);
+
+function within(source: string | Buffer, sidePx: number): Sharp {
+  // Phone cameras write harmless oddities that the default, 'warning', refuses.
+  return sharp(source, { failOn: 'error' }).resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true });
+}
+
+function refuseUnreadable(): never {
+  throw new Refusal(
+    'file_type',
+    { reason: 'unreadable' },
+    'The picture is damaged and cannot be read. Take or save it again',
+  );
+}
+
+/** Draws the picture anew: upright, and without the place, time and camera that the original may name. */
+export async function redrawPicture(path: string, format: PictureFormat): Promise<Buffer> {
+  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
+  const maxMegapixels = MAX_MEGAPIXELS[format];
+  if (width * height > maxMegapixels * 1e6) {
+    throw new Refusal(
+      'file_too_large',
+      { reason: 'pixels', maxMegapixels },
+      `The picture is over ${maxMegapixels} megapixels`,
+    );
+  }
+  const upright = within(path, STORED_SIDE_PX).autoOrient();
+  // Optimised coding would hold the whole picture in memory to save a few percent.
+  const encoded = format === 'jpeg' ? upright.jpeg({ quality: STORED_QUALITY, optimiseCoding: false }) : upright.png();
+  return encoded.toBuffer().catch(refuseUnreadable);
+}
+
+export function resizePicture(picture: Buffer, size: PictureSize): Promise<Buffer> {
+  return within(picture, PUBLIC_SIDE_PX[size]).webp({ effort: 2 }).toBuffer();
+}
+
+/** A blur of the picture in about 30 characters, for the app to draw while it loads. */
+export async function placeholderOf(picture: Buffer): Promise<string> {
+  const { data, info } = await within(picture, PLACEHOLDER_SIDE_PX)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
+}

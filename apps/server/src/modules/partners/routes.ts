@@ -1,0 +1,11 @@
+import type { Handlers } from '../../http/handler';
+import { applyAsPartner, approvePartner, getPartnerApplication } from './application';
+import { getPartnerPage, listPartnerReviews } from './partner-page';
+
+export const partnersHandlers = {
+  applyAsPartner,
+  getPartnerApplication,
+  approvePartner,
+  getPartnerPage: (services, _caller, { id }) => getPartnerPage(services, id),
+  listPartnerReviews: (services, _caller, query) => listPartnerReviews(services, query),
+} satisfies Partial<Handlers>;

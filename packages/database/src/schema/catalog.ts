@@ -1,0 +1,116 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { OfferingFacts } from '@sesafar/contract';
+import { categories, cities, documentTypes, offeringStatuses, partnerStates, units } from '@sesafar/rules';
+import { idr, moment, primaryId } from '../columns';
+import { userRef } from './people';
+
+export const partners = pgTable('partners', {
+  id: primaryId(),
+  userId: userRef().notNull().unique('one_partner_a_user'),
+  category: text({ enum: categories }).notNull(),
+  companyName: text().notNull(),
+  licenseNo: text().notNull(),
+  about: text().notNull().default(''),
+  state: text({ enum: partnerStates }).notNull().default('pending'),
+  /** The reason for the latest decision. */
+  note: text().notNull().default(''),
+  appliedAt: moment().notNull(),
+  verified: boolean()
+    .notNull()
+    .generatedAlwaysAs(sql`state = 'approved'`),
+  verifiedAt: moment(),
+});
+
+export const offerings = pgTable(
+  'offerings',
+  {
+    id: primaryId(),
+    partnerId: uuid()
+      .notNull()
+      .references(() => partners.id),
+    category: text({ enum: categories }).notNull(),
+    unit: text({ enum: units }).notNull(),
+    title: text().notNull(),
+    description: text().notNull(),
+    city: text({ enum: cities }).notNull(),
+    priceIdr: idr().notNull(),
+    photos: uuid().array().notNull().default([]),
+    /** The ThumbHash of each photo. */
+    placeholders: text().array().notNull().default([]),
+    facts: jsonb().$type<OfferingFacts>().notNull().default({}),
+    inclusions: text().array().notNull().default([]),
+    exclusions: text().array().notNull().default([]),
+    requiredDocs: text({ enum: documentTypes }).array().notNull(),
+    policyNote: text().notNull().default(''),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    distanceMetres: integer(),
+    rating: doublePrecision().notNull().default(0),
+    reviewCount: integer().notNull().default(0),
+    status: text({ enum: offeringStatuses }).notNull().default('draft'),
+    createdAt: moment().notNull(),
+    /** When it was first published. Until then only its partner sees it. */
+    publishedAt: moment(),
+  },
+  (t) => [index('offerings_by_partner').on(t.partnerId, t.id)],
+);
+
+export const slots = pgTable(
+  'slots',
+  {
+    id: primaryId(),
+    offeringId: uuid()
+      .notNull()
+      .references(() => offerings.id),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+    quota: integer().notNull(),
+    booked: integer().notNull().default(0),
+    salesCloseAt: moment().notNull(),
+    /** The partner closed sales early. */
+    closed: boolean().notNull().default(false),
+  },
+  (t) => [
+    index('slots_by_offering').on(t.offeringId, t.startDate),
+    // No index holds `booked`, so taking a seat touches none.
+    index('slots_by_start')
+      .on(t.startDate, t.offeringId, t.salesCloseAt, t.endDate)
+      .where(sql`not closed`),
+    check('booked_within_quota', sql`booked between 0 and quota`),
+  ],
+);
+
+export const savedOfferings = pgTable(
+  'saved_offerings',
+  {
+    id: primaryId(),
+    userId: userRef().notNull(),
+    offeringId: uuid()
+      .notNull()
+      .references(() => offerings.id),
+  },
+  (t) => [unique('saved_once').on(t.userId, t.offeringId)],
+);
+
+/** Holds one row at most, and none until an admin changes a default. */
+export const operatorSettings = pgTable(
+  'operator_settings',
+  {
+    single: boolean().primaryKey().default(true),
+    referencePriceIdr: idr(),
+  },
+  () => [check('one_row_of_settings', sql`single`)],
+);
