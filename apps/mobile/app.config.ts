@@ -1,0 +1,46 @@
+// Lets this file import the tokens, which are TypeScript.
+import 'tsx/cjs';
+import { colors } from '@sesafar/design-tokens';
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'id.sesafar.app';
+
+/** `folder` is this folder as seen from the Expo project that uses the settings. */
+export function appConfig(folder: string): ExpoConfig {
+  const image = (name: string): string => `${folder}/assets/images/${name}.png`;
+  return {
+    name: 'Sesafar',
+    slug: 'sesafar',
+    scheme: 'sesafar',
+    version: '1.0.0',
+    platforms: ['android', 'ios', 'web'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: image('icon'),
+    primaryColor: colors.olive,
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+    android: {
+      package: APP_ID,
+      // The device's cache holds passport numbers, which do not belong in a cloud backup.
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: image('adaptive-icon'), backgroundColor: colors.olive },
+    },
+    web: { output: 'single', favicon: image('favicon'), lang: 'id', themeColor: colors.olive },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      ['expo-splash-screen', { image: image('splash'), imageWidth: 200, backgroundColor: colors.olive }],
+      ['expo-localization', { supportedLocales: ['id', 'en'] }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Sesafar memakai kamera untuk memotret paspor dan dokumen perjalanan Anda.',
+          photosPermission: 'Sesafar membuka foto yang Anda pilih untuk diunggah.',
+          microphonePermission: false,
+        },
+      ],
+    ],
+  };
+}
+
+export default appConfig('.');

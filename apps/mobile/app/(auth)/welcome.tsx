@@ -1,0 +1,22 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { NewUserForm } from '@/components/auth/NewUserForm';
+import { SignIn } from '@/components/auth/SignIn';
+import { WelcomeFrame } from '@/components/auth/WelcomeFrame';
+import { useUser } from '@/hooks/use-session';
+
+/** Anyone can write a link to Welcome, so `next` may only lead to a screen of this app. */
+const OWN_PATH = /^\/(?!welcome)\w/;
+
+export default function WelcomeScreen(): ReactElement {
+  const user = useUser();
+  const { next } = useLocalSearchParams();
+  const destination = typeof next === 'string' && OWN_PATH.test(next) ? next : '/';
+  const ready = Boolean(user?.name);
+
+  useEffect(() => {
+    if (ready) router.dismissTo(destination);
+  }, [ready, destination]);
+
+  return <WelcomeFrame>{user ? !ready && <NewUserForm /> : <SignIn />}</WelcomeFrame>;
+}

@@ -1,0 +1,28 @@
+import { colors } from '@sesafar/design-tokens';
+import { Stack } from 'expo-router';
+import { hide } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { WelcomeRedirect } from '@/components/auth/WelcomeRedirect';
+import { LiveAccount } from '@/components/shell/LiveAccount';
+import { Column, KitProvider } from '@/components/ui';
+import { useUser } from '@/hooks/use-session';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+// Each screen's Page draws the header.
+const screenOptions = { headerShown: false, contentStyle: { backgroundColor: colors.paper } };
+
+export default function RootLayout(): ReactElement {
+  const user = useUser();
+  return (
+    <KitProvider>
+      <StatusBar style="light" />
+      <Column grow gap="none" onLayout={hide}>
+        <Stack screenOptions={screenOptions} />
+      </Column>
+      <WelcomeRedirect />
+      {user && <LiveAccount key={user.id} />}
+    </KitProvider>
+  );
+}

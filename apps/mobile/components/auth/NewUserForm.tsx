@@ -1,0 +1,54 @@
+import { personalDetails } from '@sesafar/contract';
+import { isOneWordName, type Role } from '@sesafar/rules';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Field, Notice, RadioCard, Text, TextField, useField } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSignOut, useUpdateMe } from '@/hooks/use-session';
+import { describeError } from '@/lib/describe-error';
+
+const schema = personalDetails.pick({ name: true });
+
+export function NewUserForm(): ReactElement {
+  const { t } = useTranslation('auth', { keyPrefix: 'profile' });
+  const form = useSchemaForm(schema, { name: '' });
+  const name = useField(form.control, 'name');
+  const [role, setRole] = useState<Role>('pilgrim');
+  const update = useUpdateMe();
+  const signOut = useSignOut();
+  const submit = (): void => void form.handleSubmit((details) => update.mutate(details))();
+
+  return (
+    <Column gap="lg">
+      <Text variant="title" level={1} align="center">
+        {t('title')}
+      </Text>
+      <TextField
+        autoFocus
+        label={t('name')}
+        hint={t(isOneWordName(name.value) ? 'oneWordHint' : 'nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+        {...name}
+      />
+      <Field label={t('role')}>
+        <Column role="radiogroup" aria-label={t('role')}>
+          <RadioCard
+            label={t('pilgrim')}
+            hint={t('pilgrimHint')}
+            selected={role === 'pilgrim'}
+            onPress={() => setRole('pilgrim')}
+          />
+        </Column>
+      </Field>
+      {update.error && <Notice tone="wrong" body={describeError(update.error)} />}
+      <Column gap="xs">
+        <Button label={t('continue')} busy={update.isPending} onPress={submit} />
+        <Button variant="link" label={t('otherAccount')} onPress={() => void signOut()} />
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,30 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useCurrentLink } from '@/hooks/use-current-link';
+import { useSession } from '@/stores/session';
+
+/** Leads to Welcome from any screen: on a first launch, until a new user has a name, and when a session runs out. */
+export function WelcomeRedirect(): null {
+  const pathname = usePathname();
+  const link = useCurrentLink();
+  const { user, lookingAround } = useSession();
+  const due = user ? !user.name : pathname === '/' && !lookingAround;
+
+  const goToWelcome = useEffectEvent(() => {
+    if (pathname !== '/welcome') router.replace({ pathname: '/welcome', params: link === '/' ? {} : { next: link } });
+  });
+
+  useEffect(() => {
+    if (due) goToWelcome();
+  }, [due, pathname]);
+
+  useEffect(
+    () =>
+      useSession.subscribe((session, before) => {
+        if (before.user && session.expiredUserId) goToWelcome();
+      }),
+    [],
+  );
+
+  return null;
+}

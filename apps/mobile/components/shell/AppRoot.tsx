@@ -1,0 +1,38 @@
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { BackendContext } from '@/contexts/backend';
+import { ServicesContext, type AppServices } from '@/contexts/services';
+import { useRestored } from '@/hooks/use-restored';
+import { createBackend } from '@/lib/backend';
+import { i18n } from '@/lib/i18n';
+import { useSession } from '@/stores/session';
+
+/** Everything that the screens stand on. It waits for the device's storage, never for the network. */
+export function AppRoot({ services, children }: { services: AppServices; children: ReactNode }): ReactNode {
+  const [backend] = useState(() => createBackend(services));
+  const restored = useRestored(backend.queryClient);
+
+  useEffect(() => {
+    onlineManager.setEventListener(services.network.watch);
+    focusManager.setEventListener((setFocused) => {
+      const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+      return () => subscription.remove();
+    });
+    return services.tokenStore.watch?.(() => void useSession.persist.rehydrate());
+  }, [services]);
+
+  return (
+    <ServicesContext value={services}>
+      <BackendContext value={backend}>
+        <QueryClientProvider client={backend.queryClient}>
+          <I18nextProvider i18n={i18n}>
+            <GestureHandlerRootView>{restored && children}</GestureHandlerRootView>
+          </I18nextProvider>
+        </QueryClientProvider>
+      </BackendContext>
+    </ServicesContext>
+  );
+}

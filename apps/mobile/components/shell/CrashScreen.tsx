@@ -1,0 +1,21 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { hide } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, EmptyState, KitProvider } from '@/components/ui';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation('shell');
+  return (
+    <KitProvider>
+      <Column grow justify="center" ground="paper" role="main" onLayout={hide}>
+        <EmptyState
+          icon="alert-circle"
+          title={t('crash.title')}
+          body={t('crash.body')}
+          action={{ label: t('crash.retry'), onPress: () => void retry() }}
+        />
+      </Column>
+    </KitProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '@/components/ui';
+import { useBackend } from '@/contexts/backend';
+import { useServices } from '@/contexts/services';
+import { useApiQuery } from '@/hooks/use-api';
+import { useOnline } from '@/hooks/use-online';
+import { useUpdateMe } from '@/hooks/use-session';
+import { useSocketEvent } from '@/hooks/use-socket';
+import { currentLanguage } from '@/lib/i18n';
+import { keepConnected } from '@/lib/keep-connected';
+import { invalidateRoutes } from '@/lib/query-client';
+import { updateSessionUser, useSession } from '@/stores/session';
+
+/** Keeps what is on screen in step with the server. Mounted once for each signed-in account. */
+export function LiveAccount(): null {
+  const backend = useBackend();
+  const { api, queryClient } = backend;
+  const { createNotificationChannel } = useServices();
+
+  const { data: me, isFetchedAfterMount, isSuccess } = useApiQuery('getMe');
+  useEffect(() => {
+    if (isFetchedAfterMount && isSuccess) updateSessionUser(me);
+  }, [me, isFetchedAfterMount, isSuccess]);
+
+  // The server writes notifications and mail in the language that the user last used.
+  const { mutate: updateMe } = useUpdateMe();
+  const online = useOnline();
+  const { language } = useTranslation().i18n;
+  useEffect(() => {
+    if (online && language !== useSession.getState().user?.language) updateMe({ language: currentLanguage() });
+  }, [language, online, updateMe]);
+
+  // Events sent while the socket was down are gone.
+  useSocketEvent('connect', () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }));
+  useSocketEvent('stale', ({ routes }) => void invalidateRoutes(queryClient, routes));
+  useSocketEvent('order:status', () => void invalidateRoutes(queryClient, ['getOrder', 'listOrders']));
+  useEffect(() => keepConnected(backend), [backend]);
+
+  useEffect(() => {
+    const channel = createNotificationChannel?.(api);
+    void channel?.register();
+    return channel?.onMessage(({ title }) => {
+      toast(title);
+      void invalidateRoutes(queryClient, ['listNotifications', 'countUnreadNotifications']);
+    });
+  }, [api, queryClient, createNotificationChannel]);
+
+  return null;
+}

@@ -1,0 +1,31 @@
+import type { ApiClient } from '@sesafar/contract';
+import { createContext, use, type ComponentType } from 'react';
+import type { DatePickerProps } from '@/platform/types/date-picker';
+import type { FilePicker } from '@/platform/types/file-picker';
+import type { Network } from '@/platform/types/network';
+import type { NotificationChannel } from '@/platform/types/notification-channel';
+import type { ServerLink } from '@/platform/types/server-link';
+import type { TokenStore } from '@/platform/types/token-store';
+import type { WelcomeFooterProps } from '@/platform/types/welcome-footer';
+
+/** Everything that differs between a phone, a browser and a test. The entry point hands it in. */
+export interface AppServices {
+  apiUrl: string;
+  serverLink: ServerLink;
+  tokenStore: TokenStore;
+  network: Network;
+  filePicker: FilePicker;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Called once for each signed-in account. */
+  createNotificationChannel?: (api: ApiClient) => NotificationChannel;
+  /** Drawn under the sign-in form. */
+  WelcomeFooter?: ComponentType<WelcomeFooterProps>;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices needs an AppRoot above it');
+  return services;
+}

@@ -1,0 +1,14 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useBackend } from '@/contexts/backend';
+import type { SocketEvents } from '@/platform/types/server-link';
+
+/** Listens while the component is mounted. An event is a hint that something changed: REST is the truth. */
+export function useSocketEvent<Name extends keyof SocketEvents>(name: Name, listener: SocketEvents[Name]): void {
+  const { socket } = useBackend();
+  const onEvent = useEffectEvent(listener as (...payload: unknown[]) => void);
+  useEffect(() => {
+    const relay = (...payload: unknown[]): void => onEvent(...payload);
+    socket.on<keyof SocketEvents>(name, relay);
+    return () => void socket.off<keyof SocketEvents>(name, relay);
+  }, [socket, name]);
+}

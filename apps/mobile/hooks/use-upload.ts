@@ -1,0 +1,31 @@
+import { Refusal } from '@sesafar/contract';
+import { MAX_FILE_BYTES } from '@sesafar/rules';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useBackend } from '@/contexts/backend';
+import type { PickedFile } from '@/platform/types/file-picker';
+
+// When the step after an upload fails, its retry need not send the megabytes again.
+const sentKeys = new WeakMap<PickedFile, string>();
+
+/** Sends a file and answers with its `fileKey`. `progress` runs from 0 to 1. Leaving the screen stops it. */
+export function useUpload(): UseMutationResult<string, Error, PickedFile> & { progress: number } {
+  const { upload } = useBackend();
+  const [progress, setProgress] = useState(0);
+  const sending = useRef<AbortController>(null);
+  useEffect(() => () => sending.current?.abort(), []);
+
+  const mutation = useMutation({
+    async mutationFn(file: PickedFile) {
+      if (file.sizeBytes > MAX_FILE_BYTES) throw new Refusal('file_too_large');
+      setProgress(0);
+      sending.current = new AbortController();
+      const fileKey =
+        sentKeys.get(file) ?? (await upload(file, { signal: sending.current.signal, onProgress: setProgress }));
+      sentKeys.set(file, fileKey);
+      setProgress(1);
+      return fileKey;
+    },
+  });
+  return { ...mutation, progress };
+}

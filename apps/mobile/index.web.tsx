@@ -1,0 +1,6 @@
+import '@expo/metro-runtime';
+import { browserServices } from '@/platform/browser';
+import { startApp } from './start';
+
+// The server serves this build itself, so the API is at the page's own origin unless a setting says otherwise.
+startApp(browserServices(process.env.EXPO_PUBLIC_API_URL || location.origin));

@@ -1,0 +1,24 @@
+import { createClient, routes, type ApiClient } from '@sesafar/contract';
+import { onlineManager } from '@tanstack/react-query';
+import type { ServerLink } from '@/platform/types/server-link';
+import type { Auth } from './auth';
+import { ConnectionError } from './connection-error';
+import { currentLanguage } from './i18n';
+import { withIdempotencyKey } from './idempotency';
+
+export function requireOnline(): void {
+  if (!onlineManager.isOnline()) throw new ConnectionError('offline');
+}
+
+export function createApi(serverLink: ServerLink, auth: Auth): ApiClient {
+  return createClient(async (name, input, options) => {
+    requireOnline();
+    const send = (idempotencyKey: string | undefined) =>
+      auth.withToken((token) =>
+        serverLink.request(name, input, { ...options, token, idempotencyKey, language: currentLanguage() }),
+      );
+
+    const needsKey = 'creates' in routes[name] && !options?.idempotencyKey;
+    return needsKey ? withIdempotencyKey([name, input], send) : send(options?.idempotencyKey);
+  });
+}

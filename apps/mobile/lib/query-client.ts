@@ -1,0 +1,40 @@
+import { Refusal, type Input, type RouteName } from '@sesafar/contract';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { currentAccountId } from '@/stores/session';
+import { ConnectionError } from './connection-error';
+
+/** The account is part of every key, so that no answer is ever shown to anyone but the one who asked. */
+export function queryKeyOf<Name extends RouteName>(
+  name: Name,
+  input: Input<Name>,
+  accountId = currentAccountId(),
+): QueryKey {
+  return [accountId, name, input];
+}
+
+/** Refetches what is on screen from these routes, and marks the rest as out of date. */
+export async function invalidateRoutes(queryClient: QueryClient, names: readonly RouteName[]): Promise<void> {
+  await Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [currentAccountId(), name] })));
+}
+
+/** A refusal would only be repeated, and a time-out has kept the user waiting long enough. */
+function isWorthRetrying(error: Error): boolean {
+  return error instanceof Refusal
+    ? error.status >= 500
+    : error instanceof ConnectionError && error.reason === 'offline';
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Never collected, because what was seen at home must still open on the trip. The saved cache has a size limit.
+      queries: {
+        staleTime: 15_000,
+        gcTime: Infinity,
+        retry: (failures, error) => failures < 1 && isWorthRetrying(error),
+      },
+      // The default would hold a booking or a payment made offline, and send it whenever the network returned.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

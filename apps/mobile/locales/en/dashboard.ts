@@ -1,0 +1,5 @@
+export const dashboard = {
+  title: 'Dashboard',
+  orders: 'Orders',
+  ordersHint: 'Track what you have booked',
+};

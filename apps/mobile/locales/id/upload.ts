@@ -1,0 +1,36 @@
+import type { upload as en } from '../en/upload';
+
+export const upload: typeof en = {
+  title: {
+    passport: 'Paspor {{name}}',
+    photo: 'Pasfoto {{name}}',
+    vaccination: 'Sertifikat vaksin {{name}}',
+    visa: 'Visa {{name}}',
+    other: 'Dokumen lain untuk {{name}}',
+  },
+  advice: {
+    passport: 'Letakkan halaman berfoto di tempat rata. Pastikan keempat sudutnya terlihat dan tidak silau.',
+    photo: 'Hadap kamera di tempat terang, dengan latar putih dan tanpa kacamata.',
+    vaccination: 'Pastikan nama dan tanggal vaksin meningitis terlihat.',
+    visa: 'Pastikan seluruh visa terlihat, termasuk nomor dan tanggalnya.',
+    other: 'Pastikan seluruh halaman terlihat dan tulisannya terbaca.',
+  },
+  takePhoto: 'Ambil foto',
+  choosePhoto: 'Pilih dari galeri',
+  chooseFile: 'Pilih berkas',
+  limits: 'JPEG, PNG, atau PDF, maksimal 10 MB',
+  cameraDenied: 'Sesafar belum diizinkan memakai kamera. Pilih berkas, atau izinkan kamera di Pengaturan.',
+  unreadable: 'Berkas itu tidak bisa dibuka. Coba berkas lain.',
+  preview: 'Pratinjau berkas yang dipilih',
+  change: 'Ganti',
+  changeFile: 'Ganti berkas',
+  kilobytes: '{{size, number}} KB',
+  megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
+  passportNo: 'Nomor paspor',
+  expiryDate: 'Tanggal habis berlaku',
+  send: 'Unggah',
+  sending: 'Mengirim',
+  sent: 'Berhasil diunggah. Tim kami akan memeriksanya.',
+  privacy: 'Hanya Anda dan tim Sesafar yang bisa membuka berkas ini.',
+  discard: { title: 'Buang berkas ini?', body: 'Berkas ini belum diunggah.', action: 'Buang', keep: 'Jangan buang' },
+};

@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync } from 'expo-image-picker';
+import type { FilePicker, PickedFile } from '../types/file-picker';
+
+export const filePicker: FilePicker = {
+  async takePhoto() {
+    const photo = (await launchCameraAsync()).assets?.[0];
+    return photo?.file ? describe(photo.uri, photo.file) : null;
+  },
+
+  async chooseFile() {
+    // Asked for these types by name, Safari converts HEIC by itself.
+    const chosen = (await getDocumentAsync({ type: ['image/jpeg', 'image/png', 'application/pdf'], base64: false }))
+      .assets?.[0];
+    return chosen?.file ? describe(chosen.uri, chosen.file) : null;
+  },
+};
+
+function describe(uri: string, { name, type, size }: File): PickedFile {
+  return { uri, name, mimeType: type, sizeBytes: size };
+}
+
+export async function readFile({ uri, name, mimeType }: PickedFile): Promise<Blob> {
+  return new File([await (await fetch(uri)).blob()], name, { type: mimeType });
+}

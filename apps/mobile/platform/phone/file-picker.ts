@@ -1,0 +1,51 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import type { FilePicker, PickedFile } from '../types/file-picker';
+
+/** A passport's small print stays sharp at this size, and the file is about 1 MB. */
+const LONGEST_SIDE_PX = 2400;
+const JPEG_QUALITY = 0.85;
+
+/** Every picture is drawn again whatever its name says, because the server cannot read HEIC. */
+async function toJpeg(uri: string, name: string): Promise<PickedFile> {
+  const picture = ImageManipulator.manipulate(uri);
+  const { width, height } = await picture.renderAsync();
+  if (Math.max(width, height) > LONGEST_SIDE_PX) {
+    picture.resize(width > height ? { width: LONGEST_SIDE_PX } : { height: LONGEST_SIDE_PX });
+  }
+  const saved = await (await picture.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return {
+    uri: saved.uri,
+    name: `${name.replace(/\.\w+$/, '')}.jpg`,
+    mimeType: 'image/jpeg',
+    sizeBytes: new File(saved.uri).size,
+  };
+}
+
+async function firstPhoto({ assets }: ImagePicker.ImagePickerResult): Promise<PickedFile | null> {
+  const photo = assets?.[0];
+  return photo ? toJpeg(photo.uri, photo.fileName ?? 'photo') : null;
+}
+
+export const filePicker: FilePicker = {
+  async takePhoto() {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    return granted ? firstPhoto(await ImagePicker.launchCameraAsync()) : 'denied';
+  },
+
+  choosePhoto: async () => firstPhoto(await ImagePicker.launchImageLibraryAsync()),
+
+  async chooseFile() {
+    const file = (await getDocumentAsync({ type: ['image/*', 'application/pdf'] })).assets?.[0];
+    if (!file) return null;
+    const { uri, name, mimeType = '', size = 0 } = file;
+    return mimeType.startsWith('image/') ? toJpeg(uri, name) : { uri, name, mimeType, sizeBytes: size };
+  },
+};
+
+/** React Native's `FormData` streams a file from its address, where a browser's takes a `Blob`. */
+export function readFile({ uri, name, mimeType }: PickedFile): Promise<Blob> {
+  return Promise.resolve({ uri, name, type: mimeType } as unknown as Blob);
+}

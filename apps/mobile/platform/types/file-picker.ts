@@ -1,0 +1,14 @@
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  sizeBytes: number;
+}
+
+/** Each answers `null` when the user backs out. */
+export interface FilePicker {
+  takePhoto: () => Promise<PickedFile | null | 'denied'>;
+  chooseFile: () => Promise<PickedFile | null>;
+  /** Where the photo library is kept apart from files, as on a phone. */
+  choosePhoto?: () => Promise<PickedFile | null>;
+}

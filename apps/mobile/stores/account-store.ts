@@ -1,0 +1,40 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { accountStorage } from '@/lib/account-storage';
+import { accountIdOf, currentAccountId, useSession } from './session';
+
+/** `restored` turns true once the saved state has been read. Wait for it before copying the state into a form. */
+type Restorable<State> = State & { restored: boolean };
+
+/**
+ * A persisted store that always holds the current account's state. Signing out wipes it, and an expired
+ * session keeps it for that account's return. Raising `version` discards what older releases saved.
+ */
+export function createAccountStore<State extends object>(
+  name: string,
+  version: number,
+  initial: State,
+): UseBoundStore<StoreApi<Restorable<State>>> {
+  const blank: Restorable<State> = { ...initial, restored: false };
+  const currentStorage = () => createJSONStorage<Restorable<State>>(() => accountStorage(currentAccountId()));
+
+  const store = create<Restorable<State>>()(
+    persist(() => blank, {
+      name,
+      version,
+      storage: currentStorage(),
+      migrate: () => blank,
+      merge: (saved) => ({ ...initial, ...(saved as Partial<State> | undefined), restored: true }),
+    }),
+  );
+
+  useSession.subscribe((session, before) => {
+    if (accountIdOf(session) === accountIdOf(before)) return;
+    // Emptied while still on the last account's storage, which takes no more writes.
+    store.setState(blank, true);
+    store.persist.setOptions({ storage: currentStorage() });
+    void store.persist.rehydrate();
+  });
+
+  return store;
+}
