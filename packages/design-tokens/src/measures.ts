@@ -40,6 +40,7 @@ export const widths = {
   sideMenu: 236,
   card: 220,
   tile: 150,
+  fact: 130,
   smallTile: 100,
 } as const;
 

@@ -18,6 +18,7 @@ export const typeScale = {
   total: { fontWeight: fontWeights.bold, fontSize: 28, lineHeight: 36 },
   amount: { fontWeight: fontWeights.bold, fontSize: 20, lineHeight: 26 },
   bar: { fontWeight: fontWeights.strong, fontSize: 18, lineHeight: 24 },
+  price: { fontWeight: fontWeights.bold, fontSize: 16, lineHeight: 23 },
   body: { fontSize: 16, lineHeight: 23 },
   label: { fontWeight: fontWeights.strong, fontSize: 14, lineHeight: 20 },
   small: { fontSize: 14, lineHeight: 20 },

@@ -15,6 +15,8 @@ export const kit = {
   rupiah: 'Rp',
   notAnAmount: 'Write whole rupiah, such as 1.250.000',
   notANumber: 'Write a whole number',
+  copied: 'Copied. Paste it in a message.',
+  notShared: 'This could not be shared',
   loading: 'Loading',
   retry: 'Try again',
   slow: { title: 'This is taking a while', body: 'The connection seems slow. You can wait, or try again.' },

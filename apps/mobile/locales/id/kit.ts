@@ -17,6 +17,8 @@ export const kit: typeof en = {
   rupiah: 'Rp',
   notAnAmount: 'Tulis rupiah tanpa sen, misalnya 1.250.000',
   notANumber: 'Tulis angka bulat',
+  copied: 'Tersalin. Tempelkan di pesan Anda.',
+  notShared: 'Gagal dibagikan',
   loading: 'Memuat',
   retry: 'Coba lagi',
   slow: { title: 'Lebih lama dari biasanya', body: 'Koneksi sepertinya lambat. Tunggu sebentar, atau coba lagi.' },

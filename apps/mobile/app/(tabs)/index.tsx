@@ -1,0 +1,25 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CategoryTiles } from '@/components/home/CategoryTiles';
+import { Greeting } from '@/components/home/Greeting';
+import { HomeHero } from '@/components/home/HomeHero';
+import { LeavingSoon } from '@/components/home/LeavingSoon';
+import { TabPage } from '@/components/shell/TabPage';
+
+export default function HomeScreen(): ReactElement {
+  const { t } = useTranslation('shell');
+  const queryClient = useQueryClient();
+  return (
+    <TabPage
+      brand
+      title={t('appName')}
+      hero={<HomeHero />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <Greeting />
+      <CategoryTiles />
+      <LeavingSoon />
+    </TabPage>
+  );
+}

@@ -1,0 +1,69 @@
+import { widths } from '@sesafar/design-tokens';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/catalog/OfferingCard';
+import { PartnerProfile } from '@/components/offering/PartnerProfile';
+import { NoReviews, ReviewCard } from '@/components/offering/Reviews';
+import { EmptyState, Loaded, Page, PagedList, Segments } from '@/components/ui';
+import { useOfferings, usePartnerPage, usePartnerReviews } from '@/hooks/use-catalog';
+
+interface ListProps {
+  partnerId: string;
+  header: ReactNode;
+}
+
+function PartnerOfferings({ partnerId, header }: ListProps): ReactElement {
+  const { t } = useTranslation('trust');
+  return (
+    <PagedList
+      query={useOfferings({ partnerId })}
+      header={header}
+      minItemWidth={useCardWidth()}
+      skeleton={<OfferingCardsSkeleton count={4} />}
+      empty={<EmptyState icon="storefront-outline" title={t('noOfferings')} />}
+      renderItem={(offering) => <OfferingCard offering={offering} />}
+    />
+  );
+}
+
+function PartnerReviews({ partnerId, header }: ListProps): ReactElement {
+  return (
+    <PagedList
+      query={usePartnerReviews(partnerId)}
+      header={header}
+      minItemWidth={widths.listPane}
+      empty={<NoReviews />}
+      renderItem={(review) => <ReviewCard withOffering review={review} />}
+    />
+  );
+}
+
+export default function PartnerScreen(): ReactElement {
+  const { t } = useTranslation(['trust', 'offering']);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [shown, setShown] = useState('offerings');
+  const List = shown === 'offerings' ? PartnerOfferings : PartnerReviews;
+  const page = { title: t('partner'), back: '/services', width: 'wide' } as const;
+  const lists = [
+    { value: 'offerings', label: t('offerings') },
+    { value: 'reviews', label: t('offering:reviews.title') },
+  ];
+  return (
+    <Loaded query={usePartnerPage(id)} page={page}>
+      {(partner) => (
+        <Page {...page} scroll={false}>
+          <List
+            partnerId={id}
+            header={
+              <>
+                <PartnerProfile partner={partner} />
+                <Segments label={partner.companyName} options={lists} value={shown} onChange={setShown} />
+              </>
+            }
+          />
+        </Page>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,19 @@
+import type { OfferingCard as Listed } from '@sesafar/contract';
+import { space, widths } from '@sesafar/design-tokens';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Grid, Rail, useColumns, useWide } from '@/components/ui';
+import { OfferingCard } from './OfferingCard';
+
+/** One row of cards: swiped on a phone, and as many as fit on a desk. */
+export function OfferingRail({ offerings }: { offerings: readonly Listed[] }): ReactElement {
+  const wide = useWide();
+  const { columns, onLayout } = useColumns(widths.card, space.md);
+  const cards = offerings.map((offering) => <OfferingCard key={offering.id} offering={offering} />);
+  if (!wide) return <Rail>{cards}</Rail>;
+  return (
+    <View onLayout={onLayout}>
+      <Grid minItemWidth={widths.card}>{cards.slice(0, columns)}</Grid>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { catalogSorts } from '@sesafar/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ChipRow, ChoiceSheet, Column, RemovableChip, Row, Text } from '@/components/ui';
+import type { CatalogControls } from '@/hooks/use-catalog-view';
+import { unset } from '@/lib/catalog-link';
+import { activeFilters } from '@/lib/filter-labels';
+
+/** The filters in force, how many offerings pass them, and their order. */
+export function ResultsBar({ view, change, total }: CatalogControls & { total: number | undefined }): ReactElement {
+  const { t } = useTranslation('catalog');
+  const [sorting, setSorting] = useState(false);
+  const filters = activeFilters(view);
+  const sortName = t(`sorts.${view.sort}`);
+  return (
+    <Column gap="none">
+      {filters.length > 0 && (
+        <ChipRow scroll>
+          {filters.map(({ label, names }) => (
+            <RemovableChip key={names.join()} label={label} onRemove={() => change(unset(names))} />
+          ))}
+        </ChipRow>
+      )}
+      <Row justify="between" wrap>
+        <Text variant="small" tone="muted" aria-live="polite">
+          {total === undefined ? '' : t('count', { count: total })}
+        </Text>
+        <Button
+          variant="plain"
+          icon="swap-vertical"
+          label={sortName}
+          accessibilityLabel={`${t('sortBy')}: ${sortName}`}
+          onPress={() => setSorting(true)}
+        />
+      </Row>
+      <ChoiceSheet
+        visible={sorting}
+        onClose={() => setSorting(false)}
+        label={t('sortBy')}
+        options={catalogSorts.map((value) => ({ value, label: t(`sorts.${value}`) }))}
+        value={view.sort}
+        onChange={(sort) => change({ sort })}
+      />
+    </Column>
+  );
+}

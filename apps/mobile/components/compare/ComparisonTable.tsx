@@ -1,0 +1,111 @@
+import type { Offering } from '@sesafar/contract';
+import { space, widths } from '@sesafar/design-tokens';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { OfferingPicture } from '@/components/catalog/OfferingPicture';
+import {
+  Column,
+  ContentWidth,
+  Divider,
+  Row,
+  SwitchRow,
+  Tag,
+  Text,
+  Touchable,
+  useEnlargement,
+  useLargeText,
+  useWide,
+} from '@/components/ui';
+import { compare, type ComparedRow } from '@/lib/comparison';
+
+function FactRows({ row: { label, cells, differs }, dense }: { row: ComparedRow; dense: boolean }): ReactElement {
+  const { t } = useTranslation(['saved', 'facts']);
+  const variant = dense ? 'caption' : 'small';
+  return (
+    <Column gap="none" role="group" aria-label={label} ground={differs ? 'pale' : 'white'}>
+      <Column gap="xs" paddingX="lg" paddingY="md">
+        <Row wrap>
+          <Text variant="tile">{label}</Text>
+          {differs && <Tag tone="waiting" label={t('differs')} />}
+        </Row>
+        <Row align="start">
+          {cells.map((lines, column) => (
+            <Column key={column} grow gap="xs">
+              {lines.length === 0 && (
+                <Text variant={variant} tone="muted">
+                  {t('facts:notStated')}
+                </Text>
+              )}
+              {lines.map((line, index) => (
+                <Text key={index} variant={variant} strong={differs && cells.some((other) => !other.includes(line))}>
+                  {line}
+                </Text>
+              ))}
+            </Column>
+          ))}
+        </Row>
+      </Column>
+      <Divider />
+    </Column>
+  );
+}
+
+/** The titles stay in view. With enlarged text the table scrolls sideways too. */
+export function ComparisonTable({ offerings }: { offerings: readonly Offering[] }): ReactElement {
+  const { t } = useTranslation('saved');
+  const [onlyDifferences, setOnlyDifferences] = useState(false);
+  const wide = useWide();
+  const largeText = useLargeText();
+  const leastWidth = offerings.length * (widths.smallTile * useEnlargement() + space.sm) + 2 * space.lg;
+  const width = Math.max(useWindowDimensions().width, leastWidth);
+  const rows = compare(offerings).filter((row) => row.differs || !onlyDifferences);
+  const dense = !wide && offerings.length > 2;
+
+  return (
+    <ScrollView horizontal bounces={false}>
+      <ScrollView stickyHeaderIndices={largeText ? [] : [1]} style={{ width }}>
+        <ContentWidth paddingX="lg" gap="none">
+          <SwitchRow label={t('onlyDifferences')} value={onlyDifferences} onChange={setOnlyDifferences} />
+          <Row>
+            {offerings.map(({ id, category, photos, placeholders }) => (
+              <Column key={id} grow>
+                <OfferingPicture
+                  offeringId={id}
+                  category={category}
+                  photo={photos[0]}
+                  placeholder={placeholders[0]}
+                  aspectRatio={wide ? 5 / 2 : 3 / 2}
+                />
+              </Column>
+            ))}
+          </Row>
+        </ContentWidth>
+        <Column gap="none" ground="paper">
+          <ContentWidth gap="none">
+            <Row align="stretch" paddingX="lg">
+              {offerings.map(({ id, title }) => (
+                <Column key={id} grow>
+                  <Touchable onPress={() => router.push(`/offerings/${id}`)}>
+                    <Column paddingY="md">
+                      <Text variant={dense ? 'caption' : 'label'} strong underline>
+                        {title}
+                      </Text>
+                    </Column>
+                  </Touchable>
+                </Column>
+              ))}
+            </Row>
+            <Divider strong />
+          </ContentWidth>
+        </Column>
+        <ContentWidth gap="none">
+          {rows.map((row) => (
+            <FactRows key={row.label} row={row} dense={dense} />
+          ))}
+        </ContentWidth>
+      </ScrollView>
+    </ScrollView>
+  );
+}

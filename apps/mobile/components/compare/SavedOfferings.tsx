@@ -1,0 +1,83 @@
+import type { OfferingCard as Listed } from '@sesafar/contract';
+import { categories, type Category } from '@sesafar/rules';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/catalog/OfferingCard';
+import { SaveButton } from '@/components/catalog/SaveButton';
+import { Button, Chip, ChoiceChips, EmptyState, Page, PagedList, Row, Text, toast } from '@/components/ui';
+import { useSavedOfferings } from '@/hooks/use-saved-offerings';
+import { comparisonLink, MOST_COMPARED } from '@/lib/comparison';
+
+/** One category at a time, since only offerings of one kind can be compared. */
+export function SavedOfferings(): ReactElement {
+  const { t } = useTranslation(['saved', 'catalog']);
+  const query = useSavedOfferings();
+  const cardWidth = useCardWidth();
+  const [wanted, setWanted] = useState<Category>();
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+
+  const saved = query.data?.items ?? [];
+  const present = categories.filter((kind) => saved.some((offering) => offering.category === kind));
+  const category = present.find((kind) => kind === wanted) ?? saved[0]?.category;
+  const items = saved.filter((offering) => offering.category === category);
+  const ticked = items.map(({ id }) => id).filter((id) => tickedIds.includes(id));
+
+  function tick({ id }: Listed): void {
+    if (ticked.includes(id)) setTickedIds(ticked.filter((other) => other !== id));
+    else if (ticked.length < MOST_COMPARED) setTickedIds([...ticked, id]);
+    else toast(t('compareLimit'));
+  }
+
+  const band = present.length > 1 && (
+    <ChoiceChips
+      label={t('catalog:category')}
+      options={present.map((value) => ({ value, label: t(`catalog:categories.${value}`) }))}
+      value={category}
+      onChange={setWanted}
+    />
+  );
+  const footer =
+    ticked.length > 1 ? (
+      <Button
+        icon="git-compare-outline"
+        label={t('compareChosen', { count: ticked.length })}
+        onPress={() => router.push(comparisonLink(ticked))}
+      />
+    ) : (
+      items.length > 1 && (
+        <Text variant="small" align="center">
+          {t('compareHint')}
+        </Text>
+      )
+    );
+
+  return (
+    <Page title={t('title')} back="/services" width="wide" scroll={false} query={query} band={band} footer={footer}>
+      <PagedList
+        query={{ ...query, data: query.data && { items } }}
+        minItemWidth={cardWidth}
+        skeleton={<OfferingCardsSkeleton count={4} />}
+        empty={
+          <EmptyState
+            icon="heart-outline"
+            title={t('empty.title')}
+            body={t('empty.body')}
+            action={{ label: t('empty.action'), onPress: () => router.dismissTo('/services') }}
+          />
+        }
+        renderItem={(offering) => (
+          <>
+            <OfferingCard offering={offering} />
+            <Row gap="none" justify="between" role="group" aria-label={offering.title}>
+              {items.length > 1 && (
+                <Chip label={t('compare')} selected={ticked.includes(offering.id)} onPress={() => tick(offering)} />
+              )}
+              <SaveButton key={offering.id} offeringId={offering.id} />
+            </Row>
+          </>
+        )}
+      />
+    </Page>
+  );
+}

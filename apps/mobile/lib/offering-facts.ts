@@ -1,0 +1,90 @@
+import type { Offering, Stay } from '@sesafar/contract';
+import { type Category, cities } from '@sesafar/rules';
+import type { IconName } from '@/components/ui';
+import type { facts as words } from '@/locales/en/facts';
+import { dotted, formatDistance } from './figures';
+import { i18n } from './i18n';
+
+export interface FactLine {
+  name: keyof typeof words.names;
+  icon: IconName;
+  /** Empty where the partner has not said. */
+  lines: string[];
+}
+
+type Described = Pick<Offering, 'category' | 'facts' | 'distanceMetres'>;
+type Stated = [FactLine['name'], IconName, string | string[] | undefined];
+
+const t = i18n.getFixedT(null, 'facts');
+
+function counted(
+  unit: 'days' | 'nights' | 'hours' | 'beds' | 'stars' | 'people',
+  count: number | undefined,
+): string | undefined {
+  return count === undefined ? undefined : t(unit, { count });
+}
+
+export function describeFlag(
+  name: 'directFlight' | 'visaIncluded' | 'multipleEntry',
+  flag: boolean | undefined,
+): string | undefined {
+  return flag === undefined ? undefined : t(`${name}.${flag ? 'true' : 'false'}`);
+}
+
+function describeStay({ hotelName, stars, distanceMetres, nights }: Stay): string[] {
+  const distance = distanceMetres !== undefined && formatDistance(distanceMetres);
+  return [hotelName ?? '', dotted(counted('stars', stars), distance, counted('nights', nights))];
+}
+
+const factsOf: Record<Category, (offering: Described) => Stated[]> = {
+  package: ({ facts }) => [
+    ['days', 'time', counted('days', facts.days)],
+    ['departureCity', 'location', facts.departureCity],
+    ['flight', 'airplane', dotted(facts.airline, describeFlag('directFlight', facts.directFlight))],
+    ['visa', 'document-text', describeFlag('visaIncluded', facts.visaIncluded)],
+    ...cities.map((city): Stated => [
+      city,
+      'bed',
+      facts.stays?.filter((stay) => stay.city === city).flatMap(describeStay),
+    ]),
+    ['roomSharing', 'people', facts.roomSharing && t(`roomSharings.${facts.roomSharing}`)],
+    ['meals', 'restaurant', facts.meals && t(`mealPlans.${facts.meals}`)],
+  ],
+  visa: ({ facts }) => [
+    ['visaKind', 'document-text', facts.visaKind && t(`visaKinds.${facts.visaKind}`)],
+    ['processingDays', 'time', counted('days', facts.processingDays)],
+    ['validityDays', 'calendar', counted('days', facts.validityDays)],
+    ['multipleEntry', 'enter', describeFlag('multipleEntry', facts.multipleEntry)],
+  ],
+  hotel: ({ facts, distanceMetres }) => [
+    ['stars', 'star', counted('stars', facts.stars)],
+    ['distance', 'walk', distanceMetres === null ? undefined : formatDistance(distanceMetres)],
+    ['beds', 'bed', counted('beds', facts.beds)],
+    ['meals', 'restaurant', facts.meals && t(`mealPlans.${facts.meals}`)],
+    ['amenities', 'sparkles', facts.amenities?.map((amenity) => t(`amenities.${amenity}`))],
+  ],
+  transport: ({ facts }) => [
+    ['routeFrom', 'navigate', facts.routeFrom],
+    ['routeTo', 'location', facts.routeTo],
+    ['vehicle', facts.vehicle === 'train' ? 'train' : 'bus', facts.vehicle && t(`vehicles.${facts.vehicle}`)],
+    ['capacity', 'people', counted('people', facts.capacity)],
+  ],
+  guide: ({ facts }) => [
+    ['languages', 'chatbubbles', facts.languages?.map((language) => t(`guideLanguages.${language}`)).join(', ')],
+    ['groupSize', 'people', counted('people', facts.groupSize)],
+    ['hours', 'time', counted('hours', facts.hours)],
+  ],
+  extra: ({ facts }) => [
+    ['handover', 'cube', facts.handover && t(`handovers.${facts.handover}`)],
+    ['contents', 'bag-handle', facts.contents],
+  ],
+};
+
+/** Every fact of the offering's category in words, stated or not, always in the same order. */
+export function describeFacts(offering: Described): FactLine[] {
+  return factsOf[offering.category](offering).map(([name, icon, value = []]) => ({
+    name,
+    icon,
+    lines: [value].flat().filter(Boolean),
+  }));
+}

@@ -1,0 +1,17 @@
+import type { Position } from '@sesafar/rules';
+import { Linking, Platform } from 'react-native';
+import { toast } from '@/components/ui';
+import { i18n } from './i18n';
+
+/** Drops a named pin in the device's own maps app, or in a new tab of a browser. */
+export function openInMaps({ lat, lng }: Position, name: string): void {
+  const point = `${lat},${lng}`;
+  // Android ends the label at the first bracket, which encodeURIComponent leaves as it is.
+  const label = encodeURIComponent(name.replace(/[()]/g, ''));
+  const link = Platform.select({
+    android: `geo:${point}?q=${point}(${label})`,
+    ios: `https://maps.apple.com/?ll=${point}&q=${label}`,
+    default: `https://www.google.com/maps/search/?api=1&query=${point}`,
+  });
+  Linking.openURL(link).catch(() => toast(i18n.t('location.noMapsApp', { ns: 'offering' }), { tone: 'wrong' }));
+}

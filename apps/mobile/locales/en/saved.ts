@@ -1,0 +1,23 @@
+export const saved = {
+  title: 'Saved offerings',
+  save: 'Save',
+  unsave: 'Remove from saved',
+  added: 'Saved to your list',
+  removed: 'Removed from saved',
+  view: 'View',
+  undo: 'Undo',
+  empty: {
+    title: 'Nothing saved yet',
+    body: 'Tap the heart on an offering to keep it here, then compare up to three.',
+    action: 'Browse services',
+  },
+  compare: 'Compare',
+  compareHint: 'Choose two or three to see them side by side.',
+  compareChosen: 'Compare {{count}} offerings',
+  compareLimit: 'Three at most. Untick one first.',
+  differs: 'Differs',
+  onlyDifferences: 'Show only the differences',
+  noDocuments: 'None',
+  rows: { price: 'Price', city: 'City', nextDate: 'Next date' },
+  cannotCompare: { title: 'Nothing to compare', body: 'Choose two or three offerings of one category.' },
+};

@@ -1,0 +1,28 @@
+export const trust = {
+  partner: 'Partner',
+  licenceChecked: 'Licence checked',
+  notSelling: 'Not selling on Sesafar now',
+  licenceNo: 'Licence number',
+  checkedOn: 'Checked by our team',
+  completedOrders: 'Completed orders',
+  rating: 'Rating',
+  offerings: 'Offerings',
+  noOfferings: 'Nothing on sale now',
+  fiveChecks: {
+    title: '5 Pasti',
+    hint: 'The ministry asks you to be sure of five things. This is what the partner has stated.',
+    names: {
+      licence: 'Licence',
+      flight: 'Flight and schedule',
+      price: 'Price and contents',
+      hotel: 'Hotel',
+      visa: 'Visa',
+    },
+    licence: '{{licenceNo}}, checked on {{date}}',
+    airlineNotStated: 'Airline not stated',
+    datesNotStated: 'Dates not stated',
+    contents_one: '{{count}} inclusion listed',
+    contents_other: '{{count}} inclusions listed',
+    contentsNotStated: 'Contents not stated',
+  },
+};

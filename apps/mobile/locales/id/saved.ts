@@ -1,0 +1,25 @@
+import type { saved as en } from '../en/saved';
+
+export const saved: typeof en = {
+  title: 'Layanan tersimpan',
+  save: 'Simpan',
+  unsave: 'Hapus dari simpanan',
+  added: 'Masuk ke simpanan Anda',
+  removed: 'Dihapus dari simpanan',
+  view: 'Lihat',
+  undo: 'Urungkan',
+  empty: {
+    title: 'Belum ada yang disimpan',
+    body: 'Ketuk ikon hati pada layanan untuk menyimpannya, lalu bandingkan hingga tiga sekaligus.',
+    action: 'Lihat layanan',
+  },
+  compare: 'Bandingkan',
+  compareHint: 'Pilih dua atau tiga untuk dilihat berdampingan.',
+  compareChosen: 'Bandingkan {{count}} layanan',
+  compareLimit: 'Paling banyak tiga. Lepas salah satu dulu.',
+  differs: 'Berbeda',
+  onlyDifferences: 'Tampilkan yang berbeda saja',
+  noDocuments: 'Tidak ada',
+  rows: { price: 'Harga', city: 'Kota', nextDate: 'Jadwal terdekat' },
+  cannotCompare: { title: 'Belum ada yang dibandingkan', body: 'Pilih dua atau tiga layanan dari kategori yang sama.' },
+};
