@@ -30,6 +30,13 @@ export function appConfig(folder: string): ExpoConfig {
       ['expo-router', { sitemap: false }],
       ['expo-splash-screen', { image: image('splash'), imageWidth: 200, backgroundColor: colors.olive }],
       ['expo-localization', { supportedLocales: ['id', 'en'] }],
+      [
+        'react-native-maps',
+        {
+          androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_MAPS_ANDROID_KEY,
+          iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_MAPS_IOS_KEY,
+        },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-image-picker',

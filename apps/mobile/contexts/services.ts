@@ -2,9 +2,11 @@ import type { ApiClient } from '@sesafar/contract';
 import { createContext, use, type ComponentType } from 'react';
 import type { DatePickerProps } from '@/platform/types/date-picker';
 import type { FilePicker } from '@/platform/types/file-picker';
+import type { HotelMapProps } from '@/platform/types/hotel-map';
 import type { Network } from '@/platform/types/network';
 import type { NotificationChannel } from '@/platform/types/notification-channel';
 import type { ServerLink } from '@/platform/types/server-link';
+import type { ShareText } from '@/platform/types/share-text';
 import type { TokenStore } from '@/platform/types/token-store';
 import type { WelcomeFooterProps } from '@/platform/types/welcome-footer';
 
@@ -15,7 +17,10 @@ export interface AppServices {
   tokenStore: TokenStore;
   network: Network;
   filePicker: FilePicker;
+  shareText: ShareText;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Only on a phone whose build has a Google Maps key. */
+  HotelMap?: ComponentType<HotelMapProps>;
   /** Called once for each signed-in account. */
   createNotificationChannel?: (api: ApiClient) => NotificationChannel;
   /** Drawn under the sign-in form. */

@@ -3,6 +3,7 @@ import { createServerLink } from '../server-link';
 import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
 import { network } from './network';
+import { shareText } from './share-text';
 import { tokenStore } from './token-store';
 
 export function browserServices(apiUrl: string): AppServices {
@@ -12,6 +13,7 @@ export function browserServices(apiUrl: string): AppServices {
     tokenStore,
     network,
     filePicker,
+    shareText,
     DatePicker,
   };
 }

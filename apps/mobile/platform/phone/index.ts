@@ -1,17 +1,25 @@
+import { Platform } from 'react-native';
 import type { AppServices } from '@/contexts/services';
 import { createServerLink } from '../server-link';
 import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
+import { HotelMap } from './HotelMap';
 import { network } from './network';
+import { createShareText } from './share-text';
 import { tokenStore } from './token-store';
 
 export function phoneServices(apiUrl: string): AppServices {
+  const mapsKey: unknown =
+    Platform.OS === 'ios' ? process.env.EXPO_PUBLIC_MAPS_IOS_KEY : process.env.EXPO_PUBLIC_MAPS_ANDROID_KEY;
   return {
     apiUrl,
     serverLink: createServerLink(apiUrl, readFile),
     tokenStore,
     network,
     filePicker,
+    shareText: createShareText(apiUrl),
     DatePicker,
+    // Google's map crashes the app when it has no key.
+    HotelMap: mapsKey ? HotelMap : undefined,
   };
 }

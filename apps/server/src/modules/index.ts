@@ -3,22 +3,34 @@ import type { Job } from '../jobs/job';
 import { authJobs } from './auth/jobs';
 import { authHandlers } from './auth/routes';
 import { catalogHandlers } from './catalog/routes';
+import { documentsHandlers } from './documents/routes';
+import { familyJobs } from './family/jobs';
+import { familyHandlers } from './family/routes';
 import { filesJobs } from './files/jobs';
 import { filesHandlers } from './files/routes';
 import { healthHandlers } from './health/routes';
 import { notificationsJobs } from './notifications/jobs';
 import { notificationsHandlers } from './notifications/routes';
+import { ordersJobs } from './orders/jobs';
+import { ordersHandlers } from './orders/routes';
 import { partnersHandlers } from './partners/routes';
+import { paymentsHandlers } from './payments/routes';
 import { peopleHandlers } from './people/routes';
+import { walletHandlers } from './wallet/routes';
 
 export const handlers: Handlers = {
   ...authHandlers,
   ...catalogHandlers,
+  ...documentsHandlers,
+  ...familyHandlers,
   ...filesHandlers,
   ...healthHandlers,
   ...notificationsHandlers,
+  ...ordersHandlers,
   ...partnersHandlers,
+  ...paymentsHandlers,
   ...peopleHandlers,
+  ...walletHandlers,
 };
 
-export const jobs: Job[] = [...authJobs, ...filesJobs, ...notificationsJobs];
+export const jobs: Job[] = [...authJobs, ...familyJobs, ...filesJobs, ...notificationsJobs, ...ordersJobs];

@@ -1,2 +1,6 @@
+export * from './documents';
+export * from './family';
 export * from './mail';
+export * from './money';
+export * from './orders';
 export * from './partners';
