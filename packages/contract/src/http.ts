@@ -14,8 +14,8 @@ export interface HttpOptions extends CallOptions {
 }
 
 /** Puts an input into the route's path and query, and gives back what is left for the body. */
-function place(route: Route, input: object = {}): { path: string; body?: Record<string, unknown> } {
-  const fields = new Map(Object.entries(input).filter(([, value]) => value !== undefined));
+function place(route: Route, input: unknown): { path: string; body?: Record<string, unknown> } {
+  const fields = new Map(Object.entries(input ?? {}).filter(([, value]) => value !== undefined));
   const path = route.path.replace(/:(\w+)/g, (_, name: string) => {
     const value = String(fields.get(name));
     fields.delete(name);
@@ -62,7 +62,10 @@ export async function sendOverHttp<Name extends RouteName>(
   const route: Route = routes[name];
   const { path, body: fields } = place(route, input);
   const body = encode(route, fields);
-  const headers = { ...requestHeaders(options), ...(typeof body === 'string' && { 'Content-Type': 'application/json' }) };
+  const headers = {
+    ...requestHeaders(options),
+    ...(typeof body === 'string' && { 'Content-Type': 'application/json' }),
+  };
   const response = await fetch(baseUrl + path, { method: route.method, headers, body, signal: options.signal });
   const serverTime = response.headers.get(SERVER_TIME_HEADER);
   // A file may come from a cache, with the time at which it was first sent.

@@ -4,7 +4,7 @@ export interface Position {
 }
 
 export const KAABA: Position = { lat: 21.4225, lng: 39.8262 };
-export const PROPHETS_MOSQUE: Position = { lat: 24.4672, lng: 39.6111 };
+export const PROPHETS_MOSQUE: Position = { lat: 24.4683, lng: 39.6108 };
 
 const EARTH_RADIUS_METRES = 6_371_008.8;
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;

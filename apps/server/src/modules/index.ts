@@ -1,5 +1,6 @@
 import type { Handlers } from '../http/handler';
 import type { Job } from '../jobs/job';
+import { accountsHandlers } from './accounts/routes';
 import { authJobs } from './auth/jobs';
 import { authHandlers } from './auth/routes';
 import { catalogHandlers } from './catalog/routes';
@@ -19,6 +20,7 @@ import { peopleHandlers } from './people/routes';
 import { walletHandlers } from './wallet/routes';
 
 export const handlers: Handlers = {
+  ...accountsHandlers,
   ...authHandlers,
   ...catalogHandlers,
   ...documentsHandlers,

@@ -1,30 +1,28 @@
 import { z } from 'zod';
-import { languages } from '@sesafar/rules';
-import { id, pageOf, pageQuery } from '../fields';
-import { personalDetails, traveller, travellerDetails, user } from '../people';
+import { byId, optionalText } from '../fields';
+import { partner } from '../partners';
+import { user } from '../people';
 import type { RouteTable } from '../route';
 
 export const accountsRoutes = {
-  getMe: { method: 'GET', path: '/me', summary: 'The signed-in user', access: 'user', output: user },
-  updateMe: {
-    method: 'PATCH', path: '/me', summary: 'Changes personal details or the language of notices', access: 'user',
-    input: personalDetails.extend({ language: z.enum(languages) }).partial(),
+  updateUser: {
+    method: 'PATCH',
+    path: '/admin/users/:id',
+    summary: "Suspends or restores an account, a partner's included, or switches its wallet",
+    access: 'admin',
+    input: byId.extend({
+      walletEnabled: z.boolean().optional(),
+      status: z.enum(['active', 'suspended']).optional(),
+      note: optionalText(1000).default(''),
+    }),
     output: user,
   },
-  listTravellers: {
-    method: 'GET', path: '/travellers', summary: 'The user, then the travellers in their care', access: 'booker',
-    input: pageQuery,
-    output: pageOf(traveller),
-  },
-  addTraveller: {
-    method: 'POST', path: '/travellers', summary: "Adds a traveller to the user's care", access: 'booker',
-    input: travellerDetails,
-    output: traveller,
-    creates: true,
-  },
-  updateTraveller: {
-    method: 'PATCH', path: '/travellers/:id', summary: "Changes a traveller's details", access: 'booker',
-    input: travellerDetails.partial().extend({ id }),
-    output: traveller,
+  suspendPartner: {
+    method: 'POST',
+    path: '/admin/partners/:id/suspend',
+    summary: "Hides a partner's offerings, cancels their unpaid holds and rejects their paid orders",
+    access: 'admin',
+    input: byId.extend({ note: optionalText(1000).default('') }),
+    output: partner,
   },
 } as const satisfies RouteTable;

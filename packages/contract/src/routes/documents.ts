@@ -1,17 +1,26 @@
 import { z } from 'zod';
-import { documentTypes } from '@sesafar/rules';
+import { documentStates, documentTypes } from '@sesafar/rules';
 import { passportNo, travelDocument } from '../documents';
 import { byId, calendarDate, id, pageOf, pageQuery, problem, text } from '../fields';
 import type { RouteTable } from '../route';
 
+/** With `seenState`, a decision that another admin made meanwhile is not overturned. */
+const decision = byId.extend({ seenState: z.enum(documentStates).optional() });
+
 export const documentsRoutes = {
   listDocuments: {
-    method: 'GET', path: '/documents', summary: 'The current documents of the user and of those in their care', access: 'booker',
+    method: 'GET',
+    path: '/documents',
+    summary: 'The current documents of the user and of those in their care',
+    access: 'booker',
     input: pageQuery.extend({ travellerId: id.optional() }),
     output: pageOf(travelDocument),
   },
   addDocument: {
-    method: 'POST', path: '/documents', summary: 'Files a document. Any type but `other` replaces the one before', access: 'booker',
+    method: 'POST',
+    path: '/documents',
+    summary: 'Files a document. Any type but `other` replaces the one before',
+    access: 'booker',
     input: z
       .object({
         type: z.enum(documentTypes),
@@ -26,17 +35,26 @@ export const documentsRoutes = {
     creates: true,
   },
   deleteDocument: {
-    method: 'DELETE', path: '/documents/:id', summary: 'Deletes a document and its file. `document_in_use` names the order that needs it', access: 'booker',
+    method: 'DELETE',
+    path: '/documents/:id',
+    summary: 'Deletes a document and its file. `document_in_use` names the order that needs it',
+    access: 'booker',
     input: byId,
   },
   verifyDocument: {
-    method: 'POST', path: '/admin/documents/:id/verify', summary: 'Verifies this version of a document, correcting its expiry if need be', access: 'admin',
-    input: byId.extend({ expiryDate: calendarDate.optional() }),
+    method: 'POST',
+    path: '/admin/documents/:id/verify',
+    summary: 'Verifies this version of a document, correcting its expiry if need be',
+    access: 'admin',
+    input: decision.extend({ expiryDate: calendarDate.optional() }),
     output: travelDocument,
   },
   rejectDocument: {
-    method: 'POST', path: '/admin/documents/:id/reject', summary: 'Rejects this version of a document', access: 'admin',
-    input: byId.extend({ rejectReason: text(500) }),
+    method: 'POST',
+    path: '/admin/documents/:id/reject',
+    summary: 'Rejects this version of a document',
+    access: 'admin',
+    input: decision.extend({ rejectReason: text(500) }),
     output: travelDocument,
   },
 } as const satisfies RouteTable;

@@ -1,3 +1,4 @@
+import { accountsRoutes } from './accounts';
 import { authRoutes } from './auth';
 import { catalogRoutes } from './catalog';
 import { documentsRoutes } from './documents';
@@ -13,6 +14,7 @@ import { peopleRoutes } from './people';
 import { walletRoutes } from './wallet';
 
 export const routes = {
+  ...accountsRoutes,
   ...authRoutes,
   ...catalogRoutes,
   ...documentsRoutes,

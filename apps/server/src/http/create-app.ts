@@ -1,0 +1,41 @@
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { Refusal, routeNames, routes, SERVER_TIME_HEADER, type Route } from '@sesafar/contract';
+import type { Services } from '../services';
+import { answerErrors } from './answer-errors';
+import { serveRoute } from './serve-route';
+
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+export function createApp(services: Services): Express {
+  const app = express();
+  app.set('trust proxy', services.settings.trustedProxies);
+  app.set('etag', false);
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  // Any origin may call: rights come from the bearer token alone, and a browser never adds that by itself.
+  app.use(
+    cors({
+      exposedHeaders: [SERVER_TIME_HEADER, 'Content-Disposition', 'Retry-After'],
+      maxAge: PREFLIGHT_CACHE_SECONDS,
+    }),
+  );
+  app.use((_request, response, next) => {
+    response.setHeader(SERVER_TIME_HEADER, services.clock.now().getTime());
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+
+  // Fixed paths go first, so that `/orders/:id` does not take `/orders/summary`.
+  const parameters = (route: Route): number => route.path.split(':').length;
+  for (const name of routeNames.toSorted((a, b) => parameters(routes[a]) - parameters(routes[b]))) {
+    const route: Route = routes[name];
+    app[route.method.toLowerCase() as Lowercase<Route['method']>](route.path, serveRoute(services, name));
+  }
+
+  app.use(() => {
+    throw new Refusal('not_found');
+  });
+  app.use(answerErrors(services.log));
+  return app;
+}

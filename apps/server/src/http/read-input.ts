@@ -1,0 +1,54 @@
+import { rm } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import express, { type Request, type Response } from 'express';
+import multer from 'multer';
+import type { z } from 'zod';
+import { invalidField, Refusal, sendsQuery, type Route } from '@sesafar/contract';
+import { MAX_FILE_BYTES } from '@sesafar/rules';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+type Reader = (request: Request, response: Response) => Promise<unknown>;
+
+const anyType = { type: () => true, limit: MAX_BODY_BYTES };
+const readJson: Reader = promisify(express.json(anyType));
+const readText: Reader = promisify(express.text(anyType));
+// The parser gives up on a file as it reaches the limit, so the limit is one byte more than the largest file.
+const limits = { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 1024 };
+const readMultipart: Reader = promisify(
+  multer({ storage: multer.diskStorage({}), limits, defParamCharset: 'utf8' }).single('file'),
+);
+
+async function readFile(request: Request, response: Response): Promise<object> {
+  await readMultipart(request, response).catch((error: unknown) => {
+    if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') throw new Refusal('file_too_large');
+    // An error from a system call is the disk's fault, and not the sender's.
+    throw error instanceof Error && 'syscall' in error
+      ? error
+      : invalidField('file', 'Send one file as multipart form data');
+  });
+  if (request.file && request.file.size > MAX_FILE_BYTES) throw new Refusal('file_too_large');
+  return { file: request.file };
+}
+
+async function readFields(route: Route, request: Request, response: Response): Promise<object | undefined> {
+  if (sendsQuery(route)) return request.query;
+  if (route.body === 'file') return readFile(request, response);
+  await (route.body === 'signed' ? readText : readJson)(request, response);
+  return route.body === 'signed' ? { payload: request.body, headers: request.headers } : request.body;
+}
+
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const { data, error } = schema.safeParse(input);
+  const issue = error?.issues[0];
+  if (issue) throw invalidField(issue.path.join('.') || 'body', issue.message);
+  return data as z.output<Schema>;
+}
+
+export async function readInput(route: Route, request: Request, response: Response): Promise<object | undefined> {
+  return route.input && parseInput(route.input, { ...(await readFields(route, request, response)), ...request.params });
+}
+
+export async function removeUpload({ file }: Request): Promise<void> {
+  if (file) await rm(file.path, { force: true });
+}

@@ -1,0 +1,56 @@
+import { pipeline } from 'node:stream/promises';
+import type { Request, RequestHandler, Response } from 'express';
+import { download, hasAccess, Refusal, routes, successStatus, type Route, type RouteName } from '@sesafar/contract';
+import { languages, type Language } from '@sesafar/rules';
+import { handlers } from '../modules';
+import { recordAdminCall } from '../modules/audit/record-audit';
+import { authenticate } from '../modules/auth/authenticate';
+import type { Services } from '../services';
+import type { Caller, Download, Viewer } from './handler';
+import { withIdempotencyKey } from './idempotency';
+import { readInput, removeUpload } from './read-input';
+
+async function admit(services: Services, route: Route, request: Request): Promise<Viewer | undefined> {
+  if (route.access === 'public') return undefined;
+  const viewer = await authenticate(services, /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1]);
+  if (!hasAccess(route.access, viewer)) throw new Refusal('forbidden');
+  return viewer;
+}
+
+function callerOf(request: Request): Caller {
+  return { address: request.ip ?? '', language: (request.acceptsLanguages(...languages) || languages[0]) as Language };
+}
+
+async function sendDownload(response: Response, { mediaType, body, fileName, immutable }: Download): Promise<void> {
+  if (fileName) response.attachment(fileName);
+  if (immutable) response.setHeader('Cache-Control', 'public, max-age=31536000, immutable');
+  response.type(mediaType);
+  if (Buffer.isBuffer(body)) response.send(body);
+  else await pipeline(body, response);
+}
+
+/** Does for one route all that its entry in the contract says, around its handler. */
+export function serveRoute(services: Services, name: RouteName): RequestHandler {
+  const route: Route = routes[name];
+  const handler = handlers[name] as (services: Services, caller: Caller, input: unknown) => unknown;
+
+  return async (request, response) => {
+    try {
+      const viewer = await admit(services, route, request);
+      const input = await readInput(route, request, response);
+      const key = route.creates && request.get('Idempotency-Key');
+      const scoped =
+        viewer && key
+          ? withIdempotencyKey(services, { userId: viewer.id, route: name, key }, request.file?.size ?? input)
+          : services;
+      const answer = await handler(scoped, { ...callerOf(request), ...viewer }, input);
+      if (viewer?.role === 'admin' && route.method !== 'GET')
+        await recordAdminCall(services, viewer, { name, input, answer });
+
+      if (route.output === download) await sendDownload(response, answer as Download);
+      else response.status(successStatus(route)).json(route.output?.parse(answer));
+    } finally {
+      await removeUpload(request);
+    }
+  };
+}

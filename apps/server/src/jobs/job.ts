@@ -1,0 +1,52 @@
+import { sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { arg, sqlStatement, type Database } from '@sesafar/database';
+import { SECOND_MS } from '@sesafar/rules';
+import type { Services } from '../services';
+
+/** Work that leaves after a commit, through the queue, which retries it until it succeeds. */
+export interface Delivery<Payload> {
+  kind: 'delivery';
+  name: string;
+  run: (services: Services, payload: Payload) => Promise<void>;
+  enqueue: (tx: Database, payload: Payload) => Promise<void>;
+}
+
+/** Work that finds what has fallen due by the clock. Every copy of the server runs it, so it must be safe to repeat. */
+export interface Deadline {
+  kind: 'deadline';
+  run: (services: Services) => Promise<unknown>;
+  everyMs: number;
+}
+
+export type Job = Delivery<never> | Deadline;
+
+const addJob = sqlStatement(sql`select 1 from graphile_worker.add_job(${arg('name')}, ${arg('payload')}::json)`);
+
+export function delivery<Payload>(name: string, run: Delivery<Payload>['run']): Delivery<Payload> {
+  return {
+    kind: 'delivery',
+    name,
+    run,
+    enqueue: async (tx, payload) => void (await addJob(tx, { name, payload: JSON.stringify(payload) })),
+  };
+}
+
+export function deadline(run: Deadline['run'], everyMs = 3 * SECOND_MS): Deadline {
+  return { kind: 'deadline', run, everyMs };
+}
+
+const DUE_AT_ONCE = 4;
+
+/** A few at a time, so that requests still get connections. One that fails is logged and holds up no other. */
+export async function forEachDue<Item>(
+  { log }: Services,
+  due: Item[],
+  handle: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  await pLimit(DUE_AT_ONCE).map(due, (item) =>
+    handle(item).catch((error: unknown) =>
+      log.warn({ error }, 'Something that fell due failed, and will be tried again'),
+    ),
+  );
+}

@@ -1,0 +1,62 @@
+import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
+import pLimit from 'p-limit';
+import type { Services } from '../services';
+import type { Deadline, Delivery, Job } from './job';
+
+const DELIVERIES_AT_ONCE = 4;
+
+function startQueue(services: Services, deliveries: Delivery<never>[]): Promise<Runner> {
+  const tasks = deliveries.map(({ name, run }) => [
+    name,
+    (payload: never) =>
+      run(services, payload).catch((error: unknown) => {
+        services.log.warn({ error, job: name }, 'A delivery failed, and will be tried again');
+        // The queue stores the message of what is thrown, and the original may hold personal data.
+        throw new Error('See the log');
+      }),
+  ]);
+  return run({
+    pgPool: services.db.$client,
+    taskList: Object.fromEntries(tasks),
+    parsedCronItems: [],
+    concurrency: DELIVERIES_AT_ONCE,
+    noHandleSignals: true,
+    logger: new WorkerLogger(() => (_level, message) => services.log.debug(message)),
+  });
+}
+
+function watch(services: Services, deadline: Deadline): { runNow: () => Promise<unknown>; stop: () => Promise<void> } {
+  const inTurn = pLimit(1);
+  const runNow = (): Promise<unknown> =>
+    inTurn(deadline.run, services).catch((error: unknown) =>
+      services.log.error({ error, job: deadline.run.name }, 'A recurring job failed'),
+    );
+  const timer = setInterval(() => inTurn.activeCount === 0 && void runNow(), deadline.everyMs);
+  return {
+    runNow,
+    stop() {
+      clearInterval(timer);
+      return inTurn(() => undefined);
+    },
+  };
+}
+
+export async function startJobs(
+  services: Services,
+  jobs: Job[],
+): Promise<{ runDeadlines: () => Promise<void>; stop: () => Promise<void> }> {
+  const queue = await startQueue(
+    services,
+    jobs.filter((job) => job.kind === 'delivery'),
+  );
+  // Each has a timer of its own, so that a slow gateway cannot make a hold end late.
+  const watches = jobs.filter((job) => job.kind === 'deadline').map((deadline) => watch(services, deadline));
+  return {
+    async runDeadlines() {
+      for (const { runNow } of watches) await runNow();
+    },
+    async stop() {
+      await Promise.all([queue.stop(), ...watches.map(({ stop }) => stop())]);
+    },
+  };
+}

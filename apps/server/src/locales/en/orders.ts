@@ -1,0 +1,52 @@
+import { formatRupiah, HOLD_MINUTES } from '@sesafar/rules';
+import type { Message } from '..';
+
+interface Told {
+  title: string;
+  code: string;
+  totalIdr: number;
+}
+
+export const orders = {
+  headline: {
+    awaiting_payment: 'Awaiting payment',
+    paid: 'Payment received',
+    confirmed: 'Order confirmed',
+    in_progress: 'Order in progress',
+    completed: 'Order completed',
+    cancelled: 'Order cancelled',
+    rejected: 'Order rejected',
+    refunded: 'Refund sent',
+  },
+  toPilgrim: {
+    awaiting_payment: ({ title, code, totalIdr }: Told) =>
+      `${title} (${code}) is held for ${HOLD_MINUTES} minutes. The total is ${formatRupiah(totalIdr)}.`,
+    paid: ({ title, code, totalIdr }: Told) =>
+      `We received ${formatRupiah(totalIdr)} for ${title} (${code}). The partner answers next.`,
+    confirmed: ({ title, code }: Told) => `${title} (${code}) is confirmed. Your voucher is ready.`,
+    in_progress: ({ title, code }: Told) => `${title} (${code}) has begun.`,
+    completed: ({ title, code }: Told) => `${title} (${code}) is complete. Your review helps other pilgrims choose.`,
+    cancelled: ({ title, code }: Told) => `${title} (${code}) is cancelled. Any refund shows on the order.`,
+    rejected: ({ title, code, totalIdr }: Told) =>
+      `${title} (${code}) could not be confirmed. You get all ${formatRupiah(totalIdr)} back.`,
+    refunded: ({ title, code }: Told) => `The refund for ${title} (${code}) has been sent to the one who paid.`,
+  },
+  toOthers: ({ title, code }: Told, pilgrimName: string) => `${title} (${code}), for ${pilgrimName || 'a pilgrim'}.`,
+  note: (note: string) => `Note: ${note}`,
+  paySoon: ({ title, code }: Told, minutes: number): Message => ({
+    title: 'Your hold ends soon',
+    body: `Pay for ${title} (${code}) within ${minutes} min to keep it.`,
+  }),
+  answerSoon: ({ title, code }: Told, hours: number): Message => ({
+    title: 'An order awaits your answer',
+    body: `${title} (${code}) is rejected and refunded unless you answer in under ${hours} h.`,
+  }),
+  cancelDeclined: ({ title, code }: Told, answer: string): Message => ({
+    title: 'Your order stays in place',
+    body: `We could not cancel ${title} (${code}). ${answer}`,
+  }),
+  documentTrouble: ({ title, code }: Told, name: string): Message => ({
+    title: 'An order needs a document',
+    body: `The documents of ${name || 'a traveller'} are no longer complete for ${title} (${code}).`,
+  }),
+};

@@ -1,0 +1,22 @@
+import { formatRupiah } from '@sesafar/rules';
+import type { Words } from '..';
+
+export const money: Words['money'] = {
+  topUp: 'Isi saldo dompet Sesafar',
+  toppedUp: (amountIdr) => ({
+    title: 'Isi saldo berhasil',
+    body: `${formatRupiah(amountIdr)} sudah masuk ke dompet Anda.`,
+  }),
+  strayOwed: (amountIdr) => ({
+    title: 'Pembayaran Anda kami kembalikan',
+    body: `Pembayaran ${formatRupiah(amountIdr)} terlambat, ganda, atau jumlahnya tidak sesuai, sehingga tidak terpakai. Dananya kembali seluruhnya.`,
+  }),
+  straySent: (amountIdr) => ({
+    title: 'Dana dikembalikan',
+    body: `${formatRupiah(amountIdr)} sudah dikirim kembali kepada Anda.`,
+  }),
+  needsAccount: (amountIdr) => ({
+    title: 'Ke rekening mana dana kami kirim?',
+    body: `${formatRupiah(amountIdr)} tidak dapat dikembalikan lewat cara bayar semula. Isi rekening bank di aplikasi, lalu kami transfer.`,
+  }),
+};

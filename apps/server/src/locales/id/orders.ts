@@ -1,0 +1,46 @@
+import { formatRupiah, HOLD_MINUTES } from '@sesafar/rules';
+import type { Words } from '..';
+
+export const orders: Words['orders'] = {
+  headline: {
+    awaiting_payment: 'Menunggu pembayaran',
+    paid: 'Pembayaran diterima',
+    confirmed: 'Pesanan dikonfirmasi',
+    in_progress: 'Pesanan sedang berjalan',
+    completed: 'Pesanan selesai',
+    cancelled: 'Pesanan dibatalkan',
+    rejected: 'Pesanan ditolak',
+    refunded: 'Dana dikembalikan',
+  },
+  toPilgrim: {
+    awaiting_payment: ({ title, code, totalIdr }) =>
+      `${title} (${code}) kami tahan selama ${HOLD_MINUTES} menit. Totalnya ${formatRupiah(totalIdr)}.`,
+    paid: ({ title, code, totalIdr }) =>
+      `Pembayaran ${formatRupiah(totalIdr)} untuk ${title} (${code}) sudah kami terima. Tinggal menunggu jawaban mitra.`,
+    confirmed: ({ title, code }) => `${title} (${code}) sudah dikonfirmasi. Voucher Anda siap.`,
+    in_progress: ({ title, code }) => `${title} (${code}) sudah dimulai.`,
+    completed: ({ title, code }) => `${title} (${code}) telah selesai. Ulasan Anda membantu jemaah lain memilih.`,
+    cancelled: ({ title, code }) => `${title} (${code}) dibatalkan. Pengembalian dana, jika ada, tertera di pesanan.`,
+    rejected: ({ title, code, totalIdr }) =>
+      `${title} (${code}) tidak dapat dikonfirmasi. Dana ${formatRupiah(totalIdr)} kembali seluruhnya.`,
+    refunded: ({ title, code }) => `Pengembalian dana ${title} (${code}) sudah dikirim kepada pembayarnya.`,
+  },
+  toOthers: ({ title, code }, pilgrimName) => `${title} (${code}), atas nama ${pilgrimName || 'seorang jemaah'}.`,
+  note: (note) => `Catatan: ${note}`,
+  paySoon: ({ title, code }, minutes) => ({
+    title: 'Batas pembayaran hampir habis',
+    body: `Bayar ${title} (${code}) dalam ${minutes} menit agar tidak dibatalkan.`,
+  }),
+  answerSoon: ({ title, code }, hours) => ({
+    title: 'Pesanan menunggu jawaban Anda',
+    body: `${title} (${code}) akan ditolak dan dananya dikembalikan jika tidak dijawab dalam waktu kurang dari ${hours} jam.`,
+  }),
+  cancelDeclined: ({ title, code }, answer) => ({
+    title: 'Pesanan Anda tetap berlaku',
+    body: `Kami tidak dapat membatalkan ${title} (${code}). ${answer}`,
+  }),
+  documentTrouble: ({ title, code }, name) => ({
+    title: 'Pesanan memerlukan dokumen',
+    body: `Dokumen ${name || 'seorang jemaah'} tidak lagi lengkap untuk ${title} (${code}).`,
+  }),
+};

@@ -1,0 +1,99 @@
+import { and, desc, eq, lt } from 'drizzle-orm';
+import { Refusal, type Parsed } from '@sesafar/contract';
+import { documents, onlyRow } from '@sesafar/database';
+import { MAX_OTHER_DOCUMENTS, type DocumentType } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { readIdCursor, toPage } from '../../http/paging';
+import { markStale } from '../../realtime/rooms';
+import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
+import { attachFile, discardFiles } from '../files/attach-file';
+import { lockTraveller, type TravellerRow } from '../people/travellers';
+
+export type DocumentRow = typeof documents.$inferSelect;
+
+export interface LockedDocument {
+  document: DocumentRow;
+  traveller: TravellerRow;
+}
+
+export async function listDocuments(
+  { db }: Services,
+  viewer: Viewer,
+  { cursor, limit, travellerId }: Parsed<'listDocuments'>,
+): Promise<Answer<'listDocuments'>> {
+  const before = readIdCursor(cursor);
+  const rows = await db
+    .select()
+    .from(documents)
+    .where(
+      and(
+        eq(documents.userId, viewer.id),
+        travellerId ? eq(documents.travellerId, travellerId) : undefined,
+        before ? lt(documents.id, before) : undefined,
+      ),
+    )
+    .orderBy(desc(documents.id))
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => row.id);
+}
+
+export function markDocumentsStale(tx: Transaction, userId: string): void {
+  markStale(tx, [userId], ['listDocuments', 'prepareCheckout']);
+}
+
+/** Locks the document's traveller. Gives nothing if that version is gone, also when it went while waiting for the lock. */
+export async function lockDocument(tx: Transaction, id: string): Promise<LockedDocument | undefined> {
+  const read = (): Promise<DocumentRow | undefined> => tx.query.documents.findFirst({ where: eq(documents.id, id) });
+  const seen = await read();
+  if (!seen) return undefined;
+  const traveller = await lockTraveller(tx, seen.travellerId);
+  const document = await read();
+  return document && { document, traveller };
+}
+
+/** The version that a new document of this type replaces. An `other` replaces nothing, and is refused past its limit. */
+export async function versionToReplace(
+  tx: Transaction,
+  traveller: TravellerRow,
+  type: DocumentType,
+): Promise<DocumentRow | undefined> {
+  const held = await tx
+    .select()
+    .from(documents)
+    .where(and(eq(documents.travellerId, traveller.id), eq(documents.type, type)));
+  if (held.length >= MAX_OTHER_DOCUMENTS) throw new Refusal('limit_reached', { limit: MAX_OTHER_DOCUMENTS });
+  return type === 'other' ? undefined : held[0];
+}
+
+export async function removeDocument(tx: Transaction, document: DocumentRow): Promise<void> {
+  await tx.delete(documents).where(eq(documents.id, document.id));
+  await discardFiles(tx, [document.fileKey]);
+  markDocumentsStale(tx, document.userId);
+}
+
+export async function fileDocument(
+  tx: Transaction,
+  traveller: TravellerRow,
+  sent: Parsed<'addDocument'>,
+  replaced?: DocumentRow,
+): Promise<DocumentRow> {
+  const { userId } = traveller;
+  // Sending the same file again is how a mistyped number or expiry is corrected.
+  const keepsFile = replaced?.fileKey === sent.fileKey;
+  const { mediaType } = keepsFile
+    ? replaced
+    : await attachFile(tx, { key: sent.fileKey, ownerId: userId, purpose: 'document' });
+  if (keepsFile) await tx.delete(documents).where(eq(documents.id, replaced.id));
+  else if (replaced) await removeDocument(tx, replaced);
+  markDocumentsStale(tx, userId);
+  const row = {
+    ...sent,
+    passportNo: sent.passportNo || null,
+    userId,
+    travellerId: traveller.id,
+    mediaType,
+    createdAt: tx.now,
+  };
+  return onlyRow(await tx.insert(documents).values(row).returning());
+}

@@ -1,0 +1,97 @@
+import { and, desc, eq, gt, inArray, lt, or, type SQL } from 'drizzle-orm';
+import type { PageQuery, Parsed, RouteName } from '@sesafar/contract';
+import { familyLinks, onlyRow, users, type Database } from '@sesafar/database';
+import { targetKind } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { readIdCursor, toPage } from '../../http/paging';
+import { found, permit } from '../../http/records';
+import { markStale } from '../../realtime/rooms';
+import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
+
+export type Link = Answer<'inviteFamily'>;
+type LinkRow = typeof familyLinks.$inferSelect;
+
+const CHANGED_BY_A_LINK: RouteName[] = ['listFamilyLinks', 'listOrders', 'getOrder', 'prepareCheckout'];
+
+export const targetsOf = ({ email, phone }: Viewer): string[] => [email, phone].filter((target) => target !== null);
+export const isLive = (now: Date): SQL | undefined =>
+  or(eq(familyLinks.state, 'accepted'), and(eq(familyLinks.state, 'invited'), gt(familyLinks.expiresAt, now)));
+export const isMember = (link: LinkRow, viewer: Viewer): boolean =>
+  link.memberId ? link.memberId === viewer.id : targetsOf(viewer).includes(link.target);
+
+async function readLinks(db: Database, where: SQL | undefined, limit = 1): Promise<Link[]> {
+  const named = { columns: { name: true } } as const;
+  const rows = await db.query.familyLinks.findMany({
+    where,
+    with: { pilgrim: named, member: named },
+    orderBy: desc(familyLinks.id),
+    limit,
+  });
+  return rows.map((row) => ({ ...row, pilgrimName: row.pilgrim.name, memberName: row.member?.name ?? null }));
+}
+
+export async function accountsAt(db: Database, target: string): Promise<string[]> {
+  return (
+    await db
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users[targetKind(target)], target))
+  ).map(({ id }) => id);
+}
+
+export async function lockLink(tx: Transaction, id: string): Promise<LinkRow> {
+  return found(await tx.select().from(familyLinks).where(eq(familyLinks.id, id)).for('update'));
+}
+
+export async function changeLink(tx: Transaction, link: LinkRow, changes: Partial<LinkRow>): Promise<Link> {
+  await tx
+    .update(familyLinks)
+    .set({ ...link, ...changes })
+    .where(eq(familyLinks.id, link.id));
+  markStale(
+    tx,
+    [link.pilgrimId, ...(link.memberId ? [link.memberId] : await accountsAt(tx, link.target))],
+    CHANGED_BY_A_LINK,
+  );
+  return onlyRow(await readLinks(tx, eq(familyLinks.id, link.id)));
+}
+
+export async function listFamilyLinks(
+  { db, clock }: Services,
+  viewer: Viewer,
+  { cursor, limit }: PageQuery,
+): Promise<Answer<'listFamilyLinks'>> {
+  const before = readIdCursor(cursor);
+  const invited = and(eq(familyLinks.state, 'invited'), inArray(familyLinks.target, targetsOf(viewer)));
+  const mine = or(eq(familyLinks.pilgrimId, viewer.id), eq(familyLinks.memberId, viewer.id), invited);
+  return toPage(
+    await readLinks(db, and(mine, isLive(clock.now()), before ? lt(familyLinks.id, before) : undefined), limit + 1),
+    limit,
+    (link) => link.id,
+  );
+}
+
+export function revokeFamilyLink(
+  { transact }: Services,
+  viewer: Viewer,
+  { id }: Parsed<'revokeFamilyLink'>,
+): Promise<Link> {
+  return transact(async (tx) => {
+    const link = await lockLink(tx, id);
+    permit(link.pilgrimId === viewer.id || isMember(link, viewer));
+    return changeLink(tx, link, { state: 'revoked' });
+  });
+}
+
+export function updateFamilyLink(
+  { transact }: Services,
+  viewer: Viewer,
+  { id, canBook }: Parsed<'updateFamilyLink'>,
+): Promise<Link> {
+  return transact(async (tx) => {
+    const link = await lockLink(tx, id);
+    permit(link.pilgrimId === viewer.id);
+    return changeLink(tx, link, { canBook });
+  });
+}

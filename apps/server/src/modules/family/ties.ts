@@ -1,0 +1,34 @@
+import { and, eq, or } from 'drizzle-orm';
+import { arg, familyLinks, statement, type Database } from '@sesafar/database';
+
+export interface Ties {
+  /** The members who follow this user's orders. */
+  followers: string[];
+  /** The pilgrims whose orders this user follows. */
+  followed: string[];
+  /** Those of the followed who let this user book. */
+  booksFor: string[];
+}
+
+const selectLiveLinks = statement((db) =>
+  db
+    .select({ pilgrimId: familyLinks.pilgrimId, memberId: familyLinks.memberId, canBook: familyLinks.canBook })
+    .from(familyLinks)
+    .where(
+      and(
+        eq(familyLinks.state, 'accepted'),
+        or(eq(familyLinks.pilgrimId, arg('userId')), eq(familyLinks.memberId, arg('userId'))),
+      ),
+    ),
+);
+
+/** Every family right comes from here, and is read at each request. */
+export async function readTies(db: Database, userId: string): Promise<Ties> {
+  const links = await selectLiveLinks(db, { userId });
+  const asMember = links.filter((link) => link.memberId === userId);
+  return {
+    followers: links.flatMap((link) => (link.pilgrimId === userId && link.memberId) || []),
+    followed: asMember.map((link) => link.pilgrimId),
+    booksFor: asMember.filter((link) => link.canBook).map((link) => link.pilgrimId),
+  };
+}

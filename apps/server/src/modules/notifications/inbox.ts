@@ -1,0 +1,50 @@
+import { and, desc, eq, inArray, lt, not } from 'drizzle-orm';
+import type { PageQuery, Parsed } from '@sesafar/contract';
+import { notifications } from '@sesafar/database';
+import type { Answer, Viewer } from '../../http/handler';
+import { readNumberCursor, toPage } from '../../http/paging';
+import { markStale } from '../../realtime/rooms';
+import type { Services } from '../../services';
+
+// The bell shows "99+", so counting further would be wasted.
+const MAX_UNREAD_COUNT = 100;
+
+export async function listNotifications(
+  { db }: Services,
+  viewer: Viewer,
+  { cursor, limit }: PageQuery,
+): Promise<Answer<'listNotifications'>> {
+  const before = readNumberCursor(cursor);
+  const rows = await db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, viewer.id), before ? lt(notifications.id, before) : undefined))
+    .orderBy(desc(notifications.id))
+    .limit(limit + 1);
+  return toPage(
+    rows.map((row) => ({ ...row, id: String(row.id) })),
+    limit,
+    (row) => Number(row.id),
+  );
+}
+
+export async function countUnreadNotifications({ db }: Services, viewer: Viewer): Promise<{ unread: number }> {
+  const rows = await db
+    .select({ userId: notifications.userId })
+    .from(notifications)
+    .where(and(eq(notifications.userId, viewer.id), not(notifications.read)))
+    .limit(MAX_UNREAD_COUNT);
+  return { unread: rows.length };
+}
+
+export async function markNotificationsRead(
+  services: Services,
+  viewer: Viewer,
+  { ids }: Parsed<'markNotificationsRead'>,
+): Promise<void> {
+  await services.db
+    .update(notifications)
+    .set({ read: true })
+    .where(and(eq(notifications.userId, viewer.id), not(notifications.read), ids && inArray(notifications.id, ids)));
+  markStale(services, [viewer.id], ['listNotifications', 'countUnreadNotifications']);
+}

@@ -1,0 +1,4 @@
+import type { Job } from '../../jobs/job';
+import { sendNotice } from './notify';
+
+export const notificationsJobs: Job[] = [sendNotice];

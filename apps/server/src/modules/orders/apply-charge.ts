@@ -1,0 +1,108 @@
+import { id, Refusal, type Parsed } from '@sesafar/contract';
+import { DAY_MS, later, type RefundReason } from '@sesafar/rules';
+import type { Caller } from '../../http/handler';
+import { forEachDue } from '../../jobs/job';
+import type { Charge } from '../../outside';
+import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
+import { notify } from '../notifications/notify';
+import { claimDueAttempts, lockPayment, readPayment, saveOutcome, type PaymentRow } from '../payments/attempts';
+import { refundStrayMoney } from '../payments/refunds';
+import { postToWallet } from '../wallet/ledger';
+import { reachedPartner } from './audience';
+import { moveOrder } from './move-order';
+import { lockOrder, type OrderRow } from './order-rows';
+
+type ChargeNews = Omit<Charge, 'paymentUrl'>;
+
+// A bank transfer can land after its charge has ended, and that callback may be lost too.
+const LAST_CHECK_AFTER_MS = DAY_MS;
+
+export async function markPaid(tx: Transaction, order: OrderRow, { payerId, method }: PaymentRow): Promise<void> {
+  await moveOrder(
+    tx,
+    { ...order, paymentMethod: method },
+    { action: 'pay', by: payerId === order.userId ? 'pilgrim' : 'booker', byUserId: payerId },
+  );
+}
+
+function whyStray(attempt: PaymentRow, order: OrderRow | undefined, receivedIdr: number): RefundReason | undefined {
+  if (receivedIdr !== attempt.amountIdr) return 'wrong_amount';
+  if (!order) return attempt.state === 'open' ? undefined : 'late';
+  if (order.status === 'awaiting_payment') return undefined;
+  return reachedPartner(order) ? 'duplicate' : 'late';
+}
+
+async function takeMoney(
+  tx: Transaction,
+  attempt: PaymentRow,
+  order: OrderRow | undefined,
+  { amountIdr, channel }: ChargeNews,
+): Promise<void> {
+  const stray = whyStray(attempt, order, amountIdr);
+  const payment: PaymentRow = {
+    ...attempt,
+    state: 'succeeded',
+    channel,
+    receivedIdr: amountIdr,
+    applied: !stray,
+    checkAt: null,
+    settledAt: tx.now,
+  };
+  await saveOutcome(tx, payment);
+  if (stray) return refundStrayMoney(tx, payment, stray);
+  if (order) return markPaid(tx, order, payment);
+  await postToWallet(tx, {
+    userId: payment.payerId,
+    type: 'topup',
+    amountIdr,
+    gatewayRef: payment.id,
+    label: channel ?? '',
+  });
+  await notify(tx, { userIds: [payment.payerId], target: '/wallet', text: ({ money }) => money.toppedUp(amountIdr) });
+}
+
+/** Records what the gateway says of a charge. News comes twice, late and out of order, so an attempt only moves forward. */
+export async function applyCharge(services: Services, charge: ChargeNews): Promise<void> {
+  if (charge.state === 'open') return;
+  const { orderId } = await readPayment(services, charge.reference);
+  await services.transact(async (tx) => {
+    const order = orderId ? await lockOrder(tx, orderId) : undefined;
+    const attempt = await lockPayment(tx, charge.reference);
+    if (attempt.state === 'succeeded') return;
+    if (charge.state === 'succeeded') return takeMoney(tx, attempt, order, charge);
+
+    const ended =
+      attempt.state === 'open'
+        ? { ...attempt, state: charge.state, channel: charge.channel, settledAt: tx.now }
+        : attempt;
+    const lastCheck = later(ended.settledAt ?? tx.now, LAST_CHECK_AFTER_MS);
+    await saveOutcome(tx, { ...ended, checkAt: lastCheck > tx.now ? lastCheck : null });
+  });
+}
+
+export async function gatewayCallback(
+  services: Services,
+  _caller: Caller,
+  { payload, headers }: Parsed<'gatewayCallback'>,
+): Promise<void> {
+  const charge = services.gateway.verifyCallback(payload, headers);
+  if (!charge) throw new Refusal('invalid_signature');
+  if (!id.safeParse(charge.reference).success) throw new Refusal('not_found');
+  await applyCharge(services, charge);
+}
+
+/** Asks the gateway about attempts, ending the charge of any whose time is up. */
+export function checkAttempts(services: Services, attempts: PaymentRow[]): Promise<void> {
+  const { gateway, clock } = services;
+  return forEachDue(services, attempts, async ({ id: reference, amountIdr, expiresAt }) => {
+    const overdue = expiresAt <= clock.now();
+    const charge = await (overdue ? gateway.expireCharge(reference) : gateway.readCharge(reference));
+    if (charge) await applyCharge(services, charge);
+    else if (overdue) await applyCharge(services, { reference, amountIdr, state: 'expired', channel: null });
+  });
+}
+
+export async function checkDueAttempts(services: Services): Promise<void> {
+  await checkAttempts(services, await claimDueAttempts(services));
+}

@@ -1,0 +1,16 @@
+import { deadline, type Job } from '../../jobs/job';
+import { checkDueAttempts } from './apply-charge';
+import { expireHolds } from './expire-holds';
+import { sendReminders } from './reminders';
+import { sendDueRefunds } from './settle-refunds';
+import { endSuspendedPartnersOrders, rejectUnanswered } from './system-steps';
+
+// When all are run in turn, what one brings about is there for the next.
+export const ordersJobs: Job[] = [
+  deadline(expireHolds),
+  deadline(rejectUnanswered),
+  deadline(endSuspendedPartnersOrders),
+  deadline(checkDueAttempts),
+  deadline(sendReminders),
+  deadline(sendDueRefunds),
+];

@@ -1,0 +1,74 @@
+import { and, desc, eq, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import { hasAccess, type Parsed } from '@sesafar/contract';
+import { orders, type Database } from '@sesafar/database';
+import { orderStatuses, tabStatuses, type OrderStatus } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { readIdCursor, toPage } from '../../http/paging';
+import type { Services } from '../../services';
+import { readTies } from '../family/ties';
+import { presentOrders } from './read-orders';
+
+interface Selection {
+  statuses: readonly OrderStatus[];
+  where: SQL | undefined;
+  limit: number;
+}
+
+/**
+ * The newest orders of some owners in some statuses. Taking the newest of each owner and status first reads a few rows
+ * from the end of an index, where one `in (…)` would sort every order that they ever had.
+ */
+export async function newestOrders(
+  db: Database,
+  owner: typeof orders.userId | typeof orders.partnerId,
+  ownerIds: string[],
+  { statuses, where, limit }: Selection,
+): Promise<{ id: string }[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select newest.id from unnest(${sql.param(ownerIds)}::uuid[]) as owner_id, unnest(${sql.param(statuses)}::text[]) as wanted,
+      lateral (select id from ${orders} where ${and(eq(owner, sql`owner_id`), eq(orders.status, sql`wanted`), where)}
+               order by id desc limit ${limit}) as newest
+    order by newest.id desc limit ${limit}`);
+  return rows;
+}
+
+async function visibleOrders(db: Database, viewer: Viewer, selection: Selection): Promise<{ id: string }[]> {
+  const { statuses, where, limit } = selection;
+  if (viewer.role === 'admin') {
+    return db
+      .select({ id: orders.id })
+      .from(orders)
+      .where(and(inArray(orders.status, statuses), where))
+      .orderBy(desc(orders.id))
+      .limit(limit);
+  }
+  if (viewer.partnerId && hasAccess('partner', viewer)) {
+    return newestOrders(db, orders.partnerId, [viewer.partnerId], {
+      ...selection,
+      where: and(isNotNull(orders.answerBy), where),
+    });
+  }
+  return newestOrders(db, orders.userId, [viewer.id, ...(await readTies(db, viewer.id)).followed], selection);
+}
+
+export async function listOrders(
+  services: Services,
+  viewer: Viewer,
+  { tab, cursor, limit }: Parsed<'listOrders'>,
+): Promise<Answer<'listOrders'>> {
+  const before = readIdCursor(cursor);
+  const selection = {
+    statuses: tab ? tabStatuses[tab] : orderStatuses,
+    where: before ? lt(orders.id, before) : undefined,
+    limit: limit + 1,
+  };
+  const { items, nextCursor } = toPage(await visibleOrders(services.db, viewer, selection), limit, ({ id }) => id);
+  return {
+    items: await presentOrders(
+      services,
+      viewer,
+      items.map(({ id }) => id),
+    ),
+    nextCursor,
+  };
+}

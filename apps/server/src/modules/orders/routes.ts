@@ -1,0 +1,33 @@
+import type { Handlers } from '../../http/handler';
+import { actOnOrder } from './act-on-order';
+import { gatewayCallback } from './apply-charge';
+import { declineCancellation, requestCancellation } from './cancel-requests';
+import { addDocument, deleteDocument, reviewDocument } from './guard-documents';
+import { listOrders } from './list-orders';
+import { prepareCheckout } from './party';
+import { payOrder } from './pay-order';
+import { placeOrder } from './place-order';
+import { getOrder } from './read-orders';
+import { recordRefundTransfer } from './settle-refunds';
+
+export const ordersHandlers = {
+  prepareCheckout,
+  placeOrder,
+  listOrders,
+  getOrder,
+  payOrder,
+  cancelOrder: (services, viewer, request) => actOnOrder(services, viewer, 'cancel', request),
+  acceptOrder: (services, viewer, request) => actOnOrder(services, viewer, 'accept', request),
+  rejectOrder: (services, viewer, request) => actOnOrder(services, viewer, 'reject', request),
+  startOrder: (services, viewer, request) => actOnOrder(services, viewer, 'start', request),
+  completeOrder: (services, viewer, request) => actOnOrder(services, viewer, 'complete', request),
+  requestCancellation,
+  declineCancellation,
+  gatewayCallback,
+  recordRefundTransfer,
+  addDocument,
+  deleteDocument,
+  verifyDocument: (services, _admin, request) =>
+    reviewDocument(services, { ...request, state: 'verified', rejectReason: null }),
+  rejectDocument: (services, _admin, request) => reviewDocument(services, { ...request, state: 'rejected' }),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,16 @@
+import type { Handlers } from '../../http/handler';
+import { permit } from '../../http/records';
+import { readPayment } from './attempts';
+import { listRefunds, setRefundAccount } from './refunds';
+import { topUpWallet } from './top-up';
+
+export const paymentsHandlers = {
+  async getPayment(services, viewer, { id }) {
+    const payment = await readPayment(services, id);
+    permit(payment.payerId === viewer.id);
+    return payment;
+  },
+  topUpWallet,
+  listRefunds,
+  setRefundAccount,
+} satisfies Partial<Handlers>;

@@ -1,0 +1,31 @@
+import type { Parsed } from '@sesafar/contract';
+import { HOLD_MINUTES, HOUR_MS, later, MINUTE_MS } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { words } from '../../locales';
+import { spend, type RateLimit } from '../../rate-limit';
+import type { Services } from '../../services';
+import { requireWallet } from '../wallet/ledger';
+import { openAttempt, openCharge, readPayment } from './attempts';
+
+// Each top-up is a charge that the gateway is asked about until it ends.
+const TOP_UPS: RateLimit = { name: 'top-ups', times: 120, perMs: HOUR_MS };
+
+export async function topUpWallet(
+  services: Services,
+  viewer: Viewer,
+  { amountIdr, returnTo, returnPath }: Parsed<'topUpWallet'>,
+): Promise<Answer<'topUpWallet'>> {
+  requireWallet(viewer);
+  await spend(services.db, TOP_UPS, viewer.id);
+  const paymentId = await services.transactOnce(async (tx) => {
+    const expiresAt = later(tx.now, HOLD_MINUTES * MINUTE_MS);
+    return (await openAttempt(tx, { orderId: null, payerId: viewer.id, amountIdr, expiresAt })).id;
+  });
+  const page = {
+    description: words[viewer.language].money.topUp,
+    returnTo,
+    returnPath: `${returnPath}${returnPath.includes('?') ? '&' : '?'}payment=${paymentId}`,
+  };
+  const { paymentUrl } = await openCharge(services, await readPayment(services, paymentId), page);
+  return { paymentId, paymentUrl };
+}

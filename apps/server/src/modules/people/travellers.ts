@@ -1,0 +1,72 @@
+import { and, asc, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
+import { onlyRow, travellers } from '@sesafar/database';
+import { MAX_TRAVELLERS_IN_CARE } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { readIdCursor, toPage } from '../../http/paging';
+import { found, permit } from '../../http/records';
+import { markStale } from '../../realtime/rooms';
+import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
+import { changeUser, lockUser } from './users';
+
+export type TravellerRow = typeof travellers.$inferSelect;
+
+const keptBy = (userId: string): SQL | undefined => and(eq(travellers.userId, userId), isNull(travellers.removedAt));
+
+export async function listTravellers(
+  { db }: Services,
+  viewer: Viewer,
+  { cursor, limit }: PageQuery,
+): Promise<Answer<'listTravellers'>> {
+  const after = readIdCursor(cursor);
+  const rows = await db
+    .select()
+    .from(travellers)
+    .where(and(keptBy(viewer.id), after ? gt(travellers.id, after) : undefined))
+    .orderBy(asc(travellers.id))
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => row.id);
+}
+
+export function addTraveller(
+  { transactOnce }: Services,
+  viewer: Viewer,
+  details: Parsed<'addTraveller'>,
+): Promise<TravellerRow> {
+  return transactOnce(async (tx) => {
+    await lockUser(tx, viewer.id);
+    // The count includes the user's own traveller.
+    if ((await tx.$count(travellers, keptBy(viewer.id))) > MAX_TRAVELLERS_IN_CARE)
+      throw new Refusal('limit_reached', { limit: MAX_TRAVELLERS_IN_CARE });
+    markStale(tx, [viewer.id], ['listTravellers', 'prepareCheckout']);
+    return onlyRow(
+      await tx
+        .insert(travellers)
+        .values({ ...details, userId: viewer.id })
+        .returning(),
+    );
+  });
+}
+
+/** Makes a change to a traveller's documents and a checkout for them take turns. */
+export async function lockTraveller(tx: Transaction, id: string): Promise<TravellerRow> {
+  return found(
+    await tx
+      .select()
+      .from(travellers)
+      .where(and(eq(travellers.id, id), isNull(travellers.removedAt)))
+      .for('no key update'),
+  );
+}
+
+export async function changeTraveller(
+  tx: Transaction,
+  viewer: Viewer,
+  details: Parsed<'updateTraveller'>,
+): Promise<TravellerRow> {
+  if (details.id === viewer.id) await changeUser(tx, viewer.id, { name: details.name });
+  permit((await lockTraveller(tx, details.id)).userId === viewer.id);
+  markStale(tx, [viewer.id], ['listTravellers', 'prepareCheckout']);
+  return onlyRow(await tx.update(travellers).set(details).where(eq(travellers.id, details.id)).returning());
+}

@@ -1,0 +1,59 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+import { Refusal } from '@sesafar/contract';
+import { arg, onlyRow, statement, travellers, users, type Database } from '@sesafar/database';
+import { targetKind, type Language } from '@sesafar/rules';
+import type { Answer } from '../../http/handler';
+import { found } from '../../http/records';
+import { markStale } from '../../realtime/rooms';
+import type { Transaction } from '../../transaction';
+
+export type UserRow = typeof users.$inferSelect;
+
+export async function readUser(db: Database, id: string): Promise<Answer<'getMe'>> {
+  const { birthDate, gender, nationality } = travellers;
+  return found(
+    await db
+      .select({ ...getTableColumns(users), birthDate, gender, nationality })
+      .from(users)
+      .innerJoin(travellers, eq(travellers.id, users.id))
+      .where(eq(users.id, id)),
+  );
+}
+
+const selectForUpdate = statement((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, arg('id')))
+    .for('no key update'),
+);
+
+/** Makes one account's checkouts, its counted additions and its closing take turns. */
+export async function lockUser(tx: Transaction, id: string): Promise<UserRow> {
+  const user = found(await selectForUpdate(tx, { id }));
+  if (user.deletedAt) throw new Refusal('not_found');
+  return user;
+}
+
+/** The change shows in the user's open apps without a new sign-in. */
+export async function changeUser(tx: Transaction, id: string, changes: Partial<UserRow>): Promise<void> {
+  await tx
+    .update(users)
+    .set({ ...changes, id })
+    .where(eq(users.id, id));
+  markStale(tx, [id], ['getMe']);
+}
+
+/** The id of the account with this e-mail address or phone, which is made as a pilgrim if there is none. */
+export async function ensureUser(tx: Transaction, target: string, language: Language): Promise<string> {
+  const kind = targetKind(target);
+  const { id } = onlyRow(
+    await tx
+      .insert(users)
+      .values({ [kind]: target, language, createdAt: tx.now })
+      .onConflictDoUpdate({ target: users[kind], set: { [kind]: target } })
+      .returning({ id: users.id }),
+  );
+  await tx.insert(travellers).values({ id, userId: id }).onConflictDoNothing();
+  return id;
+}

@@ -1,0 +1,51 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Logger } from 'pino';
+import { Server, type DefaultEventsMap } from 'socket.io';
+import { isRefusal } from '@sesafar/contract';
+import type { PooledDatabase } from '@sesafar/database';
+import { authenticate, type Bearer } from '../modules/auth/authenticate';
+import type { Services } from '../services';
+import { ADMINS_ROOM, sessionRoom, userRoom, type Realtime } from './rooms';
+
+const MAX_EVENT_BYTES = 32 * 1024;
+
+type Sockets = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Bearer>;
+
+export function createSockets(db: PooledDatabase, log: Logger): Sockets {
+  const errorHandler = (error: Error): void => log.warn({ error }, 'An event did not reach the other servers');
+  return new Server({
+    adapter: createAdapter(db.$client, { errorHandler }),
+    cors: { origin: '*' },
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    serveClient: false,
+  });
+}
+
+export function toRealtime(io: Sockets): Realtime {
+  return {
+    emit(rooms, name, event) {
+      // To Socket.IO, no rooms means everybody.
+      if (rooms.length > 0) io.to(rooms).emit(name as string, event);
+    },
+    disconnect: (room) => io.in(room).disconnectSockets(true),
+  };
+}
+
+export function admitSockets(io: Sockets, services: Services): void {
+  io.use((socket, next) => {
+    authenticate(services, socket.handshake.auth.token).then(
+      (bearer) => {
+        socket.data = bearer;
+        next();
+      },
+      (error: unknown) => next(new Error(isRefusal(error) ? error.code : 'server_error')),
+    );
+  });
+
+  io.on('connection', (socket) => {
+    const { id, sessionId, role, tokenExpiresAt } = socket.data;
+    void socket.join([userRoom(id), sessionRoom(sessionId), ...(role === 'admin' ? [ADMINS_ROOM] : [])]);
+    const expiry = setTimeout(() => socket.disconnect(true), tokenExpiresAt - Date.now());
+    socket.on('disconnect', () => clearTimeout(expiry));
+  });
+}

@@ -1,0 +1,27 @@
+import { inTransaction, type Database, type PooledDatabase } from '@sesafar/database';
+import type { Clock } from './outside';
+import type { Realtime } from './realtime/rooms';
+
+export type Transaction = Database & {
+  /** One reading of the clock for all that the transaction writes. */
+  now: Date;
+  /** Holds its events back until the commit, and drops them on a rollback. */
+  realtime: Realtime;
+};
+
+export type Transact = <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;
+
+export function createTransact(db: PooledDatabase, clock: Clock, live: Realtime): Transact {
+  return async (work) => {
+    const heldBack: (() => void)[] = [];
+    const realtime: Realtime = {
+      emit: (rooms, name, event) => void heldBack.push(() => live.emit(rooms, name, event)),
+      disconnect: (room) => void heldBack.push(() => live.disconnect(room)),
+    };
+    const result = await inTransaction(db, (connection) =>
+      work(Object.assign(Object.create(connection) as Database, { now: clock.now(), realtime })),
+    );
+    for (const send of heldBack) send();
+    return result;
+  };
+}

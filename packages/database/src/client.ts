@@ -1,0 +1,49 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import * as schema from './schema';
+
+/** Runs queries: on the pool, or on the one connection of a transaction. */
+export type Database = NodePgDatabase<typeof schema> & { $client: pg.Pool | pg.PoolClient };
+export type PooledDatabase = NodePgDatabase<typeof schema> & { $client: pg.Pool };
+
+const CONNECTION_WAIT_MS = 30_000;
+const options = { schema, casing: 'snake_case' } as const;
+
+export function openDatabase(url: string, poolSize = 10): PooledDatabase {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_WAIT_MS,
+    application_name: 'sesafar',
+    // Every query here is short, and compiling one would take longer than running it.
+    options: '-c jit=off -c timezone=UTC',
+  });
+  // A lost connection fails the query that was using it, and the pool opens another. Unheard, the event would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (connection) => connection.on('error', () => undefined));
+  return drizzle(pool, options);
+}
+
+const byConnection = new WeakMap<pg.PoolClient, Database>();
+
+/** Unlike Drizzle's own transaction, this keeps one `Database` for each connection, so its statements stay built. */
+export async function inTransaction<Result>(
+  db: PooledDatabase,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const connection = await db.$client.connect();
+  const bound = byConnection.get(connection) ?? drizzle(connection, options);
+  byConnection.set(connection, bound);
+  let broken = false;
+  try {
+    await connection.query('begin');
+    const result = await work(bound);
+    await connection.query('commit');
+    return result;
+  } catch (error) {
+    await connection.query('rollback').catch(() => (broken = true));
+    throw error;
+  } finally {
+    connection.release(broken);
+  }
+}

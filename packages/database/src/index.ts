@@ -1,0 +1,6 @@
+export * from './client';
+export { newId } from './columns';
+export * from './errors';
+export * from './migrate';
+export * from './schema';
+export * from './statement';

@@ -1,0 +1,93 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { BankAccount } from '@sesafar/contract';
+import { paymentMethods, paymentStates, refundReasons, refundStates, walletTxTypes } from '@sesafar/rules';
+import { idr, moment, primaryId, sequence } from '../columns';
+import { orderRef } from './orders';
+import { userRef } from './people';
+
+/** One attempt to pay. Its id is the charge's reference at the gateway. Without an order it is a top-up. */
+export const payments = pgTable(
+  'payments',
+  {
+    id: primaryId(),
+    orderId: orderRef(),
+    payerId: userRef().notNull(),
+    method: text({ enum: paymentMethods }).notNull(),
+    channel: text(),
+    state: text({ enum: paymentStates }).notNull().default('open'),
+    amountIdr: idr().notNull(),
+    receivedIdr: idr().notNull().default(0),
+    applied: boolean().notNull().default(false),
+    createdAt: moment().notNull(),
+    expiresAt: moment().notNull(),
+    /** When to ask the gateway about it next. */
+    checkAt: moment(),
+    settledAt: moment(),
+  },
+  (t) => [
+    index('payments_by_order').on(t.orderId),
+    index('payments_to_check')
+      .on(t.checkAt)
+      .where(sql`check_at is not null`),
+    index('payments_by_payer').on(t.payerId),
+    uniqueIndex('one_applied_payment')
+      .on(t.orderId)
+      .where(sql`applied`),
+  ],
+);
+
+/** Its id is the key under which the gateway is asked, however often. */
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: primaryId(),
+    paymentId: uuid()
+      .notNull()
+      .unique('one_refund_a_payment')
+      .references(() => payments.id),
+    orderId: orderRef(),
+    payerId: userRef().notNull(),
+    method: text({ enum: paymentMethods }).notNull(),
+    amountIdr: idr().notNull(),
+    reason: text({ enum: refundReasons }).notNull(),
+    state: text({ enum: refundStates }).notNull().default('pending'),
+    bankAccount: jsonb().$type<BankAccount>(),
+    transferRef: text(),
+    createdAt: moment().notNull(),
+    retryAt: moment().notNull(),
+    sentAt: moment(),
+  },
+  (t) => [
+    index('refunds_by_order').on(t.orderId),
+    index('refunds_by_payer').on(t.payerId, t.id),
+    index('refunds_owed')
+      .on(t.state, t.retryAt)
+      .where(sql`state <> 'sent'`),
+    check('refund_is_positive', sql`amount_idr > 0`),
+  ],
+);
+
+export const wallets = pgTable('wallets', { userId: userRef().primaryKey(), balanceIdr: idr().notNull() }, () => [
+  check('balance_not_negative', sql`balance_idr >= 0`),
+]);
+
+export const walletTransactions = pgTable(
+  'wallet_transactions',
+  {
+    id: primaryId(),
+    seq: sequence(),
+    userId: userRef().notNull(),
+    type: text({ enum: walletTxTypes }).notNull(),
+    amountIdr: idr().notNull(),
+    balanceAfter: idr().notNull(),
+    orderId: orderRef(),
+    gatewayRef: text(),
+    label: text().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (t) => [
+    index('wallet_transactions_by_user').on(t.userId, t.seq),
+    check('wallet_amount_is_positive', sql`amount_idr > 0`),
+  ],
+);

@@ -1,0 +1,35 @@
+import { relations } from 'drizzle-orm';
+import { offerings, partners } from './catalog';
+import { payments, refunds } from './money';
+import { cancelRequests, orders, orderTravellers, timelineEntries } from './orders';
+import { travellers, users } from './people';
+import { reviews } from './reviews';
+
+export const orderParts = relations(orders, ({ one, many }) => ({
+  pilgrim: one(users, { fields: [orders.userId], references: [users.id] }),
+  partner: one(partners, { fields: [orders.partnerId], references: [partners.id] }),
+  offering: one(offerings, { fields: [orders.offeringId], references: [offerings.id] }),
+  seats: many(orderTravellers),
+  timeline: many(timelineEntries),
+  payments: many(payments),
+  refunds: many(refunds),
+  cancelRequests: many(cancelRequests),
+  review: one(reviews),
+}));
+
+export const orderTravellerRelations = relations(orderTravellers, ({ one }) => ({
+  order: one(orders, { fields: [orderTravellers.orderId], references: [orders.id] }),
+  traveller: one(travellers, { fields: [orderTravellers.travellerId], references: [travellers.id] }),
+}));
+
+const partOfOrder = <
+  Part extends typeof timelineEntries | typeof payments | typeof refunds | typeof cancelRequests | typeof reviews,
+>(
+  part: Part,
+) => relations(part, ({ one }) => ({ order: one(orders, { fields: [part.orderId], references: [orders.id] }) }));
+
+export const timelineRelations = partOfOrder(timelineEntries);
+export const paymentRelations = partOfOrder(payments);
+export const refundRelations = partOfOrder(refunds);
+export const cancelRequestRelations = partOfOrder(cancelRequests);
+export const reviewRelations = partOfOrder(reviews);

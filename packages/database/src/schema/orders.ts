@@ -1,0 +1,124 @@
+import { sql } from 'drizzle-orm';
+import { check, date, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  actors,
+  cancelRequestStates,
+  categories,
+  documentTypes,
+  orderStatuses,
+  paymentMethods,
+  units,
+} from '@sesafar/rules';
+import { idr, moment, primaryId, sequence } from '../columns';
+import { offerings, partners, slots } from './catalog';
+import { travellers, userRef } from './people';
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: primaryId(),
+    code: text().notNull().unique(),
+    userId: userRef().notNull(),
+    bookerId: userRef().notNull(),
+    partnerId: uuid()
+      .notNull()
+      .references(() => partners.id),
+    offeringId: uuid()
+      .notNull()
+      .references(() => offerings.id),
+    slotId: uuid()
+      .notNull()
+      .references(() => slots.id),
+    // The offering as it was bought.
+    category: text({ enum: categories }).notNull(),
+    unit: text({ enum: units }).notNull(),
+    title: text().notNull(),
+    priceIdr: idr().notNull(),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+    requiredDocs: text({ enum: documentTypes }).array().notNull(),
+    policyNote: text().notNull(),
+
+    quantity: integer().notNull(),
+    totalIdr: idr().notNull(),
+    paymentMethod: text({ enum: paymentMethods }).notNull(),
+    status: text({ enum: orderStatuses }).notNull(),
+    notes: text().notNull(),
+    partnerNote: text().notNull().default(''),
+    createdAt: moment().notNull(),
+    expiresAt: moment().notNull(),
+    answerBy: moment(),
+    /** When whoever must act next is reminded: the pilgrim to pay, or the partner to answer. */
+    remindAt: moment(),
+  },
+  (t) => [
+    index('orders_by_user').on(t.userId, t.status, t.id),
+    index('orders_by_partner').on(t.partnerId, t.status, t.id),
+    index('orders_by_slot').on(t.slotId, t.id),
+    index('holds_by_booker')
+      .on(t.bookerId)
+      .where(sql`status = 'awaiting_payment'`),
+    index('holds_by_end')
+      .on(t.expiresAt)
+      .where(sql`status = 'awaiting_payment'`),
+    index('orders_by_answer_deadline')
+      .on(t.answerBy)
+      .where(sql`status = 'paid'`),
+    index('orders_by_reminder')
+      .on(t.remindAt)
+      .where(sql`remind_at is not null`),
+    check('total_is_price_by_quantity', sql`total_idr = price_idr * quantity`),
+  ],
+);
+
+export const orderRef = () => uuid().references(() => orders.id);
+
+export const orderTravellers = pgTable(
+  'order_travellers',
+  {
+    orderId: orderRef().notNull(),
+    position: integer().notNull(),
+    travellerId: uuid()
+      .notNull()
+      .references(() => travellers.id),
+    /** The slot, while the order is active and per person. */
+    seatSlotId: uuid(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.orderId, t.position] }),
+    uniqueIndex('one_seat_a_traveller').on(t.travellerId, t.seatSlotId),
+  ],
+);
+
+export const timelineEntries = pgTable(
+  'timeline_entries',
+  {
+    orderId: orderRef().notNull(),
+    seq: sequence(),
+    status: text({ enum: orderStatuses }).notNull(),
+    at: moment().notNull(),
+    by: text({ enum: actors }).notNull(),
+    byUserId: uuid(),
+    note: text().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.orderId, t.seq] })],
+);
+
+export const cancelRequests = pgTable(
+  'cancel_requests',
+  {
+    id: primaryId(),
+    orderId: orderRef().notNull(),
+    state: text({ enum: cancelRequestStates }).notNull().default('open'),
+    reason: text().notNull(),
+    answer: text().notNull().default(''),
+    createdAt: moment().notNull(),
+    decidedAt: moment(),
+  },
+  (t) => [
+    index('cancel_requests_by_order').on(t.orderId, t.id),
+    uniqueIndex('one_open_cancel_request')
+      .on(t.orderId)
+      .where(sql`state = 'open'`),
+  ],
+);
