@@ -1,9 +1,11 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { Advice, connectionAdvice } from './explain-failure';
 
 /** Where Linux distributions and Homebrew put PostgreSQL's socket. */
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
+const NOT_ALLOWED = '42501';
 
 /** A database beside the one in DATABASE_URL or, without that, on the server that `psql` would reach. */
 export function localDatabaseUrl(name: string): string {
@@ -23,7 +25,9 @@ export function databaseName(url: string): string {
 
 export async function withClient<Result>(url: string, work: (client: pg.Client) => Promise<Result>): Promise<Result> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
-  await client.connect();
+  await client.connect().catch((error: unknown) => {
+    throw connectionAdvice(client, error);
+  });
   try {
     return await work(client);
   } finally {
@@ -32,7 +36,14 @@ export async function withClient<Result>(url: string, work: (client: pg.Client) 
 }
 
 async function administer(statement: string): Promise<void> {
-  await withClient(localDatabaseUrl('postgres'), (client) => client.query(statement));
+  await withClient(localDatabaseUrl('postgres'), (client) =>
+    client.query(statement).catch((error: unknown) => {
+      if (!(error instanceof pg.DatabaseError) || error.code !== NOT_ALLOWED) throw error;
+      throw new Advice(
+        `PostgreSQL refused "${client.user}" (${error.message}): have its administrator run ALTER ROLE "${client.user}" CREATEDB, or set DATABASE_URL to another login.`,
+      );
+    }),
+  );
 }
 
 /** Makes an empty database, or a copy of `template`, and gives its address. */
