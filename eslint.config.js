@@ -1,0 +1,80 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+/** A server module imports only from the layers before its own. A module that is not listed stands above them all. */
+const moduleLayers = [
+  ['audit', 'notifications', 'people'],
+  ['auth', 'files'],
+  ['catalog', 'documents', 'family', 'wallet'],
+  ['payments'],
+  ['orders'],
+];
+
+const tooling = {
+  regex: '(^|/)(dev|test|bench)/',
+  message: 'The product never imports its tooling. An entry point hands stand-ins in.',
+};
+const otherApps = {
+  regex: '^@sesafar/(server|mobile)|\\.\\./(apps|server|mobile)/',
+  message: 'Share code through packages/.',
+};
+const paper = { regex: '^react-native-paper', message: 'Use the kit in components/ui.' };
+const restrictImports = (...more) => ({
+  'no-restricted-imports': ['error', { patterns: [tooling, otherApps, ...more] }],
+});
+
+const layerRules = moduleLayers.map((layer, height) => ({
+  files: layer.map((name) => `apps/server/src/modules/${name}/**`),
+  rules: restrictImports({
+    regex: `^\\.\\./(?!(${['\\.\\.', ...moduleLayers.slice(0, height).flat()].join('|')})/)`,
+    message: 'Server modules import one way: see moduleLayers in eslint.config.js.',
+  }),
+}));
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/generated', '**/.expo', '.data', 'test-results', 'screenshots']),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      eqeqeq: ['error', 'smart'],
+    },
+  },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['apps/**', 'packages/**'],
+    rules: {
+      ...restrictImports(),
+      'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
+          message: 'The product never asks whether it runs in development.',
+        },
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours live in @sesafar/design-tokens.',
+        },
+      ],
+    },
+  },
+  { files: ['packages/design-tokens/**'], rules: { 'no-restricted-syntax': 'off' } },
+  layerRules,
+  {
+    files: ['apps/mobile/**', 'dev/app/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  { files: ['apps/mobile/**'], ignores: ['apps/mobile/components/ui/**'], rules: restrictImports(paper) },
+  // Metro finds assets through `require`, and Jest's mocks and CommonJS configs have no other way to import.
+  {
+    files: ['apps/mobile/**', 'dev/app/**', 'test/**', '**/*.cjs'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['test/**', '**/*.test.{ts,tsx}'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+);

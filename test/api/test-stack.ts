@@ -1,0 +1,57 @@
+import { io, type Socket } from 'socket.io-client';
+import { afterAll, afterEach, expect, onTestFinished } from 'vitest';
+import { createClient, isRefusal, sendOverHttp } from '@sesafar/contract';
+import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
+import type { Account } from '../../dev/accounts';
+import { createScratchDatabase, startStack, type StackOptions } from '../../dev/stack';
+import { createGiven } from '../support/given';
+
+/** Starts the real server on a database of its own for this file, and audits that database after every test. */
+export async function testStack(options: Omit<StackOptions, 'databaseUrl'> = {}) {
+  const database = await createScratchDatabase('test');
+  const stack = await startStack({
+    databaseUrl: database.url,
+    ...options,
+    env: { LOG_LEVEL: 'error', ...options.env },
+  });
+  const { services } = stack.server;
+  afterEach(async () => expect(await findBreaches(services.db)).toEqual([]));
+  afterAll(() => stack.close().finally(database.remove));
+
+  /** Resolves once connected, and closes with the test. */
+  function socketOf({ session }: Pick<Account, 'session'>) {
+    const socket = io(stack.apiUrl, {
+      auth: { token: session.accessToken },
+      transports: ['websocket'],
+      reconnection: false,
+      forceNew: true,
+    });
+    onTestFinished(() => void socket.close());
+    return new Promise<Socket>((resolve, reject) =>
+      socket.once('connect', () => resolve(socket)).once('connect_error', reject),
+    );
+  }
+
+  const guest = createClient((name, input, callOptions) => sendOverHttp(stack.apiUrl, name, input, callOptions));
+  return { stack, services, db: services.db, given: createGiven(stack), guest, socketOf };
+}
+
+/** "409 quota_full", or "ok" if the call was not refused. */
+export function outcomeOf(call: Promise<unknown>) {
+  return call.then(
+    () => 'ok',
+    (error) => (isRefusal(error) ? `${error.status} ${error.code}` : Promise.reject(error)),
+  );
+}
+
+/** How many of the calls ended each way. */
+export async function tally(calls: Promise<unknown>[]) {
+  const counts: Record<string, number> = {};
+  for (const outcome of await Promise.all(calls.map(outcomeOf))) counts[outcome] = (counts[outcome] ?? 0) + 1;
+  return counts;
+}
+
+export const times = <Item>(count: number, make: (index: number) => Item) =>
+  Array.from({ length: count }, (_, index) => make(index));
+
+export const nextEvent = (socket: Socket, name: string) => new Promise((resolve) => socket.once(name, resolve));
