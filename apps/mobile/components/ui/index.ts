@@ -12,6 +12,7 @@ export * from './Disc';
 export * from './EmptyState';
 export * from './Field';
 export * from './FormField';
+export * from './FormSheet';
 export * from './Grid';
 export * from './Header';
 export * from './Icon';
