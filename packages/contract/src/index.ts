@@ -10,6 +10,7 @@ export * from './offering-facts';
 export * from './offering-forms';
 export * from './offerings';
 export * from './operator-settings';
+export * from './order-review';
 export * from './orders';
 export * from './partners';
 export * from './people';

@@ -17,6 +17,7 @@ import { ordersHandlers } from './orders/routes';
 import { partnersHandlers } from './partners/routes';
 import { paymentsHandlers } from './payments/routes';
 import { peopleHandlers } from './people/routes';
+import { reviewsHandlers } from './reviews/routes';
 import { walletHandlers } from './wallet/routes';
 
 export const handlers: Handlers = {
@@ -32,6 +33,7 @@ export const handlers: Handlers = {
   ...partnersHandlers,
   ...paymentsHandlers,
   ...peopleHandlers,
+  ...reviewsHandlers,
   ...walletHandlers,
 };
 

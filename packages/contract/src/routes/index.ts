@@ -11,6 +11,7 @@ import { partnerOfferingsRoutes } from './partner-offerings';
 import { partnersRoutes } from './partners';
 import { paymentsRoutes } from './payments';
 import { peopleRoutes } from './people';
+import { reviewsRoutes } from './reviews';
 import { walletRoutes } from './wallet';
 
 export const routes = {
@@ -27,5 +28,6 @@ export const routes = {
   ...partnersRoutes,
   ...paymentsRoutes,
   ...peopleRoutes,
+  ...reviewsRoutes,
   ...walletRoutes,
 };
