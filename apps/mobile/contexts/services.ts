@@ -5,6 +5,7 @@ import type { FilePicker } from '@/platform/types/file-picker';
 import type { HotelMapProps } from '@/platform/types/hotel-map';
 import type { Network } from '@/platform/types/network';
 import type { NotificationChannel } from '@/platform/types/notification-channel';
+import type { PaymentPage } from '@/platform/types/payment-page';
 import type { ServerLink } from '@/platform/types/server-link';
 import type { ShareText } from '@/platform/types/share-text';
 import type { TokenStore } from '@/platform/types/token-store';
@@ -17,6 +18,7 @@ export interface AppServices {
   tokenStore: TokenStore;
   network: Network;
   filePicker: FilePicker;
+  paymentPage: PaymentPage;
   shareText: ShareText;
   DatePicker: ComponentType<DatePickerProps>;
   /** Only on a phone whose build has a Google Maps key. */

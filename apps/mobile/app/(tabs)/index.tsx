@@ -5,6 +5,7 @@ import { CategoryTiles } from '@/components/home/CategoryTiles';
 import { Greeting } from '@/components/home/Greeting';
 import { HomeHero } from '@/components/home/HomeHero';
 import { LeavingSoon } from '@/components/home/LeavingSoon';
+import { ActiveOrders } from '@/components/orders/ActiveOrders';
 import { TabPage } from '@/components/shell/TabPage';
 
 export default function HomeScreen(): ReactElement {
@@ -17,7 +18,7 @@ export default function HomeScreen(): ReactElement {
       hero={<HomeHero />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      <Greeting />
+      <ActiveOrders fallback={<Greeting />} />
       <CategoryTiles />
       <LeavingSoon />
     </TabPage>

@@ -63,7 +63,7 @@ export function SlotPicker({ offering, slot: chosen, onChooseSlot }: SlotChoice)
   const { t } = useTranslation('offering', { keyPrefix: 'dates' });
   const slots = offering.slots.filter((slot) => slot.onSale);
   const [expanded, setExpanded] = useState(chosen !== undefined && slots.indexOf(chosen) >= DATES_SHOWN_AT_FIRST);
-  if (!chosen) return <Notice tone="waiting" title={t('offSale.title')} body={t('offSale.body')} />;
+  if (slots.length === 0) return <Notice tone="waiting" title={t('offSale.title')} body={t('offSale.body')} />;
   const shown = expanded ? slots : slots.slice(0, DATES_SHOWN_AT_FIRST);
   return (
     <Section title={t('title')}>
@@ -81,14 +81,16 @@ export function SlotPicker({ offering, slot: chosen, onChooseSlot }: SlotChoice)
       {shown.length < slots.length && (
         <Button variant="link" label={t('showAll', { count: slots.length })} onPress={() => setExpanded(true)} />
       )}
-      <IconText icon="calendar-outline" variant="small">
-        {slots.some(isBookable)
-          ? dotted(
-              formatDateRange(chosen.startDate, chosen.endDate),
-              formatHijriRange(chosen.startDate, chosen.endDate),
-            )
-          : t('allFull')}
-      </IconText>
+      {chosen && (
+        <IconText icon="calendar-outline" variant="small">
+          {slots.some(isBookable)
+            ? dotted(
+                formatDateRange(chosen.startDate, chosen.endDate),
+                formatHijriRange(chosen.startDate, chosen.endDate),
+              )
+            : t('allFull')}
+        </IconText>
+      )}
     </Section>
   );
 }

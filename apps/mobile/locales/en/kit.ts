@@ -12,6 +12,12 @@ export const kit = {
   increase: 'Increase {{label}}',
   commonReasons: 'Common reasons',
   reasonNeeded: 'Give a reason first',
+  discard: {
+    title: 'Discard what you typed?',
+    body: 'It has not been saved.',
+    action: 'Discard',
+    keep: 'Keep editing',
+  },
   rupiah: 'Rp',
   notAnAmount: 'Write whole rupiah, such as 1.250.000',
   notANumber: 'Write a whole number',

@@ -14,6 +14,7 @@ export const kit: typeof en = {
   increase: 'Tambah {{label}}',
   commonReasons: 'Alasan umum',
   reasonNeeded: 'Tulis alasannya dulu',
+  discard: { title: 'Buang isian ini?', body: 'Isian Anda belum disimpan.', action: 'Buang', keep: 'Lanjut mengisi' },
   rupiah: 'Rp',
   notAnAmount: 'Tulis rupiah tanpa sen, misalnya 1.250.000',
   notANumber: 'Tulis angka bulat',

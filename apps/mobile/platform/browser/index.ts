@@ -3,6 +3,7 @@ import { createServerLink } from '../server-link';
 import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
 import { network } from './network';
+import { paymentPage } from './payment-page';
 import { shareText } from './share-text';
 import { tokenStore } from './token-store';
 
@@ -13,6 +14,7 @@ export function browserServices(apiUrl: string): AppServices {
     tokenStore,
     network,
     filePicker,
+    paymentPage,
     shareText,
     DatePicker,
   };

@@ -5,6 +5,7 @@ import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
 import { HotelMap } from './HotelMap';
 import { network } from './network';
+import { paymentPage } from './payment-page';
 import { createShareText } from './share-text';
 import { tokenStore } from './token-store';
 
@@ -17,6 +18,7 @@ export function phoneServices(apiUrl: string): AppServices {
     tokenStore,
     network,
     filePicker,
+    paymentPage,
     shareText: createShareText(apiUrl),
     DatePicker,
     // Google's map crashes the app when it has no key.

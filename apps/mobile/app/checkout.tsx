@@ -1,0 +1,32 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequireAccount } from '@/components/auth/RequireAccount';
+import { CheckoutForm } from '@/components/checkout/CheckoutForm';
+import { Loaded, SkeletonRows } from '@/components/ui';
+import { useOffering } from '@/hooks/use-catalog';
+import { useCheckoutDrafts } from '@/stores/checkout-drafts';
+
+function Checkout({ offeringId }: { offeringId: string }): ReactElement {
+  const { t } = useTranslation('checkout');
+  const restored = useCheckoutDrafts((drafts) => drafts.restored);
+  return (
+    <Loaded
+      query={useOffering(offeringId)}
+      page={{ title: t('title'), back: '/services' }}
+      skeleton={<SkeletonRows picture />}
+    >
+      {(offering) => restored && <CheckoutForm key={offering.id} offering={offering} />}
+    </Loaded>
+  );
+}
+
+export default function CheckoutScreen(): ReactElement {
+  const { offeringId } = useLocalSearchParams<{ offeringId?: string }>();
+  if (!offeringId) return <Redirect href="/services" />;
+  return (
+    <RequireAccount roles={['pilgrim', 'family']}>
+      <Checkout offeringId={offeringId} />
+    </RequireAccount>
+  );
+}

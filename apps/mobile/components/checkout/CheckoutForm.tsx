@@ -1,0 +1,53 @@
+import type { Offering } from '@sesafar/contract';
+import { widths } from '@sesafar/design-tokens';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { PaymentMethods } from '@/components/payment/PaymentMethods';
+import { Column, Grid, Page, Section, TextField, useField } from '@/components/ui';
+import { checkoutLink, useCheckout } from '@/hooks/use-checkout';
+import { ChosenOffering } from './ChosenOffering';
+import { ConfirmBar } from './ConfirmBar';
+import { Terms } from './Terms';
+import { TravellerPicker } from './TravellerPicker';
+
+export function CheckoutForm({ offering }: { offering: Offering }): ReactElement {
+  const { t } = useTranslation(['checkout', 'payment']);
+  const checkout = useCheckout(offering);
+  const { form, values } = checkout;
+  const notes = useField(form.control, 'notes');
+  const page = useRef<ScrollView>(null);
+
+  function reveal(part: 'top' | 'end'): void {
+    // A frame later, the message that asks for attention has been laid out.
+    requestAnimationFrame(() => (part === 'top' ? page.current?.scrollTo({ y: 0 }) : page.current?.scrollToEnd()));
+  }
+
+  return (
+    <Page
+      title={t('title')}
+      back={`/offerings/${offering.id}`}
+      width="wide"
+      scrollRef={page}
+      footer={<ConfirmBar checkout={checkout} onReveal={reveal} />}
+    >
+      <Grid minItemWidth={widths.listPane} maxColumns={2} gap="xl">
+        <Column gap="lg">
+          <ChosenOffering checkout={checkout} />
+          {checkout.slotTrouble !== 'offSale' && <TravellerPicker checkout={checkout} />}
+          <Section title={t('payment:payWith')}>
+            <PaymentMethods
+              choice={checkout.payment}
+              onChange={(method) => form.setValue('paymentMethod', method)}
+              returnPath={checkoutLink(values)}
+            />
+          </Section>
+          <TextField multiline label={t('notes')} placeholder={t('notesExample')} {...notes} />
+        </Column>
+        <Column gap="lg">
+          <Terms checkout={checkout} />
+        </Column>
+      </Grid>
+    </Page>
+  );
+}

@@ -1,0 +1,100 @@
+import { isRefusal, type RefusalCode } from '@sesafar/contract';
+import { formatRupiah } from '@sesafar/rules';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { paymentLink } from '@/components/orders/PayButton';
+import { Button, Column, Notice, Row, Text, toast, useWide } from '@/components/ui';
+import type { CheckoutState } from '@/hooks/use-checkout';
+import { useOrderChange } from '@/hooks/use-orders';
+import { describeError } from '@/lib/describe-error';
+import { describePriceLine } from '@/lib/order-words';
+import { whenOnline } from '@/lib/when-online';
+import { discardDraft } from '@/stores/checkout-drafts';
+
+/** The form reloads after a refusal, and shows each of these in its own place with the way to mend it. */
+const shownInTheForm: RefusalCode[] = [
+  'offering_unavailable',
+  'quota_full',
+  'document_missing',
+  'traveller_booked',
+  'price_changed',
+  'insufficient_balance',
+];
+const isShownInTheForm = (error: unknown): boolean => isRefusal(error) && shownInTheForm.includes(error.code);
+
+interface ConfirmBarProps {
+  checkout: CheckoutState;
+  /** Brings the part of the form that needs attention into view. */
+  onReveal: (part: 'top' | 'end') => void;
+}
+
+export function ConfirmBar({ checkout, onReveal }: ConfirmBarProps): ReactElement {
+  const { t } = useTranslation('checkout');
+  const { offering, form, travellers, quantity, totalIdr, payment } = checkout;
+  const wide = useWide();
+  const placing = useOrderChange('placeOrder');
+
+  const confirm = form.handleSubmit(({ offeringId, slotId, pilgrimId, notes, consents }) => {
+    if (offering.requiredDocs.length > 0 && !consents) {
+      form.setError('consents', { message: t('consentNeeded') });
+      return onReveal('end');
+    }
+    const travellerIds = travellers.map(({ id }) => id);
+    placing.mutate(
+      {
+        offeringId,
+        slotId,
+        pilgrimId,
+        notes,
+        travellerIds,
+        quantity,
+        paymentMethod: payment.method,
+        expectedTotalIdr: totalIdr,
+      },
+      {
+        onSuccess(order) {
+          discardDraft(offeringId);
+          router.replace(paymentLink(order.id, order.allowedActions.includes('pay')));
+        },
+        onError(error) {
+          if (!isShownInTheForm(error)) return;
+          toast(describeError(error), { tone: 'wrong' });
+          onReveal('top');
+        },
+      },
+    );
+  });
+
+  const { error } = placing;
+  // Without an answer the order may exist after all.
+  const ordersCanHelp = !isRefusal(error) || error.code === 'too_many_holds';
+  return (
+    <Column>
+      {error && !isShownInTheForm(error) && (
+        <Notice
+          tone="wrong"
+          body={describeError(error)}
+          action={ordersCanHelp ? { label: t('seeOrders'), onPress: () => router.dismissTo('/orders') } : undefined}
+        />
+      )}
+      <Row wrap gap="lg" justify={wide ? 'end' : 'between'}>
+        <Column gap="none" align={wide ? 'end' : 'start'}>
+          <Text variant="caption" tone="muted">
+            {describePriceLine({ quantity, priceIdr: offering.priceIdr })}
+          </Text>
+          <Text variant="amount" aria-live="polite">
+            {formatRupiah(totalIdr)}
+          </Text>
+        </Column>
+        <Button
+          grow={!wide}
+          label={t('confirm')}
+          disabled={checkout.blocked}
+          busy={placing.isPending || placing.isSuccess}
+          onPress={whenOnline(() => void confirm())}
+        />
+      </Row>
+    </Column>
+  );
+}

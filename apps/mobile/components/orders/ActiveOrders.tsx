@@ -1,0 +1,59 @@
+import { hasAccess, type Order } from '@sesafar/contract';
+import { widths } from '@sesafar/design-tokens';
+import { MINUTE_MS, slotIsWindow } from '@sesafar/rules';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Grid, Icon } from '@/components/ui';
+import { useOrders } from '@/hooks/use-orders';
+import { useServerNow } from '@/hooks/use-server-now';
+import { useUser } from '@/hooks/use-session';
+import { formatDay } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
+import { describeWait } from '@/lib/order-words';
+import { OrderCard } from './OrderCard';
+
+const CARDS_SHOWN = 2;
+
+/** What must be paid, then one's own before the family's, and the soonest first. */
+export function byUrgency(a: Order, b: Order): number {
+  const rank = (order: Order): number =>
+    order.allowedActions.includes('pay') ? -1 : Number(order.relation === 'family');
+  return rank(a) - rank(b) || a.startDate.localeCompare(b.startDate);
+}
+
+/** Home's cards. A guest, or someone with no active order, gets the fallback. */
+export function ActiveOrders({ fallback }: { fallback: ReactNode }): ReactNode {
+  const { t } = useTranslation('orders');
+  const user = useUser();
+  const books = user !== null && hasAccess('booker', user);
+  const orders = useOrders('active', books).data?.items ?? [];
+  const nowMs = useServerNow(MINUTE_MS);
+  if (!books || orders.length === 0) return fallback;
+
+  function countdown({ category, startDate }: Order): string | undefined {
+    const wait = describeWait(startDate, nowMs);
+    if (!wait || slotIsWindow(category)) return undefined;
+    return dotted(t(category === 'package' ? 'leaves' : 'starts', { day: formatDay(startDate) }), wait);
+  }
+
+  const shown = [...orders].sort(byUrgency).slice(0, CARDS_SHOWN);
+  return (
+    <Column gap="sm">
+      <Grid minItemWidth={widths.listPane} maxColumns={CARDS_SHOWN}>
+        {shown.map((order) => (
+          <OrderCard
+            key={order.id}
+            fill
+            order={order}
+            caption={countdown(order)}
+            trailing={<Icon name="chevron-forward" size="sm" />}
+          />
+        ))}
+      </Grid>
+      {orders.length > shown.length && (
+        <Button variant="link" label={t('allActive')} onPress={() => router.navigate('/orders?tab=active')} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Order } from '@sesafar/contract';
+import { space } from '@sesafar/design-tokens';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconText, Row } from '@/components/ui';
+import { useUser } from '@/hooks/use-session';
+import { formatMoment } from '@/lib/order-words';
+import { HoldCountdown } from './HoldCountdown';
+import { PayButton } from './PayButton';
+import { ReviewButton } from './ReviewButton';
+
+function useHint(order: Order): ReactElement | undefined {
+  const { t } = useTranslation('orders', { keyPrefix: 'next' });
+  const userId = useUser()?.id;
+  if (order.status === 'awaiting_payment') return <HoldCountdown order={order} />;
+
+  const needsAccount = order.refunds.some(({ state, payerId }) => state === 'needs_account' && payerId === userId);
+  const hints = [
+    [needsAccount, 'bankAccount', 'alert-circle', 'wrong'],
+    [order.documentProblems.length > 0, 'documents', 'alert-circle', 'wrong'],
+    [order.cancelRequest?.state === 'open', 'cancelRequest', 'hourglass-outline', 'waiting'],
+    [order.refundInProgress, 'refund', 'arrow-undo', 'waiting'],
+    [order.status === 'paid' && order.answerBy !== null, 'answer', 'time-outline', 'muted'],
+    [order.allowedActions.includes('review'), 'review', 'star-outline', 'muted'],
+  ] as const;
+  const [, key, icon, tone] = hints.find(([applies]) => applies) ?? [];
+  if (!key || !icon) return undefined;
+  return (
+    <IconText icon={icon} tone={tone} variant={tone === 'muted' ? 'small' : 'label'}>
+      {t(key, { when: order.answerBy ? formatMoment(order.answerBy) : '' })}
+    </IconText>
+  );
+}
+
+/** The foot of an order's card: the most pressing thing about it, and the button that deals with it. */
+export function NextStep({ order }: { order: Order }): ReactElement | null {
+  const hint = useHint(order);
+  if (!hint) return null;
+  return (
+    <Row wrap justify="between" paddingX="md" style={styles.foot}>
+      {hint}
+      {order.allowedActions.includes('pay') && <PayButton small order={order} />}
+      {order.allowedActions.includes('review') && <ReviewButton key={order.id} small order={order} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ foot: { paddingBottom: space.md } });

@@ -1,0 +1,70 @@
+import type { Order } from '@sesafar/contract';
+import { type OrderTab, orderTabs } from '@sesafar/rules';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DraftReminder } from '@/components/checkout/DraftReminder';
+import { TabPage } from '@/components/shell/TabPage';
+import { Column, EmptyState, PagedList, Segments, SkeletonRows, Text } from '@/components/ui';
+import { useOrders } from '@/hooks/use-orders';
+import { byUrgency } from './ActiveOrders';
+import { OrderCard } from './OrderCard';
+
+const isFollowed = (order: Order): boolean => order.relation === 'family';
+const ownFirst = (a: Order, b: Order): number => Number(isFollowed(a)) - Number(isFollowed(b));
+
+function OrderTabs({ tab }: { tab: OrderTab }): ReactElement {
+  const { t } = useTranslation('orders');
+  const { data, hasNextPage } = useOrders('active');
+  const count = data?.items.length ? ` ${data.items.length}${hasNextPage ? '+' : ''}` : '';
+  const options = orderTabs.map((value) => ({ value, label: t(`tabs.${value}`) + (value === 'active' ? count : '') }));
+  return (
+    <Segments
+      label={t('title')}
+      options={options}
+      value={tab}
+      onChange={(chosen) => router.setParams({ tab: chosen })}
+    />
+  );
+}
+
+export function OrderList({ tab }: { tab: OrderTab }): ReactElement {
+  const { t } = useTranslation('orders');
+  const list = useOrders(tab);
+  const items = list.data && [...list.data.items].sort(tab === 'active' ? byUrgency : ownFirst);
+  const firstFollowed = items?.find(isFollowed);
+  return (
+    <TabPage title={t('title')} width="reading" scroll={false} query={list}>
+      <PagedList
+        query={{ ...list, data: items && { items } }}
+        header={
+          <>
+            <OrderTabs tab={tab} />
+            {tab === 'active' && <DraftReminder />}
+          </>
+        }
+        skeleton={<SkeletonRows picture />}
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title={t(`empty.${tab}.title`)}
+            body={t(`empty.${tab}.body`)}
+            action={
+              tab === 'active' ? { label: t('empty.action'), onPress: () => router.navigate('/services') } : undefined
+            }
+          />
+        }
+        renderItem={(order) => (
+          <Column>
+            {order === firstFollowed && (
+              <Text variant="heading" level={2}>
+                {t('family')}
+              </Text>
+            )}
+            <OrderCard order={order} />
+          </Column>
+        )}
+      />
+    </TabPage>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Order } from '@sesafar/contract';
+import { type OrderStatus, SECOND_MS } from '@sesafar/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HoldCountdown } from '@/components/orders/HoldCountdown';
+import { Banner, type IconName, IconText } from '@/components/ui';
+import { useServerNow } from '@/hooks/use-server-now';
+import { formatDay } from '@/lib/dates';
+import { describeStanding, standingTitle } from '@/lib/order-words';
+
+const icons: Record<OrderStatus, IconName> = {
+  draft: 'create-outline',
+  awaiting_payment: 'card-outline',
+  paid: 'checkmark',
+  confirmed: 'checkmark-done',
+  in_progress: 'footsteps-outline',
+  completed: 'ribbon-outline',
+  cancelled: 'close',
+  rejected: 'close',
+  refunded: 'arrow-undo-outline',
+};
+
+export function StatusBanner({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation('tracker');
+  const nowMs = useServerNow(5 * SECOND_MS);
+  const { status, relation, pilgrimName: name } = order;
+  const partnerWaits = relation === 'partner' && order.allowedActions.length === 0;
+  return (
+    <Banner icon={icons[status]} title={standingTitle(order)} body={describeStanding(order, nowMs)}>
+      {status === 'awaiting_payment' && <HoldCountdown order={order} />}
+      {relation === 'family' && <IconText icon="eye-outline">{t('following', { name })}</IconText>}
+      {relation === 'booker' && <IconText icon="person-outline">{t('youBooked', { name })}</IconText>}
+      {partnerWaits && status === 'confirmed' && (
+        <IconText icon="time-outline">{t('waitToStart', { day: formatDay(order.startDate) })}</IconText>
+      )}
+      {partnerWaits && status === 'in_progress' && (
+        <IconText icon="time-outline">{t('waitToComplete', { day: formatDay(order.endDate) })}</IconText>
+      )}
+    </Banner>
+  );
+}

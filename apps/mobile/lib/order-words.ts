@@ -1,0 +1,71 @@
+import type { Order } from '@sesafar/contract';
+import { type CalendarDate, formatRupiah, isBuyer } from '@sesafar/rules';
+import dayjs from 'dayjs';
+import { formatDay, formatTime } from './dates';
+import { i18n } from './i18n';
+import { orderRefund } from './order-money';
+
+const t = i18n.getFixedT(null, 'orders');
+const standing = i18n.getFixedT(null, 'tracker', 'standing');
+
+/** 7 Jan, 14:05 */
+export function formatMoment(instant: string): string {
+  return `${formatDay(instant)}, ${formatTime(instant)}`;
+}
+
+/** "today", "tomorrow" or "in 67 days". Nothing for a day that has passed. */
+export function describeWait(date: CalendarDate, nowMs: number): string | undefined {
+  const days = dayjs(date).diff(dayjs(nowMs).startOf('day'), 'day');
+  return days > 1 ? t('inDays', { days }) : [t('today'), t('tomorrow')][days];
+}
+
+/** "2 travellers" or "3 rooms". */
+export function describeQuantity({ unit, quantity: count }: Pick<Order, 'unit' | 'quantity'>): string {
+  return unit === 'person' ? t('travellers', { count }) : i18n.t(`quantity.${unit}`, { ns: 'catalog', count });
+}
+
+/** 2 × Rp 31.900.000 */
+export function describePriceLine({ quantity, priceIdr }: Pick<Order, 'quantity' | 'priceIdr'>): string {
+  return `${quantity} × ${formatRupiah(priceIdr)}`;
+}
+
+export function standingTitle({ status, category, refundInProgress }: Order): string {
+  if (status === 'in_progress') return i18n.t(`underWay.${category}`, { ns: 'tracker' });
+  return refundInProgress ? t('next.refund') : t(`status.${status}`);
+}
+
+function whereTheMoneyIs(order: Order): string {
+  const refund = orderRefund(order);
+  const amount = formatRupiah(refund?.amountIdr ?? 0);
+  if (order.status === 'refunded')
+    return refund
+      ? standing(`refundedTo.${refund.transferRef ? 'bank' : refund.method}`, { amount })
+      : standing('refunded');
+  if (order.refundInProgress) return refund ? standing('refundingAmount', { amount }) : standing('refunding');
+  return standing(order.timeline.some((entry) => entry.status === 'paid') ? 'nothingOwed' : 'nothingPaid');
+}
+
+/** What happens next, who must act and by when, or where the money is, in words for this viewer. */
+export function describeStanding(order: Order, nowMs: number): string {
+  const { status, relation, partnerName: partner } = order;
+  const day = (date: CalendarDate): string => [formatDay(date), describeWait(date, nowMs)].filter(Boolean).join(', ');
+  switch (status) {
+    case 'awaiting_payment':
+      if (nowMs >= Date.parse(order.expiresAt)) return standing('holdOver');
+      return standing(isBuyer(relation) ? 'pay' : 'unpaid', {
+        total: formatRupiah(order.totalIdr),
+        time: formatTime(order.expiresAt),
+      });
+    case 'paid': {
+      const when = order.answerBy ? formatMoment(order.answerBy) : '';
+      if (relation === 'partner') return standing('answer', { when });
+      return standing(isBuyer(relation) ? 'waitForAnswer' : 'answerDue', { partner, when });
+    }
+    case 'confirmed':
+    case 'in_progress':
+    case 'completed':
+      return standing(`${status}.${order.category}`, { partner, start: day(order.startDate), end: day(order.endDate) });
+    default:
+      return whereTheMoneyIs(order);
+  }
+}

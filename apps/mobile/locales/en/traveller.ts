@@ -1,0 +1,16 @@
+export const traveller = {
+  add: 'Add a traveller',
+  edit: 'Edit details',
+  intro: 'For someone in your care, such as a parent or a child. They need no account.',
+  name: 'Full name',
+  nameHint: 'As it is written in the passport',
+  oneWord: 'An umrah visa needs a name of two words in the passport. The immigration office can add one.',
+  kinship: 'Relation to you',
+  commonKinships: 'Common relations',
+  kinships: ['Mother', 'Father', 'Wife', 'Husband', 'Child'],
+  gender: 'Gender',
+  genders: { female: 'Female', male: 'Male' },
+  birthDate: 'Date of birth',
+  nationality: 'Nationality',
+  save: 'Save',
+};

@@ -1,0 +1,55 @@
+import type { orders as en } from '../en/orders';
+
+export const orders: typeof en = {
+  title: 'Pesanan',
+  order: 'Pesanan',
+  tabs: { active: 'Aktif', completed: 'Selesai', cancelled: 'Dibatalkan' },
+  status: {
+    draft: 'Draf',
+    awaiting_payment: 'Belum dibayar',
+    paid: 'Dibayar',
+    confirmed: 'Dikonfirmasi',
+    in_progress: 'Berlangsung',
+    completed: 'Selesai',
+    cancelled: 'Dibatalkan',
+    rejected: 'Ditolak',
+    refunded: 'Dana kembali',
+  },
+  progress: 'Tahap pesanan',
+  family: 'Keluarga Anda',
+  theirs: 'Pesanan {{name}}',
+  bookedFor: 'Untuk {{name}}',
+  travellers_one: '{{count}} jemaah',
+  travellers_other: '{{count}} jemaah',
+  leftToPay: 'Bayar dalam {{time}}',
+  holdOver: 'Waktu pembayaran habis',
+  today: 'hari ini',
+  tomorrow: 'besok',
+  inDays: '{{days}} hari lagi',
+  leaves: 'Berangkat {{day}}',
+  starts: 'Mulai {{day}}',
+  allActive: 'Lihat semua pesanan aktif',
+  next: {
+    answer: 'Dijawab paling lambat {{when}}',
+    documents: 'Ada dokumen yang perlu diperbaiki',
+    cancelRequest: 'Pembatalan diajukan',
+    refund: 'Dana sedang dikembalikan',
+    bankAccount: 'Isi rekening untuk pengembalian dana',
+    review: 'Bagaimana layanannya?',
+  },
+  empty: {
+    active: {
+      title: 'Belum ada pesanan aktif',
+      body: 'Pesan paket, visa, hotel, atau mutawif, lalu pantau setiap tahapnya di sini.',
+    },
+    completed: {
+      title: 'Belum ada pesanan selesai',
+      body: 'Pesanan yang sudah selesai tersimpan di sini bersama kuitansinya.',
+    },
+    cancelled: {
+      title: 'Tidak ada pesanan yang batal',
+      body: 'Jika pesanan dibatalkan atau ditolak, pantau pengembalian dananya di sini.',
+    },
+    action: 'Lihat layanan',
+  },
+};

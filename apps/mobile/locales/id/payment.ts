@@ -1,0 +1,45 @@
+import type { payment as en } from '../en/payment';
+
+export const payment: typeof en = {
+  title: 'Pembayaran',
+  payWith: 'Metode pembayaran',
+  methods: { gateway: 'Pembayaran online', wallet: 'Dompet' },
+  channels: { card: 'Kartu', bank_transfer: 'Transfer bank', qris: 'QRIS' },
+  gatewayHint: 'Transfer bank, kartu, dan lainnya',
+  short: 'Kurang {{amount}}',
+  leftAfter: 'Sisa {{amount}} setelah membayar',
+  outcomes: {
+    paid: 'Alhamdulillah, pembayaran diterima',
+    unpaid: 'Pesanan Anda kami tahan',
+    waiting: 'Menunggu pembayaran Anda',
+    failed: 'Pembayaran gagal',
+    wrongAmount: 'Jumlahnya tidak sesuai',
+    timedOut: 'Pembayaran tidak terjawab',
+    ended: 'Pesanan ini sudah berakhir',
+  },
+  advice: {
+    unpaid: 'Bayar sebelum waktunya habis agar tidak batal.',
+    waiting: 'Sudah membayar? Tunggu sebentar, halaman ini akan diperbarui sendiri.',
+    failed: 'Dana Anda tidak terpotong, dan pesanan masih kami tahan.',
+    wrongAmount: 'Dana itu sedang kami kembalikan. Pesanan masih ditahan, jadi bayarlah sesuai total.',
+    timedOut:
+      'Layanan pembayaran tidak menjawab. Pesanan masih kami tahan. Dana yang telanjur terpotong akan dihitung atau dikembalikan.',
+  },
+  retry: 'Ulangi pembayaran',
+  payFromWallet: 'Bayar dengan dompet',
+  track: 'Lacak pesanan',
+  home: 'Kembali ke Beranda',
+  topUp: {
+    action: 'Isi saldo',
+    title: 'Isi saldo dompet',
+    amount: 'Jumlah',
+    suggestions: 'Pilihan jumlah',
+    range: '{{min}} sampai {{max}} sekali isi',
+    go: 'Lanjut ke pembayaran',
+    open: 'Menunggu isi saldo {{amount}}. Saldo akan diperbarui sendiri.',
+    succeeded: '{{amount}} sudah masuk ke dompet Anda.',
+    failed: 'Isi saldo gagal. Dana Anda tidak terpotong.',
+    expired: 'Waktu isi saldo habis. Coba lagi.',
+    returned: 'Isi saldo tidak bisa diproses, jadi dananya sedang dikembalikan.',
+  },
+};

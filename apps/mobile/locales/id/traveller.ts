@@ -1,0 +1,18 @@
+import type { traveller as en } from '../en/traveller';
+
+export const traveller: typeof en = {
+  add: 'Tambah jemaah',
+  edit: 'Ubah data',
+  intro: 'Untuk orang yang Anda urus, seperti orang tua atau anak. Mereka tidak perlu punya akun.',
+  name: 'Nama lengkap',
+  nameHint: 'Sesuai yang tertulis di paspor',
+  oneWord: 'Visa umrah memerlukan nama minimal dua kata di paspor. Penambahan nama bisa diurus di kantor imigrasi.',
+  kinship: 'Hubungan dengan Anda',
+  commonKinships: 'Pilihan hubungan',
+  kinships: ['Ibu', 'Ayah', 'Istri', 'Suami', 'Anak'],
+  gender: 'Jenis kelamin',
+  genders: { female: 'Perempuan', male: 'Laki-laki' },
+  birthDate: 'Tanggal lahir',
+  nationality: 'Kewarganegaraan',
+  save: 'Simpan',
+};
