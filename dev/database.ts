@@ -5,18 +5,22 @@ import { Advice, connectionAdvice } from './explain-failure';
 
 /** Where Linux distributions and Homebrew put PostgreSQL's socket. */
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
+const DEFAULT_PORT = 5432;
 const NOT_ALLOWED = '42501';
 
-/** A database beside the one in DATABASE_URL or, without that, on the server that `psql` would reach. */
+/** A database beside the one in DATABASE_URL. What that leaves out, or all without it, is found as `psql` would. */
 export function localDatabaseUrl(name: string): string {
   const { DATABASE_URL, PGHOST, PGPORT, PGUSER } = process.env;
-  if (DATABASE_URL) return DATABASE_URL.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${encodeURIComponent(name)}`);
-
-  const port = PGPORT || '5432';
-  const host = PGHOST || SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${port}`)) || 'localhost';
-  // The driver reads PGPASSWORD and ~/.pgpass by itself.
-  const query = new URLSearchParams({ host, port, user: PGUSER || userInfo().username });
-  return `postgres:///${encodeURIComponent(name)}?${query.toString()}`;
+  const url = new URL(DATABASE_URL || 'postgres:///');
+  const query = url.searchParams;
+  url.pathname = `/${encodeURIComponent(name)}`;
+  // The driver reads PGPORT, PGPASSWORD and ~/.pgpass by itself, but does not look for the socket or ask who we are.
+  if (!url.hostname && !query.has('host')) {
+    const socket = `.s.PGSQL.${query.get('port') ?? (PGPORT || DEFAULT_PORT)}`;
+    query.set('host', PGHOST || SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/${socket}`)) || 'localhost');
+  }
+  if (!url.username && !query.has('user')) query.set('user', PGUSER || userInfo().username);
+  return url.href;
 }
 
 export function databaseName(url: string): string {

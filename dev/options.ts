@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { localDatabaseUrl } from './database';
+import { databaseName, localDatabaseUrl } from './database';
 import { LOOPBACK } from './environment';
 import { Advice } from './explain-failure';
 
@@ -41,6 +41,13 @@ export async function freePort(setting: PortSetting): Promise<number> {
   return port;
 }
 
+function readDatabaseUrl(): string {
+  const given = process.env.DATABASE_URL;
+  if (!given) return localDatabaseUrl('sesafar_dev');
+  if (URL.canParse(given) && /^postgres(ql)?:\/\/[^/]*\/[^?]/.test(given)) return localDatabaseUrl(databaseName(given));
+  throw new Advice('Write DATABASE_URL like postgres://USER:PASSWORD@HOST:5432/DATABASE.');
+}
+
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
   const address =
@@ -56,12 +63,9 @@ export async function readOptions(): Promise<DevOptions> {
     throw new Advice(
       `There is no --${unknown}: use --lan to let a phone connect, or --reset to start again from the sample data.`,
     );
-  const databaseUrl = process.env.DATABASE_URL || localDatabaseUrl('sesafar_dev');
-  if (!/^postgres(ql)?:\/\/[^/]*\/[^?]/.test(databaseUrl))
-    throw new Advice('Write DATABASE_URL like postgres://USER:PASSWORD@HOST:5432/DATABASE.');
   const lanAddress = lan ? findLanAddress() : undefined;
   return {
-    databaseUrl,
+    databaseUrl: readDatabaseUrl(),
     ports: { api: await freePort('PORT'), tools: await freePort('DEV_TOOLS_PORT') },
     lanAddress,
     appUrl: `http://${lanAddress ?? 'localhost'}:${readPort('APP_PORT')}`,

@@ -1,10 +1,47 @@
-import { openAccount } from '../accounts';
-import { testLogins } from '../logins';
-import { startStack } from '../stack';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY_MS } from '@sesafar/rules';
+import { startStack, type Stack } from '../stack';
+import { busySlots } from './busy-slots';
+import { addOfferings } from './catalog';
+import { documents } from './documents';
+import { addPartners, pendingPartner } from './partners';
+import { pastTrips } from './past-trips';
+import { addPeople, familyLink } from './people';
+import { pilgrimOrders } from './pilgrim-orders';
+import { createTimeline } from './timeline';
+import { wallet } from './wallet';
+import type { Listed, Story } from './world';
 
+/** A feature adds its samples as one more file in this list. The order here does not matter. */
+const stories: Story[] = [busySlots, documents, familyLink, pastTrips, pendingPartner, pilgrimOrders, wallet];
+
+/** People, partners and offerings date from then, so a story can start on any later day. */
+const FOUNDED_DAYS_AGO = 180;
+const QUEUE_POLL_MS = 50;
+
+async function untilDelivered({ server }: Stack): Promise<void> {
+  const waiting = 'SELECT FROM graphile_worker.jobs WHERE run_at <= now() AND last_error IS NULL LIMIT 1';
+  while ((await server.services.db.$client.query(waiting)).rowCount) await sleep(QUEUE_POLL_MS);
+}
+
+/** Fills an empty database through the routes of a server of its own, whose mail goes nowhere. */
 export async function addSamples(databaseUrl: string): Promise<void> {
-  const stack = await startStack({ databaseUrl });
-  for (const { email, name, role } of Object.values(testLogins))
-    await openAccount(stack, email, { name, role: role === 'admin' ? role : 'pilgrim' });
-  await stack.close();
+  const stack = await startStack({ databaseUrl, handIn: { mail: { send: () => Promise.resolve() } } });
+  try {
+    const { at, date, play } = createTimeline(stack.clock);
+    await stack.clock.setOffset(-FOUNDED_DAYS_AGO * DAY_MS);
+    const people = await addPeople(stack);
+    const offerings = await addOfferings(await addPartners(stack, people), date);
+
+    const offering = (title: string): Listed => {
+      const match = offerings.find((each) => each.title.startsWith(title));
+      if (!match) throw new Error(`No sample offering is called "${title}"`);
+      return match;
+    };
+    for (const story of stories) story({ stack, ...people, offerings, offering, at, date });
+    await play();
+    await untilDelivered(stack);
+  } finally {
+    await stack.close();
+  }
 }

@@ -1,0 +1,33 @@
+import pLimit from 'p-limit';
+import type { Account } from '../accounts';
+import { sampleOfferings } from './offerings';
+import type { SampleSlot } from './offerings/sample-offering';
+import type { Seller } from './partners';
+import { artPhoto, uploadPicture } from './pictures';
+import type { Timeline } from './timeline';
+import { cycle, type Listed } from './world';
+
+const OFFERINGS_AT_ONCE = 4;
+const PAST_STARTS = [-95, -74, -52, -38];
+
+/** A slot like the first that is over by now, for the orders that give an offering its record. */
+function pastSlot(slots: SampleSlot[], index: number): SampleSlot {
+  const { from, to, quota } = cycle(slots, 0);
+  const start = cycle(PAST_STARTS, index);
+  return { from: start, to: start + to - from, quota };
+}
+
+export function addOfferings(sellers: Record<Seller, Account>, date: Timeline['date']): Promise<Listed[]> {
+  return pLimit(OFFERINGS_AT_ONCE).map(sampleOfferings, async ({ seller: company, art, slots, ...details }, index) => {
+    const seller = sellers[company];
+    const photos: string[] = [];
+    for (const name of art) photos.push(await uploadPicture(seller, artPhoto(name)));
+    const dated = [pastSlot(slots, index), ...slots].map(({ from, to, quota }) => ({
+      startDate: date(from),
+      endDate: date(to),
+      quota,
+    }));
+    const { id } = await seller.createOffering({ ...details, photos, slots: dated });
+    return { ...(await seller.publishOffering({ id })), seller };
+  });
+}
