@@ -17,7 +17,7 @@ export interface CatalogRows extends Cards {
 }
 
 // Up to this many, finding the next date of every match is quicker than walking the calendar for a page of them.
-const FEW_MATCHES = 200;
+const FEW_MATCHES = 100;
 
 /** Browsing by category and city is most of the traffic, and has few enough shapes to keep them all prepared. */
 function isBrowsing({ filters }: QueryShape): boolean {
