@@ -5,13 +5,12 @@ import { useEffect, useRef, useState } from 'react';
 import { useBackend } from '@/contexts/backend';
 import type { PickedFile } from '@/platform/types/file-picker';
 
-// When the step after an upload fails, its retry need not send the megabytes again.
-const sentKeys = new WeakMap<PickedFile, string>();
-
 /** Sends a file and answers with its `fileKey`. `progress` runs from 0 to 1. Leaving the screen stops it. */
 export function useUpload(): UseMutationResult<string, Error, PickedFile> & { progress: number } {
   const { upload } = useBackend();
   const [progress, setProgress] = useState(0);
+  // When the step after an upload fails, its retry need not send the megabytes again.
+  const [sentKeys] = useState(() => new WeakMap<PickedFile, string>());
   const sending = useRef<AbortController>(null);
   useEffect(() => () => sending.current?.abort(), []);
 

@@ -5,6 +5,7 @@ import type { PickedFile } from '@/platform/types/file-picker';
 import type { AppSocket, UploadOptions } from '@/platform/types/server-link';
 import { createApi, requireOnline } from './api';
 import { createAuth, type Auth } from './auth';
+import { withIdempotencyKey } from './idempotency';
 import { createQueryClient } from './query-client';
 
 /** The server as the app's hooks see it: every call here is made as the current account. */
@@ -27,7 +28,9 @@ export function createBackend(services: AppServices): Backend {
     queryClient: createQueryClient(),
     async upload(file, options) {
       requireOnline();
-      const { fileKey } = await auth.withToken((token) => serverLink.upload(file, { ...options, token }));
+      const { fileKey } = await withIdempotencyKey(['uploadFile', file], (idempotencyKey) =>
+        auth.withToken((token) => serverLink.upload(file, { ...options, token, idempotencyKey })),
+      );
       return fileKey;
     },
   };

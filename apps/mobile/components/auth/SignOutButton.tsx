@@ -14,7 +14,7 @@ export function SignOutButton(): ReactElement {
         visible={asking}
         title={t('title')}
         body={t('body')}
-        confirmLabel={t('action')}
+        confirmLabel={t('confirm')}
         onConfirm={() => void signOut()}
         onClose={() => setAsking(false)}
       />

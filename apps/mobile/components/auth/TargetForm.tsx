@@ -1,4 +1,5 @@
-import { email, phone, type Output } from '@sesafar/contract';
+import { email, isRefusal, phone, type Input, type Output } from '@sesafar/contract';
+import { CODE_RESEND_SECONDS } from '@sesafar/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -13,7 +14,7 @@ const kinds = ['phone', 'email'] as const;
 type Kind = (typeof kinds)[number];
 
 /** The field that is not on show keeps its text, and is neither checked nor sent. */
-function schemaFor(kind: Kind, prefix: string): z.ZodType<Partial<Record<Kind, string>>, Record<Kind, string>> {
+function schemaFor(kind: Kind, prefix: string): z.ZodType<Input<'requestCode'>, Record<Kind, string>> {
   const unused = z.string().transform(() => undefined);
   const prefixed = z.string().transform((typed) => withPrefix(typed, prefix));
   return kind === 'email'
@@ -34,8 +35,20 @@ export function TargetForm({ onSent }: { onSent: (sent: Output<'requestCode'>) =
   const phoneField = useField(form.control, 'phone');
   const emailField = useField(form.control, 'email');
   const request = useRequestCode();
-  const submit = (): void => void form.handleSubmit((target) => request.mutate(target, { onSuccess: onSent }))();
+  const submit = (): void => void form.handleSubmit(send)();
   const sendOnEnter = { enterKeyHint: 'send', onSubmitEditing: request.isPending ? undefined : submit } as const;
+
+  function send(to: Input<'requestCode'>): void {
+    request.mutate(to, {
+      onSuccess: onSent,
+      onError(error) {
+        const waitSeconds = isRefusal(error, 'rate_limited') ? Number(error.details?.retryAfterSeconds) : Infinity;
+        // A code went there moments ago, before a reload or a lost reply, and it still works.
+        if (waitSeconds <= CODE_RESEND_SECONDS)
+          onSent({ target: to.phone ?? to.email ?? '', resendAfterSeconds: waitSeconds });
+      },
+    });
+  }
 
   function chooseKind(next: Kind): void {
     request.reset();
@@ -75,7 +88,7 @@ export function TargetForm({ onSent }: { onSent: (sent: Output<'requestCode'>) =
       )}
       {request.error && <Notice tone="wrong" body={describeError(request.error)} />}
       <Button label={t('sendCode')} busy={request.isPending} onPress={submit} />
-      {WelcomeFooter && <WelcomeFooter fill={(address) => request.mutate({ email: address }, { onSuccess: onSent })} />}
+      {WelcomeFooter && <WelcomeFooter fill={(address) => send({ email: address })} />}
     </Column>
   );
 }

@@ -38,6 +38,7 @@ export const auth = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
+    confirm: 'Yes, sign out',
     body: 'Your orders and documents stay in your account. The copies on this device are removed.',
   },
 };

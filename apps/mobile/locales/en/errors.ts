@@ -4,6 +4,11 @@ export const errors = {
   offline: "You're offline",
   timeout: 'The server is taking too long. Check your connection and try again.',
   unknown: 'Something went wrong. Try again.',
+  retryInMinutes_one: 'Too many tries. Try again in a minute.',
+  retryInMinutes_other: 'Too many tries. Try again in {{count}} minutes.',
+  retryInHours: 'Too many tries. Try again in {{hours}} hours.',
+  damagedPicture: 'The picture is damaged. Take or save it again.',
+  tooManyPixels: 'The picture is over {{megapixels}} megapixels. Choose a smaller one.',
   refusal: {
     invalid_request: 'Some details are not right. Check them and try again.',
     unauthorized: 'Sign in to continue.',

@@ -40,6 +40,7 @@ export const auth: typeof en = {
   signOut: {
     action: 'Keluar',
     title: 'Keluar dari akun?',
+    confirm: 'Ya, keluar',
     body: 'Pesanan dan dokumen tetap tersimpan di akun Anda. Salinannya di perangkat ini akan dihapus.',
   },
 };

@@ -4,6 +4,11 @@ export const errors: typeof en = {
   offline: 'Anda sedang offline',
   timeout: 'Server terlalu lama menjawab. Periksa koneksi, lalu coba lagi.',
   unknown: 'Terjadi kendala. Silakan coba lagi.',
+  retryInMinutes_one: 'Terlalu banyak percobaan. Coba lagi dalam 1 menit.',
+  retryInMinutes_other: 'Terlalu banyak percobaan. Coba lagi dalam {{count}} menit.',
+  retryInHours: 'Terlalu banyak percobaan. Coba lagi dalam {{hours}} jam.',
+  damagedPicture: 'Gambarnya rusak. Foto atau simpan ulang.',
+  tooManyPixels: 'Gambar melebihi {{megapixels}} megapiksel. Pilih yang lebih kecil.',
   refusal: {
     invalid_request: 'Ada isian yang belum tepat. Periksa, lalu coba lagi.',
     unauthorized: 'Silakan masuk untuk melanjutkan.',

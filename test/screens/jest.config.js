@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url';
+
+const rootDir = fileURLToPath(new URL('../..', import.meta.url));
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  rootDir,
+  roots: ['test/screens', 'test/stand-ins', 'apps/mobile', 'packages'],
+  testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/$1' },
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { configFile: `${rootDir}apps/mobile/babel.config.js`, caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+});
+
+// A first run compiles the whole app inside its first test.
+export default { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

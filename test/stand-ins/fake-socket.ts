@@ -1,0 +1,45 @@
+import type { AppSocket, SocketEvents } from '@/platform/types/server-link';
+
+type Listener = (...payload: unknown[]) => void;
+
+export interface FakeSocket extends AppSocket {
+  /** Sends an event as the server would. It is lost while the socket is down. */
+  push: <Name extends keyof SocketEvents>(name: Name, ...payload: Parameters<SocketEvents[Name]>) => void;
+}
+
+/** An in-process event emitter. Like Socket.IO once the server has dropped or refused it, it never reconnects by itself. */
+export function createFakeSocket(handshake: () => Promise<boolean>): FakeSocket {
+  let listeners: { name: string; listener: unknown }[] = [];
+
+  function raise(name: string, ...payload: unknown[]): void {
+    for (const entry of listeners) if (entry.name === name) (entry.listener as Listener)(...payload);
+  }
+
+  const socket = {
+    connected: false,
+    active: false,
+    connect(): void {
+      if (socket.active) return;
+      socket.active = true;
+      void handshake().then((admitted) => {
+        if (!socket.active) return;
+        socket.active = socket.connected = admitted;
+        raise(admitted ? 'connect' : 'connect_error');
+      });
+    },
+    disconnect(): void {
+      socket.active = socket.connected = false;
+      raise('disconnect');
+    },
+    on(name: string, listener: unknown): void {
+      listeners = [...listeners, { name, listener }];
+    },
+    off(name: string, listener: unknown): void {
+      listeners = listeners.filter((entry) => entry.name !== name || entry.listener !== listener);
+    },
+    push(name: string, ...payload: unknown[]): void {
+      if (socket.connected) raise(name, ...payload);
+    },
+  };
+  return socket;
+}
