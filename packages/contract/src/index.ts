@@ -18,3 +18,4 @@ export * from './refusals';
 export * from './route';
 export * from './routes';
 export * from './sessions';
+export * from './vouchers';

@@ -18,6 +18,7 @@ import { partnersHandlers } from './partners/routes';
 import { paymentsHandlers } from './payments/routes';
 import { peopleHandlers } from './people/routes';
 import { reviewsHandlers } from './reviews/routes';
+import { vouchersHandlers } from './vouchers/routes';
 import { walletHandlers } from './wallet/routes';
 
 export const handlers: Handlers = {
@@ -34,6 +35,7 @@ export const handlers: Handlers = {
   ...paymentsHandlers,
   ...peopleHandlers,
   ...reviewsHandlers,
+  ...vouchersHandlers,
   ...walletHandlers,
 };
 

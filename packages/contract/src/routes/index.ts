@@ -12,6 +12,7 @@ import { partnersRoutes } from './partners';
 import { paymentsRoutes } from './payments';
 import { peopleRoutes } from './people';
 import { reviewsRoutes } from './reviews';
+import { vouchersRoutes } from './vouchers';
 import { walletRoutes } from './wallet';
 
 export const routes = {
@@ -29,5 +30,6 @@ export const routes = {
   ...paymentsRoutes,
   ...peopleRoutes,
   ...reviewsRoutes,
+  ...vouchersRoutes,
   ...walletRoutes,
 };

@@ -5,6 +5,7 @@ export * from './files';
 export * from './listings';
 export * from './money';
 export * from './notifications';
+export * from './order-files';
 export * from './order-relations';
 export * from './orders';
 export * from './people';

@@ -3,4 +3,5 @@ export * from './family';
 export * from './mail';
 export * from './money';
 export * from './orders';
+export * from './papers';
 export * from './partners';

@@ -1,0 +1,10 @@
+const extensions: Record<string, string> = { 'image/jpeg': '.jpg', 'image/png': '.png', 'application/pdf': '.pdf' };
+
+/** A name that any file system takes, whatever was typed, ending in the extension of what the file really is. */
+export function fileNameOf(title: string, mediaType: string): string {
+  const stem = title
+    .replace(/\.(jpe?g|png|pdf)$/i, '')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')
+    .replace(/^-|-$/g, '');
+  return (stem || 'file') + (extensions[mediaType] ?? '');
+}
