@@ -7,11 +7,14 @@ export function formatRupiah(amountIdr: number): string {
   return `${amountIdr < 0 ? '−' : ''}Rp ${groupThousands(Math.abs(amountIdr))}`;
 }
 
-const TYPED_AMOUNT = /^(?:rp\.?|idr)?\s*(\d+|[1-9]\d{0,2}([.,\s])\d{3}(?:\2\d{3})*)(?:(?!\2\d)[.,]00|[.,]-)?$/i;
+const CURRENCY = /^(rp\.?|idr)\s*/i;
+// Zero cents, but only where they cannot be a group of thousands with a digit missing, as in "500.00".
+const NO_CENTS = /(\.\d{3}),00$|(,\d{3})\.00$|(\d{4})[.,]00$|[.,]-$/;
+const WHOLE_AMOUNT = /^(\d+|[1-9]\d{0,2}([.,\s])\d{3}(\2\d{3})*)$/;
 
-/** Reads whole rupiah as people type them. A fraction or uneven groups ("1.25", "31.90.000") could be a slip, so are not read. */
+/** Reads whole rupiah as people type them. A fraction or uneven groups ("1.25", "31.90.000") may be a slip, and are not read. */
 export function parseRupiah(typed: string): number | undefined {
-  const digits = TYPED_AMOUNT.exec(typed.trim().replace(/(\d{4})[.,]00$/, '$1'))?.[1];
-  const amount = Number(digits?.replace(/\D/g, ''));
-  return Number.isSafeInteger(amount) ? amount : undefined;
+  const digits = typed.trim().replace(CURRENCY, '').replace(NO_CENTS, '$1$2$3');
+  const amount = Number(digits.replace(/\D/g, ''));
+  return WHOLE_AMOUNT.test(digits) && Number.isSafeInteger(amount) ? amount : undefined;
 }

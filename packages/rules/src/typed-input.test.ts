@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { formatRupiah, parseOrderCode, parsePhone, parseRupiah, readCalendarDates } from '.';
+
+describe('rupiah', () => {
+  test('are shown with dots and an ordinary space', () => {
+    expect([0, 999, 1_250_000, 45 * 50_000_000].map(formatRupiah)).toEqual([
+      'Rp 0',
+      'Rp 999',
+      'Rp 1.250.000',
+      'Rp 2.250.000.000',
+    ]);
+  });
+
+  test.each([
+    '31.900.000',
+    '31,900,000',
+    'Rp 31900000',
+    ' rp. 31.900.000,- ',
+    'IDR 31,900,000.00',
+    '31.900.000,00',
+    '31900000.00',
+    'Rp\u00a031 900 000',
+  ])('typed as %j are 31900000', (typed) => {
+    expect(parseRupiah(typed)).toBe(31_900_000);
+  });
+
+  test.each([
+    '',
+    'Rp',
+    '1.25',
+    '31.90.000',
+    '31.900.00',
+    '500.00',
+    '1,250.000',
+    '0.500',
+    '-5000',
+    '1e6',
+    '31,9 juta',
+    '99999999999999999',
+  ])('typed as %j are not guessed at', (typed) => {
+    expect(parseRupiah(typed)).toBeUndefined();
+  });
+
+  test('read back as they are shown', () => {
+    fc.assert(
+      fc.property(fc.maxSafeNat(), (amount) => void expect(parseRupiah(formatRupiah(amount))).toBe(amount)),
+      { seed: 1 },
+    );
+  });
+});
+
+test.each([
+  '0812-0000-0001',
+  '+62 812 0000 0001',
+  '6281200000001',
+  '(+62) 0812.0000.0001',
+  '812 0000 0001',
+  '\u202a+62 812‑0000‑0001\u202c',
+])('the phone %j is +6281200000001', (typed) => {
+  expect(parsePhone(typed)).toBe('+6281200000001');
+});
+
+test.each([
+  ['1958-08-17', ['1958-08-17']],
+  ['17/8/1958', ['1958-08-17']],
+  [' 17 Agustus 1958 ', ['1958-08-17']],
+  ['Aug 17, 1958', ['1958-08-17']],
+  ['17-AGT-1958', ['1958-08-17']],
+  ['05.05.2030', ['2030-05-05']],
+  ['01/02/2030', ['2030-02-01', '2030-01-02']],
+  ['2027-02-29', []],
+  ['17/08/58', []],
+])('the date %j can mean %j', (typed, dates) => {
+  expect(readCalendarDates(typed)).toEqual(dates);
+});
+
+test.each(['SF-7K4M-92QD', 'sf 7k4m 92qd', '7K4M92QD'])('the order code %j is SF-7K4M-92QD', (typed) => {
+  expect(parseOrderCode(typed)).toBe('SF-7K4M-92QD');
+});

@@ -1,0 +1,119 @@
+import { describe, expect, test } from 'vitest';
+import { checkoutOf } from '../support/given';
+import { outcomeOf, tally, testStack } from './test-stack';
+
+const { stack, given } = await testStack();
+// The passport case is about February 2028, so this file lives in 2027.
+await stack.clock.setOffset(Date.parse('2027-01-07T05:00:00Z') - Date.now());
+const admin = await given.admin();
+
+describe('the gate', () => {
+  test('lists every problem of every traveller at once', async () => {
+    const [{ offering }, pilgrim] = [
+      await given.offering({ requiredDocs: ['passport', 'photo'] }),
+      await given.pilgrim(),
+    ];
+    const mother = await pilgrim.addTraveller({ name: 'Sumarni' });
+    await given.document(pilgrim);
+    await admin.rejectDocument({ id: (await given.document(pilgrim, 'photo')).id, rejectReason: 'Blurred' });
+    await expect(
+      pilgrim.placeOrder(checkoutOf(offering, pilgrim, { travellerIds: [pilgrim.id, mother.id] })),
+    ).rejects.toMatchObject({
+      status: 422,
+      code: 'document_missing',
+      message: 'Photo required. Passport required',
+      details: {
+        problems: [
+          { travellerId: pilgrim.id, type: 'photo', reason: 'rejected' },
+          { travellerId: mother.id, type: 'passport', reason: 'missing' },
+          { travellerId: mother.id, type: 'photo', reason: 'missing' },
+        ],
+      },
+    });
+  });
+
+  test('for a slot that ends 2027-08-31 passes expiry 2028-02-29 and not 2028-02-28', async () => {
+    const { offering } = await given.offering({
+      requiredDocs: ['passport'],
+      slots: [{ startDate: '2027-08-23', endDate: '2027-08-31', quota: 9 }],
+    });
+    const pilgrim = await given.pilgrim();
+    await given.document(pilgrim, 'passport', { expiryDate: '2028-02-28' });
+    await expect(pilgrim.placeOrder(checkoutOf(offering, pilgrim))).rejects.toThrow(
+      'Passport must be valid until 2028-02-29',
+    );
+    await given.document(pilgrim, 'passport', { expiryDate: '29 Februari 2028' });
+    expect(await outcomeOf(pilgrim.placeOrder(checkoutOf(offering, pilgrim)))).toBe('ok');
+  });
+});
+
+test('a passport needs an expiry that can be read only one way', async () => {
+  const pilgrim = await given.pilgrim();
+  await expect(given.document(pilgrim, 'passport', { expiryDate: undefined })).rejects.toMatchObject({
+    status: 400,
+    details: { field: 'expiryDate' },
+  });
+  await expect(given.document(pilgrim, 'passport', { expiryDate: '01/02/2031' })).rejects.toThrow(/either way round/);
+});
+
+test('posting a type again replaces it and its file, and an `other` adds', async () => {
+  const pilgrim = await given.pilgrim();
+  const old = await admin.verifyDocument({ id: (await given.document(pilgrim, 'photo')).id });
+  for (const type of ['photo', 'other', 'other'] as const) await given.document(pilgrim, type);
+  expect((await pilgrim.listDocuments()).items.map(({ type, state }) => `${type} ${state}`)).toEqual([
+    'other uploaded',
+    'other uploaded',
+    'photo uploaded',
+  ]);
+  expect(await outcomeOf(pilgrim.getFile({ key: old.fileKey }))).toBe('404 not_found');
+  expect(await outcomeOf(admin.verifyDocument({ id: old.id }))).toBe('409 document_replaced');
+});
+
+test('two admins who decide on what they both saw have one effect', async () => {
+  const seen = { id: (await given.document(await given.pilgrim())).id, seenState: 'uploaded' } as const;
+  expect(await tally([admin.verifyDocument(seen), admin.rejectDocument({ ...seen, rejectReason: 'Cut off' })])).toEqual(
+    { ok: 1, '409 already_decided': 1 },
+  );
+});
+
+describe('while an order needs a passport', () => {
+  async function bookedWithPassport() {
+    const pilgrim = await given.pilgrim();
+    const passport = await given.document(pilgrim);
+    return { passport, ...(await given.paidOrder({ pilgrim, requiredDocs: ['passport'] })) };
+  }
+
+  test('a verified one can be neither deleted nor replaced by one that runs out', async () => {
+    const { pilgrim, passport, order } = await bookedWithPassport();
+    await admin.verifyDocument({ id: passport.id });
+    await expect(pilgrim.deleteDocument({ id: passport.id })).rejects.toMatchObject({
+      status: 409,
+      code: 'document_in_use',
+      details: { code: order.code },
+    });
+    expect(await outcomeOf(given.document(pilgrim, 'passport', { expiryDate: given.inDays(100) }))).toBe(
+      '409 document_in_use',
+    );
+    await pilgrim.cancelOrder({ id: order.id });
+    expect(await outcomeOf(pilgrim.deleteDocument({ id: passport.id }))).toBe('ok');
+  });
+
+  test.each(['rejected', 'missing'])(
+    'one that is %s flags the order until it is replaced, and cancels nothing',
+    async (reason) => {
+      const { pilgrim, partner, passport, order } = await bookedWithPassport();
+      await (reason === 'missing'
+        ? pilgrim.deleteDocument({ id: passport.id })
+        : admin.rejectDocument({ id: passport.id, rejectReason: 'Blurred' }));
+      for (const viewer of [pilgrim, partner, admin]) {
+        expect(await viewer.getOrder({ id: order.id })).toMatchObject({
+          status: 'paid',
+          documentProblems: [{ type: 'passport', reason }],
+        });
+      }
+      expect((await partner.listNotifications()).items[0]!.title).toBe('An order needs a document');
+      await given.document(pilgrim);
+      expect((await pilgrim.getOrder({ id: order.id })).documentProblems).toEqual([]);
+    },
+  );
+});

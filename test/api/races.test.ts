@@ -1,0 +1,142 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import { payInSandbox } from '../../dev/tools/gateway/pay';
+import { checkoutOf } from '../support/given';
+import { outcomeOf, testStack } from './test-stack';
+
+const { stack, services, db, given, guest } = await testStack();
+
+const waitingForLocks = async () =>
+  (await db.execute(sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`))
+    .rowCount;
+
+/**
+ * Holds a lock while the calls start, `first` before the other, and lets go once each is waiting or done. A call that
+ * waits has read whatever it reads without the lock, which is the moment at which a race does harm.
+ */
+async function race(lock: SQL, first: string, calls: Record<string, () => Promise<unknown>>) {
+  const outcomes: Record<string, string> = {};
+  const started: Promise<unknown>[] = [];
+  await services.transact(async (tx) => {
+    await tx.execute(lock);
+    for (const name of new Set([first, ...Object.keys(calls)])) {
+      started.push(outcomeOf(calls[name]!()).then((outcome) => (outcomes[name] = outcome)));
+      await expect
+        .poll(async () => Object.keys(outcomes).length + (await waitingForLocks())!, { interval: 10 })
+        .toBeGreaterThanOrEqual(started.length);
+    }
+  });
+  await Promise.all(started);
+  return outcomes;
+}
+
+const row = (which: SQL) => sql`select from ${which} for no key update`;
+const orderRow = ({ id }: { id: string }) => row(sql`orders where id = ${id}`);
+
+describe('whichever comes first', () => {
+  test.each([
+    ['pay', 'ok', 'paid', 4_000_000],
+    ['expire', '409 invalid_transition', 'cancelled', 5_000_000],
+  ])('of pay and expire: %s', async (first, pay, status, balanceIdr) => {
+    const { pilgrim, order } = await given.order({ toppedUpIdr: 5_000_000 });
+    await stack.advanceClock(55);
+    const calls = {
+      pay: () => pilgrim.payOrder({ id: order.id, paymentMethod: 'wallet' }),
+      expire: () => stack.advanceClock(6),
+    };
+    expect(await race(orderRow(order), first, calls)).toMatchObject({ pay });
+    expect((await pilgrim.getOrder({ id: order.id })).status).toBe(status);
+    expect(await pilgrim.getWallet()).toEqual({ balanceIdr });
+  });
+
+  test.each([
+    ['pay', 'refunded', 'order_ended'],
+    ['cancel', 'cancelled', 'late'],
+  ])('of pay and cancel: %s', async (first, status, reason) => {
+    const { pilgrim, order } = await given.order();
+    const { paymentUrl } = await pilgrim.payOrder({ id: order.id, paymentMethod: 'gateway' });
+    await race(orderRow(order), first, {
+      pay: () => payInSandbox(paymentUrl),
+      cancel: () => pilgrim.cancelOrder({ id: order.id }),
+    });
+    await stack.advanceClock(0);
+    expect(await pilgrim.getOrder({ id: order.id })).toMatchObject({
+      status,
+      refunds: [{ reason, amountIdr: 1_000_000, state: 'sent' }],
+    });
+  });
+
+  test.each([
+    ['accept', 'cancel', 'confirmed'],
+    ['cancel', 'accept', 'refunded'],
+  ])('of accept and cancel: %s', async (first, second, status) => {
+    const { pilgrim, partner, order } = await given.paidOrder({ by: 'wallet' });
+    const calls = {
+      accept: () => partner.acceptOrder({ id: order.id }),
+      cancel: () => pilgrim.cancelOrder({ id: order.id }),
+    };
+    expect(await race(orderRow(order), first, calls)).toEqual({ [first]: 'ok', [second]: '409 invalid_transition' });
+    expect((await pilgrim.getOrder({ id: order.id })).status).toBe(status);
+  });
+
+  test.each([
+    ['wallet', 4_000_000, [{ reason: 'duplicate', amountIdr: 1_000_000 }]],
+    ['gateway', 5_000_000, []],
+  ])('of wallet and gateway: %s', async (first, balanceIdr, refunds) => {
+    const { pilgrim, order } = await given.order({ toppedUpIdr: 5_000_000 });
+    const { paymentUrl } = await pilgrim.payOrder({ id: order.id, paymentMethod: 'gateway' });
+    await race(orderRow(order), first, {
+      wallet: () => pilgrim.payOrder({ id: order.id, paymentMethod: 'wallet' }),
+      gateway: () => payInSandbox(paymentUrl),
+    });
+    expect(await pilgrim.getOrder({ id: order.id })).toMatchObject({ status: 'paid', paymentMethod: first, refunds });
+    expect(await pilgrim.getWallet()).toEqual({ balanceIdr });
+  });
+
+  test.each([
+    ['checkout', 'pay'],
+    ['pay', 'checkout'],
+  ])('of two debits of one wallet: %s', async (first, second) => {
+    const { pilgrim, offering, order } = await given.order({ category: 'extra', toppedUpIdr: 1_500_000 });
+    const outcomes = await race(row(sql`wallets where user_id = ${pilgrim.id}`), first, {
+      checkout: () => pilgrim.placeOrder(checkoutOf(offering, pilgrim, { paymentMethod: 'wallet' })),
+      pay: () => pilgrim.payOrder({ id: order.id, paymentMethod: 'wallet' }),
+    });
+    expect(outcomes).toEqual({ [first]: 'ok', [second]: '422 insufficient_balance' });
+    expect(await pilgrim.getWallet()).toEqual({ balanceIdr: 500_000 });
+  });
+
+  // The checkout is stopped at a table that it writes to after taking its seats, or between its quote and that.
+  test.each([
+    ['book', 'idempotency_keys', { book: 'ok', lower: '409 quota_below_booked' }, { quota: 2, booked: 2 }],
+    ['lower', 'timeline_entries', { lower: 'ok', book: '409 quota_full' }, { quota: 1, booked: 0 }],
+  ])('of book and lower the quota: %s', async (_first, stopAt, outcomes, seats) => {
+    const [{ partner, offering, slot }, pilgrim] = [
+      await given.offering({ category: 'hotel', quota: 2 }),
+      await given.pilgrim(),
+    ];
+    const calls = {
+      book: () => pilgrim.placeOrder(checkoutOf(offering, pilgrim, { quantity: 2 }), { idempotencyKey: 'book' }),
+      lower: () => partner.updateSlot({ id: slot.id, quota: 1 }),
+    };
+    expect(await race(sql`lock table ${sql.identifier(stopAt)} in exclusive mode`, 'book', calls)).toEqual(outcomes);
+    expect((await guest.getOffering({ id: offering.id })).slots).toMatchObject([seats]);
+  });
+
+  test.each([
+    ['book', { book: 'ok', remove: '409 document_in_use' }],
+    ['remove', { remove: 'ok', book: '422 document_missing' }],
+  ])('of book and delete the document: %s', async (first, outcomes) => {
+    const [{ offering }, pilgrim, admin] = [
+      await given.offering({ requiredDocs: ['passport'] }),
+      await given.pilgrim(),
+      await given.admin(),
+    ];
+    const { id } = await admin.verifyDocument({ id: (await given.document(pilgrim)).id });
+    const calls = {
+      book: () => pilgrim.placeOrder(checkoutOf(offering, pilgrim)),
+      remove: () => pilgrim.deleteDocument({ id }),
+    };
+    expect(await race(row(sql`travellers where id = ${pilgrim.id}`), first, calls)).toEqual(outcomes);
+  });
+});
