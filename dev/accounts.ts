@@ -6,9 +6,15 @@ import type { Services } from '../apps/server/src/services';
 /** A signed-in user, with one function for each route. */
 export type Account = ApiClient & { id: string; session: Session };
 
+/** A stack, or as much of one as it takes to reach a server in another process. */
+export interface AccountHost {
+  apiUrl: string;
+  server: { services: Pick<Services, 'transact' | 'settings'> };
+}
+
 /** Signs in without a code, making the account if need be. `changes` can do what no route does, such as make an admin. */
 export async function openAccount(
-  { apiUrl, server }: { apiUrl: string; server: { services: Pick<Services, 'transact' | 'settings'> } },
+  { apiUrl, server }: AccountHost,
   target: string,
   changes: Partial<UserRow> = {},
 ): Promise<Account> {

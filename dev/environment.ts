@@ -19,6 +19,9 @@ export function inProject(path: string): string {
   return fileURLToPath(new URL(`../${path}`, import.meta.url));
 }
 
+/** Where `npm run build` puts the browser app. */
+export const WEB_BUILD = inProject('apps/mobile/dist/web');
+
 export function filesFolder(databaseUrl: string): string {
   return inProject(`.data/${databaseName(databaseUrl).replace(/\W/g, '-')}-files`);
 }

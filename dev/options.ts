@@ -6,7 +6,7 @@ import { databaseName, localDatabaseUrl } from './database';
 import { LOOPBACK } from './environment';
 import { Advice } from './explain-failure';
 
-const DEFAULT_PORTS = { PORT: 4000, DEV_TOOLS_PORT: 4010, APP_PORT: 8081 };
+export const DEFAULT_PORTS = { PORT: 4000, DEV_TOOLS_PORT: 4010, APP_PORT: 8081 };
 const MAX_PORT = 65_535;
 
 type PortSetting = keyof typeof DEFAULT_PORTS;

@@ -43,7 +43,7 @@ const reviews: Record<Category, [stars: number, text: string][]> = {
 };
 
 /** How many households took each offering in turn. Those with none show as new. */
-const TAKERS = [5, 3, 2, 1, 0, 3, 1, 2, 0, 0, 2, 1, 0, 1, 0, 2, 1, 0, 1, 0];
+const TAKERS = [4, 3, 1, 1, 0, 3, 1, 2, 0, 0, 2, 1, 0, 1, 0, 1, 1, 0, 0, 0];
 
 export const pastTrips: Story = (world) => {
   const trips = world.offerings.flatMap((offering, index) =>

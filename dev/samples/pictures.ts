@@ -4,6 +4,9 @@ import type { Account } from '../accounts';
 import { inProject } from '../environment';
 import { html } from '../tools/pages/html';
 
+// Resizing the photos is most of a first run's wait, and grows with their area.
+const PHOTO_WIDTH_PX = 900;
+
 const drawn = new Map<string, Promise<Buffer>>();
 
 /** An illustration from ./art, as the JPEG that a partner would upload. */
@@ -11,6 +14,7 @@ export function artPhoto(name: string): Promise<Buffer> {
   const photo =
     drawn.get(name) ??
     sharp(inProject(`dev/samples/art/${name}.svg`))
+      .resize(PHOTO_WIDTH_PX)
       .jpeg({ quality: 92 })
       .toBuffer();
   drawn.set(name, photo);

@@ -11,7 +11,7 @@ import {
   type PaymentMethod,
 } from '@sesafar/rules';
 import type { UserRow } from '../../apps/server/src/modules/people/users';
-import { openAccount, type Account } from '../../dev/accounts';
+import { openAccount, type Account, type AccountHost } from '../../dev/accounts';
 import type { Stack } from '../../dev/stack';
 import type { Channel } from '../../dev/tools/gateway/charges';
 import { payInSandbox } from '../../dev/tools/gateway/pay';
@@ -60,7 +60,7 @@ export function checkoutOf(
 }
 
 /** Builds what a test starts from, through the API. Everything is new, so tests that share a server do not meet. */
-export function createGiven(stack: Pick<Stack, 'apiUrl' | 'server' | 'clock'>) {
+export function createGiven(stack: AccountHost & Pick<Stack, 'clock'>) {
   const inDays = (days: number) => addDays(dayInRiyadh(stack.clock.now()), days);
 
   async function person(name: string, changes?: Partial<UserRow>): Promise<Person> {

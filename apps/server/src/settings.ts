@@ -25,6 +25,7 @@ const environment = z
     TOKEN_SECRET: secret,
     FILE_SECRET: secret,
     FILES_DIR: z.string(),
+    WEB_DIR: z.string().optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),
     SMS_URL: webAddress.optional(),
@@ -35,7 +36,9 @@ const environment = z
     SMS_DAILY_CAP: whole.default(5000),
     GATEWAY_URL: webAddress,
     GATEWAY_KEY: secret,
-    GATEWAY_WEBHOOK_SECRET: secret,
+    GATEWAY_WEBHOOK_SECRET: secret
+      .overwrite((value) => value.replace(/^whsec_/, ''))
+      .pipe(z.base64('must be base64, as `openssl rand -base64 32` makes it')),
   })
   .transform((env) => ({
     databaseUrl: env.DATABASE_URL,
@@ -49,6 +52,7 @@ const environment = z
     tokenSecret: env.TOKEN_SECRET,
     fileSecret: env.FILE_SECRET,
     filesDir: env.FILES_DIR,
+    webDir: env.WEB_DIR,
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
     sms: { url: env.SMS_URL, prefixes: env.SMS_PREFIXES.split(/\s*,\s*/), dailyCap: env.SMS_DAILY_CAP },
     gateway: { url: env.GATEWAY_URL, key: env.GATEWAY_KEY, webhookSecret: env.GATEWAY_WEBHOOK_SECRET },

@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { Refusal, routeNames, routes, SERVER_TIME_HEADER, type Route } from '@sesafar/contract';
 import type { Services } from '../services';
 import { answerErrors } from './answer-errors';
+import { serveApp } from './serve-app';
 import { serveRoute } from './serve-route';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -25,6 +26,7 @@ export function createApp(services: Services): Express {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
+  if (services.settings.webDir) app.use(serveApp(services.settings.webDir));
 
   // Fixed paths go first, so that `/orders/:id` does not take `/orders/summary`.
   const parameters = (route: Route): number => route.path.split(':').length;

@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { Router } from 'express';
+import serveCompressed from 'express-static-gzip';
+import { contentSecurityPolicy } from 'helmet';
+import { routes } from '@sesafar/contract';
+
+const FILE_NAME = /\.\w+$/;
+/** Expo puts a hash of each file's content in the names under these folders. */
+const HASHED_FOLDERS = ['_expo', 'assets'];
+
+const pagePolicy = contentSecurityPolicy({
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'none'"],
+    scriptSrc: ["'self'"],
+    // React Native for Web writes its styles while it runs.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    fontSrc: ["'self'"],
+    // A file that was just picked, or fetched with a token, has a `blob:` or `data:` address.
+    imgSrc: ["'self'", 'blob:', 'data:'],
+    connectSrc: ["'self'", 'blob:', 'data:'],
+    baseUri: ["'none'"],
+    formAction: ["'none'"],
+    frameAncestors: ["'none'"],
+  },
+});
+
+/** Serves the browser build beside the API. `/orders/:id` is in both, so only a request for a page gets the app. */
+export function serveApp(folder: string): Router {
+  const page = readFileSync(path.join(folder, 'index.html'), 'utf8');
+  const files = serveCompressed(folder, {
+    index: false,
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: {
+      setHeaders(response, file) {
+        const hashed = HASHED_FOLDERS.some((name) => file.startsWith(path.resolve(folder, name) + path.sep));
+        response.setHeader('Cache-Control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      },
+    },
+  });
+
+  return Router()
+    .get(FILE_NAME, files)
+    .get(
+      /^/,
+      (request, _response, next) => {
+        const wantsPage = request.accepts('json', 'html') === 'html' && request.path !== routes.getHealth.path;
+        next(wantsPage ? undefined : 'router');
+      },
+      pagePolicy,
+      (_request, response) => response.vary('Accept').set('Cache-Control', 'no-cache').send(page),
+    );
+}

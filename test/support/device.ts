@@ -1,0 +1,14 @@
+import type { BrowserContext } from '@playwright/test';
+import type { Account } from '../../dev/accounts';
+
+/** Leaves in the browser what signing in as the account leaves or, without one, what "Look around first" does. */
+export function rememberSession(
+  context: BrowserContext,
+  appUrl: string,
+  account?: Pick<Account, 'session'>,
+): Promise<void> {
+  const { user = null, ...tokens } = account?.session ?? {};
+  const saved = { session: { state: { user, lookingAround: !user }, version: 1 }, tokens: user && tokens };
+  const localStorage = Object.entries(saved).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  return context.setStorageState({ cookies: [], origins: [{ origin: appUrl, localStorage }] });
+}
