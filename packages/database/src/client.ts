@@ -15,8 +15,8 @@ export function openDatabase(url: string, poolSize = 10): PooledDatabase {
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     application_name: 'sesafar',
-    // Every query here is short, and compiling one would take longer than running it.
-    options: '-c jit=off -c timezone=UTC',
+    // Every query here is short, and compiling one or starting workers for it would take longer than running it.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC',
   });
   // A lost connection fails the query that was using it, and the pool opens another. Unheard, the event would end the process.
   pool.on('error', () => undefined);
