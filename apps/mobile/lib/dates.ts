@@ -27,6 +27,11 @@ export function formatMonth(when: When): string {
   return show(when, 'MMM YYYY');
 }
 
+/** Mar */
+export function formatMonthName(when: When): string {
+  return show(when, 'MMM');
+}
+
 /** 16:05, which Indonesian writes 16.05 */
 export function formatTime(when: When): string {
   return show(when, i18n.t('timePattern', { ns: 'shell' }));

@@ -1,7 +1,7 @@
 import { comingRamadan } from '@sesafar/companion';
 import { addDays, addMonths, type CalendarDate, formatRupiah } from '@sesafar/rules';
 import type { CatalogView, FilterName, Narrowing } from './catalog-link';
-import { formatDate, formatDateRange, formatMonth } from './dates';
+import { formatDate, formatDateRange, formatMonth, formatMonthName } from './dates';
 import { formatDistance, formatNumber } from './figures';
 import { i18n } from './i18n';
 
@@ -17,19 +17,21 @@ interface DateShortcut {
 }
 
 /** Ramadan, then this month and the next few. */
-export function dateShortcuts(today: CalendarDate): DateShortcut[] {
+export function dateShortcuts(today: CalendarDate, nameMonth = formatMonthName): DateShortcut[] {
   const ramadan = comingRamadan(today);
   const months = Array.from({ length: MONTHS_OFFERED }, (_, ahead) => addMonths(today.replace(/\d+$/, '01'), ahead));
   return [
     { label: t('ramadan'), date: ramadan.startDate, dateTo: ramadan.endDate },
-    ...months.map((date) => ({ label: formatMonth(date), date, dateTo: addDays(addMonths(date, 1), -1) })),
+    ...months.map((date) => ({ label: nameMonth(date), date, dateTo: addDays(addMonths(date, 1), -1) })),
   ];
 }
 
 export function describeDates({ date, dateTo }: Narrowing): string | undefined {
   if (!date) return dateTo && t('untilValue', { value: formatDate(dateTo) });
   if (!dateTo) return t('fromValue', { value: formatDate(date) });
-  const named = dateShortcuts(date).find((shortcut) => shortcut.date === date && shortcut.dateTo === dateTo);
+  const named = dateShortcuts(date, formatMonth).find(
+    (shortcut) => shortcut.date === date && shortcut.dateTo === dateTo,
+  );
   return named?.label ?? formatDateRange(date, dateTo);
 }
 

@@ -40,7 +40,7 @@ const factsOf: Record<Category, (offering: Described) => Stated[]> = {
   package: ({ facts }) => [
     ['days', 'time', counted('days', facts.days)],
     ['departureCity', 'location', facts.departureCity],
-    ['flight', 'airplane', dotted(facts.airline, describeFlag('directFlight', facts.directFlight))],
+    ['flight', 'airplane', [facts.airline ?? '', describeFlag('directFlight', facts.directFlight) ?? '']],
     ['visa', 'document-text', describeFlag('visaIncluded', facts.visaIncluded)],
     ...cities.map((city): Stated => [
       city,

@@ -19,8 +19,8 @@ export function useCardWidth(): number {
 }
 
 export const OfferingCard = memo(function OfferingCard({ offering }: { offering: Listed }): ReactElement {
-  const { t } = useTranslation('catalog');
-  const { id, category, nextSlot, slotCount, distanceMetres } = offering;
+  const { t } = useTranslation(['catalog', 'facts']);
+  const { id, category, nextSlot, slotCount, distanceMetres, facts } = offering;
   const open = (): void =>
     router.push({ pathname: '/offerings/[id]', params: { id, ...(nextSlot && { slot: nextSlot.id }) } });
   return (
@@ -41,7 +41,11 @@ export const OfferingCard = memo(function OfferingCard({ offering }: { offering:
           </IconText>
           {category === 'hotel' && (
             <IconText icon="location-outline">
-              {dotted(t(`cities.${offering.city}`), distanceMetres !== null && formatDistance(distanceMetres))}
+              {dotted(
+                t(`cities.${offering.city}`),
+                facts.stars !== undefined && t('facts:stars', { count: facts.stars }),
+                distanceMetres !== null && formatDistance(distanceMetres),
+              )}
             </IconText>
           )}
           {nextSlot && (

@@ -1,7 +1,8 @@
 import { catalogSorts } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipRow, ChoiceSheet, Column, RemovableChip, Row, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, ChipRow, ChoiceSheet, RemovableChip, Row, Text } from '@/components/ui';
 import type { CatalogControls } from '@/hooks/use-catalog-view';
 import { unset } from '@/lib/catalog-link';
 import { activeFilters } from '@/lib/filter-labels';
@@ -13,15 +14,11 @@ export function ResultsBar({ view, change, total }: CatalogControls & { total: n
   const filters = activeFilters(view);
   const sortName = t(`sorts.${view.sort}`);
   return (
-    <Column gap="none">
-      {filters.length > 0 && (
-        <ChipRow scroll>
-          {filters.map(({ label, names }) => (
-            <RemovableChip key={names.join()} label={label} onRemove={() => change(unset(names))} />
-          ))}
-        </ChipRow>
-      )}
-      <Row justify="between" wrap>
+    <ChipRow>
+      {filters.map(({ label, names }) => (
+        <RemovableChip key={names.join()} label={label} onRemove={() => change(unset(names))} />
+      ))}
+      <Row wrap justify="between" style={styles.rest}>
         <Text variant="small" tone="muted" aria-live="polite">
           {total === undefined ? '' : t('count', { count: total })}
         </Text>
@@ -41,6 +38,8 @@ export function ResultsBar({ view, change, total }: CatalogControls & { total: n
         value={view.sort}
         onChange={(sort) => change({ sort })}
       />
-    </Column>
+    </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({ rest: { flexGrow: 1, maxWidth: '100%' } });

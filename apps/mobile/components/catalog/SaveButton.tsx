@@ -6,7 +6,7 @@ import { useCurrentLink } from '@/hooks/use-current-link';
 import { useSavedOffering } from '@/hooks/use-saved-offerings';
 import { useUser } from '@/hooks/use-session';
 
-export function SaveButton({ offeringId }: { offeringId: string }): ReactElement {
+export function SaveButton({ offeringId, onPicture }: { offeringId: string; onPicture?: boolean }): ReactElement {
   const { t } = useTranslation('saved');
   const user = useUser();
   const next = useCurrentLink();
@@ -14,6 +14,7 @@ export function SaveButton({ offeringId }: { offeringId: string }): ReactElement
   const signIn = (): void => router.push({ pathname: '/welcome', params: { next } });
   return (
     <IconButton
+      variant={onPicture ? 'white' : 'plain'}
       icon={saved ? 'heart' : 'heart-outline'}
       label={t(saved ? 'unsave' : 'save')}
       onPress={user ? toggle : signIn}

@@ -1,17 +1,17 @@
 import type { Offering } from '@sesafar/contract';
-import { space, widths } from '@sesafar/design-tokens';
+import { radii, space, widths } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { OfferingPicture } from '@/components/catalog/OfferingPicture';
 import {
   Column,
   ContentWidth,
   Divider,
+  IconText,
   Row,
   SwitchRow,
-  Tag,
   Text,
   Touchable,
   useEnlargement,
@@ -24,15 +24,27 @@ function FactRows({ row: { label, cells, differs }, dense }: { row: ComparedRow;
   const { t } = useTranslation(['saved', 'facts']);
   const variant = dense ? 'caption' : 'small';
   return (
-    <Column gap="none" role="group" aria-label={label} ground={differs ? 'pale' : 'white'}>
-      <Column gap="xs" paddingX="lg" paddingY="md">
-        <Row wrap>
+    <Column gap="none" role="group" aria-label={label} ground="white">
+      <Column gap="sm" paddingX="lg" paddingY="md">
+        <Row wrap justify="between">
           <Text variant="tile">{label}</Text>
-          {differs && <Tag tone="waiting" label={t('differs')} />}
+          {differs && (
+            <IconText icon="swap-horizontal" tone="waiting">
+              {t('differs')}
+            </IconText>
+          )}
         </Row>
-        <Row align="start">
+        <Row align="stretch">
           {cells.map((lines, column) => (
-            <Column key={column} grow gap="xs">
+            <Column
+              key={column}
+              grow
+              gap="xs"
+              paddingX={dense ? 'xs' : 'sm'}
+              paddingY="sm"
+              ground={differs ? 'cream' : 'paper'}
+              style={styles.cell}
+            >
               {lines.length === 0 && (
                 <Text variant={variant} tone="muted">
                   {t('facts:notStated')}
@@ -109,3 +121,5 @@ export function ComparisonTable({ offerings }: { offerings: readonly Offering[] 
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ cell: { borderRadius: radii.tag } });

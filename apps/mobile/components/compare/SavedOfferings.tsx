@@ -1,11 +1,13 @@
 import type { OfferingCard as Listed } from '@sesafar/contract';
+import { space, widths } from '@sesafar/design-tokens';
 import { categories, type Category } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/catalog/OfferingCard';
 import { SaveButton } from '@/components/catalog/SaveButton';
-import { Button, Chip, ChoiceChips, EmptyState, Page, PagedList, Row, Text, toast } from '@/components/ui';
+import { Button, CheckboxRow, ChoiceChips, Column, EmptyState, Page, PagedList, Text, toast } from '@/components/ui';
 import { useSavedOfferings } from '@/hooks/use-saved-offerings';
 import { comparisonLink, MOST_COMPARED } from '@/lib/comparison';
 
@@ -53,7 +55,15 @@ export function SavedOfferings(): ReactElement {
     );
 
   return (
-    <Page title={t('title')} back="/services" width="wide" scroll={false} query={query} band={band} footer={footer}>
+    <Page
+      title={t('title')}
+      back="/services"
+      width="wide"
+      scroll={false}
+      query={query}
+      band={band}
+      footer={footer && <Column style={styles.footer}>{footer}</Column>}
+    >
       <PagedList
         query={{ ...query, data: query.data && { items } }}
         minItemWidth={cardWidth}
@@ -67,17 +77,23 @@ export function SavedOfferings(): ReactElement {
           />
         }
         renderItem={(offering) => (
-          <>
+          <Column gap="none" role="group" aria-label={offering.title} style={styles.item}>
             <OfferingCard offering={offering} />
-            <Row gap="none" justify="between" role="group" aria-label={offering.title}>
-              {items.length > 1 && (
-                <Chip label={t('compare')} selected={ticked.includes(offering.id)} onPress={() => tick(offering)} />
-              )}
-              <SaveButton key={offering.id} offeringId={offering.id} />
-            </Row>
-          </>
+            <Column style={styles.heart}>
+              <SaveButton key={offering.id} onPicture offeringId={offering.id} />
+            </Column>
+            {items.length > 1 && (
+              <CheckboxRow label={t('compare')} value={ticked.includes(offering.id)} onChange={() => tick(offering)} />
+            )}
+          </Column>
         )}
       />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { flexGrow: 1 },
+  heart: { position: 'absolute', top: space.xxs, left: space.xxs },
+  footer: { width: '100%', maxWidth: widths.form, alignSelf: 'center' },
+});

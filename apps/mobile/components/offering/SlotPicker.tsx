@@ -1,5 +1,6 @@
 import type { Offering, Slot } from '@sesafar/contract';
 import { colors, widths } from '@sesafar/design-tokens';
+import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -65,9 +66,17 @@ export function SlotPicker({ offering, slot: chosen, onChooseSlot }: SlotChoice)
   const [expanded, setExpanded] = useState(chosen !== undefined && slots.indexOf(chosen) >= DATES_SHOWN_AT_FIRST);
   if (slots.length === 0) return <Notice tone="waiting" title={t('offSale.title')} body={t('offSale.body')} />;
   const shown = expanded ? slots : slots.slice(0, DATES_SHOWN_AT_FIRST);
+  // A range that names two months needs a wider card.
+  const roomy = shown.some(({ startDate, endDate }) => !dayjs(startDate).isSame(endDate, 'month'));
   return (
     <Section title={t('title')}>
-      <Grid role="radiogroup" aria-label={t('title')} minItemWidth={widths.smallTile} maxColumns={3} gap="sm">
+      <Grid
+        role="radiogroup"
+        aria-label={t('title')}
+        minItemWidth={widths.smallTile}
+        maxColumns={roomy ? 2 : 3}
+        gap="sm"
+      >
         {shown.map((slot) => (
           <SlotCard
             key={slot.id}

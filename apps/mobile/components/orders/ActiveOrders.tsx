@@ -4,7 +4,7 @@ import { MINUTE_MS, slotIsWindow } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Grid, Icon } from '@/components/ui';
+import { Button, Column, Grid, Icon, Rail, useWide } from '@/components/ui';
 import { useOrders } from '@/hooks/use-orders';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useUser } from '@/hooks/use-session';
@@ -13,13 +13,14 @@ import { dotted } from '@/lib/figures';
 import { describeWait } from '@/lib/order-words';
 import { OrderCard } from './OrderCard';
 
-const CARDS_SHOWN = 2;
+const CARDS_ON_A_DESK = 3;
 
-/** What must be paid, then one's own before the family's, and the soonest first. */
+/** What must be paid, then one's own before the family's, trips before visas and extras, and the soonest first. */
 export function byUrgency(a: Order, b: Order): number {
   const rank = (order: Order): number =>
     order.allowedActions.includes('pay') ? -1 : Number(order.relation === 'family');
-  return rank(a) - rank(b) || a.startDate.localeCompare(b.startDate);
+  const delivered = (order: Order): number => Number(slotIsWindow(order.category));
+  return rank(a) - rank(b) || delivered(a) - delivered(b) || a.startDate.localeCompare(b.startDate);
 }
 
 /** Home's cards. A guest, or someone with no active order, gets the fallback. */
@@ -29,6 +30,7 @@ export function ActiveOrders({ fallback }: { fallback: ReactNode }): ReactNode {
   const books = user !== null && hasAccess('booker', user);
   const orders = useOrders('active', books).data?.items ?? [];
   const nowMs = useServerNow(MINUTE_MS);
+  const wide = useWide();
   if (!books || orders.length === 0) return fallback;
 
   function countdown({ category, startDate }: Order): string | undefined {
@@ -37,21 +39,24 @@ export function ActiveOrders({ fallback }: { fallback: ReactNode }): ReactNode {
     return dotted(t(category === 'package' ? 'leaves' : 'starts', { day: formatDay(startDate) }), wait);
   }
 
-  const shown = [...orders].sort(byUrgency).slice(0, CARDS_SHOWN);
+  const cards = [...orders]
+    .sort(byUrgency)
+    .map((order) => (
+      <OrderCard
+        key={order.id}
+        fill
+        order={order}
+        caption={countdown(order)}
+        trailing={<Icon name="chevron-forward" size="sm" />}
+      />
+    ));
+  // One row however many there are, so that the rest of Home stays in view. The next card peeks in.
+  if (cards.length === 1) return <Column>{cards}</Column>;
+  if (!wide) return <Rail itemWidth={widths.listPane}>{cards}</Rail>;
   return (
     <Column gap="sm">
-      <Grid minItemWidth={widths.listPane} maxColumns={CARDS_SHOWN}>
-        {shown.map((order) => (
-          <OrderCard
-            key={order.id}
-            fill
-            order={order}
-            caption={countdown(order)}
-            trailing={<Icon name="chevron-forward" size="sm" />}
-          />
-        ))}
-      </Grid>
-      {orders.length > shown.length && (
+      <Grid maxColumns={Math.min(cards.length, CARDS_ON_A_DESK)}>{cards.slice(0, CARDS_ON_A_DESK)}</Grid>
+      {cards.length > CARDS_ON_A_DESK && (
         <Button variant="link" label={t('allActive')} onPress={() => router.navigate('/orders?tab=active')} />
       )}
     </Column>

@@ -1,6 +1,6 @@
 import { sizes, space } from '@sesafar/design-tokens';
 import { type ReactElement, type Ref, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Chip } from './Chip';
 import { useOnOlive } from './OnOlive';
 import type { ChoiceProps } from './options';
@@ -37,13 +37,14 @@ export function ChoiceChips<Value>({
   const onOlive = useOnOlive();
   const scrolls = scroll ?? onOlive;
   const scroller = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const chosenAt = offsets[String(value)];
+  const { width } = useWindowDimensions();
+  const [ends, setEnds] = useState<Record<string, number>>({});
+  const chosenEnd = ends[String(value)];
   useEffect(() => {
-    // Leaves the chip before it in view, to show that the row goes on.
-    if (chosenAt !== undefined)
-      scroller.current?.scrollTo({ x: Math.max(0, chosenAt - 3 * sizes.target), animated: false });
-  }, [chosenAt]);
+    // Brings part of the next chip into view too, to show that the row goes on.
+    if (chosenEnd !== undefined)
+      scroller.current?.scrollTo({ x: Math.max(0, chosenEnd + sizes.target - width), animated: false });
+  }, [chosenEnd, width]);
 
   return (
     <ChipRow role={onOlive ? 'tablist' : 'radiogroup'} aria-label={label} scroll={scrolls} scrollRef={scroller}>
@@ -58,7 +59,8 @@ export function ChoiceChips<Value>({
           onPress={() => onChange(option.value)}
           onLayout={
             scrolls
-              ? ({ nativeEvent: { layout } }) => setOffsets((known) => ({ ...known, [String(option.value)]: layout.x }))
+              ? ({ nativeEvent: { layout } }) =>
+                  setEnds((known) => ({ ...known, [String(option.value)]: layout.x + layout.width }))
               : undefined
           }
         />

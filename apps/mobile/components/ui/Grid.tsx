@@ -1,6 +1,6 @@
 import { type Space, space, widths } from '@sesafar/design-tokens';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useColumns } from './use-columns';
 import { useEnlargement } from './use-text-scale';
 
@@ -41,9 +41,15 @@ export function Grid({
 
 /** A row that scrolls sideways, out to the page's edges. */
 export function Rail({ children, itemWidth = widths.card }: { children: ReactNode; itemWidth?: number }): ReactElement {
-  const width = itemWidth * Math.sqrt(useEnlargement());
+  // Never the whole width: the next item peeks in, to show that there is one.
+  const width = Math.min(itemWidth * useEnlargement(), useWindowDimensions().width - space.xl - space.xxl);
   return (
-    <ScrollView horizontal style={styles.rail} contentContainerStyle={styles.railContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
+      style={styles.rail}
+      contentContainerStyle={styles.railContent}
+    >
       {cells(children, { width })}
     </ScrollView>
   );

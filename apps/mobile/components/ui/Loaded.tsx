@@ -48,7 +48,7 @@ export function NotLoaded({ query, skeleton = <SkeletonRows /> }: NotLoadedProps
   const online = useOnline();
   if (!online) return <EmptyState icon="cloud-offline-outline" title={t('offline.title')} body={t('offline.body')} />;
   if (!query.error || query.fetchStatus === 'fetching') return <Waiting skeleton={skeleton} />;
-  if (isRefusal(query.error, 'not_found'))
+  if (isRefusal(query.error, 'not_found') || isRefusal(query.error, 'invalid_request'))
     return <EmptyState icon="trail-sign-outline" title={t('missing.title')} body={t('missing.body')} />;
   return (
     <EmptyState

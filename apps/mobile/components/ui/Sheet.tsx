@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { colors, durationsMs, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +31,8 @@ type OverlayProps = SheetProps & { placement: 'bottom' | 'centre' | 'side' };
 function Overlay({ placement, title, onClose, children, footer, tall, broad }: OverlayProps): ReactElement {
   const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
+  // A screen stays mounted under the next one, and its sheet must not hang over that.
+  const inFront = useIsFocused();
   const arrived = useSharedValue(0);
   useEffect(() => arrived.set(withTiming(1, { duration: durationsMs.enter })), [arrived]);
   const fade = useAnimatedStyle(() => ({ opacity: arrived.get() }));
@@ -43,7 +46,14 @@ function Overlay({ placement, title, onClose, children, footer, tall, broad }: O
   };
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={inFront}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <OnOlive value={false}>
         <KeyboardAvoidingView behavior="padding" style={[styles.screen, placement === 'centre' && styles.centred]}>
           <Animated.View
@@ -108,7 +118,7 @@ const styles = StyleSheet.create({
     borderWidth: strokes.outline,
     borderRadius: radii.sheet,
   },
-  side: { flexGrow: 1, alignSelf: 'flex-end', width: '88%', maxWidth: widths.drawer, borderLeftWidth: strokes.outline },
+  side: { flexGrow: 1, alignSelf: 'flex-end', width: '90%', maxWidth: widths.drawer, borderLeftWidth: strokes.outline },
   tall: { height: '88%' },
   broad: { maxWidth: widths.reading },
   head: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },

@@ -10,10 +10,17 @@ export interface TouchableProps extends ViewProps {
 }
 
 /** Anything that can be pressed. It dims under a finger, and is a button unless given a role. */
-export function Touchable({ children, style, onPress, ...rest }: TouchableProps): ReactElement {
+export function Touchable({ children, style, onPress, role = 'button', ...rest }: TouchableProps): ReactElement {
+  // In a browser the space bar presses only buttons, though it is also how a checkbox is ticked.
+  const onKeyDown = (event: { key?: string; preventDefault: () => void }): void => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress?.();
+  };
   return (
     <TouchableRipple
-      role="button"
+      role={role}
+      {...(role !== 'button' && !rest.disabled && { onKeyDown })}
       rippleColor={colors.clear}
       onPress={onPress && (() => onPress())}
       {...rest}

@@ -2,7 +2,7 @@ import type { trust as en } from '../en/trust';
 
 export const trust: typeof en = {
   partner: 'Mitra',
-  licenceChecked: 'Izin sudah diperiksa',
+  licenceChecked: 'Berizin',
   notSelling: 'Sedang tidak berjualan di Sesafar',
   licenceNo: 'Nomor izin',
   checkedOn: 'Diperiksa tim kami',
