@@ -13,6 +13,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-secure-store', () => jest.requireActual<object>('../stand-ins/secure-store'));
 jest.mock('expo-crypto', () => ({ getRandomBytes: (count: number) => crypto.getRandomValues(new Uint8Array(count)) }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 // Nothing has a size here, and FlashList would keep drawing rows until it had filled the screen.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { WelcomeRedirect } from '@/components/auth/WelcomeRedirect';
 import { LiveAccount } from '@/components/shell/LiveAccount';
 import { Column, KitProvider } from '@/components/ui';
+import { KeptVouchers } from '@/components/vouchers/KeptVouchers';
 import { useUser } from '@/hooks/use-session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -23,6 +24,7 @@ export default function RootLayout(): ReactElement {
       </Column>
       <WelcomeRedirect />
       {user && <LiveAccount key={user.id} />}
+      {user && <KeptVouchers />}
     </KitProvider>
   );
 }

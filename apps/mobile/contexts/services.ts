@@ -6,6 +6,7 @@ import type { HotelMapProps } from '@/platform/types/hotel-map';
 import type { Network } from '@/platform/types/network';
 import type { NotificationChannel } from '@/platform/types/notification-channel';
 import type { PaymentPage } from '@/platform/types/payment-page';
+import type { PdfViewProps, PrivateFiles, SaveFile } from '@/platform/types/private-files';
 import type { ServerLink } from '@/platform/types/server-link';
 import type { ShareText } from '@/platform/types/share-text';
 import type { TokenStore } from '@/platform/types/token-store';
@@ -19,8 +20,11 @@ export interface AppServices {
   network: Network;
   filePicker: FilePicker;
   paymentPage: PaymentPage;
+  privateFiles: PrivateFiles;
+  saveFile: SaveFile;
   shareText: ShareText;
   DatePicker: ComponentType<DatePickerProps>;
+  PdfView: ComponentType<PdfViewProps>;
   /** Only on a phone whose build has a Google Maps key. */
   HotelMap?: ComponentType<HotelMapProps>;
   /** Called once for each signed-in account. */

@@ -24,10 +24,6 @@ function actorName(order: Order, actor: Actor): string {
   return actor === 'pilgrim' ? order.pilgrimName : t('actors.family');
 }
 
-function underWay({ category }: Order): string {
-  return i18n.t(`underWay.${category}`, { ns: 'tracker' });
-}
-
 function describeEntry(order: Order, { status, by, at }: TimelineEntry): string | undefined {
   const actor = actorName(order, by);
   if (status === 'awaiting_payment') return t('placedBy', { actor });
@@ -39,7 +35,7 @@ function describeEntry(order: Order, { status, by, at }: TimelineEntry): string 
     const refund = orderRefund(order);
     return refund && formatRupiah(refund.amountIdr);
   }
-  if (by !== 'system') return dotted(status === 'in_progress' && underWay(order), t('by', { actor }));
+  if (by !== 'system') return dotted(status === 'in_progress' && t(`underWay.${order.category}`), t('by', { actor }));
   if (status === 'rejected') return t('noAnswer');
   return t(at >= order.expiresAt ? 'holdRanOut' : 'offSale');
 }
@@ -65,7 +61,7 @@ function upcomingStep(order: Order, status: OrderStatus): TimelineStep {
       when: order.answerBy ? t('due', { when: formatMoment(order.answerBy) }) : undefined,
       detail: t('willAnswer', { partner: order.partnerName }),
     },
-    in_progress: { when: window ? undefined : t('from', { day: start }), detail: underWay(order) },
+    in_progress: { when: window ? undefined : t('from', { day: start }), detail: t(`underWay.${order.category}`) },
     completed: { when: window ? t('due', { when: end }) : end },
   };
   return { status, state: 'upcoming', ...expected[status] };

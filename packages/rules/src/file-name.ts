@@ -1,4 +1,11 @@
-const extensions: Record<string, string> = { 'image/jpeg': '.jpg', 'image/png': '.png', 'application/pdf': '.pdf' };
+const extensions: Record<string, string> = {
+  'image/jpeg': '.jpg',
+  'image/png': '.png',
+  'application/pdf': '.pdf',
+  'application/json': '.json',
+  'text/calendar': '.ics',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet': '.xlsx',
+};
 
 /** A name that any file system takes, whatever was typed, ending in the extension of what the file really is. */
 export function fileNameOf(title: string, mediaType: string): string {

@@ -10,18 +10,11 @@ import { useServerNow } from '@/hooks/use-server-now';
 import { useUser } from '@/hooks/use-session';
 import { formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
+import { byUrgency } from '@/lib/order-sorting';
 import { describeWait } from '@/lib/order-words';
 import { OrderCard } from './OrderCard';
 
 const CARDS_ON_A_DESK = 3;
-
-/** What must be paid, then one's own before the family's, trips before visas and extras, and the soonest first. */
-export function byUrgency(a: Order, b: Order): number {
-  const rank = (order: Order): number =>
-    order.allowedActions.includes('pay') ? -1 : Number(order.relation === 'family');
-  const delivered = (order: Order): number => Number(slotIsWindow(order.category));
-  return rank(a) - rank(b) || delivered(a) - delivered(b) || a.startDate.localeCompare(b.startDate);
-}
 
 /** Home's cards. A guest, or someone with no active order, gets the fallback. */
 export function ActiveOrders({ fallback }: { fallback: ReactNode }): ReactNode {

@@ -27,7 +27,7 @@ function useHint(order: Order): ReactElement | undefined {
   const [, key, icon, tone] = hints.find(([applies]) => applies) ?? [];
   if (!key || !icon) return undefined;
   return (
-    <IconText icon={icon} tone={tone} variant={tone === 'muted' ? 'small' : 'label'}>
+    <IconText icon={icon} tone={tone} variant={tone === 'muted' ? 'caption' : 'label'}>
       {t(key, { when: order.answerBy ? formatMoment(order.answerBy) : '' })}
     </IconText>
   );

@@ -1,4 +1,3 @@
-import type { Order } from '@sesafar/contract';
 import { type OrderTab, orderTabs } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -7,11 +6,8 @@ import { DraftReminder } from '@/components/checkout/DraftReminder';
 import { TabPage } from '@/components/shell/TabPage';
 import { Column, EmptyState, PagedList, Segments, SkeletonRows, Text } from '@/components/ui';
 import { useOrders } from '@/hooks/use-orders';
-import { byUrgency } from './ActiveOrders';
+import { byUrgency, isFollowed, ownFirst } from '@/lib/order-sorting';
 import { OrderCard } from './OrderCard';
-
-const isFollowed = (order: Order): boolean => order.relation === 'family';
-const ownFirst = (a: Order, b: Order): number => Number(isFollowed(a)) - Number(isFollowed(b));
 
 function OrderTabs({ tab }: { tab: OrderTab }): ReactElement {
   const { t } = useTranslation('orders');

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefundRow } from '@/components/refunds/RefundRow';
 import { CardList, ListRow, Section, type Signal, Tag } from '@/components/ui';
+import { ReceiptRow } from '@/components/vouchers/ReceiptRow';
 import { dotted } from '@/lib/figures';
-import { describeMethod } from '@/lib/order-money';
+import { appliedPayment, describeMethod } from '@/lib/order-money';
 import { formatMoment } from '@/lib/order-words';
 
 const tones: Record<PaymentState, Signal> = { open: 'waiting', failed: 'wrong', expired: 'neutral', succeeded: 'good' };
@@ -36,6 +37,7 @@ export function MoneyList({ order }: { order: Order }): ReactElement | null {
         {order.refunds.map((refund) => (
           <RefundRow key={refund.id} refund={refund} />
         ))}
+        {appliedPayment(order) && <ReceiptRow order={order} />}
       </CardList>
     </Section>
   );

@@ -2,8 +2,9 @@ import type { Order } from '@sesafar/contract';
 import { type OrderStatus, SECOND_MS } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Stars } from '@/components/catalog/Rating';
 import { HoldCountdown } from '@/components/orders/HoldCountdown';
-import { Banner, type IconName, IconText } from '@/components/ui';
+import { Banner, Card, type IconName, IconText, Row, Text } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
 import { formatDay } from '@/lib/dates';
 import { describeStanding, standingTitle } from '@/lib/order-words';
@@ -35,6 +36,15 @@ export function StatusBanner({ order }: { order: Order }): ReactElement {
       )}
       {partnerWaits && status === 'in_progress' && (
         <IconText icon="time-outline">{t('waitToComplete', { day: formatDay(order.endDate) })}</IconText>
+      )}
+      {order.review && (
+        <Card gap="xs">
+          <Row justify="between">
+            <Text variant="label">{t('review.given')}</Text>
+            <Stars rating={order.review.stars} />
+          </Row>
+          {order.review.text ? <Text variant="small">{order.review.text}</Text> : null}
+        </Card>
       )}
     </Banner>
   );

@@ -28,7 +28,7 @@ export const orders = {
   starts: 'Starts {{day}}',
   allActive: 'See all active orders',
   next: {
-    answer: 'Answer due by {{when}}',
+    answer: 'Partner’s answer due by {{when}}',
     documents: 'A document needs attention',
     cancelRequest: 'Cancellation requested',
     refund: 'Refund in progress',

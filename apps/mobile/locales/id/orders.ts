@@ -30,7 +30,7 @@ export const orders: typeof en = {
   starts: 'Mulai {{day}}',
   allActive: 'Lihat semua pesanan aktif',
   next: {
-    answer: 'Dijawab paling lambat {{when}}',
+    answer: 'Dijawab mitra sebelum {{when}}',
     documents: 'Ada dokumen yang perlu diperbaiki',
     cancelRequest: 'Pembatalan diajukan',
     refund: 'Dana sedang dikembalikan',

@@ -4,6 +4,8 @@ import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
 import { network } from './network';
 import { paymentPage } from './payment-page';
+import { PdfView } from './PdfView';
+import { privateFiles, saveFile } from './private-files';
 import { shareText } from './share-text';
 import { tokenStore } from './token-store';
 
@@ -15,7 +17,10 @@ export function browserServices(apiUrl: string): AppServices {
     network,
     filePicker,
     paymentPage,
+    privateFiles,
+    saveFile,
     shareText,
     DatePicker,
+    PdfView,
   };
 }

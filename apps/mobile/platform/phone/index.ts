@@ -6,6 +6,8 @@ import { filePicker, readFile } from './file-picker';
 import { HotelMap } from './HotelMap';
 import { network } from './network';
 import { paymentPage } from './payment-page';
+import { PdfView } from './PdfView';
+import { privateFiles, saveFile } from './private-files';
 import { createShareText } from './share-text';
 import { tokenStore } from './token-store';
 
@@ -19,8 +21,11 @@ export function phoneServices(apiUrl: string): AppServices {
     network,
     filePicker,
     paymentPage,
+    privateFiles,
+    saveFile,
     shareText: createShareText(apiUrl),
     DatePicker,
+    PdfView,
     // Google's map crashes the app when it has no key.
     HotelMap: mapsKey ? HotelMap : undefined,
   };

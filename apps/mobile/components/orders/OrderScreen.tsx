@@ -1,0 +1,35 @@
+import type { Order } from '@sesafar/contract';
+import { sizes } from '@sesafar/design-tokens';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { RequireAccount } from '@/components/auth/RequireAccount';
+import { Card, Loaded, type PageProps, Skeleton, SkeletonText } from '@/components/ui';
+import { useOrder } from '@/hooks/use-orders';
+
+interface OrderScreenProps {
+  /** Shown until the order has loaded. */
+  page: PageProps;
+  skeleton?: ReactNode;
+  children: (order: Order) => ReactNode;
+}
+
+const framedCard = (
+  <Card padding="lg" gap="lg">
+    <Skeleton height={sizes.hero} />
+    <SkeletonText lines={6} />
+  </Card>
+);
+
+function LinkedOrder({ skeleton = framedCard, ...rest }: OrderScreenProps): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <Loaded query={useOrder(id)} skeleton={skeleton} {...rest} />;
+}
+
+/** A screen about the order that its link names. */
+export function OrderScreen(props: OrderScreenProps): ReactElement {
+  return (
+    <RequireAccount>
+      <LinkedOrder {...props} />
+    </RequireAccount>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Order } from '@sesafar/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, ListRow, Spinner } from '@/components/ui';
+import { useSaveFile } from '@/hooks/use-private-files';
+import { receiptPdf } from '@/hooks/use-voucher';
+
+export function ReceiptRow({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation('voucher');
+  const saving = useSaveFile();
+  return (
+    <ListRow
+      icon="receipt"
+      title={t('receipt')}
+      subtitle={t('download')}
+      chevron={false}
+      trailing={saving.isPending ? <Spinner /> : <Icon name="download-outline" />}
+      disabled={saving.isPending}
+      onPress={() => saving.mutate(receiptPdf(order))}
+    />
+  );
+}
