@@ -1,5 +1,6 @@
 export * from './ArabicText';
 export * from './Banner';
+export * from './BarChart';
 export * from './Button';
 export * from './Card';
 export * from './Chip';

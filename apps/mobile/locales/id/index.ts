@@ -1,7 +1,9 @@
 export * from './auth';
 export * from './catalog';
 export * from './checkout';
+export * from './consoles';
 export * from './dashboard';
+export * from './elapsed';
 export * from './errors';
 export * from './facts';
 export * from './files';
@@ -10,6 +12,7 @@ export * from './hijri';
 export * from './home';
 export * from './kit';
 export * from './moves';
+export * from './notifications';
 export * from './offering';
 export * from './orders';
 export * from './payment';
