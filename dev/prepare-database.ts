@@ -21,7 +21,7 @@ function readContents(url: string): Promise<Contents> {
 
 async function seed(url: string): Promise<void> {
   console.log('Adding sample data…');
-  await withClient(url, (client) => client.query('INSERT INTO dev_tools.samples VALUES (false)'));
+  await withClient(url, (client) => client.query(`${devToolsSchema} INSERT INTO dev_tools.samples VALUES (false)`));
   await addSamples(url);
   await withClient(url, (client) => client.query('UPDATE dev_tools.samples SET finished = true; ANALYZE'));
 }

@@ -19,7 +19,7 @@ test('check 1: a new account sees the categories, no order cards and an empty Or
   // The greeting stands where order cards would.
   await expect(page.getByText('Assalamu’alaikum, Dewi')).toBeVisible();
   for (const name of ['Package', 'Visa', 'Hotel', 'Transport', 'Guide', 'Extras']) {
-    await expect(page.getByRole('link', { name, exact: true })).toBeVisible();
+    await expect(page.getByRole('button', { name, exact: true })).toBeVisible();
   }
   await expectAccessible(page);
 

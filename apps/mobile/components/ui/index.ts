@@ -51,5 +51,6 @@ export * from './query-state';
 export * from './toast';
 export * from './tones';
 export * from './use-columns';
+export * from './use-document-title';
 export * from './use-text-scale';
 export * from './use-wide';

@@ -42,7 +42,7 @@ export function serveApp(folder: string): Router {
   });
 
   return Router()
-    .get(FILE_NAME, files)
+    .get(FILE_NAME, pagePolicy, files)
     .get(
       /^/,
       (request, _response, next) => {
