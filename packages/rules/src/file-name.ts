@@ -1,10 +1,12 @@
+export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 const extensions: Record<string, string> = {
   'image/jpeg': '.jpg',
   'image/png': '.png',
   'application/pdf': '.pdf',
   'application/json': '.json',
   'text/calendar': '.ics',
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet': '.xlsx',
+  [XLSX]: '.xlsx',
 };
 
 /** A name that any file system takes, whatever was typed, ending in the extension of what the file really is. */

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { art } from '@/assets/art';
 import { Icon, type IconName, Picture, Text, Touchable, useWide } from '@/components/ui';
+import { useUser } from '@/hooks/use-session';
+import { consoleOf } from '@/lib/consoles';
 
 const tabs = [
   { name: 'index', icon: 'home' },
@@ -15,9 +17,15 @@ const tabs = [
 ] as const satisfies { name: string; icon: IconName }[];
 
 /** Along the bottom of a phone, and a rail at the left of a desk. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation('tabs');
   const wide = useWide();
+  const current = state.routes[state.index];
+  const consoleName = consoleOf(useUser());
+  const consoleHome = state.routes.find(({ name }) => name === consoleName);
+  // On a desk a console brings its own menu.
+  if (wide && current === consoleHome) return null;
+
   const safeArea = { paddingTop: wide ? insets.top : 0, paddingBottom: insets.bottom, paddingLeft: insets.left };
   return (
     <View role="navigation" aria-label={t('menu')} style={[styles.bar, wide && styles.rail, safeArea]}>
@@ -28,9 +36,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       )}
       <View role="tablist" style={!wide && styles.row}>
         {tabs.map(({ name, icon }) => {
-          const route = state.routes.find((candidate) => candidate.name === name);
+          const own = state.routes.find((candidate) => candidate.name === name);
+          const route = name === 'dashboard' ? (consoleHome ?? own) : own;
           if (!route) return null;
-          const selected = route === state.routes[state.index];
+          const selected = current === route || current === own;
           const tone = selected ? 'plain' : 'inverse';
           const open = (): void => {
             const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

@@ -1,5 +1,5 @@
 import { colors, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Drawer, Sheet, type SheetProps } from './Sheet';
@@ -15,6 +15,8 @@ export interface MenuItem {
   /** Where the user is now. */
   current?: boolean;
   danger?: boolean;
+  /** A heading over the run of items that share it. */
+  group?: string;
 }
 
 function MenuRow({ label, icon, onPress, count = 0, current, danger }: MenuItem): ReactElement {
@@ -34,6 +36,29 @@ function MenuRow({ label, icon, onPress, count = 0, current, danger }: MenuItem)
   );
 }
 
+function MenuRows({ items, onChoose }: { items: readonly MenuItem[]; onChoose?: () => void }): ReactElement {
+  return (
+    <View>
+      {items.map((item, index) => (
+        <Fragment key={item.label}>
+          {item.group && item.group !== items[index - 1]?.group ? (
+            <Text variant="caption" tone="muted" strong style={styles.group}>
+              {item.group}
+            </Text>
+          ) : null}
+          <MenuRow
+            {...item}
+            onPress={() => {
+              onChoose?.();
+              item.onPress();
+            }}
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
 interface MenuSheetProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
   items: readonly MenuItem[];
   /** Comes in from the right, as a console's menu does on a phone. */
@@ -44,18 +69,7 @@ export function MenuSheet({ items, side, ...sheet }: MenuSheetProps): ReactEleme
   const Frame = side ? Drawer : Sheet;
   return (
     <Frame {...sheet}>
-      <View>
-        {items.map((item) => (
-          <MenuRow
-            key={item.label}
-            {...item}
-            onPress={() => {
-              sheet.onClose();
-              item.onPress();
-            }}
-          />
-        ))}
-      </View>
+      <MenuRows items={items} onChoose={sheet.onClose} />
     </Frame>
   );
 }
@@ -65,9 +79,7 @@ export function SideMenu({ label, items }: { label: string; items: readonly Menu
   return (
     <View role="navigation" aria-label={label} style={styles.side}>
       <ScrollView contentContainerStyle={styles.sideContent}>
-        {items.map((item) => (
-          <MenuRow key={item.label} {...item} />
-        ))}
+        <MenuRows items={items} />
       </ScrollView>
     </View>
   );
@@ -84,6 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   current: { backgroundColor: colors.cream },
+  group: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
   side: {
     width: widths.sideMenu,
     borderRightWidth: strokes.outline,
