@@ -24,6 +24,8 @@ export const refusals = {
   invitation_ended: [409, 'This invitation has expired or was withdrawn'],
   account_in_use: [409, 'An order, a refund or a balance is still open'],
   last_admin: [409, 'The last admin must stay'],
+  contact_taken: [409, 'Another account signs in with this'],
+  traveller_in_use: [409, 'This traveller is on an active order'],
   body_too_large: [413, 'The request is too large'],
   file_too_large: [413, 'The file is over 10 MB'],
   file_type: [415, 'The file must be JPEG, PNG or PDF'],

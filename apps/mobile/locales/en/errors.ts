@@ -34,6 +34,9 @@ export const errors = {
     invitation_ended: 'This invitation has expired or was withdrawn.',
     account_in_use: 'An order, a refund or a balance is still open.',
     last_admin: 'The last admin must stay.',
+    contact_taken:
+      'Another account already signs in with this. Use a different one, or change it in that account first.',
+    traveller_in_use: 'This traveller is on an active order, and can be removed once it ends.',
     body_too_large: 'This is too long to send. Shorten it and try again.',
     file_too_large: 'The file is over 10 MB. Choose a smaller one.',
     file_type: 'The file must be JPEG, PNG or PDF.',

@@ -34,6 +34,8 @@ export const errors: typeof en = {
     invitation_ended: 'Undangan ini sudah kedaluwarsa atau dibatalkan.',
     account_in_use: 'Masih ada pesanan, pengembalian dana, atau saldo yang belum selesai.',
     last_admin: 'Harus tetap ada minimal satu admin.',
+    contact_taken: 'Kontak ini sudah dipakai akun lain. Gunakan kontak lain, atau ganti dulu di akun tersebut.',
+    traveller_in_use: 'Jemaah ini masih ada di pesanan aktif, dan baru bisa dihapus setelah pesanan itu berakhir.',
     body_too_large: 'Isinya terlalu panjang. Persingkat, lalu coba lagi.',
     file_too_large: 'Ukuran berkas lebih dari 10 MB. Pilih yang lebih kecil.',
     file_type: 'Berkas harus berformat JPEG, PNG, atau PDF.',
