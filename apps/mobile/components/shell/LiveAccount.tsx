@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui';
 import { useBackend } from '@/contexts/backend';
-import { useServices } from '@/contexts/services';
 import { useApiQuery } from '@/hooks/use-api';
+import { useNotificationChannel } from '@/hooks/use-notifications';
 import { useOnline } from '@/hooks/use-online';
 import { useUpdateMe } from '@/hooks/use-session';
 import { useSocketEvent } from '@/hooks/use-socket';
@@ -15,8 +14,7 @@ import { updateSessionUser, useSession } from '@/stores/session';
 /** Keeps what is on screen in step with the server. Mounted once for each signed-in account. */
 export function LiveAccount(): null {
   const backend = useBackend();
-  const { api, queryClient } = backend;
-  const { createNotificationChannel } = useServices();
+  const { queryClient } = backend;
 
   const { data: me, isFetchedAfterMount, isSuccess } = useApiQuery('getMe');
   useEffect(() => {
@@ -36,15 +34,7 @@ export function LiveAccount(): null {
   useSocketEvent('stale', ({ routes }) => void invalidateRoutes(queryClient, routes));
   useSocketEvent('order:status', () => void invalidateRoutes(queryClient, ['getOrder', 'listOrders']));
   useEffect(() => keepConnected(backend), [backend]);
-
-  useEffect(() => {
-    const channel = createNotificationChannel?.(api);
-    void channel?.register();
-    return channel?.onMessage(({ title }) => {
-      toast(title);
-      void invalidateRoutes(queryClient, ['listNotifications', 'countUnreadNotifications']);
-    });
-  }, [api, queryClient, createNotificationChannel]);
+  useNotificationChannel();
 
   return null;
 }

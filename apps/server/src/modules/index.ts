@@ -17,7 +17,11 @@ import { ordersHandlers } from './orders/routes';
 import { partnersHandlers } from './partners/routes';
 import { paymentsHandlers } from './payments/routes';
 import { peopleHandlers } from './people/routes';
+import { privacyHandlers } from './privacy/routes';
+import { profileJobs } from './profile/jobs';
+import { profileHandlers } from './profile/routes';
 import { reviewsHandlers } from './reviews/routes';
+import { scheduleHandlers } from './schedule/routes';
 import { vouchersHandlers } from './vouchers/routes';
 import { walletHandlers } from './wallet/routes';
 
@@ -34,9 +38,19 @@ export const handlers: Handlers = {
   ...partnersHandlers,
   ...paymentsHandlers,
   ...peopleHandlers,
+  ...privacyHandlers,
+  ...profileHandlers,
   ...reviewsHandlers,
+  ...scheduleHandlers,
   ...vouchersHandlers,
   ...walletHandlers,
 };
 
-export const jobs: Job[] = [...authJobs, ...familyJobs, ...filesJobs, ...notificationsJobs, ...ordersJobs];
+export const jobs: Job[] = [
+  ...authJobs,
+  ...familyJobs,
+  ...filesJobs,
+  ...notificationsJobs,
+  ...ordersJobs,
+  ...profileJobs,
+];

@@ -11,7 +11,10 @@ import { partnerOfferingsRoutes } from './partner-offerings';
 import { partnersRoutes } from './partners';
 import { paymentsRoutes } from './payments';
 import { peopleRoutes } from './people';
+import { privacyRoutes } from './privacy';
+import { profileRoutes } from './profile';
 import { reviewsRoutes } from './reviews';
+import { scheduleRoutes } from './schedule';
 import { vouchersRoutes } from './vouchers';
 import { walletRoutes } from './wallet';
 
@@ -29,7 +32,10 @@ export const routes = {
   ...partnersRoutes,
   ...paymentsRoutes,
   ...peopleRoutes,
+  ...privacyRoutes,
+  ...profileRoutes,
   ...reviewsRoutes,
+  ...scheduleRoutes,
   ...vouchersRoutes,
   ...walletRoutes,
 };

@@ -5,3 +5,4 @@ export * from './money';
 export * from './orders';
 export * from './papers';
 export * from './partners';
+export * from './profile';

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequireAccount } from '@/components/auth/RequireAccount';
+import { NotificationCard } from '@/components/notifications/NotificationCard';
+import { Button, Column, EmptyState, Page, PagedList, Row, shortCount, Text, toast } from '@/components/ui';
+import {
+  useMarkNotificationsRead,
+  useNotifications,
+  useOpenNotification,
+  useUnreadNotifications,
+} from '@/hooks/use-notifications';
+import { describeError } from '@/lib/describe-error';
+import { formatPastDay, isSameDay } from '@/lib/elapsed';
+
+function UnreadBar({ unread }: { unread: number }): ReactElement {
+  const { t } = useTranslation('notifications');
+  const marking = useMarkNotificationsRead();
+  const markAll = (): void =>
+    marking.mutate({}, { onError: (error) => toast(describeError(error), { tone: 'wrong' }) });
+  return (
+    <Row justify="between" wrap>
+      <Text variant="small" tone="muted">
+        {t('unread', { unread: shortCount(unread) })}
+      </Text>
+      <Button
+        small
+        variant="outline"
+        icon="checkmark-done"
+        label={t('markAll')}
+        busy={marking.isPending}
+        onPress={markAll}
+      />
+    </Row>
+  );
+}
+
+function Notifications(): ReactElement {
+  const { t } = useTranslation('notifications');
+  const notifications = useNotifications();
+  const unread = useUnreadNotifications();
+  const open = useOpenNotification();
+  return (
+    <Page title={t('title')} back="/" scroll={false} query={notifications}>
+      <PagedList
+        query={notifications}
+        gap="sm"
+        header={unread > 0 && <UnreadBar unread={unread} />}
+        empty={<EmptyState icon="notifications-outline" title={t('empty.title')} body={t('empty.body')} />}
+        renderItem={(notification, index) => (
+          <Column gap="sm">
+            {!isSameDay(notification.createdAt, notifications.data?.items[index - 1]?.createdAt) && (
+              <Column paddingY="xs">
+                <Text variant="heading" level={2}>
+                  {formatPastDay(notification.createdAt)}
+                </Text>
+              </Column>
+            )}
+            <NotificationCard notification={notification} onPress={() => open(notification)} />
+          </Column>
+        )}
+      />
+    </Page>
+  );
+}
+
+export default function NotificationsScreen(): ReactElement {
+  return (
+    <RequireAccount>
+      <Notifications />
+    </RequireAccount>
+  );
+}
