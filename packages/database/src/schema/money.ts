@@ -88,6 +88,7 @@ export const walletTransactions = pgTable(
   },
   (t) => [
     index('wallet_transactions_by_user').on(t.userId, t.seq),
+    index('wallet_transactions_by_type').on(t.userId, t.type, t.seq),
     check('wallet_amount_is_positive', sql`amount_idr > 0`),
   ],
 );

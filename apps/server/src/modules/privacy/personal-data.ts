@@ -1,0 +1,113 @@
+import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import * as db from '@sesafar/database';
+import { holding, type Holding, type Subject } from './holding';
+import { answersNaming, noticesNaming } from './mentions';
+
+type Rows = (subject: Subject) => SQL;
+
+/** Rows whose `owner` column is the subject. */
+function ownedBy(owner: PgColumn): Rows {
+  return ({ id }) => eq(owner, id);
+}
+
+/** Rows whose `reference` column points to a parent row of which the subject is the `owner`. */
+function under(reference: PgColumn, owner: PgColumn): Rows {
+  return ({ id }) => sql`${reference} in (select id from ${owner.table} where ${eq(owner, id)})`;
+}
+
+const ofTheirOrders = (orderId: PgColumn): Rows => under(orderId, db.orders.userId);
+
+/**
+ * Everything that is stored about a person: what "Download my data" gives and "Delete my account" erases.
+ * A new table that refers to a user goes here or in `impersonalTables`, or a test fails.
+ * Erasing runs from top to bottom, so rows come before the rows that they point to or are found through.
+ */
+export const personalData: Holding[] = [
+  holding(db.auditEntries, {
+    rows: ({ id }) => sql`subject_id in (
+      select ${id}::text
+      union select key::text from files where owner_id = ${id}
+      union select id::text from documents where user_id = ${id}
+      union select id::text from orders where user_id = ${id})`,
+    withheld: [db.auditEntries.actorId, db.auditEntries.note],
+    erase: { note: '' },
+  }),
+  holding(db.notifications, { rows: ownedBy(db.notifications.userId), erase: 'delete' }),
+  holding(db.notifications, { rows: noticesNaming, withheld: 'all', erase: 'delete' }),
+  holding(db.idempotencyKeys, {
+    rows: ownedBy(db.idempotencyKeys.userId),
+    withheld: [db.idempotencyKeys.key, db.idempotencyKeys.inputHash],
+    erase: 'delete',
+  }),
+  holding(db.idempotencyKeys, { rows: answersNaming, withheld: 'all', erase: 'delete' }),
+  holding(db.savedOfferings, { rows: ownedBy(db.savedOfferings.userId), erase: 'delete' }),
+  // The stars stay, so that no rating moves when someone leaves.
+  holding(db.reviews, { rows: ownedBy(db.reviews.userId), erase: { text: '' } }),
+
+  holding(db.orders, { rows: ownedBy(db.orders.userId), erase: { notes: '', partnerNote: '' } }),
+  holding(db.orderTravellers, { rows: ofTheirOrders(db.orderTravellers.orderId), erase: 'keep' }),
+  holding(db.timelineEntries, {
+    rows: ofTheirOrders(db.timelineEntries.orderId),
+    withheld: [db.timelineEntries.byUserId],
+    erase: { note: '' },
+  }),
+  holding(db.cancelRequests, { rows: ofTheirOrders(db.cancelRequests.orderId), erase: { reason: '', answer: '' } }),
+  holding(db.orderFiles, { rows: ofTheirOrders(db.orderFiles.orderId), erase: 'delete', file: db.orderFiles.key }),
+
+  holding(db.payments, { rows: ownedBy(db.payments.payerId), erase: 'keep' }),
+  holding(db.refunds, { rows: ownedBy(db.refunds.payerId), erase: { bankAccount: null } }),
+  holding(db.wallets, { rows: ownedBy(db.wallets.userId), erase: 'keep' }),
+  holding(db.walletTransactions, { rows: ownedBy(db.walletTransactions.userId), erase: 'keep' }),
+
+  holding(db.documents, { rows: ownedBy(db.documents.userId), erase: 'delete', file: db.documents.fileKey }),
+  // An attached file goes or stays with what it is attached to: a partner's ticket is the pilgrim's to keep.
+  holding(db.files, { rows: ownedBy(db.files.ownerId), erase: 'keep' }),
+  holding(db.files, {
+    rows: ({ id }) => and(eq(db.files.ownerId, id), isNull(db.files.purpose)),
+    withheld: 'all',
+    erase: 'delete',
+    file: db.files.key,
+  }),
+
+  // The company's name and licence are on its customers' receipts. Suspension takes its offerings off sale.
+  holding(db.partners, {
+    rows: ownedBy(db.partners.userId),
+    erase: {
+      about: '',
+      note: '',
+      state: sql`case state when 'approved' then 'suspended' when 'pending' then 'withdrawn' else state end`,
+    },
+  }),
+  holding(db.familyLinks, {
+    rows: ({ id, targets }) =>
+      or(
+        eq(db.familyLinks.pilgrimId, id),
+        eq(db.familyLinks.memberId, id),
+        and(isNull(db.familyLinks.memberId), inArray(db.familyLinks.target, targets)),
+      ),
+    erase: 'delete',
+  }),
+  holding(db.signInCodes, {
+    rows: ({ targets }) => inArray(db.signInCodes.target, targets),
+    withheld: 'all',
+    erase: 'delete',
+  }),
+  holding(db.refreshTokens, {
+    rows: under(db.refreshTokens.sessionId, db.sessions.userId),
+    withheld: 'all',
+    erase: 'delete',
+  }),
+  holding(db.sessions, { rows: ownedBy(db.sessions.userId), withheld: [db.sessions.id], erase: 'delete' }),
+  holding(db.travellers, {
+    rows: ownedBy(db.travellers.userId),
+    erase: { name: '', birthDate: null, gender: null, nationality: '', kinship: '' },
+  }),
+  holding(db.users, {
+    rows: ownedBy(db.users.id),
+    erase: { name: '', email: null, phone: null, walletEnabled: false },
+  }),
+];
+
+/** These lead to a user, but hold only what was published in a company's or the operator's name. */
+export const impersonalTables: PgTable[] = [db.offerings, db.slots, db.listings];

@@ -1,0 +1,4 @@
+import type { Job } from '../../jobs/job';
+import { sendContactWarning } from './change-contact';
+
+export const profileJobs: Job[] = [sendContactWarning];

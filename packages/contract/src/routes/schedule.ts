@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { byId, id } from '../fields';
+import { itineraryDay } from '../offering-facts';
+import { download, type RouteTable } from '../route';
+
+export const scheduleRoutes = {
+  getOrderPlan: {
+    method: 'GET',
+    path: '/orders/:id/plan',
+    summary: "The itinerary of an order's package, and whether it includes the visa",
+    access: 'booker',
+    input: byId,
+    output: z.object({ itinerary: z.array(itineraryDay), visaIncluded: z.boolean() }),
+  },
+  getCalendarFile: {
+    method: 'GET',
+    path: '/schedule/calendar',
+    summary: "The user's or a followed pilgrim's active orders and itineraries, as an iCalendar file",
+    access: 'booker',
+    input: z.object({ pilgrimId: id.optional() }),
+    output: download,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,1 @@
+CREATE INDEX "wallet_transactions_by_type" ON "wallet_transactions" USING btree ("user_id","type","seq");
