@@ -1,7 +1,9 @@
+export * from './broadcasts';
 export * from './catalog-filters';
 export * from './client';
 export * from './documents';
 export * from './events';
+export * from './faq';
 export * from './fields';
 export * from './http';
 export * from './money';
@@ -18,4 +20,5 @@ export * from './refusals';
 export * from './route';
 export * from './routes';
 export * from './sessions';
+export * from './support';
 export * from './vouchers';

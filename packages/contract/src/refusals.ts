@@ -23,6 +23,8 @@ export const refusals = {
   document_replaced: [409, 'This document has been replaced or deleted'],
   invitation_ended: [409, 'This invitation has expired or was withdrawn'],
   account_in_use: [409, 'An order, a refund or a balance is still open'],
+  too_many_tickets: [409, 'Wait for an answer to one of the open tickets first'],
+  unseen_message: [409, 'A new message has come. Read it first'],
   last_admin: [409, 'The last admin must stay'],
   contact_taken: [409, 'Another account signs in with this'],
   traveller_in_use: [409, 'This traveller is on an active order'],

@@ -12,6 +12,7 @@ export * from './readiness';
 export * from './rupiah';
 export * from './sales';
 export * from './schedule';
+export * from './support';
 export * from './transitions';
 export * from './trip';
 export * from './vocabulary';

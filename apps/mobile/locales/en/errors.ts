@@ -33,6 +33,8 @@ export const errors = {
     document_replaced: 'This document has been replaced or deleted.',
     invitation_ended: 'This invitation has expired or was withdrawn.',
     account_in_use: 'An order, a refund or a balance is still open.',
+    too_many_tickets: 'Many of your tickets are still waiting. Add to one of those instead.',
+    unseen_message: 'A new message has just come. Read it first.',
     last_admin: 'The last admin must stay.',
     contact_taken:
       'Another account already signs in with this. Use a different one, or change it in that account first.',

@@ -33,6 +33,8 @@ export const errors: typeof en = {
     document_replaced: 'Dokumen ini sudah diganti atau dihapus.',
     invitation_ended: 'Undangan ini sudah kedaluwarsa atau dibatalkan.',
     account_in_use: 'Masih ada pesanan, pengembalian dana, atau saldo yang belum selesai.',
+    too_many_tickets: 'Masih banyak tiket Anda yang menunggu jawaban. Tambahkan pesan di salah satunya.',
+    unseen_message: 'Ada pesan yang baru saja masuk. Baca dahulu.',
     last_admin: 'Harus tetap ada minimal satu admin.',
     contact_taken: 'Kontak ini sudah dipakai akun lain. Gunakan kontak lain, atau ganti dulu di akun tersebut.',
     traveller_in_use: 'Jemaah ini masih ada di pesanan aktif, dan baru bisa dihapus setelah pesanan itu berakhir.',

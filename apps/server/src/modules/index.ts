@@ -3,10 +3,13 @@ import type { Job } from '../jobs/job';
 import { accountsHandlers } from './accounts/routes';
 import { authJobs } from './auth/jobs';
 import { authHandlers } from './auth/routes';
+import { broadcastsJobs } from './broadcasts/jobs';
+import { broadcastsHandlers } from './broadcasts/routes';
 import { catalogHandlers } from './catalog/routes';
 import { documentsHandlers } from './documents/routes';
 import { familyJobs } from './family/jobs';
 import { familyHandlers } from './family/routes';
+import { faqHandlers } from './faq/routes';
 import { filesJobs } from './files/jobs';
 import { filesHandlers } from './files/routes';
 import { healthHandlers } from './health/routes';
@@ -22,15 +25,19 @@ import { profileJobs } from './profile/jobs';
 import { profileHandlers } from './profile/routes';
 import { reviewsHandlers } from './reviews/routes';
 import { scheduleHandlers } from './schedule/routes';
+import { supportJobs } from './support/jobs';
+import { supportHandlers } from './support/routes';
 import { vouchersHandlers } from './vouchers/routes';
 import { walletHandlers } from './wallet/routes';
 
 export const handlers: Handlers = {
   ...accountsHandlers,
   ...authHandlers,
+  ...broadcastsHandlers,
   ...catalogHandlers,
   ...documentsHandlers,
   ...familyHandlers,
+  ...faqHandlers,
   ...filesHandlers,
   ...healthHandlers,
   ...notificationsHandlers,
@@ -42,15 +49,18 @@ export const handlers: Handlers = {
   ...profileHandlers,
   ...reviewsHandlers,
   ...scheduleHandlers,
+  ...supportHandlers,
   ...vouchersHandlers,
   ...walletHandlers,
 };
 
 export const jobs: Job[] = [
   ...authJobs,
+  ...broadcastsJobs,
   ...familyJobs,
   ...filesJobs,
   ...notificationsJobs,
   ...ordersJobs,
   ...profileJobs,
+  ...supportJobs,
 ];

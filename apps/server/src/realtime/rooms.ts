@@ -11,6 +11,7 @@ export interface Realtime {
 
 export const ADMINS_ROOM = 'admins';
 export const userRoom = (userId: string): string => `user:${userId}`;
+export const threadRoom = (threadId: string): string => `thread:${threadId}`;
 export const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
 /** Tells these users' open apps to fetch the routes again. */

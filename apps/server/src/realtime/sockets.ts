@@ -6,6 +6,7 @@ import type { PooledDatabase } from '@sesafar/database';
 import { authenticate, type Bearer } from '../modules/auth/authenticate';
 import type { Services } from '../services';
 import { ADMINS_ROOM, sessionRoom, userRoom, type Realtime } from './rooms';
+import { serveEvents } from './serve-events';
 
 const MAX_EVENT_BYTES = 32 * 1024;
 
@@ -47,5 +48,6 @@ export function admitSockets(io: Sockets, services: Services): void {
     void socket.join([userRoom(id), sessionRoom(sessionId), ...(role === 'admin' ? [ADMINS_ROOM] : [])]);
     const expiry = setTimeout(() => socket.disconnect(true), tokenExpiresAt - Date.now());
     socket.on('disconnect', () => clearTimeout(expiry));
+    serveEvents(services, socket);
   });
 }

@@ -1,8 +1,11 @@
 import { accountsRoutes } from './accounts';
 import { authRoutes } from './auth';
+import { broadcastsRoutes } from './broadcasts';
 import { catalogRoutes } from './catalog';
+import { chatRoutes } from './chat';
 import { documentsRoutes } from './documents';
 import { familyRoutes } from './family';
+import { faqRoutes } from './faq';
 import { filesRoutes } from './files';
 import { healthRoutes } from './health';
 import { notificationsRoutes } from './notifications';
@@ -15,15 +18,20 @@ import { privacyRoutes } from './privacy';
 import { profileRoutes } from './profile';
 import { reviewsRoutes } from './reviews';
 import { scheduleRoutes } from './schedule';
+import { supportRoutes } from './support';
+import { ticketsRoutes } from './tickets';
 import { vouchersRoutes } from './vouchers';
 import { walletRoutes } from './wallet';
 
 export const routes = {
   ...accountsRoutes,
   ...authRoutes,
+  ...broadcastsRoutes,
   ...catalogRoutes,
+  ...chatRoutes,
   ...documentsRoutes,
   ...familyRoutes,
+  ...faqRoutes,
   ...filesRoutes,
   ...healthRoutes,
   ...notificationsRoutes,
@@ -36,6 +44,8 @@ export const routes = {
   ...profileRoutes,
   ...reviewsRoutes,
   ...scheduleRoutes,
+  ...supportRoutes,
+  ...ticketsRoutes,
   ...vouchersRoutes,
   ...walletRoutes,
 };

@@ -1,6 +1,8 @@
 export * from './audit';
+export * from './broadcasts';
 export * from './catalog';
 export * from './documents';
+export * from './faq';
 export * from './files';
 export * from './listings';
 export * from './money';
@@ -12,3 +14,4 @@ export * from './people';
 export * from './requests';
 export * from './reviews';
 export * from './sessions';
+export * from './support';

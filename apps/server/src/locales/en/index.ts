@@ -6,3 +6,4 @@ export * from './orders';
 export * from './papers';
 export * from './partners';
 export * from './profile';
+export * from './support';

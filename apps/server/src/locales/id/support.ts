@@ -1,0 +1,16 @@
+import type { Words } from '..';
+
+export const support: Words['support'] = {
+  chatReply: {
+    title: 'Pesan dari tim Sesafar',
+    body: 'Ada pesan baru untuk Anda. Buka chat untuk membacanya.',
+  },
+  ticketReply: (number) => ({
+    title: 'Tiket bantuan Anda sudah dijawab',
+    body: `Tim kami telah membalas tiket bantuan #${number}.`,
+  }),
+  ticketClosed: (number) => ({
+    title: 'Tiket bantuan Anda ditutup',
+    body: `Tim kami telah menutup tiket bantuan #${number}. Jika masih perlu bantuan, balas saja untuk membukanya kembali.`,
+  }),
+};

@@ -1,0 +1,53 @@
+import { asc, eq } from 'drizzle-orm';
+import { Refusal, type FaqEntry, type Parsed } from '@sesafar/contract';
+import { faqEntries, onlyRow } from '@sesafar/database';
+import { MAX_FAQ_ENTRIES } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+
+/** All at once, so that the app can search them offline. */
+export async function listFaq({ db }: Services): Promise<Answer<'listFaq'>> {
+  return { items: await db.select().from(faqEntries).orderBy(asc(faqEntries.position)), nextCursor: null };
+}
+
+export function addFaqEntry(
+  { transactOnce }: Services,
+  _admin: Viewer,
+  details: Parsed<'addFaqEntry'>,
+): Promise<FaqEntry> {
+  return transactOnce(async (tx) => {
+    if ((await tx.$count(faqEntries)) >= MAX_FAQ_ENTRIES)
+      throw new Refusal('limit_reached', { limit: MAX_FAQ_ENTRIES });
+    return onlyRow(await tx.insert(faqEntries).values(details).returning());
+  });
+}
+
+export async function updateFaqEntry(
+  { db }: Services,
+  _admin: Viewer,
+  { id, ...details }: Parsed<'updateFaqEntry'>,
+): Promise<FaqEntry> {
+  return found(await db.update(faqEntries).set(details).where(eq(faqEntries.id, id)).returning());
+}
+
+export function raiseFaqEntry({ transact }: Services, _admin: Viewer, { id }: Parsed<'raiseFaqEntry'>): Promise<void> {
+  return transact(async (tx) => {
+    const all = await tx.select().from(faqEntries).orderBy(asc(faqEntries.id)).for('update');
+    const entry = found(all.filter((each) => each.id === id));
+    const [above] = all
+      .filter(({ topic, position }) => topic === entry.topic && position < entry.position)
+      .sort((a, b) => b.position - a.position);
+    if (!above) return;
+    await tx.update(faqEntries).set({ position: above.position }).where(eq(faqEntries.id, id));
+    await tx.update(faqEntries).set({ position: entry.position }).where(eq(faqEntries.id, above.id));
+  });
+}
+
+export async function deleteFaqEntry(
+  { db }: Services,
+  _admin: Viewer,
+  { id }: Parsed<'deleteFaqEntry'>,
+): Promise<void> {
+  await db.delete(faqEntries).where(eq(faqEntries.id, id));
+}

@@ -1,0 +1,94 @@
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { id, type PageQuery, type Paged, type RouteName } from '@sesafar/contract';
+import type { chatThreads, tickets } from '@sesafar/database';
+import type { InboxView, ThreadState } from '@sesafar/rules';
+import type { Viewer } from '../../http/handler';
+import { readCursor, toPage } from '../../http/paging';
+import { found, permit } from '../../http/records';
+import { ADMINS_ROOM, userRoom } from '../../realtime/rooms';
+import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
+import { getOrder } from '../orders/read-orders';
+
+/** Chats and tickets are both conversations between one user and the team. */
+type ConversationTable = typeof chatThreads | typeof tickets;
+
+interface Conversation {
+  id: string;
+  userId: string;
+  assigneeId: string | null;
+  state: ThreadState;
+  since: Date;
+  userUnread: number;
+  teamUnread: number;
+}
+
+export const userAndOrder = {
+  user: { columns: { name: true, role: true, email: true, phone: true } },
+  order: { columns: { code: true, title: true } },
+} as const;
+
+/** Anyone outside the team may ask, about any order that they can open. */
+export async function permitAsking(services: Services, viewer: Viewer, orderId?: string | null): Promise<void> {
+  permit(viewer.role !== 'admin');
+  if (orderId) await getOrder(services, viewer, { id: orderId });
+}
+
+/** The row of a look-up, if the viewer is its user or an admin. */
+export function partyTo<Row extends { userId: string }>(viewer: Viewer, rows: Row[]): Row {
+  const row = found(rows);
+  permit(row.userId === viewer.id || viewer.role === 'admin');
+  return row;
+}
+
+export const speaksForTeam = (party: Viewer, { userId }: { userId: string }): boolean => party.id !== userId;
+
+export function withUnread<Row extends Conversation>(viewer: Viewer, row: Row): Row & { unread: number } {
+  return { ...row, unread: speaksForTeam(viewer, row) ? row.teamUnread : row.userUnread };
+}
+
+/** A user who writes again keeps their place in the queue, and the first admin to answer takes the conversation. */
+export function afterWriting(
+  row: Conversation,
+  writer: Viewer,
+  now: Date,
+): Partial<Conversation> & { state: 'open' | 'answered' } {
+  return speaksForTeam(writer, row)
+    ? { state: 'answered', since: now, userUnread: row.userUnread + 1, assigneeId: row.assigneeId ?? writer.id }
+    : { state: 'open', since: row.state === 'open' ? row.since : now, teamUnread: row.teamUnread + 1 };
+}
+
+export function markBothSidesStale(tx: Transaction, { userId }: { userId: string }, routes: RouteName[]): void {
+  tx.realtime.emit([userRoom(userId), ADMINS_ROOM], 'stale', { routes: [...routes, 'countUnreadSupport'] });
+}
+
+export interface Listing {
+  where: SQL | undefined;
+  oldestFirst?: boolean;
+}
+
+export function inboxListing(table: ConversationTable, admin: Viewer, view: InboxView): Listing {
+  if (view === 'mine') return { where: and(eq(table.assigneeId, admin.id), sql`${table.state} <> 'closed'`) };
+  return { where: eq(table.state, view), oldestFirst: view === 'open' };
+}
+
+const sortKey = z.tuple([z.iso.datetime().startsWith('2'), id]);
+
+export function pageWindow(
+  table: ConversationTable,
+  { where, oldestFirst }: Listing,
+  { cursor, limit }: PageQuery,
+): { where: SQL | undefined; orderBy: SQL[]; limit: number } {
+  const last = readCursor(cursor, sortKey);
+  const [direction, beyond] = oldestFirst ? [asc, sql`>`] : [desc, sql`<`];
+  return {
+    where: and(where, last && sql`(${table.since}, ${table.id}) ${beyond} (${last[0]}, ${last[1]})`),
+    orderBy: [direction(table.since), direction(table.id)],
+    limit: limit + 1,
+  };
+}
+
+export function toConversationPage<Row extends Conversation>(rows: Row[], { limit }: PageQuery): Paged<Row> {
+  return toPage(rows, limit, (row) => [row.since, row.id]);
+}

@@ -1,0 +1,95 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { invalidField, Refusal, type Parsed } from '@sesafar/contract';
+import { chatThreads, onlyRow, orders, users } from '@sesafar/database';
+import type { Answer, Viewer } from '../../http/handler';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
+import { markBothSidesStale, partyTo, permitAsking } from './conversations';
+import { getThread, type ThreadRow } from './read-threads';
+import { checkAssignee } from './team';
+
+type Thread = Answer<'getThread'>;
+
+export async function lockThread(tx: Transaction, viewer: Viewer, id: string): Promise<ThreadRow> {
+  return partyTo(viewer, await tx.select().from(chatThreads).where(eq(chatThreads.id, id)).for('no key update'));
+}
+
+export async function changeThread(tx: Transaction, thread: ThreadRow, changes: Partial<ThreadRow>): Promise<void> {
+  await tx.update(chatThreads).set(changes).where(eq(chatThreads.id, thread.id));
+  markBothSidesStale(tx, thread, ['getThread', 'listThreads', 'listInboxThreads']);
+}
+
+/** A user has one thread for each subject, so its history goes on after it was closed. */
+async function ensureThread(
+  services: Services,
+  viewer: Viewer,
+  subject: Parsed<'openThreadWithUser'>,
+): Promise<Thread> {
+  const thread = await services.transactOnce(async (tx) =>
+    onlyRow(
+      await tx
+        .insert(chatThreads)
+        .values({ ...subject, since: tx.now })
+        .onConflictDoUpdate({
+          target: [chatThreads.userId, chatThreads.orderId],
+          set: { state: sql`case ${chatThreads.state} when 'closed' then 'answered' else ${chatThreads.state} end` },
+        })
+        .returning({ id: chatThreads.id }),
+    ),
+  );
+  return getThread(services, viewer, thread);
+}
+
+export async function openThread(
+  services: Services,
+  viewer: Viewer,
+  { orderId }: Parsed<'openThread'>,
+): Promise<Thread> {
+  await permitAsking(services, viewer, orderId);
+  return ensureThread(services, viewer, { userId: viewer.id, orderId });
+}
+
+export async function openThreadWithUser(
+  services: Services,
+  admin: Viewer,
+  { userId, orderId }: Parsed<'openThreadWithUser'>,
+): Promise<Thread> {
+  const { db } = services;
+  const user = found(
+    await db
+      .select()
+      .from(users)
+      .where(and(eq(users.id, userId), isNull(users.deletedAt))),
+  );
+  if (user.role === 'admin') throw invalidField('userId', 'Name someone outside the team');
+  if (orderId && (await db.$count(orders, and(eq(orders.id, orderId), eq(orders.userId, userId)))) === 0)
+    throw invalidField('orderId', 'Name an order of this user');
+  return ensureThread(services, admin, { userId, orderId });
+}
+
+export async function assignThread(
+  services: Services,
+  admin: Viewer,
+  { id, assigneeId }: Parsed<'assignThread'>,
+): Promise<Thread> {
+  await services.transact(async (tx) => {
+    await checkAssignee(tx, assigneeId);
+    await changeThread(tx, await lockThread(tx, admin, id), { assigneeId });
+  });
+  return getThread(services, admin, { id });
+}
+
+export async function closeThread(
+  services: Services,
+  admin: Viewer,
+  { id, lastSeq = Infinity }: Parsed<'closeThread'>,
+): Promise<Thread> {
+  await services.transact(async (tx) => {
+    const thread = await lockThread(tx, admin, id);
+    if (thread.state === 'closed') return;
+    if (thread.lastSeq > lastSeq) throw new Refusal('unseen_message');
+    await changeThread(tx, thread, { state: 'closed', since: tx.now });
+  });
+  return getThread(services, admin, { id });
+}

@@ -1,0 +1,119 @@
+import { and, eq } from 'drizzle-orm';
+import { Refusal, type Parsed, type RouteName } from '@sesafar/contract';
+import { onlyRow, ticketReplies, tickets } from '@sesafar/database';
+import { HOUR_MS, MAX_TICKET_REPLIES, MAX_WAITING_TICKETS } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { spend } from '../../rate-limit';
+import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
+import { notify, type Notice } from '../notifications/notify';
+import { lockUser } from '../people/users';
+import { afterWriting, markBothSidesStale, partyTo, permitAsking, speaksForTeam } from './conversations';
+import { getTicket } from './read-tickets';
+import { checkAssignee } from './team';
+
+type Ticket = Answer<'getTicket'>;
+type TicketRow = typeof tickets.$inferSelect;
+
+const NEW_TICKETS = { name: 'tickets', times: 30, perMs: HOUR_MS };
+const ticketRoutes: RouteName[] = ['getTicket', 'listTickets', 'listInboxTickets'];
+
+const toItsUser = ({ id, userId }: TicketRow): Omit<Notice, 'text'> => ({
+  userIds: [userId],
+  target: `/help/tickets/${id}`,
+});
+
+async function lockTicket(tx: Transaction, viewer: Viewer, id: string): Promise<TicketRow> {
+  return partyTo(viewer, await tx.select().from(tickets).where(eq(tickets.id, id)).for('no key update'));
+}
+
+async function changeTicket(
+  tx: Transaction,
+  ticket: TicketRow,
+  changes: Partial<Omit<TicketRow, 'number'>>,
+): Promise<void> {
+  await tx.update(tickets).set(changes).where(eq(tickets.id, ticket.id));
+  markBothSidesStale(tx, ticket, ticketRoutes);
+}
+
+export async function openTicket(services: Services, viewer: Viewer, details: Parsed<'openTicket'>): Promise<Ticket> {
+  await permitAsking(services, viewer, details.orderId);
+  await spend(services.db, NEW_TICKETS, viewer.id);
+  const id = await services.transactOnce(async (tx) => {
+    await lockUser(tx, viewer.id);
+    if (
+      (await tx.$count(tickets, and(eq(tickets.userId, viewer.id), eq(tickets.state, 'open')))) >= MAX_WAITING_TICKETS
+    )
+      throw new Refusal('too_many_tickets', { limit: MAX_WAITING_TICKETS });
+    const ticket = onlyRow(
+      await tx
+        .insert(tickets)
+        .values({ ...details, userId: viewer.id, teamUnread: 1, since: tx.now, createdAt: tx.now })
+        .returning(),
+    );
+    markBothSidesStale(tx, ticket, ticketRoutes);
+    return ticket.id;
+  });
+  return getTicket(services, viewer, { id });
+}
+
+export async function replyToTicket(
+  services: Services,
+  sender: Viewer,
+  { id, text }: Parsed<'replyToTicket'>,
+): Promise<Ticket> {
+  await services.transactOnce(async (tx) => {
+    const ticket = await lockTicket(tx, sender, id);
+    if (ticket.replyCount >= MAX_TICKET_REPLIES) throw new Refusal('limit_reached', { limit: MAX_TICKET_REPLIES });
+    const [seq, fromTeam] = [ticket.replyCount + 1, speaksForTeam(sender, ticket)];
+    await tx.insert(ticketReplies).values({ ticketId: id, seq, fromTeam, text, senderId: sender.id, sentAt: tx.now });
+    await changeTicket(tx, ticket, { ...afterWriting(ticket, sender, tx.now), replyCount: seq });
+    if (fromTeam && ticket.userUnread === 0)
+      await notify(tx, {
+        ...toItsUser(ticket),
+        text: ({ support }) => support.ticketReply(ticket.number),
+        urgent: true,
+      });
+  });
+  return getTicket(services, sender, { id });
+}
+
+export function markTicketRead(
+  { transact }: Services,
+  reader: Viewer,
+  { id }: Parsed<'markTicketRead'>,
+): Promise<void> {
+  return transact(async (tx) => {
+    const ticket = await lockTicket(tx, reader, id);
+    const side = speaksForTeam(reader, ticket) ? 'teamUnread' : 'userUnread';
+    if (ticket[side] > 0) await changeTicket(tx, ticket, { [side]: 0 });
+  });
+}
+
+export async function closeTicket(
+  services: Services,
+  viewer: Viewer,
+  { id, replyCount = Infinity }: Parsed<'closeTicket'>,
+): Promise<Ticket> {
+  await services.transact(async (tx) => {
+    const ticket = await lockTicket(tx, viewer, id);
+    if (ticket.state === 'closed') return;
+    if (ticket.replyCount > replyCount) throw new Refusal('unseen_message');
+    await changeTicket(tx, ticket, { state: 'closed', since: tx.now });
+    if (speaksForTeam(viewer, ticket))
+      await notify(tx, { ...toItsUser(ticket), text: ({ support }) => support.ticketClosed(ticket.number) });
+  });
+  return getTicket(services, viewer, { id });
+}
+
+export async function assignTicket(
+  services: Services,
+  admin: Viewer,
+  { id, assigneeId }: Parsed<'assignTicket'>,
+): Promise<Ticket> {
+  await services.transact(async (tx) => {
+    await checkAssignee(tx, assigneeId);
+    await changeTicket(tx, await lockTicket(tx, admin, id), { assigneeId });
+  });
+  return getTicket(services, admin, { id });
+}

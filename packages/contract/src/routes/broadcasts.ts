@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { broadcast, broadcastDetails } from '../broadcasts';
+import { pageOf, pageQuery } from '../fields';
+import type { RouteTable } from '../route';
+
+export const broadcastsRoutes = {
+  sendBroadcast: {
+    method: 'POST',
+    path: '/admin/broadcasts',
+    summary: 'Notifies an audience in the background, each member once',
+    access: 'admin',
+    input: broadcastDetails,
+    output: broadcast,
+    creates: true,
+  },
+  listBroadcasts: {
+    method: 'GET',
+    path: '/admin/broadcasts',
+    summary: 'Broadcasts and how far each has got, newest first',
+    access: 'admin',
+    input: pageQuery,
+    output: pageOf(broadcast),
+  },
+  countAudience: {
+    method: 'GET',
+    path: '/admin/broadcasts/audience',
+    summary: 'How many people a broadcast would reach now',
+    access: 'admin',
+    input: broadcastDetails.pick({ audience: true }),
+    output: z.object({ recipientCount: z.number() }),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { pageOf } from '../fields';
+import type { RouteTable } from '../route';
+
+export const supportRoutes = {
+  countUnreadSupport: {
+    method: 'GET',
+    path: '/support/unread',
+    summary: "How many of the team's replies the user has not read",
+    access: 'user',
+    output: z.object({ chats: z.number(), tickets: z.number() }),
+  },
+  listTeam: {
+    method: 'GET',
+    path: '/admin/team',
+    summary: 'The admins who can be given a chat or a ticket',
+    access: 'admin',
+    output: pageOf(z.object({ id: z.string(), name: z.string() })),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,122 @@
+import { relations, sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, primaryKey, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { threadStates, ticketStates } from '@sesafar/rules';
+import { moment, newId, primaryId } from '../columns';
+import { files } from './files';
+import { orderRef, orders } from './orders';
+import { userRef, users } from './people';
+
+const conversationColumns = () => ({
+  id: primaryId(),
+  userId: userRef().notNull(),
+  orderId: orderRef(),
+  assigneeId: userRef(),
+  /** While it is open, when the user began to wait. Otherwise when it was last answered or closed. */
+  since: moment().notNull(),
+  userUnread: integer().notNull().default(0),
+  teamUnread: integer().notNull().default(0),
+});
+
+const replyColumns = () => ({
+  id: uuid().notNull().$defaultFn(newId),
+  seq: integer().notNull(),
+  senderId: userRef().notNull(),
+  fromTeam: boolean().notNull(),
+  text: text().notNull(),
+  sentAt: moment().notNull(),
+});
+
+export const chatThreads = pgTable(
+  'chat_threads',
+  {
+    ...conversationColumns(),
+    state: text({ enum: threadStates }).notNull().default('empty'),
+    lastSeq: integer().notNull().default(0),
+    userReadSeq: integer().notNull().default(0),
+    teamReadSeq: integer().notNull().default(0),
+    /** When the user is notified of a reply that they have still not read. */
+    notifyAt: moment(),
+  },
+  (t) => [
+    unique('one_thread_a_subject').on(t.userId, t.orderId).nullsNotDistinct(),
+    index('chat_threads_by_state').on(t.state, t.since, t.id),
+    index('chat_threads_by_assignee')
+      .on(t.assigneeId, t.since, t.id)
+      .where(sql`state <> 'closed'`),
+    index('chat_threads_to_notify')
+      .on(t.notifyAt)
+      .where(sql`notify_at is not null`),
+  ],
+);
+
+export const chatMessages = pgTable(
+  'chat_messages',
+  {
+    threadId: uuid()
+      .notNull()
+      .references(() => chatThreads.id, { onDelete: 'cascade' }),
+    ...replyColumns(),
+    clientId: text(),
+    attachmentKey: uuid().references(() => files.key, { onDelete: 'set null' }),
+    attachmentType: text(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.threadId, t.seq] }),
+    uniqueIndex('one_message_a_client_id')
+      .on(t.clientId, t.threadId, t.senderId)
+      .where(sql`client_id is not null`),
+    index('chat_messages_by_attachment')
+      .on(t.attachmentKey)
+      .where(sql`attachment_key is not null`),
+  ],
+);
+
+export const tickets = pgTable(
+  'tickets',
+  {
+    ...conversationColumns(),
+    number: integer().generatedAlwaysAsIdentity({ startWith: 1001 }),
+    state: text({ enum: ticketStates }).notNull().default('open'),
+    subject: text().notNull(),
+    body: text().notNull(),
+    replyCount: integer().notNull().default(0),
+    createdAt: moment().notNull(),
+  },
+  (t) => [
+    index('tickets_by_user').on(t.userId, t.since, t.id),
+    index('tickets_by_state').on(t.state, t.since, t.id),
+    index('tickets_by_assignee')
+      .on(t.assigneeId, t.since, t.id)
+      .where(sql`state <> 'closed'`),
+  ],
+);
+
+export const ticketReplies = pgTable(
+  'ticket_replies',
+  {
+    ticketId: uuid()
+      .notNull()
+      .references(() => tickets.id, { onDelete: 'cascade' }),
+    ...replyColumns(),
+  },
+  (t) => [primaryKey({ columns: [t.ticketId, t.seq] })],
+);
+
+export const chatThreadRelations = relations(chatThreads, ({ one }) => ({
+  user: one(users, { fields: [chatThreads.userId], references: [users.id] }),
+  order: one(orders, { fields: [chatThreads.orderId], references: [orders.id] }),
+  lastMessage: one(chatMessages, {
+    fields: [chatThreads.id, chatThreads.lastSeq],
+    references: [chatMessages.threadId, chatMessages.seq],
+  }),
+}));
+
+export const ticketRelations = relations(tickets, ({ one, many }) => ({
+  user: one(users, { fields: [tickets.userId], references: [users.id] }),
+  order: one(orders, { fields: [tickets.orderId], references: [orders.id] }),
+  replies: many(ticketReplies),
+}));
+
+export const ticketReplyRelations = relations(ticketReplies, ({ one }) => ({
+  ticket: one(tickets, { fields: [ticketReplies.ticketId], references: [tickets.id] }),
+}));
