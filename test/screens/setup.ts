@@ -11,6 +11,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-secure-store', () => jest.requireActual<object>('../stand-ins/secure-store'));
+jest.mock('@react-native-community/datetimepicker', () => jest.requireActual<object>('../stand-ins/date-time-picker'));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: (count: number) => crypto.getRandomValues(new Uint8Array(count)) }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Refusal } from '@sesafar/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ConnectionError } from '@/lib/connection-error';
+import { phoneServices } from '@/platform/phone';
 import { createAccountStore } from '@/stores/account-store';
 import { createFakeServer, type FakeServer } from '../stand-ins/fake-server';
 import { anOffering, anOrder, aUser } from '../stand-ins/records';
@@ -68,6 +69,24 @@ describe('signing in', () => {
     await askForCode('siti@example.com');
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('siti@example.com');
+  });
+
+  test('a server that never answers is given up on, with a way to try again', async () => {
+    const fetch = jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(
+        (_url, request) =>
+          new Promise((_resolve, reject) =>
+            request?.signal?.addEventListener('abort', () => reject(new Error('Aborted'))),
+          ),
+      );
+    await renderApp({ services: { serverLink: phoneServices('https://api.sesafar.test').serverLink } });
+    await askForCode('siti@example.com');
+    await letTimePass(20_000);
+    expect(await screen.findByText(/taking too long/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeEnabled();
+    screen.unmount();
+    fetch.mockRestore();
   });
 
   test('a refused code is an inline error, and a new one can be had after a minute', async () => {
@@ -189,6 +208,16 @@ describe('a session', () => {
     expect(await everythingInAsyncStorage()).not.toMatch(/Umrah Syawal|wheelchair|Siti/);
     expect(keychain.size).toBe(0);
     expect(server.data.refreshTokens.size).toBe(0);
+  });
+
+  test('opens a draft that an older release saved', async () => {
+    const user = aUser();
+    await AsyncStorage.setItem(
+      `account.${user.id}.draft`,
+      JSON.stringify({ version: 0, state: { notes: 'Two beds' } }),
+    );
+    await renderApp({ link: '/dashboard', user });
+    expect(useDraft.getState()).toEqual({ notes: 'Two beds', restored: true });
   });
 
   test('shows what the server says has changed', async () => {

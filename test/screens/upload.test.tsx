@@ -1,40 +1,80 @@
+import { DateTimePickerAndroid, type DateTimePickerEvent } from '@react-native-community/datetimepicker';
 import { Refusal } from '@sesafar/contract';
 import { MAX_FILE_BYTES, type DocumentType } from '@sesafar/rules';
-import { act, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync, requestCameraPermissionsAsync, type PermissionResponse } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { UploadSheet } from '@/components/documents/UploadSheet';
-import type { FilePicker, PickedFile } from '@/platform/types/file-picker';
 import type { FakeServer } from '../stand-ins/fake-server';
 import { aUser } from '../stand-ins/records';
 import { letTimePass, press, renderApp, type } from './render-app';
 
-const photo: PickedFile = { uri: 'file:///photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg', sizeBytes: 900_000 };
-const scan: PickedFile = {
-  uri: 'file:///scan.pdf',
-  name: 'scan.pdf',
-  mimeType: 'application/pdf',
-  sizeBytes: 2_000_000,
-};
+const mockResize = jest.fn();
 
-async function openSheet(
-  documentType: DocumentType,
-  picker: Partial<FilePicker> = {},
-): Promise<{ server: FakeServer; onClose: jest.Mock }> {
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual<object>('expo-image-picker'),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => {
+  const picture = { width: 3000, height: 4000, saveAsync: () => Promise.resolve({ uri: 'file:///redrawn.jpg' }) };
+  const manipulate = () => ({ resize: mockResize, renderAsync: () => Promise.resolve(picture) });
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+});
+
+function allowCamera(granted: boolean): void {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted } as PermissionResponse);
+}
+
+function offerFile(name: string, mimeType: string, size: number): void {
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: `file:///${name}`, name, mimeType, size, lastModified: 0 }],
+    });
+}
+
+beforeEach(() => {
+  mockResize.mockClear();
+  allowCamera(true);
+  offerFile('scan.pdf', 'application/pdf', 2_000_000);
+  jest
+    .mocked(launchCameraAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///shot.heic', width: 3000, height: 4000 }] });
+});
+
+async function openSheet(documentType: DocumentType): Promise<{ server: FakeServer; onClose: jest.Mock }> {
   const user = aUser();
   const onClose = jest.fn();
-  const { server } = await renderApp({
-    user,
-    link: '/sheet',
-    screens: { sheet: () => <UploadSheet traveller={user} type={documentType} onClose={onClose} /> },
-    services: {
-      filePicker: { takePhoto: () => Promise.resolve(photo), chooseFile: () => Promise.resolve(scan), ...picker },
-      DatePicker: ({ label, value, onChange }) => (
-        <TextInput aria-label={label} value={value} onChangeText={onChange} />
-      ),
-    },
-  });
+  const screens = { sheet: () => <UploadSheet traveller={user} type={documentType} onClose={onClose} /> };
+  const { server } = await renderApp({ user, link: '/sheet', screens });
   return { server, onClose };
 }
+
+async function pickDate(label: RegExp, date: Date): Promise<void> {
+  const event = { type: 'set' } as DateTimePickerEvent;
+  await press(label);
+  if (Platform.OS === 'android') {
+    act(() => void jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onChange?.(event, date));
+  } else {
+    fireEvent(screen.getByTestId('date-wheels'), 'change', event, date);
+    await press('Done');
+  }
+}
+
+test('a HEIC picture is sent as a smaller JPEG', async () => {
+  offerFile('paspor.heic', 'image/heic', 12_000_000);
+  const { server } = await openSheet('visa');
+  await press('Choose a file');
+  await press('Upload');
+  expect(mockResize).toHaveBeenCalledWith({ height: 2400 });
+  expect(server.callsTo('uploadFile')).toMatchObject([
+    { input: { file: { uri: 'file:///redrawn.jpg', name: 'paspor.jpg', type: 'image/jpeg' } } },
+  ]);
+});
 
 test('a passport is sent only with its number and expiry date', async () => {
   const { server, onClose } = await openSheet('passport');
@@ -44,22 +84,22 @@ test('a passport is sent only with its number and expiry date', async () => {
   expect(server.callsTo('uploadFile')).toEqual([]);
 
   await type('Passport number', 'x 123 4567');
-  await type('Expiry date', '2034-08-12');
+  await pickDate(/Expiry date/, new Date(2034, 7, 12));
   await press('Upload');
   expect(server.data.documents).toMatchObject([{ type: 'passport', passportNo: 'X1234567', expiryDate: '2034-08-12' }]);
   expect(onClose).toHaveBeenCalled();
 });
 
 test('a denied camera falls back to the file picker', async () => {
-  await openSheet('visa', { takePhoto: () => Promise.resolve('denied') });
+  allowCamera(false);
+  await openSheet('visa');
   await press('Take a photo');
   expect(await screen.findByText('scan.pdf')).toBeOnTheScreen();
 });
 
 test('a file that is too large or of the wrong type is refused with the reason', async () => {
-  const { server } = await openSheet('visa', {
-    chooseFile: () => Promise.resolve({ ...scan, sizeBytes: MAX_FILE_BYTES + 1 }),
-  });
+  offerFile('scan.pdf', 'application/pdf', MAX_FILE_BYTES + 1);
+  const { server } = await openSheet('visa');
   await press('Choose a file');
   await press('Upload');
   expect(await screen.findByText(/over 10 MB/)).toBeOnTheScreen();

@@ -69,7 +69,8 @@ export function createAuth({ serverLink, tokenStore }: AppServices): Auth {
 
     async signOut() {
       const accountId = currentAccountId();
-      const saved = await tokenStore.read();
+      // A keystore that can no longer be read must not keep anyone signed in.
+      const saved = await tokenStore.read().catch(() => null);
       endSession();
       await Promise.all([tokenStore.clear(), wipeAccountStorage(accountId)]);
       if (!saved) return;

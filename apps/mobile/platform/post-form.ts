@@ -3,7 +3,7 @@ import { ConnectionError } from '@/lib/connection-error';
 import type { UploadOptions } from './types/server-link';
 
 /** The largest file at about 300 kbit/s. */
-const TIMEOUT_MS = 5 * 60_000;
+export const FILE_TIMEOUT_MS = 5 * 60_000;
 
 /** By XMLHttpRequest, because `fetch` reports no progress while it sends. */
 export function postForm<Answer>(
@@ -15,7 +15,7 @@ export function postForm<Answer>(
     const request = new XMLHttpRequest();
     request.open('POST', url);
     request.responseType = 'json';
-    request.timeout = TIMEOUT_MS;
+    request.timeout = FILE_TIMEOUT_MS;
     for (const [name, value] of Object.entries(requestHeaders(options))) request.setRequestHeader(name, value);
     request.upload.onprogress = ({ loaded, total }) => onProgress?.(total > 0 ? loaded / total : 0);
     request.ontimeout = () => reject(new ConnectionError('timeout'));

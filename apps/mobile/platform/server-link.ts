@@ -1,8 +1,8 @@
-import { Refusal, routes, sendOverHttp } from '@sesafar/contract';
+import { download, Refusal, routes, sendOverHttp, type Route } from '@sesafar/contract';
 import { io } from 'socket.io-client';
 import { ConnectionError } from '@/lib/connection-error';
 import { noteServerTime } from '@/lib/server-clock';
-import { postForm } from './post-form';
+import { FILE_TIMEOUT_MS, postForm } from './post-form';
 import type { PickedFile } from './types/file-picker';
 import type { AppSocket, ServerLink } from './types/server-link';
 
@@ -13,8 +13,9 @@ const TIMEOUT_MS = 20_000;
 export function createServerLink(apiUrl: string, readFile: (file: PickedFile) => Promise<Blob>): ServerLink {
   return {
     async request(name, input, { signal, ...options }) {
+      const route: Route = routes[name];
       const attempt = new AbortController();
-      const timer = setTimeout(() => attempt.abort(), TIMEOUT_MS);
+      const timer = setTimeout(() => attempt.abort(), route.output === download ? FILE_TIMEOUT_MS : TIMEOUT_MS);
       signal?.addEventListener('abort', () => attempt.abort());
       try {
         return await sendOverHttp(apiUrl, name, input, {

@@ -8,12 +8,14 @@ type Restorable<State> = State & { restored: boolean };
 
 /**
  * A persisted store that always holds the current account's state. Signing out wipes it, and an expired
- * session keeps it for that account's return. Raising `version` discards what older releases saved.
+ * session keeps it for that account's return. What an older release saved is kept, and new fields start
+ * as in `initial`. When a field changes shape, raise `version` and convert it in `migrate`.
  */
 export function createAccountStore<State extends object>(
   name: string,
   version: number,
   initial: State,
+  migrate: (saved: unknown, savedVersion: number) => Partial<State> = (saved) => saved as Partial<State>,
 ): UseBoundStore<StoreApi<Restorable<State>>> {
   const blank: Restorable<State> = { ...initial, restored: false };
   const currentStorage = () => createJSONStorage<Restorable<State>>(() => accountStorage(currentAccountId()));
@@ -23,7 +25,7 @@ export function createAccountStore<State extends object>(
       name,
       version,
       storage: currentStorage(),
-      migrate: () => blank,
+      migrate: (saved, savedVersion) => ({ ...blank, ...migrate(saved, savedVersion) }),
       merge: (saved) => ({ ...initial, ...(saved as Partial<State> | undefined), restored: true }),
     }),
   );

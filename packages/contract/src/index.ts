@@ -14,6 +14,7 @@ export * from './offerings';
 export * from './operator-settings';
 export * from './order-review';
 export * from './orders';
+export * from './partner-console';
 export * from './partners';
 export * from './people';
 export * from './refusals';

@@ -8,6 +8,7 @@ export * from './mosque';
 export * from './order-actions';
 export * from './order-code';
 export * from './order-papers';
+export * from './position';
 export * from './readiness';
 export * from './rupiah';
 export * from './sales';

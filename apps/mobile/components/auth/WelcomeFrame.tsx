@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { art } from '@/assets/art';
-import { Column, Picture, useWide } from '@/components/ui';
+import { Column, Picture, useDocumentTitle, useWide } from '@/components/ui';
 import { LanguageSwitch } from './LanguageSwitch';
 
 /** Leaves the form's button above the fold on a small phone. */
@@ -14,6 +14,7 @@ export function WelcomeFrame({ children }: { children: ReactNode }): ReactElemen
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  useDocumentTitle();
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
       {wide && (

@@ -1,5 +1,5 @@
 import { sizes } from '@sesafar/design-tokens';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, IconDisc, Picture, ProgressBar, Row, Text } from '@/components/ui';
 import type { PickedFile } from '@/platform/types/file-picker';
@@ -16,7 +16,8 @@ interface FilePreviewProps {
 
 export function FilePreview({ file, progress, onChange }: FilePreviewProps): ReactElement {
   const { t } = useTranslation('upload');
-  const isPicture = file.mimeType.startsWith('image/');
+  const [brokenUri, setBrokenUri] = useState<string>();
+  const isPicture = file.mimeType.startsWith('image/') && file.uri !== brokenUri;
   const sending = progress !== undefined;
   const size =
     file.sizeBytes < MEGABYTE
@@ -31,6 +32,7 @@ export function FilePreview({ file, progress, onChange }: FilePreviewProps): Rea
           height={sizes.hero}
           contentFit="contain"
           cachePolicy="none"
+          onError={() => setBrokenUri(file.uri)}
         />
       )}
       <Row gap="md">

@@ -18,6 +18,7 @@ import {
 import { useAddDocument } from '@/hooks/use-documents';
 import { showRefusal, useSchemaForm } from '@/hooks/use-schema-form';
 import { useUpload } from '@/hooks/use-upload';
+import { formatDate } from '@/lib/dates';
 import type { PickedFile } from '@/platform/types/file-picker';
 import { FileChooser } from './FileChooser';
 import { FilePreview } from './FilePreview';
@@ -91,7 +92,12 @@ export function UploadSheet({ traveller, type, onClose }: UploadSheetProps): Rea
                 autoCorrect={false}
                 {...numberField}
               />
-              <DateField label={t('expiryDate')} {...expiryField} />
+              {/* Said back in words, because a browser may put the month before the day. */}
+              <DateField
+                label={t('expiryDate')}
+                hint={expiryField.value && t('validUntil', { date: formatDate(expiryField.value) })}
+                {...expiryField}
+              />
             </>
           )}
           <IconText icon="lock-closed">{t('privacy')}</IconText>

@@ -1,15 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { colors, strokes } from '@sesafar/design-tokens';
-import { useFocusEffect } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentWidth, type PageWidth, PageWidthContext } from './ContentWidth';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { LoadedQuery, type QueryState } from './query-state';
 import { Scroll, type ScrollProps } from './Scroll';
+import { useDocumentTitle } from './use-document-title';
 import { useWide } from './use-wide';
 
 export interface PageProps extends HeaderProps, ScrollProps {
@@ -25,15 +24,6 @@ export interface PageProps extends HeaderProps, ScrollProps {
   query?: QueryState;
   /** For a screen that needs no network, and so no offline banner. */
   worksOffline?: boolean;
-}
-
-function useDocumentTitle(title: string): void {
-  const appName = useTranslation('shell').t('appName');
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS === 'web') document.title = title === appName ? title : `${title} · ${appName}`;
-    }, [title, appName]),
-  );
 }
 
 export function Page(props: PageProps): ReactElement {

@@ -26,6 +26,7 @@ export const upload = {
   megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
   passportNo: 'Passport number',
   expiryDate: 'Expiry date',
+  validUntil: 'Valid until {{date}}',
   send: 'Upload',
   sending: 'Sending',
   sent: 'Uploaded. Our team will check it.',

@@ -28,6 +28,7 @@ export const upload: typeof en = {
   megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
   passportNo: 'Nomor paspor',
   expiryDate: 'Tanggal habis berlaku',
+  validUntil: 'Berlaku sampai {{date}}',
   send: 'Unggah',
   sending: 'Mengirim',
   sent: 'Berhasil diunggah. Tim kami akan memeriksanya.',

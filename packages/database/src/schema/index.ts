@@ -10,6 +10,7 @@ export * from './notifications';
 export * from './order-files';
 export * from './order-relations';
 export * from './orders';
+export * from './partner-console';
 export * from './people';
 export * from './requests';
 export * from './reviews';
