@@ -10,6 +10,7 @@ export type CalendarDate = string;
 const FORMAT = 'YYYY-MM-DD';
 // Saudi Arabia keeps no summer time.
 const RIYADH_OFFSET_MS = 3 * HOUR_MS;
+const JAKARTA_OFFSET_MS = 7 * HOUR_MS;
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
   return dayjs.utc(date).add(days, 'day').format(FORMAT);
@@ -30,6 +31,15 @@ export function dayInRiyadh(moment: Date): CalendarDate {
 
 export function startInRiyadh(date: CalendarDate): Date {
   return new Date(Date.parse(date) - RIYADH_OFFSET_MS);
+}
+
+/** Money is accounted for in Jakarta's time. */
+export function dayInJakarta(moment: Date): CalendarDate {
+  return later(moment, JAKARTA_OFFSET_MS).toISOString().slice(0, FORMAT.length);
+}
+
+export function startInJakarta(date: CalendarDate): Date {
+  return new Date(Date.parse(date) - JAKARTA_OFFSET_MS);
 }
 
 export function later(moment: Date, ms: number): Date {
@@ -58,7 +68,10 @@ function realDate(year: number, month: number, day: number): CalendarDate | unde
 
 /** Every day that a typed date can mean: none if it is no date, two if day and month could be either way round. */
 export function readCalendarDates(typed: string): CalendarDate[] {
-  const parts = typed.trim().toLowerCase().split(/[\s,./-]+/);
+  const parts = typed
+    .trim()
+    .toLowerCase()
+    .split(/[\s,./-]+/);
   if (parts.length !== 3) return [];
   const named = MONTH_NAMES.findIndex((name) => parts.some((part) => name.test(part))) + 1;
   const [first = NaN, second = NaN, third = NaN] = parts.filter((part) => /^\d+$/.test(part)).map(Number);

@@ -85,6 +85,7 @@ export const slots = pgTable(
   },
   (t) => [
     index('slots_by_offering').on(t.offeringId, t.startDate),
+    index('slots_by_end').on(t.offeringId, t.endDate),
     // No index holds `booked`, so taking a seat touches none.
     index('slots_by_start')
       .on(t.startDate, t.offeringId, t.salesCloseAt, t.endDate)

@@ -64,6 +64,12 @@ export const orders = pgTable(
     index('orders_by_answer_deadline')
       .on(t.answerBy)
       .where(sql`status = 'paid'`),
+    index('orders_to_answer')
+      .on(t.partnerId, t.answerBy, t.id)
+      .where(sql`status = 'paid'`),
+    index('orders_to_finish')
+      .on(t.partnerId, t.endDate, t.slotId)
+      .where(sql`status in ('confirmed', 'in_progress')`),
     index('orders_by_reminder')
       .on(t.remindAt)
       .where(sql`remind_at is not null`),

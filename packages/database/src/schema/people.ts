@@ -36,7 +36,10 @@ export const travellers = pgTable(
     kinship: text().notNull().default(''),
     removedAt: moment(),
   },
-  (t) => [index('travellers_by_user').on(t.userId, t.id)],
+  (t) => [
+    index('travellers_by_user').on(t.userId, t.id),
+    index('travellers_by_name').using('gin', t.name.op('gin_trgm_ops')),
+  ],
 );
 
 export const familyLinks = pgTable(
