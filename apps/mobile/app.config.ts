@@ -37,6 +37,13 @@ export function appConfig(folder: string): ExpoConfig {
           iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_MAPS_IOS_KEY,
         },
       ],
+      [
+        'expo-calendar',
+        {
+          calendarPermission: 'Sesafar menambahkan jadwal perjalanan ke kalender Anda dan memperbaruinya.',
+          remindersPermission: 'Sesafar tidak membaca atau mengubah pengingat Anda.',
+        },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-image-picker',

@@ -1,5 +1,6 @@
 import type { ApiClient } from '@sesafar/contract';
 import { createContext, use, type ComponentType } from 'react';
+import type { WriteCalendar } from '@/platform/types/calendar';
 import type { DatePickerProps } from '@/platform/types/date-picker';
 import type { FilePicker } from '@/platform/types/file-picker';
 import type { HotelMapProps } from '@/platform/types/hotel-map';
@@ -23,6 +24,8 @@ export interface AppServices {
   privateFiles: PrivateFiles;
   saveFile: SaveFile;
   shareText: ShareText;
+  /** Only on a phone. */
+  writeCalendar?: WriteCalendar;
   DatePicker: ComponentType<DatePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
   /** Only on a phone whose build has a Google Maps key. */

@@ -1,5 +1,70 @@
-import { useApiMutation, type ApiMutation } from './use-api';
+import type { RouteName, TravelDocument } from '@sesafar/contract';
+import { MAX_PAGE_SIZE } from '@sesafar/rules';
+import { useEffect } from 'react';
+import type { QueryState } from '@/components/ui';
+import { useBackend } from '@/contexts/backend';
+import { isUndecided, newKey } from '@/lib/idempotency';
+import { invalidateRoutes } from '@/lib/query-client';
+import { dequeueSuperseded, enqueue, fileUpload } from '@/lib/queued-uploads';
+import type { QueuedUpload } from '@/stores/upload-queue';
+import { useApiList, useApiMutation, type ApiMutation } from './use-api';
+import { type PrivateFile, storedName, usePrivateFolder } from './use-private-files';
+import { useUpload } from './use-upload';
+import { useWholeList } from './use-whole-list';
 
-export function useAddDocument(): ApiMutation<'addDocument'> {
-  return useApiMutation('addDocument', { invalidates: ['listDocuments', 'prepareCheckout', 'getOrder', 'listOrders'] });
+export const changedByADocument: RouteName[] = ['listDocuments', 'prepareCheckout', 'getOrder', 'listOrders'];
+
+const SCAN_PREFIX = 'own-scan-';
+
+/** Those of the user and of everyone in their care. */
+export function useDocuments(): QueryState<TravelDocument[]> {
+  return useWholeList(useApiList('listDocuments', { limit: MAX_PAGE_SIZE }));
+}
+
+export function useDocumentChange<Name extends 'addDocument' | 'deleteDocument'>(name: Name): ApiMutation<Name> {
+  return useApiMutation(name, { invalidates: changedByADocument });
+}
+
+export function scanOf({ fileKey: key, mediaType }: TravelDocument, title: string): PrivateFile {
+  return { id: SCAN_PREFIX + key, title, mediaType, download: (api) => api.getFile({ key }) };
+}
+
+/** A scan that was opened stays on the device for the trip, until its document is replaced or deleted. */
+export function useForgetOldScans(): void {
+  const folder = usePrivateFolder();
+  const documents = useDocuments().data;
+  useEffect(() => {
+    if (!documents) return;
+    const current = documents.map((document) => storedName(scanOf(document, '')));
+    const isOld = (name: string): boolean => name.startsWith(SCAN_PREFIX) && !current.includes(name);
+    void folder.list().then((names) => Promise.all(names.filter(isOld).map(folder.remove)));
+  }, [folder, documents]);
+}
+
+interface DocumentSender {
+  /** Throws only the server's definite no. With no answer, the file goes to the queue. */
+  send: (upload: Omit<QueuedUpload, 'id'>) => Promise<'sent' | 'queued'>;
+  progress: number;
+}
+
+export function useSendDocument(): DocumentSender {
+  const backend = useBackend();
+  const folder = usePrivateFolder();
+  const bytes = useUpload();
+
+  const send: DocumentSender['send'] = async (form) => {
+    const upload: QueuedUpload = { ...form, id: newKey() };
+    try {
+      upload.fileKey = await bytes.mutateAsync(upload.file);
+      await fileUpload(backend, upload, upload.fileKey);
+    } catch (error) {
+      if (!isUndecided(error) || bytes.wasStopped()) throw error;
+      await enqueue(folder, upload);
+      return 'queued';
+    }
+    void invalidateRoutes(backend.queryClient, changedByADocument);
+    await dequeueSuperseded(folder, upload);
+    return 'sent';
+  };
+  return { send, progress: bytes.progress };
 }

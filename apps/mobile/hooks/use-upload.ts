@@ -6,7 +6,10 @@ import { useBackend } from '@/contexts/backend';
 import type { PickedFile } from '@/platform/types/file-picker';
 
 /** Sends a file and answers with its `fileKey`. `progress` runs from 0 to 1. Leaving the screen stops it. */
-export function useUpload(): UseMutationResult<string, Error, PickedFile> & { progress: number } {
+export function useUpload(): UseMutationResult<string, Error, PickedFile> & {
+  progress: number;
+  wasStopped: () => boolean;
+} {
   const { upload } = useBackend();
   const [progress, setProgress] = useState(0);
   // When the step after an upload fails, its retry need not send the megabytes again.
@@ -26,5 +29,5 @@ export function useUpload(): UseMutationResult<string, Error, PickedFile> & { pr
       return fileKey;
     },
   });
-  return { ...mutation, progress };
+  return { ...mutation, progress, wasStopped: () => sending.current?.signal.aborted === true };
 }

@@ -1,12 +1,17 @@
+import type { WalletTxType } from '@sesafar/rules';
 import { useServices } from '@/contexts/services';
 import { router } from 'expo-router';
-import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from './use-api';
+import { type ApiList, type ApiMutation, type ApiQuery, useApiList, useApiMutation, useApiQuery } from './use-api';
 import { PAYMENT_POLL_MS } from './use-orders';
 import { useUser } from './use-session';
 
 /** Asks only where the wallet is enabled. */
 export function useWallet(): ApiQuery<'getWallet'> {
   return useApiQuery('getWallet', undefined, { enabled: useUser()?.walletEnabled === true, staleTime: 0 });
+}
+
+export function useWalletHistory(type: WalletTxType | undefined): ApiList<'listWalletTx'> {
+  return useApiList('listWalletTx', { type }, { staleTime: 0 });
 }
 
 /** Opens the gateway's page, and leaves the attempt's id in the screen's link as `payment`, for `TopUpResult`. */

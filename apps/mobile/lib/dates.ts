@@ -22,6 +22,21 @@ export function formatDay(when: When): string {
   return show(when, 'D MMM');
 }
 
+/** 15 March */
+export function formatDayInFull(when: When): string {
+  return show(when, 'D MMMM');
+}
+
+/** March 2027 */
+export function formatMonthInFull(when: When): string {
+  return show(when, 'MMMM YYYY');
+}
+
+/** Monday */
+export function formatWeekday(when: When): string {
+  return show(when, 'dddd');
+}
+
 /** Mar 2027 */
 export function formatMonth(when: When): string {
   return show(when, 'MMM YYYY');

@@ -1,5 +1,6 @@
 import { isRefusal, type Refusal } from '@sesafar/contract';
 import { ConnectionError } from './connection-error';
+import { formatDate } from './dates';
 import { i18n } from './i18n';
 
 const t = i18n.getFixedT(null, 'errors');
@@ -14,6 +15,12 @@ function describeRefusal({ code, details = {} }: Refusal): string {
   if (code === 'file_type' && details.reason === 'unreadable') return t('damagedPicture');
   if (code === 'file_too_large' && details.reason === 'pixels')
     return t('tooManyPixels', { megapixels: Number(details.maxMegapixels) });
+  if (code === 'document_in_use' && typeof details.title === 'string') {
+    const { title, validUntil } = details;
+    return typeof validUntil === 'string'
+      ? t('passportNeeded', { title, date: formatDate(validUntil) })
+      : t('documentNeeded', { title });
+  }
   return t(`refusal.${code}`);
 }
 

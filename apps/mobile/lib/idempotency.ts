@@ -15,12 +15,21 @@ interface Unanswered {
 // Saved, so that a retry after the app was closed still cannot book or pay twice.
 const store = createAccountStore<{ unanswered: Unanswered[] }>('unanswered-requests', 1, { unanswered: [] });
 
+export function newKey(): string {
+  return Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** Whether the request may yet succeed, or may have already. A 401 or a 429 comes before the key is looked up. */
+export function isUndecided(error: unknown): boolean {
+  return !(error instanceof Refusal) || error.status >= 500 || [401, 429].includes(error.status);
+}
+
 function keyFor(request: string): string {
   const recent = store.getState().unanswered.filter(({ sentAtMs }) => Date.now() - sentAtMs < RETRY_WINDOW_MS);
   const earlier = recent.find((entry) => entry.request === request);
   if (earlier) return earlier.key;
 
-  const key = Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const key = newKey();
   store.setState({ unanswered: [...recent, { request, key, sentAtMs: Date.now() }] });
   return key;
 }
@@ -40,9 +49,7 @@ export async function withIdempotencyKey<Result>(
     forget(key);
     return result;
   } catch (error) {
-    // These are turned away before the key is looked up, so they say nothing about an earlier try.
-    const undecided = !(error instanceof Refusal) || error.status >= 500 || [401, 429].includes(error.status);
-    if (!undecided) forget(key);
+    if (!isUndecided(error)) forget(key);
     throw error;
   }
 }

@@ -4,14 +4,22 @@ import { Button, Column, Notice, Text } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import type { FilePicker, PickedFile } from '@/platform/types/file-picker';
 
+interface FileChooserProps {
+  onPicked: (file: PickedFile) => void;
+  /** Told when the camera or a picker covers the app, and when it has gone again. */
+  onCovered?: (covered: boolean) => void;
+}
+
 /** The ways to come by a file. A denied camera falls back to the file picker. */
-export function FileChooser({ onPicked }: { onPicked: (file: PickedFile) => void }): ReactElement {
+export function FileChooser({ onPicked, onCovered }: FileChooserProps): ReactElement {
   const { t } = useTranslation('upload');
   const { takePhoto, choosePhoto, chooseFile } = useServices().filePicker;
   const [trouble, setTrouble] = useState<'cameraDenied' | 'unreadable'>();
 
   async function pick(open: FilePicker['takePhoto']): Promise<void> {
+    onCovered?.(true);
     const picked = await open().catch(() => setTrouble('unreadable'));
+    onCovered?.(false);
     if (picked === 'denied') {
       setTrouble('cameraDenied');
       await pick(chooseFile);

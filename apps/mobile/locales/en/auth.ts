@@ -39,6 +39,14 @@ export const auth = {
     action: 'Sign out',
     title: 'Sign out?',
     confirm: 'Yes, sign out',
+    unsent_one: 'A document has not been uploaded yet. Signing out discards it.',
+    unsent_other: '{{count}} documents have not been uploaded yet. Signing out discards them.',
+    everywhere: {
+      action: 'Sign out everywhere',
+      hint: 'For a lost phone or a shared computer',
+      title: 'Sign out on every device?',
+      body: 'Every phone and browser, this one too, will need a new code to open your account.',
+    },
     body: 'Your orders and documents stay in your account. The copies on this device are removed.',
   },
 };

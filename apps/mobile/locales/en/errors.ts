@@ -7,6 +7,9 @@ export const errors = {
   retryInMinutes_one: 'Too many tries. Try again in a minute.',
   retryInMinutes_other: 'Too many tries. Try again in {{count}} minutes.',
   retryInHours: 'Too many tries. Try again in {{hours}} hours.',
+  documentNeeded:
+    'Your order “{{title}}” needs this verified document. You can replace it now, or delete it once the order ends.',
+  passportNeeded: 'Your order “{{title}}” needs a passport that is valid until {{date}}. Check the expiry date.',
   damagedPicture: 'The picture is damaged. Take or save it again.',
   tooManyPixels: 'The picture is over {{megapixels}} megapixels. Choose a smaller one.',
   refusal: {

@@ -41,6 +41,14 @@ export const auth: typeof en = {
     action: 'Keluar',
     title: 'Keluar dari akun?',
     confirm: 'Ya, keluar',
+    unsent_one: 'Ada dokumen yang belum terunggah. Jika Anda keluar, dokumen itu dibuang.',
+    unsent_other: 'Ada {{count}} dokumen yang belum terunggah. Jika Anda keluar, dokumen itu dibuang.',
+    everywhere: {
+      action: 'Keluar dari semua perangkat',
+      hint: 'Jika HP hilang atau pernah masuk di komputer umum',
+      title: 'Keluar dari semua perangkat?',
+      body: 'Semua HP dan peramban, termasuk yang ini, perlu kode baru untuk membuka akun Anda.',
+    },
     body: 'Pesanan dan dokumen tetap tersimpan di akun Anda. Salinannya di perangkat ini akan dihapus.',
   },
 };

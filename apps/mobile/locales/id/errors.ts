@@ -7,6 +7,10 @@ export const errors: typeof en = {
   retryInMinutes_one: 'Terlalu banyak percobaan. Coba lagi dalam 1 menit.',
   retryInMinutes_other: 'Terlalu banyak percobaan. Coba lagi dalam {{count}} menit.',
   retryInHours: 'Terlalu banyak percobaan. Coba lagi dalam {{hours}} jam.',
+  documentNeeded:
+    'Dokumen terverifikasi ini masih diperlukan untuk pesanan “{{title}}”. Anda bisa menggantinya sekarang, atau menghapusnya setelah pesanan berakhir.',
+  passportNeeded:
+    'Pesanan “{{title}}” memerlukan paspor yang berlaku sampai {{date}}. Periksa tanggal habis berlakunya.',
   damagedPicture: 'Gambarnya rusak. Foto atau simpan ulang.',
   tooManyPixels: 'Gambar melebihi {{megapixels}} megapiksel. Pilih yang lebih kecil.',
   refusal: {

@@ -35,6 +35,10 @@ export const filePicker: FilePicker = {
     return granted ? firstPhoto(await ImagePicker.launchCameraAsync()) : 'denied';
   },
 
+  async recoverPhoto() {
+    const pending = await ImagePicker.getPendingResultAsync();
+    return pending && 'assets' in pending ? firstPhoto(pending) : null;
+  },
   choosePhoto: async () => firstPhoto(await ImagePicker.launchImageLibraryAsync()),
 
   async chooseFile() {

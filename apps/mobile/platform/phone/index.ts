@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import type { AppServices } from '@/contexts/services';
 import { createServerLink } from '../server-link';
+import { writeCalendar } from './calendar';
 import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
 import { HotelMap } from './HotelMap';
@@ -24,6 +25,7 @@ export function phoneServices(apiUrl: string): AppServices {
     privateFiles,
     saveFile,
     shareText: createShareText(apiUrl),
+    writeCalendar,
     DatePicker,
     PdfView,
     // Google's map crashes the app when it has no key.

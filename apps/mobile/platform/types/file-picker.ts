@@ -9,6 +9,8 @@ export interface PickedFile {
 export interface FilePicker {
   takePhoto: () => Promise<PickedFile | null | 'denied'>;
   chooseFile: () => Promise<PickedFile | null>;
+  /** The photo that was taken while Android had ended the app behind the camera. */
+  recoverPhoto?: () => Promise<PickedFile | null>;
   /** Where the photo library is kept apart from files, as on a phone. */
   choosePhoto?: () => Promise<PickedFile | null>;
 }
