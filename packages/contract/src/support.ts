@@ -1,12 +1,18 @@
 import { z } from 'zod';
-import { MAX_MESSAGE_LENGTH, roles, threadStates, ticketStates } from '@sesafar/rules';
+import { languages, MAX_MESSAGE_LENGTH, roles, threadStates, ticketStates } from '@sesafar/rules';
 import { id, instant, line, optionalText, problem, text } from './fields';
 
 /** What a chat and a ticket have in common. */
 const conversation = z.object({
   id: z.string(),
   userId: z.string(),
-  user: z.object({ name: z.string(), role: z.enum(roles), email: z.string().nullable(), phone: z.string().nullable() }),
+  user: z.object({
+    name: z.string(),
+    role: z.enum(roles),
+    language: z.enum(languages),
+    email: z.string().nullable(),
+    phone: z.string().nullable(),
+  }),
   orderId: z.string().nullable(),
   order: z.object({ code: z.string(), title: z.string() }).nullable(),
   assigneeId: z.string().nullable(),

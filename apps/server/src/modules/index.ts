@@ -17,6 +17,7 @@ import { notificationsJobs } from './notifications/jobs';
 import { notificationsHandlers } from './notifications/routes';
 import { ordersJobs } from './orders/jobs';
 import { ordersHandlers } from './orders/routes';
+import { partnerConsoleHandlers } from './partner-console/routes';
 import { partnersHandlers } from './partners/routes';
 import { paymentsHandlers } from './payments/routes';
 import { peopleHandlers } from './people/routes';
@@ -42,6 +43,7 @@ export const handlers: Handlers = {
   ...healthHandlers,
   ...notificationsHandlers,
   ...ordersHandlers,
+  ...partnerConsoleHandlers,
   ...partnersHandlers,
   ...paymentsHandlers,
   ...peopleHandlers,

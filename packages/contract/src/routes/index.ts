@@ -10,6 +10,7 @@ import { filesRoutes } from './files';
 import { healthRoutes } from './health';
 import { notificationsRoutes } from './notifications';
 import { ordersRoutes } from './orders';
+import { partnerConsoleRoutes } from './partner-console';
 import { partnerOfferingsRoutes } from './partner-offerings';
 import { partnersRoutes } from './partners';
 import { paymentsRoutes } from './payments';
@@ -36,6 +37,7 @@ export const routes = {
   ...healthRoutes,
   ...notificationsRoutes,
   ...ordersRoutes,
+  ...partnerConsoleRoutes,
   ...partnerOfferingsRoutes,
   ...partnersRoutes,
   ...paymentsRoutes,

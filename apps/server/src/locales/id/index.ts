@@ -4,6 +4,7 @@ export * from './mail';
 export * from './money';
 export * from './orders';
 export * from './papers';
+export * from './partner-console';
 export * from './partners';
 export * from './profile';
 export * from './support';

@@ -15,7 +15,7 @@ export async function recordAudit({ db, clock }: Services, actor: Viewer, entry:
 }
 
 // What an admin does with their own account is no act of the operator's.
-const unaudited = new Set<RouteName>(['updateMe', 'markNotificationsRead', 'uploadFile']);
+const unaudited = new Set<RouteName>(['updateMe', 'markNotificationsRead', 'markTicketRead', 'uploadFile']);
 
 const telling = z.object({ id: z.string(), note: z.string(), rejectReason: z.string() }).partial().catch({});
 

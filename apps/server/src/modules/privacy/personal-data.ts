@@ -45,6 +45,15 @@ export const personalData: Holding[] = [
   // The stars stay, so that no rating moves when someone leaves.
   holding(db.reviews, { rows: ownedBy(db.reviews.userId), erase: { text: '' } }),
 
+  holding(db.chatMessages, {
+    rows: under(db.chatMessages.threadId, db.chatThreads.userId),
+    erase: 'delete',
+    file: db.chatMessages.attachmentKey,
+  }),
+  holding(db.chatThreads, { rows: ownedBy(db.chatThreads.userId), erase: 'delete' }),
+  holding(db.ticketReplies, { rows: under(db.ticketReplies.ticketId, db.tickets.userId), erase: 'delete' }),
+  holding(db.tickets, { rows: ownedBy(db.tickets.userId), erase: 'delete' }),
+
   holding(db.orders, { rows: ownedBy(db.orders.userId), erase: { notes: '', partnerNote: '' } }),
   holding(db.orderTravellers, { rows: ofTheirOrders(db.orderTravellers.orderId), erase: 'keep' }),
   holding(db.timelineEntries, {
@@ -110,4 +119,4 @@ export const personalData: Holding[] = [
 ];
 
 /** These lead to a user, but hold only what was published in a company's or the operator's name. */
-export const impersonalTables: PgTable[] = [db.offerings, db.slots, db.listings];
+export const impersonalTables: PgTable[] = [db.broadcasts, db.offerings, db.slots, db.listings];
