@@ -13,7 +13,7 @@ export interface Auth {
   signOut: () => Promise<void>;
 }
 
-export function createAuth({ serverLink, tokenStore }: AppServices): Auth {
+export function createAuth({ serverLink, tokenStore, privateFiles }: AppServices): Auth {
   let renewal: Promise<string | undefined> | undefined;
 
   async function accessToken(): Promise<string | undefined> {
@@ -72,7 +72,7 @@ export function createAuth({ serverLink, tokenStore }: AppServices): Auth {
       // A keystore that can no longer be read must not keep anyone signed in.
       const saved = await tokenStore.read().catch(() => null);
       endSession();
-      await Promise.all([tokenStore.clear(), wipeAccountStorage(accountId)]);
+      await Promise.all([tokenStore.clear(), wipeAccountStorage(accountId), privateFiles(accountId).wipe()]);
       if (!saved) return;
       // Signing out works offline too: the device has forgotten the token, and the server lets it lapse.
       serverLink
