@@ -20,6 +20,7 @@ const pagePolicy = contentSecurityPolicy({
     // A file that was just picked, or fetched with a token, has a `blob:` or `data:` address.
     imgSrc: ["'self'", 'blob:', 'data:'],
     connectSrc: ["'self'", 'blob:', 'data:'],
+    frameSrc: ['blob:'],
     baseUri: ["'none'"],
     formAction: ["'none'"],
     frameAncestors: ["'none'"],
