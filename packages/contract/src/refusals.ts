@@ -18,6 +18,7 @@ export const refusals = {
   price_changed: [409, 'The price has changed'],
   traveller_booked: [409, 'A traveller already has an order for these dates'],
   too_many_holds: [409, 'Pay or cancel an unpaid order first'],
+  too_many_rows: [409, 'This has too many rows for one spreadsheet'],
   invalid_transition: [409, 'The order cannot take this step now'],
   document_in_use: [409, 'An active order needs this document'],
   document_replaced: [409, 'This document has been replaced or deleted'],

@@ -31,6 +31,7 @@ export const errors = {
     price_changed: 'The price has changed. Check the new total.',
     traveller_booked: 'A traveller already has an order for these dates.',
     too_many_holds: 'Pay or cancel an unpaid order first.',
+    too_many_rows: 'This has too many rows for one spreadsheet. Download a smaller part.',
     invalid_transition: 'The order cannot take this step now. Check its status.',
     document_in_use: 'An active order needs this document.',
     document_replaced: 'This document has been replaced or deleted.',

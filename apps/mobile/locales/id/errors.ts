@@ -32,6 +32,7 @@ export const errors: typeof en = {
     price_changed: 'Harga telah berubah. Periksa total yang baru.',
     traveller_booked: 'Ada jemaah yang sudah punya pesanan di tanggal ini.',
     too_many_holds: 'Bayar atau batalkan dulu pesanan yang belum dibayar.',
+    too_many_rows: 'Barisnya terlalu banyak untuk satu berkas. Unduh sebagian saja.',
     invalid_transition: 'Langkah ini tidak bisa dilakukan sekarang. Periksa status pesanannya.',
     document_in_use: 'Dokumen ini masih diperlukan untuk pesanan aktif.',
     document_replaced: 'Dokumen ini sudah diganti atau dihapus.',

@@ -1,4 +1,4 @@
-import { byId, id, optionalText, pageOf, pageQuery } from '../fields';
+import { byId, id, optionalText, pageOf, pageQuery, text } from '../fields';
 import { review } from '../offerings';
 import { partner, partnerApplication, partnerPage } from '../partners';
 import type { RouteTable } from '../route';
@@ -36,12 +36,27 @@ export const partnersRoutes = {
     access: 'user',
     output: partner,
   },
+  withdrawApplication: {
+    method: 'POST',
+    path: '/partner/application/withdraw',
+    summary: 'Takes a pending application back. The account is a pilgrim again',
+    access: 'user',
+    output: partner,
+  },
   approvePartner: {
     method: 'POST',
     path: '/admin/partners/:id/approve',
     summary: 'Approves an application, once its licence has been checked',
     access: 'admin',
     input: byId.extend({ note: optionalText(1000).default('') }),
+    output: partner,
+  },
+  refusePartner: {
+    method: 'POST',
+    path: '/admin/partners/:id/refuse',
+    summary: 'Refuses an application, with a reason. The account is a pilgrim again, and may apply anew',
+    access: 'admin',
+    input: byId.extend({ note: text(1000) }),
     output: partner,
   },
 } as const satisfies RouteTable;

@@ -58,6 +58,13 @@ const invariants: Record<string, SQL> = {
     select refunds.id from refunds join payments on payments.id = payment_id
     where refunds.amount_idr > received_idr or refunds.payer_id <> payments.payer_id or refunds.method <> payments.method`,
 
+  "A partner's statement holds exactly the payments and refunds of their orders": sql`
+    select order_id as id from (
+      select order_id, amount_idr, 1 as times from sales_entries
+      union all select order_id, received_idr, -1 from payments where applied and order_id is not null
+      union all select order_id, -amount_idr, -1 from refunds where reason = 'order_ended'
+    ) as entry group by order_id, amount_idr having sum(times) <> 0`,
+
   'A timeline is a path through the table of transitions': sql`
     select order_id as id from (
       select order_id, lag(status, 1, 'draft') over (partition by order_id order by seq) || '>' || status as step from timeline_entries

@@ -1,5 +1,5 @@
 import { Refusal } from '@sesafar/contract';
-import { args, statement, timelineEntries } from '@sesafar/database';
+import { args, salesEntries, statement, timelineEntries } from '@sesafar/database';
 import {
   answerDeadline,
   findTransition,
@@ -33,6 +33,12 @@ const appendTimeline = statement((db) =>
   db.insert(timelineEntries).values(args('orderId', 'status', 'at', 'by', 'byUserId', 'note')),
 );
 
+const appendSale = statement((db) => db.insert(salesEntries).values(args('orderId', 'partnerId', 'at', 'amountIdr')));
+
+async function recordSale(tx: Transaction, { id, partnerId }: OrderRow, amountIdr: number): Promise<void> {
+  await appendSale(tx, { orderId: id, partnerId, at: tx.now, amountIdr });
+}
+
 function deadlinesIn(status: OrderStatus, order: OrderRow, now: Date): Partial<OrderRow> {
   if (status === 'awaiting_payment') return { remindAt: later(order.expiresAt, -HOLD_REMINDER_MINUTES * MINUTE_MS) };
   if (status !== 'paid') return { remindAt: null };
@@ -49,6 +55,7 @@ export async function moveOrder(tx: Transaction, order: OrderRow, step: Step): P
   const moved = { ...order, status, ...deadlinesIn(status, order, tx.now) };
   await (order.status === 'draft' ? insertOrder : updateOrder)(tx, moved);
   await appendTimeline(tx, { orderId: order.id, status, at: tx.now, by, byUserId, note });
+  if (status === 'paid') await recordSale(tx, order, order.totalIdr);
   await announce(tx, moved, status, note);
 
   if (order.status === 'awaiting_payment') await endAttempts(tx, order.id);
@@ -62,6 +69,7 @@ async function wrapUp(tx: Transaction, order: OrderRow, refundIdr: number): Prom
   if (order.status === 'completed') return order;
 
   const refund = refundIdr > 0 ? await refundOrder(tx, order, refundIdr) : undefined;
+  if (refund) await recordSale(tx, order, -refund.amountIdr);
   const ended = refund?.state === 'sent' ? await moveOrder(tx, order, { action: 'refund', by: 'system' }) : order;
   await releaseSeats(tx, order);
   return ended;

@@ -78,3 +78,40 @@ export function approvePartner(
     );
   });
 }
+
+/** Makes an applicant a pilgrim again. */
+async function endApplication(
+  tx: Transaction,
+  id: string,
+  state: 'refused' | 'withdrawn',
+  note: string,
+): Promise<PartnerRow> {
+  const { partner, user } = await lockPartner(tx, id);
+  if (partner.state === state) return partner;
+  if (partner.state !== 'pending') throw new Refusal('already_decided', { state: partner.state });
+
+  await changeUser(tx, user.id, { role: 'pilgrim', status: user.status === 'suspended' ? 'suspended' : 'active' });
+  if (state === 'refused') {
+    await notify(tx, {
+      userIds: [user.id],
+      target: '/partner/apply',
+      text: (words) => words.partners.refused(partner.companyName, note),
+      urgent: true,
+    });
+  }
+  markStale(tx, [user.id], ['getPartnerApplication']);
+  return onlyRow(await tx.update(partners).set({ state, note }).where(eq(partners.id, id)).returning());
+}
+
+export function refusePartner(
+  { transact }: Services,
+  _admin: Viewer,
+  { id, note }: Parsed<'refusePartner'>,
+): Promise<PartnerRow> {
+  return transact((tx) => endApplication(tx, id, 'refused', note));
+}
+
+export async function withdrawApplication(services: Services, viewer: Viewer): Promise<PartnerRow> {
+  const { id } = await getPartnerApplication(services, viewer);
+  return services.transact((tx) => endApplication(tx, id, 'withdrawn', ''));
+}

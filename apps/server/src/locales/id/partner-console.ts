@@ -1,0 +1,42 @@
+import type { Words } from '..';
+
+export const partnerConsole: Words['partnerConsole'] = {
+  note: (companyName, title, note) => ({ title: `Catatan dari ${companyName}`, body: `${title}: ${note}` }),
+  announcement: (companyName, title, text) => ({ title: `Pengumuman dari ${companyName}`, body: `${title}: ${text}` }),
+  order: 'Pesanan',
+  manifest: {
+    title: 'Manifes',
+    number: 'No.',
+    name: 'Nama',
+    gender: 'Jenis kelamin',
+    birthDate: 'Tanggal lahir',
+    nationality: 'Kebangsaan',
+    passportNo: 'Nomor paspor',
+    passportExpiry: 'Masa berlaku paspor',
+    status: 'Status pesanan',
+    quantity: 'Jumlah',
+    notes: 'Catatan jemaah',
+    genders: { female: 'Perempuan', male: 'Laki-laki' },
+    states: {
+      uploaded: 'Sedang diperiksa',
+      verified: 'Terverifikasi',
+      rejected: 'Ditolak',
+      missing: 'Belum ada',
+      expires_too_soon: 'Masa berlaku kurang',
+    },
+  },
+  statement: {
+    title: 'Laporan penjualan',
+    byMonth: 'Per bulan',
+    entries: 'Transaksi',
+    month: 'Bulan',
+    orders: 'Pesanan dibayar',
+    paid: 'Dibayar (Rp)',
+    refunded: 'Dikembalikan (Rp)',
+    net: 'Bersih (Rp)',
+    total: 'Total',
+    date: 'Tanggal (WIB)',
+    offering: 'Layanan',
+    startDate: 'Hari pertama',
+  },
+};

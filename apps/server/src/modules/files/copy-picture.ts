@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import { eq } from 'drizzle-orm';
+import { pictureSizes } from '@sesafar/contract';
+import { files } from '@sesafar/database';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+import { readBytes, writeBytes } from './stored-bytes';
+
+/** A file belongs to one record, so a second record gets a copy, as if its owner had uploaded it again. */
+export async function copyPicture(services: Services, original: string): Promise<string> {
+  const { db, clock } = services;
+  const file = found(await db.select().from(files).where(eq(files.key, original)));
+  const key = randomUUID();
+  await db.insert(files).values({ ...file, key, purpose: null, createdAt: clock.now() });
+  for (const size of [undefined, ...pictureSizes])
+    await writeBytes(services, { key, size }, await buffer(await readBytes(services, { key: original, size })));
+  return key;
+}

@@ -1,0 +1,98 @@
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import type { PageQuery, Parsed } from '@sesafar/contract';
+import { announcements, onlyRow, orders, type Database } from '@sesafar/database';
+import { DAY_MS } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { readIdCursor, toPage } from '../../http/paging';
+import { found } from '../../http/records';
+import { spend, type RateLimit } from '../../rate-limit';
+import { markStale } from '../../realtime/rooms';
+import type { Services } from '../../services';
+import { notify, type Notice } from '../notifications/notify';
+import { orderPage } from '../orders/announce';
+import { requireRelation } from '../orders/audience';
+import { companyNameOf } from './company';
+import { findOwnDeparture, isOnDeparture, isUnderWay } from './departures';
+
+// Each one is also an e-mail or an SMS to everyone on the departure.
+const ANNOUNCEMENTS: RateLimit = { name: 'announcements', times: 10, perMs: DAY_MS };
+
+/** Each pilgrim, and each linked family member who booked or travels, once, with an order that they can open. */
+async function findReaders(db: Database, slotId: string): Promise<{ userId: string; id: string }[]> {
+  const { rows } = await db.execute<{ userId: string; id: string }>(sql`
+    select distinct on (reader) reader as "userId", orders.id from ${orders}, lateral (
+      select orders.user_id as reader
+      union all
+      select member_id from family_links where pilgrim_id = orders.user_id and state = 'accepted'
+        and (member_id = booker_id or member_id in (select traveller_id from order_travellers where order_id = orders.id))
+    ) as readers where ${isOnDeparture(slotId)}`);
+  return rows;
+}
+
+export async function sendAnnouncement(
+  services: Services,
+  partner: Viewer,
+  { id, text }: Parsed<'sendAnnouncement'>,
+): Promise<Answer<'sendAnnouncement'>> {
+  const { title } = await findOwnDeparture(services, partner, id);
+  await spend(services.db, ANNOUNCEMENTS, id);
+  return services.transactOnce(async (tx) => {
+    const companyName = await companyNameOf(tx, partner);
+    const readers = await findReaders(tx, id);
+    const notices = readers.map((reader): Notice => ({
+      userIds: [reader.userId],
+      target: orderPage(reader),
+      urgent: true,
+      text: ({ partnerConsole }) => partnerConsole.announcement(companyName, title, text),
+    }));
+    await notify(tx, ...notices);
+    markStale(
+      tx,
+      [partner.id, ...readers.map(({ userId }) => userId)],
+      ['listAnnouncements', 'listOrderAnnouncements'],
+    );
+    return onlyRow(
+      await tx
+        .insert(announcements)
+        .values({ slotId: id, text, recipients: readers.length, createdAt: tx.now })
+        .returning(),
+    );
+  });
+}
+
+async function readAnnouncements(
+  db: Database,
+  slotId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Answer<'listAnnouncements'>> {
+  const before = readIdCursor(cursor);
+  const rows = await db
+    .select()
+    .from(announcements)
+    .where(and(eq(announcements.slotId, slotId), before ? lt(announcements.id, before) : undefined))
+    .orderBy(desc(announcements.id))
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => row.id);
+}
+
+export async function listAnnouncements(
+  services: Services,
+  partner: Viewer,
+  { id, ...page }: Parsed<'listAnnouncements'>,
+): Promise<Answer<'listAnnouncements'>> {
+  await findOwnDeparture(services, partner, id);
+  return readAnnouncements(services.db, id, page);
+}
+
+export async function listOrderAnnouncements(
+  { db }: Services,
+  viewer: Viewer,
+  { id, ...page }: Parsed<'listOrderAnnouncements'>,
+): Promise<Answer<'listOrderAnnouncements'>> {
+  const { order, underWay } = found(
+    await db.select({ order: orders, underWay: isUnderWay }).from(orders).where(eq(orders.id, id)),
+  );
+  await requireRelation(db, viewer, order);
+  // Otherwise anyone could read where a group meets by holding a seat.
+  return underWay ? readAnnouncements(db, order.slotId, page) : { items: [], nextCursor: null };
+}

@@ -1,0 +1,106 @@
+import { and, asc, desc, eq, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { calendarDate, id as recordId, type Parsed } from '@sesafar/contract';
+import { offerings, orders, slots } from '@sesafar/database';
+import { dayInRiyadh, tabStatuses } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { readCursor, toPage } from '../../http/paging';
+import { found, permit } from '../../http/records';
+import type { Services } from '../../services';
+import { partnerIdOf } from './company';
+import { stepsFor } from './move-orders';
+
+type DepartureRow = Answer<'listDepartures'>['items'][number];
+
+const sortKey = z.tuple([calendarDate, recordId]);
+
+function selectDepartures({ db, clock }: Services) {
+  return db
+    .select({
+      ...getTableColumns(slots),
+      partnerId: offerings.partnerId,
+      title: offerings.title,
+      category: offerings.category,
+      unit: offerings.unit,
+      offeringStatus: offerings.status,
+      onSale: sql<boolean>`${offerings.status} = 'published' and not ${slots.closed} and ${slots.salesCloseAt} > ${clock.now()}`,
+      held: sql<number>`(
+        select coalesce(sum(quantity), 0)::int from ${orders}
+        where ${orders.partnerId} = ${offerings.partnerId} and ${orders.status} = 'awaiting_payment' and ${orders.slotId} = ${slots.id}
+      )`,
+    })
+    .from(slots)
+    .innerJoin(offerings, eq(offerings.id, slots.offeringId));
+}
+
+export async function findOwnDeparture(services: Services, partner: Viewer, id: string): Promise<DepartureRow> {
+  const departure = found(await selectDepartures(services).where(eq(slots.id, id)));
+  permit(departure.partnerId === partner.partnerId);
+  return departure;
+}
+
+/** Paid for and not yet ended: the orders whose travellers a partner knows. */
+export const isUnderWay = inArray(
+  orders.status,
+  tabStatuses.active.filter((status) => status !== 'awaiting_payment'),
+);
+
+export const isOnDeparture = (slotId: string): SQL | undefined => and(eq(orders.slotId, slotId), isUnderWay);
+
+/** A departure is current until its last day has passed and all its orders are finished. */
+function currentSlots({ db, clock }: Services, partnerId: string) {
+  const today = dayInRiyadh(clock.now());
+  const unfinished = db
+    .select({ id: orders.slotId })
+    .from(orders)
+    .where(
+      and(
+        eq(orders.partnerId, partnerId),
+        sql`${orders.status} in ('confirmed', 'in_progress')`,
+        lt(orders.endDate, today),
+      ),
+    );
+  return db
+    .select({ id: slots.id })
+    .from(slots)
+    .innerJoin(offerings, eq(offerings.id, slots.offeringId))
+    .where(and(eq(offerings.partnerId, partnerId), gte(slots.endDate, today)))
+    .union(unfinished);
+}
+
+export async function listDepartures(
+  services: Services,
+  partner: Viewer,
+  { offeringId, past, cursor, limit }: Parsed<'listDepartures'>,
+): Promise<Answer<'listDepartures'>> {
+  const partnerId = partnerIdOf(partner);
+  const last = readCursor(cursor, sortKey);
+  const [among, direction, beyond] = past ? [notInArray, desc, sql`<`] : [inArray, asc, sql`>`];
+  const rows = await selectDepartures(services)
+    .where(
+      and(
+        eq(offerings.partnerId, partnerId),
+        among(slots.id, currentSlots(services, partnerId)),
+        offeringId ? eq(offerings.id, offeringId) : sql`(${offerings.status} <> 'archived' or ${slots.booked} > 0)`,
+        last && sql`(${slots.startDate}, ${slots.id}) ${beyond} (${last[0]}, ${last[1]})`,
+      ),
+    )
+    .orderBy(direction(slots.startDate), direction(slots.id))
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ startDate, id }) => [startDate, id]);
+}
+
+export async function getDeparture(
+  services: Services,
+  partner: Viewer,
+  { id }: Parsed<'getDeparture'>,
+): Promise<Answer<'getDeparture'>> {
+  const departure = await findOwnDeparture(services, partner, id);
+  const { status, category, startDate, endDate, expiresAt } = orders;
+  const booked = await services.db
+    .select({ id: orders.id, status, category, startDate, endDate, expiresAt })
+    .from(orders)
+    .where(isOnDeparture(id))
+    .orderBy(asc(orders.id));
+  return { ...departure, activeOrders: booked.length, steps: stepsFor(booked, services.clock.now()) };
+}

@@ -1,0 +1,112 @@
+import { and, desc, eq, gt, lt, not, sql } from 'drizzle-orm';
+import { invalidField, MAX_OFFERING_SLOTS, offeringDetails, Refusal, type Parsed } from '@sesafar/contract';
+import { files, offerings, slots } from '@sesafar/database';
+import { addDays, salesCloseAt } from '@sesafar/rules';
+import type { Answer, Download, Viewer } from '../../http/handler';
+import { readIdCursor, toPage } from '../../http/paging';
+import { found, permit } from '../../http/records';
+import type { Services } from '../../services';
+import { createOffering } from '../catalog/edit-offering';
+import { addSlots } from '../catalog/edit-slots';
+import { lockOwnOffering } from '../catalog/lock-offering';
+import { readOwnOffering, type OfferingView } from '../catalog/read-offering';
+import { copyPicture } from '../files/copy-picture';
+import { downloadPicture } from '../files/download-file';
+import { partnerIdOf } from './company';
+
+const DAYS_IN_WEEK = 7;
+
+export async function listOwnOfferings(
+  { db, clock }: Services,
+  partner: Viewer,
+  { status, cursor, limit }: Parsed<'listOwnOfferings'>,
+): Promise<Answer<'listOwnOfferings'>> {
+  const before = readIdCursor(cursor);
+  const { id, title, category, unit, priceIdr } = offerings;
+  const rows = await db
+    .select({
+      id,
+      title,
+      category,
+      unit,
+      priceIdr,
+      status: offerings.status,
+      photo: sql<string | null>`${offerings.photos}[1]`,
+      openSlots: db.$count(
+        slots,
+        and(eq(slots.offeringId, id), not(slots.closed), gt(slots.salesCloseAt, clock.now())),
+      ),
+    })
+    .from(offerings)
+    .where(
+      and(
+        eq(offerings.partnerId, partnerIdOf(partner)),
+        status && eq(offerings.status, status),
+        before ? lt(id, before) : undefined,
+      ),
+    )
+    .orderBy(desc(id))
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => row.id);
+}
+
+export async function getOwnOffering(
+  { transact }: Services,
+  partner: Viewer,
+  { id }: { id: string },
+): Promise<OfferingView> {
+  const offering = await transact((tx) => readOwnOffering(tx, id));
+  permit(offering.partnerId === partner.partnerId);
+  return offering;
+}
+
+export async function getOwnPhoto(
+  services: Services,
+  partner: Viewer,
+  { key, size }: Parsed<'getOwnPhoto'>,
+): Promise<Download> {
+  const { ownerId, placeholder } = found(await services.db.select().from(files).where(eq(files.key, key)));
+  permit(ownerId === partner.id);
+  if (!placeholder) throw new Refusal('not_found');
+  return { ...(await downloadPicture(services, key, size)), immutable: false };
+}
+
+export async function duplicateOffering(
+  services: Services,
+  partner: Viewer,
+  { id, title }: Parsed<'duplicateOffering'>,
+): Promise<OfferingView> {
+  const original = await getOwnOffering(services, partner, { id });
+  const photos = [];
+  for (const key of original.photos) photos.push(await copyPicture(services, key));
+  return createOffering(services, partner, { ...offeringDetails.parse(original), title, photos, slots: [] });
+}
+
+export function addOfferingSlots(
+  { transactOnce }: Services,
+  partner: Viewer,
+  { id, weeks, quota, ...first }: Parsed<'addOfferingSlots'>,
+): Promise<Answer<'addOfferingSlots'>> {
+  return transactOnce(async (tx) => {
+    const offering = await lockOwnOffering(tx, partner, id);
+    if (salesCloseAt(offering.category, first) <= tx.now)
+      throw invalidField('startDate', 'Sales for these dates would already have closed');
+
+    const existing = await tx
+      .select()
+      .from(slots)
+      .where(and(eq(slots.offeringId, id), gt(slots.salesCloseAt, tx.now)));
+    const added = Array.from({ length: weeks }, (_, week) => ({
+      startDate: addDays(first.startDate, week * DAYS_IN_WEEK),
+      endDate: addDays(first.endDate, week * DAYS_IN_WEEK),
+      quota,
+    })).filter(
+      (slot) => !existing.some(({ startDate, endDate }) => startDate === slot.startDate && endDate === slot.endDate),
+    );
+    if (existing.length + added.length > MAX_OFFERING_SLOTS)
+      throw new Refusal('limit_reached', { limit: MAX_OFFERING_SLOTS });
+
+    await addSlots(tx, offering, added);
+    return { added: added.length };
+  });
+}

@@ -1,0 +1,30 @@
+import type { Handlers } from '../../http/handler';
+import { listAnnouncements, listOrderAnnouncements, sendAnnouncement } from './announcements';
+import { getDeparture, listDepartures } from './departures';
+import { listIncomingOrders, writePartnerNote } from './incoming-orders';
+import { getManifest, listManifest } from './manifest';
+import { moveOrders } from './move-orders';
+import { getPartnerOverview } from './overview';
+import { addOfferingSlots, duplicateOffering, getOwnOffering, getOwnPhoto, listOwnOfferings } from './own-offerings';
+import { getSales, getSalesStatement } from './sales';
+
+export const partnerConsoleHandlers = {
+  getPartnerOverview,
+  listOwnOfferings,
+  getOwnOffering,
+  getOwnPhoto,
+  duplicateOffering,
+  addOfferingSlots,
+  listDepartures,
+  getDeparture,
+  listManifest,
+  getManifest,
+  sendAnnouncement,
+  listAnnouncements,
+  listOrderAnnouncements,
+  listIncomingOrders,
+  moveOrders,
+  writePartnerNote,
+  getSales,
+  getSalesStatement,
+} satisfies Partial<Handlers>;
