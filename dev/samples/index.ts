@@ -4,6 +4,7 @@ import { startStack, type Stack } from '../stack';
 import { busySlots } from './busy-slots';
 import { addOfferings } from './catalog';
 import { documents } from './documents';
+import { notifications } from './notifications';
 import { addPartners, pendingPartner } from './partners';
 import { pastTrips } from './past-trips';
 import { addPeople, familyLink } from './people';
@@ -13,7 +14,16 @@ import { wallet } from './wallet';
 import type { Listed, Story } from './world';
 
 /** A feature adds its samples as one more file in this list. The order here does not matter. */
-const stories: Story[] = [busySlots, documents, familyLink, pastTrips, pendingPartner, pilgrimOrders, wallet];
+const stories: Story[] = [
+  busySlots,
+  documents,
+  familyLink,
+  notifications,
+  pastTrips,
+  pendingPartner,
+  pilgrimOrders,
+  wallet,
+];
 
 /** People, partners and offerings date from then, so a story can start on any later day. */
 const FOUNDED_DAYS_AGO = 180;

@@ -1,5 +1,4 @@
 import type { Category } from '@sesafar/rules';
-import { addReview } from '../../apps/server/src/modules/catalog/reviews';
 import { book, PAST_SLOT } from './booking';
 import { cycle, type Story } from './world';
 
@@ -58,10 +57,7 @@ export const pastTrips: Story = (world) => {
       slot: PAST_SLOT,
       // Each household places one order a day, and so stays within its limit of unpaid holds.
       on: -130 + Math.floor(turn / world.crowd.length),
-      afterwards: (orderId) =>
-        world.stack.server.services.transact((tx) =>
-          addReview(tx, { orderId, offeringId: offering.id, userId: by.id, stars, text }),
-        ),
+      afterwards: (id) => by.reviewOrder({ id, stars, text }),
     });
   });
 };
