@@ -3,6 +3,7 @@ import { ConnectionError } from '@/lib/connection-error';
 import type { Network } from '@/platform/types/network';
 import type { ServerLink } from '@/platform/types/server-link';
 import { accountHandlers } from './fake-accounts';
+import { createFakeChat, type FakeChat } from './fake-chat';
 import { emptyData, onePage, type FakeData, type FakeHandlers } from './fake-data';
 import { orderHandlers } from './fake-orders';
 import { createFakeSocket, type FakeSocket } from './fake-socket';
@@ -19,6 +20,7 @@ export interface FakeServer {
   link: ServerLink;
   network: Network;
   socket: FakeSocket;
+  chat: FakeChat;
   /** Adds handlers for other routes, or replaces built-in ones. A list with no handler is empty. */
   handle: (handlers: FakeHandlers) => void;
   callsTo: (name: RouteName) => ReceivedCall[];
@@ -37,7 +39,14 @@ export function createFakeServer(records: Partial<FakeData> = {}): FakeServer {
   let readSocketToken: (() => Promise<string | undefined>) | undefined;
 
   const viewerOf = (token = ''): User | undefined => data.users.find(({ id }) => id === data.accessTokens.get(token));
-  const socket = createFakeSocket(async () => online && viewerOf(await readSocketToken?.()) !== undefined);
+  let socketUser: User | undefined;
+  async function handshake(): Promise<boolean> {
+    socketUser = viewerOf(await readSocketToken?.());
+    return online && socketUser !== undefined;
+  }
+  const socket = createFakeSocket(handshake, (name, input) => chat.answer(name, input, socketUser!));
+  const chat: FakeChat = createFakeChat(socket);
+  Object.assign(handlers, chat.handlers);
 
   function answer(name: RouteName, input: unknown, viewer: User | undefined): unknown {
     const route: Route = routes[name];
@@ -64,6 +73,7 @@ export function createFakeServer(records: Partial<FakeData> = {}): FakeServer {
   return {
     data,
     socket,
+    chat,
     link: {
       request,
       upload: ({ uri, name, mimeType }, options) =>

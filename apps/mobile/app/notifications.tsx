@@ -2,21 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/auth/RequireAccount';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
-import { Button, Column, EmptyState, Page, PagedList, Row, shortCount, Text, toast } from '@/components/ui';
+import { Button, Column, EmptyState, Page, PagedList, Row, shortCount, Text } from '@/components/ui';
 import {
   useMarkNotificationsRead,
   useNotifications,
   useOpenNotification,
   useUnreadNotifications,
 } from '@/hooks/use-notifications';
-import { describeError } from '@/lib/describe-error';
 import { formatPastDay, isSameDay } from '@/lib/elapsed';
+import { toastError } from '@/lib/toast-error';
 
 function UnreadBar({ unread }: { unread: number }): ReactElement {
   const { t } = useTranslation('notifications');
   const marking = useMarkNotificationsRead();
-  const markAll = (): void =>
-    marking.mutate({}, { onError: (error) => toast(describeError(error), { tone: 'wrong' }) });
+  const markAll = (): void => marking.mutate({}, { onError: toastError });
   return (
     <Row justify="between" wrap>
       <Text variant="small" tone="muted">

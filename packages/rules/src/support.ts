@@ -24,3 +24,8 @@ export const MAX_BROADCAST_LENGTH = 1000;
 export const MAX_WAITING_TICKETS = 10;
 export const MAX_TICKET_REPLIES = 200;
 export const MAX_FAQ_ENTRIES = 100;
+
+/** Where in the app a user finds their chat about an order, or their general one. */
+export function chatPath(orderId?: string | null): string {
+  return orderId ? `/help/chat?order=${orderId}` : '/help/chat';
+}

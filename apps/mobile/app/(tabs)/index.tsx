@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChatShortcut } from '@/components/chat/ChatShortcut';
 import { CategoryTiles } from '@/components/home/CategoryTiles';
 import { Greeting } from '@/components/home/Greeting';
 import { HomeHero } from '@/components/home/HomeHero';
@@ -15,6 +16,7 @@ export default function HomeScreen(): ReactElement {
     <TabPage
       brand
       title={t('appName')}
+      actions={<ChatShortcut />}
       hero={<HomeHero />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >

@@ -8,6 +8,7 @@ import { useUpdateMe } from '@/hooks/use-session';
 import { useSocketEvent } from '@/hooks/use-socket';
 import { currentLanguage } from '@/lib/i18n';
 import { keepConnected } from '@/lib/keep-connected';
+import { keepSending } from '@/lib/keep-sending';
 import { invalidateRoutes } from '@/lib/query-client';
 import { updateSessionUser, useSession } from '@/stores/session';
 
@@ -34,6 +35,7 @@ export function LiveAccount(): null {
   useSocketEvent('stale', ({ routes }) => void invalidateRoutes(queryClient, routes));
   useSocketEvent('order:status', () => void invalidateRoutes(queryClient, ['getOrder', 'listOrders']));
   useEffect(() => keepConnected(backend), [backend]);
+  useEffect(() => keepSending(backend), [backend]);
   useNotificationChannel();
 
   return null;

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { OrderChatButton } from '@/components/chat/OrderChatButton';
 import { OrderActions } from '@/components/orders/OrderActions';
 import { Button, IconButton, Page } from '@/components/ui';
 import { useShare } from '@/hooks/use-share';
@@ -23,9 +24,10 @@ export function TrackerPage({ order }: { order: Order }): ReactElement {
     status: standingTitle(order),
   });
   const canBookAgain = isBuyer(order.relation) && !isActive(order.status);
-  const footer = (order.allowedActions.length > 0 || canBookAgain) && (
+  const footer = (
     <View style={styles.actions}>
       <OrderActions order={order}>
+        <OrderChatButton order={order} />
         {canBookAgain && (
           <Button
             grow

@@ -1,4 +1,13 @@
-import type { HttpOptions, Input, Output, RouteName, ServerEvents } from '@sesafar/contract';
+import type {
+  Acknowledgement,
+  ClientEventName,
+  EventInput,
+  HttpOptions,
+  Input,
+  Output,
+  RouteName,
+  ServerEvents,
+} from '@sesafar/contract';
 import type { PickedFile } from './file-picker';
 
 export type SocketEvents = ServerEvents & Record<'connect' | 'connect_error' | 'disconnect', () => void>;
@@ -10,6 +19,8 @@ export interface AppSocket {
   readonly active: boolean;
   connect(): void;
   disconnect(): void;
+  /** Rejects when the socket drops, or no acknowledgement comes in time. */
+  emitWithAck<Name extends ClientEventName>(name: Name, input: EventInput<Name>): Promise<Acknowledgement<Name>>;
   on<Name extends keyof SocketEvents>(name: Name, listener: SocketEvents[Name]): void;
   off<Name extends keyof SocketEvents>(name: Name, listener: SocketEvents[Name]): void;
 }

@@ -1,6 +1,6 @@
 import { inArray, lte } from 'drizzle-orm';
 import { chatThreads } from '@sesafar/database';
-import { SECOND_MS } from '@sesafar/rules';
+import { chatPath, SECOND_MS } from '@sesafar/rules';
 import { deadline, type Job } from '../../jobs/job';
 import type { Services } from '../../services';
 import { notify, type Notice } from '../notifications/notify';
@@ -22,7 +22,7 @@ function notifyOfUnreadReplies({ transact }: Services): Promise<void> {
       .returning();
     const notices = threads.map(({ userId, orderId }): Notice => ({
       userIds: [userId],
-      target: orderId ? `/help/chat?order=${orderId}` : '/help/chat',
+      target: chatPath(orderId),
       text: ({ support }) => support.chatReply,
       urgent: true,
     }));

@@ -1,0 +1,50 @@
+import { widths } from '@sesafar/design-tokens';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AskTheTeam } from '@/components/help/AskTheTeam';
+import { FaqResults } from '@/components/help/FaqResults';
+import { FaqTopics } from '@/components/help/FaqTopics';
+import { LatestConversations } from '@/components/help/OwnConversations';
+import { Column, Loaded, Page, SearchField, useWide } from '@/components/ui';
+import { useFaq } from '@/hooks/use-faq';
+import { useUser } from '@/hooks/use-session';
+
+export default function HelpScreen(): ReactElement {
+  const { t } = useTranslation('help');
+  const [typed, setTyped] = useState('');
+  const faq = useFaq();
+  const user = useUser();
+  const wide = useWide();
+  const question = typed.trim();
+
+  const answers = (
+    <Column key="answers" grow={wide}>
+      <Loaded query={faq}>
+        {({ items }) => (question ? <FaqResults entries={items} typed={question} /> : <FaqTopics entries={items} />)}
+      </Loaded>
+    </Column>
+  );
+  const team = (
+    <Column key="team" gap="xl" style={wide && styles.aside}>
+      <AskTheTeam question={question} />
+      {user && <LatestConversations />}
+    </Column>
+  );
+
+  return (
+    <Page
+      title={t('title')}
+      back="/dashboard"
+      width="wide"
+      query={faq}
+      band={<SearchField label={t('search')} maxLength={120} value={typed} onChange={setTyped} />}
+    >
+      <Column gap="xl" style={wide && styles.sideBySide}>
+        {wide || question ? [answers, team] : [team, answers]}
+      </Column>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' }, aside: { width: widths.listPane } });

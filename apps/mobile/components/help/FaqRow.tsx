@@ -1,0 +1,20 @@
+import type { FaqEntry } from '@sesafar/contract';
+import { type ReactElement, useState } from 'react';
+import { Icon, ListRow, Text } from '@/components/ui';
+import { currentLanguage } from '@/lib/i18n';
+
+export function FaqRow({ entry, startsOpen = false }: { entry: FaqEntry; startsOpen?: boolean }): ReactElement {
+  const [open = startsOpen, setOpen] = useState<boolean>();
+  const language = currentLanguage();
+  return (
+    <ListRow
+      title={entry.question[language]}
+      aria-expanded={open}
+      chevron={false}
+      trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size="sm" />}
+      onPress={() => setOpen(!open)}
+    >
+      {open && <Text selectable>{entry.answer[language]}</Text>}
+    </ListRow>
+  );
+}

@@ -1,0 +1,33 @@
+export const chat = {
+  team: 'Sesafar team',
+  button: 'Chat',
+  open: 'Chat with the team',
+  openUnread: 'Chat with the team, {{unread}} unread',
+  unread: '{{unread}} new',
+  message: 'Message',
+  send: 'Send',
+  attach: 'Attach a file',
+  sendFile: 'Send file',
+  attachment: 'Sent a file',
+  photo: 'Photo',
+  pdf: 'PDF document',
+  outgoing: 'Outgoing',
+  incoming: 'Incoming',
+  marks: { sending: 'Sending', sent: 'Sent', read: 'Read' },
+  earlier: 'Show earlier messages',
+  notSent: 'Not sent. {{reason}}',
+  delete: 'Delete',
+  offline: 'What you write is kept, and sent once you are connected.',
+  closed: 'This chat is closed. A new message opens it again.',
+  empty: {
+    general: {
+      title: 'Assalamu’alaikum',
+      body: 'How can we help? Write to us here, and we will notify you when we reply.',
+    },
+    order: {
+      title: 'Ask about this order',
+      body: 'We can see its details, so just tell us what you need. Only you and the Sesafar team can read this chat.',
+    },
+    team: { title: 'No messages yet', body: 'Write the first. They are notified if they do not read it at once.' },
+  },
+};

@@ -1,0 +1,37 @@
+export const help = {
+  title: 'Help Center',
+  search: 'Search for an answer',
+  questions: 'Common questions',
+  topic: 'Topic',
+  topics: {
+    booking: 'Booking',
+    payment: 'Payment',
+    refunds: 'Refunds',
+    documents: 'Documents',
+    family: 'Family',
+    trip: 'On the trip',
+    account: 'Account',
+  },
+  answers_one: '{{count}} answer',
+  answers_other: '{{count}} answers',
+  noAnswer: { title: 'No answer found', body: 'Try other words, or ask the team.' },
+  ask: {
+    title: 'Ask the team',
+    chat: 'Chat with us',
+    chatHint: 'For a quick question',
+    ticket: 'Send a ticket',
+    ticketHint: 'For us to look into',
+  },
+  chatAbout: 'Chat: {{title}}',
+  history: {
+    title: 'Your conversations',
+    seeAll: 'See all',
+    chats: 'Chats',
+    tickets: 'Tickets',
+    empty: {
+      chats: 'No chats yet',
+      tickets: 'No tickets yet',
+      body: 'What you ask us in the Help Center is kept here.',
+    },
+  },
+};
