@@ -9,6 +9,7 @@ import { addPartners, pendingPartner } from './partners';
 import { pastTrips } from './past-trips';
 import { addPeople, familyLink } from './people';
 import { pilgrimOrders } from './pilgrim-orders';
+import { support } from './support';
 import { createTimeline } from './timeline';
 import { wallet } from './wallet';
 import type { Listed, Story } from './world';
@@ -22,6 +23,7 @@ const stories: Story[] = [
   pastTrips,
   pendingPartner,
   pilgrimOrders,
+  support,
   wallet,
 ];
 

@@ -1,14 +1,24 @@
 import type { FaqEntry } from '@sesafar/contract';
 import MiniSearch from 'minisearch';
 
-/** A whole question shares some small word with nearly every answer, so matches far below the best are left out. */
+/** A whole question shares some word with nearly every answer, so matches far below the best are left out. */
 const SHARE_OF_BEST_SCORE = 0.2;
 const MOST_RESULTS = 8;
+
+const FILLER = /^(apa(kah)?|bisa(kah)?|bagaimana|cara|saya|yang|untuk|dan|di|ke|a|the|i|my|is|do|to|can|how|what)$/;
+const INDONESIAN_PREFIX = /^([mp]e(ng|[mnr])?|[bt]er|di)(?=.{4})/;
+
+/** An Indonesian root hides behind its prefix, so "dibayar" and "pembayaran" are also kept without one. */
+function formsOf(term: string): string[] {
+  const word = term.toLowerCase();
+  return FILLER.test(word) ? [] : [...new Set([word, word.replace(INDONESIAN_PREFIX, '')])];
+}
 
 /** Searches both languages at once, forgiving a typo or an unfinished word. The best match comes first. */
 export function createFaqSearch(entries: readonly FaqEntry[]): (typed: string) => FaqEntry[] {
   const index = new MiniSearch({
     fields: ['question', 'answer'],
+    processTerm: formsOf,
     searchOptions: {
       boost: { question: 3 },
       prefix: (word) => word.length > 2,
