@@ -1,9 +1,12 @@
+import { hasAccess } from '@sesafar/contract';
 import { colors } from '@sesafar/design-tokens';
 import { Stack } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { WelcomeRedirect } from '@/components/auth/WelcomeRedirect';
+import { KeptForTheTrip } from '@/components/dashboard/KeptForTheTrip';
+import { UploadQueue } from '@/components/documents/UploadQueue';
 import { LiveAccount } from '@/components/shell/LiveAccount';
 import { Column, KitProvider } from '@/components/ui';
 import { KeptVouchers } from '@/components/vouchers/KeptVouchers';
@@ -25,6 +28,8 @@ export default function RootLayout(): ReactElement {
       <WelcomeRedirect />
       {user && <LiveAccount key={user.id} />}
       {user && <KeptVouchers />}
+      {user && hasAccess('booker', user) && <KeptForTheTrip />}
+      {user && <UploadQueue />}
     </KitProvider>
   );
 }

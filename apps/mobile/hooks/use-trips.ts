@@ -3,6 +3,7 @@ import { assessReadiness, type CalendarDate, MINUTE_MS, nextTrip, type Readiness
 import { useQueries } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import type { QueryState } from '@/components/ui';
+import { type DocumentWant, documentWants } from '@/lib/document-standing';
 import { joinQueries } from '@/lib/join-queries';
 import { queryKeyOf } from '@/lib/query-client';
 import { accountIdOf, useSession } from '@/stores/session';
@@ -63,4 +64,8 @@ export function useReadiness(): QueryState<TripReadiness | null> {
     documents: documents.filter(({ travellerId }) => travellerId === traveller.id),
   }));
   return joinQueries(queries, trip ? assessReadiness(trip, party) : null);
+}
+
+export function useDocumentWants(): DocumentWant[] {
+  return documentWants(useReadiness().data, usePlannedOrders().data, useDocuments().data);
 }

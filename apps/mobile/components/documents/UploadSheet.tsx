@@ -1,60 +1,37 @@
-import { calendarDate, passportNo, type Traveller } from '@sesafar/contract';
-import type { DocumentType } from '@sesafar/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import {
-  Button,
-  ConfirmDialog,
-  DateField,
-  IconText,
-  Notice,
-  Sheet,
-  Text,
-  TextField,
-  toast,
-  useField,
-} from '@/components/ui';
-import { useAddDocument } from '@/hooks/use-documents';
-import { showRefusal, useSchemaForm } from '@/hooks/use-schema-form';
-import { useUpload } from '@/hooks/use-upload';
-import { formatDate } from '@/lib/dates';
+import { Button, ConfirmDialog, IconText, Notice, Sheet, Text, toast } from '@/components/ui';
+import { useSendDocument } from '@/hooks/use-documents';
+import { useOnline } from '@/hooks/use-online';
+import { showRefusal } from '@/hooks/use-schema-form';
+import { documentTitle } from '@/lib/document-standing';
 import type { PickedFile } from '@/platform/types/file-picker';
+import { type DocumentDetails, type DocumentPlace, useUploadQueue } from '@/stores/upload-queue';
+import { DocumentFields, useDetailsForm } from './DocumentFields';
 import { FileChooser } from './FileChooser';
 import { FilePreview } from './FilePreview';
 
-type Details = Partial<Record<'passportNo' | 'expiryDate', string>>;
-
-const passportDetails: z.ZodType<Details, Details> = z.object({
-  passportNo: passportNo.min(1),
-  expiryDate: calendarDate,
-});
-const noDetails: z.ZodType<Details, Details> = z.object({});
-
-interface UploadSheetProps {
-  traveller: Pick<Traveller, 'id' | 'name'>;
-  type: DocumentType;
+interface UploadSheetProps extends DocumentPlace {
+  /** What is left of the form after the system ended the app behind the camera. */
+  resumed?: { details: DocumentDetails; photo: PickedFile | null };
   onClose: () => void;
 }
 
 /** Adds or replaces one document of one traveller. It shows for as long as it is mounted. */
-export function UploadSheet({ traveller, type, onClose }: UploadSheetProps): ReactElement {
+export function UploadSheet({ traveller: { id, name }, type, resumed, onClose }: UploadSheetProps): ReactElement {
   const { t } = useTranslation('upload');
-  const [file, setFile] = useState<PickedFile>();
+  const place = { traveller: { id, name }, type };
+  const online = useOnline();
+  const [file, setFile] = useState(resumed?.photo);
   const [leaving, setLeaving] = useState(false);
-  const form = useSchemaForm(type === 'passport' ? passportDetails : noDetails, { passportNo: '' });
-  const numberField = useField(form.control, 'passportNo');
-  const expiryField = useField(form.control, 'expiryDate');
+  const form = useDetailsForm(type, resumed?.details);
   const { errors, isSubmitting } = form.formState;
-  const upload = useUpload();
-  const addDocument = useAddDocument();
+  const { send, progress } = useSendDocument();
 
   const submit = form.handleSubmit(async (details) => {
     if (!file) return;
     try {
-      const fileKey = await upload.mutateAsync(file);
-      await addDocument.mutateAsync({ ...details, type, fileKey, travellerId: traveller.id });
-      toast(t('sent'));
+      toast(t(await send({ ...place, details, file })));
       onClose();
     } catch (error) {
       showRefusal(form, error);
@@ -66,48 +43,42 @@ export function UploadSheet({ traveller, type, onClose }: UploadSheetProps): Rea
     setFile(undefined);
   }
 
+  function keepWhileCovered(covered: boolean): void {
+    useUploadQueue.setState({ formBehindCamera: covered ? { ...place, details: form.getValues() } : null });
+  }
+
   const footer = file && (
     <>
       {errors.root && <Notice tone="wrong" body={errors.root.message} />}
-      <Button icon="cloud-upload" label={t('send')} busy={isSubmitting} onPress={() => void submit()} />
+      {!online && (
+        <IconText icon="cloud-offline" tone="waiting">
+          {t('offline')}
+        </IconText>
+      )}
+      <Button
+        icon="cloud-upload"
+        label={t(online ? 'send' : 'queue')}
+        busy={isSubmitting}
+        onPress={() => void submit()}
+      />
     </>
   );
 
   return (
-    <Sheet
-      visible
-      title={t(`title.${type}`, { name: traveller.name })}
-      onClose={file ? () => setLeaving(true) : onClose}
-      footer={footer}
-    >
+    <Sheet visible title={documentTitle(place)} onClose={file ? () => setLeaving(true) : onClose} footer={footer}>
       {file ? (
         <>
-          <FilePreview file={file} progress={isSubmitting ? upload.progress : undefined} onChange={chooseAgain} />
-          {type === 'passport' && (
-            <>
-              <TextField
-                label={t('passportNo')}
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                {...numberField}
-              />
-              {/* Said back in words, because a browser may put the month before the day. */}
-              <DateField
-                label={t('expiryDate')}
-                hint={expiryField.value && t('validUntil', { date: formatDate(expiryField.value) })}
-                {...expiryField}
-              />
-            </>
-          )}
+          <FilePreview file={file} progress={isSubmitting ? progress : undefined} onChange={chooseAgain} />
+          <DocumentFields type={type} form={form} />
           <IconText icon="lock-closed">{t('privacy')}</IconText>
         </>
       ) : (
         <>
+          {resumed && !resumed.photo && <Notice tone="waiting" icon="camera" body={t('interrupted')} />}
           <Text variant="small" tone="muted">
             {t(`advice.${type}`)}
           </Text>
-          <FileChooser onPicked={setFile} />
+          <FileChooser onPicked={setFile} onCovered={keepWhileCovered} />
         </>
       )}
       <ConfirmDialog

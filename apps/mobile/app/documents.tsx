@@ -1,0 +1,54 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequireBooker } from '@/components/auth/RequireBooker';
+import { TravellerDocuments } from '@/components/documents/TravellerDocuments';
+import { TravellerSheet } from '@/components/travellers/TravellerSheet';
+import { ChoiceChips, IconButton, Loaded, Page } from '@/components/ui';
+import { useDocuments } from '@/hooks/use-documents';
+import { useTravellers } from '@/hooks/use-travellers';
+import { joinQueries } from '@/lib/join-queries';
+
+const show = (traveller: string): void => router.setParams({ traveller });
+
+function Documents(): ReactElement {
+  const { t } = useTranslation(['documents', 'traveller']);
+  const params = useLocalSearchParams<{ traveller?: string }>();
+  const [adding, setAdding] = useState(false);
+  const travellers = useTravellers();
+  const documents = useDocuments();
+  const everyone = travellers.data ?? [];
+  const traveller = everyone.find(({ id }) => id === params.traveller) ?? everyone[0];
+  const theirs = documents.data?.filter(({ travellerId }) => travellerId === traveller?.id);
+  const query = joinQueries([travellers, documents], traveller && theirs && { traveller, documents: theirs });
+
+  return (
+    <Page
+      title={t('title')}
+      back="/dashboard"
+      query={query}
+      actions={<IconButton icon="person-add-outline" label={t('traveller:add')} onPress={() => setAdding(true)} />}
+      band={
+        everyone.length > 1 && (
+          <ChoiceChips
+            label={t('whose')}
+            options={everyone.map(({ id, name }) => ({ value: id, label: name }))}
+            value={traveller?.id}
+            onChange={show}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>{(shown) => <TravellerDocuments key={shown.traveller.id} {...shown} />}</Loaded>
+      {adding && <TravellerSheet onSaved={({ id }) => show(id)} onClose={() => setAdding(false)} />}
+    </Page>
+  );
+}
+
+export default function DocumentsScreen(): ReactElement {
+  return (
+    <RequireBooker>
+      <Documents />
+    </RequireBooker>
+  );
+}

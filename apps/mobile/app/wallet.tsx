@@ -1,0 +1,66 @@
+import { walletTxTypes } from '@sesafar/rules';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequireBooker } from '@/components/auth/RequireBooker';
+import { ChoiceChips, EmptyState, Page, PagedList } from '@/components/ui';
+import { BalanceCard } from '@/components/wallet/BalanceCard';
+import { TopUpResult } from '@/components/wallet/TopUpResult';
+import { TransactionRow } from '@/components/wallet/TransactionRow';
+import { useUser } from '@/hooks/use-session';
+import { useWallet, useWalletHistory } from '@/hooks/use-wallet';
+
+const filters = ['all', ...walletTxTypes] as const;
+
+function Wallet(): ReactElement {
+  const { t } = useTranslation('wallet');
+  const [filter, setFilter] = useState<(typeof filters)[number]>('all');
+  const wallet = useWallet();
+  const history = useWalletHistory(filter === 'all' ? undefined : filter);
+  const entries = history.data?.items ?? [];
+  const empty = filter === 'all' ? 'all' : 'filtered';
+
+  return (
+    <Page title={t('title')} back="/dashboard" scroll={false} query={wallet}>
+      <PagedList
+        gap="none"
+        query={{ ...history, refetch: () => Promise.all([wallet.refetch(), history.refetch()]) }}
+        header={
+          <>
+            <TopUpResult />
+            <BalanceCard balanceIdr={wallet.data?.balanceIdr} />
+            <ChoiceChips
+              scroll
+              label={t('show')}
+              options={filters.map((value) => ({ value, label: t(`filters.${value}`) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </>
+        }
+        empty={<EmptyState icon="swap-vertical" title={t(`empty.${empty}.title`)} body={t(`empty.${empty}.body`)} />}
+        renderItem={(entry, index) => (
+          <TransactionRow entry={entry} newer={entries[index - 1]} older={entries[index + 1]} />
+        )}
+      />
+    </Page>
+  );
+}
+
+function NoWallet(): ReactElement {
+  const { t } = useTranslation('wallet');
+  return (
+    <Page title={t('title')} back="/dashboard">
+      <EmptyState
+        icon="wallet-outline"
+        title={t('disabled.title')}
+        body={t('disabled.body')}
+        action={{ label: t('disabled.action'), onPress: () => router.dismissTo('/dashboard') }}
+      />
+    </Page>
+  );
+}
+
+export default function WalletScreen(): ReactElement {
+  return <RequireBooker>{useUser()?.walletEnabled ? <Wallet /> : <NoWallet />}</RequireBooker>;
+}
