@@ -5,6 +5,7 @@ import { busySlots } from './busy-slots';
 import { addOfferings } from './catalog';
 import { documents } from './documents';
 import { notifications } from './notifications';
+import { orderFiles } from './order-files';
 import { addPartners, pendingPartner } from './partners';
 import { pastTrips } from './past-trips';
 import { addPeople, familyLink } from './people';
@@ -20,6 +21,7 @@ const stories: Story[] = [
   documents,
   familyLink,
   notifications,
+  orderFiles,
   pastTrips,
   pendingPartner,
   pilgrimOrders,

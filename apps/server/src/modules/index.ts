@@ -1,6 +1,7 @@
 import type { Handlers } from '../http/handler';
 import type { Job } from '../jobs/job';
 import { accountsHandlers } from './accounts/routes';
+import { articlesHandlers } from './articles/routes';
 import { authJobs } from './auth/jobs';
 import { authHandlers } from './auth/routes';
 import { broadcastsJobs } from './broadcasts/jobs';
@@ -12,7 +13,9 @@ import { familyHandlers } from './family/routes';
 import { faqHandlers } from './faq/routes';
 import { filesJobs } from './files/jobs';
 import { filesHandlers } from './files/routes';
+import { groupsHandlers } from './groups/routes';
 import { healthHandlers } from './health/routes';
+import { lostCardsHandlers } from './lost-cards/routes';
 import { notificationsJobs } from './notifications/jobs';
 import { notificationsHandlers } from './notifications/routes';
 import { ordersJobs } from './orders/jobs';
@@ -28,11 +31,14 @@ import { reviewsHandlers } from './reviews/routes';
 import { scheduleHandlers } from './schedule/routes';
 import { supportJobs } from './support/jobs';
 import { supportHandlers } from './support/routes';
+import { travelFactsHandlers } from './travel-facts/routes';
+import { videosHandlers } from './videos/routes';
 import { vouchersHandlers } from './vouchers/routes';
 import { walletHandlers } from './wallet/routes';
 
 export const handlers: Handlers = {
   ...accountsHandlers,
+  ...articlesHandlers,
   ...authHandlers,
   ...broadcastsHandlers,
   ...catalogHandlers,
@@ -40,7 +46,9 @@ export const handlers: Handlers = {
   ...familyHandlers,
   ...faqHandlers,
   ...filesHandlers,
+  ...groupsHandlers,
   ...healthHandlers,
+  ...lostCardsHandlers,
   ...notificationsHandlers,
   ...ordersHandlers,
   ...partnerConsoleHandlers,
@@ -52,6 +60,8 @@ export const handlers: Handlers = {
   ...reviewsHandlers,
   ...scheduleHandlers,
   ...supportHandlers,
+  ...travelFactsHandlers,
+  ...videosHandlers,
   ...vouchersHandlers,
   ...walletHandlers,
 };

@@ -1,4 +1,5 @@
 import { accountsRoutes } from './accounts';
+import { articlesRoutes } from './articles';
 import { authRoutes } from './auth';
 import { broadcastsRoutes } from './broadcasts';
 import { catalogRoutes } from './catalog';
@@ -7,6 +8,7 @@ import { documentsRoutes } from './documents';
 import { familyRoutes } from './family';
 import { faqRoutes } from './faq';
 import { filesRoutes } from './files';
+import { groupsRoutes } from './groups';
 import { healthRoutes } from './health';
 import { notificationsRoutes } from './notifications';
 import { ordersRoutes } from './orders';
@@ -21,11 +23,14 @@ import { reviewsRoutes } from './reviews';
 import { scheduleRoutes } from './schedule';
 import { supportRoutes } from './support';
 import { ticketsRoutes } from './tickets';
+import { travelFactsRoutes } from './travel-facts';
+import { videosRoutes } from './videos';
 import { vouchersRoutes } from './vouchers';
 import { walletRoutes } from './wallet';
 
 export const routes = {
   ...accountsRoutes,
+  ...articlesRoutes,
   ...authRoutes,
   ...broadcastsRoutes,
   ...catalogRoutes,
@@ -34,6 +39,7 @@ export const routes = {
   ...familyRoutes,
   ...faqRoutes,
   ...filesRoutes,
+  ...groupsRoutes,
   ...healthRoutes,
   ...notificationsRoutes,
   ...ordersRoutes,
@@ -48,6 +54,8 @@ export const routes = {
   ...scheduleRoutes,
   ...supportRoutes,
   ...ticketsRoutes,
+  ...travelFactsRoutes,
+  ...videosRoutes,
   ...vouchersRoutes,
   ...walletRoutes,
 };

@@ -1,5 +1,6 @@
 export * from './documents';
 export * from './family';
+export * from './groups';
 export * from './mail';
 export * from './money';
 export * from './orders';
