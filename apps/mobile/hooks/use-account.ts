@@ -8,8 +8,11 @@ export function useChangeContact(): ApiMutation<'changeContact'> {
 }
 
 /** Ends something on the server, and only once that has worked, signs out here and wipes the device. */
-export function useLeave(name: 'signOutEverywhere' | 'deleteMe'): UseMutationResult<void, Error, void> {
+export function useLeave(
+  name: 'signOutEverywhere' | 'deleteMe',
+  onSuccess?: () => void,
+): UseMutationResult<void, Error, void> {
   const api = useApi();
   const signOut = useSignOut();
-  return useMutation({ mutationFn: () => api[name]().then(signOut) });
+  return useMutation({ mutationFn: () => api[name]().then(signOut), onSuccess });
 }

@@ -26,6 +26,7 @@ export function useSignOut(): () => Promise<void> {
   return async () => {
     if (router.canDismiss()) router.dismissAll();
     await auth.signOut();
+    router.replace('/welcome');
   };
 }
 

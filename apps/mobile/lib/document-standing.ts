@@ -1,5 +1,5 @@
 import type { Order, TravelDocument } from '@sesafar/contract';
-import { type DocumentType, documentTypes, readinessFindings } from '@sesafar/rules';
+import { type DocumentType, documentTypes, isMendable } from '@sesafar/rules';
 import type { TripReadiness } from '@/hooks/use-trips';
 import type { DocumentPlace } from '@/stores/upload-queue';
 import { i18n } from './i18n';
@@ -25,7 +25,7 @@ export function documentWants(
 ): DocumentWant[] {
   const forTheTrip = (readiness?.checklists ?? [])
     .flatMap(({ checks }) => checks)
-    .filter(({ finding }) => readinessFindings[finding] === 'todo')
+    .filter(isMendable)
     .flatMap(({ step, traveller, validUntil }) =>
       isDocumentType(step) ? [{ travellerId: traveller.id, type: step, validUntil }] : [],
     );

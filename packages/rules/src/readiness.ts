@@ -26,6 +26,11 @@ export const readinessFindings = {
 } as const;
 export type ReadinessFinding = keyof typeof readinessFindings;
 
+type FindingThatIs<State> = {
+  [Name in ReadinessFinding]: (typeof readinessFindings)[Name] extends State ? Name : never;
+}[ReadinessFinding];
+export type OpenFinding = FindingThatIs<'todo' | 'waiting'>;
+
 /** `documents` stands for all those of someone else's traveller, of whom the viewer learns only whether they pass. */
 export type ReadinessStep = 'details' | DocumentType | 'documents' | 'payment' | 'confirmation';
 
@@ -74,7 +79,7 @@ export interface Readiness<Order> extends Trip<Order> {
   /** A step is done when it is done for every traveller. */
   done: number;
   total: number;
-  mostUrgent?: ReadinessCheck<Order>;
+  mostUrgent?: ReadinessCheck<Order> & { finding: OpenFinding };
 }
 
 const requires = (orders: readonly ReadinessOrder[], type: DocumentType): boolean =>
@@ -144,8 +149,14 @@ function advise({ name }: Named, { documents }: OwnTraveller, dates?: SlotDates)
   return advice;
 }
 
-export function isSettled({ finding }: { finding: ReadinessFinding }): boolean {
-  return readinessFindings[finding] === 'done';
+export function isOpenCheck<Check extends Finding<unknown>>(check: Check): check is Check & { finding: OpenFinding } {
+  return readinessFindings[check.finding] !== 'done';
+}
+
+export function isMendable<Check extends Finding<unknown>>(
+  check: Check,
+): check is Check & { finding: FindingThatIs<'todo'> } {
+  return readinessFindings[check.finding] === 'todo';
 }
 
 /** Each traveller is checked against the orders of the trip that they are on. */
@@ -167,9 +178,7 @@ export function assessReadiness<Order extends ReadinessOrder>(
 
   const checks = checklists.flatMap((checklist) => checklist.checks);
   const ranks = Object.keys(readinessFindings);
-  const open = checks
-    .filter((check) => !isSettled(check))
-    .sort((a, b) => ranks.indexOf(a.finding) - ranks.indexOf(b.finding));
+  const open = checks.filter(isOpenCheck).sort((a, b) => ranks.indexOf(a.finding) - ranks.indexOf(b.finding));
   const countSteps = (some: Finding<Order>[]): number => new Set(some.map(({ step }) => step)).size;
   const total = countSteps(checks);
   return { ...trip, checklists, total, done: total - countSteps(open), mostUrgent: open[0] };

@@ -1,5 +1,5 @@
 import { isRefusal, signInCode, type Output } from '@sesafar/contract';
-import { CODE_MINUTES, formatPhone, targetKind } from '@sesafar/rules';
+import { CODE_MINUTES, targetKind } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -7,6 +7,7 @@ import { Button, Column, Notice, Row, Text, TextField, useField } from '@/compon
 import { useServices } from '@/contexts/services';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useVerifyCode } from '@/hooks/use-session';
+import { formatTarget } from '@/lib/contact-words';
 import { describeError } from '@/lib/describe-error';
 import { ResendButton } from './ResendButton';
 
@@ -43,7 +44,7 @@ export function CodeForm({ sent, onBack }: { sent: Output<'requestCode'>; onBack
           {t('code.sentTo')}
         </Text>
         <Text strong align="center">
-          {kind === 'phone' ? formatPhone(target) : target}
+          {formatTarget(target)}
         </Text>
       </Column>
       <TextField

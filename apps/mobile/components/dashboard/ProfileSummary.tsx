@@ -1,27 +1,30 @@
-import { formatPhone } from '@sesafar/rules';
-import type { ReactElement } from 'react';
-import { Avatar, Column, ContentWidth, Divider, Row, Text } from '@/components/ui';
-import { useUser } from '@/hooks/use-session';
+import type { User } from '@sesafar/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { Avatar, Column, Row, Text, useLargeText } from '@/components/ui';
 
-export function ProfileSummary(): ReactElement | null {
-  const user = useUser();
-  if (!user) return null;
+export function ProfileSummary({
+  user,
+  caption,
+  action,
+}: {
+  user: User;
+  caption: string;
+  action?: ReactNode;
+}): ReactElement {
+  const largeText = useLargeText();
   return (
-    <Column ground="white" gap="none">
-      <ContentWidth padding="lg">
-        <Row gap="md">
-          <Avatar large name={user.name} />
-          <Column grow gap="none">
-            <Text variant="title" level={2}>
-              {user.name}
-            </Text>
-            <Text variant="small" tone="muted">
-              {user.phone ? formatPhone(user.phone) : user.email}
-            </Text>
-          </Column>
-        </Row>
-      </ContentWidth>
-      <Divider strong />
-    </Column>
+    <Row gap="md">
+      {!largeText && <Avatar large name={user.name} />}
+      <Column grow gap="none">
+        <Text variant="title" level={2}>
+          {user.name}
+        </Text>
+        <Text variant="small" tone="muted">
+          {caption}
+        </Text>
+        {largeText && <Row paddingY="sm">{action}</Row>}
+      </Column>
+      {!largeText && action}
+    </Row>
   );
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftReminder } from '@/components/checkout/DraftReminder';
+import { ScheduleButton } from '@/components/schedule/ScheduleButton';
 import { TabPage } from '@/components/shell/TabPage';
 import { Column, EmptyState, PagedList, Segments, SkeletonRows, Text } from '@/components/ui';
 import { useOrders } from '@/hooks/use-orders';
@@ -30,7 +31,7 @@ export function OrderList({ tab }: { tab: OrderTab }): ReactElement {
   const items = list.data && [...list.data.items].sort(tab === 'active' ? byUrgency : ownFirst);
   const firstFollowed = items?.find(isFollowed);
   return (
-    <TabPage title={t('title')} width="reading" scroll={false} query={list}>
+    <TabPage title={t('title')} width="reading" scroll={false} query={list} actions={<ScheduleButton />}>
       <PagedList
         query={{ ...list, data: items && { items } }}
         header={

@@ -52,6 +52,5 @@ export * from './toast';
 export * from './tones';
 export * from './use-columns';
 export * from './use-document-title';
-export * from './use-kept-place';
 export * from './use-text-scale';
 export * from './use-wide';

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequireBooker } from '@/components/auth/RequireBooker';
+import { Followed } from '@/components/family/Followed';
+import { Followers } from '@/components/family/Followers';
+import { InCare } from '@/components/family/InCare';
+import { InvitationCard } from '@/components/family/InvitationCard';
+import { Column, Loaded, Page } from '@/components/ui';
+import { useFamily } from '@/hooks/use-family';
+import { useUser } from '@/hooks/use-session';
+import { useTravellers } from '@/hooks/use-travellers';
+import { joinQueries } from '@/lib/join-queries';
+
+function Family(): ReactElement {
+  const { t } = useTranslation('family');
+  const user = useUser();
+  const family = useFamily();
+  const travellers = useTravellers();
+  const inCare = travellers.data?.filter(({ id }) => id !== user?.id);
+  const query = joinQueries([family, travellers], family.data && inCare && { ...family.data, inCare });
+
+  return (
+    <Page title={t('title')} back="/dashboard" query={query}>
+      <Loaded query={query}>
+        {(people) => (
+          <Column gap="xl">
+            {people.invitations.map((link) => (
+              <InvitationCard key={link.id} link={link} />
+            ))}
+            <Followed links={people.followed} />
+            <InCare travellers={people.inCare} />
+            <Followers links={people.followers} />
+          </Column>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+export default function FamilyScreen(): ReactElement {
+  return (
+    <RequireBooker>
+      <Family />
+    </RequireBooker>
+  );
+}

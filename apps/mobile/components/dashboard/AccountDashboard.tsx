@@ -1,0 +1,73 @@
+import { hasAccess, type User } from '@sesafar/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConsoleSwitch } from '@/components/console/use-console-switch';
+import { TabPage } from '@/components/shell/TabPage';
+import { Button, Column, Row, Shortcut, useWide } from '@/components/ui';
+import { formatTarget } from '@/lib/contact-words';
+import { ComingUp } from './ComingUp';
+import { DashboardHero } from './DashboardHero';
+import { DashboardMenu } from './DashboardMenu';
+import { DashboardTiles } from './DashboardTiles';
+import { NextTrip } from './NextTrip';
+import { PlaceList } from './PlaceList';
+import { openPlaces } from './places';
+import { ProfileSummary } from './ProfileSummary';
+import { RefundNotice } from './RefundNotice';
+
+function PilgrimOverview({ user }: { user: User }): ReactElement {
+  const wide = useWide();
+  const Frame = wide ? Row : Column;
+  return (
+    <>
+      <RefundNotice />
+      <Frame gap={wide ? 'xl' : 'md'} align="stretch">
+        <Column grow={wide}>
+          <DashboardTiles walletEnabled={user.walletEnabled} />
+          {wide && <PlaceList places={['saved', 'settings', 'privacy']} />}
+        </Column>
+        <Column grow={wide}>
+          <ComingUp />
+        </Column>
+      </Frame>
+    </>
+  );
+}
+
+export function AccountDashboard({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const queryClient = useQueryClient();
+  const titleMenu = useConsoleSwitch('dashboard');
+  const work = titleMenu?.find(({ current }) => !current);
+  const books = hasAccess('booker', user);
+  const edit = (
+    <Button
+      small
+      variant="outline"
+      label={t('edit')}
+      accessibilityLabel={t('editProfile')}
+      onPress={() => router.push('/profile')}
+    />
+  );
+
+  return (
+    <TabPage
+      title={t('title')}
+      titleMenu={titleMenu}
+      actions={<DashboardMenu user={user} />}
+      ground="cream"
+      width={books ? 'wide' : 'reading'}
+      onRefresh={() => queryClient.refetchQueries({ queryKey: [user.id], type: 'active' })}
+      hero={
+        <DashboardHero aside={books && <NextTrip />}>
+          <ProfileSummary user={user} caption={formatTarget(user.phone ?? user.email ?? '')} action={edit} />
+        </DashboardHero>
+      }
+    >
+      {work && <Shortcut icon={work.icon} title={work.label} onPress={work.onPress} />}
+      {books ? <PilgrimOverview user={user} /> : <PlaceList places={['profile', 'notifications', ...openPlaces]} />}
+    </TabPage>
+  );
+}

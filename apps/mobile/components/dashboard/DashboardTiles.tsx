@@ -1,0 +1,95 @@
+import { formatRupiah } from '@sesafar/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Grid, IconTile } from '@/components/ui';
+import { useDocuments } from '@/hooks/use-documents';
+import { useFamily } from '@/hooks/use-family';
+import { useUnreadNotifications } from '@/hooks/use-notifications';
+import { useUnreadSupport } from '@/hooks/use-support';
+import { useTravellers } from '@/hooks/use-travellers';
+import { useDocumentWants, usePlannedOrders } from '@/hooks/use-trips';
+import { useWallet } from '@/hooks/use-wallet';
+import { useUploadQueue } from '@/stores/upload-queue';
+import { usePlace } from './places';
+
+function OrdersTile(): ReactElement {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'orders' });
+  const orders = usePlannedOrders().data;
+  const unpaid = orders?.filter(({ allowedActions }) => allowedActions.includes('pay')).length;
+  const subtitle = orders && (orders.length > 0 ? t('active', { count: orders.length }) : t('none'));
+  return <IconTile {...usePlace()('orders')} subtitle={subtitle} count={unpaid} countTone="waiting" />;
+}
+
+function DocumentsTile(): ReactElement {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'documents' });
+  const filed = useDocuments().data?.length;
+  const uploads = useUploadQueue((queue) => queue.uploads);
+  const unanswered = useDocumentWants().filter(
+    (want) => !uploads.some(({ type, traveller }) => type === want.type && traveller.id === want.travellerId),
+  );
+  const wanted = unanswered.length + uploads.filter(({ refusal }) => refusal).length;
+
+  function subtitle(): string | undefined {
+    if (wanted > 0) return t('wanted', { count: wanted });
+    if (uploads.length > 0) return t('queued', { count: uploads.length });
+    if (filed === undefined) return undefined;
+    return filed > 0 ? t('filed', { count: filed }) : t('none');
+  }
+  return <IconTile {...usePlace()('documents')} subtitle={subtitle()} count={wanted} countTone="wrong" />;
+}
+
+function FamilyTile(): ReactElement {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'family' });
+  const family = useFamily().data;
+  const inCare = useTravellers().data?.slice(1).length ?? 0;
+  const invitations = family?.invitations.length ?? 0;
+  const linked = family
+    ? [...family.followers, ...family.followed].filter(({ state }) => state === 'accepted').length
+    : 0;
+  const ties = [linked > 0 && t('linked', { count: linked }), inCare > 0 && t('inCare', { count: inCare })]
+    .filter(Boolean)
+    .join(', ');
+  const subtitle = invitations > 0 ? t('invitations', { count: invitations }) : family && (ties || t('none'));
+  return <IconTile {...usePlace()('family')} subtitle={subtitle} count={invitations} />;
+}
+
+function WalletTile(): ReactElement {
+  const wallet = useWallet().data;
+  return <IconTile {...usePlace()('wallet')} subtitle={wallet && formatRupiah(wallet.balanceIdr)} />;
+}
+
+function NotificationsTile(): ReactElement {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'notifications' });
+  const count = useUnreadNotifications();
+  return (
+    <IconTile
+      {...usePlace()('notifications')}
+      subtitle={count > 0 ? t('unread', { count }) : t('none')}
+      count={count}
+    />
+  );
+}
+
+function SupportTile(): ReactElement {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'support' });
+  const { chats, tickets } = useUnreadSupport();
+  const count = chats + tickets;
+  return (
+    <IconTile {...usePlace()('support')} subtitle={count > 0 ? t('replies', { count }) : t('none')} count={count} />
+  );
+}
+
+export function DashboardTiles({ walletEnabled }: { walletEnabled: boolean }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const place = usePlace();
+  return (
+    <Grid maxColumns={3}>
+      <OrdersTile />
+      <DocumentsTile />
+      <FamilyTile />
+      {walletEnabled ? <WalletTile /> : <IconTile {...place('profile')} subtitle={t('profileHint')} />}
+      <NotificationsTile />
+      <SupportTile />
+    </Grid>
+  );
+}

@@ -1,0 +1,38 @@
+import type { FamilyLink } from '@sesafar/contract';
+import type { ReactElement } from 'react';
+import { ActionButton } from '@/components/orders/ActionButton';
+import { type ButtonProps, ConfirmDialog } from '@/components/ui';
+import { useLinkChange } from '@/hooks/use-family';
+
+interface EndLinkButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+  link: FamilyLink;
+  title: string;
+  body: string;
+  done: string;
+}
+
+/** Declining, withdrawing and ending are one step, in different words. */
+export function EndLinkButton({
+  link: { id },
+  label,
+  variant = 'link',
+  title,
+  body,
+  done,
+}: EndLinkButtonProps): ReactElement {
+  const revoke = useLinkChange('revokeFamilyLink');
+  return (
+    <ActionButton small={variant === 'link'} variant={variant} label={label} done={done}>
+      {({ dialog, follow }) => (
+        <ConfirmDialog
+          {...dialog}
+          danger
+          title={title}
+          body={body}
+          confirmLabel={label}
+          onConfirm={() => follow(revoke.mutateAsync({ id }))}
+        />
+      )}
+    </ActionButton>
+  );
+}

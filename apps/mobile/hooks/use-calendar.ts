@@ -1,0 +1,35 @@
+import { calendarEvents } from '@sesafar/rules';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { toast } from '@/components/ui';
+import { useServices } from '@/contexts/services';
+import { toastError } from '@/lib/toast-error';
+import { useSaveFile } from './use-private-files';
+import type { PlannedOrder } from './use-trips';
+
+interface Trip {
+  pilgrim: { id: string; name: string };
+  orders: PlannedOrder[];
+}
+
+/** Writes to a phone's calendar. A browser, or a phone that does not allow it, gets an .ics file. */
+export function useAddToCalendar(): UseMutationResult<void, Error, Trip> {
+  const { t } = useTranslation('schedule');
+  const { writeCalendar } = useServices();
+  const file = useSaveFile();
+  return useMutation({
+    async mutationFn({ pilgrim: { id, name }, orders }) {
+      if (writeCalendar) {
+        const written = await writeCalendar(t('calendar.signature', { name }), calendarEvents(orders));
+        toast(t(written ? 'calendar.added' : 'calendar.denied'));
+        if (written) return;
+      }
+      await file.mutateAsync({
+        title: t('title'),
+        mediaType: 'text/calendar',
+        download: (api) => api.getCalendarFile({ pilgrimId: id }),
+      });
+    },
+    onError: toastError,
+  });
+}
