@@ -6,6 +6,7 @@ import { useServices } from '@/contexts/services';
 import { queryKeyOf } from '@/lib/query-client';
 import { accountIdOf, useSession } from '@/stores/session';
 import { type ApiList, type ApiMutation, type ApiQuery, useApiList, useApiMutation, useApiQuery } from './use-api';
+import { consoleOrderRoutes } from './use-partner-console';
 
 /** A hotel's Wi-Fi may block the socket, and nobody should be left wondering whether their money arrived. */
 export const PAYMENT_POLL_MS = 5000;
@@ -20,6 +21,7 @@ const changedByAnOrder: RouteName[] = [
   'getWallet',
   'listWalletTx',
   'listRefunds',
+  ...consoleOrderRoutes,
 ];
 
 type OrderChange =

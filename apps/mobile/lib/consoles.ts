@@ -4,6 +4,8 @@ import type { Role } from '@sesafar/rules';
 const consoleRoles = ['partner', 'admin'] as const satisfies readonly Role[];
 export type ConsoleName = (typeof consoleRoles)[number];
 
+export const APPLICATION_PAGE = '/partner/apply';
+
 export function consoleOf(user: { role: Role } | null): ConsoleName | undefined {
   return consoleRoles.find((role) => role === user?.role);
 }

@@ -1,4 +1,4 @@
-import { getNames, registerLocale } from 'i18n-iso-countries';
+import { getName, getNames, registerLocale } from 'i18n-iso-countries';
 import english from 'i18n-iso-countries/langs/en.json';
 import indonesian from 'i18n-iso-countries/langs/id.json';
 import type { Option } from '@/components/ui';
@@ -8,6 +8,10 @@ export const HOME_COUNTRY = 'ID';
 
 registerLocale(english);
 registerLocale(indonesian);
+
+export function countryName(code: string): string {
+  return getName(code, i18n.language) ?? code;
+}
 
 /** Indonesia, then the rest by name. */
 export function countryOptions(): Option<string>[] {

@@ -12,6 +12,7 @@ type SavedQuery = DehydratedState['queries'][number];
 
 const routeOf = (queryKey: QueryKey): Route | undefined => routes[queryKey[1] as RouteName];
 const isPublic = ({ queryKey }: SavedQuery): boolean => routeOf(queryKey)?.access === 'public';
+const maySave = (route: Route | undefined): boolean => route?.output !== download && !route?.confidential;
 
 /** Keeps what fits: the account's own records before the catalog, and the newer before the older. */
 function serialize(client: PersistedClient): string {
@@ -42,7 +43,7 @@ export function saveQueries(queryClient: QueryClient, accountId: string): [stop:
     // A failed refetch leaves the last answer in place, and that answer is just what is wanted offline.
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        queryKey[0] === accountId && state.data !== undefined && routeOf(queryKey)?.output !== download,
+        queryKey[0] === accountId && state.data !== undefined && maySave(routeOf(queryKey)),
     },
   });
 }

@@ -30,6 +30,7 @@ export const guideLanguages = [
 export const handovers = ['home', 'airport', 'hotel', 'digital'] as const;
 
 export const MAX_TRIP_DAYS = 60;
+export const MAX_STAYS = 6;
 export const MAX_DISTANCE_METRES = 100_000;
 
 export const tripDays = count(1, MAX_TRIP_DAYS);
@@ -80,7 +81,7 @@ export const categoryFacts = {
     roomSharing: ifStated(z.enum(roomSharings)),
     meals,
     /** In the order of the trip. */
-    stays: z.array(stay).max(6).optional(),
+    stays: z.array(stay).max(MAX_STAYS).optional(),
     /** The first entry is day 1. */
     itinerary: z.array(itineraryDay).max(MAX_TRIP_DAYS).optional(),
   }),

@@ -16,6 +16,8 @@ export interface Route {
   /** Answers 201 and takes an `Idempotency-Key`. */
   creates?: true;
   status?: 202;
+  /** Its answer holds other people's passport details, so the app never saves it on the device. */
+  confidential?: true;
   /** A body that is not plain JSON: a multipart `file`, or text whose signature the handler checks. */
   body?: 'file' | 'signed';
 }
@@ -53,4 +55,7 @@ export interface ReceivedFile {
   size: number;
 }
 
-export const upload = z.custom((file) => file !== undefined, 'Attach a file') as z.ZodType<ReceivedFile, Blob | DeviceFile>;
+export const upload = z.custom((file) => file !== undefined, 'Attach a file') as z.ZodType<
+  ReceivedFile,
+  Blob | DeviceFile
+>;

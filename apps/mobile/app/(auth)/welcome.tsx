@@ -4,6 +4,7 @@ import { NewUserForm } from '@/components/auth/NewUserForm';
 import { SignIn } from '@/components/auth/SignIn';
 import { WelcomeFrame } from '@/components/auth/WelcomeFrame';
 import { useUser } from '@/hooks/use-session';
+import { landingOf } from '@/lib/consoles';
 
 /** Anyone can write a link to Welcome, so `next` may only lead to a screen of this app. */
 const OWN_PATH = /^\/(?!welcome)\w/;
@@ -11,7 +12,7 @@ const OWN_PATH = /^\/(?!welcome)\w/;
 export default function WelcomeScreen(): ReactElement {
   const user = useUser();
   const { next } = useLocalSearchParams();
-  const destination = typeof next === 'string' && OWN_PATH.test(next) ? next : '/';
+  const destination = typeof next === 'string' && OWN_PATH.test(next) ? next : landingOf(user);
   const ready = Boolean(user?.name);
 
   useEffect(() => {

@@ -1,10 +1,12 @@
 import { personalDetails } from '@sesafar/contract';
-import { isOneWordName, type Role } from '@sesafar/rules';
+import { isOneWordName } from '@sesafar/rules';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Field, Notice, RadioCard, Text, TextField, useField } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSignOut, useUpdateMe } from '@/hooks/use-session';
+import { APPLICATION_PAGE } from '@/lib/consoles';
 import { describeError } from '@/lib/describe-error';
 
 const schema = personalDetails.pick({ name: true });
@@ -13,7 +15,11 @@ export function NewUserForm(): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'profile' });
   const form = useSchemaForm(schema, { name: '' });
   const name = useField(form.control, 'name');
-  const [role, setRole] = useState<Role>('pilgrim');
+  const application = useTranslation('application').t;
+  // Everyone starts as a pilgrim. Choosing to be a partner only changes where Welcome leads next.
+  const { next } = useLocalSearchParams<{ next?: string }>();
+  const applying = next === APPLICATION_PAGE;
+  const [nextAsPilgrim] = useState(applying ? undefined : next);
   const update = useUpdateMe();
   const signOut = useSignOut();
   const submit = (): void => void form.handleSubmit((details) => update.mutate(details))();
@@ -39,8 +45,14 @@ export function NewUserForm(): ReactElement {
           <RadioCard
             label={t('pilgrim')}
             hint={t('pilgrimHint')}
-            selected={role === 'pilgrim'}
-            onPress={() => setRole('pilgrim')}
+            selected={!applying}
+            onPress={() => router.setParams({ next: nextAsPilgrim })}
+          />
+          <RadioCard
+            label={application('role')}
+            hint={application('roleHint')}
+            selected={applying}
+            onPress={() => router.setParams({ next: APPLICATION_PAGE })}
           />
         </Column>
       </Field>

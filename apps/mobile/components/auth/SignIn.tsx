@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Notice, Row, Text } from '@/components/ui';
+import { APPLICATION_PAGE } from '@/lib/consoles';
 import { lookAround, useSession } from '@/stores/session';
 import { CodeForm } from './CodeForm';
 import { TargetForm } from './TargetForm';
@@ -14,7 +15,7 @@ function continueAsGuest(): void {
 }
 
 export function SignIn(): ReactElement {
-  const { t } = useTranslation(['auth', 'shell']);
+  const { t } = useTranslation(['auth', 'shell', 'application']);
   const expired = useSession((session) => session.expiredUserId !== null);
   const [sent, setSent] = useState<Output<'requestCode'>>();
   return (
@@ -34,6 +35,7 @@ export function SignIn(): ReactElement {
         <TargetForm onSent={(answer) => setSent(answer)} />
         <Row wrap gap="none" justify="center">
           <Button variant="link" label={t('lookAround')} onPress={continueAsGuest} />
+          <Button variant="link" label={t('application:title')} onPress={() => router.push(APPLICATION_PAGE)} />
         </Row>
       </Column>
       {sent && <CodeForm sent={sent} onBack={() => setSent(undefined)} />}

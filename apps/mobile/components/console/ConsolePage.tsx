@@ -17,7 +17,7 @@ import {
 } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 import { consoleOf, landingOf } from '@/lib/consoles';
-import { goToTab, useConsoleSwitch } from './use-console-switch';
+import { useConsoleSwitch, useGoToTab } from './use-console-switch';
 
 /** A line of a console's menu. The first is its home. */
 export interface ConsoleSection extends Pick<MenuItem, 'label' | 'icon' | 'count' | 'group'> {
@@ -38,6 +38,7 @@ export type ConsolePageProps = FrameProps & ConsoleHeadingProps;
 
 function useMenu(sections: readonly ConsoleSection[]): MenuItem[] {
   const pathname = usePathname();
+  const goToTab = useGoToTab();
   const [home] = sections;
   const here = sections.findLast(({ href }) => `${pathname}/`.startsWith(`${href}/`));
 
@@ -57,6 +58,7 @@ export function ConsoleFrame({ sections, children, ...page }: FrameProps): React
   const { t } = useTranslation('consoles');
   const wide = useWide();
   const items = useMenu(sections);
+  const goToTab = useGoToTab();
   const [menuOpen, setMenuOpen] = useState(false);
   const title = t(consoleOf(useUser()) ?? 'partner');
   return (

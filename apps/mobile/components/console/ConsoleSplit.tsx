@@ -38,16 +38,20 @@ export function ConsoleSplit({ list, detail, detailTitle, placeholder, ...page }
   );
 }
 
+export function PaneFooter({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.footer}>
+      <View style={styles.buttons}>{children}</View>
+    </View>
+  );
+}
+
 /** The scrolling side of a `ConsoleSplit`, with its buttons pinned below. */
 export function DetailPane({ footer, ...scroll }: ScrollProps & { footer?: ReactNode }): ReactElement {
   return (
     <>
       <Scroll {...scroll} />
-      {footer ? (
-        <View style={styles.footer}>
-          <View style={styles.buttons}>{footer}</View>
-        </View>
-      ) : null}
+      {footer ? <PaneFooter>{footer}</PaneFooter> : null}
     </>
   );
 }

@@ -22,15 +22,17 @@ interface OrderCardProps {
   /** In place of the next step. */
   footer?: ReactNode;
   fill?: boolean;
+  /** It is the one that is open beside the list. */
+  chosen?: boolean;
 }
 
-export function OrderCard({ order, caption, trailing, onPress, footer, fill }: OrderCardProps): ReactElement {
+export function OrderCard({ order, caption, trailing, onPress, footer, fill, chosen }: OrderCardProps): ReactElement {
   const { t } = useTranslation('orders');
   const { status, relation, pilgrimName: name } = order;
   const dates = (isActive(status) ? formatDayRange : formatDateRange)(order.startDate, order.endDate);
   return (
-    <Card variant="outlined" padding="none" gap="none" fill={fill}>
-      <Touchable onPress={onPress ?? (() => router.push(`/orders/${order.id}`))}>
+    <Card variant={chosen ? 'chosen' : 'outlined'} padding="none" gap="none" fill={fill}>
+      <Touchable aria-current={chosen} onPress={onPress ?? (() => router.push(`/orders/${order.id}`))}>
         <Column padding="md" gap="sm">
           <Row gap="md">
             <OrderPicture order={order} />

@@ -99,6 +99,7 @@ export const partnerConsoleRoutes = {
     summary: "A slot's paid and running orders, with each traveller's typed details and document states",
     input: pageQuery.extend({ id, orderId: id.optional() }),
     output: pageOf(manifestOrder),
+    confidential: true,
   },
   getManifest: {
     ...read,

@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, lt, not, sql } from 'drizzle-orm';
 import { invalidField, MAX_OFFERING_SLOTS, offeringDetails, Refusal, type Parsed } from '@sesafar/contract';
 import { files, offerings, slots } from '@sesafar/database';
-import { addDays, salesCloseAt } from '@sesafar/rules';
+import { salesCloseAt, weeklySlots } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
 import { readIdCursor, toPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
@@ -13,8 +13,6 @@ import { readOwnOffering, type OfferingView } from '../catalog/read-offering';
 import { copyPicture } from '../files/copy-picture';
 import { downloadPicture } from '../files/download-file';
 import { partnerIdOf } from './company';
-
-const DAYS_IN_WEEK = 7;
 
 export async function listOwnOfferings(
   { db, clock }: Services,
@@ -85,22 +83,18 @@ export async function duplicateOffering(
 export function addOfferingSlots(
   { transactOnce }: Services,
   partner: Viewer,
-  { id, weeks, quota, ...first }: Parsed<'addOfferingSlots'>,
+  { id, ...series }: Parsed<'addOfferingSlots'>,
 ): Promise<Answer<'addOfferingSlots'>> {
   return transactOnce(async (tx) => {
     const offering = await lockOwnOffering(tx, partner, id);
-    if (salesCloseAt(offering.category, first) <= tx.now)
+    if (salesCloseAt(offering.category, series) <= tx.now)
       throw invalidField('startDate', 'Sales for these dates would already have closed');
 
     const existing = await tx
       .select()
       .from(slots)
       .where(and(eq(slots.offeringId, id), gt(slots.salesCloseAt, tx.now)));
-    const added = Array.from({ length: weeks }, (_, week) => ({
-      startDate: addDays(first.startDate, week * DAYS_IN_WEEK),
-      endDate: addDays(first.endDate, week * DAYS_IN_WEEK),
-      quota,
-    })).filter(
+    const added = weeklySlots(series).filter(
       (slot) => !existing.some(({ startDate, endDate }) => startDate === slot.startDate && endDate === slot.endDate),
     );
     if (existing.length + added.length > MAX_OFFERING_SLOTS)

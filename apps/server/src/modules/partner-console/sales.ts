@@ -1,7 +1,7 @@
 import { and, asc, eq, gte, lt, min, sql, type SQL } from 'drizzle-orm';
 import { Refusal, type SalesMonth, type SalesPeriod } from '@sesafar/contract';
 import { onlyRow, orders, salesEntries, type Database } from '@sesafar/database';
-import { addMonths, dayInJakarta, startInJakarta } from '@sesafar/rules';
+import { dayInJakarta, monthOf, monthsLater, startInJakarta } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
 import { spend } from '../../rate-limit';
@@ -11,19 +11,18 @@ import { partnerIdOf, SPREADSHEETS } from './company';
 
 const MAX_STATEMENT_ENTRIES = 20_000;
 
-const monthOf = (date: string): string => date.slice(0, 'YYYY-MM'.length);
-const startOf = (month: string, monthsOn = 0): Date => startInJakarta(addMonths(`${month}-01`, monthsOn));
+const startOf = (month: string): Date => startInJakarta(`${month}-01`);
 export const monthAt = (moment: Date): string => monthOf(dayInJakarta(moment));
 
 function spanOf({ until, months }: SalesPeriod, now: Date): { first: string; last: string; all: string[] } {
   const last = until ?? monthAt(now);
-  const first = monthAt(startOf(last, 1 - months));
-  return { first, last, all: Array.from({ length: months }, (_, index) => monthAt(startOf(first, index))) };
+  const first = monthsLater(last, 1 - months);
+  return { first, last, all: Array.from({ length: months }, (_, index) => monthsLater(first, index)) };
 }
 
 function entriesOf(partner: Viewer, first: string, last: string): SQL | undefined {
   const { partnerId, at } = salesEntries;
-  return and(eq(partnerId, partnerIdOf(partner)), gte(at, startOf(first)), lt(at, startOf(last, 1)));
+  return and(eq(partnerId, partnerIdOf(partner)), gte(at, startOf(first)), lt(at, startOf(monthsLater(last, 1))));
 }
 
 export async function sumMonth(db: Database, partner: Viewer, month: string): Promise<SalesMonth> {

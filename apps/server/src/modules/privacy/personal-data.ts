@@ -66,6 +66,7 @@ export const personalData: Holding[] = [
 
   holding(db.payments, { rows: ownedBy(db.payments.payerId), erase: 'keep' }),
   holding(db.refunds, { rows: ownedBy(db.refunds.payerId), erase: { bankAccount: null } }),
+  holding(db.salesEntries, { rows: ofTheirOrders(db.salesEntries.orderId), withheld: 'all', erase: 'keep' }),
   holding(db.wallets, { rows: ownedBy(db.wallets.userId), erase: 'keep' }),
   holding(db.walletTransactions, { rows: ownedBy(db.walletTransactions.userId), erase: 'keep' }),
 
@@ -119,4 +120,4 @@ export const personalData: Holding[] = [
 ];
 
 /** These lead to a user, but hold only what was published in a company's or the operator's name. */
-export const impersonalTables: PgTable[] = [db.broadcasts, db.offerings, db.slots, db.listings];
+export const impersonalTables: PgTable[] = [db.announcements, db.broadcasts, db.offerings, db.slots, db.listings];

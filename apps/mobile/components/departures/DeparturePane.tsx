@@ -1,0 +1,77 @@
+import type { DepartureDetail } from '@sesafar/contract';
+import { sizes } from '@sesafar/design-tokens';
+import { XLSX } from '@sesafar/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList, Column, ListRow, Loaded, PagedList, Section, Skeleton, SkeletonRows } from '@/components/ui';
+import { useDeparture, useManifest } from '@/hooks/use-partner-console';
+import { useSaveFile } from '@/hooks/use-private-files';
+import { formatDate } from '@/lib/dates';
+import { describeQuantity } from '@/lib/order-words';
+import { Announcements } from './Announcements';
+import { DepartureSteps } from './DepartureSteps';
+import { ManifestCard } from './ManifestCard';
+import { SeatsPanel } from './SeatsPanel';
+
+function ManifestHeading({
+  departure: { id, title, startDate, activeOrders },
+}: {
+  departure: DepartureDetail;
+}): ReactElement {
+  const { t } = useTranslation('departures', { keyPrefix: 'manifest' });
+  const saving = useSaveFile();
+  if (activeOrders === 0) return <Section title={t('title')} />;
+  const download = (): void =>
+    saving.mutate({
+      title: `${t('title')} ${title} ${formatDate(startDate)}`,
+      mediaType: XLSX,
+      download: (api) => api.getManifest({ id }),
+    });
+  return (
+    <Section
+      title={t('title')}
+      hint={t('hint')}
+      action={{ icon: 'download-outline', label: t('download'), busy: saving.isPending, onPress: download }}
+    />
+  );
+}
+
+/** One departure: its seats, its announcements and its manifest, over the steps that all its orders can take. */
+export function DeparturePane({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('departures', { keyPrefix: 'manifest' });
+  const query = useDeparture(id);
+  const manifest = useManifest({ id });
+  const skeleton = (
+    <Column padding="lg" gap="lg">
+      <Skeleton height={sizes.map} radius="banner" />
+      <SkeletonRows />
+    </Column>
+  );
+  return (
+    <Loaded query={query} skeleton={skeleton}>
+      {(departure) => (
+        <>
+          <PagedList
+            query={{ ...manifest, refetch: () => Promise.all([query.refetch(), manifest.refetch()]) }}
+            header={
+              <Column gap="xl">
+                <SeatsPanel departure={departure} />
+                <Announcements departure={departure} />
+                <ManifestHeading departure={departure} />
+              </Column>
+            }
+            empty={
+              <CardList>
+                <ListRow icon="people" title={t('empty')} subtitle={t('emptyHint')} />
+              </CardList>
+            }
+            renderItem={(order) => (
+              <ManifestCard order={order} quantity={describeQuantity({ ...order, unit: departure.unit })} />
+            )}
+          />
+          <DepartureSteps pinned departure={departure} />
+        </>
+      )}
+    </Loaded>
+  );
+}

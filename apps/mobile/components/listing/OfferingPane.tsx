@@ -1,0 +1,198 @@
+import { type Offering, routes } from '@sesafar/contract';
+import { sizes } from '@sesafar/design-tokens';
+import { formatRupiah, type OfferingStatus } from '@sesafar/rules';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfferingPicture, UnpublishedPhotos } from '@/components/catalog/OfferingPicture';
+import { Rating } from '@/components/catalog/Rating';
+import { DetailPane } from '@/components/console/ConsoleSplit';
+import { AddDatesSheet } from '@/components/departures/AddDatesSheet';
+import { DepartureCard } from '@/components/departures/DepartureCard';
+import { ActionButton } from '@/components/orders/ActionButton';
+import {
+  Button,
+  Card,
+  Column,
+  ConfirmDialog,
+  FormSheet,
+  Loaded,
+  Notice,
+  Row,
+  Section,
+  type Signal,
+  Skeleton,
+  Tag,
+  Text,
+  TextField,
+  toast,
+  useField,
+} from '@/components/ui';
+import { useDepartures, useOfferingChange, useOwnOffering } from '@/hooks/use-partner-console';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { whenOnline } from '@/lib/when-online';
+import { PreviewSheet } from './Preview';
+
+const DATES_SHOWN = 6;
+const tones: Record<OfferingStatus, Signal> = { draft: 'solid', published: 'good', archived: 'neutral' };
+
+interface CopyProps {
+  offering: Offering;
+  onCopied: (id: string) => void;
+}
+
+export function OfferingStatusTag({ status }: { status: OfferingStatus }): ReactElement {
+  const { t } = useTranslation('listing');
+  return <Tag tone={tones[status]} label={t(`statuses.${status}`)} />;
+}
+
+function StatusButton({ id, change }: { id: string; change: 'publish' | 'archive' }): ReactElement {
+  const { t } = useTranslation('listing', { keyPrefix: change });
+  const save = useOfferingChange(`${change}Offering`);
+  const look = change === 'archive' && ({ small: true, variant: 'outline' } as const);
+  return (
+    <ActionButton {...look} label={t('action')} done={t('done')}>
+      {({ dialog, follow }) => (
+        <ConfirmDialog
+          {...dialog}
+          title={t('title')}
+          body={t('body')}
+          confirmLabel={t('action')}
+          onConfirm={() => follow(save.mutateAsync({ id }))}
+        />
+      )}
+    </ActionButton>
+  );
+}
+
+function DuplicateSheet({
+  offering: { id, title },
+  onCopied,
+  onClose,
+}: CopyProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('listing');
+  const form = useSchemaForm(routes.duplicateOffering.input, { id, title });
+  const duplicate = useOfferingChange('duplicateOffering');
+
+  async function save(wish: { id: string; title: string }): Promise<void> {
+    onCopied((await duplicate.mutateAsync(wish)).id);
+    toast(t('duplicate.done'));
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('duplicate.title')}
+      submitLabel={t('duplicate.action')}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <TextField autoFocus label={t('form.title')} hint={t('duplicate.hint')} {...useField(form.control, 'title')} />
+    </FormSheet>
+  );
+}
+
+function Summary({ offering, onCopied }: CopyProps): ReactElement {
+  const { t } = useTranslation(['listing', 'catalog']);
+  const [open, setOpen] = useState<'preview' | 'duplicate'>();
+  const { id, title, category, photos, status, priceIdr, unit } = offering;
+  const close = (): void => setOpen(undefined);
+  return (
+    <Card variant="outlined" padding="none" gap="none">
+      <UnpublishedPhotos value={status !== 'published'}>
+        <OfferingPicture
+          offeringId={id}
+          category={category}
+          photo={photos[0]}
+          quality="full"
+          height={sizes.hero}
+          radius="none"
+        />
+      </UnpublishedPhotos>
+      <Column padding="lg">
+        <Column gap="xs">
+          <Row justify="between">
+            <OfferingStatusTag status={status} />
+            <Rating rating={offering.rating} reviewCount={offering.reviewCount} />
+          </Row>
+          <Text variant="title" level={2}>
+            {title}
+          </Text>
+          <Text variant="price">{`${formatRupiah(priceIdr)} ${t(`catalog:perUnit.${unit}`)}`}</Text>
+        </Column>
+        <Row wrap gap="md">
+          <Button small variant="outline" label={t('preview')} onPress={() => setOpen('preview')} />
+          <Button
+            small
+            variant="outline"
+            label={t('duplicate.action')}
+            onPress={whenOnline(() => setOpen('duplicate'))}
+          />
+          {status !== 'archived' && <StatusButton id={id} change="archive" />}
+        </Row>
+      </Column>
+      {open === 'preview' && <PreviewSheet offering={offering} onClose={close} />}
+      {open === 'duplicate' && <DuplicateSheet offering={offering} onCopied={onCopied} onClose={close} />}
+    </Card>
+  );
+}
+
+function Dates({ offering }: { offering: Offering }): ReactElement {
+  const { t } = useTranslation(['listing', 'departures']);
+  const [adding, setAdding] = useState(false);
+  const inQuota = `/partner/quota?offering=${offering.id}`;
+  return (
+    <Section
+      title={t('dates')}
+      action={{ icon: 'add', label: t('departures:add.action'), onPress: whenOnline(() => setAdding(true)) }}
+    >
+      <Loaded query={useDepartures({ offeringId: offering.id, limit: DATES_SHOWN })}>
+        {({ items, nextCursor }) => (
+          <>
+            {items.length === 0 && <Notice tone="waiting" body={t('needsDate')} />}
+            {items.map((departure) => (
+              <DepartureCard
+                key={departure.id}
+                untitled
+                departure={departure}
+                onPress={() => router.push(`${inQuota}&id=${departure.id}`)}
+              />
+            ))}
+            {nextCursor ? <Button variant="link" label={t('allDates')} onPress={() => router.push(inQuota)} /> : null}
+          </>
+        )}
+      </Loaded>
+      {adding && <AddDatesSheet offerings={[offering]} onClose={() => setAdding(false)} />}
+    </Section>
+  );
+}
+
+export function OfferingPane({ id, onCopied }: { id: string } & Pick<CopyProps, 'onCopied'>): ReactElement {
+  const { t } = useTranslation('listing');
+  const query = useOwnOffering(id);
+  const published = query.data?.status === 'published';
+  const footer = query.data && (
+    <Row wrap gap="md">
+      <Button
+        grow
+        variant={published ? 'primary' : 'outline'}
+        icon="create-outline"
+        label={t('edit')}
+        onPress={() => router.push(`/partner/offerings/${id}`)}
+      />
+      {!published && <StatusButton id={id} change="publish" />}
+    </Row>
+  );
+  return (
+    <DetailPane footer={footer} onRefresh={query.refetch}>
+      <Loaded query={query} skeleton={<Skeleton height={sizes.heroWide} radius="control" />}>
+        {(offering) => (
+          <>
+            <Summary offering={offering} onCopied={onCopied} />
+            <Dates offering={offering} />
+          </>
+        )}
+      </Loaded>
+    </DetailPane>
+  );
+}

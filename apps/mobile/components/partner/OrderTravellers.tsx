@@ -1,0 +1,28 @@
+import type { Order } from '@sesafar/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TravellerRow } from '@/components/departures/ManifestCard';
+import { CardList, Loaded, Section, SkeletonRows } from '@/components/ui';
+import { useManifest } from '@/hooks/use-partner-console';
+
+/** One order's part of the manifest, for its partner. */
+export function OrderTravellers({ order: { id, slotId } }: { order: Order }): ReactElement {
+  const { t } = useTranslation('partner', { keyPrefix: 'orders' });
+  return (
+    <Section
+      title={t('travellers')}
+      action={{ label: t('wholeManifest'), onPress: () => router.push(`/partner/quota?id=${slotId}`) }}
+    >
+      <Loaded query={useManifest({ id: slotId, orderId: id })} skeleton={<SkeletonRows count={1} />}>
+        {({ items: [booked] }) => (
+          <CardList>
+            {booked?.travellers.map((traveller) => (
+              <TravellerRow key={traveller.id} traveller={traveller} />
+            ))}
+          </CardList>
+        )}
+      </Loaded>
+    </Section>
+  );
+}

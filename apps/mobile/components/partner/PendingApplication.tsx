@@ -1,0 +1,49 @@
+import type { Partner } from '@sesafar/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConsoleSwitch } from '@/components/console/use-console-switch';
+import { ActionButton } from '@/components/orders/ActionButton';
+import { TabPage } from '@/components/shell/TabPage';
+import { Banner, Button, CardList, Column, ConfirmDialog, FactRow, ProgressSteps } from '@/components/ui';
+import { useApplicationChange } from '@/hooks/use-partner-application';
+import { formatDateTime } from '@/lib/dates';
+
+export function PendingApplication({ partner }: { partner: Partner }): ReactElement {
+  const { t } = useTranslation(['application', 'consoles', 'catalog']);
+  const withdraw = useApplicationChange('withdrawApplication');
+  const steps = t('pending.steps', { returnObjects: true });
+  return (
+    <TabPage title={t('consoles:partner')} titleMenu={useConsoleSwitch('console')} width="form">
+      <Banner icon="hourglass-outline" title={t('pending.title')} body={t('pending.body')}>
+        <ProgressSteps label={t('pending.progress')} names={steps} done={steps.length - 1} total={steps.length} />
+      </Banner>
+      <CardList>
+        <FactRow label={t('companyName')} value={partner.companyName} />
+        <FactRow label={t('licenseNo')} value={partner.licenseNo} />
+        <FactRow label={t('category')} value={t(`catalog:categories.${partner.category}`)} />
+        <FactRow label={t('pending.sentOn')} value={formatDateTime(partner.appliedAt)} />
+      </CardList>
+      <Column>
+        <Button
+          variant="outline"
+          icon="storefront"
+          label={t('pending.browse')}
+          onPress={() => router.navigate(`/services?category=${partner.category}`)}
+        />
+        <ActionButton small variant="link" label={t('withdraw.action')} done={t('withdraw.done')}>
+          {({ dialog, follow }) => (
+            <ConfirmDialog
+              {...dialog}
+              danger
+              title={t('withdraw.title')}
+              body={t('withdraw.body')}
+              confirmLabel={t('withdraw.confirm')}
+              onConfirm={() => follow(withdraw.mutateAsync(undefined))}
+            />
+          )}
+        </ActionButton>
+      </Column>
+    </TabPage>
+  );
+}

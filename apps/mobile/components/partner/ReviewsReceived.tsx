@@ -1,0 +1,45 @@
+import type { Partner } from '@sesafar/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Stars } from '@/components/catalog/Rating';
+import { ConsoleHeading, ConsolePage } from '@/components/console/ConsolePage';
+import { NoReviews, ReviewCard } from '@/components/offering/Reviews';
+import { Banner, Button, PagedList, Row, useWide } from '@/components/ui';
+import { usePartnerPage, usePartnerReviews } from '@/hooks/use-catalog';
+import { formatRating } from '@/lib/figures';
+import { usePartnerSections } from './use-partner-sections';
+
+export function ReviewsReceived({ partner: { id } }: { partner: Partner }): ReactElement {
+  const { t } = useTranslation(['partner', 'catalog']);
+  const { rating = 0, reviewCount = 0 } = usePartnerPage(id).data ?? {};
+  const reviews = usePartnerReviews(id);
+  const title = t('sections.reviews');
+  const header = (
+    <>
+      {useWide() && <ConsoleHeading title={title} />}
+      {reviewCount > 0 && (
+        <Banner
+          icon="star"
+          title={t('catalog:rated', { rating: formatRating(rating) })}
+          body={t('reviews.summary', { count: reviewCount })}
+        >
+          <Row wrap justify="between">
+            <Stars rating={rating} />
+            <Button variant="link" label={t('reviews.publicPage')} onPress={() => router.push(`/partners/${id}`)} />
+          </Row>
+        </Banner>
+      )}
+    </>
+  );
+  return (
+    <ConsolePage sections={usePartnerSections()} title={title} query={reviews} scroll={false} width="reading">
+      <PagedList
+        query={reviews}
+        header={header}
+        empty={<NoReviews />}
+        renderItem={(review) => <ReviewCard review={review} withOffering />}
+      />
+    </ConsolePage>
+  );
+}

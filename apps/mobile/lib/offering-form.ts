@@ -1,0 +1,179 @@
+import {
+  itineraryDay,
+  type Offering,
+  offeringDetails,
+  offeringFacts,
+  type Partner,
+  slotSeries,
+  stay,
+} from '@sesafar/contract';
+import {
+  type Category,
+  categoryUnits,
+  type City,
+  distanceMetres,
+  type DocumentType,
+  mosqueOf,
+  parsePosition,
+  weeklySlots,
+} from '@sesafar/rules';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+
+export type SeriesValues = Partial<z.output<typeof slotSeries>>;
+
+/** An offering while it is typed. A list may hold blank lines, and the position is still text. */
+export type OfferingValues = Pick<
+  Offering,
+  | 'title'
+  | 'description'
+  | 'city'
+  | 'unit'
+  | 'requiredDocs'
+  | 'photos'
+  | 'facts'
+  | 'inclusions'
+  | 'exclusions'
+  | 'policyNote'
+> & {
+  priceIdr?: number;
+  position: string;
+  /** The first dates of a new offering. */
+  series: SeriesValues;
+};
+
+const filledIn = (lines: string[] | undefined): string[] | undefined => lines?.filter((line) => line.trim());
+
+function withoutBlanks({ inclusions, exclusions, facts, series, ...values }: OfferingValues): object {
+  return {
+    ...values,
+    inclusions: filledIn(inclusions),
+    exclusions: filledIn(exclusions),
+    facts: { ...facts, contents: filledIn(facts.contents) },
+    series: (series.startDate ?? series.endDate ?? series.quota) === undefined ? undefined : series,
+  };
+}
+
+export const offeringForm = z.preprocess(
+  withoutBlanks,
+  offeringDetails
+    .extend({
+      position: z
+        .string()
+        .trim()
+        .refine((typed) => !typed || parsePosition(typed)),
+      series: slotSeries.optional(),
+    })
+    .transform(({ position, series, ...details }) => ({
+      details: { ...details, lat: null, lng: null, ...parsePosition(position) },
+      slots: series ? weeklySlots(series) : [],
+    })),
+);
+
+export type OfferingToSave = z.output<typeof offeringForm>;
+export type OfferingControl = Control<OfferingValues, unknown, OfferingToSave>;
+
+const usualDocuments: Partial<Record<Category, DocumentType[]>> = {
+  package: ['passport', 'photo', 'vaccination'],
+  visa: ['passport', 'photo'],
+};
+
+export function blankOffering(category: Category): OfferingValues {
+  return {
+    title: '',
+    description: '',
+    city: 'makkah',
+    unit: categoryUnits[category][0],
+    requiredDocs: usualDocuments[category] ?? [],
+    photos: [],
+    facts: {},
+    inclusions: [],
+    exclusions: [],
+    policyNote: '',
+    position: '',
+    series: { weeks: 1 },
+  };
+}
+
+export function valuesOf(offering: Offering): OfferingValues {
+  const {
+    title,
+    description,
+    city,
+    unit,
+    priceIdr,
+    requiredDocs,
+    photos,
+    facts,
+    inclusions,
+    exclusions,
+    policyNote,
+    lat,
+    lng,
+  } = offering;
+  const position = lat === null ? '' : `${lat.toFixed(6)}, ${lng?.toFixed(6)}`;
+  return {
+    title,
+    description,
+    city,
+    unit,
+    priceIdr,
+    requiredDocs,
+    photos,
+    facts,
+    inclusions,
+    exclusions,
+    policyNote,
+    position,
+    series: {},
+  };
+}
+
+export function metresFromMosque(position: string, city: City): number | null {
+  const place = parsePosition(position);
+  return place ? Math.round(distanceMetres(place, mosqueOf(city))) : null;
+}
+
+function readableFacts({ stays, itinerary, ...facts }: OfferingValues['facts']): Offering['facts'] {
+  return Object.assign(
+    {
+      stays: stays?.flatMap((each) => stay.safeParse(each).data ?? []),
+      itinerary: itinerary?.flatMap((each) => itineraryDay.safeParse(each).data ?? []),
+    },
+    ...Object.entries({ ...facts, contents: filledIn(facts.contents) }).map(
+      ([name, value]) => offeringFacts.safeParse({ [name]: value }).data,
+    ),
+  ) as Offering['facts'];
+}
+
+/** The offering that these values would make, leaving out whatever cannot be read yet. */
+export function previewOf(values: OfferingValues, partner: Partner, saved: Offering | undefined): Offering {
+  const series = slotSeries.safeParse(values.series).data;
+  return {
+    id: '',
+    partnerId: partner.id,
+    partner,
+    category: partner.category,
+    status: 'draft',
+    rating: 0,
+    reviewCount: 0,
+    slots: (series ? weeklySlots(series) : []).map((slot) => ({
+      ...slot,
+      id: slot.startDate,
+      booked: 0,
+      onSale: true,
+    })),
+    ...saved,
+    ...values,
+    priceIdr: values.priceIdr || 0,
+    belowReferenceIdr: null,
+    placeholders: [],
+    facts: readableFacts(values.facts),
+    inclusions: filledIn(values.inclusions) ?? [],
+    exclusions: filledIn(values.exclusions) ?? [],
+    lat: null,
+    lng: null,
+    ...parsePosition(values.position),
+    distanceMetres: metresFromMosque(values.position, values.city),
+  };
+}
