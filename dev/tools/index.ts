@@ -10,6 +10,7 @@ import { startClock, type DevClock } from './clock';
 import { openCharges, type Charges } from './gateway/charges';
 import { gatewaySandbox } from './gateway/sandbox';
 import { createInbox, type Inbox, type InboxMessage } from './inbox';
+import { samplePlayer } from './player';
 import { answerBadInput, toolRoutes } from './routes';
 import { devToolsSchema } from './schema';
 import { startSmtp } from './smtp';
@@ -38,7 +39,7 @@ export interface DevTools {
   close: () => Promise<void>;
 }
 
-/** Stands in for everything outside the server: mail, SMS, the payment gateway and time. */
+/** Stands in for everything outside the server: mail, SMS, the payment gateway, the video player and time. */
 export async function startDevTools(options: DevToolsOptions): Promise<DevTools> {
   const { databaseUrl, lanAddress, appUrl, server } = options;
   const host = lanAddress ? '0.0.0.0' : LOOPBACK;
@@ -64,6 +65,7 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
   );
   app.use(toolRoutes({ inbox, clock, appUrl, runDeadlines: async () => server()?.runDeadlines?.() }));
   app.use(gatewaySandbox(charges, { own: url, api: () => `http://${LOOPBACK}:${server()?.port}` }));
+  app.use(samplePlayer);
   app.use(answerBadInput);
 
   return {
@@ -79,6 +81,7 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
       SMTP_URL: smtp.url,
       MAIL_FROM: 'Sesafar <salam@sesafar.test>',
       SMS_URL: `http://${LOOPBACK}:${port}/cgi-bin/sendsms`,
+      VIDEO_PLAYER_URL: `${url}/player/{sourceId}`,
       GATEWAY_URL: `http://${LOOPBACK}:${port}/gateway`,
     },
     async close() {

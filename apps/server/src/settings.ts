@@ -10,6 +10,10 @@ const secret = z
     'is too weak: make one with `openssl rand -base64 32`',
   );
 const webAddress = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
+const playerAddress = z
+  .url({ protocol: /^https?$/ })
+  // In the host, an id could send the player to any site.
+  .regex(/^https?:\/\/[\w.:-]+[/?].*\{sourceId\}/, 'must hold {sourceId} in its path or query');
 const whole = z.coerce.number().int().min(0);
 
 const environment = z
@@ -34,6 +38,7 @@ const environment = z
       .regex(/^\+\d+(\s*,\s*\+\d+)*$/, 'must be a list such as +62,+966')
       .default('+62,+966'),
     SMS_DAILY_CAP: whole.default(5000),
+    VIDEO_PLAYER_URL: playerAddress.optional(),
     GATEWAY_URL: webAddress,
     GATEWAY_KEY: secret,
     GATEWAY_WEBHOOK_SECRET: secret
@@ -53,6 +58,7 @@ const environment = z
     fileSecret: env.FILE_SECRET,
     filesDir: env.FILES_DIR,
     webDir: env.WEB_DIR,
+    videoPlayerUrl: env.VIDEO_PLAYER_URL,
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
     sms: { url: env.SMS_URL, prefixes: env.SMS_PREFIXES.split(/\s*,\s*/), dailyCap: env.SMS_DAILY_CAP },
     gateway: { url: env.GATEWAY_URL, key: env.GATEWAY_KEY, webhookSecret: env.GATEWAY_WEBHOOK_SECRET },

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, parsePhone, parseRupiah, readCalendarDates, targetKind } from '@sesafar/rules';
+import {
+  DEFAULT_PAGE_SIZE,
+  MAX_PAGE_SIZE,
+  parsePhone,
+  parseRupiah,
+  readCalendarDates,
+  targetKind,
+} from '@sesafar/rules';
 
 /** Why typed input could not be read. A zod issue carries the key as `params.problem`, for the app to translate. */
 export const fieldProblems = {
@@ -15,6 +22,8 @@ export const fieldProblems = {
   code: 'Enter the 6 digits of the code',
   country: 'Enter a two-letter country code, such as ID',
   passport_no: 'Enter the letters and digits of the passport number',
+  time: 'Enter a time on the 24-hour clock, such as 16:30',
+  join_code: 'Enter the 8 letters and digits of the code',
   required: 'Required',
 } as const;
 export type FieldProblem = keyof typeof fieldProblems;
@@ -34,7 +43,11 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 /** Free text that may be empty. */
 export function optionalText(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength).refine((value) => !UNSTORABLE.test(value), problem('characters'));
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine((value) => !UNSTORABLE.test(value), problem('characters'));
 }
 
 export function text(maxLength: number): z.ZodString {
@@ -68,7 +81,9 @@ export function count(min: number, max: number): Numeric {
 
 export function rupiah(minIdr: number, maxIdr: number): Numeric {
   return numberOrTyped
-    .transform((value, context) => (typeof value === 'number' ? value : (parseRupiah(value) ?? unreadable(context, 'amount'))))
+    .transform((value, context) =>
+      typeof value === 'number' ? value : (parseRupiah(value) ?? unreadable(context, 'amount')),
+    )
     .pipe(z.int().min(minIdr).max(maxIdr));
 }
 

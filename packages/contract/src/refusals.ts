@@ -8,6 +8,8 @@ export const refusals = {
   account_suspended: [403, 'This account is suspended'],
   wallet_disabled: [403, 'The wallet is not enabled for this account'],
   not_found: [404, 'Not found'],
+  unknown_join_code: [404, 'No group has this code'],
+  roll_call_ended: [409, 'This roll call has ended'],
   key_reused: [409, 'This Idempotency-Key was used with another body'],
   already_decided: [409, 'This has already been dealt with'],
   limit_reached: [409, 'No more of these can be added'],

@@ -21,6 +21,8 @@ export const errors = {
     account_suspended: 'This account is suspended. Contact the Sesafar team.',
     wallet_disabled: 'The wallet is not enabled for this account.',
     not_found: 'We could not find this. It may have been removed.',
+    unknown_join_code: 'No group has this code. Check it with your group leader.',
+    roll_call_ended: 'This roll call has ended.',
     key_reused: 'This was already sent with other details. Try again.',
     already_decided: 'This has already been dealt with.',
     limit_reached: 'No more of these can be added.',
@@ -67,6 +69,8 @@ export const errors = {
     code: 'Enter the 6 digits of the code',
     country: 'Enter a two-letter country code, such as ID',
     passport_no: 'Enter the letters and digits of the passport number',
+    time: 'Enter a time on the 24-hour clock, such as 16:30',
+    join_code: 'Enter the 8 letters and digits of the code',
     required: 'Fill this in',
   } satisfies Record<FieldProblem, string>,
   field: {

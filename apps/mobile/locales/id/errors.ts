@@ -22,6 +22,8 @@ export const errors: typeof en = {
     account_suspended: 'Akun ini ditangguhkan. Hubungi tim Sesafar.',
     wallet_disabled: 'Dompet belum diaktifkan untuk akun ini.',
     not_found: 'Data tidak ditemukan. Mungkin sudah dihapus.',
+    unknown_join_code: 'Tidak ada rombongan dengan kode ini. Tanyakan lagi kepada ketua rombongan.',
+    roll_call_ended: 'Absen ini sudah ditutup.',
     key_reused: 'Permintaan ini sudah terkirim dengan isian lain. Silakan coba lagi.',
     already_decided: 'Ini sudah ditangani.',
     limit_reached: 'Jumlahnya sudah mencapai batas.',
@@ -67,6 +69,8 @@ export const errors: typeof en = {
     code: 'Isi 6 angka kodenya',
     country: 'Isi dua huruf kode negara, misalnya ID',
     passport_no: 'Isi huruf dan angka nomor paspor',
+    time: 'Tulis dalam format 24 jam, misalnya 16.30',
+    join_code: 'Masukkan 8 huruf dan angka pada kode',
     required: 'Wajib diisi',
   },
   field: {

@@ -26,7 +26,7 @@ export function createApp(services: Services): Express {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  if (services.settings.webDir) app.use(serveApp(services.settings.webDir));
+  if (services.settings.webDir) app.use(serveApp(services.settings.webDir, services.settings.videoPlayerUrl));
 
   // Fixed paths go first, so that `/orders/:id` does not take `/orders/summary`.
   const parameters = (route: Route): number => route.path.split(':').length;

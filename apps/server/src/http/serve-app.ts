@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { Router } from 'express';
+import { Router, type RequestHandler } from 'express';
 import serveCompressed from 'express-static-gzip';
 import { contentSecurityPolicy } from 'helmet';
 import { routes } from '@sesafar/contract';
@@ -9,26 +9,28 @@ const FILE_NAME = /\.\w+$/;
 /** Expo puts a hash of each file's content in the names under these folders. */
 const HASHED_FOLDERS = ['_expo', 'assets'];
 
-const pagePolicy = contentSecurityPolicy({
-  useDefaults: false,
-  directives: {
-    defaultSrc: ["'none'"],
-    scriptSrc: ["'self'"],
-    // React Native for Web writes its styles while it runs.
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    fontSrc: ["'self'"],
-    // A file that was just picked, or fetched with a token, has a `blob:` or `data:` address.
-    imgSrc: ["'self'", 'blob:', 'data:'],
-    connectSrc: ["'self'", 'blob:', 'data:'],
-    frameSrc: ['blob:'],
-    baseUri: ["'none'"],
-    formAction: ["'none'"],
-    frameAncestors: ["'none'"],
-  },
-});
+const policyWith = (playerOrigins: string[]): RequestHandler =>
+  contentSecurityPolicy({
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      scriptSrc: ["'self'"],
+      // React Native for Web writes its styles while it runs.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      fontSrc: ["'self'"],
+      // A file that was just picked, or fetched with a token, has a `blob:` or `data:` address.
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      connectSrc: ["'self'", 'blob:', 'data:', ...playerOrigins],
+      frameSrc: ['blob:', ...playerOrigins],
+      baseUri: ["'none'"],
+      formAction: ["'none'"],
+      frameAncestors: ["'none'"],
+    },
+  });
 
 /** Serves the browser build beside the API. `/orders/:id` is in both, so only a request for a page gets the app. */
-export function serveApp(folder: string): Router {
+export function serveApp(folder: string, videoPlayerUrl?: string): Router {
+  const pagePolicy = policyWith(videoPlayerUrl ? [new URL(videoPlayerUrl).origin] : []);
   const page = readFileSync(path.join(folder, 'index.html'), 'utf8');
   const files = serveCompressed(folder, {
     index: false,

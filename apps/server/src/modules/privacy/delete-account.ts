@@ -12,6 +12,7 @@ import { endAllSessions } from '../auth/sessions';
 import { targetsOf } from '../family/links';
 import { readTies } from '../family/ties';
 import { discardFiles } from '../files/attach-file';
+import { leaveAllGroups } from '../groups/membership';
 import { changeUser, lockUser } from '../people/users';
 import type { Holding, Subject } from './holding';
 import { personalData } from './personal-data';
@@ -50,6 +51,7 @@ export function deleteMe({ transact }: Services, viewer: Viewer): Promise<void> 
       [viewer.id, ...followers, ...followed],
       ['listFamilyLinks', 'listOrders', 'getOrder', 'listNotifications', 'countUnreadNotifications'],
     );
+    await leaveAllGroups(tx, viewer.id);
     await endAllSessions(tx, viewer.id);
     const subject = { ...viewer, targets: targetsOf(viewer) };
     for (const each of personalData) await eraseHolding(tx, subject, each);

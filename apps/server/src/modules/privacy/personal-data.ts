@@ -42,6 +42,10 @@ export const personalData: Holding[] = [
   }),
   holding(db.idempotencyKeys, { rows: answersNaming, withheld: 'all', erase: 'delete' }),
   holding(db.savedOfferings, { rows: ownedBy(db.savedOfferings.userId), erase: 'delete' }),
+  holding(db.savedArticles, { rows: ownedBy(db.savedArticles.userId), erase: 'delete' }),
+  holding(db.groupMembers, { rows: ownedBy(db.groupMembers.userId), erase: 'delete' }),
+  // A deletion first leaves each group, which hands it on or ends it.
+  holding(db.companionGroups, { rows: ownedBy(db.companionGroups.ownerId), erase: 'keep' }),
   // The stars stay, so that no rating moves when someone leaves.
   holding(db.reviews, { rows: ownedBy(db.reviews.userId), erase: { text: '' } }),
 

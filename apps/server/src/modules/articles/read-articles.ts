@@ -1,0 +1,97 @@
+import { and, desc, eq, getTableColumns, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { id as recordId, type Parsed } from '@sesafar/contract';
+import { articles } from '@sesafar/database';
+import type { Answer, Caller, Download, Viewer } from '../../http/handler';
+import { readCursor, readIdCursor, toPage } from '../../http/paging';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+import { downloadPicture } from '../files/download-file';
+
+const { body, ...allButBody } = getTableColumns(articles);
+export const cardColumns = allButBody;
+
+export const isPublished = (now: Date): SQL => lte(articles.publishedAt, now);
+
+const feedCursor = z.tuple([z.iso.datetime().regex(/^[12]/), recordId]);
+
+export async function listArticles(
+  { db, clock }: Services,
+  _caller: Caller,
+  { kind, cursor, limit }: Parsed<'listArticles'>,
+): Promise<Answer<'listArticles'>> {
+  const last = readCursor(cursor, feedCursor);
+  const rows = await db
+    .select(cardColumns)
+    .from(articles)
+    .where(
+      and(
+        isPublished(clock.now()),
+        kind && eq(articles.kind, kind),
+        // The date alone too: beside the bound on "now", PostgreSQL would not start its scan from the pair.
+        last && lte(articles.publishedAt, new Date(last[0])),
+        last && sql`(${articles.publishedAt}, ${articles.id}) < (${last[0]}, ${last[1]})`,
+      ),
+    )
+    .orderBy(desc(articles.publishedAt), desc(articles.id))
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row.publishedAt, row.id]);
+}
+
+export async function getArticle(
+  { db, clock }: Services,
+  _caller: Caller,
+  { id }: Parsed<'getArticle'>,
+): Promise<Answer<'getArticle'>> {
+  return found(
+    await db
+      .select()
+      .from(articles)
+      .where(and(eq(articles.id, id), isPublished(clock.now()))),
+  );
+}
+
+/** A draft's cover is served too, for its preview: only an admin is ever told its key. */
+export async function getArticleCover(
+  services: Services,
+  _caller: Caller,
+  { id, key, size }: Parsed<'getArticleCover'>,
+): Promise<Download> {
+  found(
+    await services.db
+      .select({ id: articles.id })
+      .from(articles)
+      .where(and(eq(articles.id, id), eq(articles.coverKey, key))),
+  );
+  return downloadPicture(services, key, size);
+}
+
+export async function listAllArticles(
+  { db }: Services,
+  _admin: Viewer,
+  { kind, drafts, q, cursor, limit }: Parsed<'listAllArticles'>,
+): Promise<Answer<'listAllArticles'>> {
+  const before = readIdCursor(cursor);
+  const rows = await db
+    .select(cardColumns)
+    .from(articles)
+    .where(
+      and(
+        kind && eq(articles.kind, kind),
+        drafts ? isNull(articles.publishedAt) : undefined,
+        q ? sql`strpos(lower(${articles.title}), lower(${q})) > 0` : undefined,
+        before ? lt(articles.id, before) : undefined,
+      ),
+    )
+    .orderBy(desc(articles.id))
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => row.id);
+}
+
+export async function getAnyArticle(
+  { db }: Services,
+  _admin: Viewer,
+  { id }: Parsed<'getAnyArticle'>,
+): Promise<Answer<'getAnyArticle'>> {
+  return found(await db.select().from(articles).where(eq(articles.id, id)));
+}

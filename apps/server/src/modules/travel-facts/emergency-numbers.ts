@@ -1,0 +1,38 @@
+import { asc, desc, eq } from 'drizzle-orm';
+import { Refusal, type EmergencyNumber, type Parsed } from '@sesafar/contract';
+import { emergencyNumbers as numbers, onlyRow } from '@sesafar/database';
+import { MAX_EMERGENCY_NUMBERS as limit } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+
+export async function listEmergencyNumbers({ db }: Services): Promise<Answer<'listEmergencyNumbers'>> {
+  return { items: await db.select().from(numbers).orderBy(desc(numbers.urgent), asc(numbers.id)), nextCursor: null };
+}
+
+export function addEmergencyNumber(
+  { transactOnce }: Services,
+  _admin: Viewer,
+  details: Parsed<'addEmergencyNumber'>,
+): Promise<EmergencyNumber> {
+  return transactOnce(async (tx) => {
+    if ((await tx.$count(numbers)) >= limit) throw new Refusal('limit_reached', { limit });
+    return onlyRow(await tx.insert(numbers).values(details).returning());
+  });
+}
+
+export async function updateEmergencyNumber(
+  { db }: Services,
+  _admin: Viewer,
+  { id, ...details }: Parsed<'updateEmergencyNumber'>,
+): Promise<EmergencyNumber> {
+  return found(await db.update(numbers).set(details).where(eq(numbers.id, id)).returning());
+}
+
+export async function deleteEmergencyNumber(
+  { db }: Services,
+  _admin: Viewer,
+  { id }: Parsed<'deleteEmergencyNumber'>,
+): Promise<void> {
+  await db.delete(numbers).where(eq(numbers.id, id));
+}

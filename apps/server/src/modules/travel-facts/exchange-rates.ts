@@ -1,0 +1,23 @@
+import { desc } from 'drizzle-orm';
+import type { ExchangeRate, Parsed } from '@sesafar/contract';
+import { exchangeRates } from '@sesafar/database';
+import { dayInJakarta, withDollarRate } from '@sesafar/rules';
+import type { Answer, Viewer } from '../../http/handler';
+import type { Services } from '../../services';
+
+const RATES_LISTED = 10;
+
+export async function listExchangeRates({ db }: Services): Promise<Answer<'listExchangeRates'>> {
+  const items = await db.select().from(exchangeRates).orderBy(desc(exchangeRates.date)).limit(RATES_LISTED);
+  return { items, nextCursor: null };
+}
+
+export async function setExchangeRate(
+  { db, clock }: Services,
+  _admin: Viewer,
+  typed: Parsed<'setExchangeRate'>,
+): Promise<ExchangeRate> {
+  const rate = { date: dayInJakarta(clock.now()), ...withDollarRate(typed) };
+  await db.insert(exchangeRates).values(rate).onConflictDoUpdate({ target: exchangeRates.date, set: rate });
+  return rate;
+}

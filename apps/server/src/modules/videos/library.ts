@@ -1,0 +1,66 @@
+import { and, asc, eq, gt } from 'drizzle-orm';
+import { Refusal, type Parsed, type Video } from '@sesafar/contract';
+import { onlyRow, videos } from '@sesafar/database';
+import { MAX_VIDEOS } from '@sesafar/rules';
+import type { Answer, Caller, Viewer } from '../../http/handler';
+import { readIdCursor, toPage } from '../../http/paging';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+import type { Settings } from '../../settings';
+
+function withPlayer<Row extends { sourceId: string }>(settings: Settings, row: Row): Row & Pick<Video, 'playerUrl'> {
+  return {
+    ...row,
+    playerUrl: settings.videoPlayerUrl?.replaceAll('{sourceId}', encodeURIComponent(row.sourceId)) ?? null,
+  };
+}
+
+export async function listVideos(
+  { db, settings }: Services,
+  _caller: Caller,
+  { kind, cursor, limit }: Parsed<'listVideos'>,
+): Promise<Answer<'listVideos'>> {
+  const after = readIdCursor(cursor);
+  const rows = await db
+    .select()
+    .from(videos)
+    .where(and(kind && eq(videos.kind, kind), after ? gt(videos.id, after) : undefined))
+    .orderBy(asc(videos.id))
+    .limit(limit + 1);
+  return toPage(
+    rows.map((row) => withPlayer(settings, row)),
+    limit,
+    (row) => row.id,
+  );
+}
+
+export function previewVideo(
+  { settings }: Services,
+  _admin: Viewer,
+  source: Parsed<'previewVideo'>,
+): Answer<'previewVideo'> {
+  return withPlayer(settings, source);
+}
+
+export function addVideo(
+  { transactOnce, settings }: Services,
+  _admin: Viewer,
+  details: Parsed<'addVideo'>,
+): Promise<Video> {
+  return transactOnce(async (tx) => {
+    if ((await tx.$count(videos)) >= MAX_VIDEOS) throw new Refusal('limit_reached', { limit: MAX_VIDEOS });
+    return withPlayer(settings, onlyRow(await tx.insert(videos).values(details).returning()));
+  });
+}
+
+export async function updateVideo(
+  { db, settings }: Services,
+  _admin: Viewer,
+  { id, ...details }: Parsed<'updateVideo'>,
+): Promise<Video> {
+  return withPlayer(settings, found(await db.update(videos).set(details).where(eq(videos.id, id)).returning()));
+}
+
+export async function deleteVideo({ db }: Services, _admin: Viewer, { id }: Parsed<'deleteVideo'>): Promise<void> {
+  await db.delete(videos).where(eq(videos.id, id));
+}

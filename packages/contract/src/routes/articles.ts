@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { articleKinds } from '@sesafar/rules';
+import { article, articleCard, articleDetails } from '../content';
+import { byId, flag, id, optionalText, pageOf, pageQuery } from '../fields';
+import { ifStated } from '../offering-facts';
+import { pictureSizes } from '../offerings';
+import { download, type RouteTable } from '../route';
+
+const feedQuery = pageQuery.extend({ kind: ifStated(z.enum(articleKinds)) });
+
+export const articlesRoutes = {
+  listArticles: {
+    method: 'GET',
+    path: '/articles',
+    summary: 'Published articles, news and experiences, newest first, without their bodies',
+    access: 'public',
+    input: feedQuery,
+    output: pageOf(articleCard),
+  },
+  getArticle: {
+    method: 'GET',
+    path: '/articles/:id',
+    summary: 'A published article',
+    access: 'public',
+    input: byId,
+    output: article,
+  },
+  getArticleCover: {
+    method: 'GET',
+    path: '/articles/:id/cover/:key',
+    summary: "An article's cover, which may be cached for good",
+    access: 'public',
+    input: byId.extend({ key: id, size: z.enum(pictureSizes).default('full') }),
+    output: download,
+  },
+  listSavedArticles: {
+    method: 'GET',
+    path: '/saved-articles',
+    summary: 'Every article that the user has saved, the last saved first',
+    access: 'user',
+    output: pageOf(articleCard),
+  },
+  saveArticle: {
+    method: 'PUT',
+    path: '/saved-articles/:id',
+    summary: 'Saves an article',
+    access: 'user',
+    input: byId,
+  },
+  unsaveArticle: {
+    method: 'DELETE',
+    path: '/saved-articles/:id',
+    summary: 'Takes an article off the saved list',
+    access: 'user',
+    input: byId,
+  },
+  listAllArticles: {
+    method: 'GET',
+    path: '/admin/articles',
+    summary: 'Every article, published or not, the last written first. `q` searches titles',
+    access: 'admin',
+    input: feedQuery.extend({ drafts: flag.optional(), q: optionalText(100).optional() }),
+    output: pageOf(articleCard),
+  },
+  getAnyArticle: {
+    method: 'GET',
+    path: '/admin/articles/:id',
+    summary: 'An article, published or not',
+    access: 'admin',
+    input: byId,
+    output: article,
+  },
+  createArticle: {
+    method: 'POST',
+    path: '/admin/articles',
+    summary: 'Writes an article, which is a draft until it has `publishedAt`',
+    access: 'admin',
+    input: articleDetails,
+    output: article,
+    creates: true,
+  },
+  updateArticle: {
+    method: 'PATCH',
+    path: '/admin/articles/:id',
+    summary: 'Changes an article. A null `publishedAt` makes it a draft again',
+    access: 'admin',
+    input: articleDetails.partial().extend({ id }),
+    output: article,
+  },
+  deleteArticle: {
+    method: 'DELETE',
+    path: '/admin/articles/:id',
+    summary: 'Deletes an article and its cover',
+    access: 'admin',
+    input: byId,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { byId, id, pageOf } from '../fields';
+import { companionGroup, groupToJoin, lostCard, lostCardDetails, meetingPlan, memberPhone, newGroup } from '../groups';
+import { download, type RouteTable } from '../route';
+
+export const groupsRoutes = {
+  listGroups: {
+    method: 'GET',
+    path: '/groups',
+    summary: 'Every travel companion group that the user is in',
+    access: 'user',
+    output: pageOf(companionGroup),
+  },
+  createGroup: {
+    method: 'POST',
+    path: '/groups',
+    summary: 'Starts a group that the user leads',
+    access: 'user',
+    input: newGroup,
+    output: companionGroup,
+    creates: true,
+  },
+  joinGroup: {
+    method: 'POST',
+    path: '/groups/join',
+    summary: 'Joins the group that has this code',
+    access: 'user',
+    input: groupToJoin,
+    output: companionGroup,
+  },
+  setGroupPhone: {
+    method: 'PUT',
+    path: '/groups/:id/phone',
+    summary: 'Changes or hides the number that the group can call the user on',
+    access: 'user',
+    input: memberPhone.extend({ id }),
+    output: companionGroup,
+  },
+  handOverGroup: {
+    method: 'POST',
+    path: '/groups/:id/hand-over',
+    summary: 'Makes another member the leader',
+    access: 'user',
+    input: byId.extend({ memberId: id }),
+    output: companionGroup,
+  },
+  removeGroupMember: {
+    method: 'DELETE',
+    path: '/groups/:id/members/:memberId',
+    summary: 'Leaves a group or, as its leader, removes a member, which also changes the join code',
+    access: 'user',
+    input: byId.extend({ memberId: id }),
+  },
+  setMeeting: {
+    method: 'PUT',
+    path: '/groups/:id/meeting',
+    summary: "Sends the leader's meeting point and time to every member",
+    access: 'user',
+    input: meetingPlan.extend({ id }),
+    output: companionGroup,
+  },
+  clearMeeting: {
+    method: 'DELETE',
+    path: '/groups/:id/meeting',
+    summary: 'Removes the meeting point',
+    access: 'user',
+    input: byId,
+    output: companionGroup,
+  },
+  startRollCall: {
+    method: 'PUT',
+    path: '/groups/:id/roll-call',
+    summary: 'Starts a roll call, unless one is under way',
+    access: 'user',
+    input: byId,
+    output: companionGroup,
+  },
+  answerRollCall: {
+    method: 'POST',
+    path: '/groups/:id/roll-call/answer',
+    summary: 'Answers a roll call for the user or, as the leader, for any member',
+    access: 'user',
+    input: byId.extend({ rollCallId: id, memberId: id.optional(), present: z.boolean().default(true) }),
+    output: companionGroup,
+  },
+  endRollCall: {
+    method: 'DELETE',
+    path: '/groups/:id/roll-call',
+    summary: 'Ends the roll call and forgets its answers',
+    access: 'user',
+    input: byId,
+    output: companionGroup,
+  },
+  listLostCards: {
+    method: 'GET',
+    path: '/lost-cards',
+    summary:
+      'An “I am lost” card for the user and each traveller in their care, filled in from their bookings and group',
+    access: 'user',
+    output: pageOf(lostCard),
+  },
+  printLostCard: {
+    method: 'POST',
+    path: '/lost-cards/pdf',
+    summary: 'An “I am lost” card as a PDF. Nothing is stored',
+    access: 'user',
+    input: lostCardDetails,
+    output: download,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,52 @@
+import { emergencyNumber, emergencyNumberDetails, exchangeRate, typedRates } from '../content';
+import { byId, id, pageOf } from '../fields';
+import type { RouteTable } from '../route';
+
+export const travelFactsRoutes = {
+  listEmergencyNumbers: {
+    method: 'GET',
+    path: '/emergency-numbers',
+    summary: 'Every emergency number, the urgent ones first',
+    access: 'public',
+    output: pageOf(emergencyNumber),
+  },
+  addEmergencyNumber: {
+    method: 'POST',
+    path: '/admin/emergency-numbers',
+    summary: 'Adds an emergency number',
+    access: 'admin',
+    input: emergencyNumberDetails,
+    output: emergencyNumber,
+    creates: true,
+  },
+  updateEmergencyNumber: {
+    method: 'PUT',
+    path: '/admin/emergency-numbers/:id',
+    summary: 'Rewrites an emergency number',
+    access: 'admin',
+    input: emergencyNumberDetails.extend({ id }),
+    output: emergencyNumber,
+  },
+  deleteEmergencyNumber: {
+    method: 'DELETE',
+    path: '/admin/emergency-numbers/:id',
+    summary: 'Deletes an emergency number',
+    access: 'admin',
+    input: byId,
+  },
+  listExchangeRates: {
+    method: 'GET',
+    path: '/rates',
+    summary: 'The last ten exchange rates, newest first',
+    access: 'public',
+    output: pageOf(exchangeRate),
+  },
+  setExchangeRate: {
+    method: 'PUT',
+    path: '/admin/rates',
+    summary: "Sets today's rates. The dollar's, if left out, follows from the riyal's peg",
+    access: 'admin',
+    input: typedRates,
+    output: exchangeRate,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,47 @@
+import { video, videoDetails } from '../content';
+import { byId, id, pageOf, pageQuery } from '../fields';
+import { ifStated } from '../offering-facts';
+import type { RouteTable } from '../route';
+
+export const videosRoutes = {
+  listVideos: {
+    method: 'GET',
+    path: '/videos',
+    summary: 'Videos and live streams, in the order that they were added',
+    access: 'public',
+    input: pageQuery.extend({ kind: ifStated(videoDetails.shape.kind) }),
+    output: pageOf(video),
+  },
+  previewVideo: {
+    method: 'GET',
+    path: '/admin/videos/preview',
+    summary: "The player's address for an id that is not saved yet",
+    access: 'admin',
+    input: videoDetails.pick({ sourceId: true }),
+    output: video.pick({ playerUrl: true }),
+  },
+  addVideo: {
+    method: 'POST',
+    path: '/admin/videos',
+    summary: 'Adds a video',
+    access: 'admin',
+    input: videoDetails,
+    output: video,
+    creates: true,
+  },
+  updateVideo: {
+    method: 'PUT',
+    path: '/admin/videos/:id',
+    summary: 'Rewrites a video',
+    access: 'admin',
+    input: videoDetails.extend({ id }),
+    output: video,
+  },
+  deleteVideo: {
+    method: 'DELETE',
+    path: '/admin/videos/:id',
+    summary: 'Deletes a video',
+    access: 'admin',
+    input: byId,
+  },
+} as const satisfies RouteTable;
