@@ -22,6 +22,7 @@ describe('the voucher', () => {
       code: order.code,
       link: `${services.settings.appUrl}/orders/${id}`,
       qrSvg: expect.stringMatching(/^<svg/),
+      edition: expect.any(String),
       files: [],
     });
 
@@ -42,7 +43,9 @@ describe('the voucher', () => {
     ])
       expect(english.text).toContain(words);
 
+    const { edition } = await pilgrim.getVoucher({ id: order.id });
     await pilgrim.updateMe({ language: 'id' });
+    expect((await pilgrim.getVoucher({ id: order.id })).edition).not.toBe(edition);
     expect((await readPdf(await pilgrim.getVoucherPdf({ id: order.id }))).text).toContain('Kode pesanan');
   });
 

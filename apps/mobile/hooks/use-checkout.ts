@@ -20,7 +20,8 @@ const checkoutForm = checkout.omit({ expectedTotalIdr: true }).extend({
 });
 type CheckoutValues = z.output<typeof checkoutForm>;
 
-export type SlotTrouble = 'offSale' | 'full' | 'tooFew';
+type SlotTrouble = 'offSale' | 'full' | 'tooFew';
+type Obstacle = 'slot' | 'price' | 'travellers' | 'documents' | 'balance';
 
 /** The form, and all that follows from it. The server checks every point again. */
 export interface CheckoutState {
@@ -35,7 +36,8 @@ export interface CheckoutState {
   quantity: number;
   totalIdr: number;
   payment: MethodChoice;
-  blocked: boolean;
+  /** The first thing that keeps the order from being placed. */
+  obstacle: Obstacle | undefined;
 }
 
 export function checkoutLink({
@@ -95,18 +97,25 @@ export function useCheckout(offering: Offering): CheckoutState {
   const totalIdr = orderTotalIdr(offering.priceIdr, quantity);
   const payment = usePaymentMethod(values.paymentMethod, totalIdr);
   const slotTrouble = troubleWith(slot, quantity);
-  const travellersReady =
-    travellers.length > 0 &&
-    travellers.length <= MAX_QUANTITY &&
-    travellers.every(({ problems, alreadyBooked }) => problems.length === 0 && !alreadyBooked);
+  const obstacles: [Obstacle, boolean][] = [
+    ['slot', slotTrouble !== undefined],
+    ['price', values.agreedPriceIdr !== offering.priceIdr],
+    [
+      'travellers',
+      travellers.length === 0 ||
+        travellers.length > MAX_QUANTITY ||
+        travellers.some(({ alreadyBooked }) => alreadyBooked),
+    ],
+    ['documents', travellers.some(({ problems }) => problems.length > 0)],
+    ['balance', !payment.covered],
+  ];
 
   function chooseSlot(chosen: string): void {
     form.setValue('slotId', chosen);
     router.setParams({ slotId: chosen });
   }
 
-  const blocked =
-    slotTrouble !== undefined || !travellersReady || !payment.covered || values.agreedPriceIdr !== offering.priceIdr;
+  const obstacle = obstacles.find(([, applies]) => applies)?.[0];
   return {
     offering,
     form,
@@ -119,6 +128,6 @@ export function useCheckout(offering: Offering): CheckoutState {
     quantity,
     totalIdr,
     payment,
-    blocked,
+    obstacle,
   };
 }

@@ -9,9 +9,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { toast } from '@/components/ui';
 import { useServices } from '@/contexts/services';
-import { describeError } from '@/lib/describe-error';
+import { toastError } from '@/lib/toast-error';
 import type { PrivateFolder } from '@/platform/types/private-files';
 import { accountIdOf, currentAccountId, useSession } from '@/stores/session';
 import { useApi } from './use-api';
@@ -86,6 +85,6 @@ export function useSaveFile(): UseMutationResult<void, Error, Omit<PrivateFile, 
       const uri = id && (await folder.find(storedName({ id, mediaType })));
       await saveFile(uri ? { uri } : await download(api), { fileName: fileNameOf(title, mediaType), mediaType });
     },
-    onError: (error) => toast(describeError(error), { tone: 'wrong' }),
+    onError: toastError,
   });
 }

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { i18n } from '@/lib/i18n';
 import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from './use-api';
 import { type PrivateFile, storedName, useKeptFiles, usePrivateFolder } from './use-private-files';
-import { useUser } from './use-session';
 
 const PDF = 'application/pdf';
 const prefixOf = ({ id }: Order): string => `order-${id}-`;
@@ -29,10 +28,9 @@ export function receiptPdf({ id, code }: Order): Omit<PrivateFile, 'id'> {
 }
 
 export function useVoucherPdf(order: Order): PrivateFile {
-  // The server writes it in the account's language, with the partner's latest note.
-  const version = `${useUser()?.language}-${order.timeline.filter(({ note }) => note).length}`;
+  const edition = useVoucher(order).data?.edition ?? '';
   return {
-    id: `${prefixOf(order)}voucher-${version}`,
+    id: `${prefixOf(order)}voucher-${edition}`,
     title: `${i18n.t('title', { ns: 'voucher' })} ${order.code}`,
     mediaType: PDF,
     download: (api) => api.getVoucherPdf({ id: order.id }),
@@ -40,7 +38,7 @@ export function useVoucherPdf(order: Order): PrivateFile {
 }
 
 export function useVoucher({ id }: Order): ApiQuery<'getVoucher'> {
-  return useApiQuery('getVoucher', { id });
+  return useApiQuery('getVoucher', { id }, { staleTime: 0 });
 }
 
 /** Keeps a voucher and its files on the device, and deletes those that the partner has taken back. */

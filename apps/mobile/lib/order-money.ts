@@ -22,8 +22,15 @@ export function orderRefund(order: Order): Refund | undefined {
 
 export type PaymentOutcome = 'paid' | 'unpaid' | 'waiting' | 'failed' | 'wrongAmount' | 'timedOut' | 'ended';
 
-/** `error` is why the last try did not reach the gateway's page. `waitedLong` says that no word has come since. */
-export function paymentOutcome(order: Order, error: unknown, waitedLong: boolean): PaymentOutcome {
+interface PaymentNews {
+  /** Why the last try did not reach the gateway's page. */
+  error: unknown;
+  /** The order is a copy from before the payer left for that page. */
+  outdated: boolean;
+  waitedLong: boolean;
+}
+
+export function paymentOutcome(order: Order, { error, outdated, waitedLong }: PaymentNews): PaymentOutcome {
   if (order.status !== 'awaiting_payment') return orderSteps.includes(order.status) ? 'paid' : 'ended';
   if (isRefusal(error, 'gateway_unavailable') || (error instanceof ConnectionError && error.reason === 'timeout'))
     return 'timedOut';
@@ -33,6 +40,6 @@ export function paymentOutcome(order: Order, error: unknown, waitedLong: boolean
     expired: 'timedOut',
     succeeded: 'wrongAmount',
   } as const;
-  const attempt = order.payments.at(-1);
-  return attempt ? outcomes[attempt.state] : 'unpaid';
+  const attemptState = outdated ? 'open' : order.payments.at(-1)?.state;
+  return attemptState ? outcomes[attemptState] : 'unpaid';
 }

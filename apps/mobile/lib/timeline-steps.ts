@@ -24,7 +24,7 @@ function actorName(order: Order, actor: Actor): string {
   return actor === 'pilgrim' ? order.pilgrimName : t('actors.family');
 }
 
-function describeEntry(order: Order, { status, by, at }: TimelineEntry): string | undefined {
+function describeEntry(order: Order, { status, by, at, note }: TimelineEntry): string | undefined {
   const actor = actorName(order, by);
   if (status === 'awaiting_payment') return t('placedBy', { actor });
   if (status === 'paid') {
@@ -35,7 +35,8 @@ function describeEntry(order: Order, { status, by, at }: TimelineEntry): string 
     const refund = orderRefund(order);
     return refund && formatRupiah(refund.amountIdr);
   }
-  if (by !== 'system') return dotted(status === 'in_progress' && t(`underWay.${order.category}`), t('by', { actor }));
+  if (by !== 'system')
+    return dotted(status === 'in_progress' && t(`underWay.${order.category}`), !note && t('by', { actor }));
   if (status === 'rejected') return t('noAnswer');
   return t(at >= order.expiresAt ? 'holdRanOut' : 'offSale');
 }

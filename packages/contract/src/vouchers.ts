@@ -12,6 +12,8 @@ export const voucher = z.object({
   link: z.string(),
   /** The link as a QR code. */
   qrSvg: z.string(),
+  /** Changes whenever the PDF would read differently, so that a saved copy can be replaced. */
+  edition: z.string(),
   /** What the partner attached, oldest first. Empty for a family member who booked. */
   files: z.array(orderFile),
 });

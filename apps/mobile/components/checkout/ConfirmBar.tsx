@@ -4,11 +4,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { paymentLink } from '@/components/orders/PayButton';
-import { Button, Column, Notice, Row, Text, toast, useWide } from '@/components/ui';
+import { Button, Column, IconText, Notice, Row, Text, useWide } from '@/components/ui';
 import type { CheckoutState } from '@/hooks/use-checkout';
 import { useOrderChange } from '@/hooks/use-orders';
 import { describeError } from '@/lib/describe-error';
 import { describePriceLine } from '@/lib/order-words';
+import { toastError } from '@/lib/toast-error';
 import { whenOnline } from '@/lib/when-online';
 import { discardDraft } from '@/stores/checkout-drafts';
 
@@ -31,7 +32,7 @@ interface ConfirmBarProps {
 
 export function ConfirmBar({ checkout, onReveal }: ConfirmBarProps): ReactElement {
   const { t } = useTranslation('checkout');
-  const { offering, form, travellers, quantity, totalIdr, payment } = checkout;
+  const { offering, form, travellers, quantity, totalIdr, payment, people, obstacle } = checkout;
   const wide = useWide();
   const placing = useOrderChange('placeOrder');
 
@@ -59,7 +60,7 @@ export function ConfirmBar({ checkout, onReveal }: ConfirmBarProps): ReactElemen
         },
         onError(error) {
           if (!isShownInTheForm(error)) return;
-          toast(describeError(error), { tone: 'wrong' });
+          toastError(error);
           onReveal('top');
         },
       },
@@ -67,16 +68,24 @@ export function ConfirmBar({ checkout, onReveal }: ConfirmBarProps): ReactElemen
   });
 
   const { error } = placing;
+  const busy = placing.isPending || placing.isSuccess;
   // Without an answer the order may exist after all.
   const ordersCanHelp = !isRefusal(error) || error.code === 'too_many_holds';
   return (
-    <Column>
+    <Column gap="sm">
       {error && !isShownInTheForm(error) && (
         <Notice
           tone="wrong"
           body={describeError(error)}
           action={ordersCanHelp ? { label: t('seeOrders'), onPress: () => router.dismissTo('/orders') } : undefined}
         />
+      )}
+      {obstacle && people.data && !busy && (
+        <Row justify={wide ? 'end' : 'start'}>
+          <IconText icon="alert-circle" tone="wrong">
+            {t(`toGoOn.${obstacle}`)}
+          </IconText>
+        </Row>
       )}
       <Row wrap gap="lg" justify={wide ? 'end' : 'between'}>
         <Column gap="none" align={wide ? 'end' : 'start'}>
@@ -90,8 +99,8 @@ export function ConfirmBar({ checkout, onReveal }: ConfirmBarProps): ReactElemen
         <Button
           grow={!wide}
           label={t('confirm')}
-          disabled={checkout.blocked}
-          busy={placing.isPending || placing.isSuccess}
+          disabled={obstacle !== undefined}
+          busy={busy}
           onPress={whenOnline(() => void confirm())}
         />
       </Row>

@@ -1,7 +1,7 @@
 import { formatRupiah, HOLD_MINUTES } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, CheckboxRow, FactRow, IconText, Section, Text, useField } from '@/components/ui';
+import { CardList, CheckboxRow, FactRow, Field, IconText, Section, Text, useField } from '@/components/ui';
 import { Policy } from '@/components/offering/Policy';
 import type { CheckoutState } from '@/hooks/use-checkout';
 import { describeQuantity } from '@/lib/order-words';
@@ -31,13 +31,16 @@ export function Terms({ checkout }: { checkout: CheckoutState }): ReactElement {
       </Section>
       <Policy note={offering.policyNote} />
       {offering.requiredDocs.length > 0 && (
-        <CheckboxRow
-          label={t('consent')}
-          hint={t('consentHint', { partner: offering.partner.companyName })}
-          value={consent.value}
-          onChange={consent.onChange}
-          error={consent.value ? undefined : consent.error}
-        />
+        <Field hideLabel label={t('consent')} error={consent.value ? undefined : consent.error}>
+          <CardList>
+            <CheckboxRow
+              label={t('consent')}
+              hint={t('consentHint', { partner: offering.partner.companyName })}
+              value={consent.value}
+              onChange={consent.onChange}
+            />
+          </CardList>
+        </Field>
       )}
     </>
   );

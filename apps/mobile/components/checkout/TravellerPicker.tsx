@@ -71,7 +71,7 @@ export function TravellerPicker({ checkout }: { checkout: CheckoutState }): Reac
                 <CheckboxRow
                   key={traveller.id}
                   label={traveller.name}
-                  hint={traveller.kinship || t(`ties.${traveller.tie}`)}
+                  hint={(traveller.tie === 'care' && traveller.kinship) || t(`ties.${traveller.tie}`)}
                   trailing={<Readiness traveller={traveller} />}
                   value={travellers.includes(traveller)}
                   onChange={(chosen) => setChosen(traveller.id, chosen)}

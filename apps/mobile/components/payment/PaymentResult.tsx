@@ -1,12 +1,12 @@
 import type { Order } from '@sesafar/contract';
 import { MINUTE_MS, type PaymentMethod, SECOND_MS } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HoldCountdown } from '@/components/orders/HoldCountdown';
 import { AccountNeeded } from '@/components/refunds/AccountNeeded';
 import { RefundRow } from '@/components/refunds/RefundRow';
-import { Button, CardList, FactRow, Notice, Text } from '@/components/ui';
+import { Button, CardList, FactRow, LoadedQuery, Notice, Text } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { usePayOrder } from '@/hooks/use-orders';
 import { useServerNow } from '@/hooks/use-server-now';
@@ -18,6 +18,9 @@ import { ResultCard } from './ResultCard';
 
 /** The server asks the gateway about an open attempt every half minute, so by now a lost callback has been made up for. */
 const PATIENCE_MS = 45 * SECOND_MS;
+
+/** A browser comes back from the gateway by launching the app anew, and draws its saved copy of the order first. */
+const launchedAtMs = Date.now();
 
 function useWaitedLong(paying: boolean): boolean {
   const [waitedLong, setWaitedLong] = useState(false);
@@ -50,7 +53,8 @@ export function PaymentResult({ order }: { order: Order }): ReactElement {
     if (open) openGateway();
   }, [open]);
 
-  const outcome = paymentOutcome(order, paying.error, useWaitedLong(paying.isPending));
+  const outdated = (use(LoadedQuery)?.dataUpdatedAt ?? 0) < launchedAtMs;
+  const outcome = paymentOutcome(order, { error: paying.error, outdated, waitedLong: useWaitedLong(paying.isPending) });
   const settled = outcome === 'paid' || outcome === 'ended';
   return (
     <ResultCard order={order} outcome={outcome}>

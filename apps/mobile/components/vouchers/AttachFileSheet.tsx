@@ -1,5 +1,5 @@
 import { type Order, orderFileDetails } from '@sesafar/contract';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FileChooser } from '@/components/documents/FileChooser';

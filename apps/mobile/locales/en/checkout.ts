@@ -27,6 +27,13 @@ export const checkout = {
   consentNeeded: 'Tick this box to go on',
   confirm: 'Confirm and pay',
   seeOrders: 'See orders',
+  toGoOn: {
+    slot: 'To go on, choose a date with enough room.',
+    price: 'To go on, accept the new price.',
+    travellers: 'To go on, check who is travelling.',
+    documents: 'To go on, complete the documents.',
+    balance: 'To go on, top up or pay another way.',
+  },
   blocked: {
     similar: 'See others',
     offSale: 'Sales for this date have closed.',

@@ -36,6 +36,13 @@ export const checkout: typeof en = {
   consentNeeded: 'Centang dulu untuk melanjutkan',
   confirm: 'Pesan dan bayar',
   seeOrders: 'Lihat pesanan',
+  toGoOn: {
+    slot: 'Pilih dulu tanggal yang kuotanya cukup.',
+    price: 'Setujui dulu harga barunya.',
+    travellers: 'Periksa dulu jemaah yang dipilih.',
+    documents: 'Lengkapi dulu dokumen jemaah.',
+    balance: 'Isi saldo dulu, atau pilih metode lain.',
+  },
   blocked: {
     similar: 'Layanan lain',
     offSale: 'Penjualan untuk tanggal ini sudah ditutup.',

@@ -6,7 +6,7 @@ export const orders: typeof en = {
   tabs: { active: 'Aktif', completed: 'Selesai', cancelled: 'Dibatalkan' },
   status: {
     draft: 'Draf',
-    awaiting_payment: 'Belum dibayar',
+    awaiting_payment: 'Menunggu pembayaran',
     paid: 'Dibayar',
     confirmed: 'Dikonfirmasi',
     in_progress: 'Berlangsung',

@@ -41,7 +41,7 @@ export const tracker: typeof en = {
     nothingPaid: 'Pesanan dilepas sebelum dibayar.',
     nothingOwed: 'Sesuai kebijakan pembatalan, tidak ada dana yang dikembalikan.',
     refunding: 'Dana sedang dikembalikan ke metode pembayaran semula.',
-    refundingAmount: '{{amount}} sedang diproses. Pantau di bagian Pembayaran.',
+    refundingAmount: '{{amount}} sedang diproses. Kami kabari begitu dananya terkirim.',
     refunded: 'Dana sudah dikembalikan.',
     refundedTo: {
       wallet: '{{amount}} sudah kembali ke dompet.',

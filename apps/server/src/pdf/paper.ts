@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 import { colors, radii, space, strokes } from '@sesafar/design-tokens';
 import type { Language } from '@sesafar/rules';
-import { breakIntoLines, drawLine, widthOf, type TextStyle } from './typeset';
+import { breakIntoLines, drawLine, registerFaces, widthOf, type TextStyle } from './typeset';
 
 export type Paper = PDFKit.PDFDocument;
 
@@ -101,6 +101,13 @@ export function drawPanel(doc: Paper, height: number, fill: (top: number) => voi
   doc.y = top + height + space.xl;
 }
 
+type Styled = [line: string, style: TextStyle];
+
+function drawEnds(doc: Paper, baseline: number, left: Styled, right: Styled, indent = 0): void {
+  drawLine(doc, ...left, { x: MARGIN + indent, baseline });
+  drawLine(doc, ...right, { x: PAGE_WIDTH - MARGIN - widthOf(doc, ...right), baseline });
+}
+
 interface PaperDetails {
   kind: string;
   code: string;
@@ -114,20 +121,28 @@ export function makePaper(
 ): Promise<Buffer> {
   const doc = new PDFDocument({
     size: 'A4',
+    bufferPages: true,
     margin: MARGIN,
     lang: language,
     displayTitle: true,
     info: { Title: `${kind} ${code}`, Author: BRAND },
   });
+  registerFaces(doc);
   doc.rect(0, 0, PAGE_WIDTH, HEAD_HEIGHT).fill(colors.olive);
   doc.image(SEAL, MARGIN, (HEAD_HEIGHT - SEAL_SIDE) / 2, { width: SEAL_SIDE });
-  const baseline = HEAD_HEIGHT / 2 + space.sm;
-  drawLine(doc, BRAND, styles.brand, { x: MARGIN + SEAL_SIDE + space.md, baseline });
-  drawLine(doc, kind, styles.kind, { x: PAGE_WIDTH - MARGIN - widthOf(doc, kind, styles.kind), baseline });
+  drawEnds(doc, HEAD_HEIGHT / 2 + space.sm, [BRAND, styles.brand], [kind, styles.kind], SEAL_SIDE + space.md);
   doc.y = HEAD_HEIGHT + space.xxl;
   fill(doc);
-  doc.y += space.xl;
-  write(doc, footnote, styles.footnote);
+  const { count } = doc.bufferedPageRange();
+  for (let page = 0; page < count; page++) {
+    doc.switchToPage(page);
+    drawEnds(
+      doc,
+      doc.page.height - space.xxl,
+      [footnote, styles.footnote],
+      [`${code} · ${page + 1}/${count}`, styles.footnote],
+    );
+  }
   doc.end();
   return buffer(doc);
 }

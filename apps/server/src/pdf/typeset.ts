@@ -1,15 +1,25 @@
 import { createRequire } from 'node:module';
 import anyAscii from 'any-ascii';
 import bidiFactory from 'bidi-js';
+import { openSync } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
+
+/** Parsing a font is most of a PDF's cost, so it is done once. pdfkit takes a parsed font, though its types omit that. */
+const load = (file: string): PDFKit.Mixins.PDFFontSource =>
+  openSync(resolve(file)) as unknown as PDFKit.Mixins.PDFFontSource;
+
 const faces = {
-  regular: resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  strong: resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
+  regular: load('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
+  strong: load('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
   /** Only for our own words: it has few letters beyond Latin. */
-  title: resolve('@expo-google-fonts/fahkwang/Fahkwang_700Bold.ttf'),
-  arabic: resolve('@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf'),
+  title: load('@expo-google-fonts/fahkwang/Fahkwang_700Bold.ttf'),
+  arabic: load('@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf'),
 };
+
+export function registerFaces(doc: PDFKit.PDFDocument): void {
+  for (const [name, font] of Object.entries(faces)) doc.registerFont(name, font);
+}
 
 export interface TextStyle {
   face: Exclude<keyof typeof faces, 'arabic'>;
@@ -46,7 +56,7 @@ function visualPieces(line: string): string[] {
 }
 
 function setFont(doc: PDFKit.PDFDocument, piece: string, { face, size }: TextStyle): PDFKit.PDFDocument {
-  return ARABIC.test(piece) ? doc.font(faces.arabic, size * ARABIC_ENLARGEMENT) : doc.font(faces[face], size);
+  return ARABIC.test(piece) ? doc.font('arabic', size * ARABIC_ENLARGEMENT) : doc.font(face, size);
 }
 
 export function widthOf(doc: PDFKit.PDFDocument, line: string, style: TextStyle): number {

@@ -8,7 +8,7 @@ import type { Services } from '../../services';
 import { getOrder } from '../orders/read-orders';
 import { bookingRows, formatInstant, printForOrder } from './order-paper';
 
-const PANEL_HEIGHT = 88;
+const PANEL_HEIGHT = 82;
 const amounts = { align: 'right' } as const;
 
 export async function getReceiptPdf(

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { asc, eq } from 'drizzle-orm';
 import QRCode from 'qrcode';
 import { Refusal, type Parsed, type Voucher } from '@sesafar/contract';
@@ -37,6 +38,16 @@ export async function getVoucher(services: Services, viewer: Viewer, { id }: Par
     code: order.code,
     link,
     qrSvg: await QRCode.toString(link, { ...qrLook, type: 'svg' }),
+    edition: hash(
+      'sha1',
+      JSON.stringify([
+        viewer.language,
+        order.pilgrimName,
+        order.partnerName,
+        order.travellers.map(({ name }) => name),
+        order.partnerNote,
+      ]),
+    ),
     files: seesOrderFiles(order) ? await attached : [],
   };
 }
