@@ -1,0 +1,9 @@
+export interface SampleArticle {
+  title: string;
+  summary: string;
+  /** An illustration in ../art. */
+  cover: string;
+  /** Left out for a draft. */
+  daysAgo?: number;
+  body: string;
+}
