@@ -2,7 +2,7 @@ import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
-import { describeError } from '@/lib/describe-error';
+import { toastError } from '@/lib/toast-error';
 import { type ApiQuery, useApiMutation, useApiQuery } from './use-api';
 import { useUser } from './use-session';
 
@@ -14,10 +14,10 @@ export function useSavedOfferings(): ApiQuery<'listSavedOfferings'> {
 export function useSavedOffering(id: string): { saved: boolean; toggle: () => void } {
   const { t } = useTranslation('saved');
   const list = useSavedOfferings();
-  const onError = (error: Error): void => toast(describeError(error), { tone: 'wrong' });
-  const save = useApiMutation('saveOffering', { onError, onSuccess: () => list.refetch() });
+
+  const save = useApiMutation('saveOffering', { onError: toastError, onSuccess: () => list.refetch() });
   const unsave = useApiMutation('unsaveOffering', {
-    onError,
+    onError: toastError,
     onSuccess: () => {
       toast(t('removed'), { action: { label: t('undo'), onPress: () => save.mutate({ id }) } });
       return list.refetch();

@@ -37,7 +37,7 @@ export function FilterDrawer({ view, onApply, onClose }: FilterDrawerProps): Rea
 
   const footer = (
     <Row wrap>
-      <Button variant="outline" label={t('clear')} onPress={() => change(noFilters)} />
+      <Button grow variant="outline" label={t('clear')} onPress={() => change(noFilters)} />
       <Button
         grow
         disabled={!valid}

@@ -39,7 +39,10 @@ export function Folding({ folded, children }: { folded: boolean; children: React
   const slide = useAnimatedStyle(() => ({ marginTop: hidden.get() * (space.sm - height), opacity: 1 - hidden.get() }));
   return (
     <View style={styles.window}>
-      <Animated.View style={[styles.content, slide]} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <Animated.View
+        style={[styles.content, slide]}
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height || height)}
+      >
         {children}
       </Animated.View>
     </View>

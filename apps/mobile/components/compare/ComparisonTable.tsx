@@ -71,15 +71,17 @@ export function ComparisonTable({ offerings }: { offerings: readonly Offering[] 
   const wide = useWide();
   const largeText = useLargeText();
   const leastWidth = offerings.length * (widths.smallTile * useEnlargement() + space.sm) + 2 * space.lg;
-  const width = Math.max(useWindowDimensions().width, leastWidth);
+  const { width } = useWindowDimensions();
   const rows = compare(offerings).filter((row) => row.differs || !onlyDifferences);
   const dense = !wide && offerings.length > 2;
 
   return (
     <ScrollView horizontal bounces={false}>
-      <ScrollView stickyHeaderIndices={largeText ? [] : [1]} style={{ width }}>
+      <ScrollView stickyHeaderIndices={largeText ? [] : [1]} style={{ width: Math.max(width, leastWidth) }}>
         <ContentWidth paddingX="lg" gap="none">
-          <SwitchRow label={t('onlyDifferences')} value={onlyDifferences} onChange={setOnlyDifferences} />
+          <Column style={{ maxWidth: width - 2 * space.lg }}>
+            <SwitchRow label={t('onlyDifferences')} value={onlyDifferences} onChange={setOnlyDifferences} />
+          </Column>
           <Row>
             {offerings.map(({ id, category, photos, placeholders }) => (
               <Column key={id} grow>

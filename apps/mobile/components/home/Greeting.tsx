@@ -3,12 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 
+/** Any larger, and the greeting's one long word breaks on a small phone. */
+const LARGEST_SCALE = 1.4;
+
 export function Greeting(): ReactElement {
   const { t } = useTranslation('home');
   const name = useUser()?.name.split(' ')[0];
   return (
     <Card variant="cream" padding="lg" gap="xxs">
-      <Text variant="heading">{name ? t('greetingByName', { name }) : t('greeting')}</Text>
+      <Text variant="heading" maxScale={LARGEST_SCALE}>
+        {name ? t('greetingByName', { name }) : t('greeting')}
+      </Text>
       <Text variant="small">{t('invitation')}</Text>
     </Card>
   );

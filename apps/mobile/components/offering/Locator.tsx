@@ -6,7 +6,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { Column, Icon, IconDisc, type IconName, Tag, Text } from '@/components/ui';
 
 /** How far the hotel and the mosque each stand from the middle. */
-const REACH = sizes.map / 3;
+const REACH = 0.3 * sizes.map;
 const CANVAS = 4 * sizes.map;
 const rings = [1, 2, 3, 4, 5, 6];
 

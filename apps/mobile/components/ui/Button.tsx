@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  compactTarget: { marginVertical: (sizes.pill - sizes.target) / 2 },
+  compactTarget: { paddingVertical: (sizes.target - sizes.pill) / 2, marginVertical: (sizes.pill - sizes.target) / 2 },
   grow: { flexGrow: 1, flexShrink: 1 },
   face: {
     minHeight: sizes.target,

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: sizes.target,
     minWidth: sizes.target,
+    paddingVertical: (sizes.target - sizes.pill) / 2,
     maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: radii.control,

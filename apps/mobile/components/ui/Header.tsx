@@ -77,7 +77,7 @@ export function Header({ title, brand, back, left, actions, titleMenu, band }: H
             gap="none"
             justify="end"
             style={styles.actions}
-            onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+            onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width || actionsWidth)}
           >
             {actions}
           </Row>

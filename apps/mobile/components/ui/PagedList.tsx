@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type Space, space } from '@sesafar/design-tokens';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useContentWidth } from './ContentWidth';
 import { Column } from './Layout';
 import { NotLoaded } from './Loaded';
@@ -66,42 +68,46 @@ export function PagedList<Item extends { id: string | number }>({
   const half = space[gap] / 2;
   const cell = { padding: half };
   const onEndReached = useNextPage(query);
+  // A browser gives a covered screen no size. Left running, the list would measure its rows as empty and lose its place.
+  const covered = !useIsFocused() && Platform.OS === 'web';
 
   return (
     <View style={[styles.fill, useContentWidth()]} onLayout={onLayout}>
-      <FlashList
-        data={query.data?.items}
-        numColumns={columns}
-        keyExtractor={(item) => String(item.id)}
-        renderItem={({ item, index }) => <View style={[styles.cell, cell]}>{renderItem(item, index)}</View>}
-        ListHeaderComponent={
-          header ? <Column style={[cell, { paddingBottom: space.md - half }]}>{header}</Column> : null
-        }
-        ListEmptyComponent={
-          <View style={cell}>{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</View>
-        }
-        ListFooterComponent={
-          <Column style={cell}>
-            {query.isFetchingNextPage && <Spinner size="lg" />}
-            {query.isFetchNextPageError && !query.isFetchingNextPage && (
-              <Notice
-                tone="waiting"
-                body={t('moreFailed')}
-                action={{ label: t('retry'), onPress: () => void query.fetchNextPage?.() }}
-              />
-            )}
-            {footer}
-          </Column>
-        }
-        onEndReached={onEndReached}
-        onEndReachedThreshold={1}
-        onScroll={onScroll}
-        refreshControl={usePullToRefresh(query.refetch)}
-        keyboardShouldPersistTaps="handled"
-        // A new first row must come into view, not be added above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ padding: space.lg - half }}
-      />
+      <Freeze freeze={covered}>
+        <FlashList
+          data={query.data?.items}
+          numColumns={columns}
+          keyExtractor={(item) => String(item.id)}
+          renderItem={({ item, index }) => <View style={[styles.cell, cell]}>{renderItem(item, index)}</View>}
+          ListHeaderComponent={
+            header ? <Column style={[cell, { paddingBottom: space.md - half }]}>{header}</Column> : null
+          }
+          ListEmptyComponent={
+            <View style={cell}>{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</View>
+          }
+          ListFooterComponent={
+            <Column style={cell}>
+              {query.isFetchingNextPage && <Spinner size="lg" />}
+              {query.isFetchNextPageError && !query.isFetchingNextPage && (
+                <Notice
+                  tone="waiting"
+                  body={t('moreFailed')}
+                  action={{ label: t('retry'), onPress: () => void query.fetchNextPage?.() }}
+                />
+              )}
+              {footer}
+            </Column>
+          }
+          onEndReached={onEndReached}
+          onEndReachedThreshold={1}
+          onScroll={onScroll}
+          refreshControl={usePullToRefresh(query.refetch)}
+          keyboardShouldPersistTaps="handled"
+          // A new first row must come into view, not be added above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ padding: space.lg - half }}
+        />
+      </Freeze>
     </View>
   );
 }

@@ -17,8 +17,10 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactE
   const chosen = Boolean(detail);
   return (
     <View style={styles.split}>
-      {/* A covered list stays mounted, to keep its place. */}
-      <View style={wide ? styles.listPane : [styles.pane, chosen && styles.covered]}>{list}</View>
+      {/* A covered list stays mounted at its own size, to keep its place. */}
+      <View aria-hidden={chosen && !wide} style={wide ? styles.listPane : [styles.pane, chosen && styles.covered]}>
+        {list}
+      </View>
       {chosen && <View style={styles.pane}>{detail}</View>}
       {!chosen && wide && <View style={[styles.pane, styles.centred]}>{placeholder}</View>}
     </View>
@@ -29,6 +31,6 @@ const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   listPane: { width: widths.listPane, maxWidth: '45%', borderRightWidth: strokes.hairline, borderColor: colors.rule },
-  covered: { display: 'none' },
+  covered: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none', visibility: 'hidden' },
   centred: { justifyContent: 'center' },
 });

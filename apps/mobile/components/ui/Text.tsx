@@ -5,6 +5,9 @@ import { Text as PaperText } from 'react-native-paper';
 import { type Tone, toneColors } from './tones';
 import { useTextScale } from './use-text-scale';
 
+/** Large type is easy to read already. Enlarged by more points than this, its words would break on a small phone. */
+const TITLE_GROWTH = 14;
+
 export interface TextProps extends NativeTextProps {
   children: ReactNode;
   variant?: TypeVariant;
@@ -32,12 +35,13 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const scale = Math.min(useTextScale(), maxScale ?? Infinity);
   const type = typeScale[variant];
+  const limit = maxScale ?? (type.fontSize > typeScale.body.fontSize ? 1 + TITLE_GROWTH / type.fontSize : undefined);
+  const scale = Math.min(useTextScale(), limit ?? Infinity);
   return (
     <PaperText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={maxScale && maxScale / scale}
+      maxFontSizeMultiplier={limit && limit / scale}
       {...rest}
       style={[
         styles.text,
