@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import { pictureSizes } from '@sesafar/contract';
 import { files } from '@sesafar/database';
@@ -13,7 +15,15 @@ export async function copyPicture(services: Services, original: string): Promise
   const file = found(await db.select().from(files).where(eq(files.key, original)));
   const key = randomUUID();
   await db.insert(files).values({ ...file, key, purpose: null, createdAt: clock.now() });
-  for (const size of [undefined, ...pictureSizes])
-    await writeBytes(services, { key, size }, await buffer(await readBytes(services, { key: original, size })));
+  const folder = await mkdtemp(join(tmpdir(), 'sesafar-'));
+  const path = join(folder, key);
+  try {
+    for (const size of [undefined, ...pictureSizes]) {
+      await writeFile(path, await readBytes(services, { key: original, size }));
+      await writeBytes(services, { key, size }, path);
+    }
+  } finally {
+    await rm(folder, { recursive: true });
+  }
   return key;
 }
