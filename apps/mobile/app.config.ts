@@ -23,6 +23,8 @@ export function appConfig(folder: string): ExpoConfig {
       package: APP_ID,
       // The device's cache holds passport numbers, which do not belong in a cloud backup.
       allowBackup: false,
+      // Without it Android may hold a prayer reminder back for many minutes.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       adaptiveIcon: { foregroundImage: image('adaptive-icon'), backgroundColor: colors.olive },
     },
     web: { output: 'single', favicon: image('favicon'), lang: 'id', themeColor: colors.olive },
@@ -44,6 +46,17 @@ export function appConfig(folder: string): ExpoConfig {
           remindersPermission: 'Sesafar tidak membaca atau mengubah pengingat Anda.',
         },
       ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Sesafar memakai lokasi Anda untuk menghitung jadwal salat, arah kiblat, dan jarak ke tempat terdekat, langsung di ponsel ini.',
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+        },
+      ],
+      ['expo-sensors', { motionPermission: 'Sesafar membaca sensor magnet untuk memeriksa ketepatan kompas kiblat.' }],
+      ['expo-notifications', { color: colors.olive }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-image-picker',

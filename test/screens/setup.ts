@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useDeviceSettings } from '@/stores/device-settings';
+import { useLocalPrefs } from '@/stores/local-prefs';
 import { endSession } from '@/stores/session';
+import { resetNotifications } from '../stand-ins/notifications';
 import { keychain } from '../stand-ins/secure-store';
+import { resetSensors } from '../stand-ins/sensors';
 
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -9,6 +12,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-location', () => jest.requireActual<{ location: object }>('../stand-ins/sensors').location);
+jest.mock('expo-sensors', () => jest.requireActual<{ motion: object }>('../stand-ins/sensors').motion);
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual<{ notifications: object }>('../stand-ins/notifications').notifications,
 );
 jest.mock('expo-secure-store', () => jest.requireActual<object>('../stand-ins/secure-store'));
 jest.mock('@react-native-community/datetimepicker', () => jest.requireActual<object>('../stand-ins/date-time-picker'));
@@ -32,6 +41,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 beforeEach(async () => {
   endSession();
   useDeviceSettings.setState(useDeviceSettings.getInitialState());
+  useLocalPrefs.setState(useLocalPrefs.getInitialState());
+  resetSensors();
+  resetNotifications();
   keychain.clear();
   await AsyncStorage.clear();
 });

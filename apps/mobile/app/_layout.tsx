@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { WelcomeRedirect } from '@/components/auth/WelcomeRedirect';
 import { KeptForTheTrip } from '@/components/dashboard/KeptForTheTrip';
 import { UploadQueue } from '@/components/documents/UploadQueue';
+import { PrayerReminders } from '@/components/prayer/PrayerReminders';
 import { LiveAccount } from '@/components/shell/LiveAccount';
 import { Column, KitProvider } from '@/components/ui';
 import { KeptVouchers } from '@/components/vouchers/KeptVouchers';
@@ -26,6 +27,7 @@ export default function RootLayout(): ReactElement {
         <Stack screenOptions={screenOptions} />
       </Column>
       <WelcomeRedirect />
+      <PrayerReminders />
       {user && <LiveAccount key={user.id} />}
       {user && <KeptVouchers />}
       {user && hasAccess('booker', user) && <KeptForTheTrip />}

@@ -9,11 +9,13 @@ import mountainDusk from './art/mountain-dusk.webp';
 import nabawiDusk from './art/nabawi-dusk.webp';
 import roomMakkahDusk from './art/room-makkah-dusk.webp';
 import seal from './art/seal.webp';
+import skylineDay from './art/skyline-day.webp';
 import skylineDusk from './art/skyline-dusk.webp';
+import skylineNight from './art/skyline-night.webp';
 import visaCream from './art/visa-cream.webp';
 
 /** The app's own illustrations. All but the seal are 3:2. */
-export const art = { seal, dates, flightDusk, kaabaDay, kaabaNight, nabawiDusk, skylineDusk };
+export const art = { seal, dates, flightDusk, kaabaDay, kaabaNight, nabawiDusk, skylineDay, skylineDusk, skylineNight };
 
 /** A category's tile, and the picture of an offering that has no photo. */
 export const categoryArt: Record<Category, number> = {

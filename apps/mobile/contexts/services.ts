@@ -1,13 +1,16 @@
 import type { ApiClient } from '@sesafar/contract';
 import { createContext, use, type ComponentType } from 'react';
 import type { WriteCalendar } from '@/platform/types/calendar';
+import type { Compass } from '@/platform/types/compass';
 import type { DatePickerProps } from '@/platform/types/date-picker';
 import type { FilePicker } from '@/platform/types/file-picker';
 import type { HotelMapProps } from '@/platform/types/hotel-map';
+import type { Locator } from '@/platform/types/locator';
 import type { Network } from '@/platform/types/network';
 import type { NotificationChannel } from '@/platform/types/notification-channel';
 import type { PaymentPage } from '@/platform/types/payment-page';
 import type { PdfViewProps, PrivateFiles, SaveFile } from '@/platform/types/private-files';
+import type { Reminders } from '@/platform/types/reminders';
 import type { ServerLink } from '@/platform/types/server-link';
 import type { ShareText } from '@/platform/types/share-text';
 import type { TokenStore } from '@/platform/types/token-store';
@@ -24,6 +27,11 @@ export interface AppServices {
   privateFiles: PrivateFiles;
   saveFile: SaveFile;
   shareText: ShareText;
+  locator: Locator;
+  /** Only on a phone. */
+  compass?: Compass;
+  /** Only on a phone. */
+  reminders?: Reminders;
   /** Only on a phone. */
   writeCalendar?: WriteCalendar;
   DatePicker: ComponentType<DatePickerProps>;

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { saveQueries } from '@/lib/saved-queries';
 import { useDeviceSettings } from '@/stores/device-settings';
+import { useLocalPrefs } from '@/stores/local-prefs';
 import { accountIdOf, useSession } from '@/stores/session';
 
 /**
@@ -14,7 +15,7 @@ export function useRestored(queryClient: QueryClient): boolean {
   const [cacheRead, setCacheRead] = useState(false);
 
   useEffect(() => {
-    const reads = [useSession, useDeviceSettings].map(async (store) => store.persist.rehydrate());
+    const reads = [useSession, useDeviceSettings, useLocalPrefs].map(async (store) => store.persist.rehydrate());
     void Promise.allSettled(reads).then(() => setStoresRead(true));
   }, []);
 

@@ -27,6 +27,8 @@ export const sizes = {
   hero: 150,
   heroWide: 300,
   map: 220,
+  counter: 220,
+  dial: 320,
 } as const;
 
 export const widths = {

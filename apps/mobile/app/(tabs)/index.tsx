@@ -6,6 +6,7 @@ import { CategoryTiles } from '@/components/home/CategoryTiles';
 import { Greeting } from '@/components/home/Greeting';
 import { HomeHero } from '@/components/home/HomeHero';
 import { LeavingSoon } from '@/components/home/LeavingSoon';
+import { UmrahShortcut } from '@/components/home/UmrahShortcut';
 import { ActiveOrders } from '@/components/orders/ActiveOrders';
 import { TabPage } from '@/components/shell/TabPage';
 
@@ -22,6 +23,7 @@ export default function HomeScreen(): ReactElement {
     >
       <ActiveOrders fallback={<Greeting />} />
       <CategoryTiles />
+      <UmrahShortcut />
       <LeavingSoon />
     </TabPage>
   );

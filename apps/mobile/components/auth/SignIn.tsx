@@ -1,5 +1,5 @@
 import type { Output } from '@sesafar/contract';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,13 +9,13 @@ import { lookAround, useSession } from '@/stores/session';
 import { CodeForm } from './CodeForm';
 import { TargetForm } from './TargetForm';
 
-function continueAsGuest(): void {
+function continueAsGuest(to: Href): void {
   lookAround();
-  router.dismissTo('/');
+  router.dismissTo(to);
 }
 
 export function SignIn(): ReactElement {
-  const { t } = useTranslation(['auth', 'shell', 'application']);
+  const { t } = useTranslation(['auth', 'shell', 'application', 'umrah']);
   const expired = useSession((session) => session.expiredUserId !== null);
   const [sent, setSent] = useState<Output<'requestCode'>>();
   return (
@@ -33,8 +33,9 @@ export function SignIn(): ReactElement {
           </Text>
         )}
         <TargetForm onSent={(answer) => setSent(answer)} />
+        <Button variant="outline" icon="kaaba" label={t('umrah:open')} onPress={() => continueAsGuest('/umrah')} />
         <Row wrap gap="none" justify="center">
-          <Button variant="link" label={t('lookAround')} onPress={continueAsGuest} />
+          <Button variant="link" label={t('lookAround')} onPress={() => continueAsGuest('/')} />
           <Button variant="link" label={t('application:title')} onPress={() => router.push(APPLICATION_PAGE)} />
         </Row>
       </Column>

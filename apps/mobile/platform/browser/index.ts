@@ -2,6 +2,7 @@ import type { AppServices } from '@/contexts/services';
 import { createServerLink } from '../server-link';
 import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
+import { locator } from './locator';
 import { network } from './network';
 import { paymentPage } from './payment-page';
 import { PdfView } from './PdfView';
@@ -20,6 +21,7 @@ export function browserServices(apiUrl: string): AppServices {
     privateFiles,
     saveFile,
     shareText,
+    locator,
     DatePicker,
     PdfView,
   };

@@ -2,13 +2,16 @@ import { Platform } from 'react-native';
 import type { AppServices } from '@/contexts/services';
 import { createServerLink } from '../server-link';
 import { writeCalendar } from './calendar';
+import { compass } from './compass';
 import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
 import { HotelMap } from './HotelMap';
+import { locator } from './locator';
 import { network } from './network';
 import { paymentPage } from './payment-page';
 import { PdfView } from './PdfView';
 import { privateFiles, saveFile } from './private-files';
+import { reminders } from './reminders';
 import { createShareText } from './share-text';
 import { tokenStore } from './token-store';
 
@@ -25,6 +28,9 @@ export function phoneServices(apiUrl: string): AppServices {
     privateFiles,
     saveFile,
     shareText: createShareText(apiUrl),
+    locator,
+    compass,
+    reminders,
     writeCalendar,
     DatePicker,
     PdfView,

@@ -1,0 +1,41 @@
+import { isBesideKaaba } from '@sesafar/companion';
+import { distanceMetres, KAABA, MINUTE_MS } from '@sesafar/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { art } from '@/assets/art';
+import { QiblaCompass } from '@/components/qibla/QiblaCompass';
+import { Banner, PageWidthContext, Picture, Scroll } from '@/components/ui';
+import { LocationNeeded } from '@/components/umrah/LocationNeeded';
+import { useOnScreen } from '@/hooks/use-on-screen';
+import { useDeviceLocation, usePlace } from '@/hooks/use-place';
+
+/** Within Makkah the qibla changes from street to street, so the city's name alone gives no bearing. */
+const MAKKAH_METRES = 20_000;
+
+function Qibla(): ReactElement {
+  const { t } = useTranslation('qibla');
+  const { status, here } = useDeviceLocation(useOnScreen() ? MINUTE_MS / 2 : undefined);
+  const known = usePlace();
+  const place = here ?? (known && distanceMetres(known, KAABA) > MAKKAH_METRES ? known : null);
+  if (place && !isBesideKaaba(place)) return <QiblaCompass place={place} status={status} />;
+  return (
+    <>
+      <Picture source={art.kaabaDay} aspectRatio={3 / 2} radius="banner" />
+      {place ? (
+        <Banner icon="kaaba" title={t('beside.title')} body={t('beside.body')} />
+      ) : (
+        <LocationNeeded title={t('needed.title')} body={t('needed.body')} />
+      )}
+    </>
+  );
+}
+
+export default function QiblaTab(): ReactElement {
+  return (
+    <PageWidthContext value="form">
+      <Scroll>
+        <Qibla />
+      </Scroll>
+    </PageWidthContext>
+  );
+}

@@ -1,0 +1,47 @@
+import { loadTowns, type Town } from '@sesafar/companion';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, CardList, ListRow, SearchField, Sheet, Text } from '@/components/ui';
+import { useBundled } from '@/hooks/use-bundled';
+import { useDeviceLocation } from '@/hooks/use-place';
+import { countryName } from '@/lib/countries';
+import { setPrefs } from '@/stores/local-prefs';
+import { Bundled } from './Bundled';
+
+/** Chooses the place that Umrah Mode reckons for: a bundled town, or wherever the device is. */
+export function CitySheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('place');
+  const [typed, setTyped] = useState('');
+  const { locate } = useDeviceLocation();
+  const towns = useBundled(['towns'], loadTowns);
+  const choose = (town: Town | null): void => {
+    setPrefs({ chosenPlace: town });
+    if (!town) locate();
+    onClose();
+  };
+
+  return (
+    <Sheet visible tall title={t('chooseCity')} onClose={onClose}>
+      <SearchField label={t('searchCity')} value={typed} onChange={setTyped} />
+      {!typed && <Button variant="outline" icon="locate" label={t('useMyLocation')} onPress={() => choose(null)} />}
+      <Bundled query={towns}>
+        {({ searchTowns }) => {
+          const found = searchTowns(typed);
+          if (found.length === 0) return <Text tone="muted">{t('noCity')}</Text>;
+          return (
+            <CardList>
+              {found.map((town) => (
+                <ListRow
+                  key={`${town.name} ${town.lat} ${town.lng}`}
+                  title={town.name}
+                  subtitle={town.region || countryName(town.country)}
+                  onPress={() => choose(town)}
+                />
+              ))}
+            </CardList>
+          );
+        }}
+      </Bundled>
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { loadTowns, type NamedPlace } from '@sesafar/companion';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useServices } from '@/contexts/services';
+import type { Locator } from '@/platform/types/locator';
+import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
+
+interface Fix {
+  /** `unavailable`: allowed, but location is switched off or there is no signal. */
+  status: 'searching' | 'found' | 'unasked' | 'denied' | 'unavailable';
+  /** Only when found. */
+  here?: NamedPlace;
+}
+
+export interface DeviceLocation extends Fix {
+  busy: boolean;
+  /** Asks for permission if need be, and looks again. Call it from a press. */
+  locate: () => void;
+}
+
+async function findDevice(locator: Locator): Promise<Fix> {
+  try {
+    const permission = await locator.permission();
+    if (permission !== 'granted') return { status: permission };
+    const [position, towns] = await Promise.all([locator.position(), loadTowns()]);
+    const here = towns.placeAt(position);
+    setPrefs({ devicePlace: here });
+    return { status: 'found', here };
+  } catch {
+    return { status: 'unavailable' };
+  }
+}
+
+/**
+ * Where the device is, looked up when a screen opens, when the app comes back and every `everyMs`.
+ * It never raises the system's question by itself, and the position never leaves the device.
+ */
+export function useDeviceLocation(everyMs?: number): DeviceLocation {
+  const { locator } = useServices();
+  const fix = useQuery({
+    queryKey: ['device', 'location'],
+    queryFn: () => findDevice(locator),
+    networkMode: 'always',
+    refetchOnWindowFocus: 'always',
+    refetchInterval: everyMs,
+  });
+  const asking = useMutation({ mutationFn: locator.askPermission, onSettled: () => fix.refetch() });
+  return { status: 'searching', ...fix.data, busy: asking.isPending, locate: () => asking.mutate() };
+}
+
+/** The city that the user chose, or else where the device was last found. */
+export function usePlace(): NamedPlace | null {
+  useDeviceLocation();
+  return useLocalPrefs((prefs) => prefs.chosenPlace ?? prefs.devicePlace);
+}

@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { AyahRef, CalcMethod, DayTime, Madhab, NamedPlace } from '@sesafar/companion';
+import type { Language } from '@sesafar/rules';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface LocalPrefs {
+  calcMethod: CalcMethod;
+  madhab: Madhab;
+  /** Shifts the Hijri date that is shown, and no prayer time. */
+  hijriOffsetDays: number;
+  /** `null` follows the device. */
+  chosenPlace: NamedPlace | null;
+  /** Where the device was last found. */
+  devicePlace: NamedPlace | null;
+  reminders: DayTime[];
+  reminderLeadMinutes: number;
+  lastQuranAyah: AyahRef | null;
+  bookmarks: AyahRef[];
+  /** `null` follows the app's language. */
+  translation: Language | null;
+  showsTranslation: boolean;
+  arabicZoom: number;
+  iqraLevel: number;
+  passedLessons: string[];
+  finishedSteps: string[];
+  /** When each round or leg was finished, in epoch ms. */
+  laps: { tawaf: number[]; sai: number[] };
+  dhikrCount: number;
+}
+
+const defaults: LocalPrefs = {
+  calcMethod: 'auto',
+  madhab: 'shafi',
+  hijriOffsetDays: 0,
+  chosenPlace: null,
+  devicePlace: null,
+  reminders: [],
+  reminderLeadMinutes: 0,
+  lastQuranAyah: null,
+  bookmarks: [],
+  translation: null,
+  showsTranslation: true,
+  arabicZoom: 1,
+  iqraLevel: 1,
+  passedLessons: [],
+  finishedSteps: [],
+  laps: { tawaf: [], sai: [] },
+  dhikrCount: 0,
+};
+
+/**
+ * Umrah Mode's settings and progress. They belong to the device, are saved at every change and never leave it.
+ * A new field only needs a default. Changing what an old one means needs a new `version` and a `migrate`.
+ */
+export const useLocalPrefs = create<LocalPrefs>()(
+  persist(() => defaults, { name: 'local-prefs', version: 1, storage: createJSONStorage(() => AsyncStorage) }),
+);
+
+export const setPrefs = useLocalPrefs.setState;
