@@ -13,7 +13,7 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'quick', include: ['{packages,apps/server,dev,test/api}/**/*.test.ts'] },
+        test: { name: 'quick', include: ['{packages,apps/server,apps/mobile/lib,dev,test/api}/**/*.test.ts'] },
       },
       { extends: true, test: { name: 'faults', include: ['test/faults/**/*.test.ts'], testTimeout: 1_800_000 } },
     ],

@@ -32,6 +32,7 @@ export * from './prayer';
 export * from './privacy';
 export * from './profile';
 export * from './qibla';
+export * from './quran';
 export * from './readiness';
 export * from './saved';
 export * from './schedule';
