@@ -2,7 +2,7 @@ import type { FaqEntry } from '@sesafar/contract';
 import MiniSearch from 'minisearch';
 
 /** A whole question shares some word with nearly every answer, so matches far below the best are left out. */
-const SHARE_OF_BEST_SCORE = 0.2;
+const SHARE_OF_BEST_SCORE = 0.1;
 const MOST_RESULTS = 8;
 
 const FILLER = /^(apa(kah)?|bisa(kah)?|bagaimana|cara|saya|yang|untuk|dan|di|ke|a|the|i|my|is|do|to|can|how|what)$/;

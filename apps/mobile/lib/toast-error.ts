@@ -1,6 +1,6 @@
 import { toast } from '@/components/ui';
 import { describeError } from './describe-error';
 
-export function toastError(error: unknown): void {
+export function toastError(error: Error): void {
   toast(describeError(error), { tone: 'wrong' });
 }

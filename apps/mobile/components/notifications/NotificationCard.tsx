@@ -20,8 +20,8 @@ export function NotificationCard({
   notification,
   onPress,
 }: {
-  notification: AppNotification;
-  onPress: () => void;
+  notification: Omit<AppNotification, 'id' | 'userId'>;
+  onPress?: () => void;
 }): ReactElement {
   const { t } = useTranslation('notifications');
   const { title, body, target, read, createdAt } = notification;

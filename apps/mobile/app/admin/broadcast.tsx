@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdminSections } from '@/components/admin/use-admin-sections';
+import { RequireAccount } from '@/components/auth/RequireAccount';
+import { BroadcastCard } from '@/components/broadcast/BroadcastCard';
+import { BroadcastForm } from '@/components/broadcast/BroadcastForm';
+import { ConsolePage } from '@/components/console/ConsolePage';
+import { Button, Column, EmptyState, Loaded, Section, useWide } from '@/components/ui';
+import { useBroadcasts } from '@/hooks/use-broadcasts';
+
+function Broadcasts(): ReactElement {
+  const { t } = useTranslation('broadcast');
+  const history = useBroadcasts();
+  const wide = useWide();
+  return (
+    <ConsolePage sections={useAdminSections()} title={t('title')} query={history}>
+      <Column gap="xl" style={wide && { flexDirection: 'row' }}>
+        <Column grow={wide}>
+          <Section title={t('new')}>
+            <BroadcastForm />
+          </Section>
+        </Column>
+        <Column grow={wide}>
+          <Section title={t('history')}>
+            <Loaded query={history}>
+              {({ items }) =>
+                items.length > 0 ? (
+                  items.map((item) => <BroadcastCard key={item.id} broadcast={item} />)
+                ) : (
+                  <EmptyState icon="megaphone-outline" title={t('empty.title')} body={t('empty.body')} />
+                )
+              }
+            </Loaded>
+            {history.hasNextPage && (
+              <Button
+                variant="outline"
+                label={t('older')}
+                busy={history.isFetchingNextPage}
+                onPress={() => void history.fetchNextPage()}
+              />
+            )}
+          </Section>
+        </Column>
+      </Column>
+    </ConsolePage>
+  );
+}
+
+export default function BroadcastsScreen(): ReactElement {
+  return (
+    <RequireAccount roles={['admin']}>
+      <Broadcasts />
+    </RequireAccount>
+  );
+}

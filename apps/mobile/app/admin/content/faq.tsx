@@ -1,0 +1,61 @@
+import type { FaqEntry } from '@sesafar/contract';
+import { faqTopics } from '@sesafar/rules';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdminSections } from '@/components/admin/use-admin-sections';
+import { RequireAccount } from '@/components/auth/RequireAccount';
+import { ConsolePage } from '@/components/console/ConsolePage';
+import { FaqEntryRow } from '@/components/faq/FaqEntryRow';
+import { FaqEntrySheet } from '@/components/faq/FaqEntrySheet';
+import { CardList, EmptyState, Loaded, Section } from '@/components/ui';
+import { useFaq } from '@/hooks/use-faq';
+
+function FaqEditor(): ReactElement {
+  const { t } = useTranslation(['faq', 'help']);
+  const faq = useFaq();
+  const [editing, setEditing] = useState<{ entry?: FaqEntry }>();
+
+  function topicsOf(items: FaqEntry[]): ReactElement[] {
+    return faqTopics
+      .filter((topic) => items.some((entry) => entry.topic === topic))
+      .map((topic) => (
+        <Section key={topic} title={t(`help:topics.${topic}`)}>
+          <CardList>
+            {items
+              .filter((entry) => entry.topic === topic)
+              .map((entry, index) => (
+                <FaqEntryRow key={entry.id} entry={entry} first={index === 0} onEdit={() => setEditing({ entry })} />
+              ))}
+          </CardList>
+        </Section>
+      ));
+  }
+
+  return (
+    <ConsolePage
+      sections={useAdminSections()}
+      title={t('title')}
+      query={faq}
+      action={{ label: t('add'), icon: 'add', onPress: () => setEditing({}) }}
+    >
+      <Loaded query={faq}>
+        {({ items }) =>
+          items.length > 0 ? (
+            topicsOf(items)
+          ) : (
+            <EmptyState icon="help" title={t('empty.title')} body={t('empty.body')} />
+          )
+        }
+      </Loaded>
+      {editing && <FaqEntrySheet {...editing} onClose={() => setEditing(undefined)} />}
+    </ConsolePage>
+  );
+}
+
+export default function FaqEditorScreen(): ReactElement {
+  return (
+    <RequireAccount roles={['admin']}>
+      <FaqEditor />
+    </RequireAccount>
+  );
+}

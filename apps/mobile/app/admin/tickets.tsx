@@ -1,0 +1,55 @@
+import type { InboxView } from '@sesafar/rules';
+import { type ReactElement, useState } from 'react';
+import { RequireAccount } from '@/components/auth/RequireAccount';
+import { TranscriptSkeleton } from '@/components/conversation/Transcript';
+import { Inbox } from '@/components/inbox/Inbox';
+import { InsertAnswer } from '@/components/inbox/InsertAnswer';
+import { UserBar } from '@/components/inbox/UserBar';
+import { TicketReplies } from '@/components/tickets/TicketReplies';
+import { Loaded } from '@/components/ui';
+import { useInboxTickets } from '@/hooks/use-inbox';
+import { useTicket, useTicketChange } from '@/hooks/use-tickets';
+import { toastError } from '@/lib/toast-error';
+
+function OpenTicket({ id, onClosed }: { id: string; onClosed: () => void }): ReactElement {
+  const [assigning, closing] = [useTicketChange('assignTicket'), useTicketChange('closeTicket')];
+  return (
+    <Loaded query={useTicket(id)} skeleton={<TranscriptSkeleton />}>
+      {(ticket) => (
+        <>
+          <UserBar
+            conversation={ticket}
+            closing={closing.isPending}
+            onAssign={(assigneeId) => assigning.mutate({ id, assigneeId }, { onError: toastError })}
+            onClose={() =>
+              closing.mutate({ id, replyCount: ticket.replyCount }, { onSuccess: onClosed, onError: toastError })
+            }
+          />
+          <TicketReplies ticket={ticket} tools={<InsertAnswer into={ticket} />} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+function Tickets(): ReactElement {
+  const [view, setView] = useState<InboxView>('open');
+  return (
+    <Inbox
+      kind="tickets"
+      query={useInboxTickets(view)}
+      view={view}
+      onView={setView}
+      previewOf={({ number, subject }) => `#${number} ${subject}`}
+      renderDetail={(id, goOn) => <OpenTicket key={id} id={id} onClosed={goOn} />}
+    />
+  );
+}
+
+export default function TicketsScreen(): ReactElement {
+  return (
+    <RequireAccount roles={['admin']}>
+      <Tickets />
+    </RequireAccount>
+  );
+}

@@ -1,0 +1,42 @@
+import type { broadcast as en } from '../en/broadcast';
+
+export const broadcast: typeof en = {
+  title: 'Siaran',
+  new: 'Pesan baru',
+  audience: 'Kirim kepada',
+  audiences: {
+    everyone: 'Semua',
+    travelling: 'Sedang di perjalanan',
+    pilgrim: 'Jemaah',
+    family: 'Keluarga',
+    partner: 'Mitra',
+    admin: 'Admin',
+  },
+  counting: 'Menghitung…',
+  recipients_one: '{{count}} penerima',
+  recipients_other: '{{count, number}} penerima',
+  heading: 'Judul',
+  body: 'Isi pesan',
+  bodyHint: 'Muncul di Notifikasi dalam aplikasi, tanpa e-mail atau SMS.',
+  target: 'Saat diketuk, buka',
+  targets: {
+    '/notifications': 'Tidak ada',
+    '/services': 'Layanan',
+    '/orders': 'Pesanan',
+    '/documents': 'Dokumen',
+    '/help': 'Pusat Bantuan',
+  },
+  review: 'Periksa dan kirim',
+  confirm: {
+    title_one: 'Kirim kepada {{count}} orang?',
+    title_other: 'Kirim kepada {{count, number}} orang?',
+    body: 'Siaran yang sudah dikirim tidak bisa diubah atau ditarik.',
+    action: 'Kirim sekarang',
+  },
+  started: 'Siaran sedang dikirim',
+  history: 'Riwayat',
+  older: 'Lihat yang lebih lama',
+  sent: 'Terkirim ke {{sentCount, number}} orang',
+  sending: 'Mengirim {{sentCount, number}} dari {{recipientCount, number}}',
+  empty: { title: 'Belum ada siaran', body: 'Setiap siaran tercatat di sini, beserta jumlah penerimanya.' },
+};

@@ -1,0 +1,26 @@
+import type { inbox as en } from '../en/inbox';
+
+export const inbox: typeof en = {
+  chats: { title: 'Chat', one: 'Chat', choose: 'Pilih chat' },
+  tickets: { title: 'Tiket Bantuan', one: 'Tiket bantuan', choose: 'Pilih tiket' },
+  chooseHint: 'Di tab Menunggu, yang paling lama menunggu ada di urutan teratas.',
+  show: 'Tampilkan',
+  views: { open: 'Menunggu', mine: 'Saya', answered: 'Dijawab', closed: 'Ditutup' },
+  empty: {
+    open: { title: 'Tidak ada yang menunggu', body: 'Pertanyaan baru langsung muncul di sini.' },
+    mine: { title: 'Belum ada tugas untuk Anda', body: 'Percakapan yang pertama kali Anda jawab menjadi tugas Anda.' },
+    answered: {
+      title: 'Tidak ada yang menunggu pengguna',
+      body: 'Percakapan yang sudah dijawab tetap di sini sampai ditutup.',
+    },
+    closed: { title: 'Belum ada yang ditutup', body: 'Tutup percakapan setelah urusannya selesai.' },
+  },
+  waiting: 'Menunggu {{time}}',
+  roles: { pilgrim: 'Jemaah', family: 'Keluarga', partner: 'Mitra', admin: 'Admin' },
+  assign: 'Tugaskan',
+  assignTo: 'Tugaskan kepada',
+  assignedTo: 'Ditugaskan kepada {{assignee}}',
+  nobody: 'Tanpa petugas',
+  close: 'Tandai selesai',
+  insertAnswer: 'Sisipkan jawaban',
+};
