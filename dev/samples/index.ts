@@ -6,6 +6,8 @@ import { addOfferings } from './catalog';
 import { documents } from './documents';
 import { notifications } from './notifications';
 import { orderFiles } from './order-files';
+import { partnerConsole } from './partner-console';
+import { invitations } from './invitations';
 import { addPartners, pendingPartner } from './partners';
 import { pastTrips } from './past-trips';
 import { addPeople, familyLink } from './people';
@@ -20,8 +22,10 @@ const stories: Story[] = [
   busySlots,
   documents,
   familyLink,
+  invitations,
   notifications,
   orderFiles,
+  partnerConsole,
   pastTrips,
   pendingPartner,
   pilgrimOrders,
