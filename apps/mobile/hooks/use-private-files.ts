@@ -85,6 +85,6 @@ export function useSaveFile(): UseMutationResult<void, Error, Omit<PrivateFile, 
       const uri = id && (await folder.find(storedName({ id, mediaType })));
       await saveFile(uri ? { uri } : await download(api), { fileName: fileNameOf(title, mediaType), mediaType });
     },
-    onError: toastError,
+    onError: (error: Error) => toastError(error),
   });
 }

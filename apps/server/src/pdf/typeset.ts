@@ -1,13 +1,14 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import anyAscii from 'any-ascii';
 import bidiFactory from 'bidi-js';
-import { openSync } from 'fontkit';
+import { create as parseFont } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
 
 /** Parsing a font is most of a PDF's cost, so it is done once. pdfkit takes a parsed font, though its types omit that. */
 const load = (file: string): PDFKit.Mixins.PDFFontSource =>
-  openSync(resolve(file)) as unknown as PDFKit.Mixins.PDFFontSource;
+  parseFont(readFileSync(resolve(file))) as unknown as PDFKit.Mixins.PDFFontSource;
 
 const faces = {
   regular: load('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
