@@ -3,6 +3,8 @@ import { DAY_MS } from '@sesafar/rules';
 import { startStack, type Stack } from '../stack';
 import { busySlots } from './busy-slots';
 import { addOfferings } from './catalog';
+import { companionGroup } from './companion-group';
+import { content } from './content';
 import { documents } from './documents';
 import { notifications } from './notifications';
 import { orderFiles } from './order-files';
@@ -20,6 +22,8 @@ import type { Listed, Story } from './world';
 /** A feature adds its samples as one more file in this list. The order here does not matter. */
 const stories: Story[] = [
   busySlots,
+  companionGroup,
+  content,
   documents,
   familyLink,
   invitations,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AyahRef, CalcMethod, DayTime, Madhab, NamedPlace } from '@sesafar/companion';
+import type { ExchangeRate } from '@sesafar/contract';
 import type { Language } from '@sesafar/rules';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -26,7 +27,14 @@ export interface LocalPrefs {
   finishedSteps: string[];
   /** When each round or leg was finished, in epoch ms. */
   laps: { tawaf: number[]; sai: number[] };
+  /** The id of the dhikr that `dhikrCount` counts. */
+  dhikr: string;
   dhikrCount: number;
+  dhikrGoal: number;
+  /** Where each other dhikr was left. */
+  pausedDhikr: Record<string, number>;
+  /** `null` uses the operator's. */
+  ownRate: ExchangeRate | null;
 }
 
 const defaults: LocalPrefs = {
@@ -46,7 +54,11 @@ const defaults: LocalPrefs = {
   passedLessons: [],
   finishedSteps: [],
   laps: { tawaf: [], sai: [] },
+  dhikr: 'tasbih',
   dhikrCount: 0,
+  dhikrGoal: 33,
+  pausedDhikr: {},
+  ownRate: null,
 };
 
 /**

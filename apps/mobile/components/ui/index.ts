@@ -32,6 +32,7 @@ export * from './OnOlive';
 export * from './Page';
 export * from './PagedList';
 export * from './Picture';
+export * from './Points';
 export * from './Progress';
 export * from './Scroll';
 export * from './Section';

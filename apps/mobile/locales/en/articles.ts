@@ -1,0 +1,21 @@
+export const articles = {
+  title: 'Articles and experiences',
+  latest: 'Latest articles',
+  seeAll: 'See all articles',
+  kinds: { article: 'Article', news: 'News', experience: 'Experience' },
+  shelves: { all: 'All', article: 'Articles', news: 'News', experience: 'Experiences' },
+  readingTime: '{{minutes}} min read',
+  empty: { title: 'Nothing to read here yet', body: 'New pieces appear as our team publishes them.' },
+  saved: {
+    title: 'Saved reading',
+    empty: 'Nothing saved yet',
+    how: 'Tap the bookmark on an experience or an article. It waits here, offline too.',
+    browse: 'Browse experiences',
+  },
+  save: 'Save',
+  unsave: 'Remove from saved',
+  added: 'Saved. It opens offline too.',
+  view: 'View',
+  share: 'Share',
+  more: 'Read next',
+};

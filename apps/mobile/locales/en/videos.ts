@@ -1,0 +1,16 @@
+export const videos = {
+  title: 'Video',
+  kinds: { live: 'Live from the two holy mosques', guide: 'Guide videos', religious: 'Religious videos' },
+  kind: { live: 'Live', guide: 'Guide', religious: 'Religious' },
+  play: 'Play {{title}}',
+  empty: { title: 'No videos yet', body: 'Until our team adds some, Manasik takes you through every step.' },
+  dataUse: 'Video uses a lot of data. Use Wi-Fi while you are roaming.',
+  fullScreen: 'Full screen',
+  leaveFullScreen: 'Back from full screen',
+  reload: 'Reload',
+  offline: 'Videos need a connection.',
+  failed: 'This video could not be played',
+  failedWhy: 'The connection or the broadcast may be down.',
+  noPlayer: 'The video player has not been set up.',
+  more: 'More to watch',
+};

@@ -1,0 +1,17 @@
+import type { lostCard as en } from '../en/lost-card';
+
+export const lostCard: typeof en = {
+  title: 'Saya tersesat',
+  summary: 'Kartu berbahasa Arab untuk ditunjukkan',
+  whose: 'Kartu milik',
+  how: 'Tetaplah di tempat, lalu tunjukkan kartu ini kepada petugas atau penjaga toko.',
+  incomplete: 'Tambahkan hotel atau nomor telepon agar orang lain dapat menolong.',
+  fill: 'Lengkapi',
+  edit: 'Ubah kartu',
+  print: 'Cetak',
+  save: 'Simpan kartu',
+  refill: 'Isi dari pesanan dan rombongan saya',
+  conditions: 'Kondisi kesehatan',
+  conditionsHint: 'Pilihan ini ikut tampil dalam bahasa Arab.',
+  privacy: 'Isian Anda hanya disimpan di perangkat ini. Saat dicetak, isinya dikirim ke Sesafar tanpa disimpan.',
+};

@@ -1,0 +1,15 @@
+export type { Saying } from './dhikr';
+export type { SightedLandmark, Surroundings } from './explore';
+export type { Advice } from './health';
+
+export type TravelGuide = typeof import('./guide');
+
+export function loadTravelGuide(): Promise<TravelGuide> {
+  return import('./guide');
+}
+
+/** What a device has until it has fetched the operator's list. */
+export const builtInEmergencyNumbers = [
+  { number: '911', name: { id: 'Semua keadaan darurat', en: 'All emergencies' }, urgent: true },
+  { number: '997', name: { id: 'Ambulans', en: 'Ambulance' }, urgent: true },
+];
