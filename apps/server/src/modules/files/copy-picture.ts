@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import { pictureSizes } from '@sesafar/contract';
 import { files } from '@sesafar/database';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
+import { inScratchFolder } from './scratch-folder';
 import { readBytes, writeBytes } from './stored-bytes';
 
 /** A file belongs to one record, so a second record gets a copy, as if its owner had uploaded it again. */
@@ -15,15 +15,12 @@ export async function copyPicture(services: Services, original: string): Promise
   const file = found(await db.select().from(files).where(eq(files.key, original)));
   const key = randomUUID();
   await db.insert(files).values({ ...file, key, purpose: null, createdAt: clock.now() });
-  const folder = await mkdtemp(join(tmpdir(), 'sesafar-'));
-  const path = join(folder, key);
-  try {
+  await inScratchFolder(async (folder) => {
+    const path = join(folder, key);
     for (const size of [undefined, ...pictureSizes]) {
       await writeFile(path, await readBytes(services, { key: original, size }));
       await writeBytes(services, { key, size }, path);
     }
-  } finally {
-    await rm(folder, { recursive: true });
-  }
+  });
   return key;
 }

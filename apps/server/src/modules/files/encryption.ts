@@ -1,4 +1,6 @@
 import { createCipheriv, createDecipheriv, hkdfSync, randomBytes, type DecipherGCM } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 
 const CIPHER = 'aes-256-gcm';
 const KEY_BYTES = 32;
@@ -11,11 +13,16 @@ function keyFor(secret: string, name: string): Buffer {
   return Buffer.from(hkdfSync('sha256', secret, 'sesafar files', name, KEY_BYTES));
 }
 
-export function encrypt(secret: string, name: string, plain: Buffer): Buffer {
+/** Reads the file in pieces, so that the result is its only whole copy in memory. */
+export async function encryptFile(secret: string, name: string, path: string): Promise<Buffer> {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv(CIPHER, keyFor(secret, name), nonce);
-  const encrypted = [cipher.update(plain), cipher.final()];
-  return Buffer.concat([nonce, cipher.getAuthTag(), ...encrypted]);
+  const stored = Buffer.alloc(HEADER_BYTES + (await stat(path)).size);
+  let filled = HEADER_BYTES;
+  for await (const chunk of createReadStream(path)) filled += cipher.update(chunk as Buffer).copy(stored, filled);
+  cipher.final();
+  Buffer.concat([nonce, cipher.getAuthTag()]).copy(stored);
+  return stored;
 }
 
 /** Ends in an error if a byte was changed, or the secret is not the one that encrypted it. */

@@ -6,8 +6,8 @@ export type PictureFormat = 'jpeg' | 'png';
 
 // A JPEG is shrunk while it is read, so it can be larger for the same memory.
 const MAX_MEGAPIXELS: Record<PictureFormat, number> = { jpeg: 110, png: 25 };
-// An A4 page at 300 dots an inch.
-const STORED_SIDE_PX = 3508;
+// An A4 page at 200 dots an inch, where the small print is still clear.
+const STORED_SIDE_PX = 2400;
 const PUBLIC_SIDE_PX: Record<PictureSize, number> = { card: 640, full: 1600 };
 // ThumbHash takes nothing larger.
 const PLACEHOLDER_SIDE_PX = 100;
@@ -17,7 +17,7 @@ const STORED_QUALITY = 88;
 sharp.cache(false);
 sharp.concurrency(1);
 
-function within(source: string | Buffer, sidePx: number): Sharp {
+function within(source: string, sidePx: number): Sharp {
   // Phone cameras write harmless oddities that the default, 'warning', refuses.
   return sharp(source, { failOn: 'error' }).resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true });
 }
@@ -31,7 +31,7 @@ function refuseUnreadable(): never {
 }
 
 /** Draws the picture anew: upright, and without the place, time and camera that the original may name. */
-export async function redrawPicture(path: string, format: PictureFormat): Promise<Buffer> {
+export async function redrawPicture(path: string, format: PictureFormat, toPath: string): Promise<void> {
   const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
   const maxMegapixels = MAX_MEGAPIXELS[format];
   if (width * height > maxMegapixels * 1e6) {
@@ -44,16 +44,16 @@ export async function redrawPicture(path: string, format: PictureFormat): Promis
   const upright = within(path, STORED_SIDE_PX).autoOrient();
   // Optimised coding would hold the whole picture in memory to save a few percent.
   const encoded = format === 'jpeg' ? upright.jpeg({ quality: STORED_QUALITY, optimiseCoding: false }) : upright.png();
-  return encoded.toBuffer().catch(refuseUnreadable);
+  await encoded.toFile(toPath).catch(refuseUnreadable);
 }
 
-export function resizePicture(picture: Buffer, size: PictureSize): Promise<Buffer> {
-  return within(picture, PUBLIC_SIDE_PX[size]).webp({ effort: 2 }).toBuffer();
+export async function resizePicture(path: string, size: PictureSize, toPath: string): Promise<void> {
+  await within(path, PUBLIC_SIDE_PX[size]).webp({ effort: 2 }).toFile(toPath);
 }
 
 /** A blur of the picture in about 30 characters, for the app to draw while it loads. */
-export async function placeholderOf(picture: Buffer): Promise<string> {
-  const { data, info } = await within(picture, PLACEHOLDER_SIDE_PX)
+export async function placeholderOf(path: string): Promise<string> {
+  const { data, info } = await within(path, PLACEHOLDER_SIDE_PX)
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });

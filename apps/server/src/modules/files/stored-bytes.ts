@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { pictureSizes, type PictureSize } from '@sesafar/contract';
 import { delivery } from '../../jobs/job';
 import type { Services } from '../../services';
-import { decrypt, encrypt } from './encryption';
+import { decrypt, encryptFile } from './encryption';
 
 /** A file, or one of a public picture's sizes. */
 interface Stored {
@@ -14,9 +14,9 @@ function nameOf({ key, size }: Stored): string {
   return size ? `${key}-${size}` : key;
 }
 
-export function writeBytes({ fileStore, settings }: Services, stored: Stored, bytes: Buffer): Promise<void> {
+export async function writeBytes({ fileStore, settings }: Services, stored: Stored, fromPath: string): Promise<void> {
   const name = nameOf(stored);
-  return fileStore.put(name, encrypt(settings.fileSecret, name, bytes));
+  return fileStore.put(name, await encryptFile(settings.fileSecret, name, fromPath));
 }
 
 export async function readBytes({ fileStore, settings }: Services, stored: Stored): Promise<Readable> {

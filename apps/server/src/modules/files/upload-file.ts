@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { copyFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { and, eq, isNull, sum } from 'drizzle-orm';
 import { fileTypeFromFile } from 'file-type';
 import pLimit from 'p-limit';
@@ -10,6 +11,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { tooSoon } from '../../rate-limit';
 import type { Services } from '../../services';
 import { placeholderOf, redrawPicture, resizePicture } from './pictures';
+import { inScratchFolder } from './scratch-folder';
 import { writeBytes } from './stored-bytes';
 
 // The others wait on disk, so memory does not grow with the number of uploads.
@@ -20,45 +22,47 @@ const MAX_UNATTACHED_BYTES = 1024 ** 3;
 
 const PDF = 'application/pdf';
 
-const readers: Record<string, (path: string) => Promise<Buffer>> = {
-  'image/jpeg': (path) => redrawPicture(path, 'jpeg'),
-  'image/png': (path) => redrawPicture(path, 'png'),
-  [PDF]: (path) => readFile(path),
+/** Each writes the version of an upload that is kept. */
+const cleaners: Record<string, (path: string, toPath: string) => Promise<void>> = {
+  'image/jpeg': (path, toPath) => redrawPicture(path, 'jpeg', toPath),
+  'image/png': (path, toPath) => redrawPicture(path, 'png', toPath),
+  [PDF]: copyFile,
 };
 
-async function readUpload(path: string): Promise<{ mediaType: string; bytes: Buffer }> {
+/** Gives the media type that the bytes show. */
+async function clean(path: string, toPath: string): Promise<string> {
   const type = await fileTypeFromFile(path).catch(() => undefined);
   if (!type) throw new Refusal('file_type');
-  const read = readers[type.mime];
-  if (!read)
-    throw new Refusal(
-      'file_type',
-      { found: type.ext },
-      `The file is ${type.ext.toUpperCase()}, and must be JPEG, PNG or PDF`,
-    );
-  return { mediaType: type.mime, bytes: await read(path) };
+  const cleaner = cleaners[type.mime];
+  if (!cleaner) {
+    const found = type.ext.toUpperCase();
+    throw new Refusal('file_type', { found }, `The file is ${found}, and must be JPEG, PNG or PDF`);
+  }
+  await cleaner(path, toPath);
+  return type.mime;
 }
 
-async function store(services: Services, owner: Viewer, path: string): Promise<string> {
-  const { mediaType, bytes } = await readUpload(path);
-  const key = randomUUID();
+/** Works from file to file in `folder`, because the allocator is slow to give back the large buffers of sharp's threads. */
+async function store(services: Services, owner: Viewer, path: string, folder: string): Promise<string> {
+  const cleaned = join(folder, 'cleaned');
+  const mediaType = await clean(path, cleaned);
   // Only partners and admins publish pictures, so a pilgrim's passport is never stored in a public size.
   const publishable = mediaType !== PDF && (owner.role === 'partner' || owner.role === 'admin');
-  const placeholder = publishable ? await placeholderOf(bytes) : null;
+  const key = randomUUID();
   // The row comes first: after a crash it is swept away as unattached, with whatever bytes were written.
-  await services.db
-    .insert(files)
-    .values({
-      key,
-      ownerId: owner.id,
-      mediaType,
-      sizeBytes: bytes.length,
-      placeholder,
-      createdAt: services.clock.now(),
-    });
-  await writeBytes(services, { key }, bytes);
-  for (const size of publishable ? pictureSizes : [])
-    await writeBytes(services, { key, size }, await resizePicture(bytes, size));
+  await services.db.insert(files).values({
+    key,
+    ownerId: owner.id,
+    mediaType,
+    sizeBytes: (await stat(cleaned)).size,
+    placeholder: publishable ? await placeholderOf(cleaned) : null,
+    createdAt: services.clock.now(),
+  });
+  await writeBytes(services, { key }, cleaned);
+  for (const size of publishable ? pictureSizes : []) {
+    await resizePicture(cleaned, size, join(folder, size));
+    await writeBytes(services, { key, size }, join(folder, size));
+  }
   return key;
 }
 
@@ -81,7 +85,7 @@ export async function uploadFile(
 ): Promise<Answer<'uploadFile'>> {
   await refuseIfHoarding(services, viewer);
   if (inTurn.pendingCount >= MAX_WAITING) throw tooSoon(RETRY_MS);
-  const fileKey = await inTurn(() => store(services, viewer, file.path));
+  const fileKey = await inTurn(() => inScratchFolder((folder) => store(services, viewer, file.path, folder)));
   // A repeated request gets the first key, and its own copy is swept away as unattached.
   return services.transactOnce(() => Promise.resolve({ fileKey }));
 }
