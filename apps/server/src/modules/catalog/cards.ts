@@ -25,11 +25,8 @@ const cardFields: Record<keyof OfferingCard, SQLWrapper> = {
   belowReferenceIdr,
   photo: sql`${offerings.photos}[1]`,
   placeholder: sql`${offerings.placeholders}[1]`,
-  nextSlot: sql`(
-    select to_json(slot) from (select next.id, start_date as "startDate", end_date as "endDate", quota, booked) slot
-    where next.id is not null
-  )`,
-  slotCount: sql`coalesce(slot_count, 0)`,
+  nextSlot: sql`slot`,
+  slotCount: sql`coalesce(slot.count, 0)`,
 };
 
 const cardColumns = sql.join(
@@ -42,13 +39,13 @@ const cardColumns = sql.join(
  * which Node reads several times faster than as rows.
  */
 export function cardsOf(picked: SQL, order: SQL, slotCondition: SQL): SQL {
-  // The limit keeps this a look-up by key for each picked row, however many the planner expects.
+  // The limits keep these look-ups by key for each picked row, however many the planner expects.
   return sql`(
     select coalesce(json_agg(found.card order by ${order}), '[]') from ${picked} picked, lateral (
       select card from (
         select ${cardColumns} from ${offerings}
-        join ${partners} on ${partners.id} = ${offerings.partnerId}
-        left join lateral ${nextSlot(offerings.id, slotCondition)} next on true
+        cross join lateral (select * from ${partners} where ${partners.id} = ${offerings.partnerId} limit 1) partners
+        left join lateral ${nextSlot(offerings.id, slotCondition)} slot on true
         where ${offerings.id} = picked.offering_id limit 1
       ) card
     ) found

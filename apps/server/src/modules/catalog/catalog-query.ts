@@ -24,10 +24,10 @@ function isBrowsing({ filters }: QueryShape): boolean {
   return filters.every((name) => name === 'category' || name === 'city');
 }
 
-function pageFrom(source: SQL, { sort, hasCursor }: QueryShape, condition: SQL = sql`true`): SQL {
+function pageFrom(source: SQL, { sort, hasCursor }: QueryShape): SQL {
   // PostgreSQL plans a prepared statement anew on every run if it can see the limit's value.
   return sql`(
-    select * from ${source} source where ${condition} and ${hasCursor ? sorts[sort].afterCursor : sql`true`}
+    select * from ${source} source where ${hasCursor ? sorts[sort].afterCursor : sql`true`}
     order by ${sorts[sort].order} limit (select ${arg('limit')}::integer)
   )`;
 }
@@ -35,9 +35,10 @@ function pageFrom(source: SQL, { sort, hasCursor }: QueryShape, condition: SQL =
 /** The next date changes with the clock and with each booking, so no index holds the offerings in its order. */
 function soonestPage(shape: QueryShape): SQL {
   const nextDate = (offeringId: SQL): SQL =>
-    sql`(select start_date from ${nextSlot(offeringId, slotPasses(shape.filters))} next)`;
+    sql`(select "startDate" from ${nextSlot(offeringId, slotPasses(shape.filters))} slot)`;
   const few = sql`(select total from tally) <= ${FEW_MATCHES}`;
   const datedMatches = sql`(select ${nextDate(sql`matches.offering_id`)} as start_date, offering_id from matches where ${few})`;
+  // The `case` makes PostgreSQL test each slot against a hash of the matches before it looks up a next date.
   const calendar = sql`(
     select distinct start_date, offering_id
     from (select start_date, offering_id from slots where not ${few} and ${slotPasses(shape.filters)}) dated
@@ -51,7 +52,7 @@ function build(db: Database, shape: QueryShape) {
   const page = shape.sort === 'soonest' ? soonestPage(shape) : pageFrom(sql`matches`, shape);
   // Browsing reads its page straight off the index. Other filters cost more, so they run once for page and total.
   return db.select({ total: sql<number>`total`, cards: sql<OfferingCard[]>`cards` }).from(sql`(
-    with matches as ${isBrowsing(shape) ? sql`not materialized` : sql`materialized`} ${matching(shape.filters)},
+    with matches as ${isBrowsing(shape) ? sql`not materialized` : sql`materialized`} ${matching(shape.filters, sorts[shape.sort].columns)},
       tally as (select count(*)::integer as total from matches)
     select total, ${cardsOf(page, sorts[shape.sort].order, slotPasses(shape.filters))} from tally
   ) catalog`);

@@ -55,17 +55,17 @@ export function hasSlot(offeringId: SQLWrapper, slotCondition: SQL): SQL {
 /** The slot that a card shows, with the number of slots that pass. */
 export function nextSlot(offeringId: SQLWrapper, slotCondition: SQL): SQL {
   return sql`(
-    select id, start_date, end_date, quota, booked, count(*) over () as slot_count
+    select id, start_date as "startDate", end_date as "endDate", quota, booked, count(*) over ()
     from ${slots} where ${slots.offeringId} = ${offeringId} and ${slotCondition}
     order by booked = quota, start_date, id limit 1
   )`;
 }
 
-/** The offerings on sale that pass the filters. */
-export function matching(filters: Filter[]): SQL {
+/** The listings on sale that pass the filters: their `offering_id` and the given columns. */
+export function matching(filters: Filter[], columns: SQLWrapper[]): SQL {
   const narrowsSlots = filters.some((name) => name in slotFilters);
   return sql`(
-    select offering_id, price_idr, rating as mean_stars, review_count, departure_city from ${listings}
+    select ${sql.join([listings.offeringId, ...columns], sql`, `)} from ${listings}
     where ${allOf(
       gt(listings.onSaleUntil, arg('now')),
       sql`${listings.partnerId} not in (select id from ${partners} where not verified)`,

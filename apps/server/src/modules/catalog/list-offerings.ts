@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Parsed } from '@sesafar/contract';
-import { arg, onlyRow, sqlStatement, statement } from '@sesafar/database';
+import { arg, listings, onlyRow, sqlStatement, statement } from '@sesafar/database';
 import type { Answer } from '../../http/handler';
 import { readCursor, toPage } from '../../http/paging';
 import type { Services } from '../../services';
@@ -34,7 +34,7 @@ const nearestFirst = sql`gap, offering_id`;
 
 const nearestWithSeats = sql`(
   select * from (
-    select offering_id, abs(price_idr - ${arg('priceIdr')}) as gap from ${matching(['category', 'city'])} matches
+    select offering_id, abs(price_idr - ${arg('priceIdr')}) as gap from ${matching(['category', 'city'], [listings.priceIdr])} matches
     where offering_id <> ${arg('id')} order by ${nearestFirst} limit ${SIMILAR_CONSIDERED}
   ) nearest
   where ${hasSlot(sql`nearest.offering_id`, slotPasses(['seats']))} order by ${nearestFirst} limit ${SIMILAR_SHOWN}
@@ -56,7 +56,7 @@ const MAX_DEPARTURE_CITIES = 50;
 const selectDepartureCities = statement((db) =>
   db
     .select({ name: sql<string>`initcap(departure_city)`, offerings: sql<number>`count(*)::integer` })
-    .from(sql`${matching(['category'])} matches`)
+    .from(sql`${matching(['category'], [listings.departureCity])} matches`)
     .where(sql`departure_city is not null`)
     .groupBy(sql`departure_city`)
     .orderBy(sql`count(*) desc, departure_city`)

@@ -7,13 +7,15 @@ import { arg } from '@sesafar/database';
 const sortKeys = z.object({
   start_date: calendarDate,
   price_idr: z.int(),
-  mean_stars: z.number(),
+  rating: z.number(),
   review_count: z.int32(),
   offering_id: id,
 });
 type SortKey = keyof z.output<typeof sortKeys>;
 
 interface Sort {
+  /** What it needs of a listing besides the id. */
+  columns: SQL[];
   order: SQL;
   /** Takes the fields of a cursor as its values. */
   afterCursor: SQL;
@@ -29,6 +31,7 @@ function sortBy(columns: SortKey[], direction: 'asc' | 'desc'): Sort {
     direction: z.literal(direction),
   });
   return {
+    columns: columns.filter((key) => key !== 'start_date').map((key) => sql.raw(key)),
     order: sql.raw(keys.map((key) => `${key} ${direction}`).join(', ')),
     afterCursor: sql`(${sql.raw(keys.join(', '))}) ${sql.raw(direction === 'asc' ? '>' : '<')} ${keys.map(arg)}`,
     cursor,
@@ -37,7 +40,7 @@ function sortBy(columns: SortKey[], direction: 'asc' | 'desc'): Sort {
         direction,
         start_date: card.nextSlot?.startDate,
         price_idr: card.priceIdr,
-        mean_stars: card.rating,
+        rating: card.rating,
         review_count: card.reviewCount,
         offering_id: card.id,
       }),
@@ -48,5 +51,5 @@ export const sorts: Record<CatalogSort, Sort> = {
   soonest: sortBy(['start_date'], 'asc'),
   cheapest: sortBy(['price_idr'], 'asc'),
   dearest: sortBy(['price_idr'], 'desc'),
-  rating: sortBy(['mean_stars', 'review_count'], 'desc'),
+  rating: sortBy(['rating', 'review_count'], 'desc'),
 };
