@@ -15,7 +15,7 @@ interface Filing {
   only?: (traveller: Traveller) => boolean;
 }
 
-function file(
+export function fileDocuments(
   { at, date, logins: { admin } }: World,
   { owner, types, on, rejectReason, only = () => true }: Filing,
 ): void {
@@ -45,10 +45,10 @@ export const documents: Story = (world) => {
     crowd,
     logins: { pilgrim },
   } = world;
-  for (const owner of [pilgrim, ...crowd]) file(world, { owner, types: BASICS, on: -170 });
+  for (const owner of [pilgrim, ...crowd]) fileDocuments(world, { owner, types: BASICS, on: -170 });
 
-  file(world, { owner: pilgrim, types: ['visa'], on: -9, only: ({ id }) => id === pilgrim.id });
-  file(world, {
+  fileDocuments(world, { owner: pilgrim, types: ['visa'], on: -9, only: ({ id }) => id === pilgrim.id });
+  fileDocuments(world, {
     owner: pilgrim,
     types: ['visa'],
     on: -9,
@@ -56,6 +56,6 @@ export const documents: Story = (world) => {
     rejectReason: 'Nomor visa terpotong. Mohon foto ulang seluruh halamannya.',
   });
   // These are still waiting for an admin.
-  file(world, { owner: cycle(crowd, 1), types: ['passport'], on: -7 * HOUR });
-  file(world, { owner: cycle(crowd, 3), types: ['vaccination'], on: -2 * HOUR });
+  fileDocuments(world, { owner: cycle(crowd, 1), types: ['passport'], on: -7 * HOUR });
+  fileDocuments(world, { owner: cycle(crowd, 3), types: ['vaccination'], on: -2 * HOUR });
 };

@@ -5,7 +5,7 @@ import type { Stack } from '../stack';
 import type { Household, People, Story } from './world';
 
 type Person = [name: string, gender: Gender, birthDate: string, kinship?: string];
-type Members = [head: Person, ...inCare: Person[]];
+export type Members = [head: Person, ...inCare: Person[]];
 
 const pilgrimAndMother: Members = [
   [testLogins.pilgrim.name, 'female', '1978-04-12'],
@@ -56,7 +56,7 @@ const crowd: Members[] = [
   ],
 ];
 
-async function addHousehold(stack: Stack, email: string, [head, ...inCare]: Members): Promise<Household> {
+export async function addHousehold(stack: Stack, email: string, [head, ...inCare]: Members): Promise<Household> {
   const details = ([name, gender, birthDate, kinship]: Person) => ({
     name,
     gender,
