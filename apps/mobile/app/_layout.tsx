@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { WelcomeRedirect } from '@/components/auth/WelcomeRedirect';
 import { KeptForTheTrip } from '@/components/dashboard/KeptForTheTrip';
 import { UploadQueue } from '@/components/documents/UploadQueue';
+import { KeptForEmergencies } from '@/components/emergency/KeptForEmergencies';
 import { PrayerReminders } from '@/components/prayer/PrayerReminders';
 import { LiveAccount } from '@/components/shell/LiveAccount';
 import { Column, KitProvider } from '@/components/ui';
@@ -31,6 +32,7 @@ export default function RootLayout(): ReactElement {
       {user && <LiveAccount key={user.id} />}
       {user && <KeptVouchers />}
       {user && hasAccess('booker', user) && <KeptForTheTrip />}
+      {(!user || hasAccess('booker', user)) && <KeptForEmergencies />}
       {user && <UploadQueue />}
     </KitProvider>
   );

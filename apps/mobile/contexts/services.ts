@@ -14,6 +14,7 @@ import type { Reminders } from '@/platform/types/reminders';
 import type { ServerLink } from '@/platform/types/server-link';
 import type { ShareText } from '@/platform/types/share-text';
 import type { TokenStore } from '@/platform/types/token-store';
+import type { TakeFullScreen, VideoFrameProps } from '@/platform/types/video';
 import type { WelcomeFooterProps } from '@/platform/types/welcome-footer';
 
 /** Everything that differs between a phone, a browser and a test. The entry point hands it in. */
@@ -36,6 +37,8 @@ export interface AppServices {
   writeCalendar?: WriteCalendar;
   DatePicker: ComponentType<DatePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
+  VideoFrame: ComponentType<VideoFrameProps>;
+  takeFullScreen: TakeFullScreen;
   /** Only on a phone whose build has a Google Maps key. */
   HotelMap?: ComponentType<HotelMapProps>;
   /** Called once for each signed-in account. */

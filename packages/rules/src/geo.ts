@@ -23,3 +23,9 @@ export function bearingDegrees(from: Position, to: Position): number {
   const north = Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(apart);
   return ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
 }
+
+const compassPoints = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+export function compassPoint(degrees: number): (typeof compassPoints)[number] {
+  return compassPoints[Math.round((degrees / 360) * compassPoints.length)] ?? 'n';
+}

@@ -5,7 +5,9 @@ import { ChatShortcut } from '@/components/chat/ChatShortcut';
 import { CategoryTiles } from '@/components/home/CategoryTiles';
 import { Greeting } from '@/components/home/Greeting';
 import { HomeHero } from '@/components/home/HomeHero';
+import { LatestArticles } from '@/components/home/LatestArticles';
 import { LeavingSoon } from '@/components/home/LeavingSoon';
+import { TripHelp } from '@/components/home/TripHelp';
 import { UmrahShortcut } from '@/components/home/UmrahShortcut';
 import { ActiveOrders } from '@/components/orders/ActiveOrders';
 import { TabPage } from '@/components/shell/TabPage';
@@ -22,8 +24,10 @@ export default function HomeScreen(): ReactElement {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <ActiveOrders fallback={<Greeting />} />
+      <TripHelp />
       <CategoryTiles />
       <UmrahShortcut />
+      <LatestArticles />
       <LeavingSoon />
     </TabPage>
   );

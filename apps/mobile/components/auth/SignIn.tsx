@@ -3,6 +3,7 @@ import { type Href, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { LostButton } from '@/components/emergency/LostButton';
 import { Button, Column, Notice, Row, Text } from '@/components/ui';
 import { APPLICATION_PAGE } from '@/lib/consoles';
 import { lookAround, useSession } from '@/stores/session';
@@ -32,6 +33,7 @@ export function SignIn(): ReactElement {
             {t('tagline')}
           </Text>
         )}
+        {expired && <LostButton />}
         <TargetForm onSent={(answer) => setSent(answer)} />
         <Button variant="outline" icon="kaaba" label={t('umrah:open')} onPress={() => continueAsGuest('/umrah')} />
         <Row wrap gap="none" justify="center">

@@ -11,7 +11,9 @@ export function WelcomeRedirect(): null {
   const due = user ? !user.name : pathname === '/' && !lookingAround;
 
   const goToWelcome = useEffectEvent(() => {
-    if (pathname !== '/welcome') router.replace({ pathname: '/welcome', params: link === '/' ? {} : { next: link } });
+    // Someone may be holding the lost card out to a stranger.
+    if (pathname !== '/welcome' && pathname !== '/lost')
+      router.replace({ pathname: '/welcome', params: link === '/' ? {} : { next: link } });
   });
 
   useEffect(() => {

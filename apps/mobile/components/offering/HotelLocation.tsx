@@ -1,6 +1,6 @@
 import type { Offering } from '@sesafar/contract';
 import { sizes } from '@sesafar/design-tokens';
-import { bearingDegrees, distanceMetres, mosqueOf } from '@sesafar/rules';
+import { bearingDegrees, compassPoint, distanceMetres, mosqueOf } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +10,6 @@ import { useOnline } from '@/hooks/use-online';
 import { formatDistance } from '@/lib/figures';
 import { openInMaps } from '@/lib/open-in-maps';
 import { Locator } from './Locator';
-
-const compassPoints = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 export function HotelLocation({ offering: { title, city, lat, lng } }: { offering: Offering }): ReactElement | null {
   const { t } = useTranslation('offering', { keyPrefix: 'location' });
@@ -23,7 +21,7 @@ export function HotelLocation({ offering: { title, city, lat, lng } }: { offerin
   const inMadinah = city === 'madinah';
   const mosque = { ...mosqueOf(city), name: t(inMadinah ? 'mosques.madinah' : 'mosques.makkah') };
   const bearing = bearingDegrees(hotel, mosque);
-  const point = compassPoints[Math.round((bearing / 360) * compassPoints.length)] ?? 'n';
+  const point = compassPoint(bearing);
   const distance = formatDistance(distanceMetres(hotel, mosque));
   return (
     <Section title={t('title')}>

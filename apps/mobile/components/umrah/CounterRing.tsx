@@ -39,7 +39,8 @@ export function CounterRing({
   ...press
 }: CounterRingProps): ReactElement {
   const Frame = press.onPress ? Touchable : View;
-  const colorOf = (index: number): string => (index < done ? colors.olive : index < figure ? colors.gold : colors.rule);
+  const colorOf = (index: number): string =>
+    index < done ? colors.olive : index === done && figure === done + 1 ? colors.gold : colors.rule;
   const segments =
     total <= MOST_SEGMENTS
       ? Array.from({ length: total }, (_, index) => ({

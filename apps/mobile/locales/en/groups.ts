@@ -2,6 +2,7 @@ export const groups = {
   title: 'Travel companion group',
   short: 'Group',
   summary: 'Meeting point and roll call',
+  others: 'Your groups, or join another',
   intro: {
     title: 'Keep everyone together',
     meeting: 'The meeting point and time stay on every phone, offline too.',
@@ -29,7 +30,7 @@ export const groups = {
   you: 'You',
   invite: 'Share code',
   invitation: 'Join “{{name}}” on Sesafar with the code {{code}}',
-  gone: { title: 'You are not in this group', body: 'Ask its leader for the join code.' },
+  gone: { title: 'You are not in this group', body: 'Ask its leader for the join code.', action: 'See my groups' },
   manage: 'Manage {{name}}',
   handOver: {
     action: 'Make leader',

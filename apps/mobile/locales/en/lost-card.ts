@@ -4,7 +4,6 @@ export const lostCard = {
   whose: 'Whose card',
   how: 'Stay where you are, and show this to an officer or a shopkeeper.',
   incomplete: 'Add a hotel or a phone number, so that someone can help.',
-  fill: 'Fill in',
   edit: 'Edit card',
   print: 'Print',
   save: 'Save card',

@@ -4,6 +4,7 @@ export const groups: typeof en = {
   title: 'Rombongan',
   short: 'Rombongan',
   summary: 'Titik kumpul dan absen',
+  others: 'Lihat semua, atau gabung ke yang lain',
   intro: {
     title: 'Agar tak ada yang tertinggal',
     meeting: 'Tempat dan jam kumpul tersimpan di tiap ponsel, juga saat offline.',
@@ -31,7 +32,11 @@ export const groups: typeof en = {
   you: 'Anda',
   invite: 'Bagikan kode',
   invitation: 'Gabung ke “{{name}}” di Sesafar dengan kode {{code}}',
-  gone: { title: 'Anda bukan anggota rombongan ini', body: 'Mintalah kode gabung kepada ketuanya.' },
+  gone: {
+    title: 'Anda bukan anggota rombongan ini',
+    body: 'Mintalah kode gabung kepada ketuanya.',
+    action: 'Lihat rombongan saya',
+  },
   manage: 'Kelola {{name}}',
   handOver: {
     action: 'Jadikan ketua',

@@ -6,7 +6,6 @@ export const lostCard: typeof en = {
   whose: 'Kartu milik',
   how: 'Tetaplah di tempat, lalu tunjukkan kartu ini kepada petugas atau penjaga toko.',
   incomplete: 'Tambahkan hotel atau nomor telepon agar orang lain dapat menolong.',
-  fill: 'Lengkapi',
   edit: 'Ubah kartu',
   print: 'Cetak',
   save: 'Simpan kartu',

@@ -2,6 +2,7 @@ import type { AppServices } from '@/contexts/services';
 import { createServerLink } from '../server-link';
 import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
+import { takeFullScreen } from './full-screen';
 import { locator } from './locator';
 import { network } from './network';
 import { paymentPage } from './payment-page';
@@ -9,6 +10,7 @@ import { PdfView } from './PdfView';
 import { privateFiles, saveFile } from './private-files';
 import { shareText } from './share-text';
 import { tokenStore } from './token-store';
+import { VideoFrame } from './VideoFrame';
 
 export function browserServices(apiUrl: string): AppServices {
   return {
@@ -24,5 +26,7 @@ export function browserServices(apiUrl: string): AppServices {
     locator,
     DatePicker,
     PdfView,
+    VideoFrame,
+    takeFullScreen,
   };
 }

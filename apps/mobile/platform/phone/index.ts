@@ -5,6 +5,7 @@ import { writeCalendar } from './calendar';
 import { compass } from './compass';
 import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
+import { takeFullScreen } from './full-screen';
 import { HotelMap } from './HotelMap';
 import { locator } from './locator';
 import { network } from './network';
@@ -14,6 +15,7 @@ import { privateFiles, saveFile } from './private-files';
 import { reminders } from './reminders';
 import { createShareText } from './share-text';
 import { tokenStore } from './token-store';
+import { VideoFrame } from './VideoFrame';
 
 export function phoneServices(apiUrl: string): AppServices {
   const mapsKey: unknown =
@@ -34,6 +36,8 @@ export function phoneServices(apiUrl: string): AppServices {
     writeCalendar,
     DatePicker,
     PdfView,
+    VideoFrame,
+    takeFullScreen,
     // Google's map crashes the app when it has no key.
     HotelMap: mapsKey ? HotelMap : undefined,
   };

@@ -7,6 +7,9 @@ import { ChoiceChips, IconButton } from '@/components/ui';
 const tabs = [
   { name: 'prayer', href: '/umrah' },
   { name: 'qibla', href: '/umrah/qibla' },
+  { name: 'health', href: '/umrah/health' },
+  { name: 'tools', href: '/umrah/tools' },
+  { name: 'videos', href: '/umrah/videos' },
 ] as const;
 
 /** Only the open tab is mounted, so leaving one stops its compass or its sound. Each tab scrolls by itself. */

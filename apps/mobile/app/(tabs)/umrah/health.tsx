@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { EmergencyNumbers } from '@/components/emergency/EmergencyNumbers';
+import { HeatGuidance } from '@/components/health/HeatGuidance';
+import { Vaccinations } from '@/components/health/Vaccinations';
+import { Scroll } from '@/components/ui';
+import { TwoPanes } from '@/components/umrah/TwoPanes';
+
+export default function HealthTab(): ReactElement {
+  return (
+    <Scroll>
+      <TwoPanes
+        lead={
+          <>
+            <EmergencyNumbers />
+            <Vaccinations />
+          </>
+        }
+      >
+        <HeatGuidance />
+      </TwoPanes>
+    </Scroll>
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LostShortcut } from '@/components/emergency/LostButton';
+import { GroupCard } from '@/components/groups/GroupCard';
+import { CardList, Grid, IconText, IconTile, ListRow, PageWidthContext, Scroll } from '@/components/ui';
+import { useGroups } from '@/hooks/use-groups';
+import { formatNumber } from '@/lib/figures';
+import { useLocalPrefs } from '@/stores/local-prefs';
+
+const opening = (href: string) => (): void => router.push(href);
+
+export default function ToolsTab(): ReactElement {
+  const { t } = useTranslation(['tools', 'emergency', 'groups', 'explore']);
+  const done = useLocalPrefs((prefs) => prefs.dhikrCount);
+  const group = useGroups().data?.items[0];
+  return (
+    <PageWidthContext value="reading">
+      <Scroll>
+        <LostShortcut />
+        {group && <GroupCard group={group} />}
+        <Grid maxColumns={2}>
+          <IconTile
+            icon="hands-praying"
+            title={t('counter.title')}
+            subtitle={done ? t('counter.soFar', { done: formatNumber(done) }) : t('counter.summary')}
+            onPress={opening('/tools/counter')}
+          />
+          <IconTile
+            icon="swap-horizontal"
+            title={t('currency.title')}
+            subtitle={t('currency.summary')}
+            onPress={opening('/tools/currency')}
+          />
+          <IconTile
+            icon="call"
+            title={t('emergency:title')}
+            subtitle={t('emergency:summary')}
+            onPress={opening('/tools/emergency')}
+          />
+          <IconTile
+            icon="compass"
+            title={t('explore:title')}
+            subtitle={t('explore:summary')}
+            onPress={opening('/explore')}
+          />
+        </Grid>
+        <CardList variant="outlined">
+          <ListRow
+            icon="people"
+            title={t('groups:title')}
+            subtitle={t(group ? 'groups:others' : 'groups:summary')}
+            onPress={opening('/groups')}
+          />
+        </CardList>
+        <IconText icon="cloud-offline" variant="caption" tone="muted">
+          {t('offline')}
+        </IconText>
+      </Scroll>
+    </PageWidthContext>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Video } from '@sesafar/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequireAccount } from '@/components/auth/RequireAccount';
+import { ContentPage } from '@/components/content/ContentPage';
+import { VideoSheet } from '@/components/content/VideoSheet';
+import { CardList, EmptyState, Loaded, Notice, SkeletonRows } from '@/components/ui';
+import { VideoRow } from '@/components/videos/VideoCards';
+import { useVideos } from '@/hooks/use-videos';
+import { dotted } from '@/lib/figures';
+
+function Videos(): ReactElement {
+  const { t } = useTranslation(['content', 'videos']);
+  const videos = useVideos();
+  const [editing, setEditing] = useState<{ video?: Video }>();
+  return (
+    <ContentPage
+      title={t('videos.title')}
+      query={videos}
+      action={{ label: t('videos.add'), icon: 'add', onPress: () => setEditing({}) }}
+    >
+      {videos.data?.items[0]?.playerUrl === null && <Notice tone="wrong" body={t('videos:noPlayer')} />}
+      <Loaded query={videos} skeleton={<SkeletonRows picture />}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon="videocam-outline" title={t('videos:empty.title')} body={t('videos.emptyBody')} />
+          ) : (
+            <CardList>
+              {items.map((video) => (
+                <VideoRow
+                  key={video.id}
+                  video={video}
+                  subtitle={dotted(t(`videos:kind.${video.kind}`), video.sourceId)}
+                  onPress={() => setEditing({ video })}
+                />
+              ))}
+            </CardList>
+          )
+        }
+      </Loaded>
+      {editing && <VideoSheet {...editing} onClose={() => setEditing(undefined)} />}
+    </ContentPage>
+  );
+}
+
+export default function AllVideosScreen(): ReactElement {
+  return (
+    <RequireAccount roles={['admin']}>
+      <Videos />
+    </RequireAccount>
+  );
+}

@@ -1,0 +1,79 @@
+import { lostCardFields } from '@sesafar/rules';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LostCardFacts, LostPlea } from '@/components/emergency/LostCardFace';
+import { LostCardSheet } from '@/components/emergency/LostCardSheet';
+import { Button, ChoiceChips, IconText, Notice, Page, type PageProps, Row } from '@/components/ui';
+import { KeepAwake } from '@/components/umrah/KeepAwake';
+import { TwoPanes } from '@/components/umrah/TwoPanes';
+import { useKeepLostCards, useLostCards } from '@/hooks/use-lost-cards';
+import { useSaveFile } from '@/hooks/use-private-files';
+import { useSession } from '@/stores/session';
+
+const waysBack = lostCardFields.filter((field) => /(Hotel|Phone)$/.test(field));
+
+export default function LostScreen(): ReactElement {
+  const { t } = useTranslation('lostCard');
+  const { user, expiredUserId } = useSession();
+  const cards = useLostCards();
+  const printing = useSaveFile();
+  const [chosenId, setChosenId] = useState<string>();
+  const [editing, setEditing] = useState(false);
+  useKeepLostCards();
+  const page: PageProps = { title: t('title'), back: '/umrah/tools', width: 'wide', worksOffline: true };
+  const kept = cards.find(({ card }) => card.id === chosenId) ?? cards[0];
+  if (!kept) return <Page {...page} />;
+
+  const { card } = kept;
+  const edit = (): void => setEditing(true);
+  const print = (): void =>
+    printing.mutate({
+      title: `${t('title')} ${card.name}`,
+      mediaType: 'application/pdf',
+      download: (api) => api.printLostCard(card),
+    });
+  const bearers = cards.map((each) => ({ value: each.card.id, label: each.card.name }));
+  return (
+    <Page
+      {...page}
+      band={
+        cards.length > 1 && <ChoiceChips label={t('whose')} options={bearers} value={card.id} onChange={setChosenId} />
+      }
+    >
+      <KeepAwake />
+      <TwoPanes
+        lead={
+          <>
+            <IconText icon="information-circle" variant="small">
+              {t('how')}
+            </IconText>
+            <LostPlea />
+          </>
+        }
+      >
+        {card.name ? <LostCardFacts card={card} /> : null}
+        {!expiredUserId && (
+          <>
+            {!waysBack.some((field) => card[field]) && (
+              <Notice tone="waiting" icon="alert-circle" body={t('incomplete')} />
+            )}
+            <Row wrap gap="md">
+              <Button grow icon="create-outline" label={t('edit')} onPress={edit} />
+              {user && (
+                <Button
+                  grow
+                  variant="outline"
+                  icon="print"
+                  label={t('print')}
+                  busy={printing.isPending}
+                  onPress={print}
+                />
+              )}
+            </Row>
+          </>
+        )}
+      </TwoPanes>
+      {editing && !expiredUserId && <LostCardSheet {...kept} onClose={() => setEditing(false)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DhikrCounter } from '@/components/tools/DhikrCounter';
+import type { PageProps } from '@/components/ui';
+import { Bundled } from '@/components/umrah/Bundled';
+import { useTravelGuide } from '@/hooks/use-travel-facts';
+
+export default function CounterScreen(): ReactElement {
+  const { t } = useTranslation('tools');
+  const page: PageProps = { title: t('counter.title'), back: '/umrah/tools', worksOffline: true };
+  return (
+    <Bundled query={useTravelGuide()} page={page}>
+      {({ commonDhikr }) => <DhikrCounter sayings={commonDhikr} page={page} />}
+    </Bundled>
+  );
+}

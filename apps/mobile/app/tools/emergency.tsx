@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmergencyNumbers } from '@/components/emergency/EmergencyNumbers';
+import { LostShortcut } from '@/components/emergency/LostButton';
+import { AdviceList } from '@/components/health/AdviceList';
+import { SayingText } from '@/components/tools/SayingText';
+import { CardList, Page, Section } from '@/components/ui';
+import { Bundled } from '@/components/umrah/Bundled';
+import { TwoPanes } from '@/components/umrah/TwoPanes';
+import { useTravelGuide } from '@/hooks/use-travel-facts';
+
+export default function EmergencyScreen(): ReactElement {
+  const { t } = useTranslation('emergency');
+  return (
+    <Page worksOffline title={t('title')} back="/umrah/tools" width="wide">
+      <TwoPanes
+        lead={
+          <>
+            <LostShortcut />
+            <EmergencyNumbers />
+          </>
+        }
+      >
+        <Bundled query={useTravelGuide()}>
+          {({ helpPhrases, emergencyAdvice }) => (
+            <>
+              <Section title={t('phrases')}>
+                <CardList>
+                  {helpPhrases.map((saying) => (
+                    <SayingText key={saying.id} saying={saying} />
+                  ))}
+                </CardList>
+              </Section>
+              <Section title={t('whatIf')}>
+                <AdviceList advice={emergencyAdvice} />
+              </Section>
+            </>
+          )}
+        </Bundled>
+      </TwoPanes>
+    </Page>
+  );
+}

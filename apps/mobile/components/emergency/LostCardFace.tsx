@@ -1,0 +1,91 @@
+import type { LostCard } from '@sesafar/contract';
+import {
+  type CardPhrase,
+  formatPhone,
+  isPhoneField,
+  lostCardFields,
+  lostCardLabels,
+  lostPlea,
+  medicalConditionNames,
+} from '@sesafar/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ArabicText, Card, CardList, Column, Divider, IconButton, Row, Text } from '@/components/ui';
+import { useLanguage } from '@/hooks/use-language';
+import { call } from '@/lib/call';
+import { dotted } from '@/lib/figures';
+
+const zooms = { plea: 1.75, label: 0.75 };
+
+export function LostPlea(): ReactElement {
+  const { title, request } = lostPlea;
+  return (
+    <Card variant="cream" padding="lg">
+      <Column gap="none">
+        <ArabicText align="center" zoom={zooms.plea}>
+          {title.ar}
+        </ArabicText>
+        <ArabicText align="center">{request.ar}</ArabicText>
+      </Column>
+      <Divider strong />
+      <Text variant="title" level={2} align="center">
+        {title.id}
+      </Text>
+      <Text align="center">{request.id}</Text>
+      <Text variant="small" tone="muted" align="center">{`${title.en}. ${request.en}`}</Text>
+    </Card>
+  );
+}
+
+function Phrase({ phrase, warning }: { phrase: CardPhrase; warning?: boolean }): ReactElement {
+  const own = phrase[useLanguage()];
+  return (
+    <Row wrap justify="between" gap="none">
+      <Text variant={warning ? 'price' : 'small'} tone={warning ? 'wrong' : 'muted'}>
+        {dotted(phrase.id, own !== phrase.id && own)}
+      </Text>
+      <ArabicText zoom={zooms.label} tone={warning ? 'wrong' : 'plain'}>
+        {phrase.ar}
+      </ArabicText>
+    </Row>
+  );
+}
+
+export function LostCardFacts({ card }: { card: LostCard }): ReactElement {
+  const { t } = useTranslation('emergency');
+  const language = useLanguage();
+  return (
+    <CardList variant="outlined">
+      {lostCardFields
+        .filter((field) => card[field])
+        .map((field) => {
+          const value = isPhoneField(field) ? formatPhone(card[field]) : card[field];
+          return (
+            <Column key={field} gap="none" paddingY="sm">
+              <Phrase phrase={lostCardLabels[field]} />
+              <Row>
+                <Text grow selectable variant={field === 'name' ? 'total' : 'amount'}>
+                  {value}
+                </Text>
+                {isPhoneField(field) && (
+                  <IconButton
+                    variant="solid"
+                    icon="call"
+                    label={t('call', {
+                      name:
+                        field === 'leaderPhone' && card.leaderName ? card.leaderName : lostCardLabels[field][language],
+                      number: value,
+                    })}
+                    onPress={() => call(card[field])}
+                  />
+                )}
+              </Row>
+            </Column>
+          );
+        })}
+      {card.conditions.map((condition) => (
+        <Phrase key={condition} warning phrase={medicalConditionNames[condition]} />
+      ))}
+    </CardList>
+  );
+}

@@ -1,0 +1,36 @@
+import type { CompanionGroup } from '@sesafar/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/orders/ActionButton';
+import { ConfirmDialog, Row } from '@/components/ui';
+import { useGroupChange } from '@/hooks/use-groups';
+
+export function LeaveButton({
+  group: { id, name, ownerId, members },
+  memberId,
+}: {
+  group: CompanionGroup;
+  memberId: string;
+}): ReactElement {
+  const { t } = useTranslation('groups', { keyPrefix: 'leave' });
+  const leave = useGroupChange('removeGroupMember');
+  const senior = members.find((member) => member.id !== memberId);
+  const asLeader = senior ? t('successor', { name: senior.name }) : t('last');
+  return (
+    <Row>
+      <ActionButton variant="dangerOutline" label={t('action')} done={t('done')}>
+        {({ dialog, follow }) => (
+          <ConfirmDialog
+            {...dialog}
+            danger
+            title={t('title', { name })}
+            body={memberId === ownerId ? asLeader : t('body')}
+            confirmLabel={t('confirm')}
+            onConfirm={() => follow(leave.mutateAsync({ id, memberId }).then(() => router.dismissTo('/groups')))}
+          />
+        )}
+      </ActionButton>
+    </Row>
+  );
+}

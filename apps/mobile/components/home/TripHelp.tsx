@@ -1,0 +1,44 @@
+import { hasAccess } from '@sesafar/contract';
+import { isCommitted, nextTrip } from '@sesafar/rules';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LostButton } from '@/components/emergency/LostButton';
+import { Button, Row } from '@/components/ui';
+import { useGroups } from '@/hooks/use-groups';
+import { useOrders } from '@/hooks/use-orders';
+import { useToday } from '@/hooks/use-trips';
+import { awaitsAnswer } from '@/lib/group-words';
+import { useSession } from '@/stores/session';
+
+/** The lost card and the group, one tap from Home while a trip is under way or the leader calls the roll. */
+export function TripHelp(): ReactElement | null {
+  const { t } = useTranslation('groups');
+  const { user, expiredUserId } = useSession();
+  const today = useToday();
+  const orders = useOrders('active', user !== null && hasAccess('booker', user)).data?.items ?? [];
+  const groups = useGroups().data?.items ?? [];
+  if (!user) return expiredUserId ? <LostButton /> : null;
+
+  const own = orders.filter(
+    ({ status, userId, travellerIds }) => isCommitted(status) && [userId, ...travellerIds].includes(user.id),
+  );
+  const startDate = nextTrip(own, today)?.dates?.startDate;
+  const calling = groups.find((group) => awaitsAnswer(group, user.id));
+  const group = calling ?? groups[0];
+  if (!calling && !(startDate && startDate <= today)) return null;
+  return (
+    <Row wrap gap="md">
+      <LostButton grow />
+      {group && (
+        <Button
+          grow
+          icon="people"
+          variant={calling ? 'primary' : 'outline'}
+          label={t(calling ? 'rollCall.title' : 'short')}
+          onPress={() => router.push(`/groups/${group.id}`)}
+        />
+      )}
+    </Row>
+  );
+}
