@@ -120,7 +120,7 @@ describe('signing in', () => {
   });
 
   test.each([
-    ['/dashboard?from=mail', '/dashboard?from=mail'],
+    ['/profile?from=mail', '/profile?from=mail'],
     ['/welcome?next=//elsewhere.test', '/'],
   ])('a guest who opens %s signs in and lands on %s', async (link, landing) => {
     const { server, currentLink } = await renderApp({ link, server: createFakeServer({ users: [aUser()] }) });
@@ -202,7 +202,8 @@ describe('a session', () => {
     expect(await everythingInAsyncStorage()).toContain('Umrah Syawal');
 
     await press(/Dashboard/, 'tab');
-    await press('Sign out');
+    await press('Menu');
+    await press(/Sign out/);
     await press('Yes, sign out');
     await waitFor(() => expect(currentLink()).toBe('/welcome'));
     expect(await everythingInAsyncStorage()).not.toMatch(/Umrah Syawal|wheelchair|Siti/);

@@ -7,6 +7,7 @@ import { TravellerSheet } from '@/components/travellers/TravellerSheet';
 import { ChoiceChips, IconButton, Loaded, Page } from '@/components/ui';
 import { useDocuments } from '@/hooks/use-documents';
 import { useTravellers } from '@/hooks/use-travellers';
+import { useDocumentWants } from '@/hooks/use-trips';
 import { joinQueries } from '@/lib/join-queries';
 
 const show = (traveller: string): void => router.setParams({ traveller });
@@ -17,6 +18,7 @@ function Documents(): ReactElement {
   const [adding, setAdding] = useState(false);
   const travellers = useTravellers();
   const documents = useDocuments();
+  const wants = useDocumentWants();
   const everyone = travellers.data ?? [];
   const traveller = everyone.find(({ id }) => id === params.traveller) ?? everyone[0];
   const theirs = documents.data?.filter(({ travellerId }) => travellerId === traveller?.id);
@@ -32,7 +34,11 @@ function Documents(): ReactElement {
         everyone.length > 1 && (
           <ChoiceChips
             label={t('whose')}
-            options={everyone.map(({ id, name }) => ({ value: id, label: name }))}
+            options={everyone.map(({ id, name }) => ({
+              value: id,
+              label: name,
+              icon: wants.some(({ travellerId }) => travellerId === id) ? 'alert-circle' : undefined,
+            }))}
             value={traveller?.id}
             onChange={show}
           />

@@ -13,11 +13,11 @@ interface Trip {
 }
 
 /** Writes to a phone's calendar. A browser, or a phone that does not allow it, gets an .ics file. */
-export function useAddToCalendar(): UseMutationResult<void, Error, Trip> {
+export function useAddToCalendar(): UseMutationResult<undefined, Error, Trip> {
   const { t } = useTranslation('schedule');
   const { writeCalendar } = useServices();
   const file = useSaveFile();
-  return useMutation({
+  return useMutation<undefined, Error, Trip>({
     async mutationFn({ pilgrim: { id, name }, orders }) {
       if (writeCalendar) {
         const written = await writeCalendar(t('calendar.signature', { name }), calendarEvents(orders));

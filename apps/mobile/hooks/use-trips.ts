@@ -7,6 +7,7 @@ import { type DocumentWant, documentWants } from '@/lib/document-standing';
 import { joinQueries } from '@/lib/join-queries';
 import { queryKeyOf } from '@/lib/query-client';
 import { accountIdOf, useSession } from '@/stores/session';
+import { useUploadQueue } from '@/stores/upload-queue';
 import { useApi } from './use-api';
 import { useDocuments } from './use-documents';
 import { useOrders } from './use-orders';
@@ -47,6 +48,7 @@ export function usePlannedOrders(): QueryState<PlannedOrder[]> {
 export function useReadiness(): QueryState<TripReadiness | null> {
   const userId = useSession(accountIdOf);
   const today = useToday();
+  const waiting = useUploadQueue(({ uploads }) => uploads).filter(({ refusal }) => !refusal);
   const queries = [usePlannedOrders(), useTravellers(), useDocuments()] as const;
   const [{ data: orders }, { data: travellers }, { data: documents }] = queries;
   if (!orders || !travellers || !documents) return joinQueries<null>(queries, undefined);
@@ -62,6 +64,7 @@ export function useReadiness(): QueryState<TripReadiness | null> {
   const party = travellers.map((traveller) => ({
     ...traveller,
     documents: documents.filter(({ travellerId }) => travellerId === traveller.id),
+    queued: waiting.filter((upload) => upload.traveller.id === traveller.id).map(({ type }) => type),
   }));
   return joinQueries(queries, trip ? assessReadiness(trip, party) : null);
 }

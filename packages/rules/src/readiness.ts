@@ -14,6 +14,7 @@ export const readinessFindings = {
   expires_too_soon: 'todo',
   missing: 'todo',
   incomplete: 'todo',
+  queued: 'waiting',
   others_not_ready: 'waiting',
   others_unpaid: 'waiting',
   unconfirmed: 'waiting',
@@ -52,6 +53,8 @@ export interface OwnTraveller {
   birthDate: CalendarDate | null;
   gender: Gender | null;
   documents: readonly OwnDocument[];
+  /** The types for which a file waits on the device to be sent. */
+  queued: readonly DocumentType[];
 }
 
 interface Finding<Order> {
@@ -99,18 +102,18 @@ function checkDocument<Order extends ReadinessOrder>(
   const endDate = [dates, ...needing].reduce((last, each) => (each && each.endDate > last ? each.endDate : last), '');
   const ofType = documents.filter((held) => held.type === type);
   const document = ofType.find(({ state }) => state !== 'rejected') ?? ofType[0];
+  const onItsWay = type === 'visa' && needing.length === 0 ? findVisaSource(orders) : undefined;
 
   if (!document) {
-    if (needing.length > 0) return { step: type, finding: 'missing' };
-    if (type === 'photo') return { step: type, finding: 'not_needed' };
-    return (type === 'visa' && findVisaSource(orders)) || { step: type, finding: 'missing' };
+    // The border asks for the others whatever was booked. A photo is only for a partner's paperwork.
+    return onItsWay ?? { step: type, finding: type === 'photo' && needing.length === 0 ? 'not_needed' : 'missing' };
   }
   const found = { step: type, document };
   if (document.state === 'rejected') return { ...found, finding: 'rejected' };
   const [fault] = endDate ? documentFaults(documents, { requiredDocs: [type], endDate }) : [];
   if (fault) return { ...found, finding: fault.reason, validUntil: fault.validUntil };
   if (dates && document.expiryDate && document.expiryDate < dates.startDate)
-    return { ...found, finding: 'expires_too_soon', validUntil: dates.startDate };
+    return onItsWay ?? { ...found, finding: 'expires_too_soon', validUntil: dates.startDate };
   return { ...found, finding: document.state === 'verified' ? 'fine' : 'uploaded' };
 }
 
@@ -118,7 +121,10 @@ function checkOwn<Order extends ReadinessOrder>(traveller: OwnTraveller, trip: T
   const types = documentTypes.filter((type) => type !== 'other' || requires(trip.orders, type));
   return [
     { step: 'details', finding: traveller.birthDate && traveller.gender ? 'fine' : 'incomplete' },
-    ...types.map((type) => checkDocument(type, traveller, trip)),
+    ...types.map((type): Finding<Order> => {
+      const check = checkDocument(type, traveller, trip);
+      return isMendable(check) && traveller.queued.includes(type) ? { step: type, finding: 'queued' } : check;
+    }),
   ];
 }
 
@@ -159,6 +165,14 @@ export function isMendable<Check extends Finding<unknown>>(
   return readinessFindings[check.finding] === 'todo';
 }
 
+const ranks = Object.keys(readinessFindings);
+
+/** What is done keeps its order, after all that is not. */
+function byUrgency(a: Finding<unknown>, b: Finding<unknown>): number {
+  const rank = (check: Finding<unknown>): number => (isOpenCheck(check) ? ranks.indexOf(check.finding) : ranks.length);
+  return rank(a) - rank(b);
+}
+
 /** Each traveller is checked against the orders of the trip that they are on. */
 export function assessReadiness<Order extends ReadinessOrder>(
   trip: Trip<Order>,
@@ -171,14 +185,13 @@ export function assessReadiness<Order extends ReadinessOrder>(
     const personal = known ? checkOwn(known, { ...trip, orders }) : [checkOthers(traveller, orders)];
     return {
       traveller,
-      checks: [...personal, ...checkOrders(orders)].map((check) => ({ ...check, traveller })),
+      checks: [...personal, ...checkOrders(orders)].map((check) => ({ ...check, traveller })).sort(byUrgency),
       advice: known ? advise(traveller, known, trip.dates) : [],
     };
   });
 
   const checks = checklists.flatMap((checklist) => checklist.checks);
-  const ranks = Object.keys(readinessFindings);
-  const open = checks.filter(isOpenCheck).sort((a, b) => ranks.indexOf(a.finding) - ranks.indexOf(b.finding));
+  const open = checks.filter(isOpenCheck).sort(byUrgency);
   const countSteps = (some: Finding<Order>[]): number => new Set(some.map(({ step }) => step)).size;
   const total = countSteps(checks);
   return { ...trip, checklists, total, done: total - countSteps(open), mostUrgent: open[0] };

@@ -24,7 +24,7 @@ export function ComingUp(): ReactElement {
     return (
       <Card variant="outlined" padding="lg">
         <Section title={t('comingUp')} action={{ icon, label: t('seeAll'), onPress }}>
-          <ScheduleDays days={days.slice(0, DAYS_ON_A_DESK)} />
+          <ScheduleDays days={days.slice(0, DAYS_ON_A_DESK)} level={3} />
         </Section>
       </Card>
     );

@@ -1,4 +1,5 @@
 import { formatRupiah } from '@sesafar/rules';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grid, IconTile } from '@/components/ui';
@@ -28,6 +29,7 @@ function DocumentsTile(): ReactElement {
     (want) => !uploads.some(({ type, traveller }) => type === want.type && traveller.id === want.travellerId),
   );
   const wanted = unanswered.length + uploads.filter(({ refusal }) => refusal).length;
+  const first = unanswered[0]?.travellerId ?? uploads[0]?.traveller.id;
 
   function subtitle(): string | undefined {
     if (wanted > 0) return t('wanted', { count: wanted });
@@ -35,7 +37,10 @@ function DocumentsTile(): ReactElement {
     if (filed === undefined) return undefined;
     return filed > 0 ? t('filed', { count: filed }) : t('none');
   }
-  return <IconTile {...usePlace()('documents')} subtitle={subtitle()} count={wanted} countTone="wrong" />;
+  const open = (): void => router.navigate({ pathname: '/documents', params: first ? { traveller: first } : {} });
+  return (
+    <IconTile {...usePlace()('documents')} subtitle={subtitle()} count={wanted} countTone="wrong" onPress={open} />
+  );
 }
 
 function FamilyTile(): ReactElement {

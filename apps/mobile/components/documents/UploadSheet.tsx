@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, IconText, Notice, Sheet, Text, toast } from '@/components/ui';
-import { useSendDocument } from '@/hooks/use-documents';
+import { useDocuments, useSendDocument } from '@/hooks/use-documents';
 import { useOnline } from '@/hooks/use-online';
 import { showRefusal } from '@/hooks/use-schema-form';
 import { documentTitle } from '@/lib/document-standing';
@@ -27,6 +27,9 @@ export function UploadSheet({ traveller: { id, name }, type, resumed, onClose }:
   const form = useDetailsForm(type, resumed?.details);
   const { errors, isSubmitting } = form.formState;
   const { send, progress } = useSendDocument();
+  const rejectReason = useDocuments().data?.find(
+    (held) => held.travellerId === id && held.type === type && type !== 'other',
+  )?.rejectReason;
 
   const submit = form.handleSubmit(async (details) => {
     if (!file) return;
@@ -74,6 +77,7 @@ export function UploadSheet({ traveller: { id, name }, type, resumed, onClose }:
         </>
       ) : (
         <>
+          {rejectReason ? <Notice flat tone="wrong" title={t('whyRejected')} body={rejectReason} /> : null}
           {resumed && !resumed.photo && <Notice tone="waiting" icon="camera" body={t('interrupted')} />}
           <Text variant="small" tone="muted">
             {t(`advice.${type}`)}

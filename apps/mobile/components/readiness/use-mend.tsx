@@ -18,6 +18,7 @@ export function useMend(): { mend: (check: Check) => void; sheet: ReactNode } {
     const { order, finding } = check;
     if (order) router.push(finding === 'unpaid' ? paymentLink(order.id, false) : `/orders/${order.id}`);
     else if (isMendable(check)) setOpen(check);
+    else router.push(`/documents?traveller=${check.traveller.id}`);
   }
 
   if (!open || !traveller) return { mend, sheet: null };

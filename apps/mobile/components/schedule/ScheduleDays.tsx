@@ -47,7 +47,13 @@ function Entry({ entry }: { entry: ScheduleEntry<PlannedOrder> }): ReactElement 
 }
 
 /** Days down a line, each with what happens on it. */
-export function ScheduleDays({ days }: { days: readonly ScheduleDay<PlannedOrder>[] }): ReactElement {
+export function ScheduleDays({
+  days,
+  level = 2,
+}: {
+  days: readonly ScheduleDay<PlannedOrder>[];
+  level?: 2 | 3;
+}): ReactElement {
   const { t } = useTranslation('schedule');
   const today = useToday();
   return (
@@ -71,7 +77,7 @@ export function ScheduleDays({ days }: { days: readonly ScheduleDay<PlannedOrder
             <Column grow gap="sm" style={!last && styles.day}>
               <Row wrap justify="between" gap="xs">
                 <Row wrap shrink>
-                  <Text strong level={3} aria-label={`${formatWeekday(date)}, ${formatDate(date)}`}>
+                  <Text strong level={level} aria-label={`${formatWeekday(date)}, ${formatDate(date)}`}>
                     {formatWeekday(date)}
                   </Text>
                   {date === today && <Tag label={t('today')} tone="solid" />}

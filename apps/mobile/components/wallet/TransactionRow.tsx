@@ -28,8 +28,8 @@ export function TransactionRow({ entry, newer, older }: TransactionRowProps): Re
 
   const title = t(`types.${type === 'payment' && !orderId ? 'payout' : type}`);
   const subtitle = dotted(
-    type === 'topup' ? describeMethod({ method: 'gateway', channel: label }) : label,
     formatDay(createdAt),
+    type === 'topup' ? describeMethod({ method: 'gateway', channel: label }) : label,
   );
   const amount = `${type === 'payment' ? '−' : '+'} ${formatRupiah(entry.amountIdr)}`;
   const balance = formatRupiah(entry.balanceAfter);

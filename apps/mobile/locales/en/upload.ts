@@ -13,6 +13,7 @@ export const upload = {
     visa: 'Show the whole visa, with its number and dates readable.',
     other: 'Show the whole page, with every line readable.',
   },
+  whyRejected: 'Why the last one was rejected',
   takePhoto: 'Take a photo',
   choosePhoto: 'Choose from photos',
   chooseFile: 'Choose a file',

@@ -15,6 +15,7 @@ export const upload: typeof en = {
     visa: 'Pastikan seluruh visa terlihat, termasuk nomor dan tanggalnya.',
     other: 'Pastikan seluruh halaman terlihat dan tulisannya terbaca.',
   },
+  whyRejected: 'Alasan berkas sebelumnya ditolak',
   takePhoto: 'Ambil foto',
   choosePhoto: 'Pilih dari galeri',
   chooseFile: 'Pilih berkas',

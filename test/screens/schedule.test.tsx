@@ -1,0 +1,74 @@
+import { act, screen } from '@testing-library/react-native';
+import * as Calendar from 'expo-calendar';
+import { Platform } from 'react-native';
+import { createFakeServer } from '../stand-ins/fake-server';
+import { anOffering, anOrder, aSlot, aUser } from '../stand-ins/records';
+import { letTimePass, press, renderApp } from './render-app';
+
+const mockEvents = new Map<string, Partial<Calendar.Event>>();
+
+jest.mock('expo-calendar', () => ({
+  requestCalendarPermissionsAsync: jest.fn(),
+  getDefaultCalendarAsync: async () => ({ id: 'own' }),
+  getCalendarsAsync: async () => [
+    { id: 'holidays', allowsModifications: false },
+    { id: 'own', allowsModifications: true, isPrimary: true },
+  ],
+  getEventsAsync: async () => [...mockEvents].map(([id, event]) => ({ ...event, id })),
+  deleteEventAsync: async (id: string) => mockEvents.delete(id),
+  createEventAsync: async (calendarId: string, event: object) =>
+    mockEvents.set(crypto.randomUUID(), { ...event, calendarId }),
+}));
+
+async function openApp(link: string, granted = true) {
+  jest.mocked(Calendar.requestCalendarPermissionsAsync).mockResolvedValue({ granted } as Calendar.PermissionResponse);
+  mockEvents.clear();
+  const user = aUser();
+  const offering = anOffering({ slots: [aSlot({ startDate: '2057-03-15', endDate: '2057-03-23' })] });
+  const server = createFakeServer({ orders: [anOrder(user, offering, { status: 'paid' })] });
+  server.handle({
+    getOrderPlan: () => ({ itinerary: [{ title: 'Fly to Madinah' }], visaIncluded: true }),
+    getCalendarFile: () => new Blob(['BEGIN:VCALENDAR']),
+  });
+  const saveFile = jest.fn();
+  return { saveFile, ...(await renderApp({ user, server, link, services: { saveFile } })) };
+}
+
+test('the schedule opens offline after a restart, though it was never opened before', async () => {
+  const { server, restart } = await openApp('/settings');
+  await letTimePass(1000);
+  await letTimePass(1000);
+  act(() => server.setOnline(false));
+  await restart('/schedule');
+  expect(await screen.findByText('Fly to Madinah')).toBeOnTheScreen();
+});
+
+test('adding the trip twice leaves it in the calendar once, on the right days, beside the user’s own events', async () => {
+  await openApp('/schedule');
+  mockEvents.set('theirs', { title: 'Dentist' });
+  await press('Add to calendar');
+  await letTimePass(100);
+  await press('Add to calendar');
+  await letTimePass(100);
+
+  const days =
+    Platform.OS === 'ios'
+      ? { startDate: new Date(2057, 2, 15), endDate: new Date(2057, 2, 23) }
+      : { startDate: new Date('2057-03-15T00:00Z'), endDate: new Date('2057-03-24T00:00Z'), timeZone: 'UTC' };
+  expect([...mockEvents.values()]).toMatchObject([
+    { title: 'Dentist' },
+    { title: 'Umrah Syawal, 9 days', calendarId: 'own', allDay: true, ...days },
+    { title: 'Fly to Madinah' },
+  ]);
+});
+
+test('with the calendar denied, the trip is handed over as a file', async () => {
+  const { saveFile } = await openApp('/schedule', false);
+  await press('Add to calendar');
+  expect(await screen.findByText(/may not use your calendar/)).toBeOnTheScreen();
+  expect(saveFile).toHaveBeenCalledWith(expect.anything(), {
+    fileName: 'Trip-schedule.ics',
+    mediaType: 'text/calendar',
+  });
+  expect(mockEvents.size).toBe(0);
+});
