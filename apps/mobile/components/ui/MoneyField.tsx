@@ -5,7 +5,8 @@ import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
-  value: number | null | undefined;
+  /** Text too, since the contract's schemas take either. */
+  value: number | string | null | undefined;
   /** Gets `undefined` for an empty field, and `NaN` for text that is no whole number, which no schema lets through. */
   onChange: (value: number | undefined) => void;
   /** The error for text that is no whole number. */
@@ -21,7 +22,7 @@ export function NumberField({ value, onChange, onBlur, error, unreadable, ...fie
   const { t } = useTranslation('kit');
   const [typed, setTyped] = useState<{ text: string; editing: boolean }>();
   const refused = Number.isNaN(value) && typed?.editing === false;
-  const tidy = typeof value === 'number' && !Number.isNaN(value) ? groupThousands(value) : '';
+  const tidy = typeof value === 'number' && !Number.isNaN(value) ? groupThousands(value) : String(value || '');
   const asTyped = typed && (typed.editing || refused);
   return (
     <TextField
