@@ -1,3 +1,4 @@
+export * from './admin';
 export * from './broadcasts';
 export * from './catalog-filters';
 export * from './client';

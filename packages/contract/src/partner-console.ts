@@ -38,6 +38,7 @@ export const ownOffering = z.object({
   priceIdr: z.number(),
   status: z.enum(offeringStatuses),
   photo: z.string().nullable(),
+  takedownReason: z.string().nullable(),
   /** How many of its slots are still open for sale. */
   openSlots: z.number(),
 });
@@ -61,7 +62,9 @@ export type Departure = z.output<typeof departure>;
 export const departureDetail = departure.extend({
   activeOrders: z.number(),
   /** What can be done for the whole departure now, each with the orders to send to `moveOrders`. */
-  steps: z.array(z.object({ step: z.enum(fulfilmentSteps), orderIds: z.array(z.string()) })),
+  steps: z.array(
+    z.object({ step: z.enum(fulfilmentSteps), orderIds: z.array(z.string()), pilgrimNames: z.array(z.string()) }),
+  ),
 });
 export type DepartureDetail = z.output<typeof departureDetail>;
 

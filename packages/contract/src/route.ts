@@ -16,7 +16,7 @@ export interface Route {
   /** Answers 201 and takes an `Idempotency-Key`. */
   creates?: true;
   status?: 202;
-  /** Its answer holds other people's passport details, so the app never saves it on the device. */
+  /** Its answer holds other people's personal details, so the app never saves it on the device. */
   confidential?: true;
   /** A body that is not plain JSON: a multipart `file`, or text whose signature the handler checks. */
   body?: 'file' | 'signed';

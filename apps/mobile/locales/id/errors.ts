@@ -26,6 +26,10 @@ export const errors: typeof en = {
     roll_call_ended: 'Absen ini sudah ditutup.',
     key_reused: 'Permintaan ini sudah terkirim dengan isian lain. Silakan coba lagi.',
     already_decided: 'Ini sudah ditangani.',
+    offering_taken_down: 'Layanan ini diturunkan tim Sesafar dan belum boleh tayang lagi.',
+    bank_account_changed:
+      'Pembayar sudah mengganti rekeningnya. Pastikan dahulu ke mana dana dikirim sebelum mencatatnya.',
+    reference_used: 'Nomor referensi ini sudah dipakai untuk pencairan dengan jumlah lain.',
     limit_reached: 'Jumlahnya sudah mencapai batas.',
     offering_unavailable: 'Layanan ini tidak lagi dijual untuk tanggal tersebut.',
     quota_full: 'Penuh. Pilih tanggal lain atau kurangi jumlahnya.',

@@ -1,6 +1,8 @@
 import type { Handlers } from '../http/handler';
 import type { Job } from '../jobs/job';
 import { accountsHandlers } from './accounts/routes';
+import { adminJobs } from './admin/jobs';
+import { adminHandlers } from './admin/routes';
 import { articlesHandlers } from './articles/routes';
 import { authJobs } from './auth/jobs';
 import { authHandlers } from './auth/routes';
@@ -38,6 +40,7 @@ import { walletHandlers } from './wallet/routes';
 
 export const handlers: Handlers = {
   ...accountsHandlers,
+  ...adminHandlers,
   ...articlesHandlers,
   ...authHandlers,
   ...broadcastsHandlers,
@@ -67,6 +70,7 @@ export const handlers: Handlers = {
 };
 
 export const jobs: Job[] = [
+  ...adminJobs,
   ...authJobs,
   ...broadcastsJobs,
   ...familyJobs,

@@ -18,3 +18,8 @@ export const sessionRoom = (sessionId: string): string => `session:${sessionId}`
 export function markStale({ realtime }: { realtime: Realtime }, userIds: string[], routes: RouteName[]): void {
   realtime.emit(userIds.map(userRoom), 'stale', { routes });
 }
+
+/** Tells open Admin Consoles that what waits for them has changed. They hear of an order's steps already. */
+export function markQueuesStale({ realtime }: { realtime: Realtime }): void {
+  realtime.emit([ADMINS_ROOM], 'stale', { routes: ['getQueues'] });
+}

@@ -1,4 +1,5 @@
 import { accountsRoutes } from './accounts';
+import { adminRoutes } from './admin';
 import { articlesRoutes } from './articles';
 import { authRoutes } from './auth';
 import { broadcastsRoutes } from './broadcasts';
@@ -30,6 +31,7 @@ import { walletRoutes } from './wallet';
 
 export const routes = {
   ...accountsRoutes,
+  ...adminRoutes,
   ...articlesRoutes,
   ...authRoutes,
   ...broadcastsRoutes,

@@ -53,7 +53,7 @@ export const partnerConsoleRoutes = {
     path: '/partner/offerings/:id',
     summary: "One of the partner's offerings in any status, with every slot",
     input: byId,
-    output: offering,
+    output: offering.extend({ takedownReason: z.string().nullish() }),
   },
   getOwnPhoto: {
     ...read,

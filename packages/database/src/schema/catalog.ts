@@ -64,8 +64,18 @@ export const offerings = pgTable(
     createdAt: moment().notNull(),
     /** When it was first published. Until then only its partner sees it. */
     publishedAt: moment(),
+    /** Why an admin took it down. It cannot be published until an admin clears this. */
+    takedownReason: text(),
+    /** A price under the reference price that an admin has looked into. */
+    acceptedPriceIdr: idr(),
   },
-  (t) => [index('offerings_by_partner').on(t.partnerId, t.id)],
+  (t) => [
+    index('offerings_by_partner').on(t.partnerId, t.id),
+    index('offerings_taken_down')
+      .on(t.id)
+      .where(sql`takedown_reason is not null`),
+    check('taken_down_stays_down', sql`takedown_reason is null or status = 'archived'`),
+  ],
 );
 
 export const slots = pgTable(

@@ -25,11 +25,19 @@ export const documents = pgTable(
     issuedDate: date(),
     state: text({ enum: documentStates }).notNull().default('uploaded'),
     rejectReason: text(),
+    /** The traveller's next departure, which is its place in the verification queue. */
+    departsOn: date(),
     createdAt: moment().notNull(),
   },
   (t) => [
     index('documents_by_user').on(t.userId, t.id),
     index('documents_by_traveller').on(t.travellerId),
+    index('documents_by_departure')
+      .on(sql`coalesce(departs_on, 'infinity')`, t.id)
+      .where(sql`state = 'uploaded'`),
+    index('documents_by_wait')
+      .on(t.createdAt)
+      .where(sql`state = 'uploaded'`),
     uniqueIndex('one_document_a_type')
       .on(t.travellerId, t.type)
       .where(sql`type <> 'other'`),

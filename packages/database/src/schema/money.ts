@@ -64,6 +64,12 @@ export const refunds = pgTable(
     index('refunds_owed')
       .on(t.state, t.retryAt)
       .where(sql`state <> 'sent'`),
+    index('refunds_by_hand')
+      .on(t.state, t.id)
+      .where(sql`state in ('needs_account', 'to_transfer')`),
+    index('stray_refunds')
+      .on(t.id)
+      .where(sql`reason <> 'order_ended'`),
     check('refund_is_positive', sql`amount_idr > 0`),
   ],
 );

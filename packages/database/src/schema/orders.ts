@@ -70,6 +70,13 @@ export const orders = pgTable(
     index('orders_to_finish')
       .on(t.partnerId, t.endDate, t.slotId)
       .where(sql`status in ('confirmed', 'in_progress')`),
+    // Checkout writes to neither of these two.
+    index('orders_by_status')
+      .on(t.status, t.id)
+      .where(sql`status not in ('awaiting_payment', 'paid')`),
+    index('orders_by_end')
+      .on(t.endDate, t.id)
+      .where(sql`status in ('confirmed', 'in_progress')`),
     index('orders_by_reminder')
       .on(t.remindAt)
       .where(sql`remind_at is not null`),
@@ -123,8 +130,23 @@ export const cancelRequests = pgTable(
   },
   (t) => [
     index('cancel_requests_by_order').on(t.orderId, t.id),
+    index('open_cancel_requests')
+      .on(t.id)
+      .where(sql`state = 'open'`),
     uniqueIndex('one_open_cancel_request')
       .on(t.orderId)
       .where(sql`state = 'open'`),
   ],
+);
+
+/** A document that has failed an order since its checkout, so that admins find such orders without testing them all. */
+export const documentFlags = pgTable(
+  'document_flags',
+  {
+    orderId: orderRef().notNull(),
+    travellerId: uuid().notNull(),
+    type: text({ enum: documentTypes }).notNull(),
+    since: moment().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.orderId, t.travellerId, t.type] })],
 );

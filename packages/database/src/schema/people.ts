@@ -1,7 +1,11 @@
-import { relations, sql } from 'drizzle-orm';
+import { relations, sql, type Column, type SQL } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { genders, languages, linkStates, roles, userStatuses } from '@sesafar/rules';
 import { moment, primaryId } from '../columns';
+
+/** What an admin finds an account by. */
+export const findableText = ({ name, email, phone }: Record<'name' | 'email' | 'phone', Column>): SQL =>
+  sql`(${name} || ' ' || coalesce(${email}, '') || ' ' || coalesce(${phone}, ''))`;
 
 export const users = pgTable(
   'users',
@@ -15,11 +19,25 @@ export const users = pgTable(
     email: text().unique(),
     language: text({ enum: languages }).notNull().default('id'),
     walletEnabled: boolean().notNull().default(false),
+    /** When an admin switched it off, for as long as it stays off. */
+    walletDisabledAt: moment(),
     createdAt: moment().notNull(),
     /** A deleted account keeps its row, without a name, for the money records that point to it. */
     deletedAt: moment(),
   },
-  (t) => [index('users_by_role').on(t.role, t.id)],
+  (t) => [
+    index('users_by_role').on(t.role, t.id),
+    index('users_by_text').using('gin', sql`${findableText(t)} gin_trgm_ops`),
+    index('suspended_users')
+      .on(t.id)
+      .where(sql`status = 'suspended'`),
+    index('enabled_wallets')
+      .on(t.id)
+      .where(sql`wallet_enabled`),
+    index('disabled_wallets')
+      .on(t.id)
+      .where(sql`wallet_disabled_at is not null`),
+  ],
 );
 
 export const userRef = () => uuid().references(() => users.id);

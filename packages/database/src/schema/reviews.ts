@@ -25,6 +25,12 @@ export const reviews = pgTable(
   (t) => [
     index('reviews_by_offering').on(t.offeringId, t.id),
     index('reviews_by_partner').on(t.partnerId, t.id),
+    index('low_reviews')
+      .on(t.id)
+      .where(sql`stars <= 2`),
+    index('hidden_reviews')
+      .on(t.id)
+      .where(sql`hidden`),
     check('one_to_five_stars', sql`stars between 1 and 5`),
   ],
 );

@@ -41,7 +41,8 @@ export async function updateUser(
 ): Promise<Answer<'updateUser'>> {
   const user = await services.transact(async (tx) => {
     if (status) await setSuspended(tx, id, status === 'suspended', note);
-    if (walletEnabled !== undefined) await changeUser(tx, id, { walletEnabled });
+    if (walletEnabled !== undefined)
+      await changeUser(tx, id, { walletEnabled, walletDisabledAt: walletEnabled ? null : tx.now });
     return readUser(tx, id);
   });
   if (status === 'suspended' && user.role === 'partner') await endSuspendedPartnersOrders(services);

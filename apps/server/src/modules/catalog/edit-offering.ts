@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Parsed } from '@sesafar/contract';
+import { Refusal, type Parsed } from '@sesafar/contract';
 import { offerings, onlyRow, partners } from '@sesafar/database';
 import { categoryUnits } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
@@ -70,7 +70,8 @@ export function publishOffering(
   { id }: Parsed<'publishOffering'>,
 ): Promise<OfferingView> {
   return transact(async (tx) => {
-    const { publishedAt } = await lockOwnOffering(tx, partner, id);
+    const { publishedAt, takedownReason } = await lockOwnOffering(tx, partner, id);
+    if (takedownReason) throw new Refusal('offering_taken_down', { reason: takedownReason });
     return changeOffering(tx, id, { status: 'published', publishedAt: publishedAt ?? tx.now });
   });
 }

@@ -5,7 +5,7 @@ import { offerings, operatorSettings, type Database } from '@sesafar/database';
 // What the Ministry of Religious Affairs reckons that a proper umrah package costs at the least.
 const DEFAULT_REFERENCE_PRICE_IDR = 23_000_000;
 
-const referencePriceIdr = sql`coalesce((select reference_price_idr from ${operatorSettings}), ${DEFAULT_REFERENCE_PRICE_IDR})`;
+export const referencePriceIdr = sql`coalesce((select reference_price_idr from ${operatorSettings}), ${DEFAULT_REFERENCE_PRICE_IDR})`;
 
 export const belowReferenceIdr = sql`
   case when ${offerings.category} = 'package' and ${offerings.priceIdr} < ${referencePriceIdr} then ${referencePriceIdr} end

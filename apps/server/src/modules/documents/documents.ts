@@ -4,7 +4,7 @@ import { documents, onlyRow } from '@sesafar/database';
 import { MAX_OTHER_DOCUMENTS, type DocumentType } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { readIdCursor, toPage } from '../../http/paging';
-import { markStale } from '../../realtime/rooms';
+import { markQueuesStale, markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { attachFile, discardFiles } from '../files/attach-file';
@@ -40,6 +40,7 @@ export async function listDocuments(
 
 export function markDocumentsStale(tx: Transaction, userId: string): void {
   markStale(tx, [userId], ['listDocuments', 'prepareCheckout']);
+  markQueuesStale(tx);
 }
 
 /** Locks the document's traveller. Gives nothing if that version is gone, also when it went while waiting for the lock. */

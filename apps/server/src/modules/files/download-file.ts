@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
 import type { Parsed, PictureSize } from '@sesafar/contract';
-import { files } from '@sesafar/database';
+import { documents, files } from '@sesafar/database';
 import type { Download, Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
@@ -28,7 +28,11 @@ export async function getFile(services: Services, viewer: Viewer, { key }: Parse
   const { ownerId } = await findFile(services, key);
   if (ownerId !== viewer.id) {
     permit(viewer.role === 'admin');
-    await recordAudit(services, viewer, { action: 'getFile', subjectId: key });
+    const [details] = await services.db
+      .select({ documentType: documents.type })
+      .from(documents)
+      .where(eq(documents.fileKey, key));
+    await recordAudit(services, viewer, { action: 'getFile', subjectId: key, aboutId: ownerId, details });
   }
   return downloadFile(services, key);
 }

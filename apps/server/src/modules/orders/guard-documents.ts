@@ -1,6 +1,6 @@
 import { and, arrayContains, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
-import { documents, orders, orderTravellers } from '@sesafar/database';
+import { documentFlags, documents, orders, orderTravellers } from '@sesafar/database';
 import { documentFaults, passportLasts, passportNeededUntil, tabStatuses, type DocumentType } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
@@ -35,9 +35,17 @@ function neededBy({ id: orderId, code, title }: OrderRow, validUntil?: string): 
 /** Shows a change of document on the orders that need it, and flags those that it now fails. Nothing is cancelled. */
 async function revisitOrders(tx: Transaction, traveller: TravellerRow, type: DocumentType): Promise<void> {
   const held = await tx.select().from(documents).where(eq(documents.travellerId, traveller.id));
+  const ofThisDocument = and(eq(documentFlags.travellerId, traveller.id), eq(documentFlags.type, type));
   for (const order of await ordersNeeding(tx, traveller, type)) {
     const { partner } = await markOrderStale(tx, order);
-    if (documentFaults(held, { requiredDocs: [type], endDate: order.endDate }).length === 0) continue;
+    if (documentFaults(held, { requiredDocs: [type], endDate: order.endDate }).length === 0) {
+      await tx.delete(documentFlags).where(and(eq(documentFlags.orderId, order.id), ofThisDocument));
+      continue;
+    }
+    await tx
+      .insert(documentFlags)
+      .values({ orderId: order.id, travellerId: traveller.id, type, since: tx.now })
+      .onConflictDoNothing();
     await notify(tx, {
       userIds: [order.userId, ...partner],
       target: orderPage(order),

@@ -1,23 +1,23 @@
-import { and, desc, eq, ilike, inArray, like, sql, type SQL } from 'drizzle-orm';
-import { orders, orderTravellers, travellers, type Database } from '@sesafar/database';
+import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
+import { containing, hasWords, orders, orderTravellers, travellers, type Database } from '@sesafar/database';
 import { parseOrderCode, tabStatuses } from '@sesafar/rules';
 
-const containing = (text: string): string => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+interface Within {
+  where: SQL | undefined;
+  limit: number;
+}
 
 /** No name holds a digit or starts like a code. */
-const PART_OF_CODE = /\d|^sf\b/i;
+export const looksLikeCode = (typed: string): boolean => /\d|^sf\b/i.test(typed);
 
 function waysToMatch(db: Database, typed: string): (SQL | undefined)[] {
   const code = parseOrderCode(typed);
-  if (PART_OF_CODE.test(typed)) {
+  if (looksLikeCode(typed)) {
     const part = containing(typed.toUpperCase().replace(/[\s-]/g, ''));
     return [code ? eq(orders.code, code) : like(sql`replace(${orders.code}, '-', '')`, part)];
   }
   // A pilgrim's own traveller has their id and their name.
-  const named = db
-    .select({ id: travellers.id })
-    .from(travellers)
-    .where(and(...typed.split(/\s+/).map((word) => ilike(travellers.name, containing(word)))));
+  const named = db.select({ id: travellers.id }).from(travellers).where(hasWords(travellers.name, typed));
   const carrying = db
     .select({ id: orderTravellers.orderId })
     .from(orderTravellers)
@@ -31,14 +31,19 @@ function waysToMatch(db: Database, typed: string): (SQL | undefined)[] {
 }
 
 /** The newest orders with this code or part of one, or with these words in the name of their pilgrim or a traveller. */
-export async function searchOrders(
+export function searchOrders(db: Database, typed: string, within: Within): Promise<{ id: string }[]> {
+  return newestMatches(db, waysToMatch(db, typed), within);
+}
+
+/** The newest orders that match in any of these ways. */
+export async function newestMatches(
   db: Database,
-  typed: string,
-  { where, limit }: { where: SQL | undefined; limit: number },
+  ways: (SQL | undefined)[],
+  { where, limit }: Within,
 ): Promise<{ id: string }[]> {
   const ids = new Set<string>();
   // Asked one by one, because under an `or` none of them could use its index.
-  for (const match of waysToMatch(db, typed)) {
+  for (const match of ways) {
     const rows = await db
       .select({ id: orders.id })
       .from(orders)

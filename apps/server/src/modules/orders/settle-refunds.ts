@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
 import { refunds } from '@sesafar/database';
@@ -44,12 +45,14 @@ export async function sendDueRefunds(services: Services): Promise<void> {
 export function recordRefundTransfer(
   { transact }: Services,
   _admin: Viewer,
-  { id, transferRef }: Parsed<'recordRefundTransfer'>,
+  { id, transferRef, seenAccount }: Parsed<'recordRefundTransfer'>,
 ): Promise<RefundRow> {
   return transact(async (tx) => {
     const owed = await lockOwed(tx, id);
     if (owed.refund.transferRef === transferRef) return owed.refund;
     if (owed.refund.state !== 'to_transfer') throw new Refusal('already_decided');
+    if (seenAccount && !isDeepStrictEqual(seenAccount, owed.refund.bankAccount))
+      throw new Refusal('bank_account_changed');
     return markSent(tx, owed, transferRef);
   });
 }

@@ -29,6 +29,7 @@ export async function listOwnOfferings(
       unit,
       priceIdr,
       status: offerings.status,
+      takedownReason: offerings.takedownReason,
       photo: sql<string | null>`${offerings.photos}[1]`,
       openSlots: db.$count(
         slots,

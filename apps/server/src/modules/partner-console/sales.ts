@@ -25,14 +25,16 @@ function entriesOf(partner: Viewer, first: string, last: string): SQL | undefine
   return and(eq(partnerId, partnerIdOf(partner)), gte(at, startOf(first)), lt(at, startOf(monthsLater(last, 1))));
 }
 
+export const salesSums = {
+  orders: sql`count(*) filter (where amount_idr > 0)`.mapWith(Number),
+  paidIdr: sql`coalesce(sum(amount_idr) filter (where amount_idr > 0), 0)`.mapWith(Number),
+  refundedIdr: sql`coalesce(-sum(amount_idr) filter (where amount_idr < 0), 0)`.mapWith(Number),
+};
+
 export async function sumMonth(db: Database, partner: Viewer, month: string): Promise<SalesMonth> {
   const sums = onlyRow(
     await db
-      .select({
-        orders: sql`count(*) filter (where amount_idr > 0)`.mapWith(Number),
-        paidIdr: sql`coalesce(sum(amount_idr) filter (where amount_idr > 0), 0)`.mapWith(Number),
-        refundedIdr: sql`coalesce(-sum(amount_idr) filter (where amount_idr < 0), 0)`.mapWith(Number),
-      })
+      .select(salesSums)
       .from(salesEntries)
       .where(entriesOf(partner, month, month)),
   );

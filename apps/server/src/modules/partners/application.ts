@@ -3,7 +3,7 @@ import { Refusal, type Parsed, type PartnerApplication } from '@sesafar/contract
 import { onlyRow, partners } from '@sesafar/database';
 import type { Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
-import { markStale } from '../../realtime/rooms';
+import { markQueuesStale, markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { refuseIfInUse } from '../accounts/refuse-if-in-use';
@@ -27,6 +27,7 @@ export function applyAsPartner(
     await changeUser(tx, user.id, { role: 'partner', status: 'pending' });
     // Someone who was refused, or withdrew, applies again on the same row.
     const pending = { ...application, userId: user.id, state: 'pending' as const, note: '', appliedAt: tx.now };
+    markQueuesStale(tx);
     markStale(tx, [user.id], ['getPartnerApplication']);
     return onlyRow(
       await tx
@@ -100,6 +101,7 @@ async function endApplication(
     });
   }
   markStale(tx, [user.id], ['getPartnerApplication']);
+  markQueuesStale(tx);
   return onlyRow(await tx.update(partners).set({ state, note }).where(eq(partners.id, id)).returning());
 }
 

@@ -5,7 +5,7 @@ import { later, MINUTE_MS, type RefundReason } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { readIdCursor, toPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
-import { markStale } from '../../realtime/rooms';
+import { markQueuesStale, markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { notify } from '../notifications/notify';
@@ -64,6 +64,7 @@ export function tellPayer(
 
 export async function refundStrayMoney(tx: Transaction, payment: PaymentRow, reason: RefundReason): Promise<void> {
   await tellPayer(tx, await addRefund(tx, payment, { amountIdr: payment.receivedIdr, reason }), 'strayOwed');
+  markQueuesStale(tx);
 }
 
 export async function lockRefund(tx: Transaction, id: string): Promise<RefundRow> {
@@ -76,6 +77,7 @@ export async function changeRefund(
   changes: Partial<RefundRow>,
 ): Promise<RefundRow> {
   markStale(tx, [refund.payerId], ['listRefunds', 'getOrder']);
+  markQueuesStale(tx);
   return onlyRow(await tx.update(refunds).set(changes).where(eq(refunds.id, refund.id)).returning());
 }
 

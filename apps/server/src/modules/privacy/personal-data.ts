@@ -25,13 +25,13 @@ const ofTheirOrders = (orderId: PgColumn): Rows => under(orderId, db.orders.user
  */
 export const personalData: Holding[] = [
   holding(db.auditEntries, {
-    rows: ({ id }) => sql`subject_id in (
+    rows: ({ id }) => sql`about_id = ${id} or subject_id = any(array(
       select ${id}::text
       union select key::text from files where owner_id = ${id}
       union select id::text from documents where user_id = ${id}
-      union select id::text from orders where user_id = ${id})`,
+      union select id::text from orders where user_id = ${id}))`,
     withheld: [db.auditEntries.actorId, db.auditEntries.note],
-    erase: { note: '' },
+    erase: { note: '', details: {} },
   }),
   holding(db.notifications, { rows: ownedBy(db.notifications.userId), erase: 'delete' }),
   holding(db.notifications, { rows: noticesNaming, withheld: 'all', erase: 'delete' }),
@@ -65,6 +65,7 @@ export const personalData: Holding[] = [
     withheld: [db.timelineEntries.byUserId],
     erase: { note: '' },
   }),
+  holding(db.documentFlags, { rows: ofTheirOrders(db.documentFlags.orderId), erase: 'delete' }),
   holding(db.cancelRequests, { rows: ofTheirOrders(db.cancelRequests.orderId), erase: { reason: '', answer: '' } }),
   holding(db.orderFiles, { rows: ofTheirOrders(db.orderFiles.orderId), erase: 'delete', file: db.orderFiles.key }),
 

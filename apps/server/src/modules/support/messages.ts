@@ -111,6 +111,6 @@ export async function getChatAttachment(
       .where(and(eq(chatMessages.attachmentKey, key), eq(chatMessages.threadId, id))),
   );
   if (speaksForTeam(viewer, thread) && !fromTeam)
-    await recordAudit(services, viewer, { action: 'getChatAttachment', subjectId: key });
+    await recordAudit(services, viewer, { action: 'getChatAttachment', subjectId: key, aboutId: thread.userId });
   return downloadFile(services, key);
 }

@@ -67,9 +67,16 @@ export async function getOrderFile(
   viewer: Viewer,
   request: Parsed<'getOrderFile'>,
 ): Promise<Download> {
-  permit(seesOrderFiles(await readVoucherOrder(services, viewer, request.id)));
+  const order = await readVoucherOrder(services, viewer, request.id);
+  permit(seesOrderFiles(order));
   const { key, title } = found(await services.db.select().from(orderFiles).where(isOrderFile(request)));
-  if (viewer.role === 'admin') await recordAudit(services, viewer, { action: 'getOrderFile', subjectId: key });
+  if (viewer.role === 'admin')
+    await recordAudit(services, viewer, {
+      action: 'getOrderFile',
+      subjectId: key,
+      aboutId: order.userId,
+      details: { label: order.code },
+    });
   const download = await downloadFile(services, key);
   return { ...download, fileName: fileNameOf(title, download.mediaType) };
 }

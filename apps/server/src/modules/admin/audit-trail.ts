@@ -1,0 +1,26 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Parsed } from '@sesafar/contract';
+import { auditEntries, users } from '@sesafar/database';
+import type { Answer, Viewer } from '../../http/handler';
+import type { Services } from '../../services';
+import { contactOf, pageById } from './lists';
+
+const concerned = alias(users, 'concerned');
+
+export function listAuditEntries(
+  { db }: Services,
+  _admin: Viewer,
+  { actorId, aboutId, ...page }: Parsed<'listAuditEntries'>,
+): Promise<Answer<'listAuditEntries'>> {
+  const entries = db
+    .select({ ...getTableColumns(auditEntries), actor: contactOf(users), about: contactOf(concerned) })
+    .from(auditEntries)
+    .innerJoin(users, eq(users.id, auditEntries.actorId))
+    .leftJoin(concerned, eq(concerned.id, auditEntries.aboutId));
+  const where = and(
+    actorId ? eq(auditEntries.actorId, actorId) : undefined,
+    aboutId ? eq(auditEntries.aboutId, aboutId) : undefined,
+  );
+  return pageById(entries, { id: auditEntries.id, where }, page);
+}

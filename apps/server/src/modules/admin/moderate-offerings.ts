@@ -1,0 +1,95 @@
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { OfferingView, Parsed } from '@sesafar/contract';
+import { hasWords, listings, offerings, partners, type Database } from '@sesafar/database';
+import type { Answer, Viewer } from '../../http/handler';
+import { found } from '../../http/records';
+import { markStale } from '../../realtime/rooms';
+import type { Services } from '../../services';
+import { changeOffering } from '../catalog/edit-offering';
+import { lockOffering } from '../catalog/lock-offering';
+import { belowReferenceIdr, referencePriceIdr } from '../catalog/operator-settings';
+import { notify } from '../notifications/notify';
+import { pageById } from './lists';
+
+type Moderated = Answer<'getModeratedOffering'> & { userId: string };
+
+export const isFlagged = sql<boolean>`(
+  offerings.id in (select offering_id from ${listings} where category = 'package' and price_idr < ${referencePriceIdr})
+  and coalesce(offerings.price_idr < offerings.accepted_price_idr, true))`;
+
+const views: Record<OfferingView, SQL> = {
+  flagged: isFlagged,
+  published: eq(offerings.status, 'published'),
+  taken_down: isNotNull(offerings.takedownReason),
+};
+
+function selectOfferings(db: Database) {
+  const { id, partnerId, category, title, description, priceIdr, unit, status, photos, takedownReason } = offerings;
+  return db
+    .select({
+      id,
+      partnerId,
+      category,
+      title,
+      description,
+      priceIdr,
+      unit,
+      status,
+      photos,
+      takedownReason,
+      belowReferenceIdr,
+      flagged: isFlagged,
+      partnerName: partners.companyName,
+      userId: partners.userId,
+    })
+    .from(offerings)
+    .innerJoin(partners, eq(partners.id, offerings.partnerId));
+}
+
+export function listModeratedOfferings(
+  { db }: Services,
+  _admin: Viewer,
+  { view, partnerId, q, ...page }: Parsed<'listModeratedOfferings'>,
+): Promise<Answer<'listModeratedOfferings'>> {
+  const where = and(
+    views[view],
+    partnerId ? eq(offerings.partnerId, partnerId) : undefined,
+    q ? hasWords(offerings.title, q) : undefined,
+  );
+  return pageById(selectOfferings(db), { id: offerings.id, where }, page);
+}
+
+/** A draft is its partner's own business. */
+export async function readModeratedOffering(db: Database, id: string): Promise<Moderated> {
+  return found(await selectOfferings(db).where(and(eq(offerings.id, id), isNotNull(offerings.publishedAt))));
+}
+
+/** Without a reason the offering is allowed again, and stays archived until its partner publishes it. */
+export function setTakedown({ transact }: Services, id: string, reason: string | null): Promise<Moderated> {
+  return transact(async (tx) => {
+    await lockOffering(tx, id);
+    const before = await readModeratedOffering(tx, id);
+    if (Boolean(before.takedownReason) === Boolean(reason)) return before;
+
+    await changeOffering(tx, id, { status: 'archived', takedownReason: reason });
+    await notify(tx, {
+      userIds: [before.userId],
+      target: `/partner/offerings?id=${id}`,
+      urgent: true,
+      text: ({ admin }) => (reason ? admin.takenDown(before.title, reason) : admin.allowed(before.title)),
+    });
+    markStale(tx, [before.userId], ['listOwnOfferings', 'getOwnOffering', 'getPartnerOverview']);
+    return readModeratedOffering(tx, id);
+  });
+}
+
+export function acceptOfferingPrice(
+  { transact }: Services,
+  _admin: Viewer,
+  { id, priceIdr }: Parsed<'acceptOfferingPrice'>,
+): Promise<Moderated> {
+  return transact(async (tx) => {
+    await tx.update(offerings).set({ acceptedPriceIdr: priceIdr }).where(eq(offerings.id, id));
+    return readModeratedOffering(tx, id);
+  });
+}

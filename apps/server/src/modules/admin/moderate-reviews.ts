@@ -1,0 +1,34 @@
+import { and, eq, getTableColumns, lte } from 'drizzle-orm';
+import type { Parsed } from '@sesafar/contract';
+import { offerings, reviews, users, type Database } from '@sesafar/database';
+import type { Answer, Viewer } from '../../http/handler';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+import { setReviewHidden } from '../catalog/reviews';
+import { pageById } from './lists';
+
+const views = { low: lte(reviews.stars, 2), hidden: eq(reviews.hidden, true) };
+
+function selectReviews(db: Database) {
+  return db
+    .select({ ...getTableColumns(reviews), offeringTitle: offerings.title, authorName: users.name })
+    .from(reviews)
+    .innerJoin(offerings, eq(offerings.id, reviews.offeringId))
+    .innerJoin(users, eq(users.id, reviews.userId));
+}
+
+export function listModeratedReviews(
+  { db }: Services,
+  _admin: Viewer,
+  { view, partnerId, ...page }: Parsed<'listModeratedReviews'>,
+): Promise<Answer<'listModeratedReviews'>> {
+  const where = and(view && views[view], partnerId ? eq(reviews.partnerId, partnerId) : undefined);
+  return pageById(selectReviews(db), { id: reviews.id, where }, page);
+}
+
+export function moderateReview({ transact }: Services, id: string, hidden: boolean): Promise<Answer<'hideReview'>> {
+  return transact(async (tx) => {
+    await setReviewHidden(tx, id, hidden);
+    return found(await selectReviews(tx).where(eq(reviews.id, id)));
+  });
+}

@@ -1,0 +1,30 @@
+import { eq, getTableColumns, ne } from 'drizzle-orm';
+import type { Parsed } from '@sesafar/contract';
+import { orders, refunds, users, type Database } from '@sesafar/database';
+import type { Answer, Viewer } from '../../http/handler';
+import { found } from '../../http/records';
+import type { Services } from '../../services';
+import { contactOf, pageById } from './lists';
+
+export const isStray = ne(refunds.reason, 'order_ended');
+
+function selectRefunds(db: Database) {
+  return db
+    .select({ ...getTableColumns(refunds), payer: contactOf(users), orderCode: orders.code })
+    .from(refunds)
+    .innerJoin(users, eq(users.id, refunds.payerId))
+    .leftJoin(orders, eq(orders.id, refunds.orderId));
+}
+
+export function listOwedRefunds(
+  { db }: Services,
+  _admin: Viewer,
+  { view, ...page }: Parsed<'listOwedRefunds'>,
+): Promise<Answer<'listOwedRefunds'>> {
+  const which = view === 'stray' ? { where: isStray } : { where: eq(refunds.state, view), oldestFirst: true };
+  return pageById(selectRefunds(db), { id: refunds.id, ...which }, page);
+}
+
+export async function readOwedRefund(db: Database, id: string): Promise<Answer<'getOwedRefund'>> {
+  return found(await selectRefunds(db).where(eq(refunds.id, id)));
+}

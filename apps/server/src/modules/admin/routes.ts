@@ -1,0 +1,40 @@
+import type { Handlers } from '../../http/handler';
+import { readWalletHistory } from '../wallet/history';
+import { listAccounts, readAccount } from './accounts';
+import { listAuditEntries } from './audit-trail';
+import { listQueuedDocuments } from './document-queue';
+import { exportOrders } from './export-orders';
+import { findOrders } from './find-orders';
+import { acceptOfferingPrice, listModeratedOfferings, readModeratedOffering, setTakedown } from './moderate-offerings';
+import { listModeratedReviews, moderateReview } from './moderate-reviews';
+import { listOwedRefunds, readOwedRefund } from './owed-refunds';
+import { listPartners, previewSuspension, readPartnerRecord } from './partner-records';
+import { payOutWallet } from './pay-out';
+import { getQueues } from './queues';
+import { getSalesTrend } from './sales-trend';
+
+export const adminHandlers = {
+  getQueues,
+  getSalesTrend,
+  listQueuedDocuments,
+  findOrders,
+  exportOrders,
+  listOwedRefunds,
+  getOwedRefund: ({ db }, _admin, { id }) => readOwedRefund(db, id),
+  listPartners,
+  getPartnerRecord: ({ db }, _admin, { id }) => readPartnerRecord(db, id),
+  previewSuspension: ({ db }, _admin, { id }) => previewSuspension(db, id),
+  listModeratedOfferings,
+  getModeratedOffering: ({ db }, _admin, { id }) => readModeratedOffering(db, id),
+  takeDownOffering: (services, _admin, { id, note }) => setTakedown(services, id, note),
+  allowOffering: (services, _admin, { id }) => setTakedown(services, id, null),
+  acceptOfferingPrice,
+  listModeratedReviews,
+  hideReview: (services, _admin, { id }) => moderateReview(services, id, true),
+  restoreReview: (services, _admin, { id }) => moderateReview(services, id, false),
+  listAccounts,
+  getAccount: ({ db }, _admin, { id }) => readAccount(db, id),
+  listAccountWalletTx: ({ db }, _admin, { id, ...page }) => readWalletHistory(db, id, page),
+  payOutWallet,
+  listAuditEntries,
+} satisfies Partial<Handlers>;

@@ -1,0 +1,215 @@
+import { z } from 'zod';
+import { MAX_PRICE_IDR, partnerStates } from '@sesafar/rules';
+import {
+  account,
+  accountViews,
+  auditEntry,
+  moderatedOffering,
+  moderatedReview,
+  offeringViews,
+  orderExport,
+  orderFilters,
+  orderViews,
+  owedRefund,
+  partnerRecord,
+  payout,
+  queuedDocument,
+  queues,
+  refundViews,
+  reviewViews,
+  searchWords,
+  suspensionEffects,
+  walletViews,
+} from '../admin';
+import { byId, id, pageOf, pageQuery, rupiah, text } from '../fields';
+import { walletTx } from '../money';
+import { order } from '../orders';
+import { download, type RouteTable } from '../route';
+
+const read = { method: 'GET', access: 'admin' } as const;
+const readPersonal = { ...read, confidential: true } as const;
+const change = { method: 'POST', access: 'admin' } as const;
+const withReason = byId.extend({ note: text(1000) });
+
+export const adminRoutes = {
+  getQueues: {
+    ...read,
+    path: '/admin/queues',
+    summary: 'How much waits in each queue, and since when',
+    output: queues,
+  },
+  getSalesTrend: {
+    ...read,
+    path: '/admin/sales',
+    summary: 'Orders paid and money moved in the last 7 days or 8 weeks, in Jakarta',
+    input: z.object({ by: z.enum(['day', 'week']).default('day') }),
+    output: z.object({
+      periods: z.array(
+        z.object({
+          from: z.string(),
+          to: z.string(),
+          orders: z.number(),
+          paidIdr: z.number(),
+          refundedIdr: z.number(),
+        }),
+      ),
+    }),
+  },
+  listQueuedDocuments: {
+    ...readPersonal,
+    path: '/admin/documents',
+    summary: 'Documents that await checking, nearest departure first',
+    input: pageQuery,
+    output: pageOf(queuedDocument),
+  },
+
+  findOrders: {
+    ...readPersonal,
+    path: '/admin/orders',
+    summary: 'The orders that pass the filters, newest first. A `view` takes the place of the filters',
+    input: pageQuery.extend({ ...orderFilters.shape, view: z.enum(orderViews).optional() }),
+    output: pageOf(order),
+  },
+  exportOrders: {
+    ...readPersonal,
+    path: '/admin/orders/export',
+    summary: 'The orders that pass the filters, as an .xlsx file',
+    input: orderExport,
+    output: download,
+  },
+  listOwedRefunds: {
+    ...readPersonal,
+    path: '/admin/refunds',
+    summary: 'Refunds that the gateway refused, oldest first, or those of stray payments, newest first',
+    input: pageQuery.extend({ view: z.enum(refundViews).default('to_transfer') }),
+    output: pageOf(owedRefund),
+  },
+  getOwedRefund: {
+    ...readPersonal,
+    path: '/admin/refunds/:id',
+    summary: 'A refund with its payer',
+    input: byId,
+    output: owedRefund,
+  },
+
+  listPartners: {
+    ...readPersonal,
+    path: '/admin/partners',
+    summary: 'Partners and applicants, newest first. Pending ones come oldest first',
+    input: pageQuery.extend({ state: z.enum(partnerStates).optional(), q: searchWords }),
+    output: pageOf(partnerRecord),
+  },
+  getPartnerRecord: {
+    ...readPersonal,
+    path: '/admin/partners/:id',
+    summary: 'A partner with their account',
+    input: byId,
+    output: partnerRecord,
+  },
+  previewSuspension: {
+    ...readPersonal,
+    path: '/admin/partners/:id/suspension',
+    summary: 'The orders that suspending a partner would touch',
+    input: byId,
+    output: suspensionEffects,
+  },
+
+  listModeratedOfferings: {
+    ...read,
+    path: '/admin/offerings',
+    summary: 'Offerings to moderate, newest first',
+    input: pageQuery.extend({
+      view: z.enum(offeringViews).default('published'),
+      partnerId: id.optional(),
+      q: searchWords,
+    }),
+    output: pageOf(moderatedOffering),
+  },
+  getModeratedOffering: {
+    ...read,
+    path: '/admin/offerings/:id',
+    summary: 'Where an offering stands with the admins',
+    input: byId,
+    output: moderatedOffering,
+  },
+  takeDownOffering: {
+    ...change,
+    path: '/admin/offerings/:id/take-down',
+    summary: 'Archives an offering and tells its partner why. They cannot publish it until it is allowed',
+    input: withReason,
+    output: moderatedOffering,
+  },
+  allowOffering: {
+    ...change,
+    path: '/admin/offerings/:id/allow',
+    summary: 'Lets its partner publish an offering that was taken down',
+    input: byId,
+    output: moderatedOffering,
+  },
+  acceptOfferingPrice: {
+    ...change,
+    path: '/admin/offerings/:id/accept-price',
+    summary: 'Clears the flag until the price drops below this one. Pilgrims still see the caution',
+    input: byId.extend({ priceIdr: rupiah(1, MAX_PRICE_IDR) }),
+    output: moderatedOffering,
+  },
+  listModeratedReviews: {
+    ...readPersonal,
+    path: '/admin/reviews',
+    summary: 'Reviews with their authors in full, newest first. `low` is one or two stars',
+    input: pageQuery.extend({ view: z.enum(reviewViews).optional(), partnerId: id.optional() }),
+    output: pageOf(moderatedReview),
+  },
+  hideReview: {
+    ...change,
+    path: '/admin/reviews/:id/hide',
+    summary: 'Takes a review out of the lists and the rating',
+    input: withReason,
+    output: moderatedReview,
+  },
+  restoreReview: {
+    ...change,
+    path: '/admin/reviews/:id/restore',
+    summary: 'Shows a hidden review again',
+    input: byId,
+    output: moderatedReview,
+  },
+
+  listAccounts: {
+    ...readPersonal,
+    path: '/admin/users',
+    summary: 'Accounts, newest first. `q` is a name, a phone or an e-mail address, or part of one',
+    input: pageQuery.extend({ view: z.enum([...accountViews, ...walletViews]).optional(), q: searchWords }),
+    output: pageOf(account),
+  },
+  getAccount: {
+    ...readPersonal,
+    path: '/admin/users/:id',
+    summary: "An account with its wallet's balance",
+    input: byId,
+    output: account,
+  },
+  listAccountWalletTx: {
+    ...readPersonal,
+    path: '/admin/users/:id/wallet/tx',
+    summary: "An account's wallet transactions, newest first, whether or not it is enabled",
+    input: pageQuery.extend({ id }),
+    output: pageOf(walletTx),
+  },
+  payOutWallet: {
+    ...change,
+    path: '/admin/users/:id/payouts',
+    summary: "Takes a bank transfer off a wallet's balance. A transfer's reference counts once",
+    input: payout.extend({ id }),
+    output: account,
+    creates: true,
+  },
+
+  listAuditEntries: {
+    ...readPersonal,
+    path: '/admin/audit',
+    summary: 'What admins changed and which files they read, newest first',
+    input: pageQuery.extend({ actorId: id.optional(), aboutId: id.optional() }),
+    output: pageOf(auditEntry),
+  },
+} as const satisfies RouteTable;
