@@ -29,4 +29,4 @@ export type ColorName = keyof typeof colors;
 /** Shapes are outlined. Only offering cards cast a shadow. */
 export const shadows = { card: '0 1px 4px rgba(62, 67, 47, 0.18)' } as const;
 
-export const opacities = { hovered: 0.9, pressed: 0.65, faded: 0.5 } as const;
+export const opacities = { hovered: 0.95, pressed: 0.65, faded: 0.5 } as const;
