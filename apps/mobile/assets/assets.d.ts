@@ -3,6 +3,11 @@ declare module '*.webp' {
   export default asset;
 }
 
+declare module '*.svg' {
+  const asset: number;
+  export default asset;
+}
+
 declare module '*.ttf' {
   const asset: number;
   export default asset;

@@ -25,8 +25,8 @@ export interface LocalPrefs {
   iqraLevel: number;
   passedLessons: string[];
   finishedSteps: string[];
-  /** When each round or leg was finished, in epoch ms. */
-  laps: { tawaf: number[]; sai: number[] };
+  /** By step, when each round or leg was finished, in epoch ms. */
+  laps: Partial<Record<string, number[]>>;
   /** The id of the dhikr that `dhikrCount` counts. */
   dhikr: string;
   dhikrCount: number;
@@ -53,7 +53,7 @@ const defaults: LocalPrefs = {
   iqraLevel: 1,
   passedLessons: [],
   finishedSteps: [],
-  laps: { tawaf: [], sai: [] },
+  laps: {},
   dhikr: 'tasbih',
   dhikrCount: 0,
   dhikrGoal: 33,

@@ -1,4 +1,8 @@
 export * from './hijri';
+export type { Drill, Lesson, Question } from './iqra/iqra';
+export type { Dua, DuaName } from './manasik/duas';
+export * from './manasik/rites';
+export type { Step } from './manasik/step';
 export * from './places/place';
 export * from './prayer/coming-times';
 export * from './prayer/methods';
@@ -13,4 +17,12 @@ export * from './words';
 
 export function loadTowns(): Promise<typeof import('./places/towns')> {
   return import('./places/towns');
+}
+
+export function loadIqra(): Promise<typeof import('./iqra/iqra')> {
+  return import('./iqra/iqra');
+}
+
+export function loadManasik(): Promise<typeof import('./manasik/manasik')> {
+  return import('./manasik/manasik');
 }

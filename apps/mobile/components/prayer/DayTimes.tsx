@@ -30,8 +30,13 @@ export function DayTimes({ place, date, next }: { place: Place; date: CalendarDa
           const tone = name === next ? 'inverse' : isPrayer ? 'plain' : 'muted';
           const rings = reminders?.on.includes(name);
           return (
-            <Row key={name} role="listitem" gap="none" style={[styles.row, name === next && styles.next]}>
-              <Row grow paddingX="md" paddingY={isPrayer ? 'md' : 'xs'} accessible>
+            <Row
+              key={name}
+              role="listitem"
+              gap="none"
+              style={[styles.row, isPrayer && styles.prayer, name === next && styles.next]}
+            >
+              <Row grow paddingX="md" paddingY="xs" accessible>
                 <Text grow strong={isPrayer} tone={tone}>
                   {t(`names.${name}`)}
                 </Text>
@@ -58,6 +63,7 @@ export function DayTimes({ place, date, next }: { place: Place; date: CalendarDa
 
 const styles = StyleSheet.create({
   row: { borderRadius: radii.tag, minHeight: sizes.pill - space.xs },
+  prayer: { minHeight: sizes.disc },
   next: { backgroundColor: colors.olive },
   time: { fontVariant: ['tabular-nums'] },
 });

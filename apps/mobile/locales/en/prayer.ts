@@ -12,6 +12,7 @@ export const prayer = {
   wait: { minutes: 'in {{minutes}} min', hours: 'in {{hours}} h', both: 'in {{hours}} h {{minutes}} min' },
   where: { title: 'Where are you?', body: 'Prayer times are worked out here, with no internet.' },
   today: 'Today',
+  tomorrow: 'Tomorrow',
   date: 'Date',
   timetable: 'Month timetable',
   dayPager: { previous: 'Previous day', next: 'Next day' },

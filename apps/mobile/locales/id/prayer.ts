@@ -18,6 +18,7 @@ export const prayer: typeof en = {
   },
   where: { title: 'Anda sedang di mana?', body: 'Jadwal salat dihitung langsung di sini, tanpa internet.' },
   today: 'Hari ini',
+  tomorrow: 'Besok',
   date: 'Tanggal',
   timetable: 'Jadwal sebulan',
   dayPager: { previous: 'Hari sebelumnya', next: 'Hari berikutnya' },

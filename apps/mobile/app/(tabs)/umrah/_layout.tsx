@@ -7,6 +7,9 @@ import { ChoiceChips, IconButton } from '@/components/ui';
 const tabs = [
   { name: 'prayer', href: '/umrah' },
   { name: 'qibla', href: '/umrah/qibla' },
+  { name: 'quran', href: '/umrah/quran' },
+  { name: 'iqra', href: '/umrah/iqra' },
+  { name: 'manasik', href: '/umrah/manasik' },
   { name: 'health', href: '/umrah/health' },
   { name: 'tools', href: '/umrah/tools' },
   { name: 'videos', href: '/umrah/videos' },

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { Levels } from '@/components/iqra/Levels';
+import { Scroll } from '@/components/ui';
+import { Bundled } from '@/components/umrah/Bundled';
+import { useIqra } from '@/hooks/use-iqra';
+
+export default function IqraTab(): ReactElement {
+  return (
+    <Scroll>
+      <Bundled query={useIqra()}>{(iqra) => <Levels iqra={iqra} />}</Bundled>
+    </Scroll>
+  );
+}
