@@ -15,16 +15,16 @@ function Introduction(): ReactElement {
     <>
       <Picture source={categoryArt.transport} aspectRatio={2} radius="banner" />
       <Banner title={t('intro.title')}>
-        <IconText variant="small" icon="flag">
+        <IconText variant="small" tone="plain" icon="flag">
           {t('intro.meeting')}
         </IconText>
-        <IconText variant="small" icon="hand-left">
+        <IconText variant="small" tone="plain" icon="hand-left">
           {t('intro.rollCall')}
         </IconText>
-        <IconText variant="small" icon="call">
+        <IconText variant="small" tone="plain" icon="call">
           {t('intro.call')}
         </IconText>
-        <IconText variant="small" icon="lock-closed">
+        <IconText variant="small" tone="plain" icon="lock-closed">
           {t('privacy')}
         </IconText>
       </Banner>

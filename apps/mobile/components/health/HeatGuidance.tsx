@@ -16,7 +16,7 @@ export function HeatGuidance(): ReactElement {
           <Banner icon="sunny" title={t('stroke.title')} body={t('stroke.signs')}>
             <Column gap="sm">
               {heatStrokeSigns.map((sign) => (
-                <IconText key={sign.en} icon="alert-circle" iconTone="wrong" variant="body" strong>
+                <IconText key={sign.en} icon="alert-circle" iconTone="wrong" tone="plain" variant="body" strong>
                   {sign[language]}
                 </IconText>
               ))}

@@ -10,7 +10,6 @@ import { useUser } from '@/hooks/use-session';
 import { useTravellers } from '@/hooks/use-travellers';
 import { useToday } from '@/hooks/use-trips';
 import { formatDate } from '@/lib/dates';
-import { dotted } from '@/lib/figures';
 import { joinQueries } from '@/lib/join-queries';
 
 function VaccinationRow({
@@ -25,20 +24,20 @@ function VaccinationRow({
   const row = {
     leading: <Avatar name={name} />,
     title: name,
+    chevron: false,
     onPress: () => router.push(`/documents?traveller=${id}`),
   };
   if (!certificate) return <ListRow {...row} subtitle={t('missing')} trailing={<DocumentTag state="needed" />} />;
 
   const { state, issuedDate, expiryDate, rejectReason } = certificate;
   const expired = expiryDate !== null && expiryDate < today;
-  const dates = dotted(
-    issuedDate && t('shotOn', { date: formatDate(issuedDate) }),
-    expiryDate && t(expired ? 'documents:expired' : 'documents:validUntil', { date: formatDate(expiryDate) }),
-  );
+  const dated = expiryDate
+    ? t(expired ? 'documents:expired' : 'documents:validUntil', { date: formatDate(expiryDate) })
+    : issuedDate && t('shotOn', { date: formatDate(issuedDate) });
   return (
     <ListRow
       {...row}
-      subtitle={rejectReason || dates || undefined}
+      subtitle={rejectReason || dated || undefined}
       trailing={<DocumentTag state={expired && state !== 'rejected' ? 'expiring' : state} />}
     />
   );

@@ -1,4 +1,4 @@
-import { widths } from '@sesafar/design-tokens';
+import { typeScale, widths } from '@sesafar/design-tokens';
 import {
   convertMoney,
   currencies,
@@ -11,7 +11,7 @@ import {
 } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Grid, Section, Text, TextField } from '@/components/ui';
+import { Card, Column, Grid, Section, Text, TextField, useTextScale } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 
 const RIYAL_NOTES = [5, 10, 50, 100, 200, 500];
@@ -21,6 +21,7 @@ export function Converter({ rates }: { rates: Rates }): ReactElement {
   const { t } = useTranslation('tools', { keyPrefix: 'currency' });
   const language = useLanguage();
   const [typed, setTyped] = useState<{ currency: Currency; text: string }>({ currency: 'sar', text: '' });
+  const figures = { fontSize: typeScale.amount.fontSize * useTextScale(), fontWeight: typeScale.amount.fontWeight };
   const amount = parseMoney(typed.text);
 
   function shown(currency: Currency): string {
@@ -40,6 +41,7 @@ export function Converter({ rates }: { rates: Rates }): ReactElement {
             selectTextOnFocus
             inputMode="decimal"
             placeholder="0"
+            style={figures}
             label={t(`names.${currency}`)}
             leading={<Text strong>{t(`signs.${currency}`)}</Text>}
             value={shown(currency)}

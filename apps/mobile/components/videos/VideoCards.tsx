@@ -1,12 +1,12 @@
 import type { Video } from '@sesafar/contract';
-import { sizes, space } from '@sesafar/design-tokens';
+import { colors, radii, sizes, space, strokes } from '@sesafar/design-tokens';
 import type { VideoScene } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { art, categoryArt } from '@/assets/art';
-import { Card, Column, IconDisc, ListRow, Picture, Tag, Text } from '@/components/ui';
+import { Card, Column, Icon, ListRow, Picture, Tag, Text } from '@/components/ui';
 
 const sceneArt: Record<VideoScene, number> = {
   kaaba: art.kaabaDay,
@@ -31,7 +31,7 @@ export function VideoTile({ video: { id, kind, title, scene } }: { video: Video 
       <View>
         <Picture source={sceneArt[scene]} aspectRatio={3 / 2} radius="none" />
         <View style={styles.play}>
-          <IconDisc icon="play" />
+          <Icon name="play" tone="inverse" />
         </View>
         {kind === 'live' && (
           <View style={styles.live}>
@@ -66,6 +66,15 @@ export function VideoRow({
 }
 
 const styles = StyleSheet.create({
-  play: { position: 'absolute', right: space.sm, bottom: space.sm },
+  play: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    padding: space.sm,
+    borderRadius: radii.round,
+    borderWidth: strokes.outline,
+    borderColor: colors.white,
+    backgroundColor: colors.olive,
+  },
   live: { position: 'absolute', top: space.sm, left: space.sm },
 });

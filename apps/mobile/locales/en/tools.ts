@@ -42,5 +42,5 @@ export const tools = {
     riyals: '{{amount}} riyals',
     caution: 'A guide only. Banks and money changers set their own rates.',
   },
-  offline: 'These work without internet. Only sending to your group needs it.',
+  offline: 'These work offline. Only printing and sending to your group need the internet.',
 };

@@ -44,5 +44,5 @@ export const tools: typeof en = {
     riyals: '{{amount}} riyal',
     caution: 'Hanya perkiraan. Bank dan penukaran uang memakai kursnya masing-masing.',
   },
-  offline: 'Semuanya bisa dipakai tanpa internet, kecuali untuk mengirim kabar ke rombongan.',
+  offline: 'Semuanya bisa dipakai tanpa internet, kecuali mencetak kartu dan mengirim kabar ke rombongan.',
 };

@@ -1,0 +1,91 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { lostCard } from '@sesafar/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { router } from 'expo-router';
+import { Linking } from 'react-native';
+import { Button } from '@/components/ui';
+import { useSignOut } from '@/hooks/use-session';
+import { useSession } from '@/stores/session';
+import { onePage } from '../stand-ins/fake-data';
+import { createFakeServer } from '../stand-ins/fake-server';
+import { aUser } from '../stand-ins/records';
+import { letTimePass, press, renderApp, type } from './render-app';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual<object>('expo-haptics'),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+}));
+
+function SignOut() {
+  const signOut = useSignOut();
+  return <Button label="Sign out" onPress={() => void signOut()} />;
+}
+
+async function withEditedCard() {
+  const user = aUser();
+  const server = createFakeServer();
+  const stayAt = (makkahHotel: string) =>
+    server.handle({ listLostCards: () => onePage([lostCard.parse({ id: user.id, name: user.name, makkahHotel })]) });
+  stayAt('Dar Ajyad');
+  const app = await renderApp({ link: '/lost', user, server, screens: { 'sign-out': SignOut } });
+  await screen.findByText('Dar Ajyad');
+  await press('Edit card');
+  await type('Medical notes', 'Metformin 500 mg');
+  await press('Save card');
+  return { ...app, stayAt };
+}
+
+test('a fresh install that has never been online calls an ambulance with one tap', async () => {
+  const server = createFakeServer();
+  server.setOnline(false);
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ link: '/umrah/health', server });
+  await press('Call Ambulance, 997');
+  expect(openURL).toHaveBeenLastCalledWith('tel:997');
+  expect(screen.getByRole('button', { name: 'Call All emergencies, 911' })).toBeOnTheScreen();
+});
+
+test('the lost card keeps what was typed, and still follows a change of hotel', async () => {
+  const { stayAt, restart } = await withEditedCard();
+  stayAt('Menara Multazam');
+  await restart();
+  expect(await screen.findByText('Menara Multazam')).toBeOnTheScreen();
+  expect(screen.getByText('Metformin 500 mg')).toBeOnTheScreen();
+});
+
+test('the lost card stays open when the session runs out, and Welcome leads back to it offline', async () => {
+  const { server, restart, currentLink } = await withEditedCard();
+  server.data.accessTokens.clear();
+  server.data.refreshTokens.clear();
+  await restart();
+  await letTimePass(1000);
+  expect(useSession.getState().user).toBeNull();
+  expect(currentLink()).toBe('/lost');
+
+  act(() => server.setOnline(false));
+  await restart('/');
+  await press('I am lost');
+  expect(await screen.findByText('Dar Ajyad')).toBeOnTheScreen();
+  expect(screen.getByText('Metformin 500 mg')).toBeOnTheScreen();
+});
+
+test('signing out wipes the lost card from the device', async () => {
+  await withEditedCard();
+  const onDevice = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(await onDevice()).toContain('Metformin');
+  act(() => router.push('/sign-out'));
+  await press('Sign out');
+  await letTimePass(2000);
+  expect(await onDevice()).not.toMatch(/Metformin|Dar Ajyad/);
+});
+
+test('the dua counter ticks at each tap, and buzzes otherwise at the goal', async () => {
+  await renderApp({ link: '/tools/counter' });
+  await screen.findByText('of 33');
+  fireEvent.press(screen.getByText('7'));
+  for (let done = 0; done < 7; done++) await press(`Count one. Now ${done}`);
+  expect(Haptics.impactAsync).toHaveBeenCalledTimes(6);
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+});
