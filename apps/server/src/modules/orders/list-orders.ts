@@ -24,10 +24,11 @@ export async function newestOrders(
   ownerIds: string[],
   { statuses, where, limit }: Selection,
 ): Promise<{ id: string }[]> {
+  // With `status = wanted`, a partner who has most of the orders tempts the planner to walk the whole primary key.
   const { rows } = await db.execute<{ id: string }>(sql`
     select newest.id from unnest(${sql.param(ownerIds)}::uuid[]) as owner_id, unnest(${sql.param(statuses)}::text[]) as wanted,
-      lateral (select id from ${orders} where ${and(eq(owner, sql`owner_id`), eq(orders.status, sql`wanted`), where)}
-               order by id desc limit ${limit}) as newest
+      lateral (select id from ${orders} where ${and(eq(owner, sql`owner_id`), sql`status between wanted and wanted`, where)}
+               order by status desc, id desc limit ${limit}) as newest
     order by newest.id desc limit ${limit}`);
   return rows;
 }
