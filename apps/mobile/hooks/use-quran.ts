@@ -2,6 +2,7 @@ import { type AyahMatch, type AyahRef, isSameAyah, loadQuran, type Surah, type S
 import type { Language } from '@sesafar/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
+import { loadArabicFont } from '@/components/ui';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
 import { useBundled } from './use-bundled';
 import { useLanguage } from './use-language';
@@ -18,7 +19,7 @@ export function useQuran(): UseQueryResult<Quran> {
 
 export function useSurah(number: number): UseQueryResult<{ surah: Surah; next?: SurahSummary } | null> {
   return useBundled(['surah', number], async () => {
-    const { surahs, readSurah } = await loadQuran();
+    const [{ surahs, readSurah }] = await Promise.all([loadQuran(), Promise.allSettled([loadArabicFont()])]);
     return surahs[number - 1] ? { surah: await readSurah(number), next: surahs[number] } : null;
   });
 }

@@ -60,18 +60,16 @@ export default function PrayerSettingsScreen(): ReactElement {
         />
       </Section>
       <Section title={t('madhab')}>
-        <CardList>
-          <RadioGroup
-            label={t('madhab')}
-            options={madhabs.map((value) => ({
-              value,
-              label: t(`madhabs.${value}.name`),
-              hint: t(`madhabs.${value}.hint`),
-            }))}
-            value={prefs.madhab}
-            onChange={(madhab) => setPrefs({ madhab })}
-          />
-        </CardList>
+        <RadioGroup
+          label={t('madhab')}
+          options={madhabs.map((value) => ({
+            value,
+            label: t(`madhabs.${value}.name`),
+            hint: t(`madhabs.${value}.hint`),
+          }))}
+          value={prefs.madhab}
+          onChange={(madhab) => setPrefs({ madhab })}
+        />
       </Section>
       {reminders && (
         <Section title={t('reminders.title')} hint={t('reminders.hint')}>
