@@ -33,7 +33,7 @@ const parties: Members[] = [
 ];
 
 /** When each household of the crowd booked, so that every month has sales. */
-const BOOKED_ON = [-150, -122, -98, -84, -66, -55, -41, -27, -16, -4];
+const BOOKED_ON = [-120, -150, -104, -84, -66, -55, -41, -27, -52, -4];
 const LEAVES_IN_DAYS = 11;
 
 /** The partner login's group departure, and a draft that waits for its dates. */
@@ -61,7 +61,7 @@ export const partnerConsole: Story = (world) => {
     );
 
     BOOKED_ON.forEach((on, index) => join({ by: cycle(crowd, index), on }));
-    join({ by: cycle(crowd, 8), on: -48, endsAs: 'refunded' });
+    join({ by: cycle(crowd, 7), on: -48, endsAs: 'refunded' });
     join({ by: cycle(households, 0), on: -74, notes: 'Mohon kamar kami berdekatan.' });
     join({ by: cycle(households, 1), on: -3, notes: 'Ibu saya perlu kursi roda di bandara.' });
     join({ by: cycle(households, 2), on: -17 * HOUR, endsAs: 'paid' });

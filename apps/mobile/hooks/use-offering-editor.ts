@@ -1,11 +1,19 @@
 import { isRefusal, type Offering } from '@sesafar/contract';
-import type { Category } from '@sesafar/rules';
+import { type Category, salesCloseAt } from '@sesafar/rules';
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
 import { describeError } from '@/lib/describe-error';
-import { blankOffering, offeringForm, type OfferingToSave, type OfferingValues, valuesOf } from '@/lib/offering-form';
+import {
+  blankOffering,
+  offeringForm,
+  type OfferingToSave,
+  type OfferingValues,
+  sameValues,
+  valuesOf,
+} from '@/lib/offering-form';
+import { serverNow } from '@/lib/server-clock';
 import { keepOfferingDraft, NEW_OFFERING, useOfferingDrafts } from '@/stores/offering-drafts';
 import { useOfferingChange } from './use-partner-console';
 import { showRefusal, useSchemaForm } from './use-schema-form';
@@ -27,9 +35,9 @@ export function useOfferingEditor(
   saved: Offering | undefined,
   onSaved: (id: string) => void,
 ): OfferingEditor {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation(['listing', 'departures']);
   const draftId = saved?.id ?? NEW_OFFERING;
-  const untouched = saved ? valuesOf(saved) : blankOffering(category);
+  const [untouched] = useState(() => (saved ? valuesOf(saved) : blankOffering(category)));
   const [draft, setDraft] = useState(() => useOfferingDrafts.getState().drafts[draftId]);
   const [submitting, setSubmitting] = useState<Intent>();
   const form = useSchemaForm(offeringForm, draft ?? untouched);
@@ -41,12 +49,15 @@ export function useOfferingEditor(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ name, values }) => name && keepOfferingDraft(draftId, values),
+        callback: ({ name, values }) =>
+          name && keepOfferingDraft(draftId, sameValues(values, untouched) ? undefined : values),
       }),
-    [form, draftId],
+    [form, draftId, untouched],
   );
 
   async function save({ details, slots }: OfferingToSave, intent: Intent): Promise<void> {
+    if (slots.some((slot) => salesCloseAt(category, slot).getTime() <= serverNow()))
+      return form.setError('series.startDate', { message: t('departures:add.tooSoon') });
     const { id } = await (saved
       ? update.mutateAsync({ ...details, id: saved.id })
       : create.mutateAsync({ ...details, slots }));

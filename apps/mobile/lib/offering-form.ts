@@ -129,6 +129,13 @@ export function valuesOf(offering: Offering): OfferingValues {
   };
 }
 
+/** Showing a list in a form gives it the value `[]`, which is no change. */
+export function sameValues(one: OfferingValues, other: OfferingValues): boolean {
+  const withoutEmptyLists = (_key: string, value: unknown): unknown =>
+    Array.isArray(value) && value.length === 0 ? undefined : value;
+  return JSON.stringify(one, withoutEmptyLists) === JSON.stringify(other, withoutEmptyLists);
+}
+
 export function metresFromMosque(position: string, city: City): number | null {
   const place = parsePosition(position);
   return place ? Math.round(distanceMetres(place, mosqueOf(city))) : null;

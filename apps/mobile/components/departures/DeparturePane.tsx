@@ -1,9 +1,19 @@
-import type { DepartureDetail } from '@sesafar/contract';
+import type { DepartureDetail, ManifestOrder } from '@sesafar/contract';
 import { sizes } from '@sesafar/design-tokens';
-import { XLSX } from '@sesafar/rules';
-import type { ReactElement } from 'react';
+import { MAX_PAGE_SIZE, XLSX } from '@sesafar/rules';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, Column, ListRow, Loaded, PagedList, Section, Skeleton, SkeletonRows } from '@/components/ui';
+import {
+  CardList,
+  ChoiceChips,
+  Column,
+  ListRow,
+  Loaded,
+  PagedList,
+  Section,
+  Skeleton,
+  SkeletonRows,
+} from '@/components/ui';
 import { useDeparture, useManifest } from '@/hooks/use-partner-console';
 import { useSaveFile } from '@/hooks/use-private-files';
 import { formatDate } from '@/lib/dates';
@@ -12,6 +22,17 @@ import { Announcements } from './Announcements';
 import { DepartureSteps } from './DepartureSteps';
 import { ManifestCard } from './ManifestCard';
 import { SeatsPanel } from './SeatsPanel';
+
+function withUnverifiedDocuments(booked: ManifestOrder[]): ManifestOrder[] {
+  return booked
+    .map((order) => ({
+      ...order,
+      travellers: order.travellers.filter(({ documents }) => documents.some(({ state }) => state !== 'verified')),
+    }))
+    .filter(({ travellers }) => travellers.length > 0);
+}
+
+const headcount = (booked: ManifestOrder[]): number => booked.flatMap(({ travellers }) => travellers).length;
 
 function ManifestHeading({
   departure: { id, title, startDate, activeOrders },
@@ -40,7 +61,12 @@ function ManifestHeading({
 export function DeparturePane({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('departures', { keyPrefix: 'manifest' });
   const query = useDeparture(id);
-  const manifest = useManifest({ id });
+  const manifest = useManifest({ id, limit: MAX_PAGE_SIZE });
+  const [narrowed, setNarrowed] = useState(false);
+  const booked = manifest.data?.items ?? [];
+  // A count of only the pages read so far would mislead.
+  const unverified = manifest.hasNextPage ? [] : withUnverifiedDocuments(booked);
+  const data = narrowed && unverified.length > 0 ? { items: unverified } : manifest.data;
   const skeleton = (
     <Column padding="lg" gap="lg">
       <Skeleton height={sizes.map} radius="banner" />
@@ -52,12 +78,23 @@ export function DeparturePane({ id }: { id: string }): ReactElement {
       {(departure) => (
         <>
           <PagedList
-            query={{ ...manifest, refetch: () => Promise.all([query.refetch(), manifest.refetch()]) }}
+            query={{ ...manifest, data, refetch: () => Promise.all([query.refetch(), manifest.refetch()]) }}
             header={
               <Column gap="xl">
                 <SeatsPanel departure={departure} />
                 <Announcements departure={departure} />
                 <ManifestHeading departure={departure} />
+                {unverified.length > 0 && (
+                  <ChoiceChips
+                    label={t('who')}
+                    options={[
+                      { value: false, label: t('everyone', { count: headcount(booked) }) },
+                      { value: true, label: t('unverified', { count: headcount(unverified) }) },
+                    ]}
+                    value={narrowed}
+                    onChange={setNarrowed}
+                  />
+                )}
               </Column>
             }
             empty={

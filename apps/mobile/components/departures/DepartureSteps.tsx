@@ -4,7 +4,7 @@ import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaneFooter } from '@/components/console/ConsoleSplit';
 import { StatusTag } from '@/components/orders/StatusTag';
-import { Button, CardList, ListRow, Notice, ReasonDialog, Row, Sheet, toast } from '@/components/ui';
+import { Button, CardList, ListRow, Notice, ReasonDialog, Row, Sheet, Text, toast } from '@/components/ui';
 import { useFulfilment } from '@/hooks/use-partner-console';
 import { describeError } from '@/lib/describe-error';
 import { dotted } from '@/lib/figures';
@@ -53,12 +53,12 @@ export function DepartureSteps({
     move.reset();
   }
 
-  function take(bulk: BulkStep, note: string): void {
+  function take({ step, orderIds }: BulkStep, note: string): void {
     move.mutate(
-      { ...bulk, note },
+      { step, orderIds, note },
       {
         onSuccess(outcome) {
-          const done = t(`bulk.done.${bulk.step}`, { orders: orders(outcome.moved) });
+          const done = t(`bulk.done.${step}`, { orders: orders(outcome.moved) });
           setAsked(undefined);
           if (outcome.failed.length > 0) setReport({ ...outcome, done });
           else toast(done);
@@ -100,7 +100,9 @@ export function DepartureSteps({
           error={move.error ? describeError(move.error) : undefined}
           onConfirm={(note) => take(asked, note)}
           onClose={() => !move.isPending && close()}
-        />
+        >
+          <Text variant="label">{asked.pilgrimNames.join(', ')}</Text>
+        </ReasonDialog>
       )}
       {report && (
         <Sheet

@@ -52,7 +52,7 @@ function OwnOfferingCard({
             {dotted(formatRupiah(priceIdr), openSlots > 0 && t('openDates', { count: openSlots }))}
           </Text>
           <Row wrap gap="xs">
-            <OfferingStatusTag status={status} />
+            <OfferingStatusTag {...offering} />
             {openSlots === 0 && status !== 'archived' && <Tag tone="waiting" label={t('noOpenDate')} />}
             {unsaved && <Tag tone="waiting" label={t('unsaved')} />}
           </Row>

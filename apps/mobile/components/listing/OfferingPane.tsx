@@ -1,6 +1,6 @@
 import { type Offering, routes } from '@sesafar/contract';
 import { sizes } from '@sesafar/design-tokens';
-import { formatRupiah, type OfferingStatus } from '@sesafar/rules';
+import { chatPath, formatRupiah, type OfferingStatus } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,8 +41,15 @@ interface CopyProps {
   onCopied: (id: string) => void;
 }
 
-export function OfferingStatusTag({ status }: { status: OfferingStatus }): ReactElement {
+export function OfferingStatusTag({
+  status,
+  takedownReason,
+}: {
+  status: OfferingStatus;
+  takedownReason?: string | null;
+}): ReactElement {
   const { t } = useTranslation('listing');
+  if (takedownReason) return <Tag tone="wrong" label={t('takenDown.tag')} />;
   return <Tag tone={tones[status]} label={t(`statuses.${status}`)} />;
 }
 
@@ -112,7 +119,7 @@ function Summary({ offering, onCopied }: CopyProps): ReactElement {
       <Column padding="lg">
         <Column gap="xs">
           <Row justify="between">
-            <OfferingStatusTag status={status} />
+            <OfferingStatusTag {...offering} />
             <Rating rating={offering.rating} reviewCount={offering.reviewCount} />
           </Row>
           <Text variant="title" level={2}>
@@ -180,7 +187,7 @@ export function OfferingPane({ id, onCopied }: { id: string } & Pick<CopyProps, 
         label={t('edit')}
         onPress={() => router.push(`/partner/offerings/${id}`)}
       />
-      {!published && <StatusButton id={id} change="publish" />}
+      {!published && !query.data.takedownReason && <StatusButton id={id} change="publish" />}
     </Row>
   );
   return (
@@ -188,6 +195,14 @@ export function OfferingPane({ id, onCopied }: { id: string } & Pick<CopyProps, 
       <Loaded query={query} skeleton={<Skeleton height={sizes.heroWide} radius="control" />}>
         {(offering) => (
           <>
+            {offering.takedownReason ? (
+              <Notice
+                tone="wrong"
+                title={t('takenDown.title')}
+                body={`${offering.takedownReason}\n${t('takenDown.hint')}`}
+                action={{ label: t('takenDown.action'), onPress: () => router.push(chatPath()) }}
+              />
+            ) : null}
             <Summary offering={offering} onCopied={onCopied} />
             <Dates offering={offering} />
           </>

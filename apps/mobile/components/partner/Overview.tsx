@@ -57,11 +57,8 @@ function Company({ partner }: { partner: Partner }): ReactElement {
 
 function Tiles({ overview }: Part): ReactElement {
   const { t } = useTranslation(['partner', 'departures']);
-  const {
-    publishedOfferings,
-    draftOfferings,
-    departures: [next],
-  } = overview;
+  const { publishedOfferings, draftOfferings, departures } = overview;
+  const next = departures.find(({ onSale }) => onSale) ?? departures[0];
   const tiles: [SectionName, string][] = [
     [
       'offerings',

@@ -30,7 +30,8 @@ export function BarChart({ label, bars, chosen, onChoose }: BarChartProps): Reac
   const values = bars.map(({ value }) => value);
   const lowest = Math.min(0, ...values);
   const range = Math.max(0, ...values) - lowest || 1;
-  const depthOf = (value: number): number => (HEIGHT - strokes.outline) * (1 - (value - lowest) / range);
+  const depthOf = (value: number): number =>
+    strokes.outline / 2 + (HEIGHT - strokes.outline) * (1 - (value - lowest) / range);
 
   return (
     <View role={onChoose ? 'radiogroup' : 'group'} aria-label={label} style={styles.chart}>
@@ -44,9 +45,11 @@ export function BarChart({ label, bars, chosen, onChoose }: BarChartProps): Reac
                 width="60%"
                 y={depthOf(Math.max(0, bar.value))}
                 height={Math.abs(depthOf(bar.value) - depthOf(0))}
-                fill={selected || !onChoose ? colors.olive : colors.star}
+                fill={selected || !onChoose ? colors.olive : colors.gold}
+                stroke={colors.olive}
+                strokeWidth={strokes.outline}
+                strokeLinejoin="round"
               />
-              <Rect y={depthOf(0)} width="100%" height={strokes.outline} fill={colors.olive} />
             </Svg>
             <Text
               variant="caption"
@@ -77,6 +80,7 @@ export function BarChart({ label, bars, chosen, onChoose }: BarChartProps): Reac
           </View>
         );
       })}
+      <View style={[styles.zero, { top: space.sm + depthOf(0) - strokes.outline / 2 }]} />
     </View>
   );
 }
@@ -84,5 +88,13 @@ export function BarChart({ label, bars, chosen, onChoose }: BarChartProps): Reac
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   column: { flex: 1, gap: space.xs, paddingVertical: space.sm, borderRadius: radii.control },
+  zero: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: strokes.outline,
+    backgroundColor: colors.olive,
+    pointerEvents: 'none',
+  },
   chosen: { backgroundColor: colors.cream },
 });

@@ -2,6 +2,12 @@ export const listing = {
   offering: 'Offering',
   status: 'Status',
   all: 'All',
+  takenDown: {
+    tag: 'Taken down',
+    title: 'The Sesafar team took this down',
+    hint: 'Put it right, then ask us to allow it again.',
+    action: 'Ask the team',
+  },
   statuses: { draft: 'Draft', published: 'Published', archived: 'Archived' },
   openDates_one: '{{count}} open date',
   openDates_other: '{{count}} open dates',

@@ -40,6 +40,7 @@ export const partner = {
     documentsLacking: 'A document needs attention',
     noDocuments: 'No documents needed',
     travellers: 'Travellers',
+    request: 'The pilgrim asks',
     wholeManifest: 'Whole manifest',
     choose: { title: 'Choose an order', body: 'Its travellers, timeline and files open here.' },
     empty: { title: 'No orders yet', body: 'An order appears here as soon as it is paid.' },

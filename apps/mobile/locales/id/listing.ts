@@ -4,6 +4,12 @@ export const listing: typeof en = {
   offering: 'Layanan',
   status: 'Status',
   all: 'Semua',
+  takenDown: {
+    tag: 'Diturunkan',
+    title: 'Layanan ini diturunkan tim Sesafar',
+    hint: 'Perbaiki dahulu, lalu hubungi kami agar boleh tayang lagi.',
+    action: 'Hubungi tim',
+  },
   statuses: { draft: 'Draf', published: 'Tayang', archived: 'Arsip' },
   openDates_one: '{{count}} jadwal dibuka',
   openDates_other: '{{count}} jadwal dibuka',

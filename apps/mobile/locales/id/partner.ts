@@ -42,6 +42,7 @@ export const partner: typeof en = {
     documentsLacking: 'Dokumen belum beres',
     noDocuments: 'Tanpa syarat dokumen',
     travellers: 'Jemaah',
+    request: 'Permintaan jemaah',
     wholeManifest: 'Lihat manifes',
     choose: { title: 'Pilih pesanan', body: 'Data jemaah, riwayat, dan berkasnya tampil di sini.' },
     empty: { title: 'Belum ada pesanan', body: 'Pesanan muncul di sini begitu dibayar.' },

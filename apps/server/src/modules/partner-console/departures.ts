@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { calendarDate, id as recordId, type Parsed } from '@sesafar/contract';
-import { offerings, orders, slots } from '@sesafar/database';
+import { offerings, orders, slots, users } from '@sesafar/database';
 import { dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { readCursor, toPage } from '../../http/paging';
@@ -98,8 +98,9 @@ export async function getDeparture(
   const departure = await findOwnDeparture(services, partner, id);
   const { status, category, startDate, endDate, expiresAt } = orders;
   const booked = await services.db
-    .select({ id: orders.id, status, category, startDate, endDate, expiresAt })
+    .select({ id: orders.id, status, category, startDate, endDate, expiresAt, pilgrimName: users.name })
     .from(orders)
+    .innerJoin(users, eq(users.id, orders.userId))
     .where(isOnDeparture(id))
     .orderBy(asc(orders.id));
   return { ...departure, activeOrders: booked.length, steps: stepsFor(booked, services.clock.now()) };

@@ -88,7 +88,8 @@ export async function writePartnerNote(
     if (partnerNote === order.partnerNote) return;
 
     await tx.update(orders).set({ partnerNote }).where(eq(orders.id, id));
-    await markOrderStale(tx, order);
+    const { rooms } = await markOrderStale(tx, order);
+    tx.realtime.emit(rooms, 'stale', { routes: ['getVoucher'] });
     if (!partnerNote) return;
     const companyName = await companyNameOf(tx, partner);
     await notify(tx, {

@@ -20,13 +20,15 @@ function isBehind({ status }: OrderStanding, step: FulfilmentStep): boolean {
 }
 
 /** The steps that some of these orders can take. Orders that lag behind are named too, so that the report shows who was left. */
-export function stepsFor(booked: (OrderStanding & { id: string })[], now: Date): DepartureDetail['steps'] {
+export function stepsFor(
+  booked: (OrderStanding & { id: string; pilgrimName: string })[],
+  now: Date,
+): DepartureDetail['steps'] {
   return fulfilmentSteps.flatMap((step) => {
     const ready = booked.filter((order) => allowedActions(order, 'partner', now).includes(step));
-    const orderIds = [...ready, ...booked.filter((order) => isBehind(order, step))]
-      .slice(0, MAX_BULK_ORDERS)
-      .map(({ id }) => id);
-    return ready.length > 0 ? [{ step, orderIds }] : [];
+    const named = [...ready, ...booked.filter((order) => isBehind(order, step))].slice(0, MAX_BULK_ORDERS);
+    if (ready.length === 0) return [];
+    return { step, orderIds: named.map(({ id }) => id), pilgrimNames: named.map(({ pilgrimName }) => pilgrimName) };
   });
 }
 

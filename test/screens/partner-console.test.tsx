@@ -1,0 +1,86 @@
+import { Refusal, type Partner } from '@sesafar/contract';
+import { act, screen } from '@testing-library/react-native';
+import { createFakeServer } from '../stand-ins/fake-server';
+import { anOffering, aUser } from '../stand-ins/records';
+import { letTimePass, press, renderApp, type } from './render-app';
+
+async function openEditor() {
+  const user = aUser({ role: 'partner' });
+  const offering = anOffering({
+    priceIdr: 31_900_000,
+    facts: { itinerary: [{ title: 'Madinah' }, { title: 'Makkah' }] },
+  });
+  const partner: Partner = {
+    ...offering.partner,
+    category: 'package',
+    about: '',
+    userId: user.id,
+    state: 'approved',
+    note: '',
+    appliedAt: user.createdAt,
+  };
+  const server = createFakeServer();
+  server.handle({
+    getPartnerApplication: () => partner,
+    getOwnOffering: () => offering,
+    updateOffering: () => offering,
+    getPartnerOverview: () => ({
+      waitingOrders: 0,
+      activeOrders: 0,
+      publishedOfferings: 1,
+      draftOfferings: 0,
+      waiting: [],
+      departures: [],
+      sales: { month: '2027-01', orders: 0, paidIdr: 0, refundedIdr: 0, netIdr: 0 },
+    }),
+  });
+  const app = await renderApp({ user, server, link: `/partner/offerings/${offering.id}` });
+  await screen.findByText('The basics');
+  return app;
+}
+
+test('a new price and a rearranged itinerary outlive the app, and say that orders keep their price', async () => {
+  const { server, restart } = await openEditor();
+  await type('Price per person', '32.500.000');
+  await type('Included', 'Visa\n\n Zamzam \n');
+  await press('Move Day 2 earlier');
+  await letTimePass(1000);
+
+  await restart();
+  await screen.findByText('These are the changes that you had not saved.');
+  expect(screen.getByText(/^Existing orders keep .* Rp 32\.500\.000 instead of Rp 31\.900\.000/)).toBeOnTheScreen();
+  await press('Save changes');
+  await screen.findByText('Offering saved');
+  expect(server.callsTo('updateOffering')).toMatchObject([
+    {
+      input: {
+        priceIdr: 32_500_000,
+        inclusions: ['Visa', 'Zamzam'],
+        facts: { itinerary: [{ title: 'Makkah' }, { title: 'Madinah' }] },
+      },
+    },
+  ]);
+});
+
+test('a change that was put back leaves nothing unsaved', async () => {
+  const { restart } = await openEditor();
+  await type('Price per person', '1');
+  await type('Price per person', '31900000');
+  await letTimePass(1000);
+  await restart();
+  await screen.findByText('The basics');
+  expect(screen.queryByText('These are the changes that you had not saved.')).toBeNull();
+});
+
+test('a suspension closes the console and says what happens to the orders', async () => {
+  const { server } = await openEditor();
+  await letTimePass(1000);
+  server.handle({
+    getPartnerApplication() {
+      throw new Refusal('account_suspended');
+    },
+  });
+  act(() => server.socket.push('disconnect'));
+  expect(await screen.findByText('This partner account is suspended')).toBeOnTheScreen();
+  expect(screen.queryByText('Save changes')).toBeNull();
+});
