@@ -5,6 +5,7 @@ import type { Compass } from '@/platform/types/compass';
 import type { DatePickerProps } from '@/platform/types/date-picker';
 import type { FilePicker } from '@/platform/types/file-picker';
 import type { HotelMapProps } from '@/platform/types/hotel-map';
+import type { WatchKeys } from '@/platform/types/keyboard';
 import type { Locator } from '@/platform/types/locator';
 import type { Network } from '@/platform/types/network';
 import type { NotificationChannel } from '@/platform/types/notification-channel';
@@ -35,6 +36,8 @@ export interface AppServices {
   reminders?: Reminders;
   /** Only on a phone. */
   writeCalendar?: WriteCalendar;
+  /** Only in a browser. */
+  watchKeys?: WatchKeys;
   DatePicker: ComponentType<DatePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
   VideoFrame: ComponentType<VideoFrameProps>;

@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { DehydratedState, QueryClient, QueryKey } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { useSession } from '@/stores/session';
 import { accountStorage } from './account-storage';
 
 /** Android cannot read back an AsyncStorage value of over 2 MB. */
@@ -11,7 +12,7 @@ const MAX_CHARACTERS = 1_000_000;
 type SavedQuery = DehydratedState['queries'][number];
 
 const routeOf = (queryKey: QueryKey): Route | undefined => routes[queryKey[1] as RouteName];
-const isPublic = ({ queryKey }: SavedQuery): boolean => routeOf(queryKey)?.access === 'public';
+const isPublic = ({ queryKey }: Pick<SavedQuery, 'queryKey'>): boolean => routeOf(queryKey)?.access === 'public';
 const maySave = (route: Route | undefined): boolean => route?.output !== download && !route?.confidential;
 
 /** Keeps what fits: the account's own records before the catalog, and the newer before the older. */
@@ -34,6 +35,8 @@ function serialize(client: PersistedClient): string {
 
 /** Loads one account's saved answers, each marked for refetching, and keeps saving new ones until stopped. */
 export function saveQueries(queryClient: QueryClient, accountId: string): [stop: () => void, restored: Promise<void>] {
+  // What an admin reads is other people's, even where the route is one that pilgrims use.
+  const onlyPublic = useSession.getState().user?.role === 'admin';
   return persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({ storage: accountStorage(accountId), key: 'queries', serialize }),
@@ -43,7 +46,10 @@ export function saveQueries(queryClient: QueryClient, accountId: string): [stop:
     // A failed refetch leaves the last answer in place, and that answer is just what is wanted offline.
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        queryKey[0] === accountId && state.data !== undefined && maySave(routeOf(queryKey)),
+        queryKey[0] === accountId &&
+        state.data !== undefined &&
+        maySave(routeOf(queryKey)) &&
+        (!onlyPublic || isPublic({ queryKey })),
     },
   });
 }

@@ -29,7 +29,8 @@ export const reviewViews = ['low', 'hidden'] as const;
 /** A `stranded` wallet is disabled and still holds money. */
 export const walletViews = ['wallet_enabled', 'stranded'] as const;
 export const accountViews = [...roles, 'suspended'] as const;
-export type PeopleView = (typeof walletViews | typeof accountViews)[number];
+export const peopleView = z.enum([...accountViews, ...walletViews, 'bookers']);
+export type PeopleView = z.output<typeof peopleView>;
 
 export const queueNames = [
   'documents',

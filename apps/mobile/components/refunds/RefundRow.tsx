@@ -15,6 +15,11 @@ const tones: Record<RefundState, Signal> = {
   sent: 'good',
 };
 
+export function RefundStateTag({ state }: { state: RefundState }): ReactElement {
+  const { t } = useTranslation('tracker');
+  return <Tag label={t(`money.refundStates.${state}`)} tone={tones[state]} />;
+}
+
 /** A row of a `CardList`. */
 export function RefundRow({ refund, onPress }: { refund: Refund; onPress?: () => void }): ReactElement {
   const { t } = useTranslation('tracker', { keyPrefix: 'money' });
@@ -31,7 +36,7 @@ export function RefundRow({ refund, onPress }: { refund: Refund; onPress?: () =>
       icon="arrow-undo"
       title={formatRupiah(refund.amountIdr)}
       subtitle={dotted(t('refund'), formatMoment(refund.sentAt ?? refund.createdAt))}
-      trailing={<Tag label={t(`refundStates.${state}`)} tone={tones[state]} />}
+      trailing={<RefundStateTag state={state} />}
     >
       {particulars.length > 0 && (
         <Row>

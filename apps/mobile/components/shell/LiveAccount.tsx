@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackend } from '@/contexts/backend';
+import { useLiveConsole } from '@/hooks/use-admin';
 import { useApiQuery } from '@/hooks/use-api';
 import { useNotificationChannel } from '@/hooks/use-notifications';
 import { useOnline } from '@/hooks/use-online';
@@ -37,6 +38,7 @@ export function LiveAccount(): null {
   useEffect(() => keepConnected(backend), [backend]);
   useEffect(() => keepSending(backend), [backend]);
   useNotificationChannel();
+  useLiveConsole();
 
   return null;
 }

@@ -3,6 +3,7 @@ import { createServerLink } from '../server-link';
 import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
 import { takeFullScreen } from './full-screen';
+import { watchKeys } from './keyboard';
 import { locator } from './locator';
 import { network } from './network';
 import { paymentPage } from './payment-page';
@@ -24,6 +25,7 @@ export function browserServices(apiUrl: string): AppServices {
     saveFile,
     shareText,
     locator,
+    watchKeys,
     DatePicker,
     PdfView,
     VideoFrame,

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { MAX_PRICE_IDR, partnerStates } from '@sesafar/rules';
 import {
   account,
-  accountViews,
   auditEntry,
   moderatedOffering,
   moderatedReview,
@@ -13,13 +12,13 @@ import {
   owedRefund,
   partnerRecord,
   payout,
+  peopleView,
   queuedDocument,
   queues,
   refundViews,
   reviewViews,
   searchWords,
   suspensionEffects,
-  walletViews,
 } from '../admin';
 import { byId, id, pageOf, pageQuery, rupiah, text } from '../fields';
 import { walletTx } from '../money';
@@ -179,7 +178,7 @@ export const adminRoutes = {
     ...readPersonal,
     path: '/admin/users',
     summary: 'Accounts, newest first. `q` is a name, a phone or an e-mail address, or part of one',
-    input: pageQuery.extend({ view: z.enum([...accountViews, ...walletViews]).optional(), q: searchWords }),
+    input: pageQuery.extend({ view: peopleView.optional(), q: searchWords }),
     output: pageOf(account),
   },
   getAccount: {

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { target, type Parsed, type PeopleView } from '@sesafar/contract';
 import { findableText, hasWords, partners, travellers, users, wallets, type Database } from '@sesafar/database';
 import { targetKind } from '@sesafar/rules';
@@ -27,6 +27,7 @@ export async function matchAccounts(db: Database, typed: string): Promise<SQL | 
 
 function inView(view: PeopleView): SQL | undefined {
   if (view === 'stranded') return isStranded;
+  if (view === 'bookers') return inArray(users.role, ['pilgrim', 'family']);
   if (view === 'wallet_enabled') return eq(users.walletEnabled, true);
   return view === 'suspended' ? eq(users.status, view) : eq(users.role, view);
 }

@@ -1,0 +1,61 @@
+import type { allOrders as en } from '../en/all-orders';
+
+export const allOrders: typeof en = {
+  search: 'Kode, nama, nomor HP, atau email',
+  status: 'Status',
+  anyStatus: 'Semua status',
+  active: 'Semua yang aktif',
+  views: {
+    cancel_requests: 'Minta batal',
+    document_trouble: 'Dokumen',
+    overdue: 'Lewat jadwal',
+    suspended_partner: 'Mitra ditangguhkan',
+  },
+  hints: {
+    cancel_requests:
+      'Yang terlama di atas. Batalkan pesanan dan tetapkan pengembaliannya sesuai kebijakan, atau tolak permintaannya.',
+    document_trouble:
+      'Ada dokumen yang ditolak atau dihapus setelah memesan. Pesanan keluar dari daftar ini begitu penggantinya diunggah.',
+    overdue: 'Hari terakhirnya sudah lewat, tetapi mitra belum menyelesaikannya.',
+    suspended_partner: 'Mitranya tidak bisa lagi mengurus. Kawal sampai selesai, atau batalkan dan kembalikan dananya.',
+  },
+  nothingWaits: { title: 'Tidak ada yang perlu ditangani', body: 'Yang baru langsung muncul di sini.' },
+  empty: { title: 'Belum ada pesanan di sini', body: 'Pesanan muncul begitu jemaah memesan.' },
+  choose: { title: 'Pilih pesanan', body: 'Riwayat, jemaah, dan pembayarannya tampil di sini.' },
+  pilgrim: 'Akun jemaah',
+  partner: 'Data mitra',
+  export: {
+    action: 'Ekspor',
+    title: 'Ekspor pesanan',
+    body: 'Berkas .xlsx berisi paling banyak {{limit, number}} pesanan yang dibuat pada tanggal ini (WIB). Pencarian dan filter pada daftar ikut berlaku.',
+    from: 'Dari',
+    to: 'Sampai',
+    confirm: 'Unduh',
+  },
+  refunds: {
+    one: 'Pengembalian dana',
+    views: { to_transfer: 'Perlu ditransfer', needs_account: 'Belum ada rekening', stray: 'Tak terpakai' },
+    hints: {
+      to_transfer: 'Dana ini tidak bisa kembali lewat gerbang pembayaran. Transfer dari bank, lalu catat di sini.',
+      needs_account: 'Pembayar sudah dimintai nomor rekening, tetapi belum mengisinya.',
+      stray:
+        'Dana yang masuk terlambat, ganda, atau salah jumlah. Dikembalikan otomatis, kecuali ditolak gerbang pembayaran.',
+    },
+    empty: { title: 'Tidak ada pengembalian di sini', body: 'Yang baru langsung muncul di sini.' },
+    choose: { title: 'Pilih pengembalian', body: 'Pembayar dan rekeningnya tampil di sini.' },
+    forOrder: 'Untuk pesanan yang batal',
+    sendTo: 'Rincian transfer',
+    amount: 'Jumlah',
+    copy: 'Salin: {{what}}',
+    copied: 'Tersalin',
+    changed: {
+      title: 'Pembayar mengganti rekeningnya',
+      body: 'Jika dana sudah telanjur dikirim ke rekening di bawah, hubungi pembayar sebelum mencatat apa pun.',
+      action: 'Lihat rekening baru',
+    },
+    record: 'Catat transfer',
+    recordBody: 'Catat hanya setelah bank mengirim {{amount}}. Pembayar langsung diberi tahu.',
+    reference: 'Nomor referensi transfer',
+    recorded: 'Transfer tercatat',
+  },
+};

@@ -1,0 +1,55 @@
+import type { verification as en } from '../en/verification';
+
+export const verification: typeof en = {
+  parts: { documents: 'Dokumen', applications: 'Mitra' },
+  order: 'Keberangkatan terdekat lebih dahulu',
+  leavesIn_one: 'Berangkat besok',
+  leavesIn_other: '{{count}} hari lagi',
+  neededNow: 'Perlu sekarang',
+  noOrder: 'Belum memesan',
+  empty: { title: 'Semua dokumen sudah diperiksa', body: 'Unggahan baru langsung muncul di sini.' },
+  gone: {
+    title: 'Dokumen ini sudah keluar dari antrean',
+    body: 'Pemiliknya mengganti atau menghapusnya, atau admin lain sudah memutuskan.',
+    action: 'Ke dokumen berikutnya',
+  },
+  fileOf: '{{type}} {{name}}',
+  facts: {
+    name: 'Nama di profil',
+    born: 'Tanggal lahir',
+    passportNo: 'Nomor paspor',
+    issuedDate: 'Tanggal vaksin',
+    owner: 'Diunggah oleh',
+    notGiven: 'Belum diisi',
+  },
+  expiry: {
+    label: 'Berlaku sampai',
+    lasts: 'Masa berlaku cukup',
+    tooSoon: 'Harus berlaku sampai {{date}}',
+    correct: 'Koreksi masa berlaku',
+    field: 'Masa berlaku di dokumen',
+    hint: 'Tersimpan saat Anda memverifikasi.',
+  },
+  reason: 'Alasan, jika ditolak',
+  reasons: {
+    blurred: 'Buram',
+    cutOff: 'Terpotong',
+    nameDiffers: 'Nama berbeda',
+    wrong: 'Salah dokumen',
+    other: 'Lainnya',
+  },
+  told: {
+    blurred: 'Fotonya buram. Mohon foto ulang di tempat terang, tanpa lampu kilat.',
+    cutOff: 'Sebagian halaman terpotong. Mohon foto ulang sampai keempat sudutnya terlihat.',
+    nameDiffers:
+      'Nama di dokumen berbeda dengan nama di profil. Mohon perbaiki profil, atau kirim dokumen milik jemaah ini.',
+    wrong: 'Berkas ini bukan dokumen yang diminta.',
+  },
+  ownReason: 'Apa yang perlu diperbaiki?',
+  reasonNeeded: 'Pilih atau tulis alasannya dahulu.',
+  keys: 'Tombol: V verifikasi, 1–4 alasan, R tolak, J dan K pindah',
+  reject: 'Tolak',
+  verify: 'Verifikasi, lanjut',
+  verified: '{{file}} terverifikasi',
+  rejected: '{{file}} ditolak',
+};
