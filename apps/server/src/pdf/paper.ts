@@ -36,7 +36,7 @@ interface Place {
   align?: 'left' | 'right';
 }
 
-function makeRoom(doc: Paper, height: number): void {
+export function makeRoom(doc: Paper, height: number): void {
   if (doc.y + height > doc.page.maxY()) doc.addPage();
 }
 
@@ -69,6 +69,14 @@ export function writePassage(doc: Paper, heading: string, text: string): void {
   write(doc, text, styles.body);
 }
 
+export function drawRule(doc: Paper): void {
+  doc
+    .moveTo(MARGIN, doc.y)
+    .lineTo(MARGIN + CONTENT_WIDTH, doc.y)
+    .lineWidth(strokes.hairline)
+    .stroke(colors.rule);
+}
+
 /** Ruled rows, each a label of one line and its value. */
 export function writeRows(
   doc: Paper,
@@ -82,11 +90,7 @@ export function writeRows(
     doc.y = top;
     write(doc, value, styles.value, values);
     doc.y += space.xs + space.xxs;
-    doc
-      .moveTo(MARGIN, doc.y)
-      .lineTo(MARGIN + CONTENT_WIDTH, doc.y)
-      .lineWidth(strokes.hairline)
-      .stroke(colors.rule);
+    drawRule(doc);
   }
 }
 

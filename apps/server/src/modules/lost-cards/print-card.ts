@@ -1,5 +1,5 @@
 import type { LostCardDetails } from '@sesafar/contract';
-import { colors, space, strokes } from '@sesafar/design-tokens';
+import { colors, space } from '@sesafar/design-tokens';
 import {
   fileNameOf,
   formatPhone,
@@ -9,26 +9,41 @@ import {
   lostCardLabels,
   lostPlea,
   medicalConditionNames,
-  type CardPhrase,
 } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
-import { CONTENT_WIDTH, drawPanel, makePaper, MARGIN, styles, write, type Paper } from '../../pdf/paper';
+import {
+  CONTENT_WIDTH,
+  drawPanel,
+  drawRule,
+  makePaper,
+  makeRoom,
+  MARGIN,
+  styles,
+  write,
+  type Paper,
+} from '../../pdf/paper';
 import type { TextStyle } from '../../pdf/typeset';
 import { spend, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 
 const PRINTS: RateLimit = { name: 'lost_cards', times: 200, perMs: HOUR_MS };
 const PLEA_HEIGHT = 128;
+const ENTRY_HEIGHT = 46;
+const VALUE_WIDTH = 330;
 const mediaType = 'application/pdf';
 
-/** Indonesian and English at the left, and Arabic at the right of the same line. */
-function writePhrase(doc: Paper, { ar, id, en }: CardPhrase, style: TextStyle): void {
+/** A label over its value at the left, and their Arabic at the right. */
+function writeEntry(doc: Paper, label: string, value: string, arabic: string, style: TextStyle = styles.title): void {
+  makeRoom(doc, ENTRY_HEIGHT);
   const top = doc.y;
-  doc.y += styles.title.size - style.size;
-  write(doc, [...new Set([id, en])].join(' · '), style);
-  doc.y = top;
-  write(doc, ar, { ...styles.title, color: style.color }, { align: 'right' });
+  doc.y += space.md;
+  write(doc, arabic, style, { align: 'right' });
+  doc.y = top + space.xs;
+  write(doc, label, styles.label);
+  write(doc, value, style, { width: VALUE_WIDTH });
+  doc.y += space.xxs;
+  drawRule(doc);
 }
 
 function writePlea(doc: Paper): void {
@@ -58,16 +73,12 @@ export async function printLostCard(
     (doc) => {
       writePlea(doc);
       for (const field of lostCardFields.filter((each) => card[each])) {
-        writePhrase(doc, lostCardLabels[field], styles.label);
-        write(doc, isPhoneField(field) ? formatPhone(card[field]) : card[field].replace(/\s+/g, ' '), styles.title);
-        doc
-          .moveTo(MARGIN, doc.y)
-          .lineTo(MARGIN + CONTENT_WIDTH, doc.y)
-          .lineWidth(strokes.hairline)
-          .stroke(colors.rule);
+        const label = lostCardLabels[field];
+        const value = isPhoneField(field) ? formatPhone(card[field]) : card[field].replace(/\s+/g, ' ');
+        writeEntry(doc, `${label.id} · ${label.en}`, value, label.ar);
       }
-      for (const condition of card.conditions)
-        writePhrase(doc, medicalConditionNames[condition], { ...styles.value, color: colors.wrong });
+      for (const name of card.conditions.map((condition) => medicalConditionNames[condition]))
+        writeEntry(doc, name.en, name.id, name.ar, { ...styles.title, color: colors.wrong });
     },
   );
   return { mediaType, fileName: fileNameOf(`${kind} ${card.name}`, mediaType), body };
