@@ -47,10 +47,10 @@ export async function drillsOf({ drills, quotes = [] }: LessonText): Promise<Dri
 }
 
 /** A few of the drills, each among the readings that are nearest to it in length, so that length gives nothing away. */
-export function selfCheck(drills: Drill[], random: () => number = Math.random): Question[] {
+export function selfCheck(drills: Drill[]): Question[] {
   const shuffled = (some: Drill[]): Drill[] =>
     some
-      .map((drill) => ({ drill, place: random() }))
+      .map((drill) => ({ drill, place: Math.random() }))
       .sort((a, b) => a.place - b.place)
       .map(({ drill }) => drill);
 

@@ -67,7 +67,10 @@ export function prayerDay(
   const timetable = (): Timetable => {
     const method = methodAt(place, calcMethod);
     if (method === 'kemenag') return kemenag(sun, place);
-    return method === 'ummAlQura' ? ummAlQura(sun, date) : sun.by(presets[method]());
+    if (method === 'ummAlQura') return ummAlQura(sun, date);
+    const times = sun.by(presets[method]());
+    // adhan's rounding leaves the milliseconds of a time that its high-latitude rule has set.
+    return { ...times, fajr: down(times.fajr), isha: down(times.isha) };
   };
   const { fajr, sunrise, dhuhr, asr, maghrib, isha } = timetable();
   const risen = up(sun.below(-DHUHA_DEGREES_HIGH).fajr, MARGIN_MINUTES);

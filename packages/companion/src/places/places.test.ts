@@ -1,0 +1,57 @@
+import { KAABA } from '@sesafar/rules';
+import { expect, test } from 'vitest';
+import { isBesideKaaba, qiblaBearing, turnBetween } from '../qibla';
+import { isInHighlands } from './highlands';
+import { placeAt, searchTowns } from './towns';
+
+test.each([
+  [' MEKKAH ', 'Makkah', ''],
+  ['taif', 'Ta’if', ''],
+  ['Kota Bandung', 'Bandung', 'Jawa Barat'],
+  ['bandung tulungagung', 'Bandung', 'Tulungagung, Jawa Timur'],
+  ['solo', 'Surakarta', 'Jawa Tengah'],
+  ['bukit tinggi', 'Bukittinggi', 'Sumatera Barat'],
+  ['depok', 'Depok', 'Jawa Barat'],
+])('"%s" finds %s first', (typed, name, region) => {
+  expect(searchTowns(typed)[0]).toMatchObject({ name, region });
+});
+
+test.each([
+  ['Jayapura', 'Asia/Jayapura', -2.5337, 140.7181],
+  ['Denpasar', 'Asia/Makassar', -8.6573, 115.221],
+  ['Batam', 'Asia/Jakarta', 1.13, 104.05],
+  ['Makkah', 'Asia/Riyadh', 21.35472, 39.98389],
+  ['', 'Asia/Riyadh', 23.5, 39.7],
+])('a position is named "%s" and keeps the time of %s', (name, timeZone, lat, lng) => {
+  expect(placeAt({ lat, lng })).toEqual({ name, timeZone, lat, lng });
+});
+
+test('the highlands go by region and not by height', () => {
+  const names = ['Bandung', 'Bogor', 'Batu', 'Malang', 'Pagar Alam', 'Wamena', 'Cibinong', 'Jakarta', 'Abha'];
+  expect(names.filter((name) => isInHighlands(searchTowns(name)[0]!))).toEqual([
+    'Bandung',
+    'Bogor',
+    'Batu',
+    'Pagar Alam',
+    'Wamena',
+  ]);
+});
+
+test.each([
+  ['Jakarta', 295.15, -6.2088, 106.8456],
+  ['Madinah', 176.24, 24.4672, 39.6111],
+  ['New York', 58.48, 40.7128, -74.0059],
+])('the qibla in %s is %d°', (_city, degrees, lat, lng) => {
+  expect(qiblaBearing({ lat, lng })).toBeCloseTo(degrees, 1);
+});
+
+test('a turn across north takes the short way', () => {
+  expect([turnBetween(358, 1), turnBetween(1, 359), turnBetween(359, 2), turnBetween(-725, 295)]).toEqual([
+    3, -2, 3, -60,
+  ]);
+});
+
+test('inside the mosque the Kaaba is too near for a bearing, and at a hotel it is not', () => {
+  expect(isBesideKaaba({ ...KAABA, lat: KAABA.lat + 0.001 })).toBe(true);
+  expect(isBesideKaaba({ ...KAABA, lat: KAABA.lat - 0.004 })).toBe(false);
+});
