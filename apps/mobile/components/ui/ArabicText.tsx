@@ -1,12 +1,17 @@
 import scheherazade from '@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf';
-import { fonts, typeScale } from '@sesafar/design-tokens';
+import { fonts, space, typeScale } from '@sesafar/design-tokens';
 import { loadAsync, useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Text, type TextProps } from './Text';
-import { useTextScale } from './use-text-scale';
+import { useEnlargement } from './use-text-scale';
 
 const arabicFont = { [fonts.arabic]: scheherazade };
+
+/** The Quran's longest word, and how far its stacked marks reach out of their line. */
+const LONGEST_WORD_EMS = 5.1;
+const OVERHANG_EMS = 0.2;
+const PAGE_AND_CARD_MARGINS = 4 * space.lg;
 
 /** For a list that must know its rows' true heights before it scrolls to one. */
 export function loadArabicFont(): Promise<void> {
@@ -16,12 +21,20 @@ export function loadArabicFont(): Promise<void> {
 /** Right-to-left text in Scheherazade New, which loads when first needed. `zoom` is a reader's own size setting. */
 export function ArabicText({ zoom = 1, style, ...rest }: Omit<TextProps, 'variant'> & { zoom?: number }): ReactElement {
   const [loaded] = useFonts(arabicFont);
-  const scale = zoom * useTextScale();
-  const size = { fontSize: typeScale.arabic.fontSize * scale, lineHeight: typeScale.arabic.lineHeight * scale };
+  const { arabic } = typeScale;
+  // Any larger, and a word could be broken across two lines.
+  const largest = (useWindowDimensions().width - PAGE_AND_CARD_MARGINS) / LONGEST_WORD_EMS;
+  const fontSize = Math.min(arabic.fontSize * zoom * useEnlargement(), largest);
+  const size = {
+    fontSize,
+    lineHeight: (fontSize * arabic.lineHeight) / arabic.fontSize,
+    paddingVertical: fontSize * OVERHANG_EMS,
+  };
   return (
     <Text
       variant={loaded ? 'arabic' : 'body'}
       align="right"
+      allowFontScaling={false}
       accessibilityLanguage="ar"
       {...rest}
       style={[styles.arabic, size, style]}
