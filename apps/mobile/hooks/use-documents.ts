@@ -5,10 +5,11 @@ import type { QueryState } from '@/components/ui';
 import { useBackend } from '@/contexts/backend';
 import { isUndecided, newKey } from '@/lib/idempotency';
 import { invalidateRoutes } from '@/lib/query-client';
-import { dequeueSuperseded, enqueue, fileUpload } from '@/lib/queued-uploads';
-import type { QueuedUpload } from '@/stores/upload-queue';
+import { dequeue, dequeueSuperseded, enqueue, fileUpload } from '@/lib/queued-uploads';
+import { type QueuedUpload, useUploadQueue } from '@/stores/upload-queue';
 import { useApiList, useApiMutation, type ApiMutation } from './use-api';
 import { type PrivateFile, storedName, usePrivateFolder } from './use-private-files';
+import { useTravellers } from './use-travellers';
 import { useUpload } from './use-upload';
 import { useWholeList } from './use-whole-list';
 
@@ -39,6 +40,16 @@ export function useForgetOldScans(): void {
     const isOld = (name: string): boolean => name.startsWith(SCAN_PREFIX) && !current.includes(name);
     void folder.list().then((names) => Promise.all(names.filter(isOld).map(folder.remove)));
   }, [folder, documents]);
+}
+
+/** A file that was refused because its traveller is gone has no screen on which to be discarded. */
+export function useForgetOrphanedUploads(): void {
+  const folder = usePrivateFolder();
+  const travellers = useTravellers().data;
+  const orphan = useUploadQueue(({ uploads }) =>
+    uploads.find(({ refusal, traveller }) => refusal && travellers?.every(({ id }) => id !== traveller.id)),
+  );
+  useEffect(() => void (orphan && dequeue(folder, orphan)), [folder, orphan]);
 }
 
 interface DocumentSender {

@@ -1,4 +1,4 @@
-import { useForgetOldScans } from '@/hooks/use-documents';
+import { useForgetOldScans, useForgetOrphanedUploads } from '@/hooks/use-documents';
 import { useFamily } from '@/hooks/use-family';
 import { useReadiness } from '@/hooks/use-trips';
 
@@ -7,5 +7,6 @@ export function KeptForTheTrip(): null {
   useReadiness();
   useFamily();
   useForgetOldScans();
+  useForgetOrphanedUploads();
   return null;
 }

@@ -49,13 +49,15 @@ function CorrectionSheet({ document, title, onClose }: Omit<DocumentSheetProps, 
   const { t } = useTranslation('documents');
   const { type, fileKey, travellerId } = document;
   const form = useDetailsForm(type, document);
+  // Filing it again unchanged would only lose its verification.
+  const { isDirty } = form.formState;
   const refile = useDocumentChange('addDocument');
   return (
     <FormSheet
       form={form}
       title={title}
       submitLabel={t('save')}
-      onSubmit={(details) => refile.mutateAsync({ ...details, type, fileKey, travellerId })}
+      onSubmit={async (details) => isDirty && refile.mutateAsync({ ...details, type, fileKey, travellerId })}
       onClose={onClose}
     >
       <DocumentFields type={type} form={form} />

@@ -16,7 +16,7 @@ export function InvitationCard({ link }: { link: FamilyLink }): ReactElement {
   }
 
   return (
-    <Banner icon="mail-open" title={t('title', { name })} body={t(link.canBook ? 'bodyCanBook' : 'body')}>
+    <Banner icon="mail-open" eyebrow={t('from')} title={name} body={t(link.canBook ? 'bodyCanBook' : 'body')}>
       <Row wrap>
         <EndLinkButton
           link={link}

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     minHeight: sizes.target,
-    paddingVertical: space.sm,
+    paddingVertical: space.md,
   },
 });

@@ -1,7 +1,7 @@
 export const family = {
   title: 'Family',
   invitation: {
-    title: '{{name}} invites you',
+    from: 'An invitation from',
     body: 'Follow their orders and trip schedule.',
     bodyCanBook: 'Follow their orders and trip schedule, and book for them.',
     accept: 'Accept',

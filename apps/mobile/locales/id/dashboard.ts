@@ -6,7 +6,7 @@ export const dashboard: typeof en = {
   groups: { trip: 'Perjalanan Anda', account: 'Akun', app: 'Sesafar' },
   edit: 'Ubah',
   editProfile: 'Ubah profil',
-  profileHint: 'Data diri dan cara masuk',
+  profileHint: 'Data diri dan kontak',
   places: {
     orders: 'Pesanan',
     documents: 'Dokumen',

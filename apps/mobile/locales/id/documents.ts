@@ -17,7 +17,7 @@ export const documents: typeof en = {
   validUntil: 'Berlaku sampai {{date}}',
   expired: 'Habis berlaku {{date}}',
   sentOn: 'Dikirim {{date}}',
-  notNeeded: 'Belum diperlukan untuk pesanan Anda',
+  notNeeded: 'Belum diperlukan',
   needed: 'Wajib ada untuk perjalanan Anda',
   tooShort: 'Untuk perjalanan Anda, dokumen ini harus berlaku sampai {{date}}.',
   waitsForNetwork: 'Terkirim sendiri begitu ada koneksi',

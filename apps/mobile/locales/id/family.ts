@@ -3,7 +3,7 @@ import type { family as en } from '../en/family';
 export const family: typeof en = {
   title: 'Keluarga',
   invitation: {
-    title: '{{name}} mengundang Anda',
+    from: 'Undangan dari',
     body: 'Pantau pesanan dan jadwal perjalanannya.',
     bodyCanBook: 'Pantau pesanan dan jadwal perjalanannya, serta pesankan layanan untuknya.',
     accept: 'Terima',
