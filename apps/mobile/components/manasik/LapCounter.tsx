@@ -1,7 +1,9 @@
 import { type CountedRite, LAPS, saiLeg } from '@sesafar/companion';
+import { space } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Column, ConfirmDialog, IconButton, Notice, Page, Text } from '@/components/ui';
 import { CounterRing } from '@/components/umrah/CounterRing';
 import { KeepAwake } from '@/components/umrah/KeepAwake';
@@ -49,7 +51,11 @@ export function LapCounter({ open: { step, duas }, rite, onFinish }: LapCounterP
       }
       footer={
         <Column gap="sm">
-          <Card variant={complete ? 'cream' : 'featured'} padding="xl" onPress={complete ? onFinish : count}>
+          <Card
+            variant={complete ? 'cream' : 'featured'}
+            style={styles.bigButton}
+            onPress={complete ? onFinish : count}
+          >
             <Text variant="title" tone={complete ? 'plain' : 'inverse'} align="center" maxScale={1.2}>
               {complete ? t('finish') : t(`counter.${rite}.finish`, { number })}
             </Text>
@@ -95,3 +101,5 @@ export function LapCounter({ open: { step, duas }, rite, onFinish }: LapCounterP
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ bigButton: { paddingVertical: space.xl } });

@@ -76,8 +76,8 @@ export const level6: LevelText = {
     {
       title: { id: 'Tulisan mushaf Madinah', en: 'The Madinah script' },
       explanation: {
-        id: 'Al-Qur’an di aplikasi ini memakai tulisan Madinah. Alif bertanda seperti shad kecil dilewati di tengah bacaan. Alif, wau, dan ya kecil dibaca panjang. Alif berbulatan kecil tidak dibaca. Ya di akhir kata tidak bertitik, dan nun tanpa tanda dibaca lebur atau samar.',
-        en: 'The Quran in this app is in the Madinah script. An alif with a small loop is skipped in mid-phrase. A small alif, waw or ya is a long vowel. An alif with a small ring is silent. A final ya has no dots, and a bare nun melts or is hidden.',
+        id: 'Al-Qur’an di aplikasi ini memakai tulisan Madinah.\n• Alif bertanda seperti shad kecil dilewati di tengah bacaan.\n• Alif, wau, dan ya kecil dibaca panjang.\n• Alif berbulatan kecil tidak dibaca.\n• Ya di akhir kata tidak bertitik, dan nun tanpa tanda dibaca lebur atau samar.',
+        en: 'The Quran in this app is in the Madinah script.\n• An alif with a small loop is skipped in mid-phrase.\n• A small alif, waw or ya is a long vowel.\n• An alif with a small ring is silent.\n• A final ya has no dots, and a bare nun melts or is hidden.',
       },
       signs: marks.madinah,
       quotes: [
@@ -94,8 +94,8 @@ export const level6: LevelText = {
     {
       title: { id: 'Tanda waqaf', en: 'Pause signs' },
       explanation: {
-        id: 'Huruf kecil di atas baris mengatur tempat berhenti. Mim: harus berhenti. Lam-alif: jangan berhenti. Jim: boleh berhenti atau terus. Qaf-lam: lebih baik berhenti. Shad-lam: lebih baik terus. Sepasang titik tiga: berhenti di salah satunya saja.',
-        en: 'Small letters above the line say where to pause. Mim: you must stop. Lam-alif: do not stop. Jim: either. Qaf-lam: better to stop. Ṣad-lam: better to go on. A pair of triple dots: stop at one of them, not both.',
+        id: 'Huruf kecil di atas baris mengatur tempat berhenti.\n• Mim: harus berhenti.\n• Lam-alif: jangan berhenti.\n• Jim: boleh berhenti atau terus.\n• Qaf-lam: lebih baik berhenti.\n• Shad-lam: lebih baik terus.\n• Sepasang titik tiga: berhenti di salah satunya saja.',
+        en: 'Small letters above the line say where to pause.\n• Mim: you must stop.\n• Lam-alif: do not stop.\n• Jim: either.\n• Qaf-lam: better to stop.\n• Ṣad-lam: better to go on.\n• A pair of triple dots: stop at one of them, not both.',
       },
       signs: marks.pauses,
       quotes: [
