@@ -16,6 +16,7 @@ export default defineConfig({
         test: { name: 'quick', include: ['{packages,apps/server,apps/mobile/lib,dev,test/api}/**/*.test.ts'] },
       },
       { extends: true, test: { name: 'faults', include: ['test/faults/**/*.test.ts'], testTimeout: 1_800_000 } },
+      { extends: true, test: { name: 'adapters', include: ['test/adapters/**/*.test.ts'] } },
     ],
   },
 });

@@ -5,11 +5,14 @@ import type { Realtime } from './realtime/rooms';
 import type { Settings } from './settings';
 import type { Transact } from './transaction';
 
+export type Phase = 'awaiting_migrations' | 'running' | 'stopping';
+
 export interface Services extends Outside {
   settings: Settings;
   /** Never use it inside a transaction: waiting for a second connection while holding one can stall the whole pool. */
   db: PooledDatabase;
   log: Logger;
+  phase: () => Phase;
   realtime: Realtime;
   transact: Transact;
   /**

@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
+import { SECOND_MS } from '@sesafar/rules';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_VARIETY = 10;
@@ -15,21 +17,47 @@ const playerAddress = z
   // In the host, an id could send the player to any site.
   .regex(/^https?:\/\/[\w.:-]+[/?].*\{sourceId\}/, 'must hold {sourceId} in its path or query');
 const whole = z.coerce.number().int().min(0);
+const port = whole.max(65_535);
+
+const bucket = z
+  .object({
+    S3_URL: webAddress.regex(/^https?:\/\/[^/?@]+$/, 'must be an address with no path, such as http://files:8333'),
+    S3_BUCKET: z.string(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY: z.string(),
+    S3_SECRET_KEY: z.string(),
+    FILES_DIR: z.never('must be empty when S3_URL is set').optional(),
+  })
+  .transform((env) => ({
+    url: env.S3_URL,
+    bucket: env.S3_BUCKET,
+    region: env.S3_REGION,
+    accessKey: env.S3_ACCESS_KEY,
+    secretKey: env.S3_SECRET_KEY,
+  }));
+export type Bucket = z.output<typeof bucket>;
+
+const folder = z.object({ FILES_DIR: z.string() }).transform((env) => ({ folder: env.FILES_DIR }));
 
 const environment = z
   .object({
     DATABASE_URL: z.string(),
     DATABASE_POOL_SIZE: whole.min(4).default(12),
     HOST: z.string().default('127.0.0.1'),
-    PORT: whole.max(65_535).default(4000),
+    PORT: port.default(4000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: port.optional(),
+    SHUTDOWN_DELAY_SECONDS: whole.max(60).default(0),
     PUBLIC_URL: webAddress,
     APP_URL: webAddress.optional(),
     TRUSTED_PROXIES: whole.default(0),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     TOKEN_SECRET: secret,
     FILE_SECRET: secret,
-    FILES_DIR: z.string(),
-    WEB_DIR: z.string().optional(),
+    WEB_DIR: z
+      .string()
+      .refine((dir) => existsSync(`${dir}/index.html`), 'holds no browser app: run `npm run build`')
+      .optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),
     SMS_URL: webAddress.optional(),
@@ -50,13 +78,14 @@ const environment = z
     databasePoolSize: env.DATABASE_POOL_SIZE,
     host: env.HOST,
     port: env.PORT,
+    metrics: env.METRICS_PORT === undefined ? undefined : { host: env.METRICS_HOST, port: env.METRICS_PORT },
+    shutdownDelayMs: env.SHUTDOWN_DELAY_SECONDS * SECOND_MS,
     publicUrl: env.PUBLIC_URL,
     appUrl: env.APP_URL ?? env.PUBLIC_URL,
     trustedProxies: env.TRUSTED_PROXIES,
     logLevel: env.LOG_LEVEL,
     tokenSecret: env.TOKEN_SECRET,
     fileSecret: env.FILE_SECRET,
-    filesDir: env.FILES_DIR,
     webDir: env.WEB_DIR,
     videoPlayerUrl: env.VIDEO_PLAYER_URL,
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
@@ -64,12 +93,13 @@ const environment = z
     gateway: { url: env.GATEWAY_URL, key: env.GATEWAY_KEY, webhookSecret: env.GATEWAY_WEBHOOK_SECRET },
   }));
 
-export type Settings = z.output<typeof environment>;
+export type Settings = z.output<typeof environment> & { files: Bucket | z.output<typeof folder> };
 
 /** Throws one error that names every setting that is missing or wrong, and never its value. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]));
-  const { data, error } = environment.safeParse(given, {
+  const store: z.ZodType<Settings['files']> = given.S3_URL ? bucket : folder;
+  const { data, error } = environment.and(store.transform((files) => ({ files }))).safeParse(given, {
     error: ({ input }) => (input === undefined ? 'is missing' : undefined),
   });
   if (data) return data;

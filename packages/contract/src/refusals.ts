@@ -42,6 +42,7 @@ export const refusals = {
   phone_unsupported: [422, 'Codes cannot be sent to this phone number. Use e-mail'],
   rate_limited: [429, 'Too many tries. Wait a little'],
   server_error: [500, 'Something went wrong on our side'],
+  not_ready: [503, 'The server is not ready'],
   gateway_unavailable: [503, 'The payment gateway did not answer. Try again'],
   delivery_failed: [503, 'The code could not be sent. Try again'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;

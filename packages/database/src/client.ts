@@ -9,14 +9,18 @@ export type PooledDatabase = NodePgDatabase<typeof schema> & { $client: pg.Pool 
 const CONNECTION_WAIT_MS = 30_000;
 const options = { schema, casing: 'snake_case' } as const;
 
-export function openDatabase(url: string, poolSize = 10): PooledDatabase {
+export function openDatabase(url: string, poolSize = 10, limits?: pg.PoolConfig): PooledDatabase {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
+    // Finds out when the other end of a quiet connection is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_WAIT_MS,
     application_name: 'sesafar',
     // Every query here is short, and compiling one or starting workers for it would take longer than running it.
     options: '-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC',
+    ...limits,
   });
   // A lost connection fails the query that was using it, and the pool opens another. Unheard, the event would end the process.
   pool.on('error', () => undefined);

@@ -1,17 +1,34 @@
 import { fileURLToPath } from 'node:url';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Logger, runMigrations } from 'graphile-worker';
-import { openDatabase } from './client';
+import { openDatabase, type Database } from './client';
+import { databaseError } from './errors';
 
 const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url));
+const NO_SUCH_TABLE = '42P01';
 
-/** Brings our tables and the job queue's up to date. */
+/** Brings the job queue's tables and ours up to date. Runs that start together take turns. */
 export async function migrateDatabase(url: string): Promise<void> {
-  const db = openDatabase(url, 1);
+  const [turn, db] = [openDatabase(url, 1, { idleTimeoutMillis: 0 }), openDatabase(url, 1)];
   try {
-    await migrate(db, { migrationsFolder });
+    await turn.$client.query("select pg_advisory_lock(hashtext('sesafar migrations'))");
     await runMigrations({ pgPool: db.$client, logger: new Logger(() => () => undefined) });
+    // Ours go last, so that `isMigrated` speaks for both.
+    await migrate(db, { migrationsFolder });
   } finally {
-    await db.$client.end();
+    await Promise.all([db.$client.end(), turn.$client.end()]);
+  }
+}
+
+/** A database that is ahead counts too, because the old servers keep running while a release is rolled out. */
+export async function isMigrated({ $client }: Database): Promise<boolean> {
+  const newest = Math.max(...readMigrationFiles({ migrationsFolder }).map(({ folderMillis }) => folderMillis));
+  try {
+    const { rows } = await $client.query('select from drizzle.__drizzle_migrations where created_at >= $1', [newest]);
+    return rows.length > 0;
+  } catch (error) {
+    if (databaseError(error)?.code === NO_SUCH_TABLE) return false;
+    throw error;
   }
 }

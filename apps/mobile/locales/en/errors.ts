@@ -56,6 +56,7 @@ export const errors = {
     phone_unsupported: 'We cannot send codes to this number. Use e-mail.',
     rate_limited: 'Too many tries. Wait a little and try again.',
     server_error: 'Something went wrong on our side. Try again.',
+    not_ready: 'Sesafar is not available right now. Try again in a moment.',
     gateway_unavailable: 'The payment service did not answer. Try again.',
     delivery_failed: 'The code could not be sent. Try again.',
   } satisfies Record<RefusalCode, string>,

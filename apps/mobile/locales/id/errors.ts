@@ -57,6 +57,7 @@ export const errors: typeof en = {
     phone_unsupported: 'Kode tidak bisa dikirim ke nomor ini. Gunakan email.',
     rate_limited: 'Terlalu banyak percobaan. Tunggu sebentar, lalu coba lagi.',
     server_error: 'Sistem kami sedang terkendala. Silakan coba lagi.',
+    not_ready: 'Sesafar sedang tidak dapat diakses. Silakan coba sebentar lagi.',
     gateway_unavailable: 'Layanan pembayaran tidak menjawab. Silakan coba lagi.',
     delivery_failed: 'Kode gagal dikirim. Silakan coba lagi.',
   },

@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { invalidField, isRefusal, Refusal } from '@sesafar/contract';
+import { REQUEST_ID_HEADER } from './observe-requests';
 
 /** Express and its body parser mark the caller's faults with a status below 500. */
 function callersFault(error: unknown): Refusal | undefined {
@@ -16,9 +17,12 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
   // Express knows an error handler by its four parameters.
   return (error: unknown, request, response, _next) => {
     const refusal = callersFault(error) ?? new Refusal('server_error');
-    // The route's pattern is logged, and not the address, whose query may hold a name or a phone number.
+    response.locals.refusal = refusal.code;
     if (refusal.code === 'server_error')
-      log.error({ error, method: request.method, route: request.route?.path }, 'A request failed');
+      log.error(
+        { error, requestId: response.get(REQUEST_ID_HEADER), method: request.method, route: request.route?.path },
+        'A request failed',
+      );
     if (response.headersSent) return void response.destroy();
     if (refusal.details?.retryAfterSeconds)
       response.setHeader('Retry-After', Number(refusal.details.retryAfterSeconds));

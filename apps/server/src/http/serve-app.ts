@@ -49,7 +49,7 @@ export function serveApp(folder: string, videoPlayerUrl?: string): Router {
     .get(
       /^/,
       (request, _response, next) => {
-        const wantsPage = request.accepts('json', 'html') === 'html' && request.path !== routes.getHealth.path;
+        const wantsPage = request.accepts('json', 'html') === 'html' && !request.path.startsWith(routes.getHealth.path);
         next(wantsPage ? undefined : 'router');
       },
       pagePolicy,

@@ -21,12 +21,16 @@ function callerOf(request: Request): Caller {
   return { address: request.ip ?? '', language: (request.acceptsLanguages(...languages) || languages[0]) as Language };
 }
 
+function unlessCallerLeft(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE' && error.code !== 'ERR_STREAM_UNABLE_TO_PIPE') throw error;
+}
+
 async function sendDownload(response: Response, { mediaType, body, fileName, immutable }: Download): Promise<void> {
   if (fileName) response.attachment(fileName);
   if (immutable) response.setHeader('Cache-Control', 'public, max-age=31536000, immutable');
   response.type(mediaType);
   if (Buffer.isBuffer(body)) response.send(body);
-  else await pipeline(body, response);
+  else await pipeline(body, response).catch(unlessCallerLeft);
 }
 
 /** Does for one route all that its entry in the contract says, around its handler. */
@@ -37,6 +41,7 @@ export function serveRoute(services: Services, name: RouteName): RequestHandler 
   return async (request, response) => {
     try {
       const viewer = await admit(services, route, request);
+      response.locals.userId = viewer?.id;
       const input = await readInput(route, request, response);
       const key = route.creates && request.get('Idempotency-Key');
       const scoped =

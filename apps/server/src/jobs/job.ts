@@ -4,7 +4,7 @@ import { arg, sqlStatement, type Database } from '@sesafar/database';
 import { SECOND_MS } from '@sesafar/rules';
 import type { Services } from '../services';
 
-/** Work that leaves after a commit, through the queue, which retries it until it succeeds. */
+/** Work that leaves after a commit, through the queue, which retries it. After a crash it may be done twice. */
 export interface Delivery<Payload> {
   kind: 'delivery';
   name: string;
@@ -21,7 +21,12 @@ export interface Deadline {
 
 export type Job = Delivery<never> | Deadline;
 
-const addJob = sqlStatement(sql`select 1 from graphile_worker.add_job(${arg('name')}, ${arg('payload')}::json)`);
+// With the waits of `hastenDeliveries`, these last a little over two days.
+const MAX_TRIES = 200;
+
+const addJob = sqlStatement(
+  sql`select 1 from graphile_worker.add_job(${arg('name')}, ${arg('payload')}::json, max_attempts => ${MAX_TRIES})`,
+);
 
 export function delivery<Payload>(name: string, run: Delivery<Payload>['run']): Delivery<Payload> {
   return {

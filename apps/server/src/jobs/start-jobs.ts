@@ -1,9 +1,17 @@
 import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
 import pLimit from 'p-limit';
+import { SECOND_MS } from '@sesafar/rules';
 import type { Services } from '../services';
-import type { Deadline, Delivery, Job } from './job';
+import { hastenDeliveries } from './hasten-deliveries';
+import { deadline as recurring, type Deadline, type Delivery, type Job } from './job';
 
 const DELIVERIES_AT_ONCE = 4;
+const queueUpkeep = recurring(hastenDeliveries, 10 * SECOND_MS);
+
+export interface RunningJobs {
+  runDeadlines: () => Promise<void>;
+  stop: () => Promise<void>;
+}
 
 function startQueue(services: Services, deliveries: Delivery<never>[]): Promise<Runner> {
   const tasks = deliveries.map(({ name, run }) => [
@@ -41,16 +49,15 @@ function watch(services: Services, deadline: Deadline): { runNow: () => Promise<
   };
 }
 
-export async function startJobs(
-  services: Services,
-  jobs: Job[],
-): Promise<{ runDeadlines: () => Promise<void>; stop: () => Promise<void> }> {
+export async function startJobs(services: Services, jobs: Job[]): Promise<RunningJobs> {
   const queue = await startQueue(
     services,
     jobs.filter((job) => job.kind === 'delivery'),
   );
   // Each has a timer of its own, so that a slow gateway cannot make a hold end late.
-  const watches = jobs.filter((job) => job.kind === 'deadline').map((deadline) => watch(services, deadline));
+  const watches = [...jobs, queueUpkeep]
+    .filter((job) => job.kind === 'deadline')
+    .map((deadline) => watch(services, deadline));
   return {
     async runDeadlines() {
       for (const { runNow } of watches) await runNow();

@@ -1,10 +1,10 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server, type DefaultEventsMap } from 'socket.io';
 import { isRefusal } from '@sesafar/contract';
 import type { PooledDatabase } from '@sesafar/database';
 import { authenticate, type Bearer } from '../modules/auth/authenticate';
 import type { Services } from '../services';
+import { createRelay } from './relay';
 import { ADMINS_ROOM, sessionRoom, userRoom, type Realtime } from './rooms';
 import { serveEvents } from './serve-events';
 
@@ -13,13 +13,15 @@ const MAX_EVENT_BYTES = 32 * 1024;
 type Sockets = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Bearer>;
 
 export function createSockets(db: PooledDatabase, log: Logger): Sockets {
-  const errorHandler = (error: Error): void => log.warn({ error }, 'An event did not reach the other servers');
-  return new Server({
-    adapter: createAdapter(db.$client, { errorHandler }),
+  // A client whose connection is cut comes back by itself, is authorised anew, and fetches what it missed.
+  const reconnectAll = (): void => io.sockets.sockets.forEach((socket) => socket.conn.close());
+  const io: Sockets = new Server({
+    adapter: createRelay(db.$client, log, reconnectAll),
     cors: { origin: '*' },
     maxHttpBufferSize: MAX_EVENT_BYTES,
     serveClient: false,
   });
+  return io;
 }
 
 export function toRealtime(io: Sockets): Realtime {

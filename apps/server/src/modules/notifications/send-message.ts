@@ -29,7 +29,11 @@ export async function sendMessage(services: Services, letter: Letter): Promise<v
   if (targetKind(to) === 'email') {
     await mail.send({ to, subject: title, text, html: renderMail(letter, link) });
   } else if (canReach(services, to)) {
-    await spend(db, { name: 'sms', times: settings.sms.dailyCap, perMs: DAY_MS }, 'all');
-    await sms?.send({ to, text: `Sesafar: ${text}` });
+    const takeBack = await spend(db, { name: 'sms', times: settings.sms.dailyCap, perMs: DAY_MS }, 'all');
+    await sms?.send({ to, text: `Sesafar: ${text}` }).catch(async (error: unknown) => {
+      // Otherwise the retries of an outage would use up the day's sign-in codes.
+      await takeBack();
+      throw error;
+    });
   }
 }

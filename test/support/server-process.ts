@@ -11,14 +11,24 @@ export interface Usage {
   peakMb: number;
 }
 
-export interface ServerProcess {
+interface Ports {
   port: number;
+  metricsPort?: number;
+}
+
+export interface ServerProcess extends Ports {
   usage: () => Promise<Usage>;
+  /** Resolves once the process has ended, with its exit code. */
+  signal: (name: NodeJS.Signals) => Promise<number | null>;
   stop: () => Promise<unknown>;
 }
 
+function printTrouble(line: string): void {
+  if (!line.includes('"msg":"Request"')) console.error(line);
+}
+
 /** Runs the production entry, as `npm start` does, in a process of its own that ends with this one. */
-export async function startServerProcess(env: Record<string, string>): Promise<ServerProcess> {
+export async function startServerProcess(env: Record<string, string>, onLog = printTrouble): Promise<ServerProcess> {
   const child = fork(inProject('apps/server/src/main.ts'), {
     env: { ...process.env, ...env, LOG_LEVEL: 'info' },
     execArgv: ['--import', 'tsx', '--import', new URL('report-usage.ts', import.meta.url).href],
@@ -28,19 +38,25 @@ export async function startServerProcess(env: Record<string, string>): Promise<S
   const unlessExited = <Result>(work: Promise<Result>): Promise<Result> =>
     Promise.race([work, exited.then(() => Promise.reject(new Error('The server stopped')))]);
 
-  const listening = new Promise<number>((resolve) => {
+  const listening = new Promise<Ports>((resolve) => {
     createInterface(child.stdout as Readable).on('line', (line) => {
-      const { msg, port } = JSON.parse(line) as { msg: string; port: number };
-      if (msg === 'Listening') resolve(port);
-      else console.error(line);
+      if (line.includes('"msg":"Listening"')) resolve(JSON.parse(line) as Ports);
+      else onLog(line);
     });
   });
+  const { port, metricsPort } = await unlessExited(listening);
 
   return {
-    port: await unlessExited(listening),
+    port,
+    metricsPort,
     async usage() {
       child.send('usage');
       return (await unlessExited(once(child, 'message')))[0] as Usage;
+    },
+    async signal(name) {
+      child.kill(name);
+      await exited;
+      return child.exitCode;
     },
     stop() {
       if (child.connected) child.disconnect();
