@@ -15,6 +15,7 @@ const seen = [
   ['team', 'shield-checkmark'],
   ['partner', 'briefcase'],
   ['family', 'people'],
+  ['group', 'flag'],
   ['everyone', 'globe'],
 ] as const;
 

@@ -41,6 +41,10 @@ export const privacy = {
       title: 'Family you invite',
       body: 'See your orders and schedule. Never your documents, passport numbers, bank details, wallet or chat.',
     },
+    group: {
+      title: 'A group you join',
+      body: 'Sees your name, and a phone number if you give one. Never where you are.',
+    },
     everyone: {
       title: 'Everyone else',
       body: 'Only a review that you write, signed with your first name and an initial.',

@@ -43,6 +43,10 @@ export const privacy: typeof en = {
       title: 'Keluarga yang Anda undang',
       body: 'Melihat pesanan dan jadwal Anda. Dokumen, nomor paspor, rekening, dompet, dan chat tetap tertutup.',
     },
+    group: {
+      title: 'Rombongan yang Anda ikuti',
+      body: 'Melihat nama Anda, dan nomor HP jika Anda mengisinya. Lokasi Anda tidak pernah dibagikan.',
+    },
     everyone: { title: 'Orang lain', body: 'Hanya ulasan yang Anda tulis, dengan nama depan dan satu inisial.' },
   },
   choices: 'Kendali Anda',
