@@ -1,4 +1,7 @@
+import type { BrowserContext } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
+
+const keptOn = async (device: BrowserContext) => JSON.stringify(await device.storageState({ indexedDB: true }));
 
 test('check 7: an order left unpaid for 60 minutes is cancelled, and its quota restored', async ({
   page,
@@ -57,20 +60,19 @@ test('cancelling says what comes back, and a bank transfer then asks for an acco
   await expect(page.getByText('BSI · 7123456789 · Siti Rahmawati')).toBeVisible();
 });
 
-test('offline, an order, its voucher and its files open though never opened before, and nothing is queued', async ({
+test('offline, an order, its voucher and its files open unasked and nothing is queued; signing out wipes them', async ({
   page,
   context,
   open,
   given,
 }) => {
   const { pilgrim, partner, order } = await given.confirmedOrder({ title: 'Umrah Syawal' });
-  await partner.attachOrderFile({ id: order.id, fileKey: await given.file(partner), title: 'Flight ticket' });
+  const fileKey = await given.file(partner);
+  await partner.attachOrderFile({ id: order.id, fileKey, title: 'Flight ticket' });
   const unpaid = await given.order({ pilgrim, partner, title: 'Umrah Ramadan' });
-  const downloads = [/voucher\.pdf$/, /\/files\//].map((path) =>
-    page.waitForEvent('requestfinished', (request) => path.test(request.url())),
-  );
   await open('/orders', pilgrim);
-  await Promise.all(downloads);
+  for (const file of ['voucher', fileKey])
+    await expect.poll(() => keptOn(context)).toContain(`order-${order.id}-${file}`);
 
   await context.setOffline(true);
   await expect(page.getByRole('status').filter({ hasText: "You're offline" })).toBeVisible();
@@ -93,4 +95,11 @@ test('offline, an order, its voucher and its files open though never opened befo
   await context.setOffline(false);
   await expect(page.getByRole('heading', { name: 'Under way' })).toBeVisible();
   expect(await pilgrim.getOrder({ id: unpaid.order.id })).toMatchObject({ status: 'awaiting_payment', payments: [] });
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await page.getByRole('button', { name: 'Menu' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
+  await expect.poll(() => keptOn(context)).not.toContain(order.id);
 });

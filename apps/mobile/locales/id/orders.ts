@@ -6,7 +6,7 @@ export const orders: typeof en = {
   tabs: { active: 'Aktif', completed: 'Selesai', cancelled: 'Dibatalkan' },
   status: {
     draft: 'Draf',
-    awaiting_payment: 'Menunggu pembayaran',
+    awaiting_payment: 'Menunggu bayar',
     paid: 'Dibayar',
     confirmed: 'Dikonfirmasi',
     in_progress: 'Berlangsung',
