@@ -64,6 +64,10 @@ export function updateOffering(
   });
 }
 
+export function refuseIfTakenDown(reason: string | null | undefined): void {
+  if (reason) throw new Refusal('offering_taken_down', { reason });
+}
+
 export function publishOffering(
   { transact }: Services,
   partner: Viewer,
@@ -71,7 +75,7 @@ export function publishOffering(
 ): Promise<OfferingView> {
   return transact(async (tx) => {
     const { publishedAt, takedownReason } = await lockOwnOffering(tx, partner, id);
-    if (takedownReason) throw new Refusal('offering_taken_down', { reason: takedownReason });
+    refuseIfTakenDown(takedownReason);
     return changeOffering(tx, id, { status: 'published', publishedAt: publishedAt ?? tx.now });
   });
 }

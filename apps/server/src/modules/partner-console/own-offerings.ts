@@ -6,7 +6,7 @@ import type { Answer, Download, Viewer } from '../../http/handler';
 import { readIdCursor, toPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
-import { createOffering } from '../catalog/edit-offering';
+import { createOffering, refuseIfTakenDown } from '../catalog/edit-offering';
 import { addSlots } from '../catalog/edit-slots';
 import { lockOwnOffering } from '../catalog/lock-offering';
 import { readOwnOffering, type OfferingView } from '../catalog/read-offering';
@@ -53,7 +53,7 @@ export async function getOwnOffering(
   { transact }: Services,
   partner: Viewer,
   { id }: { id: string },
-): Promise<OfferingView> {
+): Promise<Answer<'getOwnOffering'>> {
   const offering = await transact((tx) => readOwnOffering(tx, id));
   permit(offering.partnerId === partner.partnerId);
   return offering;
@@ -76,6 +76,7 @@ export async function duplicateOffering(
   { id, title }: Parsed<'duplicateOffering'>,
 ): Promise<OfferingView> {
   const original = await getOwnOffering(services, partner, { id });
+  refuseIfTakenDown(original.takedownReason);
   const photos = [];
   for (const key of original.photos) photos.push(await copyPicture(services, key));
   return createOffering(services, partner, { ...offeringDetails.parse(original), title, photos, slots: [] });
