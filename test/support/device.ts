@@ -6,9 +6,14 @@ export function rememberSession(
   context: BrowserContext,
   appUrl: string,
   account?: Pick<Account, 'session'>,
+  textScale?: number,
 ): Promise<void> {
   const { user = null, ...tokens } = account?.session ?? {};
-  const saved = { session: { state: { user, lookingAround: !user }, version: 1 }, tokens: user && tokens };
+  const saved = {
+    session: { state: { user, lookingAround: !user }, version: 1 },
+    tokens: user && tokens,
+    ...(textScale && { 'device-settings': { state: { textScale }, version: 1 } }),
+  };
   const localStorage = Object.entries(saved).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
   return context.setStorageState({ cookies: [], origins: [{ origin: appUrl, localStorage }] });
 }

@@ -7,12 +7,10 @@ import { DEFAULT_PORTS } from '../../../dev/options';
 import { createScratchDatabase, startStack, type Stack } from '../../../dev/stack';
 import { rememberSession } from '../../support/device';
 import { createGiven, type Given } from '../../support/given';
+import { REFUSED_OR_OFFLINE, watchErrors } from './browser-errors';
 
 /** The app of a running `npm run dev`, to try a journey on without building first. */
 const devAppUrl = process.env.JOURNEY_APP_URL;
-
-/** Chromium itself logs a refusal from the API and a request made offline. The app shows both to its user. */
-const REFUSED_OR_OFFLINE = /the server responded with a status of 4\d\d(?!.*\.\w+\)$)|ERR_INTERNET_DISCONNECTED/;
 
 /** Opens a path as that account or, without one, as a guest who is looking around. */
 type Open = (path: string, account?: Pick<Account, 'session'>) => Promise<Page>;
@@ -60,13 +58,7 @@ export const test = base.extend<TestFixtures, { stack: Stack; given: Given }>({
     async ({ context }, use) => {
       const seen: string[] = [];
       const expected = [REFUSED_OR_OFFLINE];
-      const watch = (device: BrowserContext): void => {
-        device.on('weberror', (thrown) => seen.push(thrown.error().stack || String(thrown.error())));
-        device.on(
-          'console',
-          (message) => message.type() === 'error' && seen.push(`${message.text()} (${message.location().url})`),
-        );
-      };
+      const watch = (device: BrowserContext): void => watchErrors(device, seen);
       watch(context);
       // Keeps an edit to the app from reloading the page in mid-journey.
       if (devAppUrl)
