@@ -36,7 +36,7 @@ export function SignIn(): ReactElement {
         {expired && <LostButton />}
         <TargetForm onSent={(answer) => setSent(answer)} />
         <Button variant="outline" icon="kaaba" label={t('umrah:open')} onPress={() => continueAsGuest('/umrah')} />
-        <Row wrap gap="none" justify="center">
+        <Row wrap gap="lg" justify="center">
           <Button variant="link" label={t('lookAround')} onPress={() => continueAsGuest('/')} />
           <Button variant="link" label={t('application:title')} onPress={() => router.push(APPLICATION_PAGE)} />
         </Row>
