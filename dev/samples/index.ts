@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '@sesafar/rules';
 import { startStack, type Stack } from '../stack';
+import { adminQueues } from './admin-queues';
 import { busySlots } from './busy-slots';
 import { addOfferings } from './catalog';
 import { companionGroup } from './companion-group';
@@ -21,6 +22,7 @@ import type { Listed, Story } from './world';
 
 /** A feature adds its samples as one more file in this list. The order here does not matter. */
 const stories: Story[] = [
+  adminQueues,
   busySlots,
   companionGroup,
   content,
