@@ -1,18 +1,13 @@
 import { z } from 'zod';
-import { languages, MAX_MESSAGE_LENGTH, roles, threadStates, ticketStates } from '@sesafar/rules';
+import { MAX_MESSAGE_LENGTH, threadStates, ticketStates } from '@sesafar/rules';
 import { id, instant, line, optionalText, problem, text } from './fields';
+import { user } from './people';
 
 /** What a chat and a ticket have in common. */
 const conversation = z.object({
   id: z.string(),
   userId: z.string(),
-  user: z.object({
-    name: z.string(),
-    role: z.enum(roles),
-    language: z.enum(languages),
-    email: z.string().nullable(),
-    phone: z.string().nullable(),
-  }),
+  user: user.pick({ id: true, name: true, role: true, language: true, email: true, phone: true }),
   orderId: z.string().nullable(),
   order: z.object({ code: z.string(), title: z.string() }).nullable(),
   assigneeId: z.string().nullable(),

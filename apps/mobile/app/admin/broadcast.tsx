@@ -7,18 +7,18 @@ import { BroadcastForm } from '@/components/broadcast/BroadcastForm';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { Button, Column, EmptyState, Loaded, Section, useWide } from '@/components/ui';
 import { useBroadcasts } from '@/hooks/use-broadcasts';
+import { useBroadcastDraft } from '@/stores/broadcast-draft';
 
 function Broadcasts(): ReactElement {
   const { t } = useTranslation('broadcast');
   const history = useBroadcasts();
+  const draftRestored = useBroadcastDraft(({ restored }) => restored);
   const wide = useWide();
   return (
     <ConsolePage sections={useAdminSections()} title={t('title')} query={history}>
       <Column gap="xl" style={wide && { flexDirection: 'row' }}>
         <Column grow={wide}>
-          <Section title={t('new')}>
-            <BroadcastForm />
-          </Section>
+          <Section title={t('new')}>{draftRestored && <BroadcastForm />}</Section>
         </Column>
         <Column grow={wide}>
           <Section title={t('history')}>

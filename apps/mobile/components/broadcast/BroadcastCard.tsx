@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ProgressBar, Row, Tag, Text } from '@/components/ui';
 import { formatDateTime } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
 
 export function BroadcastCard({ broadcast }: { broadcast: Broadcast }): ReactElement {
   const { t } = useTranslation('broadcast');
@@ -22,7 +23,7 @@ export function BroadcastCard({ broadcast }: { broadcast: Broadcast }): ReactEle
       </Text>
       {!finishedAt && <ProgressBar label={title} fraction={sentCount / Math.max(1, sentCount, recipientCount)} />}
       <Text variant="caption" tone="muted">
-        {[t(`audiences.${audience}`), authorName, formatDateTime(createdAt)].filter(Boolean).join(' · ')}
+        {dotted(t(`audiences.${audience}`), authorName, formatDateTime(createdAt))}
       </Text>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { broadcastDetails, type Parsed } from '@sesafar/contract';
 import { broadcastAudiences, broadcastTargets } from '@sesafar/rules';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
 import {
@@ -19,10 +19,19 @@ import { useAudienceCount, useSendBroadcast } from '@/hooks/use-broadcasts';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { describeError } from '@/lib/describe-error';
 import { serverNow } from '@/lib/server-clock';
+import { blankBroadcast, useBroadcastDraft } from '@/stores/broadcast-draft';
 
 export function BroadcastForm(): ReactElement {
   const { t } = useTranslation('broadcast');
-  const form = useSchemaForm(broadcastDetails, { title: '', body: '', audience: 'everyone', target: '/notifications' });
+  const form = useSchemaForm(broadcastDetails, useBroadcastDraft.getState().draft);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => useBroadcastDraft.setState({ draft: values }),
+      }),
+    [form],
+  );
   const audience = useField(form.control, 'audience');
   const counted = useAudienceCount(audience.value);
   const sending = useSendBroadcast();
@@ -37,7 +46,7 @@ export function BroadcastForm(): ReactElement {
 
   function onSuccess(): void {
     stopAsking();
-    form.reset();
+    form.reset(blankBroadcast);
     toast(t('started'));
   }
 

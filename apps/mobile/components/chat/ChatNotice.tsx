@@ -2,7 +2,7 @@ import type { ChatThread } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import { ContentWidth, Notice } from '@/components/ui';
+import { ContentWidth, Notice, useLargeText } from '@/components/ui';
 import { useOnline } from '@/hooks/use-online';
 import { useSocketConnected } from '@/hooks/use-socket';
 
@@ -12,6 +12,7 @@ const GRACE_MS = 1500;
 /** Says, above the composer, that the connection is down or that the chat was closed. */
 export function ChatNotice({ thread }: { thread: ChatThread }): ReactElement | null {
   const { t } = useTranslation(['chat', 'errors']);
+  const brief = useLargeText();
   const connected = useSocketConnected();
   const [lately] = useDebounce(connected, GRACE_MS);
   const offline = !useOnline() || !(connected || lately);
@@ -19,7 +20,12 @@ export function ChatNotice({ thread }: { thread: ChatThread }): ReactElement | n
   return (
     <ContentWidth role="status" paddingX="lg" paddingY="sm">
       {offline ? (
-        <Notice tone="waiting" icon="cloud-offline" title={t('errors:offline')} body={t('offline')} />
+        <Notice
+          tone="waiting"
+          icon="cloud-offline"
+          title={t('errors:offline')}
+          body={brief ? undefined : t('offline')}
+        />
       ) : (
         <Notice tone="good" body={t('closed')} />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, type IconName, Row, Text } from '@/components/ui';
 import { formatTime } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
 
 const markIcons = { sending: 'time-outline', sent: 'checkmark', read: 'checkmark-done' } as const satisfies Record<
   string,
@@ -41,7 +42,7 @@ export function Bubble({ own, text, sentAt, author, mark, attachment, note }: Bu
         ) : null}
         <Row gap="xs" justify="end">
           <Text variant="caption" tone={tone}>
-            {author ? `${author} · ${formatTime(sentAt)}` : formatTime(sentAt)}
+            {dotted(author, formatTime(sentAt))}
           </Text>
           {mark && (
             <View accessible role="img" aria-label={t(`marks.${mark}`)}>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, shortCount, Tag, Text } from '@/components/ui';
+import { Card, Row, shortCount, Tag, Text, useLargeText } from '@/components/ui';
 import { formatRecent } from '@/lib/elapsed';
 
 interface ConversationCardProps {
@@ -27,10 +27,8 @@ export function ConversationCard({
   const { t } = useTranslation('chat');
   return (
     <Card variant={chosen ? 'chosen' : 'hairline'} gap="xs" onPress={onPress}>
-      <Row align="baseline">
-        <Text grow variant="label" numberOfLines={2}>
-          {title}
-        </Text>
+      <Row align="baseline" justify="between" wrap={useLargeText()}>
+        <Text variant="label">{title}</Text>
         <Text variant="caption" tone="muted">
           {formatRecent(at)}
         </Text>

@@ -5,9 +5,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OfferingPicture } from '@/components/catalog/OfferingPicture';
 import { StatusTag } from '@/components/orders/StatusTag';
-import { Column, ContentWidth, Divider, ListRow } from '@/components/ui';
+import { ListRow, useLargeText } from '@/components/ui';
 import { useOrder } from '@/hooks/use-orders';
 import { formatDateRange } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
+import { ContextBar } from './ContextBar';
 
 function Strip({ id, code, title }: { id: string; code: string; title: string }): ReactElement {
   const { data, isError } = useOrder(id);
@@ -16,34 +18,43 @@ function Strip({ id, code, title }: { id: string; code: string; title: string })
     order?.relation === 'admin'
       ? [formatDateRange(order.startDate, order.endDate), formatRupiah(order.totalIdr), order.partnerName]
       : [];
+  const open = (): void => router.push(`/orders/${id}`);
+  // Enlarged, the whole of it would leave no room for the messages.
+  if (useLargeText())
+    return (
+      <ContextBar>
+        <ListRow title={code} onPress={open} />
+      </ContextBar>
+    );
   return (
-    <Column gap="none" ground="white">
-      <ContentWidth paddingX="lg">
-        <ListRow
-          title={title}
-          subtitle={[code, ...forTeam].join(' · ')}
-          icon="receipt"
-          leading={
-            order && (
-              <OfferingPicture
-                offeringId={order.offeringId}
-                category={order.category}
-                photo={order.photo}
-                size={sizes.disc}
-              />
-            )
-          }
-          trailing={order && <StatusTag order={order} />}
-          chevron={false}
-          onPress={() => router.push(`/orders/${id}`)}
-        />
-      </ContentWidth>
-      <Divider />
-    </Column>
+    <ContextBar>
+      <ListRow
+        title={title}
+        subtitle={dotted(code, ...forTeam)}
+        icon="receipt"
+        leading={
+          order && (
+            <OfferingPicture
+              offeringId={order.offeringId}
+              category={order.category}
+              photo={order.photo}
+              size={sizes.disc}
+            />
+          )
+        }
+        trailing={order && <StatusTag order={order} />}
+        chevron={false}
+        onPress={open}
+      />
+    </ContextBar>
   );
 }
 
 /** The order that a chat or a ticket is about, with its status as it is now. */
-export function OrderStrip({ about: { orderId, order } }: { about: Conversation }): ReactElement | null {
+export function OrderStrip({
+  about: { orderId, order },
+}: {
+  about: Pick<Conversation, 'orderId' | 'order'>;
+}): ReactElement | null {
   return orderId && order ? <Strip id={orderId} {...order} /> : null;
 }

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, IconButton, ListRow, Row, Text } from '@/components/ui';
 import { useFaqChange } from '@/hooks/use-faq';
+import { useLanguage } from '@/hooks/use-language';
 import { describeError } from '@/lib/describe-error';
-import { currentLanguage } from '@/lib/i18n';
 import { toastError } from '@/lib/toast-error';
 
 export function FaqEntryRow({
@@ -17,17 +17,18 @@ export function FaqEntryRow({
   onEdit: () => void;
 }): ReactElement {
   const { t } = useTranslation('faq');
+  const language = useLanguage();
   const [asking, setAsking] = useState(false);
   const [raising, deleting] = [useFaqChange('raiseFaqEntry'), useFaqChange('deleteFaqEntry')];
   const { id } = entry;
-  const question = entry.question[currentLanguage()];
+  const question = entry.question[language];
   return (
     <>
       <ListRow
         title={question}
         subtitle={
           <Text variant="caption" tone="muted" numberOfLines={2}>
-            {entry.answer[currentLanguage()].replace(/\s+/g, ' ')}
+            {entry.answer[language].replace(/\s+/g, ' ')}
           </Text>
         }
         chevron={false}

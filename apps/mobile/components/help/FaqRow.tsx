@@ -1,11 +1,11 @@
 import type { FaqEntry } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { Icon, ListRow, Text } from '@/components/ui';
-import { currentLanguage } from '@/lib/i18n';
+import { useLanguage } from '@/hooks/use-language';
 
 export function FaqRow({ entry, startsOpen = false }: { entry: FaqEntry; startsOpen?: boolean }): ReactElement {
   const [open = startsOpen, setOpen] = useState<boolean>();
-  const language = currentLanguage();
+  const language = useLanguage();
   return (
     <ListRow
       title={entry.question[language]}

@@ -8,8 +8,9 @@ import { ConsoleSplit } from '@/components/console/ConsoleSplit';
 import { useChosen } from '@/components/console/use-chosen';
 import { ConversationCard } from '@/components/conversation/ConversationCard';
 import { ChoiceChips, EmptyState, PagedList } from '@/components/ui';
+import { useQueues } from '@/hooks/use-admin';
+import { nameAccount, withCount } from '@/lib/admin-words';
 import { InboxTags } from './InboxTags';
-import { nameOf } from './UserBar';
 
 interface InboxProps<Item> {
   kind: 'chats' | 'tickets';
@@ -32,6 +33,7 @@ export function Inbox<Item extends Conversation>({
 }: InboxProps<Item>): ReactElement {
   const { t } = useTranslation('inbox');
   const [chosenId, choose] = useChosen();
+  const waiting = useQueues().data?.[kind];
   const goOn = (): void => choose(query.data?.items.find(({ id, state }) => id !== chosenId && state === 'open')?.id);
   return (
     <ConsoleSplit
@@ -46,7 +48,10 @@ export function Inbox<Item extends Conversation>({
             <ChoiceChips
               scroll
               label={t('show')}
-              options={inboxViews.map((value) => ({ value, label: t(`views.${value}`) }))}
+              options={inboxViews.map((value) => ({
+                value,
+                label: withCount(t(`views.${value}`), value === 'open' && waiting),
+              }))}
               value={view}
               onChange={onView}
             />
@@ -54,7 +59,7 @@ export function Inbox<Item extends Conversation>({
           empty={<EmptyState icon="checkmark-done" title={t(`empty.${view}.title`)} body={t(`empty.${view}.body`)} />}
           renderItem={(item) => (
             <ConversationCard
-              title={nameOf(item.user)}
+              title={nameAccount(item.user)}
               preview={previewOf(item)}
               at={item.since}
               unread={item.unread}

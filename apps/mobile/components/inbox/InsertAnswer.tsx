@@ -3,12 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet, IconButton } from '@/components/ui';
 import { useFaq } from '@/hooks/use-faq';
-import { currentLanguage } from '@/lib/i18n';
+import { useLanguage } from '@/hooks/use-language';
 import { editReplyDraft } from '@/stores/reply-drafts';
 
 /** Adds an answer from the FAQ to the draft, in the user's language. */
 export function InsertAnswer({ into: { id, user } }: { into: Conversation }): ReactElement {
   const { t } = useTranslation('inbox');
+  const language = useLanguage();
   const [open, setOpen] = useState(false);
   const entries = useFaq().data?.items ?? [];
 
@@ -23,7 +24,7 @@ export function InsertAnswer({ into: { id, user } }: { into: Conversation }): Re
       <ChoiceSheet
         visible={open}
         label={t('insertAnswer')}
-        options={entries.map((entry) => ({ value: entry.id, label: entry.question[currentLanguage()] }))}
+        options={entries.map((entry) => ({ value: entry.id, label: entry.question[language] }))}
         value={undefined}
         onChange={insert}
         onClose={() => setOpen(false)}

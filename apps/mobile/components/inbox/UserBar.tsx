@@ -1,15 +1,15 @@
 import type { Conversation } from '@sesafar/contract';
-import { widths } from '@sesafar/design-tokens';
-import { formatPhone } from '@sesafar/rules';
+import { sizes, space, widths } from '@sesafar/design-tokens';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Button, ChoiceSheet, Column, Divider, Row, Text } from '@/components/ui';
+import { ContextBar } from '@/components/conversation/ContextBar';
+import { Avatar, Button, ChoiceSheet, Column, Row, Text, Touchable } from '@/components/ui';
 import { useTeamNames } from '@/hooks/use-support';
-
-export function nameOf({ name, email, phone }: Conversation['user']): string {
-  return name || (email ?? phone ?? '');
-}
+import { describeContact, nameAccount } from '@/lib/admin-words';
+import { dotted } from '@/lib/figures';
+import { LatestOrder } from './LatestOrder';
 
 interface UserBarProps {
   conversation: Conversation;
@@ -20,7 +20,7 @@ interface UserBarProps {
 
 /** Whom the team is talking to, and what it can do with the conversation. */
 export function UserBar({
-  conversation: { user, assigneeId, state },
+  conversation: { userId, user, orderId, assigneeId, state },
   onAssign,
   onClose,
   closing,
@@ -29,32 +29,37 @@ export function UserBar({
   const [assigning, setAssigning] = useState(false);
   const team = useTeamNames();
   const assignee = team.get(assigneeId ?? '');
-  const facts = [t(`roles.${user.role}`), user.phone && formatPhone(user.phone), user.email];
   return (
-    <Column gap="none" ground="white">
-      <Row wrap gap="md" paddingX="lg" paddingY="md">
-        <Row grow gap="md" style={styles.user}>
-          <Avatar name={user.name} />
-          <Column grow gap="none">
-            <Text strong>{nameOf(user)}</Text>
-            <Text selectable variant="caption" tone="muted">
-              {facts.filter(Boolean).join(' · ')}
-            </Text>
-          </Column>
+    <>
+      <ContextBar>
+        <Row wrap gap="md" paddingY="md">
+          <Touchable style={styles.user} onPress={() => router.push(`/admin/people?id=${userId}`)}>
+            <Avatar name={user.name} />
+            <Column grow gap="none">
+              <Text strong underline>
+                {nameAccount(user)}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {dotted(t(`roles.${user.role}`), describeContact(user))}
+              </Text>
+            </Column>
+          </Touchable>
+          <Row wrap shrink>
+            <Button
+              small
+              variant="outline"
+              icon="person-outline"
+              label={assignee ?? t('assign')}
+              accessibilityLabel={assignee && t('assignedTo', { assignee })}
+              onPress={() => setAssigning(true)}
+            />
+            {state !== 'closed' && (
+              <Button small icon="checkmark" label={t('close')} busy={closing} onPress={onClose} />
+            )}
+          </Row>
         </Row>
-        <Row wrap shrink>
-          <Button
-            small
-            variant="outline"
-            icon="person-outline"
-            label={assignee ?? t('assign')}
-            accessibilityLabel={assignee && t('assignedTo', { assignee })}
-            onPress={() => setAssigning(true)}
-          />
-          {state !== 'closed' && <Button small icon="checkmark" label={t('close')} busy={closing} onPress={onClose} />}
-        </Row>
-      </Row>
-      <Divider />
+      </ContextBar>
+      {!orderId && <LatestOrder userId={userId} />}
       <ChoiceSheet<string | null>
         visible={assigning}
         label={t('assignTo')}
@@ -63,8 +68,17 @@ export function UserBar({
         onChange={onAssign}
         onClose={() => setAssigning(false)}
       />
-    </Column>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ user: { minWidth: widths.card } });
+const styles = StyleSheet.create({
+  user: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minWidth: widths.card,
+    minHeight: sizes.target,
+  },
+});

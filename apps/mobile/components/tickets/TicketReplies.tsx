@@ -2,14 +2,18 @@ import type { Ticket } from '@sesafar/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Composer } from '@/components/conversation/Composer';
+import { ContextBar } from '@/components/conversation/ContextBar';
 import { OrderStrip } from '@/components/conversation/OrderStrip';
 import { Transcript } from '@/components/conversation/Transcript';
-import { Column, ContentWidth, Divider, Row, Text } from '@/components/ui';
+import { Column, ContentWidth, Row, Text } from '@/components/ui';
 import { useOnTeam, useTeamNames } from '@/hooks/use-support';
 import { useTicketChange } from '@/hooks/use-tickets';
 import { toastError } from '@/lib/toast-error';
 import { editReplyDraft } from '@/stores/reply-drafts';
 import { TicketStateTag } from './TicketStateTag';
+
+/** The subject does not scroll away, so it must leave room for the replies. */
+const LARGEST_SUBJECT_SCALE = 1.25;
 
 interface TicketRepliesProps {
   ticket: Ticket;
@@ -37,17 +41,14 @@ export function TicketReplies({ ticket, notice, tools }: TicketRepliesProps): Re
 
   return (
     <Column key={id} grow gap="none" ground="paper">
-      <Column gap="none" ground="white">
-        <ContentWidth paddingX="lg" paddingY="md">
-          <Row>
-            <Text grow variant="heading" level={2} numberOfLines={3}>
-              {subject}
-            </Text>
-            <TicketStateTag state={state} />
-          </Row>
-        </ContentWidth>
-        <Divider />
-      </Column>
+      <ContextBar>
+        <Row paddingY="md">
+          <Text grow strong level={2} maxScale={LARGEST_SUBJECT_SCALE}>
+            {subject}
+          </Text>
+          <TicketStateTag state={state} />
+        </Row>
+      </ContextBar>
       <OrderStrip about={ticket} />
       <Transcript entries={entries.reverse()} />
       {notice ? (

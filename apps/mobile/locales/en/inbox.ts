@@ -12,6 +12,7 @@ export const inbox = {
   },
   waiting: 'Waiting {{time}}',
   roles: { pilgrim: 'Pilgrim', family: 'Family', partner: 'Partner', admin: 'Admin' },
+  latestOrder: 'Latest order: {{title}}',
   assign: 'Assign',
   assignTo: 'Assign to',
   assignedTo: 'Assigned to {{assignee}}',

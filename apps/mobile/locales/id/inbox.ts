@@ -17,6 +17,7 @@ export const inbox: typeof en = {
   },
   waiting: 'Menunggu {{time}}',
   roles: { pilgrim: 'Jemaah', family: 'Keluarga', partner: 'Mitra', admin: 'Admin' },
+  latestOrder: 'Pesanan terakhir: {{title}}',
   assign: 'Tugaskan',
   assignTo: 'Tugaskan kepada',
   assignedTo: 'Ditugaskan kepada {{assignee}}',

@@ -2,9 +2,8 @@ import type { FaqEntry } from '@sesafar/contract';
 import { faqTopics } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdminSections } from '@/components/admin/use-admin-sections';
 import { RequireAccount } from '@/components/auth/RequireAccount';
-import { ConsolePage } from '@/components/console/ConsolePage';
+import { ContentPage } from '@/components/content/ContentPage';
 import { FaqEntryRow } from '@/components/faq/FaqEntryRow';
 import { FaqEntrySheet } from '@/components/faq/FaqEntrySheet';
 import { CardList, EmptyState, Loaded, Section } from '@/components/ui';
@@ -32,8 +31,7 @@ function FaqEditor(): ReactElement {
   }
 
   return (
-    <ConsolePage
-      sections={useAdminSections()}
+    <ContentPage
       title={t('title')}
       query={faq}
       action={{ label: t('add'), icon: 'add', onPress: () => setEditing({}) }}
@@ -48,7 +46,7 @@ function FaqEditor(): ReactElement {
         }
       </Loaded>
       {editing && <FaqEntrySheet {...editing} onClose={() => setEditing(undefined)} />}
-    </ConsolePage>
+    </ContentPage>
   );
 }
 

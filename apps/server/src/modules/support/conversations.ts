@@ -25,7 +25,7 @@ interface Conversation {
 }
 
 export const userAndOrder = {
-  user: { columns: { name: true, role: true, language: true, email: true, phone: true } },
+  user: { columns: { id: true, name: true, role: true, language: true, email: true, phone: true } },
   order: { columns: { code: true, title: true } },
 } as const;
 
