@@ -12,7 +12,12 @@ const project = (platform) => ({
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { configFile: `${rootDir}apps/mobile/babel.config.js`, caller: { name: 'metro', bundler: 'metro', platform } },
+      {
+        configFile: `${rootDir}apps/mobile/babel.config.js`,
+        caller: { name: 'metro', bundler: 'metro', platform },
+        // Jest runs CommonJS, which has no import().
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
     ],
   },
   setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
