@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Server } from 'node:net';
 import { MINUTE_MS, SECOND_MS } from '@sesafar/rules';
 
 const SILENCE_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -17,7 +17,7 @@ export function createHttpServer(listener: http.RequestListener): http.Server {
 }
 
 /** Gives the port, which the system chooses where it is 0. */
-export async function listen(server: http.Server, address: { host: string; port: number }): Promise<number> {
+export async function listen(server: Server, address: { host: string; port: number }): Promise<number> {
   await once(server.listen(address.port, address.host), 'listening');
   return (server.address() as AddressInfo).port;
 }

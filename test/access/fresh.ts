@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import type { Offering } from '@sesafar/contract';
+import { checkoutOf, type Given } from '../support/given';
+import { application, type Cast } from './cast';
+import type { Stage } from './scene';
+
+export const bankAccount = { bankName: 'BSI', accountNo: '7104455667788', accountName: 'Siti Rahmawati' };
+export const newEmail = () => `${randomUUID()}@example.test`;
+
+/** For what an account may have only a few of: making one ends the one before. */
+function oneAtATime<Made>(make: () => Promise<Made>, end: (made: Made) => Promise<unknown>[]) {
+  let last: Made | undefined;
+  return async () => {
+    // The call that was tried on it may have ended it already.
+    if (last) await Promise.allSettled(end(last));
+    return (last = await make());
+  };
+}
+
+/** Makes new records of the owner and the partner, for the calls that use one up. */
+export function freshRecords({ inbox, db }: Stage, given: Given, cast: Cast, offering: Offering) {
+  const { owner, bookingMember, partner, admin } = cast;
+
+  const paid = () => owner.placeOrder(checkoutOf(offering, owner, { paymentMethod: 'wallet' }));
+  const confirmed = async () => partner.acceptOrder({ id: (await paid()).id });
+  const started = async () => partner.startOrder({ id: (await confirmed()).id });
+  const completed = async () => partner.completeOrder({ id: (await started()).id });
+
+  return {
+    hold: oneAtATime(
+      () => owner.placeOrder(checkoutOf(offering, owner)),
+      ({ id }) => [owner.cancelOrder({ id })],
+    ),
+    paid,
+    confirmed,
+    started,
+    completed,
+    offering: async () => (await given.offering({ partner })).offering,
+    ticket: oneAtATime(
+      () => owner.openTicket({ subject: 'Koper', body: 'Berapa kilo?' }),
+      ({ id }) => [owner.closeTicket({ id })],
+    ),
+    /** The owner leads it, and of the family only the booking member is in it. */
+    group: oneAtATime(
+      async () => bookingMember.joinGroup({ code: (await owner.createGroup({ name: 'Rombongan' })).joinCode }),
+      ({ id }) => [
+        bookingMember
+          .removeGroupMember({ id, memberId: bookingMember.id })
+          .finally(() => owner.removeGroupMember({ id, memberId: owner.id })),
+      ],
+    ),
+    /** From the owner to the stranger. */
+    invitation: () => owner.inviteFamily({ target: cast.stranger.email }),
+
+    async review() {
+      await owner.reviewOrder({ id: (await completed()).id, stars: 4 });
+      return (await admin.listModeratedReviews({ partnerId: partner.partnerId })).items[0]!;
+    },
+    async orderFile() {
+      const [{ id }, key] = [await confirmed(), await given.file(partner)];
+      await partner.attachOrderFile({ id, fileKey: key, title: 'Tiket' });
+      return { id, key };
+    },
+    /** One that the gateway refused, without the wait for the job that asks it. */
+    async refund() {
+      const { id } = await given.pay(owner, await owner.placeOrder(checkoutOf(offering, owner)), 'bank_transfer');
+      const refund = (await owner.cancelOrder({ id })).refunds[0]!;
+      await db.$client.query("update refunds set state = 'needs_account' where id = $1", [refund.id]);
+      return owner.setRefundAccount({ id: refund.id, ...bankAccount });
+    },
+    application: async () => (await given.pilgrim()).applyAsPartner(application),
+    async code() {
+      const { target } = await owner.requestCode({ email: newEmail() });
+      return { target, code: inbox.latestCode(target)! };
+    },
+  };
+}
