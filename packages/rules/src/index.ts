@@ -13,6 +13,7 @@ export * from './mosque';
 export * from './order-actions';
 export * from './order-code';
 export * from './order-papers';
+export * from './phone-app';
 export * from './position';
 export * from './readiness';
 export * from './rupiah';
