@@ -1,8 +1,11 @@
 import { loadTowns, type NamedPlace } from '@sesafar/companion';
+import { MINUTE_MS } from '@sesafar/rules';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/services';
 import type { Locator } from '@/platform/types/locator';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
+
+const TRUSTED_FOR_MS = 5 * MINUTE_MS;
 
 interface Fix {
   /** `unavailable`: allowed, but location is switched off or there is no signal. */
@@ -44,7 +47,9 @@ export function useDeviceLocation(everyMs?: number): DeviceLocation {
     refetchInterval: everyMs,
   });
   const asking = useMutation({ mutationFn: locator.askPermission, onSettled: () => fix.refetch() });
-  return { status: 'searching', ...fix.data, busy: asking.isPending, locate: () => asking.mutate() };
+  // The phone may have flown to another country since it was last looked at.
+  const outdated = fix.isFetching && Date.now() - fix.dataUpdatedAt > TRUSTED_FOR_MS;
+  return { status: 'searching', ...(!outdated && fix.data), busy: asking.isPending, locate: () => asking.mutate() };
 }
 
 /** The city that the user chose, or else where the device was last found. */

@@ -13,7 +13,7 @@ export function PlaceButtons({ small }: { small?: boolean }): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const look = { small, grow: !small };
   return (
-    <Row wrap gap="md">
+    <Row wrap gap="md" paddingY={small ? 'xs' : 'none'}>
       {status === 'denied' && openSettings ? (
         <Button {...look} icon="settings-outline" label={t('openSettings')} onPress={() => void openSettings()} />
       ) : (

@@ -7,7 +7,8 @@ import { QiblaCompass } from '@/components/qibla/QiblaCompass';
 import { Banner, PageWidthContext, Picture, Scroll } from '@/components/ui';
 import { LocationNeeded } from '@/components/umrah/LocationNeeded';
 import { useOnScreen } from '@/hooks/use-on-screen';
-import { useDeviceLocation, usePlace } from '@/hooks/use-place';
+import { useDeviceLocation } from '@/hooks/use-place';
+import { useLocalPrefs } from '@/stores/local-prefs';
 
 /** Within Makkah the qibla changes from street to street, so the city's name alone gives no bearing. */
 const MAKKAH_METRES = 20_000;
@@ -15,8 +16,8 @@ const MAKKAH_METRES = 20_000;
 function Qibla(): ReactElement {
   const { t } = useTranslation('qibla');
   const { status, here } = useDeviceLocation(useOnScreen() ? MINUTE_MS / 2 : undefined);
-  const known = usePlace();
-  const place = here ?? (known && distanceMetres(known, KAABA) > MAKKAH_METRES ? known : null);
+  const city = useLocalPrefs((prefs) => prefs.chosenPlace);
+  const place = here ?? (city && distanceMetres(city, KAABA) > MAKKAH_METRES ? city : null);
   if (place && !isBesideKaaba(place)) return <QiblaCompass place={place} status={status} />;
   return (
     <>

@@ -1,0 +1,138 @@
+import { HOUR_MS, KAABA } from '@sesafar/rules';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+import { haptics } from '@/lib/haptics';
+import { setPrefs } from '@/stores/local-prefs';
+import { notificationCentre } from '../stand-ins/notifications';
+import { sensors } from '../stand-ins/sensors';
+import { letTimePass, press, renderApp, type } from './render-app';
+
+const jakarta = { lat: -6.2088, lng: 106.8456 };
+const makkah = { name: 'Makkah', lat: 21.427, lng: 39.826, timeZone: 'Asia/Riyadh' };
+
+const point = (trueHeading: number, accuracy = 3): void =>
+  void act(() => sensors.onHeading!({ trueHeading, accuracy }));
+const waiting = (): { title: string; body: string; at: Date }[] =>
+  [...notificationCentre.waiting.values()].map(({ content, trigger }) => ({ ...content, at: trigger.date }));
+
+test('with location denied a city can be chosen, and the qibla says that location is needed', async () => {
+  await renderApp({ link: '/umrah' });
+  expect(sensors.permission).toBe('undetermined');
+  await screen.findByText('Your position stays on this device.');
+  await press('Use my location');
+  await screen.findByRole('button', { name: 'Open settings' });
+
+  await press('Choose a city');
+  await type('Search for a city or regency', 'medina');
+  await press(/^Madinah/);
+  await screen.findByText('Madinah · Umm al-Qura');
+
+  await press('Qibla', 'tab');
+  await screen.findByText('Location needed');
+  expect(screen.getByText('176°')).toBeOnTheScreen();
+  expect(sensors.onHeading).toBeUndefined();
+});
+
+test('a phone that gets no fix says that its times are for the last known place', async () => {
+  sensors.permission = 'granted';
+  setPrefs({ devicePlace: { ...jakarta, name: 'Jakarta', timeZone: 'Asia/Jakarta' } });
+  await renderApp({ link: '/umrah' });
+  await letTimePass(46_000);
+  expect(screen.getByText('Last known place: Jakarta')).toBeOnTheScreen();
+});
+
+test('after a flight, the compass does not go on pointing from where the phone took off', async () => {
+  Object.assign(sensors, { permission: 'granted', position: jakarta });
+  await renderApp({ link: '/umrah/qibla' });
+  await screen.findByText('Waiting for the compass');
+  act(() => focusManager.setFocused(false));
+  sensors.position = null;
+  jest.setSystemTime(Date.now() + 10 * HOUR_MS);
+  act(() => focusManager.setFocused(true));
+  await screen.findByText('Looking for your position…');
+  expect(screen.queryByText('295°')).toBeNull();
+  expect(sensors.onHeading).toBeUndefined();
+});
+
+test('with no magnetometer, Jakarta shows 295° on a still dial, and why', async () => {
+  Object.assign(sensors, { permission: 'granted', position: jakarta, hasMagnetometer: false });
+  await renderApp({ link: '/umrah/qibla' });
+  await screen.findByText('No compass on this device');
+  expect(screen.getByText('295°')).toBeOnTheScreen();
+});
+
+test('beside the Kaaba there is no bearing to trust', async () => {
+  Object.assign(sensors, { permission: 'granted', position: { ...KAABA, lng: KAABA.lng + 0.001 } });
+  await renderApp({ link: '/umrah/qibla' });
+  await screen.findByText('Face the Kaaba');
+  expect(screen.queryByText(/°/)).toBeNull();
+});
+
+test('the compass takes the short way, buzzes once on the qibla, warns of metal and stops with its tab', async () => {
+  const buzz = jest.spyOn(haptics, 'done');
+  Object.assign(sensors, { permission: 'granted', position: jakarta });
+  await renderApp({ link: '/umrah/qibla' });
+  await screen.findByText('Waiting for the compass');
+  point(-1);
+  expect(screen.getByText('Waiting for the compass')).toBeOnTheScreen();
+
+  for (const [heading, rotate] of [
+    [358, '2deg'],
+    [1, '-1deg'],
+    [359, '1deg'],
+    [2, '-2deg'],
+  ] as const) {
+    point(heading);
+    expect(screen.getByRole('img', { name: 'Qibla: 295° from north' })).toHaveStyle({ transform: [{ rotate }] });
+  }
+  expect(screen.getByText('Turn left 67°')).toBeOnTheScreen();
+  point(277);
+  expect(screen.getByText('Turn right 18°')).toBeOnTheScreen();
+
+  for (const heading of [294, 300, 296]) point(heading);
+  expect(screen.getByText('You are facing the qibla')).toBeOnTheScreen();
+  expect(buzz).toHaveBeenCalledTimes(1);
+
+  sensors.onField!({ x: 150, y: 0, z: 40 });
+  point(296);
+  expect(screen.getByText('The compass is unsure')).toBeOnTheScreen();
+
+  await press('Prayer Times', 'tab');
+  expect([sensors.onHeading, sensors.onField]).toEqual([undefined, undefined]);
+});
+
+test('reminders are set weeks ahead, follow the place and the lead time, and can be turned off', async () => {
+  setPrefs({ chosenPlace: makkah });
+  await renderApp({ link: '/umrah' });
+  jest.setSystemTime(new Date('2027-01-07T12:00+03:00'));
+  await press('Turn on the Maghrib reminder');
+  await letTimePass(1000);
+  expect(waiting()).toHaveLength(50);
+  expect(waiting()[0]).toMatchObject({
+    title: 'Maghrib 17:54',
+    body: 'Makkah · Saudi time (UTC+3)',
+    at: new Date('2027-01-07T17:54+03:00'),
+  });
+
+  await press('Prayer settings');
+  await press('30 min before', 'radio');
+  expect(waiting()[0]).toMatchObject({ title: 'Maghrib 17:54 · in 30 min', at: new Date('2027-01-07T17:24+03:00') });
+  await press(/^Makkah/);
+  await press(/^Jakarta/);
+  expect(waiting().filter(({ body }) => body.startsWith('Jakarta · WIB'))).toHaveLength(50);
+
+  await press('Back');
+  await press('Turn off the Maghrib reminder');
+  await letTimePass(1000);
+  expect(waiting()).toEqual([]);
+});
+
+test('with notifications denied the bell stays off, and the screen says why', async () => {
+  notificationCentre.allows = false;
+  setPrefs({ chosenPlace: makkah });
+  await renderApp({ link: '/umrah' });
+  await press('Turn on the Fajr reminder');
+  await screen.findByText(/Notifications are off/);
+  expect(screen.getByRole('button', { name: 'Turn on the Fajr reminder' })).toBeOnTheScreen();
+  expect(waiting()).toEqual([]);
+});
