@@ -170,6 +170,9 @@ test('replies left unread bring one notification and one e-mail without their te
   await expect
     .poll(() => stack.inbox.list(away.pilgrim.email))
     .toMatchObject([{ text: expect.not.stringContaining('X1234567') }]);
+
+  await away.emit(away.mine, 'thread:read', { seq: 2 });
+  expect(await away.pilgrim.countUnreadNotifications()).toEqual({ unread: 0 });
 });
 
 test('the inbox puts the longest wait first, and writing again does not cost a place', async () => {

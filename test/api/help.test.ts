@@ -31,6 +31,7 @@ test('a ticket goes from open to answered to closed, and a reply opens it again'
   expect((await pilgrim.countUnreadSupport()).tickets).toBe(1);
   await pilgrim.markTicketRead({ id });
   expect((await pilgrim.countUnreadSupport()).tickets).toBe(0);
+  expect(await pilgrim.countUnreadNotifications()).toEqual({ unread: 0 });
 
   expect((await pilgrim.closeTicket({ id })).state).toBe('closed');
   expect(await pilgrim.replyToTicket({ id, text: 'In Madinah too?' })).toMatchObject({

@@ -79,8 +79,10 @@ export function createFakeChat(socket: FakeSocket): FakeChat {
     'message:send': ({ threadId, text, clientId = null }, { id: senderId }) =>
       messages.find((earlier) => clientId && earlier.clientId === clientId) ??
       announce(add(findById(threads, threadId), { text, senderId, clientId })),
-    'thread:read': ({ threadId, seq }) =>
-      Object.assign(findById(threads, threadId), { userReadSeq: seq, unread: 0 }) && {},
+    'thread:read'({ threadId, seq }) {
+      Object.assign(findById(threads, threadId), { userReadSeq: seq, unread: 0 });
+      return {};
+    },
   };
 
   return {

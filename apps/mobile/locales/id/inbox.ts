@@ -22,6 +22,6 @@ export const inbox: typeof en = {
   assignTo: 'Tugaskan kepada',
   assignedTo: 'Ditugaskan kepada {{assignee}}',
   nobody: 'Tanpa petugas',
-  close: 'Tandai selesai',
+  close: 'Tutup percakapan',
   insertAnswer: 'Sisipkan jawaban',
 };

@@ -1,10 +1,11 @@
-import { and, desc, eq, inArray, lt, not } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, not, type SQL } from 'drizzle-orm';
 import type { PageQuery, Parsed } from '@sesafar/contract';
 import { notifications } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import { readNumberCursor, toPage } from '../../http/paging';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
 
 // The bell shows "99+", so counting further would be wasted.
 const MAX_UNREAD_COUNT = 100;
@@ -37,14 +38,23 @@ export async function countUnreadNotifications({ db }: Services, viewer: Viewer)
   return { unread: rows.length };
 }
 
-export async function markNotificationsRead(
-  services: Services,
+async function markRead(tx: Transaction, userId: string, which: SQL | undefined): Promise<void> {
+  const { rowCount } = await tx
+    .update(notifications)
+    .set({ read: true })
+    .where(and(eq(notifications.userId, userId), not(notifications.read), which));
+  if (rowCount) markStale(tx, [userId], ['listNotifications', 'countUnreadNotifications']);
+}
+
+export function markNotificationsRead(
+  { transact }: Services,
   viewer: Viewer,
   { ids }: Parsed<'markNotificationsRead'>,
 ): Promise<void> {
-  await services.db
-    .update(notifications)
-    .set({ read: true })
-    .where(and(eq(notifications.userId, viewer.id), not(notifications.read), ids && inArray(notifications.id, ids)));
-  markStale(services, [viewer.id], ['listNotifications', 'countUnreadNotifications']);
+  return transact((tx) => markRead(tx, viewer.id, ids && inArray(notifications.id, ids)));
+}
+
+/** For a user who reached the page by another way than its notification. */
+export function markTargetSeen(tx: Transaction, userId: string, target: string): Promise<void> {
+  return markRead(tx, userId, eq(notifications.target, target));
 }

@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, lt } from 'drizzle-orm';
 import { chatMessage, type Parsed, type ParsedEvent } from '@sesafar/contract';
 import { chatMessages, chatThreads, onlyRow } from '@sesafar/database';
-import { later, MINUTE_MS } from '@sesafar/rules';
+import { chatPath, later, MINUTE_MS } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
 import { readNumberCursor, toPage } from '../../http/paging';
 import { found } from '../../http/records';
@@ -10,6 +10,7 @@ import type { Services } from '../../services';
 import { recordAudit } from '../audit/record-audit';
 import { attachFile } from '../files/attach-file';
 import { downloadFile } from '../files/download-file';
+import { markTargetSeen } from '../notifications/inbox';
 import { afterWriting, partyTo, speaksForTeam } from './conversations';
 import type { ThreadRow } from './read-threads';
 import { changeThread, lockThread } from './threads';
@@ -68,6 +69,7 @@ export function markThreadRead(
       chatMessages,
       and(eq(chatMessages.threadId, thread.id), gt(chatMessages.seq, seq), eq(chatMessages.fromTeam, !forTeam)),
     );
+    if (!forTeam && unread === 0) await markTargetSeen(tx, reader.id, chatPath(thread.orderId));
     await changeThread(
       tx,
       thread,

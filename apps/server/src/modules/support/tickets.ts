@@ -6,6 +6,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { spend } from '../../rate-limit';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { markTargetSeen } from '../notifications/inbox';
 import { notify, type Notice } from '../notifications/notify';
 import { lockUser } from '../people/users';
 import { afterWriting, markBothSidesStale, partyTo, permitAsking, speaksForTeam } from './conversations';
@@ -87,6 +88,7 @@ export function markTicketRead(
     const ticket = await lockTicket(tx, reader, id);
     const side = speaksForTeam(reader, ticket) ? 'teamUnread' : 'userUnread';
     if (ticket[side] > 0) await changeTicket(tx, ticket, { [side]: 0 });
+    await markTargetSeen(tx, reader.id, toItsUser(ticket).target);
   });
 }
 
