@@ -14,6 +14,7 @@ import { createHttpGateway } from '../../apps/server/src/adapters/http-gateway';
 import { createKannelSms } from '../../apps/server/src/adapters/kannel-sms';
 import { createSmtpMailer } from '../../apps/server/src/adapters/smtp-mailer';
 import { devSecrets, LOOPBACK } from '../../dev/environment';
+import { expectToKeepFiles } from '../support/file-stores';
 
 async function addressOf(server: Server) {
   await once(server.listen(0, LOOPBACK), 'listening');
@@ -124,12 +125,7 @@ test('the disk store keeps, replaces and removes a file, and stays inside its fo
   onTestFinished(() => rm(folder, { recursive: true }));
   const store = createDiskFileStore(path.join(folder, 'files'));
 
-  await store.put('a', Buffer.from('first'));
-  await store.put('a', Buffer.from('second'));
-  expect(await text(await store.get('a'))).toBe('second');
-  await store.remove('a');
-  await store.remove('a');
-  await expect(store.get('a')).rejects.toThrow('ENOENT');
+  await expectToKeepFiles(store);
   await expect(store.put('../b', Buffer.from('x'))).rejects.toThrow('out of the store');
   expect(await readdir(folder, { recursive: true })).toEqual(['files']);
 });

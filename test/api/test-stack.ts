@@ -1,10 +1,11 @@
-import { io, type Socket } from 'socket.io-client';
+import type { Socket } from 'socket.io-client';
 import { afterAll, afterEach, expect, onTestFinished } from 'vitest';
 import { createClient, isRefusal, sendOverHttp } from '@sesafar/contract';
 import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
 import type { Account } from '../../dev/accounts';
 import { createScratchDatabase, startStack, type StackOptions } from '../../dev/stack';
 import { createGiven } from '../support/given';
+import { openSocket } from '../support/sockets';
 
 /** Starts the real server on a database of its own for this file, and audits that database after every test. */
 export async function testStack(options: Omit<StackOptions, 'databaseUrl'> = {}) {
@@ -19,17 +20,10 @@ export async function testStack(options: Omit<StackOptions, 'databaseUrl'> = {})
   afterAll(() => stack.close().finally(database.remove));
 
   /** Resolves once connected, and closes with the test. */
-  function socketOf({ session }: Pick<Account, 'session'>) {
-    const socket = io(stack.apiUrl, {
-      auth: { token: session.accessToken },
-      transports: ['websocket'],
-      reconnection: false,
-      forceNew: true,
-    });
+  async function socketOf({ session }: Pick<Account, 'session'>) {
+    const socket = await openSocket(stack.apiUrl, session.accessToken);
     onTestFinished(() => void socket.close());
-    return new Promise<Socket>((resolve, reject) =>
-      socket.once('connect', () => resolve(socket)).once('connect_error', reject),
-    );
+    return socket;
   }
 
   const guest = createClient((name, input, callOptions) => sendOverHttp(stack.apiUrl, name, input, callOptions));
