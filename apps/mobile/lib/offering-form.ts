@@ -20,7 +20,7 @@ import {
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-export type SeriesValues = Partial<z.output<typeof slotSeries>>;
+type SeriesValues = Partial<z.output<typeof slotSeries>>;
 
 /** An offering while it is typed. A list may hold blank lines, and the position is still text. */
 export type OfferingValues = Pick<

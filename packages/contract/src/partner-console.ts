@@ -15,7 +15,7 @@ import { refusals, type RefusalCode } from './refusals';
 
 export const MAX_REPEAT_WEEKS = 52;
 export const MAX_BULK_ORDERS = 100;
-export const MAX_SALES_MONTHS = 24;
+const MAX_SALES_MONTHS = 24;
 /** The overview stops counting here, so that it costs the same however busy the partner is. */
 export const MAX_COUNTED_ORDERS = 1000;
 
@@ -68,7 +68,7 @@ export const departureDetail = departure.extend({
 });
 export type DepartureDetail = z.output<typeof departureDetail>;
 
-export const manifestStates = [...documentStates, 'missing', 'expires_too_soon'] as const;
+const manifestStates = [...documentStates, 'missing', 'expires_too_soon'] as const;
 export type ManifestState = (typeof manifestStates)[number];
 
 const manifestTraveller = z.object({

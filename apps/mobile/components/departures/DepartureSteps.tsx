@@ -4,7 +4,7 @@ import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaneFooter } from '@/components/console/ConsoleSplit';
 import { StatusTag } from '@/components/orders/StatusTag';
-import { Button, CardList, ListRow, Notice, ReasonDialog, Row, Sheet, Text, toast } from '@/components/ui';
+import { Button, CardList, ListRow, Notice, ReasonDialog, Row, Sheet, Text, toast, useWide } from '@/components/ui';
 import { useFulfilment } from '@/hooks/use-partner-console';
 import { describeError } from '@/lib/describe-error';
 import { dotted } from '@/lib/figures';
@@ -46,6 +46,7 @@ export function DepartureSteps({
   const orders = ({ length: count }: unknown[]): string => t('bulk.orders', { count });
   const deed = ({ step, orderIds }: BulkStep): string =>
     t('bulk.deed', { step: t(`moves:${step}.action`), orders: orders(orderIds) });
+  const wide = useWide();
   const Frame = pinned ? PaneFooter : Fragment;
 
   function close(): void {
@@ -77,7 +78,7 @@ export function DepartureSteps({
               <Button
                 key={bulk.step}
                 grow
-                small={!pinned}
+                small={!pinned || !wide}
                 variant={bulk.step === 'reject' ? 'dangerOutline' : 'primary'}
                 label={deed(bulk)}
                 onPress={whenOnline(() => setAsked(bulk))}

@@ -58,7 +58,7 @@ function SalesSwitch({ departure: { id, closed } }: { departure: Departure }): R
   const { t } = useTranslation('departures', { keyPrefix: closed ? 'reopen' : 'close' });
   const update = useOfferingChange('updateSlot');
   return (
-    <ActionButton small variant="outline" label={t('action')} done={t('done')}>
+    <ActionButton grow small variant="outline" label={t('action')} done={t('done')}>
       {({ dialog, follow }) => (
         <ConfirmDialog
           {...dialog}
@@ -80,7 +80,7 @@ export function SeatsPanel({ departure }: { departure: Departure }): ReactElemen
   const inTime = Date.parse(salesCloseAt) > useServerNow(MINUTE_MS);
   const seats = seatsOf(departure);
   return (
-    <Banner title={formatDateRange(startDate, endDate)} body={title} trailing={<StandingTag departure={departure} />}>
+    <Banner title={formatDateRange(startDate, endDate)} body={title}>
       <Card gap="md">
         <Row wrap justify="between" gap="lg" paddingX="xs">
           {seatKinds.map((kind) => (
@@ -96,14 +96,29 @@ export function SeatsPanel({ departure }: { departure: Departure }): ReactElemen
           ))}
         </Row>
         <SeatsBar departure={departure} />
-        {onSale && <IconText icon="time-outline">{t('salesUntil', { when: formatMoment(salesCloseAt) })}</IconText>}
+        <Row wrap justify="between">
+          <StandingTag departure={departure} />
+          {onSale && <IconText icon="time-outline">{t('salesUntil', { when: formatMoment(salesCloseAt) })}</IconText>}
+        </Row>
       </Card>
       <Row wrap style={styles.buttons}>
         {inTime && (
-          <Button small variant="outline" label={t('change.action')} onPress={whenOnline(() => setChanging(true))} />
+          <Button
+            grow
+            small
+            variant="outline"
+            label={t('change.action')}
+            onPress={whenOnline(() => setChanging(true))}
+          />
         )}
         {inTime && <SalesSwitch departure={departure} />}
-        <Button small variant="outline" label={t('orders')} onPress={() => router.push(`/partner/orders?slot=${id}`)} />
+        <Button
+          grow
+          small
+          variant="outline"
+          label={t('orders')}
+          onPress={() => router.push(`/partner/orders?slot=${id}`)}
+        />
       </Row>
       {changing && <QuotaSheet departure={departure} onClose={() => setChanging(false)} />}
     </Banner>

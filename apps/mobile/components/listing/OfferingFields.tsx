@@ -8,6 +8,8 @@ import { ChoiceChips, Field, MoneyField, MultiChips, Notice, Section, TextField,
 import { formatDistance } from '@/lib/figures';
 import { metresFromMosque, type OfferingControl } from '@/lib/offering-form';
 
+const SPARE_LINES = 3;
+
 export interface FieldsProps {
   control: OfferingControl;
 }
@@ -102,6 +104,7 @@ function LinesField({
     <TextField
       multiline
       label={label}
+      numberOfLines={(field.value?.length ?? 0) + SPARE_LINES}
       hint={t('onePerLine')}
       error={fieldState.invalid ? t('linesTooLong') : undefined}
       value={field.value?.join('\n')}

@@ -7,8 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { OfferingPicture, UnpublishedPhotos } from '@/components/catalog/OfferingPicture';
 import { Rating } from '@/components/catalog/Rating';
 import { DetailPane } from '@/components/console/ConsoleSplit';
-import { AddDatesSheet } from '@/components/departures/AddDatesSheet';
-import { DepartureCard } from '@/components/departures/DepartureCard';
 import { ActionButton } from '@/components/orders/ActionButton';
 import {
   Button,
@@ -19,7 +17,6 @@ import {
   Loaded,
   Notice,
   Row,
-  Section,
   type Signal,
   Skeleton,
   Tag,
@@ -28,12 +25,12 @@ import {
   toast,
   useField,
 } from '@/components/ui';
-import { useDepartures, useOfferingChange, useOwnOffering } from '@/hooks/use-partner-console';
+import { useOfferingChange, useOwnOffering } from '@/hooks/use-partner-console';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { whenOnline } from '@/lib/when-online';
+import { OfferingDates } from './OfferingDates';
 import { PreviewSheet } from './Preview';
 
-const DATES_SHOWN = 6;
 const tones: Record<OfferingStatus, Signal> = { draft: 'solid', published: 'good', archived: 'neutral' };
 
 interface CopyProps {
@@ -56,7 +53,7 @@ export function OfferingStatusTag({
 function StatusButton({ id, change }: { id: string; change: 'publish' | 'archive' }): ReactElement {
   const { t } = useTranslation('listing', { keyPrefix: change });
   const save = useOfferingChange(`${change}Offering`);
-  const look = change === 'archive' && ({ small: true, variant: 'outline' } as const);
+  const look = change === 'archive' && ({ small: true, grow: true, variant: 'outline' } as const);
   return (
     <ActionButton {...look} label={t('action')} done={t('done')}>
       {({ dialog, follow }) => (
@@ -128,8 +125,9 @@ function Summary({ offering, onCopied }: CopyProps): ReactElement {
           <Text variant="price">{`${formatRupiah(priceIdr)} ${t(`catalog:perUnit.${unit}`)}`}</Text>
         </Column>
         <Row wrap gap="md">
-          <Button small variant="outline" label={t('preview')} onPress={() => setOpen('preview')} />
+          <Button grow small variant="outline" label={t('preview')} onPress={() => setOpen('preview')} />
           <Button
+            grow
             small
             variant="outline"
             label={t('duplicate.action')}
@@ -141,36 +139,6 @@ function Summary({ offering, onCopied }: CopyProps): ReactElement {
       {open === 'preview' && <PreviewSheet offering={offering} onClose={close} />}
       {open === 'duplicate' && <DuplicateSheet offering={offering} onCopied={onCopied} onClose={close} />}
     </Card>
-  );
-}
-
-function Dates({ offering }: { offering: Offering }): ReactElement {
-  const { t } = useTranslation(['listing', 'departures']);
-  const [adding, setAdding] = useState(false);
-  const inQuota = `/partner/quota?offering=${offering.id}`;
-  return (
-    <Section
-      title={t('dates')}
-      action={{ icon: 'add', label: t('departures:add.action'), onPress: whenOnline(() => setAdding(true)) }}
-    >
-      <Loaded query={useDepartures({ offeringId: offering.id, limit: DATES_SHOWN })}>
-        {({ items, nextCursor }) => (
-          <>
-            {items.length === 0 && <Notice tone="waiting" body={t('needsDate')} />}
-            {items.map((departure) => (
-              <DepartureCard
-                key={departure.id}
-                untitled
-                departure={departure}
-                onPress={() => router.push(`${inQuota}&id=${departure.id}`)}
-              />
-            ))}
-            {nextCursor ? <Button variant="link" label={t('allDates')} onPress={() => router.push(inQuota)} /> : null}
-          </>
-        )}
-      </Loaded>
-      {adding && <AddDatesSheet offerings={[offering]} onClose={() => setAdding(false)} />}
-    </Section>
   );
 }
 
@@ -204,7 +172,7 @@ export function OfferingPane({ id, onCopied }: { id: string } & Pick<CopyProps, 
               />
             ) : null}
             <Summary offering={offering} onCopied={onCopied} />
-            <Dates offering={offering} />
+            <OfferingDates offering={offering} />
           </>
         )}
       </Loaded>

@@ -25,7 +25,7 @@ import {
   useWide,
 } from '@/components/ui';
 import { usePartnerOverview } from '@/hooks/use-partner-console';
-import { formatDay } from '@/lib/dates';
+import { formatDay, formatMonthName } from '@/lib/dates';
 import { dotted, formatNumber } from '@/lib/figures';
 import { IncomingOrderCard } from './IncomingOrderCard';
 import { sectionIcons, type SectionName, usePartnerSections } from './use-partner-sections';
@@ -74,7 +74,7 @@ function Tiles({ overview }: Part): ReactElement {
         ? `${formatDay(next.startDate)}: ${t('departures:filled', { booked: next.booked, quota: next.quota })}`
         : t('overview.noDates'),
     ],
-    ['sales', t('overview.thisMonth', { amount: formatRupiah(overview.sales.netIdr) })],
+    ['sales', `${formatMonthName(overview.sales.month)}: ${formatRupiah(overview.sales.netIdr)}`],
   ];
   return (
     <Grid maxColumns={useWide() ? tiles.length : 2} minItemWidth={widths.fact}>

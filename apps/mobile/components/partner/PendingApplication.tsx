@@ -31,6 +31,7 @@ export function PendingApplication({ partner }: { partner: Partner }): ReactElem
           label={t('pending.browse')}
           onPress={() => router.navigate(`/services?category=${partner.category}`)}
         />
+        <Button variant="outline" icon="help-buoy" label={t('pending.help')} onPress={() => router.push('/help')} />
         <ActionButton small variant="link" label={t('withdraw.action')} done={t('withdraw.done')}>
           {({ dialog, follow }) => (
             <ConfirmDialog

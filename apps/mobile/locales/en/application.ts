@@ -4,7 +4,7 @@ export const application = {
   roleHint: 'Sell packages, visas, rooms or other services with a business licence.',
   pitch: 'Serve pilgrims through Sesafar',
   benefits: {
-    paid: 'Orders reach you already paid, with the documents that you ask for.',
+    paid: 'Orders reach you already paid, from pilgrims who have the documents that you require.',
     quota: 'Your quota is never oversold, and the manifest writes itself.',
     licence: 'We check every licence, and pilgrims see that we did.',
   },
@@ -29,6 +29,7 @@ export const application = {
     progress: 'Progress of the application',
     steps: ['Sent', 'Checking', 'Approved'],
     sentOn: 'Sent on',
+    help: 'Ask the Sesafar team',
     browse: 'Look through the catalog',
   },
   withdraw: {

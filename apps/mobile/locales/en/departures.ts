@@ -15,7 +15,7 @@ export const departures = {
     underWay: 'Under way',
     over: 'Ended',
   },
-  salesUntil: 'Sales close on {{when}}.',
+  salesUntil: 'Until {{when}}',
   choose: { title: 'Choose a date', body: 'Its quota, manifest and announcements open here.' },
   empty: { title: 'No dates coming up', body: 'Pilgrims can book an offering once it has a date with a quota.' },
   emptyPast: { title: 'No past dates', body: 'A date moves here once it has ended and its orders are complete.' },
@@ -52,7 +52,7 @@ export const departures = {
     body: 'Pilgrims can book what is free again.',
     done: 'Sales reopened',
   },
-  orders: 'Orders',
+  orders: 'See its orders',
   manifest: {
     title: 'Manifest',
     download: 'Download .xlsx',

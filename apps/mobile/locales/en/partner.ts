@@ -21,7 +21,6 @@ export const partner = {
     drafts_other: '{{count}} drafts',
     active: '{{total}} active',
     noDates: 'No dates yet',
-    thisMonth: '{{amount}} this month',
     begin: {
       title: 'Publish your first offering',
       body: 'Give it a name, a price and a date. It is in the catalog the moment you publish it.',

@@ -6,8 +6,8 @@ export const application: typeof en = {
   roleHint: 'Jual paket, visa, kamar, atau layanan lain dengan izin usaha resmi.',
   pitch: 'Layani jemaah bersama Sesafar',
   benefits: {
-    paid: 'Pesanan masuk sudah lunas, lengkap dengan dokumen yang Anda syaratkan.',
-    quota: 'Kuota tidak akan kelebihan, dan manifes tersusun sendiri.',
+    paid: 'Pesanan masuk sudah lunas, dari jemaah yang dokumennya sudah lengkap.',
+    quota: 'Pesanan tidak akan melebihi kuota, dan manifes tersusun sendiri.',
     licence: 'Setiap izin kami periksa, dan jemaah bisa melihatnya.',
   },
   signIn: 'Masuk untuk mendaftar',
@@ -31,6 +31,7 @@ export const application: typeof en = {
     progress: 'Tahap pendaftaran',
     steps: ['Terkirim', 'Diperiksa', 'Disetujui'],
     sentOn: 'Dikirim pada',
+    help: 'Tanya tim Sesafar',
     browse: 'Lihat-lihat katalog',
   },
   withdraw: {

@@ -12,12 +12,12 @@ export const departures: typeof en = {
   standing: {
     onSale: 'Dijual',
     full: 'Penuh',
-    closed: 'Ditutup',
+    closed: 'Penjualan ditutup',
     unlisted: 'Tidak tayang',
     underWay: 'Berlangsung',
     over: 'Berakhir',
   },
-  salesUntil: 'Penjualan ditutup otomatis pada {{when}}.',
+  salesUntil: 'Sampai {{when}}',
   choose: { title: 'Pilih jadwal', body: 'Kuota, manifes, dan pengumumannya tampil di sini.' },
   empty: { title: 'Belum ada jadwal', body: 'Layanan baru bisa dipesan setelah punya jadwal dan kuota.' },
   emptyPast: {
@@ -57,7 +57,7 @@ export const departures: typeof en = {
     body: 'Jemaah kembali bisa memesan kuota yang tersedia.',
     done: 'Penjualan dibuka',
   },
-  orders: 'Pesanan',
+  orders: 'Lihat pesanan',
   manifest: {
     title: 'Manifes',
     download: 'Unduh .xlsx',

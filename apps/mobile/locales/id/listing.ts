@@ -13,7 +13,7 @@ export const listing: typeof en = {
   statuses: { draft: 'Draf', published: 'Tayang', archived: 'Arsip' },
   openDates_one: '{{count}} jadwal dibuka',
   openDates_other: '{{count}} jadwal dibuka',
-  noOpenDate: 'Belum ada jadwal',
+  noOpenDate: 'Perlu jadwal baru',
   unsaved: 'Belum disimpan',
   unfinished: 'Ada layanan baru yang belum Anda simpan.',
   carryOn: 'Lanjutkan',

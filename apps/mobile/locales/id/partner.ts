@@ -23,7 +23,6 @@ export const partner: typeof en = {
     drafts_other: '{{count}} draf',
     active: '{{total}} aktif',
     noDates: 'Belum ada jadwal',
-    thisMonth: '{{amount}} bulan ini',
     begin: {
       title: 'Tayangkan layanan pertama Anda',
       body: 'Cukup isi nama, harga, dan jadwal. Begitu ditayangkan, layanan langsung ada di katalog.',
