@@ -35,7 +35,7 @@ export const dashboard: typeof en = {
   family: {
     none: 'Undang atau tambah jemaah',
     linked: '{{count}} terhubung',
-    inCare: '{{count}} Anda urus',
+    inCare: '{{count}} diurus',
     invitations_one: '{{count}} undangan untuk Anda',
     invitations_other: '{{count}} undangan untuk Anda',
   },
@@ -46,8 +46,8 @@ export const dashboard: typeof en = {
     replies_other: '{{count}} balasan baru',
   },
   refund: {
-    title: 'Pengembalian dana menunggu rekening Anda',
-    body: '{{amount}} siap dikirim kembali kepada Anda.',
+    title: 'Rekening diperlukan',
+    body: 'Dana {{amount}} siap dikembalikan.',
     action: 'Isi rekening',
   },
   guest: {
