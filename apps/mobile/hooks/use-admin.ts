@@ -25,6 +25,7 @@ const records = [
   'getPartnerRecord',
   'previewSuspension',
   'getModeratedOffering',
+  'getModeratedReview',
   'getAccount',
 ] as const;
 const consoleRoutes: RouteName[] = ['getQueues', ...lists, ...records];

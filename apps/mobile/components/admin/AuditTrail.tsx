@@ -3,14 +3,26 @@ import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, EmptyState, IconDisc, Row, SelectField, Text, useLargeText } from '@/components/ui';
+import { ConsoleHeading, ConsolePage } from '@/components/console/ConsolePage';
+import {
+  Card,
+  Column,
+  EmptyState,
+  IconDisc,
+  PagedList,
+  Row,
+  SelectField,
+  Text,
+  useLargeText,
+  useWide,
+} from '@/components/ui';
 import { useAdminList } from '@/hooks/use-admin';
 import { nameAccount } from '@/lib/admin-words';
 import { describeAct, describeSubject } from '@/lib/audit-words';
 import { formatDateTime } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { NarrowedTo, openAccount } from './AccountLinks';
-import { ListPage } from './ListPage';
+import { useAdminSections } from './use-admin-sections';
 
 const READS = /^(get|export)/;
 
@@ -45,8 +57,11 @@ export function AuditTrail(): ReactElement {
   const { t } = useTranslation(['audit', 'admin']);
   const { admin, person } = useLocalSearchParams<{ admin?: string; person?: string }>();
   const team = useAdminList('listAccounts', { view: 'admin', limit: MAX_PAGE_SIZE }).data?.items ?? [];
-  const filters = (
+  const entries = useAdminList('listAuditEntries', { actorId: admin, aboutId: person });
+  const title = t('admin:sections.audit');
+  const header = (
     <>
+      {useWide() && <ConsoleHeading title={title} />}
       <Text variant="small" tone="muted">
         {t('hint')}
       </Text>
@@ -64,12 +79,14 @@ export function AuditTrail(): ReactElement {
     </>
   );
   return (
-    <ListPage
-      title={t('admin:sections.audit')}
-      query={useAdminList('listAuditEntries', { actorId: admin, aboutId: person })}
-      filters={filters}
-      empty={<EmptyState icon="time" {...t('empty', { returnObjects: true })} />}
-      renderItem={(entry) => <EntryCard entry={entry} />}
-    />
+    <ConsolePage sections={useAdminSections()} title={title} query={entries} scroll={false} width="reading">
+      <PagedList
+        query={entries}
+        gap="sm"
+        header={header}
+        empty={<EmptyState icon="time" {...t('empty', { returnObjects: true })} />}
+        renderItem={(entry) => <EntryCard entry={entry} />}
+      />
+    </ConsolePage>
   );
 }

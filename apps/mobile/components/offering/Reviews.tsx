@@ -1,7 +1,7 @@
 import type { Offering, Review } from '@sesafar/contract';
 import { sizes } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stars, starSteps } from '@/components/catalog/Rating';
@@ -25,15 +25,7 @@ import { formatNumber, formatRating } from '@/lib/figures';
 
 const REVIEWS_SHOWN = 3;
 
-export function ReviewCard({
-  review,
-  withOffering,
-  children,
-}: {
-  review: Review;
-  withOffering?: boolean;
-  children?: ReactNode;
-}): ReactElement {
+export function ReviewCard({ review, withOffering }: { review: Review; withOffering?: boolean }): ReactElement {
   const { t } = useTranslation('offering');
   return (
     <Card>
@@ -55,7 +47,6 @@ export function ReviewCard({
           {review.offeringTitle}
         </Text>
       )}
-      {children}
     </Card>
   );
 }

@@ -11,9 +11,14 @@ import { Quote } from './Quote';
 
 const usualPercents = [100, 75, 50, 25, 0];
 
+export function PolicyAsBought({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation(['tracker', 'checkout']);
+  return <Quote from={t('details.policy')} text={order.policyNote || t('checkout:noPolicy')} />;
+}
+
 /** Cancelling after confirmation, where an admin sets the refund by the policy. */
 export function AdminCancelButton({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation(['moves', 'checkout', 'tracker']);
+  const { t } = useTranslation('moves');
   const cancel = useOrderChange('cancelOrder');
   const form = useSchemaForm(z.object({ refundIdr: z.int().min(0).max(order.totalIdr), note: text(1000) }), {
     note: '',
@@ -35,7 +40,7 @@ export function AdminCancelButton({ order }: { order: Order }): ReactElement {
             void form.handleSubmit((decision) => follow(cancel.mutateAsync({ id: order.id, ...decision })))()
           }
         >
-          <Quote from={t('tracker:details.policy')} text={order.policyNote || t('checkout:noPolicy')} />
+          <PolicyAsBought order={order} />
           <MoneyField
             label={t('admin.refund')}
             hint={t('admin.refundHint', { total: formatRupiah(order.totalIdr) })}

@@ -1,7 +1,7 @@
 import type { Order } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeclineRequestButton } from '@/components/orders/AdminCancelButton';
+import { DeclineRequestButton, PolicyAsBought } from '@/components/orders/AdminCancelButton';
 import { Quote } from '@/components/orders/Quote';
 import { Card, ProgressSteps, Text } from '@/components/ui';
 import { formatMoment } from '@/lib/order-words';
@@ -18,7 +18,8 @@ export function CancelRequestCard({ order }: { order: Order }): ReactElement | n
         {t('title')}
       </Text>
       <ProgressSteps label={t('title')} names={steps} total={steps.length} done={steps.length - Number(open)} />
-      {open && <Text variant="small">{t('open')}</Text>}
+      {open &&
+        (order.relation === 'admin' ? <PolicyAsBought order={order} /> : <Text variant="small">{t('open')}</Text>)}
       {reason ? <Quote from={t('reason', { when: formatMoment(createdAt) })} text={reason} /> : null}
       {answer ? <Quote from={t('answer')} text={answer} /> : null}
       {open && order.relation === 'admin' && <DeclineRequestButton order={order} />}

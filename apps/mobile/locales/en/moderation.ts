@@ -72,6 +72,8 @@ export const moderation = {
   reviews: {
     views: { low: '1 or 2 stars', hidden: 'Hidden' },
     empty: { title: 'No review here', body: 'A pilgrim can write one when an order is completed.' },
+    one: 'Review',
+    choose: { title: 'Choose a review', body: 'Read it in full, and see the order behind it.' },
     order: 'See the order',
   },
   hide: {

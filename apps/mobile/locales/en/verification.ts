@@ -15,6 +15,7 @@ export const verification = {
   facts: {
     name: 'Name on profile',
     born: 'Born',
+    gender: 'Gender, nationality',
     passportNo: 'Passport number',
     issuedDate: 'Vaccinated',
     owner: 'Uploaded by',

@@ -72,6 +72,8 @@ export const moderation: typeof en = {
   reviews: {
     views: { low: 'Bintang 1–2', hidden: 'Disembunyikan' },
     empty: { title: 'Tidak ada ulasan di sini', body: 'Jemaah bisa menulis ulasan setelah pesanannya selesai.' },
+    one: 'Ulasan',
+    choose: { title: 'Pilih ulasan', body: 'Baca selengkapnya dan lihat pesanannya.' },
     order: 'Lihat pesanan',
   },
   hide: {

@@ -17,6 +17,7 @@ export const verification: typeof en = {
   facts: {
     name: 'Nama di profil',
     born: 'Tanggal lahir',
+    gender: 'Jenis kelamin, negara',
     passportNo: 'Nomor paspor',
     issuedDate: 'Tanggal vaksin',
     owner: 'Diunggah oleh',

@@ -159,6 +159,13 @@ export const adminRoutes = {
     input: pageQuery.extend({ view: z.enum(reviewViews).optional(), partnerId: id.optional() }),
     output: pageOf(moderatedReview),
   },
+  getModeratedReview: {
+    ...readPersonal,
+    path: '/admin/reviews/:id',
+    summary: 'A review, hidden or not',
+    input: byId,
+    output: moderatedReview,
+  },
   hideReview: {
     ...change,
     path: '/admin/reviews/:id/hide',

@@ -2,44 +2,56 @@ import { type ModeratedReview, reviewViews } from '@sesafar/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Stars } from '@/components/catalog/Rating';
+import { DetailPane } from '@/components/console/ConsoleSplit';
 import { useLinkedChoice } from '@/components/console/use-filters';
 import { ReviewCard } from '@/components/offering/Reviews';
-import { Button, ChoiceChips, EmptyState, Row, Tag } from '@/components/ui';
-import { useAdminChange, useAdminList } from '@/hooks/use-admin';
-import { NarrowedTo } from '../AccountLinks';
+import { CardList, ChoiceChips, ListRow, Loaded, Notice, Row, Tag, Text } from '@/components/ui';
+import { useAdminChange, useAdminList, useAdminRecord } from '@/hooks/use-admin';
+import { NarrowedTo, openAccount } from '../AccountLinks';
+import { AdminSplit, ItemCard } from '../AdminSplit';
 import { ConfirmButton, ReasonButton } from '../DecisionButtons';
-import { ListPage } from '../ListPage';
 
-function Review({ review }: { review: ModeratedReview }): ReactElement {
+function Decision({ review: { id, hidden } }: { review: ModeratedReview }): ReactElement {
   const { t } = useTranslation(['moderation', 'admin']);
   const [hide, restore] = [useAdminChange('hideReview'), useAdminChange('restoreReview')];
-  const { id, hidden, orderId } = review;
   return (
-    <ReviewCard review={review} withOffering>
-      <Row wrap gap="md" justify="end">
-        {hidden && <Tag tone="wrong" icon="eye-off" label={t('reviews.views.hidden')} />}
-        <Button
-          small
-          variant="outline"
-          label={t('reviews.order')}
-          onPress={() => router.push(`/admin/orders?id=${orderId}`)}
+    <Row>
+      {hidden ? (
+        <ConfirmButton {...t('unhide', { returnObjects: true })} onConfirm={() => restore.mutateAsync({ id })} />
+      ) : (
+        <ReasonButton
+          {...t('hide', { returnObjects: true })}
+          label={t('admin:internalNote')}
+          onConfirm={(note) => hide.mutateAsync({ id, note })}
         />
-        {hidden ? (
-          <ConfirmButton
-            small
-            {...t('unhide', { returnObjects: true })}
-            onConfirm={() => restore.mutateAsync({ id })}
-          />
-        ) : (
-          <ReasonButton
-            small
-            {...t('hide', { returnObjects: true })}
-            label={t('admin:internalNote')}
-            onConfirm={(note) => hide.mutateAsync({ id, note })}
-          />
+      )}
+    </Row>
+  );
+}
+
+function ReviewPane({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation(['moderation', 'allOrders']);
+  const query = useAdminRecord('getModeratedReview', id);
+  return (
+    <DetailPane onRefresh={query.refetch} footer={query.data && <Decision review={query.data} />}>
+      <Loaded query={query}>
+        {(review) => (
+          <>
+            {review.hidden && <Notice icon="eye-off" title={t('reviews.views.hidden')} />}
+            <ReviewCard review={review} withOffering />
+            <CardList>
+              <ListRow
+                icon="receipt"
+                title={t('reviews.order')}
+                onPress={() => router.push(`/admin/orders?id=${review.orderId}`)}
+              />
+              <ListRow icon="person" title={t('allOrders:pilgrim')} onPress={() => openAccount(review.userId)} />
+            </CardList>
+          </>
         )}
-      </Row>
-    </ReviewCard>
+      </Loaded>
+    </DetailPane>
   );
 }
 
@@ -63,12 +75,28 @@ export function Reviews({ title, tabs }: { title: string; tabs: ReactNode }): Re
     </>
   );
   return (
-    <ListPage
+    <AdminSplit
       title={title}
+      detailTitle={t('reviews.one')}
+      icon="star"
       query={useAdminList('listModeratedReviews', { view, partnerId: partner })}
       filters={filters}
-      empty={<EmptyState icon="star" {...t('reviews.empty', { returnObjects: true })} />}
-      renderItem={(review) => <Review key={review.id} review={review} />}
+      empty={t('reviews.empty', { returnObjects: true })}
+      placeholder={t('reviews.choose', { returnObjects: true })}
+      renderItem={({ authorName, offeringTitle, stars, text, hidden }, choice) => (
+        <ItemCard {...choice} title={authorName || t('admin:deletedAccount')} caption={offeringTitle}>
+          <Row justify="between">
+            <Stars rating={stars} />
+            {hidden && <Tag tone="wrong" label={t('reviews.views.hidden')} />}
+          </Row>
+          {text ? (
+            <Text variant="small" numberOfLines={2}>
+              {text}
+            </Text>
+          ) : null}
+        </ItemCard>
+      )}
+      renderDetail={(id) => <ReviewPane id={id} />}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Card, Column, DateField, Fact, Grid, IconButton, Row, Touchable } from 
 import { nameAccount } from '@/lib/admin-words';
 import { countryName } from '@/lib/countries';
 import { formatDate } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
 import { openAccount } from '../AccountLinks';
 import type { Decision } from './use-decision';
 
@@ -39,7 +40,10 @@ export function DocumentFacts({
       <Grid minItemWidth={widths.fact} maxColumns={3}>
         <Fact value={name || notGiven} label={t('facts.name')} />
         <Fact value={birthDate ? formatDate(birthDate) : notGiven} label={t('facts.born')} />
-        <Fact value={gender ? t(`traveller:genders.${gender}`) : notGiven} label={countryName(nationality)} />
+        <Fact
+          value={dotted(gender && t(`traveller:genders.${gender}`), countryName(nationality))}
+          label={t('facts.gender')}
+        />
         <Touchable onPress={() => openAccount(owner.id)}>
           <Fact value={`${nameAccount(owner)} ›`} label={t('facts.owner')} />
         </Touchable>

@@ -1,6 +1,7 @@
 import type { QueuedDocument } from '@sesafar/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { toast } from '@/components/ui';
 import { useAdminChange } from '@/hooks/use-admin';
 import { useKeptFiles } from '@/hooks/use-private-files';
@@ -8,6 +9,9 @@ import { toastError } from '@/lib/toast-error';
 import { fileOf } from './queued-file';
 
 export const stockReasons = ['blurred', 'cutOff', 'nameDiffers', 'wrong'] as const;
+
+/** A double press must not verify the document that follows. */
+const LEAST_LOOK_MS = 400;
 
 interface Draft {
   reason?: (typeof stockReasons)[number] | 'other';
@@ -34,7 +38,8 @@ export function useDecision(document: QueuedDocument, onDecided: (id: string) =>
   const { id, owner } = document;
   const draft = drafts[id] ?? {};
   const file = fileOf(document);
-  const seen = useKeptFiles([file]) === 'saved';
+  const [lookedAtId] = useDebounce(id, LEAST_LOOK_MS);
+  const seen = useKeptFiles([file]) === 'saved' && lookedAtId === id;
   const busy = verifying.isPending ? 'verify' : rejecting.isPending ? 'reject' : undefined;
 
   const edit = (changes: Draft): void => setDrafts({ ...drafts, [id]: { ...draft, lacksReason: false, ...changes } });

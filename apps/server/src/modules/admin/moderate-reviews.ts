@@ -26,9 +26,13 @@ export function listModeratedReviews(
   return pageById(selectReviews(db), { id: reviews.id, where }, page);
 }
 
+export async function readModeratedReview(db: Database, id: string): Promise<Answer<'getModeratedReview'>> {
+  return found(await selectReviews(db).where(eq(reviews.id, id)));
+}
+
 export function moderateReview({ transact }: Services, id: string, hidden: boolean): Promise<Answer<'hideReview'>> {
   return transact(async (tx) => {
     await setReviewHidden(tx, id, hidden);
-    return found(await selectReviews(tx).where(eq(reviews.id, id)));
+    return readModeratedReview(tx, id);
   });
 }

@@ -6,7 +6,7 @@ import { listQueuedDocuments } from './document-queue';
 import { exportOrders } from './export-orders';
 import { findOrders } from './find-orders';
 import { acceptOfferingPrice, listModeratedOfferings, readModeratedOffering, setTakedown } from './moderate-offerings';
-import { listModeratedReviews, moderateReview } from './moderate-reviews';
+import { listModeratedReviews, moderateReview, readModeratedReview } from './moderate-reviews';
 import { listOwedRefunds, readOwedRefund } from './owed-refunds';
 import { listPartners, previewSuspension, readPartnerRecord } from './partner-records';
 import { payOutWallet } from './pay-out';
@@ -30,6 +30,7 @@ export const adminHandlers = {
   allowOffering: (services, _admin, { id }) => setTakedown(services, id, null),
   acceptOfferingPrice,
   listModeratedReviews,
+  getModeratedReview: ({ db }, _admin, { id }) => readModeratedReview(db, id),
   hideReview: (services, _admin, { id }) => moderateReview(services, id, true),
   restoreReview: (services, _admin, { id }) => moderateReview(services, id, false),
   listAccounts,
