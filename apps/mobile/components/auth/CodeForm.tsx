@@ -3,7 +3,7 @@ import { CODE_MINUTES, targetKind } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Column, Notice, Row, Text, TextField, useField } from '@/components/ui';
+import { Button, Column, Notice, Row, Text, TextField, useBackButton, useField } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useVerifyCode } from '@/hooks/use-session';
@@ -23,6 +23,10 @@ export function CodeForm({ sent, onBack }: { sent: Output<'requestCode'>; onBack
   const verify = useVerifyCode();
   const failure = verify.error ? describeError(verify.error) : undefined;
   const wrongCode = isRefusal(verify.error, 'invalid_code');
+  useBackButton(() => {
+    onBack();
+    return true;
+  });
 
   function submit(): void {
     if (!verify.isPending) void form.handleSubmit(({ code }) => verify.mutate({ target, code }))();

@@ -1,9 +1,9 @@
 import { colors, sizes, widths } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { art } from '@/assets/art';
-import { Column, Picture, useDocumentTitle, useWide } from '@/components/ui';
+import { AboveKeyboard, Column, Picture, useDocumentTitle, useWide } from '@/components/ui';
 import { LanguageSwitch } from './LanguageSwitch';
 
 /** Leaves the form's button above the fold on a small phone. */
@@ -16,7 +16,7 @@ export function WelcomeFrame({ children }: { children: ReactNode }): ReactElemen
   const { height } = useWindowDimensions();
   useDocumentTitle();
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+    <AboveKeyboard role="main" style={styles.screen}>
       {wide && (
         <View style={styles.half}>
           <Picture source={art.kaabaNight} radius="none" />
@@ -37,7 +37,7 @@ export function WelcomeFrame({ children }: { children: ReactNode }): ReactElemen
         </Column>
       </ScrollView>
       <View style={[styles.statusBar, { height: insets.top }]} />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

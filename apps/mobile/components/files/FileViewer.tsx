@@ -1,9 +1,8 @@
 import { sizes } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Header, IconButton, NotLoaded, Skeleton, ToastHost } from '@/components/ui';
+import { Column, Header, IconButton, Layer, NotLoaded, Skeleton } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { type PrivateFile, useKeptFile, useSaveFile } from '@/hooks/use-private-files';
 import { ZoomablePicture } from './ZoomablePicture';
@@ -27,7 +26,7 @@ export function FileViewer({ file, onClose }: { file: PrivateFile; onClose: () =
   const insets = useSafeAreaInsets();
   const saving = useSaveFile();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={file.title} onRequestClose={onClose}>
+    <Layer label={file.title} onClose={onClose}>
       <Column grow gap="none" ground="white" style={{ paddingBottom: insets.bottom }}>
         <Header
           title={file.title}
@@ -43,7 +42,6 @@ export function FileViewer({ file, onClose }: { file: PrivateFile; onClose: () =
         />
         <FileView file={file} />
       </Column>
-      <ToastHost />
-    </Modal>
+    </Layer>
   );
 }

@@ -1,12 +1,12 @@
 import type { Offering } from '@sesafar/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfferingPicture } from '@/components/catalog/OfferingPicture';
-import { Column, IconButton, Row, Text, useWide } from '@/components/ui';
+import { Column, IconButton, Layer, Row, Text, useWide } from '@/components/ui';
 import { PhotoPager } from './PhotoPager';
 
 function Pinchable({ children }: { children: ReactNode }): ReactElement {
@@ -37,7 +37,7 @@ export function PhotoViewer({
   const insets = useSafeAreaInsets();
   const wide = useWide();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Layer label={title} onClose={onClose}>
       <GestureHandlerRootView>
         <Column grow gap="none" ground="black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
           <Row padding="sm">
@@ -68,6 +68,6 @@ export function PhotoViewer({
           </Column>
         </Column>
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }

@@ -12,6 +12,7 @@ import { type MenuItem, MenuSheet } from './Menu';
 import { OnOlive } from './OnOlive';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useBackButton } from './use-back-button';
 
 const LARGEST_TITLE_SCALE = 1.25;
 
@@ -34,6 +35,16 @@ export interface HeaderProps {
 export function goBack(fallback: Href = '/'): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
+}
+
+function BackArrow({ fallback }: { fallback?: Href }): ReactElement {
+  const { t } = useTranslation('kit');
+  // On a screen that was opened from its own link, Android's button would close the app.
+  useBackButton(() => {
+    goBack(fallback);
+    return true;
+  });
+  return <IconButton icon="arrow-back" label={t('back')} onPress={() => goBack(fallback)} />;
 }
 
 export function Header({ title, brand, back, left, actions, titleMenu, band }: HeaderProps): ReactElement {
@@ -60,8 +71,7 @@ export function Header({ title, brand, back, left, actions, titleMenu, band }: H
       <OnOlive value>
         <Row gap="xs" paddingX="xs" style={styles.bar}>
           <Row gap="none" style={{ minWidth: Math.max(sizes.target, actionsWidth) }}>
-            {left ??
-              (back !== false && <IconButton icon="arrow-back" label={t('back')} onPress={() => goBack(back)} />)}
+            {left ?? (back !== false && <BackArrow fallback={back} />)}
           </Row>
           <Row grow justify="center">
             {titleMenu ? (

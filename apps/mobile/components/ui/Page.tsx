@@ -1,14 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { colors, strokes } from '@sesafar/design-tokens';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { ContentWidth, type PageWidth, PageWidthContext } from './ContentWidth';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { LoadedQuery, type QueryState } from './query-state';
 import { Scroll, type ScrollProps } from './Scroll';
 import { useDocumentTitle } from './use-document-title';
+import { useKeyboardHeight } from './use-keyboard-height';
 import { useWide } from './use-wide';
 
 export interface PageProps extends HeaderProps, ScrollProps {
@@ -32,12 +34,13 @@ export function Page(props: PageProps): ReactElement {
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const overTabBar = useContext(BottomTabBarHeightContext) !== undefined && !wide;
-  const homeBar = { paddingBottom: overTabBar ? 0 : insets.bottom };
+  const overKeyboard = useKeyboardHeight() > 0;
+  const homeBar = { paddingBottom: overTabBar || overKeyboard ? 0 : insets.bottom };
   useDocumentTitle(props.title);
 
   return (
     <PageWidthContext value={width}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors[ground] }]}>
+      <AboveKeyboard style={[styles.fill, { backgroundColor: colors[ground] }]}>
         <Header {...props} />
         <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
           {wide && sidebar}
@@ -57,7 +60,7 @@ export function Page(props: PageProps): ReactElement {
             ) : null}
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </PageWidthContext>
   );
 }

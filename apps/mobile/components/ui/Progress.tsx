@@ -18,6 +18,7 @@ export function ProgressSteps({ label, done, total, names }: ProgressStepsProps)
     <Row
       gap="xs"
       align="start"
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -47,6 +48,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
   const percent = Math.round(100 * Math.min(1, Math.max(0, fraction)));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

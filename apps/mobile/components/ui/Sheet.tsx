@@ -1,15 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { colors, durationsMs, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { Column, Row } from './Layout';
 import { OnOlive } from './OnOlive';
 import { Text } from './Text';
-import { ToastHost } from './toast';
 import { useWide } from './use-wide';
 
 export interface SheetProps {
@@ -25,14 +25,11 @@ export interface SheetProps {
   broad?: boolean;
 }
 
-type OverlayProps = SheetProps & { placement: 'bottom' | 'centre' | 'side' };
+type OverlayProps = SheetProps & { placement: 'bottom' | 'centre' | 'side'; asks?: boolean };
 
-// React Native's Modal, unlike Paper's, keeps focus inside, closes on Escape and passes context on.
-function Overlay({ placement, title, onClose, children, footer, tall, broad }: OverlayProps): ReactElement {
+function Overlay({ placement, asks, title, onClose, children, footer, tall, broad }: OverlayProps): ReactElement {
   const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
-  // A screen stays mounted under the next one, and its sheet must not hang over that.
-  const inFront = useIsFocused();
   const arrived = useSharedValue(0);
   useEffect(() => arrived.set(withTiming(1, { duration: durationsMs.enter })), [arrived]);
   const fade = useAnimatedStyle(() => ({ opacity: arrived.get() }));
@@ -46,16 +43,15 @@ function Overlay({ placement, title, onClose, children, footer, tall, broad }: O
   };
 
   return (
-    <Modal
-      visible={inFront}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} mayCloseParent={asks} onClose={onClose}>
       <OnOlive value={false}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.screen, placement === 'centre' && styles.centred]}>
+        <AboveKeyboard
+          style={[
+            styles.screen,
+            placement === 'centre' && styles.centred,
+            placement !== 'side' && { paddingTop: insets.top },
+          ]}
+        >
           <Animated.View
             style={[styles.scrim, fade]}
             onStartShouldSetResponder={() => true}
@@ -75,10 +71,9 @@ function Overlay({ placement, title, onClose, children, footer, tall, broad }: O
             </ScrollView>
             {footer ? <Column style={styles.footer}>{footer}</Column> : null}
           </Animated.View>
-        </KeyboardAvoidingView>
-        <ToastHost />
+        </AboveKeyboard>
       </OnOlive>
-    </Modal>
+    </Layer>
   );
 }
 
@@ -95,7 +90,7 @@ export function Drawer(props: SheetProps): ReactElement | null {
 }
 
 export function Dialog(props: SheetProps): ReactElement | null {
-  return props.visible ? <Overlay {...props} placement="centre" /> : null;
+  return props.visible ? <Overlay {...props} asks placement="centre" /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -50,6 +50,8 @@ export function TextField({
           readOnly={disabled}
           placeholderTextColor={colors.muted}
           cursorColor={colors.olive}
+          // A field grows with its text. iOS lifts it above the keyboard only if it does not scroll by itself.
+          scrollEnabled={false}
           {...input}
           value={value ?? ''}
           onChangeText={onChange}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { Text } from './Text';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 interface ToastOptions {
   tone?: 'plain' | 'wrong';
@@ -26,6 +27,7 @@ export function toast(message: string, options?: ToastOptions): void {
 
 export function ToastHost(): ReactElement | null {
   const id = useId();
+  const keyboardHeight = useKeyboardHeight();
   const { current, shownCount, hostIds } = useToasts();
   useEffect(() => {
     useToasts.setState((state) => ({ hostIds: [...state.hostIds, id] }));
@@ -41,7 +43,7 @@ export function ToastHost(): ReactElement | null {
       duration={durationsMs.toast}
       onDismiss={() => useToasts.setState({ current: undefined })}
       action={current.action && { ...current.action, textColor: colors.cream }}
-      wrapperStyle={styles.place}
+      wrapperStyle={[styles.place, { marginBottom: keyboardHeight }]}
       style={[styles.toast, current.tone === 'wrong' && styles.wrong, !current.action && styles.passive]}
     >
       <Text variant="small" tone="inverse">
