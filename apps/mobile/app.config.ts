@@ -1,9 +1,12 @@
-// Lets this file import the tokens, which are TypeScript.
+// Lets this file import other TypeScript.
 import 'tsx/cjs';
 import { colors } from '@sesafar/design-tokens';
+import { APP_ID, APP_SCHEME } from '@sesafar/rules';
 import type { ExpoConfig } from 'expo/config';
+import { permissionReasons } from './locales/permission-reasons';
 
-const APP_ID = 'id.sesafar.app';
+/** The site that links in e-mails, shares and QR codes lead to. A phone opens only an https one in the app. */
+const linkHosts = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_API_URL ?? '')?.slice(1) ?? [];
 
 /** `folder` is this folder as seen from the Expo project that uses the settings. */
 export function appConfig(folder: string): ExpoConfig {
@@ -11,27 +14,42 @@ export function appConfig(folder: string): ExpoConfig {
   return {
     name: 'Sesafar',
     slug: 'sesafar',
-    scheme: 'sesafar',
+    scheme: APP_SCHEME,
     version: '1.0.0',
     platforms: ['android', 'ios', 'web'],
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: image('icon'),
     primaryColor: colors.olive,
-    ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+    locales: { id: { ios: permissionReasons.id }, en: { ios: permissionReasons.en } },
+    ios: {
+      bundleIdentifier: APP_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { ...permissionReasons.en },
+      associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    },
     android: {
       package: APP_ID,
       // The device's cache holds passport numbers, which do not belong in a cloud backup.
       allowBackup: false,
       // Without it Android may hold a prayer reminder back for many minutes.
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // expo-sensors asks for the first to count steps, and Expo's template for the second.
+      blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION', 'android.permission.SYSTEM_ALERT_WINDOW'],
+      intentFilters: linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: { scheme: 'https', host },
+      })),
       adaptiveIcon: { foregroundImage: image('adaptive-icon'), backgroundColor: colors.olive },
     },
     web: { output: 'single', favicon: image('favicon'), lang: 'id', themeColor: colors.olive },
     plugins: [
       ['expo-router', { sitemap: false }],
       ['expo-splash-screen', { image: image('splash'), imageWidth: 200, backgroundColor: colors.olive }],
-      ['expo-localization', { supportedLocales: ['id', 'en'] }],
+      ['expo-localization', { supportedLocales: ['id', 'en'], supportsRTL: false }],
       [
         'react-native-maps',
         {
@@ -39,33 +57,12 @@ export function appConfig(folder: string): ExpoConfig {
           iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_MAPS_IOS_KEY,
         },
       ],
-      [
-        'expo-calendar',
-        {
-          calendarPermission: 'Sesafar menambahkan jadwal perjalanan ke kalender Anda dan memperbaruinya.',
-          remindersPermission: 'Sesafar tidak membaca atau mengubah pengingat Anda.',
-        },
-      ],
-      [
-        'expo-location',
-        {
-          locationWhenInUsePermission:
-            'Sesafar memakai lokasi Anda untuk menghitung jadwal salat, arah kiblat, dan jarak ke tempat terdekat, langsung di ponsel ini.',
-          locationAlwaysPermission: false,
-          locationAlwaysAndWhenInUsePermission: false,
-        },
-      ],
-      ['expo-sensors', { motionPermission: 'Sesafar membaca sensor magnet untuk memeriksa ketepatan kompas kiblat.' }],
-      ['expo-notifications', { color: colors.olive }],
+      'expo-calendar',
+      ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
+      'expo-sensors',
+      ['expo-notifications', { icon: image('notification'), color: colors.olive }],
       ['expo-secure-store', { faceIDPermission: false }],
-      [
-        'expo-image-picker',
-        {
-          cameraPermission: 'Sesafar memakai kamera untuk memotret paspor dan dokumen perjalanan Anda.',
-          photosPermission: 'Sesafar membuka foto yang Anda pilih untuk diunggah.',
-          microphonePermission: false,
-        },
-      ],
+      ['expo-image-picker', { microphonePermission: false }],
     ],
   };
 }

@@ -7,6 +7,7 @@ import { AppRoot } from '@/components/shell/AppRoot';
 import type { AppServices } from '@/contexts/services';
 import { createAuth } from '@/lib/auth';
 import { phoneServices } from '@/platform/phone';
+import { reminders } from '@/platform/phone/reminders';
 import { endSession, SESSION_KEY } from '@/stores/session';
 import { openSession } from '../stand-ins/fake-accounts';
 import { createFakeServer, type FakeServer } from '../stand-ins/fake-server';
@@ -54,6 +55,7 @@ export async function renderApp({
 }: Options = {}): Promise<RenderedApp> {
   const services = {
     ...phoneServices('https://api.sesafar.test'),
+    reminders,
     serverLink: server.link,
     network: server.network,
     ...options.services,

@@ -44,7 +44,8 @@ export const filePicker: FilePicker = {
   async chooseFile() {
     const file = (await getDocumentAsync({ type: ['image/*', 'application/pdf'] })).assets?.[0];
     if (!file) return null;
-    const { uri, name, mimeType = '', size = 0 } = file;
+    // Android will not send a file that has no type.
+    const { uri, name, mimeType = 'application/octet-stream', size = 0 } = file;
     return mimeType.startsWith('image/') ? toJpeg(uri, name) : { uri, name, mimeType, sizeBytes: size };
   },
 };

@@ -12,11 +12,11 @@ import { network } from './network';
 import { paymentPage } from './payment-page';
 import { PdfView } from './PdfView';
 import { privateFiles, saveFile } from './private-files';
-import { reminders } from './reminders';
 import { createShareText } from './share-text';
 import { tokenStore } from './token-store';
 import { VideoFrame } from './VideoFrame';
 
+/** All but `reminders`, which an entry adds, because Expo Go on Android cannot load their library. */
 export function phoneServices(apiUrl: string): AppServices {
   const mapsKey: unknown =
     Platform.OS === 'ios' ? process.env.EXPO_PUBLIC_MAPS_IOS_KEY : process.env.EXPO_PUBLIC_MAPS_ANDROID_KEY;
@@ -32,7 +32,6 @@ export function phoneServices(apiUrl: string): AppServices {
     shareText: createShareText(apiUrl),
     locator,
     compass,
-    reminders,
     writeCalendar,
     DatePicker,
     PdfView,

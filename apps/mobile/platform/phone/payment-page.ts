@@ -1,4 +1,4 @@
-import { createURL } from 'expo-linking';
+import { APP_SCHEME } from '@sesafar/rules';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import type { PaymentPage } from '../types/payment-page';
 
@@ -6,6 +6,6 @@ export const paymentPage: PaymentPage = {
   returnTo: 'app',
   async open(url) {
     // An auth session closes itself at the app's link. Unless it is ephemeral, iOS first asks about "signing in".
-    await openAuthSessionAsync(url, createURL(''), { preferEphemeralSession: true });
+    await openAuthSessionAsync(url, `${APP_SCHEME}://`, { preferEphemeralSession: true });
   },
 };

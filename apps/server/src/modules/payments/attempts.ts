@@ -1,7 +1,7 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { Refusal, type ReturnTo } from '@sesafar/contract';
 import { arg, args, newId, payments, statement } from '@sesafar/database';
-import { later, SECOND_MS } from '@sesafar/rules';
+import { APP_SCHEME, later, SECOND_MS } from '@sesafar/rules';
 import { found } from '../../http/records';
 import type { Charge } from '../../outside';
 import { markStale } from '../../realtime/rooms';
@@ -11,7 +11,6 @@ import type { Transaction } from '../../transaction';
 export type PaymentRow = typeof payments.$inferSelect;
 
 const CHECK_EVERY_MS = 30 * SECOND_MS;
-const APP_SCHEME = 'sesafar:/';
 
 const outcome = args('state', 'channel', 'receivedIdr', 'applied', 'checkAt', 'settledAt');
 const terms = args('id', 'orderId', 'payerId', 'method', 'amountIdr', 'createdAt', 'expiresAt');
@@ -135,7 +134,7 @@ export async function openCharge(
   attempt: PaymentRow,
   page: PaymentPage,
 ): Promise<Charge> {
-  const returnUrl = (page.returnTo === 'app' ? APP_SCHEME : settings.appUrl) + page.returnPath;
+  const returnUrl = (page.returnTo === 'app' ? `${APP_SCHEME}:/` : settings.appUrl) + page.returnPath;
   const { id: reference, amountIdr, expiresAt } = attempt;
   try {
     return await gateway.createCharge({ reference, amountIdr, expiresAt, returnUrl, description: page.description });

@@ -1,0 +1,5 @@
+/** The phone app's name in both stores. */
+export const APP_ID = 'id.sesafar.app';
+
+/** `sesafar://orders` opens the phone app at `/orders`. */
+export const APP_SCHEME = 'sesafar';
