@@ -13,6 +13,7 @@ function describeRefusal({ code, details = {} }: Refusal): string {
       : t('retryInMinutes', { count: minutes });
   }
   if (code === 'file_type' && details.reason === 'unreadable') return t('damagedPicture');
+  if (code === 'file_type' && typeof details.found === 'string') return t('otherFileType', { found: details.found });
   if (code === 'file_too_large' && details.reason === 'pixels')
     return t('tooManyPixels', { megapixels: Number(details.maxMegapixels) });
   if (code === 'document_in_use' && typeof details.title === 'string') {

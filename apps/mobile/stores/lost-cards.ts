@@ -1,8 +1,6 @@
 import type { LostCard, LostCardDetails } from '@sesafar/contract';
 import { lostCardFields } from '@sesafar/rules';
-import { createJSONStorage } from 'zustand/middleware';
-import { accountStorage } from '@/lib/account-storage';
-import { createAccountStore } from './account-store';
+import { createAccountStore, stateStorage } from './account-store';
 
 interface LostCards {
   /** As the server last filled them in. */
@@ -24,6 +22,6 @@ export function editLostCard(filled: LostCard, typed: LostCardDetails): void {
 
 /** The one thing that is read from an account whose session has run out. */
 export async function readLostCardsOf(accountId: string): Promise<LostCards> {
-  const saved = await createJSONStorage<LostCards>(() => accountStorage(accountId))?.getItem(NAME);
+  const saved = await stateStorage<LostCards>(accountId)?.getItem(NAME);
   return saved?.state ?? none;
 }

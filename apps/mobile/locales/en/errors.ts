@@ -11,6 +11,7 @@ export const errors = {
     'Your order “{{title}}” needs this verified document. You can replace it now, or delete it once the order ends.',
   passportNeeded: 'Your order “{{title}}” needs a passport that is valid until {{date}}. Check the expiry date.',
   damagedPicture: 'The picture is damaged. Take or save it again.',
+  otherFileType: 'This file is {{found}}, whatever its name says. Save it as JPEG, PNG or PDF first.',
   tooManyPixels: 'The picture is over {{megapixels}} megapixels. Choose a smaller one.',
   refusal: {
     invalid_request: 'Some details are not right. Check them and try again.',

@@ -12,6 +12,7 @@ export const errors: typeof en = {
   passportNeeded:
     'Pesanan “{{title}}” memerlukan paspor yang berlaku sampai {{date}}. Periksa tanggal habis berlakunya.',
   damagedPicture: 'Gambarnya rusak. Foto atau simpan ulang.',
+  otherFileType: 'Berkas ini sebenarnya berformat {{found}}. Simpan dulu sebagai JPEG, PNG, atau PDF.',
   tooManyPixels: 'Gambar melebihi {{megapixels}} megapiksel. Pilih yang lebih kecil.',
   refusal: {
     invalid_request: 'Ada isian yang belum tepat. Periksa, lalu coba lagi.',
