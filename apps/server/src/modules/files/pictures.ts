@@ -4,8 +4,8 @@ import { Refusal, type PictureSize } from '@sesafar/contract';
 
 export type PictureFormat = 'jpeg' | 'png';
 
-// A JPEG is shrunk while it is read, so it can be larger for the same memory.
-const MAX_MEGAPIXELS: Record<PictureFormat, number> = { jpeg: 110, png: 25 };
+// A camera's JPEG is shrunk while it is read. A progressive one is held whole first, as a PNG may be.
+const MAX_MEGAPIXELS = { shrunk: 110, whole: 25 };
 // An A4 page at 200 dots an inch, where the small print is still clear.
 const STORED_SIDE_PX = 2400;
 const PUBLIC_SIDE_PX: Record<PictureSize, number> = { card: 640, full: 1600 };
@@ -32,8 +32,10 @@ function refuseUnreadable(): never {
 
 /** Draws the picture anew: upright, and without the place, time and camera that the original may name. */
 export async function redrawPicture(path: string, format: PictureFormat, toPath: string): Promise<void> {
-  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
-  const maxMegapixels = MAX_MEGAPIXELS[format];
+  const { width, height, isProgressive } = await sharp(path, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseUnreadable);
+  const maxMegapixels = MAX_MEGAPIXELS[format === 'jpeg' && !isProgressive ? 'shrunk' : 'whole'];
   if (width * height > maxMegapixels * 1e6) {
     throw new Refusal(
       'file_too_large',
