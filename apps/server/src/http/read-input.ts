@@ -50,5 +50,6 @@ export async function readInput(route: Route, request: Request, response: Respon
 }
 
 export async function removeUpload({ file }: Request): Promise<void> {
-  if (file) await rm(file.path, { force: true });
+  // A file that broke off has no path, and the parser has removed it already.
+  if (file?.path) await rm(file.path, { force: true });
 }
