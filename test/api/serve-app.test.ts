@@ -52,3 +52,8 @@ test('a script of an earlier release is not found, and is never answered with th
 test('a monitor that asks as a browser does still gets the health check', async () => {
   expect(await (await fetch(`${stack.apiUrl}/health`, asPage)).text()).not.toBe(PAGE);
 });
+
+test('the page may frame the video player, and no other site', async () => {
+  const { headers } = await fetch(stack.apiUrl, asPage);
+  expect(headers.get('Content-Security-Policy')).toContain(`frame-src blob: ${stack.toolsUrl};`);
+});

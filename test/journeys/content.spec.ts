@@ -89,6 +89,13 @@ test('an admin previews and adds a video, which a guest plays full screen and co
   await expect(page.getByRole('alert')).toContainText("You're offline");
   await context.setOffline(false);
   await expect(playing).toBeVisible();
+
+  await page.route('**/player/*', (route) => route.abort('internetdisconnected'));
+  await press(page, 'Reload');
+  await expect(page.getByRole('alert')).toContainText('This video could not be played');
+  await page.unrouteAll();
+  await press(page, 'Try again');
+  await expect(playing).toBeVisible();
   await press(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Guide videos' })).toBeVisible();
 });
@@ -114,10 +121,10 @@ test("an admin's emergency numbers and rate reach a pilgrim's device, and the ra
   await press(page, 'Save rate');
   await expect(page.getByRole('heading', { name: '1 riyal = Rp 4.500' })).toBeVisible();
 
-  const [rates] = await Promise.all([page.waitForResponse('**/rates'), open('/tools/emergency')]);
+  await open('/tools/emergency');
   await expect(page.getByRole('button', { name: 'Call Makkah office, +966 50 000 0000' })).toBeVisible();
   await expect(page.getByText('I need a doctor')).toBeVisible();
-  await rates.finished();
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('account.guest.queries'))).toContain('idrPerSar');
   await context.setOffline(true);
   await page.clock.setSystemTime(Date.now() + 8 * DAY_MS);
   await press(page, 'Back');

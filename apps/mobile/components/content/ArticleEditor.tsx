@@ -137,4 +137,4 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ body: { minHeight: sizes.map } });
+const styles = StyleSheet.create({ body: { minHeight: 3 * sizes.textArea } });

@@ -10,7 +10,7 @@ import {
 } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArabicText, Card, CardList, Column, Divider, IconButton, Row, Text } from '@/components/ui';
+import { ArabicText, Card, CardList, Column, Divider, IconButton, Row, Text, useEnlargement } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { call } from '@/lib/call';
 import { dotted } from '@/lib/figures';
@@ -19,13 +19,17 @@ const zooms = { plea: 1.75, label: 0.75 };
 
 export function LostPlea(): ReactElement {
   const { title, request } = lostPlea;
+  // The Arabic is large already, and for a stranger. Enlarged, it would push the hotel far down.
+  const zoom = 1 / useEnlargement();
   return (
     <Card variant="cream" padding="lg">
       <Column gap="none">
-        <ArabicText align="center" zoom={zooms.plea}>
+        <ArabicText align="center" zoom={zooms.plea * zoom}>
           {title.ar}
         </ArabicText>
-        <ArabicText align="center">{request.ar}</ArabicText>
+        <ArabicText align="center" zoom={zoom}>
+          {request.ar}
+        </ArabicText>
       </Column>
       <Divider strong />
       <Text variant="title" level={2} align="center">

@@ -3,7 +3,7 @@ import { sizes, widths } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { art } from '@/assets/art';
-import { Banner, Button, ChoiceChips, Grid, IconText, Picture, Row, Text } from '@/components/ui';
+import { Banner, Button, ChoiceChips, Grid, IconText, Picture, Row, Text, useLargeText } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useDeviceLocation } from '@/hooks/use-place';
 import { PlaceCard } from './PlaceCard';
@@ -13,6 +13,7 @@ const cityArt = { makkah: art.kaabaDay, madinah: art.nabawiDusk, jeddah: art.fli
 export function CityPlaces({ city, centre, places }: Surroundings): ReactElement {
   const { t } = useTranslation(['explore', 'catalog', 'place']);
   const language = useLanguage();
+  const largeText = useLargeText();
   const { status, busy, locate } = useDeviceLocation();
   const kinds = [
     'all' as const,
@@ -29,7 +30,7 @@ export function CityPlaces({ city, centre, places }: Surroundings): ReactElement
       <Banner
         title={t(`catalog:cities.${city}`)}
         body={centre ? t('fromCentre', { name: centre.name[language] }) : t('fromYou')}
-        trailing={<Picture source={cityArt[city]} size={sizes.thumbnail} />}
+        trailing={!largeText && <Picture source={cityArt[city]} size={sizes.thumbnail} />}
       >
         {(status === 'denied' || status === 'unavailable') && (
           <Text variant="small" role="status">

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Column, Spinner, Text } from '@/components/ui';
+import { Button, Column, Spinner, Text, useLargeText } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useOnline } from '@/hooks/use-online';
 
@@ -16,15 +16,18 @@ interface PlayerProps {
 
 function Trouble({ title, body, onRetry }: { title: string; body: string; onRetry: () => void }): ReactElement {
   const { t } = useTranslation('kit');
+  const cramped = useLargeText();
   return (
     <ScrollView contentContainerStyle={styles.centred}>
       <Column role="alert" align="center" gap="sm" padding="lg">
-        <Text variant="heading" tone="inverse" align="center">
+        <Text variant={cramped ? 'label' : 'heading'} tone="inverse" align="center">
           {title}
         </Text>
-        <Text variant="small" tone="cream" align="center">
-          {body}
-        </Text>
+        {!cramped && (
+          <Text variant="small" tone="cream" align="center">
+            {body}
+          </Text>
+        )}
         <Button variant="outline" icon="refresh" label={t('retry')} onPress={onRetry} />
       </Column>
     </ScrollView>

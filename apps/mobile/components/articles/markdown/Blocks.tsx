@@ -71,6 +71,7 @@ function Block({ token }: { token: MarkedToken }): ReactNode {
       );
     case 'hr':
       return <Divider />;
+    case 'checkbox':
     case 'space':
     case 'def':
       return null;
