@@ -19,8 +19,8 @@ export async function writeServiceWorker(folder: string): Promise<void> {
   const { count, size, warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['index.html', 'favicon.ico', '{_expo,assets}/**/*'],
-    // Fonts are exported under the path of the package that they came from, which is ignored by default.
-    globIgnores: [],
+    // In place of the default, which would leave out the fonts for having node_modules in their path.
+    globIgnores: ['**/*.{br,gz}'],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
     directoryIndex: null,

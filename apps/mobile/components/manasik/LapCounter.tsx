@@ -31,6 +31,7 @@ export function LapCounter({ open: { step, duas }, rite, onFinish }: LapCounterP
   const number = Math.min(laps.length + 1, LAPS);
   const { from, to } = saiLeg(number);
   const [last, previous] = [laps.at(-1), laps.at(-2)];
+  const stillToSay = duas.filter(({ name }) => name !== 'nearingSafa' || !last);
 
   return (
     <Page
@@ -83,7 +84,7 @@ export function LapCounter({ open: { step, duas }, rite, onFinish }: LapCounterP
       {last && previous && last - previous < DOUBLE_TAP_MS ? (
         <Notice tone="waiting" icon="alert-circle" body={t('counter.twice')} />
       ) : null}
-      {duas.map((dua) => (
+      {stillToSay.map((dua) => (
         <DuaCard key={dua.name} dua={dua} />
       ))}
       <ConfirmDialog

@@ -30,7 +30,7 @@ export const AyahCard = memo(function AyahCard({ surah, ayah }: { surah: number;
       style={isLastRead && styles.sameSize}
     >
       <Row gap="none" style={styles.head}>
-        <Row grow wrap>
+        <Row grow wrap paddingY="sm">
           <Row>
             <Tag tone="solid" label={name} />
           </Row>

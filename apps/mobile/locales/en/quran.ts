@@ -1,7 +1,7 @@
 export const quran = {
   title: 'Quran',
   search: 'Search the Quran',
-  searchHint: 'Surah, 2:255 or a word',
+  searchHint: 'Surah, 2:255, word',
   views: { label: 'Browse by', surah: 'Surah', juz: 'Juz', bookmarks: 'Bookmarks' },
   resume: 'Continue reading',
   lastRead: 'Last read',

@@ -3,7 +3,7 @@ import type { quran as en } from '../en/quran';
 export const quran: typeof en = {
   title: 'Al-Qur’an',
   search: 'Cari di Al-Qur’an',
-  searchHint: 'Nama surah, 2:255, atau kata',
+  searchHint: 'Surah, 2:255, kata',
   views: { label: 'Tampilkan menurut', surah: 'Surah', juz: 'Juz', bookmarks: 'Penanda' },
   resume: 'Lanjutkan membaca',
   lastRead: 'Terakhir dibaca',
