@@ -17,7 +17,9 @@ await writeFile(`${build}/_expo/index-1a2b.js`, SCRIPT);
 await writeFile(`${build}/_expo/index-1a2b.js.br`, brotliCompressSync(SCRIPT));
 afterAll(() => rm(build, { recursive: true }));
 
-const { stack, given } = await testStack({ env: { WEB_DIR: build } });
+const FINGERPRINT = Array(32).fill('A1').join(':');
+const env = { WEB_DIR: build, IOS_TEAM_ID: 'AB12CD34EF', ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase() };
+const { stack, given } = await testStack({ env });
 
 test('one address is the app to a browser and the API to the app', async () => {
   const { offering } = await given.offering();
@@ -51,6 +53,18 @@ test('a script of an earlier release is not found, and is never answered with th
 
 test('a monitor that asks as a browser does still gets the health check', async () => {
   expect(await (await fetch(`${stack.apiUrl}/health`, asPage)).text()).not.toBe(PAGE);
+});
+
+test('the site lets the phone app open its links', async () => {
+  const read = async (name: string): Promise<unknown> =>
+    (await fetch(`${stack.apiUrl}/.well-known/${name}`, asPage)).json();
+
+  expect(await read('apple-app-site-association')).toMatchObject({
+    applinks: { details: [{ appIDs: ['AB12CD34EF.id.sesafar.app'] }] },
+  });
+  expect(await read('assetlinks.json')).toMatchObject([
+    { target: { package_name: 'id.sesafar.app', sha256_cert_fingerprints: [FINGERPRINT] } },
+  ]);
 });
 
 test('the page may frame the video player, and no other site', async () => {

@@ -67,6 +67,15 @@ const environment = z
       .default('+62,+966'),
     SMS_DAILY_CAP: whole.default(5000),
     VIDEO_PLAYER_URL: playerAddress.optional(),
+    IOS_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits')
+      .optional(),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .toUpperCase()
+      .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be 32 pairs such as 14:6D:E9')
+      .optional(),
     GATEWAY_URL: webAddress,
     GATEWAY_KEY: secret,
     GATEWAY_WEBHOOK_SECRET: secret
@@ -88,6 +97,8 @@ const environment = z
     fileSecret: env.FILE_SECRET,
     webDir: env.WEB_DIR,
     videoPlayerUrl: env.VIDEO_PLAYER_URL,
+    iosTeamId: env.IOS_TEAM_ID,
+    androidCertificate: env.ANDROID_CERT_SHA256,
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
     sms: { url: env.SMS_URL, prefixes: env.SMS_PREFIXES.split(/\s*,\s*/), dailyCap: env.SMS_DAILY_CAP },
     gateway: { url: env.GATEWAY_URL, key: env.GATEWAY_KEY, webhookSecret: env.GATEWAY_WEBHOOK_SECRET },

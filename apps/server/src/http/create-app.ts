@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { Refusal, routeNames, routes, SERVER_TIME_HEADER, type Route } from '@sesafar/contract';
 import type { Services } from '../services';
 import { answerErrors } from './answer-errors';
+import { serveAppLinks } from './app-links';
 import { observeRequests, REQUEST_ID_HEADER, type Answered } from './observe-requests';
 import { serveApp } from './serve-app';
 import { serveRoute } from './serve-route';
@@ -30,6 +31,7 @@ export function createApp(services: Services, count?: (answered: Answered) => vo
     if (services.phase() === 'stopping') response.setHeader('Connection', 'close');
     next();
   });
+  app.use(serveAppLinks(services.settings));
   if (services.settings.webDir) app.use(serveApp(services.settings.webDir, services.settings.videoPlayerUrl));
 
   // Fixed paths go first, so that `/orders/:id` does not take `/orders/summary`.
