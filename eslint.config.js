@@ -22,6 +22,11 @@ const otherApps = {
   message: 'Share code through packages/.',
 };
 const paper = { regex: '^react-native-paper', message: 'Use the kit in components/ui.' };
+const unwrapped = {
+  regex: '^react-native$',
+  importNames: ['Alert', 'KeyboardAvoidingView', 'Modal'],
+  message: "Use the kit's ConfirmDialog, AboveKeyboard or Layer, which behave alike on every platform.",
+};
 const restrictImports = (...more) => ({
   'no-restricted-imports': ['error', { patterns: [tooling, otherApps, ...more] }],
 });
@@ -33,6 +38,36 @@ const layerRules = moduleLayers.map((layer, height) => ({
     message: 'Server modules import one way: see moduleLayers in eslint.config.js.',
   }),
 }));
+
+const NOT_ON_PHONES = 'A phone does not have this, though Jest or the browser does.';
+const notOnPhones = {
+  globals: [
+    'crypto',
+    'document',
+    'history',
+    'indexedDB',
+    'localStorage',
+    'location',
+    'navigator',
+    'sessionStorage',
+    'window',
+  ],
+  methods: ['groupBy', 'isWellFormed', 'throwIfAborted', 'toSorted', 'toWellFormed'],
+  statics: {
+    AbortSignal: ['abort', 'any', 'timeout'],
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Promise: ['try', 'withResolvers'],
+  },
+};
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/generated', '**/.expo', '.data', 'test-results', 'screenshots']),
@@ -70,7 +105,21 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  { files: ['apps/mobile/**'], ignores: ['apps/mobile/components/ui/**'], rules: restrictImports(paper) },
+  { files: ['apps/mobile/**'], ignores: ['apps/mobile/components/ui/**'], rules: restrictImports(paper, unwrapped) },
+  {
+    files: ['apps/mobile/**', 'dev/app/**', 'packages/{companion,contract,design-tokens,rules}/src/**'],
+    ignores: ['**/*.test.ts', '**/*.web.tsx', 'apps/mobile/platform/browser/**', '**/use-document-title.ts'],
+    rules: {
+      'no-restricted-globals': ['error', ...notOnPhones.globals.map((name) => ({ name, message: NOT_ON_PHONES }))],
+      'no-restricted-properties': [
+        'error',
+        ...notOnPhones.methods.map((property) => ({ property, message: NOT_ON_PHONES })),
+        ...Object.entries(notOnPhones.statics).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: NOT_ON_PHONES })),
+        ),
+      ],
+    },
+  },
   // Metro finds assets through `require`, and Jest's mocks and CommonJS configs have no other way to import.
   {
     files: ['apps/mobile/**', 'dev/app/**', 'test/**', '**/*.cjs'],
