@@ -1,14 +1,10 @@
 import { availableParallelism } from 'node:os';
 import { chromium } from '@playwright/test';
 import pLimit from 'p-limit';
-import { openAccount, type Account } from '../../dev/accounts';
 import { findChromium } from '../../dev/chromium';
 import { WEB_BUILD } from '../../dev/environment';
-import { testLogins } from '../../dev/logins';
-import { addSamples } from '../../dev/samples';
-import { createScratchDatabase, startStack, type Stack } from '../../dev/stack';
+import { withSampleTour, type SampleTour } from '../support/sample-tour';
 import { photograph, type Condition } from './photograph';
-import { listVisits, type Login } from './visits';
 
 const EVERY_WIDTH = [390, 360, 1280];
 
@@ -23,13 +19,7 @@ const conditions: Condition[] = [
 /** Matched against names such as `en/admin-orders`. */
 const wanted = new RegExp(process.argv[2] ?? '^(en|id)/');
 
-async function tour(stack: Stack): Promise<void> {
-  // Each visit signs in anew, because a tour can outlast an access token.
-  const signIn = (login: Login): Promise<Account> => openAccount(stack, testLogins[login].email);
-  const accounts = await Promise.all(
-    Object.keys(testLogins).map(async (login) => [login, await signIn(login as Login)]),
-  );
-  const visits = await listVisits(Object.fromEntries(accounts));
+async function tour({ stack, visits, signIn }: SampleTour): Promise<void> {
   const shots = conditions
     .flatMap((condition) => visits.map((visit) => ({ condition, visit, name: `${condition.name}/${visit.name}` })))
     .filter(({ name }) => wanted.test(name));
@@ -37,8 +27,7 @@ async function tour(stack: Stack): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromium() });
   const failures = await pLimit(availableParallelism())
     .map(shots, async ({ condition, visit, name }) => {
-      const account = visit.visitor === 'guest' ? undefined : await signIn(visit.visitor);
-      const faults = await photograph(browser, stack.apiUrl, account, visit, condition);
+      const faults = await photograph(browser, stack.apiUrl, await signIn(visit), visit, condition);
       if (faults.length > 0) console.error([name, ...faults].join('\n  '));
       return faults.length > 0;
     })
@@ -48,11 +37,4 @@ async function tour(stack: Stack): Promise<void> {
   process.exitCode = failed > 0 ? 1 : 0;
 }
 
-const database = await createScratchDatabase('screenshots');
-try {
-  await addSamples(database.url);
-  const stack = await startStack({ databaseUrl: database.url, env: { WEB_DIR: WEB_BUILD } });
-  await tour(stack).finally(stack.close);
-} finally {
-  await database.remove();
-}
+await withSampleTour(tour, { WEB_DIR: WEB_BUILD });
