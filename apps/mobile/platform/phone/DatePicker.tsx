@@ -8,6 +8,9 @@ import { Button, Icon, Sheet, Text, Touchable } from '@/components/ui';
 import { formatDate } from '@/lib/dates';
 import type { DatePickerProps } from '../types/date-picker';
 
+/** Given only a last day, Android's picker turns every date before 1970 into 1 January 1970. */
+const EARLIEST = '1900-01-01';
+
 // Noon, because JavaScript and the native picker can disagree by an hour about a zone's offset in past decades.
 const toDate = (date?: string): Date => dayjs(date).hour(12).toDate();
 const toCalendarDate = (date: Date): string => dayjs(date).format('YYYY-MM-DD');
@@ -15,7 +18,7 @@ const toCalendarDate = (date: Date): string => dayjs(date).format('YYYY-MM-DD');
 export function DatePicker({ label, value, onChange, min, max }: DatePickerProps): ReactElement {
   const { t, i18n } = useTranslation('shell');
   const [wheelsAt, setWheelsAt] = useState<Date>();
-  const limits = { minimumDate: min ? toDate(min) : undefined, maximumDate: max ? toDate(max) : undefined };
+  const limits = { minimumDate: toDate(min || EARLIEST), maximumDate: max ? toDate(max) : undefined };
   const text = value ? formatDate(value) : t('chooseDate');
 
   function open(): void {
@@ -26,6 +29,8 @@ export function DatePicker({ label, value, onChange, min, max }: DatePickerProps
     DateTimePickerAndroid.open({
       ...limits,
       value: start,
+      // A date in the past, such as a birth, is many months of paging away.
+      startOnYearSelection: !value && !min && Boolean(max),
       onChange: ({ type }, date) => type === 'set' && date && onChange(toCalendarDate(date)),
     });
   }
