@@ -33,7 +33,7 @@ export const papers: Words['papers'] = {
   refund: 'Pengembalian dana',
   refundPending: 'Sedang diproses',
   refundSent: (when) => `Dikirim ${when}`,
-  kept: 'Dibayar setelah pengembalian',
+  kept: 'Total setelah pengembalian',
   issued: (when) => `Diterbitkan Sesafar pada ${when}.`,
   fileAttached: (title, order) => ({
     title: 'Ada berkas baru di pesanan Anda',

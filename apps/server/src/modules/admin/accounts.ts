@@ -3,9 +3,9 @@ import { target, type Parsed, type PeopleView } from '@sesafar/contract';
 import { findableText, hasWords, partners, travellers, users, wallets, type Database } from '@sesafar/database';
 import { targetKind } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
+import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
-import { pageById } from './lists';
 
 const PART_OF_PHONE = /^[+(]*\d[\d\s().-]*$/;
 
@@ -49,7 +49,7 @@ export async function listAccounts(
   { view, q, ...page }: Parsed<'listAccounts'>,
 ): Promise<Answer<'listAccounts'>> {
   const where = and(isNull(users.deletedAt), view && inView(view), q ? await matchAccounts(db, q) : undefined);
-  return pageById(selectAccounts(db), { id: users.id, where }, page);
+  return selectPage(selectAccounts(db), { by: [users.id], where }, page);
 }
 
 export async function readAccount(db: Database, id: string): Promise<Answer<'getAccount'>> {

@@ -3,8 +3,9 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Parsed } from '@sesafar/contract';
 import { auditEntries, users } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
+import { selectPage } from '../../http/paging';
 import type { Services } from '../../services';
-import { contactOf, pageById } from './lists';
+import { contactOf } from './contact';
 
 const concerned = alias(users, 'concerned');
 
@@ -22,5 +23,5 @@ export function listAuditEntries(
     actorId ? eq(auditEntries.actorId, actorId) : undefined,
     aboutId ? eq(auditEntries.aboutId, aboutId) : undefined,
   );
-  return pageById(entries, { id: auditEntries.id, where }, page);
+  return selectPage(entries, { by: [auditEntries.id], where }, page);
 }

@@ -7,7 +7,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { readCursor, toPage } from '../../http/paging';
 import { markQueuesStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
-import { contactOf } from './lists';
+import { contactOf } from './contact';
 
 export const awaitsChecking = eq(documents.state, 'uploaded');
 

@@ -8,8 +8,8 @@ import { spend, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import { spreadsheet, table } from '../../spreadsheet';
 import { recordAudit } from '../audit/record-audit';
+import { contactOf } from './contact';
 import { filterOrders } from './find-orders';
-import { contactOf } from './lists';
 
 const EXPORTS: RateLimit = { name: 'order_exports', times: 60, perMs: HOUR_MS };
 

@@ -1,12 +1,11 @@
-import { and, between, desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { OrderFilters, Paged, Parsed } from '@sesafar/contract';
 import { orders, users, type Database } from '@sesafar/database';
 import { orderCodesStarting, orderStatuses, parseOrderCode, tabStatuses, type OrderStatus } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { readPage } from '../../http/paging';
 import type { Services } from '../../services';
-import { newestOrders } from '../orders/list-orders';
-import { presentOrders } from '../orders/read-orders';
+import { newestOrders, presentPage } from '../orders/list-orders';
 import { looksLikeCode, newestMatches, searchOrders } from '../orders/search-orders';
 import { looksLikeContact, matchAccounts } from './accounts';
 import { readView } from './order-views';
@@ -58,11 +57,9 @@ export async function filterOrders(
   return newestMatches(db, status ? statuses.map((each) => eq(orders.status, each)) : [undefined], { where, limit });
 }
 
-async function findIds(services: Services, { view, ...query }: Parsed<'findOrders'>): Promise<Paged<{ id: string }>> {
+function findIds(services: Services, { view, ...query }: Parsed<'findOrders'>): Promise<Paged<{ id: string }>> {
   if (view) return readView[view](services, query);
-  const before = readIdCursor(query.cursor);
-  const page = { where: before ? lt(orders.id, before) : undefined, limit: query.limit + 1 };
-  return toPage(await filterOrders(services.db, query, page), query.limit, ({ id }) => id);
+  return readPage((window) => filterOrders(services.db, query, window), { by: [orders.id] }, query);
 }
 
 export async function findOrders(
@@ -70,7 +67,5 @@ export async function findOrders(
   admin: Viewer,
   query: Parsed<'findOrders'>,
 ): Promise<Answer<'findOrders'>> {
-  const { items, nextCursor } = await findIds(services, query);
-  const ids = items.map(({ id }) => id);
-  return { items: await presentOrders(services, admin, ids), nextCursor };
+  return presentPage(services, admin, await findIds(services, query));
 }

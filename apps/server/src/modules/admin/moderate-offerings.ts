@@ -2,6 +2,7 @@ import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { OfferingView, Parsed } from '@sesafar/contract';
 import { hasWords, listings, offerings, partners, type Database } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
+import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
@@ -9,7 +10,6 @@ import { changeOffering } from '../catalog/edit-offering';
 import { lockOffering } from '../catalog/lock-offering';
 import { belowReferenceIdr, referencePriceIdr } from '../catalog/operator-settings';
 import { notify } from '../notifications/notify';
-import { pageById } from './lists';
 
 type Moderated = Answer<'getModeratedOffering'> & { userId: string };
 
@@ -56,7 +56,7 @@ export function listModeratedOfferings(
     partnerId ? eq(offerings.partnerId, partnerId) : undefined,
     q ? hasWords(offerings.title, q) : undefined,
   );
-  return pageById(selectOfferings(db), { id: offerings.id, where }, page);
+  return selectPage(selectOfferings(db), { by: [offerings.id], where }, page);
 }
 
 /** A draft is its partner's own business. */

@@ -2,10 +2,10 @@ import { and, eq, getTableColumns, lte } from 'drizzle-orm';
 import type { Parsed } from '@sesafar/contract';
 import { offerings, reviews, users, type Database } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
+import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
 import { setReviewHidden } from '../catalog/reviews';
-import { pageById } from './lists';
 
 const views = { low: lte(reviews.stars, 2), hidden: eq(reviews.hidden, true) };
 
@@ -23,7 +23,7 @@ export function listModeratedReviews(
   { view, partnerId, ...page }: Parsed<'listModeratedReviews'>,
 ): Promise<Answer<'listModeratedReviews'>> {
   const where = and(view && views[view], partnerId ? eq(reviews.partnerId, partnerId) : undefined);
-  return pageById(selectReviews(db), { id: reviews.id, where }, page);
+  return selectPage(selectReviews(db), { by: [reviews.id], where }, page);
 }
 
 export async function readModeratedReview(db: Database, id: string): Promise<Answer<'getModeratedReview'>> {

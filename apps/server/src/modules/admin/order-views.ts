@@ -1,17 +1,14 @@
-import { and, asc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { id as recordId, type OrderView, type Paged, type PageQuery } from '@sesafar/contract';
+import { and, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import type { OrderView, Paged, PageQuery } from '@sesafar/contract';
 import { cancelRequests, documentFlags, orders, partners } from '@sesafar/database';
 import { dayInRiyadh, isCommitted, orderStatuses, tabStatuses } from '@sesafar/rules';
-import { readCursor, readIdCursor, toPage } from '../../http/paging';
+import { mapPage, readPage, selectPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { newestOrders } from '../orders/list-orders';
-import { pageById } from './lists';
 
 type ReadView = (services: Services, page: PageQuery) => Promise<Paged<{ id: string }>>;
 
 const committed = orderStatuses.filter(isCommitted);
-const endKey = z.tuple([z.iso.date().startsWith('2'), recordId]);
 
 export const isUnfinished = inArray(orders.status, committed);
 export const isOpenRequest = eq(cancelRequests.state, 'open');
@@ -21,38 +18,33 @@ export const flagsActiveOrder = sql`(select status from ${orders} where id = ord
 /** Its last day has passed, and nobody has completed it. */
 export const isOverdue = (now: Date): SQL | undefined => and(isUnfinished, lt(orders.endDate, dayInRiyadh(now)));
 
+const itsOrder = ({ orderId }: { orderId: string }): { id: string } => ({ id: orderId });
+
 export const readView: Record<OrderView, ReadView> = {
   async cancel_requests({ db }, page) {
-    const open = { id: cancelRequests.id, where: isOpenRequest, oldestFirst: true };
-    const { items, nextCursor } = await pageById(db.select().from(cancelRequests), open, page);
-    return { items: items.map(({ orderId }) => ({ id: orderId })), nextCursor };
+    const open = { by: [cancelRequests.id], where: isOpenRequest, oldestFirst: true };
+    return mapPage(await selectPage(db.select().from(cancelRequests), open, page), itsOrder);
   },
 
-  document_trouble({ db }, page) {
-    const id = documentFlags.orderId;
-    return pageById(
-      db.selectDistinct({ id }).from(documentFlags),
-      { id, where: flagsActiveOrder, oldestFirst: true },
+  async document_trouble({ db }, page) {
+    const { orderId } = documentFlags;
+    const flagged = { by: [orderId], where: flagsActiveOrder, oldestFirst: true };
+    return mapPage(await selectPage(db.selectDistinct({ orderId }).from(documentFlags), flagged, page), itsOrder);
+  },
+
+  overdue({ db, clock }, page) {
+    const { id, endDate } = orders;
+    const overdue = { by: [endDate, id], where: isOverdue(clock.now()), oldestFirst: true };
+    return selectPage(db.select({ id, endDate }).from(orders), overdue, page);
+  },
+
+  async suspended_partner({ db }, page) {
+    const ids = (await db.select({ id: partners.id }).from(partners).where(isSuspended)).map(({ id }) => id);
+    return readPage(
+      (window) => newestOrders(db, orders.partnerId, ids, { ...window, statuses: committed }),
+      { by: [orders.id] },
       page,
     );
-  },
-
-  async overdue({ db, clock }, { cursor, limit }) {
-    const last = readCursor(cursor, endKey);
-    const rows = await db
-      .select({ id: orders.id, endDate: orders.endDate })
-      .from(orders)
-      .where(and(isOverdue(clock.now()), last && sql`(${orders.endDate}, ${orders.id}) > (${last[0]}, ${last[1]})`))
-      .orderBy(asc(orders.endDate), asc(orders.id))
-      .limit(limit + 1);
-    return toPage(rows, limit, ({ endDate, id }) => [endDate, id]);
-  },
-
-  async suspended_partner({ db }, { cursor, limit }) {
-    const before = readIdCursor(cursor);
-    const ids = (await db.select({ id: partners.id }).from(partners).where(isSuspended)).map(({ id }) => id);
-    const selection = { statuses: committed, where: before ? lt(orders.id, before) : undefined, limit: limit + 1 };
-    return toPage(await newestOrders(db, orders.partnerId, ids, selection), limit, ({ id }) => id);
   },
 };
 

@@ -2,9 +2,10 @@ import { eq, getTableColumns, ne } from 'drizzle-orm';
 import type { Parsed } from '@sesafar/contract';
 import { orders, refunds, users, type Database } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
+import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
-import { contactOf, pageById } from './lists';
+import { contactOf } from './contact';
 
 export const isStray = ne(refunds.reason, 'order_ended');
 
@@ -22,7 +23,7 @@ export function listOwedRefunds(
   { view, ...page }: Parsed<'listOwedRefunds'>,
 ): Promise<Answer<'listOwedRefunds'>> {
   const which = view === 'stray' ? { where: isStray } : { where: eq(refunds.state, view), oldestFirst: true };
-  return pageById(selectRefunds(db), { id: refunds.id, ...which }, page);
+  return selectPage(selectRefunds(db), { by: [refunds.id], ...which }, page);
 }
 
 export async function readOwedRefund(db: Database, id: string): Promise<Answer<'getOwedRefund'>> {

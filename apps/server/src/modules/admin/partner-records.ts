@@ -2,9 +2,10 @@ import { and, asc, count, eq, getTableColumns, sql, sum, type SQL } from 'drizzl
 import type { Parsed } from '@sesafar/contract';
 import { hasWords, onlyRow, orders, partners, users, type Database } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
+import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
-import { contactOf, pageById } from './lists';
+import { contactOf } from './contact';
 import { isUnfinished } from './order-views';
 
 const ORDERS_NAMED = 3;
@@ -25,7 +26,7 @@ export function listPartners(
     state && eq(partners.state, state),
     q ? hasWords(sql`${partners.companyName} || ' ' || ${partners.licenseNo}`, q) : undefined,
   );
-  return pageById(selectPartners(db), { id: partners.id, where, oldestFirst: state === 'pending' }, page);
+  return selectPage(selectPartners(db), { by: [partners.id], where, oldestFirst: state === 'pending' }, page);
 }
 
 export async function readPartnerRecord(db: Database, id: string): Promise<Answer<'getPartnerRecord'>> {

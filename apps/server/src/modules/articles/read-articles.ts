@@ -1,9 +1,9 @@
-import { and, desc, eq, getTableColumns, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { id as recordId, type Parsed } from '@sesafar/contract';
-import { articles } from '@sesafar/database';
+import { articles, hasWords } from '@sesafar/database';
 import type { Answer, Caller, Download, Viewer } from '../../http/handler';
-import { readCursor, readIdCursor, toPage } from '../../http/paging';
+import { readCursor, selectPage, toPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
 import { downloadPicture } from '../files/download-file';
@@ -66,26 +66,17 @@ export async function getArticleCover(
   return downloadPicture(services, key, size);
 }
 
-export async function listAllArticles(
+export function listAllArticles(
   { db }: Services,
   _admin: Viewer,
-  { kind, drafts, q, cursor, limit }: Parsed<'listAllArticles'>,
+  { kind, drafts, q, ...page }: Parsed<'listAllArticles'>,
 ): Promise<Answer<'listAllArticles'>> {
-  const before = readIdCursor(cursor);
-  const rows = await db
-    .select(cardColumns)
-    .from(articles)
-    .where(
-      and(
-        kind && eq(articles.kind, kind),
-        drafts ? isNull(articles.publishedAt) : undefined,
-        q ? sql`strpos(lower(${articles.title}), lower(${q})) > 0` : undefined,
-        before ? lt(articles.id, before) : undefined,
-      ),
-    )
-    .orderBy(desc(articles.id))
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => row.id);
+  const where = and(
+    kind && eq(articles.kind, kind),
+    drafts ? isNull(articles.publishedAt) : undefined,
+    q ? hasWords(articles.title, q) : undefined,
+  );
+  return selectPage(db.select(cardColumns).from(articles), { by: [articles.id], where }, page);
 }
 
 export async function getAnyArticle(

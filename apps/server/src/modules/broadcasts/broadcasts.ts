@@ -1,32 +1,20 @@
-import { desc, eq, getTableColumns, lt, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import type { PageQuery, Parsed } from '@sesafar/contract';
 import { broadcasts, onlyRow, users } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { selectPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { inAudience } from './audience';
 
-function readBroadcasts({ db }: Services, where: SQL | undefined, limit: number): Promise<Answer<'sendBroadcast'>[]> {
+function selectBroadcasts({ db }: Services) {
   return db
     .select({ ...getTableColumns(broadcasts), authorName: users.name })
     .from(broadcasts)
-    .innerJoin(users, eq(users.id, broadcasts.authorId))
-    .where(where)
-    .orderBy(desc(broadcasts.id))
-    .limit(limit);
+    .innerJoin(users, eq(users.id, broadcasts.authorId));
 }
 
-export async function listBroadcasts(
-  services: Services,
-  _admin: Viewer,
-  { cursor, limit }: PageQuery,
-): Promise<Answer<'listBroadcasts'>> {
-  const before = readIdCursor(cursor);
-  return toPage(
-    await readBroadcasts(services, before ? lt(broadcasts.id, before) : undefined, limit + 1),
-    limit,
-    ({ id }) => id,
-  );
+export function listBroadcasts(services: Services, _admin: Viewer, page: PageQuery): Promise<Answer<'listBroadcasts'>> {
+  return selectPage(selectBroadcasts(services), { by: [broadcasts.id] }, page);
 }
 
 export async function countAudience(
@@ -52,5 +40,5 @@ export async function sendBroadcast(
         .returning({ id: broadcasts.id }),
     ),
   );
-  return onlyRow(await readBroadcasts(services, eq(broadcasts.id, id), 1));
+  return onlyRow(await selectBroadcasts(services).where(eq(broadcasts.id, id)));
 }

@@ -1,8 +1,8 @@
-import { and, count, desc, eq, getTableColumns, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
 import { offerings, onlyRow, reviews, users, type Database } from '@sesafar/database';
 import type { Answer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { mapPage, selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
@@ -53,25 +53,14 @@ function signature(name: string): string {
   return initial ? `${first} ${initial.toUpperCase()}.` : first;
 }
 
-export async function listReviews(
-  db: Database,
-  which: SQL,
-  { cursor, limit }: PageQuery,
-): Promise<Answer<'listPartnerReviews'>> {
-  const before = readIdCursor(cursor);
-  const rows = await db
+export async function listReviews(db: Database, which: SQL, page: PageQuery): Promise<Answer<'listPartnerReviews'>> {
+  const selection = db
     .select({ ...getTableColumns(reviews), offeringTitle: offerings.title, name: users.name })
     .from(reviews)
     .innerJoin(offerings, eq(offerings.id, reviews.offeringId))
-    .innerJoin(users, eq(users.id, reviews.userId))
-    .where(and(shown(which), before ? lt(reviews.id, before) : undefined))
-    .orderBy(desc(reviews.id))
-    .limit(limit + 1);
-  return toPage(
-    rows.map(({ name, ...row }) => ({ ...row, authorName: signature(name) })),
-    limit,
-    (row) => row.id,
-  );
+    .innerJoin(users, eq(users.id, reviews.userId));
+  const listed = await selectPage(selection, { by: [reviews.id], where: shown(which) }, page);
+  return mapPage(listed, ({ name, ...row }) => ({ ...row, authorName: signature(name) }));
 }
 
 export async function listOfferingReviews(

@@ -1,9 +1,9 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
 import { arg, onlyRow, savedOfferings, sqlStatement } from '@sesafar/database';
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { selectPage } from '../../http/paging';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { lockUser } from '../people/users';
@@ -23,16 +23,10 @@ const selectCards = sqlStatement<Cards>(
 export async function listSavedOfferings(
   { db, clock }: Services,
   viewer: Viewer,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Answer<'listSavedOfferings'>> {
-  const before = readIdCursor(cursor);
-  const rows = await db
-    .select()
-    .from(savedOfferings)
-    .where(and(eq(savedOfferings.userId, viewer.id), before ? lt(savedOfferings.id, before) : undefined))
-    .orderBy(desc(savedOfferings.id))
-    .limit(limit + 1);
-  const { items, nextCursor } = toPage(rows, limit, (row) => row.id);
+  const theirs = { by: [savedOfferings.id], where: eq(savedOfferings.userId, viewer.id) };
+  const { items, nextCursor } = await selectPage(db.select().from(savedOfferings), theirs, page);
   const { cards } = onlyRow(await selectCards(db, { ids: items.map((row) => row.offeringId), now: clock.now() }));
   return { items: cards, nextCursor };
 }

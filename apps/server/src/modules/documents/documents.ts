@@ -1,9 +1,9 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
 import { documents, onlyRow } from '@sesafar/database';
 import { MAX_OTHER_DOCUMENTS, type DocumentType } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { selectPage } from '../../http/paging';
 import { markQueuesStale, markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
@@ -17,25 +17,13 @@ export interface LockedDocument {
   traveller: TravellerRow;
 }
 
-export async function listDocuments(
+export function listDocuments(
   { db }: Services,
   viewer: Viewer,
-  { cursor, limit, travellerId }: Parsed<'listDocuments'>,
+  { travellerId, ...page }: Parsed<'listDocuments'>,
 ): Promise<Answer<'listDocuments'>> {
-  const before = readIdCursor(cursor);
-  const rows = await db
-    .select()
-    .from(documents)
-    .where(
-      and(
-        eq(documents.userId, viewer.id),
-        travellerId ? eq(documents.travellerId, travellerId) : undefined,
-        before ? lt(documents.id, before) : undefined,
-      ),
-    )
-    .orderBy(desc(documents.id))
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => row.id);
+  const where = and(eq(documents.userId, viewer.id), travellerId ? eq(documents.travellerId, travellerId) : undefined);
+  return selectPage(db.select().from(documents), { by: [documents.id], where }, page);
 }
 
 export function markDocumentsStale(tx: Transaction, userId: string): void {

@@ -1,9 +1,9 @@
-import { and, desc, eq, gt, inArray, lt, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, or, type SQL } from 'drizzle-orm';
 import type { PageQuery, Parsed, RouteName } from '@sesafar/contract';
 import { familyLinks, onlyRow, users, type Database } from '@sesafar/database';
 import { targetKind } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { readPage, type PageWindow } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
@@ -20,14 +20,9 @@ export const isLive = (now: Date): SQL | undefined =>
 export const isMember = (link: LinkRow, viewer: Viewer): boolean =>
   link.memberId ? link.memberId === viewer.id : targetsOf(viewer).includes(link.target);
 
-async function readLinks(db: Database, where: SQL | undefined, limit = 1): Promise<Link[]> {
+async function readLinks(db: Database, which: Partial<PageWindow>): Promise<Link[]> {
   const named = { columns: { name: true } } as const;
-  const rows = await db.query.familyLinks.findMany({
-    where,
-    with: { pilgrim: named, member: named },
-    orderBy: desc(familyLinks.id),
-    limit,
-  });
+  const rows = await db.query.familyLinks.findMany({ ...which, with: { pilgrim: named, member: named } });
   return rows.map((row) => ({ ...row, pilgrimName: row.pilgrim.name, memberName: row.member?.name ?? null }));
 }
 
@@ -54,21 +49,20 @@ export async function changeLink(tx: Transaction, link: LinkRow, changes: Partia
     [link.pilgrimId, ...(link.memberId ? [link.memberId] : await accountsAt(tx, link.target))],
     CHANGED_BY_A_LINK,
   );
-  return onlyRow(await readLinks(tx, eq(familyLinks.id, link.id)));
+  return onlyRow(await readLinks(tx, { where: eq(familyLinks.id, link.id) }));
 }
 
-export async function listFamilyLinks(
+export function listFamilyLinks(
   { db, clock }: Services,
   viewer: Viewer,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Answer<'listFamilyLinks'>> {
-  const before = readIdCursor(cursor);
   const invited = and(eq(familyLinks.state, 'invited'), inArray(familyLinks.target, targetsOf(viewer)));
   const mine = or(eq(familyLinks.pilgrimId, viewer.id), eq(familyLinks.memberId, viewer.id), invited);
-  return toPage(
-    await readLinks(db, and(mine, isLive(clock.now()), before ? lt(familyLinks.id, before) : undefined), limit + 1),
-    limit,
-    (link) => link.id,
+  return readPage(
+    (window) => readLinks(db, window),
+    { by: [familyLinks.id], where: and(mine, isLive(clock.now())) },
+    page,
   );
 }
 

@@ -1,8 +1,8 @@
-import { and, desc, eq, inArray, lt, not, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 import type { PageQuery, Parsed } from '@sesafar/contract';
 import { notifications } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
-import { readNumberCursor, toPage } from '../../http/paging';
+import { mapPage, selectPage } from '../../http/paging';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
@@ -13,20 +13,11 @@ const MAX_UNREAD_COUNT = 100;
 export async function listNotifications(
   { db }: Services,
   viewer: Viewer,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Answer<'listNotifications'>> {
-  const before = readNumberCursor(cursor);
-  const rows = await db
-    .select()
-    .from(notifications)
-    .where(and(eq(notifications.userId, viewer.id), before ? lt(notifications.id, before) : undefined))
-    .orderBy(desc(notifications.id))
-    .limit(limit + 1);
-  return toPage(
-    rows.map((row) => ({ ...row, id: String(row.id) })),
-    limit,
-    (row) => Number(row.id),
-  );
+  const theirs = { by: [notifications.id], where: eq(notifications.userId, viewer.id) };
+  const listed = await selectPage(db.select().from(notifications), theirs, page);
+  return mapPage(listed, (row) => ({ ...row, id: String(row.id) }));
 }
 
 export async function countUnreadNotifications({ db }: Services, viewer: Viewer): Promise<{ unread: number }> {

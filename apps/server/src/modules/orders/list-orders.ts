@@ -1,12 +1,13 @@
-import { and, desc, eq, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
-import { hasAccess, type Parsed } from '@sesafar/contract';
+import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { hasAccess, type Paged, type Parsed } from '@sesafar/contract';
 import { orders, type Database } from '@sesafar/database';
 import { orderStatuses, tabStatuses, type OrderStatus } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { readPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { readTies } from '../family/ties';
-import { presentOrders } from './read-orders';
+import { presentOrders, type OrderView } from './read-orders';
+import { newestWithin } from './search-orders';
 
 interface Selection {
   statuses: readonly OrderStatus[];
@@ -35,14 +36,7 @@ export async function newestOrders(
 
 async function visibleOrders(db: Database, viewer: Viewer, selection: Selection): Promise<{ id: string }[]> {
   const { statuses, where, limit } = selection;
-  if (viewer.role === 'admin') {
-    return db
-      .select({ id: orders.id })
-      .from(orders)
-      .where(and(inArray(orders.status, statuses), where))
-      .orderBy(desc(orders.id))
-      .limit(limit);
-  }
+  if (viewer.role === 'admin') return newestWithin(db, { where: and(inArray(orders.status, statuses), where), limit });
   if (viewer.partnerId && hasAccess('partner', viewer)) {
     return newestOrders(db, orders.partnerId, [viewer.partnerId], {
       ...selection,
@@ -52,24 +46,25 @@ async function visibleOrders(db: Database, viewer: Viewer, selection: Selection)
   return newestOrders(db, orders.userId, [viewer.id, ...(await readTies(db, viewer.id)).followed], selection);
 }
 
+export async function presentPage(
+  services: Services,
+  viewer: Viewer,
+  { items, nextCursor }: Paged<{ id: string }>,
+): Promise<Paged<OrderView>> {
+  const ids = items.map(({ id }) => id);
+  return { items: await presentOrders(services, viewer, ids), nextCursor };
+}
+
 export async function listOrders(
   services: Services,
   viewer: Viewer,
-  { tab, cursor, limit }: Parsed<'listOrders'>,
+  { tab, ...page }: Parsed<'listOrders'>,
 ): Promise<Answer<'listOrders'>> {
-  const before = readIdCursor(cursor);
-  const selection = {
-    statuses: tab ? tabStatuses[tab] : orderStatuses,
-    where: before ? lt(orders.id, before) : undefined,
-    limit: limit + 1,
-  };
-  const { items, nextCursor } = toPage(await visibleOrders(services.db, viewer, selection), limit, ({ id }) => id);
-  return {
-    items: await presentOrders(
-      services,
-      viewer,
-      items.map(({ id }) => id),
-    ),
-    nextCursor,
-  };
+  const statuses = tab ? tabStatuses[tab] : orderStatuses;
+  const visible = await readPage(
+    (window) => visibleOrders(services.db, viewer, { ...window, statuses }),
+    { by: [orders.id] },
+    page,
+  );
+  return presentPage(services, viewer, visible);
 }

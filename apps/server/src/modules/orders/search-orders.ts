@@ -35,6 +35,10 @@ export function searchOrders(db: Database, typed: string, within: Within): Promi
   return newestMatches(db, waysToMatch(db, typed), within);
 }
 
+export function newestWithin(db: Database, { where, limit }: Within): Promise<{ id: string }[]> {
+  return db.select({ id: orders.id }).from(orders).where(where).orderBy(desc(orders.id)).limit(limit);
+}
+
 /** The newest orders that match in any of these ways. */
 export async function newestMatches(
   db: Database,
@@ -44,13 +48,7 @@ export async function newestMatches(
   const ids = new Set<string>();
   // Asked one by one, because under an `or` none of them could use its index.
   for (const match of ways) {
-    const rows = await db
-      .select({ id: orders.id })
-      .from(orders)
-      .where(and(match, where))
-      .orderBy(desc(orders.id))
-      .limit(limit);
-    for (const { id } of rows) ids.add(id);
+    for (const { id } of await newestWithin(db, { where: and(match, where), limit })) ids.add(id);
   }
   return [...ids]
     .sort()

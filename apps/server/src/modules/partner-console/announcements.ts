@@ -1,9 +1,9 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { PageQuery, Parsed } from '@sesafar/contract';
 import { announcements, onlyRow, orders, type Database } from '@sesafar/database';
 import { DAY_MS } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import { spend, type RateLimit } from '../../rate-limit';
 import { markStale } from '../../realtime/rooms';
@@ -60,19 +60,9 @@ export async function sendAnnouncement(
   });
 }
 
-async function readAnnouncements(
-  db: Database,
-  slotId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Answer<'listAnnouncements'>> {
-  const before = readIdCursor(cursor);
-  const rows = await db
-    .select()
-    .from(announcements)
-    .where(and(eq(announcements.slotId, slotId), before ? lt(announcements.id, before) : undefined))
-    .orderBy(desc(announcements.id))
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => row.id);
+function readAnnouncements(db: Database, slotId: string, page: PageQuery): Promise<Answer<'listAnnouncements'>> {
+  const where = eq(announcements.slotId, slotId);
+  return selectPage(db.select().from(announcements), { by: [announcements.id], where }, page);
 }
 
 export async function listAnnouncements(

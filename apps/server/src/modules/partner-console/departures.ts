@@ -1,18 +1,15 @@
-import { and, asc, desc, eq, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { calendarDate, id as recordId, type Parsed } from '@sesafar/contract';
+import { and, asc, eq, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
+import type { Parsed } from '@sesafar/contract';
 import { offerings, orders, slots, users } from '@sesafar/database';
 import { dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readCursor, toPage } from '../../http/paging';
+import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
 import { partnerIdOf } from './company';
 import { stepsFor } from './move-orders';
 
 type DepartureRow = Answer<'listDepartures'>['items'][number];
-
-const sortKey = z.tuple([calendarDate, recordId]);
 
 function selectDepartures({ db, clock }: Services) {
   return db
@@ -68,26 +65,18 @@ function currentSlots({ db, clock }: Services, partnerId: string) {
     .union(unfinished);
 }
 
-export async function listDepartures(
+export function listDepartures(
   services: Services,
   partner: Viewer,
-  { offeringId, past, cursor, limit }: Parsed<'listDepartures'>,
+  { offeringId, past, ...page }: Parsed<'listDepartures'>,
 ): Promise<Answer<'listDepartures'>> {
   const partnerId = partnerIdOf(partner);
-  const last = readCursor(cursor, sortKey);
-  const [among, direction, beyond] = past ? [notInArray, desc, sql`<`] : [inArray, asc, sql`>`];
-  const rows = await selectDepartures(services)
-    .where(
-      and(
-        eq(offerings.partnerId, partnerId),
-        among(slots.id, currentSlots(services, partnerId)),
-        offeringId ? eq(offerings.id, offeringId) : sql`(${offerings.status} <> 'archived' or ${slots.booked} > 0)`,
-        last && sql`(${slots.startDate}, ${slots.id}) ${beyond} (${last[0]}, ${last[1]})`,
-      ),
-    )
-    .orderBy(direction(slots.startDate), direction(slots.id))
-    .limit(limit + 1);
-  return toPage(rows, limit, ({ startDate, id }) => [startDate, id]);
+  const where = and(
+    eq(offerings.partnerId, partnerId),
+    (past ? notInArray : inArray)(slots.id, currentSlots(services, partnerId)),
+    offeringId ? eq(offerings.id, offeringId) : sql`(${offerings.status} <> 'archived' or ${slots.booked} > 0)`,
+  );
+  return selectPage(selectDepartures(services), { by: [slots.startDate, slots.id], where, oldestFirst: !past }, page);
 }
 
 export async function getDeparture(

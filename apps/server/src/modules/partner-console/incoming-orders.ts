@@ -1,44 +1,30 @@
-import { and, asc, desc, eq, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { id as recordId, Refusal, type Paged, type PageQuery, type Parsed } from '@sesafar/contract';
+import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { Refusal, type Paged, type PageQuery, type Parsed } from '@sesafar/contract';
 import { orders, type Database } from '@sesafar/database';
 import { isActive, orderStatuses, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readCursor, readIdCursor, toPage } from '../../http/paging';
+import { readPage, selectPage, type PageWindow } from '../../http/paging';
 import { permit } from '../../http/records';
 import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
 import { orderPage } from '../orders/announce';
 import { markOrderStale, reachedPartner } from '../orders/audience';
-import { newestOrders } from '../orders/list-orders';
+import { newestOrders, presentPage } from '../orders/list-orders';
 import { lockOrder } from '../orders/order-rows';
-import { getOrder, presentOrders, type OrderView } from '../orders/read-orders';
-import { searchOrders } from '../orders/search-orders';
+import { getOrder, type OrderView } from '../orders/read-orders';
+import { newestWithin, searchOrders } from '../orders/search-orders';
 import { companyNameOf, partnerIdOf } from './company';
 
 type Query = Parsed<'listIncomingOrders'>;
 type Found = Paged<{ id: string }>;
 
-const deadlineKey = z.tuple([z.iso.datetime().startsWith('2'), recordId]);
-
-async function mostUrgent(db: Database, which: SQL | undefined, { cursor, limit }: PageQuery): Promise<Found> {
-  const last = readCursor(cursor, deadlineKey);
-  const rows = await db
-    .select({ id: orders.id, answerBy: orders.answerBy })
-    .from(orders)
-    .where(
-      and(
-        which,
-        sql`${orders.status} = 'paid'`,
-        last && sql`(${orders.answerBy}, ${orders.id}) > (${last[0]}, ${last[1]})`,
-      ),
-    )
-    .orderBy(asc(orders.answerBy), asc(orders.id))
-    .limit(limit + 1);
-  return toPage(rows, limit, ({ answerBy, id }) => [answerBy, id]);
+function mostUrgent(db: Database, which: SQL | undefined, page: PageQuery): Promise<Found> {
+  const { id, answerBy } = orders;
+  const unanswered = { by: [answerBy, id], where: and(which, sql`${orders.status} = 'paid'`), oldestFirst: true };
+  return selectPage(db.select({ id, answerBy }).from(orders), unanswered, page);
 }
 
-async function findIncoming(db: Database, partnerId: string, { state, slotId, q, ...page }: Query): Promise<Found> {
+function findIncoming(db: Database, partnerId: string, { state, slotId, q, ...page }: Query): Promise<Found> {
   const which = and(
     eq(orders.partnerId, partnerId),
     isNotNull(orders.answerBy),
@@ -46,18 +32,14 @@ async function findIncoming(db: Database, partnerId: string, { state, slotId, q,
   );
   if (state === 'paid' && !q) return mostUrgent(db, which, page);
 
-  const before = readIdCursor(page.cursor);
   const statuses = state === 'cancelled' ? tabStatuses.cancelled : state ? [state] : orderStatuses;
-  const onPage = and(which, before ? lt(orders.id, before) : undefined);
-  const where = and(onPage, inArray(orders.status, statuses));
-  const limit = page.limit + 1;
-
-  function newest(): Promise<{ id: string }[]> {
-    if (q) return searchOrders(db, q, { where, limit });
-    if (slotId) return db.select({ id: orders.id }).from(orders).where(where).orderBy(desc(orders.id)).limit(limit);
-    return newestOrders(db, orders.partnerId, [partnerId], { statuses, where: onPage, limit });
+  function newest(window: PageWindow): Promise<{ id: string }[]> {
+    const within = { ...window, where: and(window.where, inArray(orders.status, statuses)) };
+    if (q) return searchOrders(db, q, within);
+    if (slotId) return newestWithin(db, within);
+    return newestOrders(db, orders.partnerId, [partnerId], { ...window, statuses });
   }
-  return toPage(await newest(), page.limit, ({ id }) => id);
+  return readPage(newest, { by: [orders.id], where: which }, page);
 }
 
 export async function listIncomingOrders(
@@ -65,15 +47,7 @@ export async function listIncomingOrders(
   partner: Viewer,
   query: Query,
 ): Promise<Answer<'listIncomingOrders'>> {
-  const { items, nextCursor } = await findIncoming(services.db, partnerIdOf(partner), query);
-  return {
-    items: await presentOrders(
-      services,
-      partner,
-      items.map(({ id }) => id),
-    ),
-    nextCursor,
-  };
+  return presentPage(services, partner, await findIncoming(services.db, partnerIdOf(partner), query));
 }
 
 export async function writePartnerNote(

@@ -1,9 +1,9 @@
-import { and, desc, eq, gt, lt, not, sql } from 'drizzle-orm';
+import { and, eq, gt, not, sql } from 'drizzle-orm';
 import { invalidField, MAX_OFFERING_SLOTS, offeringDetails, Refusal, type Parsed } from '@sesafar/contract';
 import { files, offerings, slots } from '@sesafar/database';
 import { salesCloseAt, weeklySlots } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
 import { createOffering, refuseIfTakenDown } from '../catalog/edit-offering';
@@ -14,14 +14,13 @@ import { copyPicture } from '../files/copy-picture';
 import { downloadPicture } from '../files/download-file';
 import { partnerIdOf } from './company';
 
-export async function listOwnOfferings(
+export function listOwnOfferings(
   { db, clock }: Services,
   partner: Viewer,
-  { status, cursor, limit }: Parsed<'listOwnOfferings'>,
+  { status, ...page }: Parsed<'listOwnOfferings'>,
 ): Promise<Answer<'listOwnOfferings'>> {
-  const before = readIdCursor(cursor);
   const { id, title, category, unit, priceIdr } = offerings;
-  const rows = await db
+  const selection = db
     .select({
       id,
       title,
@@ -36,17 +35,9 @@ export async function listOwnOfferings(
         and(eq(slots.offeringId, id), not(slots.closed), gt(slots.salesCloseAt, clock.now())),
       ),
     })
-    .from(offerings)
-    .where(
-      and(
-        eq(offerings.partnerId, partnerIdOf(partner)),
-        status && eq(offerings.status, status),
-        before ? lt(id, before) : undefined,
-      ),
-    )
-    .orderBy(desc(id))
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => row.id);
+    .from(offerings);
+  const where = and(eq(offerings.partnerId, partnerIdOf(partner)), status && eq(offerings.status, status));
+  return selectPage(selection, { by: [id], where }, page);
 }
 
 export async function getOwnOffering(

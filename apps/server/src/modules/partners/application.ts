@@ -44,7 +44,7 @@ export async function getPartnerApplication({ db }: Services, viewer: Viewer): P
 }
 
 /** A partner's state changes under the lock of their account. */
-export async function lockPartner(tx: Transaction, id: string): Promise<{ partner: PartnerRow; user: UserRow }> {
+async function lockPartner(tx: Transaction, id: string): Promise<{ partner: PartnerRow; user: UserRow }> {
   const read = async (): Promise<PartnerRow> => found(await tx.select().from(partners).where(eq(partners.id, id)));
   const user = await lockUser(tx, (await read()).userId);
   return { partner: await read(), user };

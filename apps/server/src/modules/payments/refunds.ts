@@ -1,9 +1,9 @@
-import { and, desc, eq, inArray, lt, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte } from 'drizzle-orm';
 import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
 import { onlyRow, payments, refunds } from '@sesafar/database';
 import { later, MINUTE_MS, type RefundReason } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import { markQueuesStale, markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
@@ -95,19 +95,8 @@ export function claimDueRefunds({ db, clock }: Services): Promise<RefundRow[]> {
     .returning();
 }
 
-export async function listRefunds(
-  { db }: Services,
-  viewer: Viewer,
-  { cursor, limit }: PageQuery,
-): Promise<Answer<'listRefunds'>> {
-  const before = readIdCursor(cursor);
-  const rows = await db
-    .select()
-    .from(refunds)
-    .where(and(eq(refunds.payerId, viewer.id), before ? lt(refunds.id, before) : undefined))
-    .orderBy(desc(refunds.id))
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => row.id);
+export function listRefunds({ db }: Services, viewer: Viewer, page: PageQuery): Promise<Answer<'listRefunds'>> {
+  return selectPage(db.select().from(refunds), { by: [refunds.id], where: eq(refunds.payerId, viewer.id) }, page);
 }
 
 export function setRefundAccount(

@@ -1,9 +1,9 @@
-import { and, asc, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
 import { onlyRow, travellers } from '@sesafar/database';
 import { MAX_TRAVELLERS_IN_CARE } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
@@ -14,19 +14,9 @@ export type TravellerRow = typeof travellers.$inferSelect;
 
 const keptBy = (userId: string): SQL | undefined => and(eq(travellers.userId, userId), isNull(travellers.removedAt));
 
-export async function listTravellers(
-  { db }: Services,
-  viewer: Viewer,
-  { cursor, limit }: PageQuery,
-): Promise<Answer<'listTravellers'>> {
-  const after = readIdCursor(cursor);
-  const rows = await db
-    .select()
-    .from(travellers)
-    .where(and(keptBy(viewer.id), after ? gt(travellers.id, after) : undefined))
-    .orderBy(asc(travellers.id))
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => row.id);
+export function listTravellers({ db }: Services, viewer: Viewer, page: PageQuery): Promise<Answer<'listTravellers'>> {
+  const theirs = { by: [travellers.id], where: keptBy(viewer.id), oldestFirst: true };
+  return selectPage(db.select().from(travellers), theirs, page);
 }
 
 export function addTraveller(

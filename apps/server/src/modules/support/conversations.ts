@@ -1,10 +1,9 @@
-import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { id, type PageQuery, type Paged, type RouteName } from '@sesafar/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import type { RouteName } from '@sesafar/contract';
 import type { chatThreads, tickets } from '@sesafar/database';
 import type { InboxView, ThreadState } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
-import { readCursor, toPage } from '../../http/paging';
+import type { List } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import { ADMINS_ROOM, userRoom } from '../../realtime/rooms';
 import type { Services } from '../../services';
@@ -63,32 +62,9 @@ export function markBothSidesStale(tx: Transaction, { userId }: { userId: string
   tx.realtime.emit([userRoom(userId), ADMINS_ROOM], 'stale', { routes: [...routes, 'countUnreadSupport'] });
 }
 
-export interface Listing {
-  where: SQL | undefined;
-  oldestFirst?: boolean;
-}
+export type Listing = Omit<List, 'by'>;
 
 export function inboxListing(table: ConversationTable, admin: Viewer, view: InboxView): Listing {
   if (view === 'mine') return { where: and(eq(table.assigneeId, admin.id), sql`${table.state} <> 'closed'`) };
   return { where: eq(table.state, view), oldestFirst: view === 'open' };
-}
-
-const sortKey = z.tuple([z.iso.datetime().startsWith('2'), id]);
-
-export function pageWindow(
-  table: ConversationTable,
-  { where, oldestFirst }: Listing,
-  { cursor, limit }: PageQuery,
-): { where: SQL | undefined; orderBy: SQL[]; limit: number } {
-  const last = readCursor(cursor, sortKey);
-  const [direction, beyond] = oldestFirst ? [asc, sql`>`] : [desc, sql`<`];
-  return {
-    where: and(where, last && sql`(${table.since}, ${table.id}) ${beyond} (${last[0]}, ${last[1]})`),
-    orderBy: [direction(table.since), direction(table.id)],
-    limit: limit + 1,
-  };
-}
-
-export function toConversationPage<Row extends Conversation>(rows: Row[], { limit }: PageQuery): Paged<Row> {
-  return toPage(rows, limit, (row) => [row.since, row.id]);
 }

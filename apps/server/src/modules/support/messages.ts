@@ -1,9 +1,9 @@
-import { and, desc, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { chatMessage, type Parsed, type ParsedEvent } from '@sesafar/contract';
 import { chatMessages, chatThreads, onlyRow } from '@sesafar/database';
 import { chatPath, later, MINUTE_MS } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
-import { readNumberCursor, toPage } from '../../http/paging';
+import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import { threadRoom } from '../../realtime/rooms';
 import type { Services } from '../../services';
@@ -87,17 +87,11 @@ async function readThread({ db }: Services, viewer: Viewer, id: string): Promise
 export async function listMessages(
   services: Services,
   viewer: Viewer,
-  { id, cursor, limit }: Parsed<'listMessages'>,
+  { id, ...page }: Parsed<'listMessages'>,
 ): Promise<Answer<'listMessages'>> {
-  const { lastSeq } = await readThread(services, viewer, id);
-  const before = Math.min(readNumberCursor(cursor) ?? Infinity, lastSeq + 1);
-  const rows = await services.db
-    .select()
-    .from(chatMessages)
-    .where(and(eq(chatMessages.threadId, id), lt(chatMessages.seq, before)))
-    .orderBy(desc(chatMessages.seq))
-    .limit(limit + 1);
-  return toPage(rows, limit, ({ seq }) => seq);
+  await readThread(services, viewer, id);
+  const inThread = { by: [chatMessages.seq], where: eq(chatMessages.threadId, id) };
+  return selectPage(services.db.select().from(chatMessages), inThread, page);
 }
 
 export async function getChatAttachment(

@@ -2,16 +2,9 @@ import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import type { PageQuery, Parsed } from '@sesafar/contract';
 import { chatThreads } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
+import { mapPage, readPage } from '../../http/paging';
 import type { Services } from '../../services';
-import {
-  inboxListing,
-  pageWindow,
-  partyTo,
-  toConversationPage,
-  userAndOrder,
-  withUnread,
-  type Listing,
-} from './conversations';
+import { inboxListing, partyTo, userAndOrder, withUnread, type Listing } from './conversations';
 
 export type ThreadRow = typeof chatThreads.$inferSelect;
 
@@ -32,17 +25,18 @@ export async function getThread(
   );
 }
 
-async function readPage(
+async function readThreads(
   { db }: Services,
   viewer: Viewer,
   listing: Listing,
   page: PageQuery,
 ): Promise<Answer<'listThreads'>> {
-  const rows = await db.query.chatThreads.findMany({ ...pageWindow(chatThreads, listing, page), with: details });
-  return toConversationPage(
-    rows.map((row) => present(viewer, row)),
+  const threads = await readPage(
+    (window) => db.query.chatThreads.findMany({ ...window, with: details }),
+    { ...listing, by: [chatThreads.since, chatThreads.id] },
     page,
   );
+  return mapPage(threads, (row) => present(viewer, row));
 }
 
 function isAbout(about: string): SQL {
@@ -55,7 +49,7 @@ export function listThreads(
   { about, ...page }: Parsed<'listThreads'>,
 ): Promise<Answer<'listThreads'>> {
   const where = and(eq(chatThreads.userId, viewer.id), about ? isAbout(about) : gt(chatThreads.lastSeq, 0));
-  return readPage(services, viewer, { where }, page);
+  return readThreads(services, viewer, { where }, page);
 }
 
 export function listInboxThreads(
@@ -63,5 +57,5 @@ export function listInboxThreads(
   admin: Viewer,
   { view, ...page }: Parsed<'listInboxThreads'>,
 ): Promise<Answer<'listInboxThreads'>> {
-  return readPage(services, admin, inboxListing(chatThreads, admin, view), page);
+  return readThreads(services, admin, inboxListing(chatThreads, admin, view), page);
 }

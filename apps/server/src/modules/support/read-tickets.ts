@@ -2,16 +2,9 @@ import { asc, eq } from 'drizzle-orm';
 import type { PageQuery, Parsed } from '@sesafar/contract';
 import { ticketReplies, tickets } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
+import { mapPage, readPage } from '../../http/paging';
 import type { Services } from '../../services';
-import {
-  inboxListing,
-  pageWindow,
-  partyTo,
-  toConversationPage,
-  userAndOrder,
-  withUnread,
-  type Listing,
-} from './conversations';
+import { inboxListing, partyTo, userAndOrder, withUnread, type Listing } from './conversations';
 
 export async function getTicket(
   { db }: Services,
@@ -25,21 +18,22 @@ export async function getTicket(
   return withUnread(viewer, partyTo(viewer, rows));
 }
 
-async function readPage(
+async function readTickets(
   { db }: Services,
   viewer: Viewer,
   listing: Listing,
   page: PageQuery,
 ): Promise<Answer<'listTickets'>> {
-  const rows = await db.query.tickets.findMany({ ...pageWindow(tickets, listing, page), with: userAndOrder });
-  return toConversationPage(
-    rows.map((row) => withUnread(viewer, row)),
+  const listed = await readPage(
+    (window) => db.query.tickets.findMany({ ...window, with: userAndOrder }),
+    { ...listing, by: [tickets.since, tickets.id] },
     page,
   );
+  return mapPage(listed, (row) => withUnread(viewer, row));
 }
 
 export function listTickets(services: Services, viewer: Viewer, page: PageQuery): Promise<Answer<'listTickets'>> {
-  return readPage(services, viewer, { where: eq(tickets.userId, viewer.id) }, page);
+  return readTickets(services, viewer, { where: eq(tickets.userId, viewer.id) }, page);
 }
 
 export function listInboxTickets(
@@ -47,5 +41,5 @@ export function listInboxTickets(
   admin: Viewer,
   { view, ...page }: Parsed<'listInboxTickets'>,
 ): Promise<Answer<'listInboxTickets'>> {
-  return readPage(services, admin, inboxListing(tickets, admin, view), page);
+  return readTickets(services, admin, inboxListing(tickets, admin, view), page);
 }

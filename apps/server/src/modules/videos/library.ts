@@ -1,9 +1,9 @@
-import { and, asc, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { Refusal, type Parsed, type Video } from '@sesafar/contract';
 import { onlyRow, videos } from '@sesafar/database';
 import { MAX_VIDEOS } from '@sesafar/rules';
 import type { Answer, Caller, Viewer } from '../../http/handler';
-import { readIdCursor, toPage } from '../../http/paging';
+import { mapPage, selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
@@ -18,20 +18,10 @@ function withPlayer<Row extends { sourceId: string }>(settings: Settings, row: R
 export async function listVideos(
   { db, settings }: Services,
   _caller: Caller,
-  { kind, cursor, limit }: Parsed<'listVideos'>,
+  { kind, ...page }: Parsed<'listVideos'>,
 ): Promise<Answer<'listVideos'>> {
-  const after = readIdCursor(cursor);
-  const rows = await db
-    .select()
-    .from(videos)
-    .where(and(kind && eq(videos.kind, kind), after ? gt(videos.id, after) : undefined))
-    .orderBy(asc(videos.id))
-    .limit(limit + 1);
-  return toPage(
-    rows.map((row) => withPlayer(settings, row)),
-    limit,
-    (row) => row.id,
-  );
+  const ofKind = { by: [videos.id], where: kind && eq(videos.kind, kind), oldestFirst: true };
+  return mapPage(await selectPage(db.select().from(videos), ofKind, page), (row) => withPlayer(settings, row));
 }
 
 export function previewVideo(
