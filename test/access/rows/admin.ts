@@ -30,6 +30,7 @@ export const adminRows = [
   row('allowOffering', admin, async (s) => idOf(s.admin.takeDownOffering(await noted(s.fresh.offering())))),
   row('acceptOfferingPrice', admin, (s) => ({ id: s.offering.id, priceIdr: s.offering.priceIdr })),
   row('listModeratedReviews', admin),
+  row('getModeratedReview', admin, (s) => idOf(s.fresh.review())),
   row('hideReview', admin, (s) => noted(s.fresh.review())),
   row('restoreReview', admin, async (s) => idOf(s.admin.hideReview(await noted(s.fresh.review())))),
 ];
