@@ -2,8 +2,8 @@ import type { Video } from '@sesafar/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { BackHandler } from 'react-native';
 import { WebView, type WebViewProps } from 'react-native-webview';
+import { fitBackButton } from '../stand-ins/back-button';
 import { onePage } from '../stand-ins/fake-data';
 import { createFakeServer } from '../stand-ins/fake-server';
 import { letTimePass, press, renderApp } from './render-app';
@@ -23,22 +23,9 @@ const stream: Video = {
   playerUrl: 'https://player.example.test/embed/abc',
 };
 
-type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
-const backListeners = new Set<BackListener>();
+const pressHardwareBack = fitBackButton();
 
-beforeEach(() => {
-  jest.mocked(lockAsync).mockClear();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
-    backListeners.add(listener);
-    return { remove: () => backListeners.delete(listener) };
-  });
-});
-
-/** As Android does it: the newest listener first, until one takes the press. */
-async function pressHardwareBack(): Promise<void> {
-  act(() => void [...backListeners].reverse().some((listener) => listener()));
-  await letTimePass(0);
-}
+beforeEach(() => void jest.mocked(lockAsync).mockClear());
 
 const players = () => screen.UNSAFE_queryAllByType(WebView);
 const turns = () => jest.mocked(lockAsync).mock.calls.flat();
@@ -100,6 +87,8 @@ test('a player that fails or goes offline says so, with a retry and the way back
   expect(players()).toHaveLength(1);
 
   act(() => server.setOnline(false));
-  expect(screen.getByText('Videos need a connection.')).toBeOnTheScreen();
+  expect(players()).toHaveLength(0);
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Back from full screen' })).toBeOnTheScreen();
 });

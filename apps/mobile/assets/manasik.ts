@@ -30,7 +30,7 @@ export const stepDrawings: Record<Step['id'], { source: number; labels?: Label[]
     source: tawaf,
     labels: [
       ['blackStone', 44, 77],
-      ['hijr', 73, 24],
+      ['hijr', 75, 34],
       ['yemeniCorner', 25, 50],
     ],
   },

@@ -26,7 +26,7 @@ export function dateShortcuts(today: CalendarDate, nameMonth = formatMonthName):
   ];
 }
 
-export function describeDates({ date, dateTo }: Narrowing): string | undefined {
+function describeDates({ date, dateTo }: Narrowing): string | undefined {
   if (!date) return dateTo && t('untilValue', { value: formatDate(dateTo) });
   if (!dateTo) return t('fromValue', { value: formatDate(date) });
   const named = dateShortcuts(date, formatMonth).find(

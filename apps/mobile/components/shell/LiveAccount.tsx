@@ -1,3 +1,4 @@
+import { isRefusal } from '@sesafar/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackend } from '@/contexts/backend';
@@ -11,6 +12,7 @@ import { currentLanguage } from '@/lib/i18n';
 import { keepConnected } from '@/lib/keep-connected';
 import { keepSending } from '@/lib/keep-sending';
 import { invalidateRoutes } from '@/lib/query-client';
+import { toastError } from '@/lib/toast-error';
 import { updateSessionUser, useSession } from '@/stores/session';
 
 /** Keeps what is on screen in step with the server. Mounted once for each signed-in account. */
@@ -18,10 +20,16 @@ export function LiveAccount(): null {
   const backend = useBackend();
   const { queryClient } = backend;
 
-  const { data: me, isFetchedAfterMount, isSuccess } = useApiQuery('getMe');
+  const { data: me, error, isFetchedAfterMount, isSuccess } = useApiQuery('getMe');
   useEffect(() => {
     if (isFetchedAfterMount && isSuccess) updateSessionUser(me);
   }, [me, isFetchedAfterMount, isSuccess]);
+
+  // A suspension drops the socket, and the saved screens alone would not show it.
+  useSocketEvent('disconnect', () => void invalidateRoutes(queryClient, ['getMe']));
+  useEffect(() => {
+    if (isRefusal(error, 'account_suspended')) toastError(error);
+  }, [error]);
 
   // The server writes notifications and mail in the language that the user last used.
   const { mutate: updateMe } = useUpdateMe();

@@ -58,7 +58,7 @@ interface RadioRowProps extends ChoiceRowProps {
   onPress: () => void;
 }
 
-export function RadioRow({ selected, onPress, ...row }: RadioRowProps): ReactElement {
+function RadioRow({ selected, onPress, ...row }: RadioRowProps): ReactElement {
   const mark = (
     <Icon name={selected ? 'radio-button-on' : 'radio-button-off'} tone={row.disabled ? 'disabled' : 'plain'} />
   );
