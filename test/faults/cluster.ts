@@ -50,7 +50,6 @@ export async function startCluster(size: number, settings: Record<string, string
     GATEWAY_URL: gateway.url,
     PORT: '0',
     PUBLIC_URL: 'http://localhost',
-    MALLOC_ARENA_MAX: '1',
     ...settings,
   };
   const log: string[] = [];

@@ -14,7 +14,6 @@ const cluster = await startCluster(1, { NODE_OPTIONS: `--max-old-space-size=${HE
 afterAll(cluster.close);
 afterEach(async () => {
   const { peakMb } = await cluster.copies[0]!.process().usage();
-  console.log('Error-free peak', peakMb);
   expect(peakMb).toBeLessThan(RESIDENT_MB);
   expect(cluster.log.splice(0).filter((line) => JSON.parse(line).level >= ERROR_LEVEL)).toEqual([]);
 });
@@ -23,7 +22,6 @@ test('no bad input to a route or a socket event is a server error, in a long run
   const seed = Number(process.env.FUZZ_SEED ?? 2027);
   const { failures, taken, refused } = await runFuzz(cluster, { seed, tries: 32, spoiled: 3 });
 
-  console.log('Error-free', taken, refused);
   expect(failures).toEqual([]);
   expect(Math.min(taken, refused)).toBeGreaterThan(1500);
   expect(await findBreaches(cluster.db)).toEqual([]);

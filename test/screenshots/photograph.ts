@@ -28,6 +28,16 @@ async function makeTrouble(page: Page, trouble: Condition['trouble']): Promise<v
   }
 }
 
+/** A screen may load in steps, each with a skeleton of its own. */
+async function untilDrawn(page: Page): Promise<void> {
+  const skeleton = page.getByRole('progressbar', { name: /^(Loading|Memuat)/ }).first();
+  await page.getByRole('button').first().waitFor();
+  do {
+    await skeleton.waitFor({ state: 'hidden' });
+    await page.waitForTimeout(LAYOUT_MS);
+  } while (await skeleton.isVisible());
+}
+
 /** Text that reaches past the side of the window, unless it is in something made to scroll sideways. */
 function findOverflow(): string[] {
   const spilt = [...document.querySelectorAll('[dir="auto"], input')].filter((element) => {
@@ -70,11 +80,7 @@ export async function photograph(
     for (const [turn, width] of condition.widths.entries()) {
       await page.setViewportSize({ width, height: width === 390 ? 844 : 800 });
       if (turn === 0) await page.goto(appUrl + visit.link, { waitUntil: 'networkidle' });
-      await page
-        .getByRole('progressbar', { name: /^(Loading|Memuat)/ })
-        .first()
-        .waitFor({ state: 'hidden' });
-      await page.waitForTimeout(LAYOUT_MS);
+      await untilDrawn(page);
       await page.screenshot({ path: `screenshots/${condition.name}-${width}/${visit.name}.png` });
       const found = [...(await page.evaluate(findOverflow)), ...(await findSeriousViolations(page))];
       faults.push(...found.map((fault) => `at ${width}: ${fault}`));

@@ -2,7 +2,10 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
-import { inProject } from '../../dev/environment';
+import { bundleServer } from '../../scripts/bundle-server';
+
+const MEMORY_OF_NPM_START = { MALLOC_ARENA_MAX: '1', NODE_OPTIONS: '--max-old-space-size=1024' };
+const bundle = await bundleServer();
 
 export interface Usage {
   /** Since the process started. */
@@ -29,9 +32,9 @@ function printTrouble(line: string): void {
 
 /** Runs the production entry, as `npm start` does, in a process of its own that ends with this one. */
 export async function startServerProcess(env: Record<string, string>, onLog = printTrouble): Promise<ServerProcess> {
-  const child = fork(inProject('apps/server/src/main.ts'), {
-    env: { ...process.env, ...env, LOG_LEVEL: 'info' },
-    execArgv: ['--import', 'tsx', '--import', new URL('report-usage.ts', import.meta.url).href],
+  const child = fork(bundle, {
+    env: { ...process.env, ...MEMORY_OF_NPM_START, ...env, LOG_LEVEL: 'info' },
+    execArgv: ['--import', new URL('report-usage.js', import.meta.url).href],
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');

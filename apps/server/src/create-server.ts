@@ -8,12 +8,15 @@ import { startJobs, type RunningJobs } from './jobs/start-jobs';
 import { serveMetrics, type Metrics } from './metrics';
 import { jobs } from './modules';
 import type { Outside } from './outside';
-import { admitSockets, createSockets, toRealtime } from './realtime/sockets';
+import { admitSockets, createSockets } from './realtime/sockets';
+import { spreadEvents } from './realtime/spread-events';
 import type { Phase, Services } from './services';
 import type { Settings } from './settings';
 import { createTransact } from './transaction';
 
 const IDLE_SWEEP_MS = 100;
+/** For the events of the last requests to leave for the other servers. */
+const LAST_EVENTS_MS = 100;
 
 export interface ServerParts extends Outside {
   settings: Settings;
@@ -45,7 +48,7 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
   let work: RunningJobs | undefined;
 
   const io = createSockets(db, log);
-  const realtime = toRealtime(io);
+  const realtime = spreadEvents(io);
   const transact = createTransact(db, clock, realtime);
   const services: Services = { ...parts, phase: () => phase, realtime, transact, transactOnce: transact };
   const server = createHttpServer(createApp(services, (answered) => metrics?.count(answered)));
@@ -61,6 +64,7 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
       clearInterval(sweep);
       metrics?.close();
     });
+    await sleep(LAST_EVENTS_MS);
   }
 
   try {

@@ -1,11 +1,14 @@
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
+import path from 'node:path';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Logger, runMigrations } from 'graphile-worker';
 import { openDatabase, type Database } from './client';
 import { databaseError } from './errors';
 
-const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url));
+// Found by the package's name, since the server's bundle lies elsewhere.
+const manifest = createRequire(import.meta.url).resolve('@sesafar/database/package.json');
+const migrationsFolder = path.join(manifest, '../migrations');
 const NO_SUCH_TABLE = '42P01';
 
 /** Brings the job queue's tables and ours up to date. Runs that start together take turns. */

@@ -1,3 +1,4 @@
+import { request } from 'undici';
 import { SECOND_MS } from '@sesafar/rules';
 
 const TIMEOUT_MS = 5 * SECOND_MS;
@@ -6,12 +7,12 @@ const TIMEOUT_MS = 5 * SECOND_MS;
 export function callService(
   name: string,
   url: URL | string,
-  request: RequestInit = {},
+  call: { method?: string; headers?: Record<string, string>; body?: string } = {},
 ): Promise<{ ok: boolean; status: number; body: string }> {
-  return fetch(url, { ...request, redirect: 'manual', signal: AbortSignal.timeout(TIMEOUT_MS) })
-    .then(async (response) => ({ ok: response.ok, status: response.status, body: await response.text() }))
+  return request(url, { ...call, signal: AbortSignal.timeout(TIMEOUT_MS) })
+    .then(async ({ statusCode, body }) => ({ ok: statusCode < 300, status: statusCode, body: await body.text() }))
     .catch((error: unknown) => {
-      const { name: kind, cause } = error as Error & { cause?: { code?: string } };
-      throw new Error(`${name} did not answer (${cause?.code ?? kind})`);
+      const { name: kind, code } = error as NodeJS.ErrnoException;
+      throw new Error(`${name} did not answer (${typeof code === 'string' ? code : kind})`);
     });
 }

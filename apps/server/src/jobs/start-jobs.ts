@@ -6,6 +6,11 @@ import { hastenDeliveries } from './hasten-deliveries';
 import { deadline as recurring, type Deadline, type Delivery, type Job } from './job';
 
 const DELIVERIES_AT_ONCE = 4;
+// A job that waits here longer than `ttl` goes back, so that `hastenDeliveries` never takes it for abandoned.
+const inBatches = {
+  localQueue: { size: 50, ttl: 10 * SECOND_MS, refetchDelay: { durationMs: 100, threshold: 25 } },
+  completeJobBatchDelay: 100,
+};
 const queueUpkeep = recurring(hastenDeliveries, 10 * SECOND_MS);
 
 export interface RunningJobs {
@@ -28,6 +33,7 @@ function startQueue(services: Services, deliveries: Delivery<never>[]): Promise<
     taskList: Object.fromEntries(tasks),
     parsedCronItems: [],
     concurrency: DELIVERIES_AT_ONCE,
+    preset: { worker: inBatches },
     noHandleSignals: true,
     logger: new WorkerLogger(() => (_level, message) => services.log.debug(message)),
   });

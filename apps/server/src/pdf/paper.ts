@@ -1,5 +1,5 @@
+import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 import { colors, radii, space, strokes } from '@sesafar/design-tokens';
 import type { Language } from '@sesafar/rules';
@@ -16,7 +16,7 @@ const SEAL_SIDE = 56;
 const LABEL_WIDTH = 150;
 const LINE_SPACING = 1.45;
 const BRAND = 'Sesafar';
-const SEAL = fileURLToPath(new URL('seal.png', import.meta.url));
+const SEAL = createRequire(import.meta.url).resolve('@sesafar/server/src/pdf/seal.png');
 
 export const styles = {
   brand: { face: 'title', size: 24, color: colors.white },

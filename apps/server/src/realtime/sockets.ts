@@ -5,7 +5,7 @@ import type { PooledDatabase } from '@sesafar/database';
 import { authenticate, type Bearer } from '../modules/auth/authenticate';
 import type { Services } from '../services';
 import { createRelay } from './relay';
-import { ADMINS_ROOM, sessionRoom, userRoom, type Realtime } from './rooms';
+import { ADMINS_ROOM, sessionRoom, userRoom } from './rooms';
 import { serveEvents } from './serve-events';
 
 const MAX_EVENT_BYTES = 32 * 1024;
@@ -22,16 +22,6 @@ export function createSockets(db: PooledDatabase, log: Logger): Sockets {
     serveClient: false,
   });
   return io;
-}
-
-export function toRealtime(io: Sockets): Realtime {
-  return {
-    emit(rooms, name, event) {
-      // To Socket.IO, no rooms means everybody.
-      if (rooms.length > 0) io.to(rooms).emit(name as string, event);
-    },
-    disconnect: (room) => io.in(room).disconnectSockets(true),
-  };
 }
 
 export function admitSockets(io: Sockets, services: Services): void {
