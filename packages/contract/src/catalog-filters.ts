@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { categories, cities } from '@sesafar/rules';
-import { calendarDate, count, flag, id, line, numeric, rupiah } from './fields';
-import { ifStated, metresToMosque, stars, tripDays } from './offering-facts';
+import { calendarDate, count, flag, id, ifStated, line, numeric, rupiah } from './fields';
+import { metresToMosque, stars, tripDays } from './offering-facts';
 import { MAX_QUOTA } from './offering-forms';
 
 export const catalogSorts = ['soonest', 'cheapest', 'dearest', 'rating'] as const;

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { articleKinds, languages, MAX_ARTICLE_LENGTH, videoKinds, videoScenes } from '@sesafar/rules';
-import { id, instant, line, optionalText, problem, rupiah, text } from './fields';
-import { ifStated } from './offering-facts';
+import { articleKinds, bareCode, languages, MAX_ARTICLE_LENGTH, videoKinds, videoScenes } from '@sesafar/rules';
+import { id, ifStated, instant, line, optionalText, problem, rupiah, text, typedMoment } from './fields';
 
 export const articleText = z.object({
   kind: z.enum(articleKinds),
@@ -14,11 +13,7 @@ export const articleText = z.object({
 export const articleDetails = articleText.extend({
   coverKey: id.nullish(),
   /** Without it the article is a draft. With one in the future, it appears then. */
-  publishedAt: z
-    .union([z.iso.datetime({ offset: true }), z.iso.date()])
-    .refine((when) => /^(19|2\d)/.test(when), problem('date'))
-    .transform((when) => new Date(when))
-    .nullish(),
+  publishedAt: typedMoment.nullish(),
 });
 
 export const articleCard = z.object({
@@ -60,7 +55,7 @@ export const emergencyNumberDetails = z.object({
   number: z
     .string()
     .max(40)
-    .overwrite((typed) => typed.replace(/[\s().\u200e\u200f\u202a-\u202e-]/g, ''))
+    .overwrite((typed) => bareCode(typed).replace(/[().]/g, ''))
     .refine((number) => /^\+?\d{3,15}$/.test(number), problem('phone')),
   /** For danger to life. These come first, in red. */
   urgent: z.boolean().default(false),

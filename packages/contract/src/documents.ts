@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { documentStates, documentTypes } from '@sesafar/rules';
+import { bareCode, documentStates, documentTypes } from '@sesafar/rules';
 import { instant, problem } from './fields';
 
 export const passportNo = z
   .string()
   .max(40)
-  .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
+  .overwrite(bareCode)
   .refine((number) => /^([A-Z0-9]{5,20})?$/.test(number), problem('passport_no'));
 
 export const travelDocument = z.object({

@@ -5,7 +5,9 @@ import {
   parsePhone,
   parseRupiah,
   readCalendarDates,
+  startInJakarta,
   targetKind,
+  visibleText,
 } from '@sesafar/rules';
 
 /** Why typed input could not be read. A zod issue carries the key as `params.problem`, for the app to translate. */
@@ -56,10 +58,12 @@ export function text(maxLength: number): z.ZodString {
 
 /** A name or a title: one line, with runs of white space folded. */
 export function line(maxLength: number): z.ZodString {
-  return text(maxLength).overwrite((value) => value.replace(/\s+/g, ' '));
+  return optionalText(maxLength)
+    .overwrite((value) => visibleText(value).replace(/\s+/g, ' '))
+    .min(1);
 }
 
-const typed = z.string().trim().max(254);
+const typed = z.string().overwrite(visibleText).max(254);
 const numberOrTyped = z.union([z.number(), typed]);
 type Numeric = z.ZodType<number, number | string>;
 
@@ -89,13 +93,41 @@ export function rupiah(minIdr: number, maxIdr: number): Numeric {
 
 export const flag = z.union([z.boolean(), z.stringbool()]);
 
+type Stated<Field extends z.ZodType> = z.ZodOptional<
+  z.ZodType<z.output<Field> | undefined, z.input<Field> | '' | null>
+>;
+
+/** A field that may be left out. A blank, as a form or a link holds it, counts as left out. */
+export function ifStated<Field extends z.ZodType>(field: Field): Stated<Field> {
+  const dropBlank = (value: unknown): unknown =>
+    value === null || (typeof value === 'string' && !value.trim()) ? undefined : value;
+  return z.preprocess(dropBlank, field.optional()).optional() as Stated<Field>;
+}
+
+export function setOf<const Values extends readonly string[]>(
+  values: Values,
+): z.ZodArray<z.ZodType<Values[number], Values[number]>> {
+  return z
+    .array(z.enum(values) as z.ZodType<Values[number], Values[number]>)
+    .overwrite((chosen) => [...new Set(chosen)]);
+}
+
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 
-export const calendarDate = typed.transform((value, context) => {
+function readDate(value: string, context: z.RefinementCtx): string {
   const [date, other] = readCalendarDates(value);
   return other ? unreadable(context, 'ambiguous_date') : (date ?? unreadable(context, 'date'));
-});
+}
+
+export const calendarDate = typed.transform(readDate);
+
+const isoMoment = z.iso.datetime({ offset: true }).regex(/^(19|2\d)/);
+
+/** An instant in ISO 8601, or a day, which stands for its start in Jakarta. */
+export const typedMoment = typed.transform((value, context) =>
+  isoMoment.safeParse(value).success ? new Date(value) : startInJakarta(readDate(value, context)),
+);
 
 const emailAddress = z.email();
 const readTarget = {

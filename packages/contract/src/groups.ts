@@ -11,11 +11,8 @@ function readBy(parse: (typed: string) => string | undefined, otherwise: FieldPr
     .overwrite((typed) => parse(typed) ?? typed);
 }
 
-// An Indonesian mobile starts with 08, so on the trip ten digits from 05 are a Saudi SIM.
-const SAUDI_MOBILE = /^0(?=5([\s-]*\d){8}$)/;
-
 /** May be empty. */
-const tripPhone = readBy((typed) => typed && parsePhone(typed.replace(SAUDI_MOBILE, '+966')), 'phone').default('');
+const tripPhone = readBy((typed) => typed && parsePhone(typed), 'phone').default('');
 
 /** The number that a member chooses to show to one group. */
 export const memberPhone = z.object({ phone: tripPhone });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { paymentMethods, paymentStates, refundReasons, refundStates, walletTxTypes } from '@sesafar/rules';
+import { bareCode, paymentMethods, paymentStates, refundReasons, refundStates, walletTxTypes } from '@sesafar/rules';
 import { instant, line, problem } from './fields';
 
 export const bankAccount = z.object({
@@ -7,7 +7,7 @@ export const bankAccount = z.object({
   accountNo: z
     .string()
     .max(60)
-    .overwrite((typed) => typed.replace(/[\s.-]/g, ''))
+    .overwrite((typed) => bareCode(typed).replace(/\./g, ''))
     .refine((digits) => /^\d{5,34}$/.test(digits), problem('number')),
   accountName: line(100),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cities, type Category } from '@sesafar/rules';
-import { count, flag, line, text } from './fields';
+import { count, flag, ifStated, line, setOf, text } from './fields';
 
 export const roomSharings = ['quad', 'triple', 'double'] as const;
 export const mealPlans = ['none', 'breakfast', 'half_board', 'full_board'] as const;
@@ -36,25 +36,6 @@ export const MAX_DISTANCE_METRES = 100_000;
 export const tripDays = count(1, MAX_TRIP_DAYS);
 export const stars = count(1, 5);
 export const metresToMosque = count(0, MAX_DISTANCE_METRES);
-
-type Stated<Field extends z.ZodType> = z.ZodOptional<
-  z.ZodType<z.output<Field> | undefined, z.input<Field> | '' | null>
->;
-
-/** A field that may be left out. A blank, as a form or a link holds it, counts as left out. */
-export function ifStated<Field extends z.ZodType>(field: Field): Stated<Field> {
-  const dropBlank = (value: unknown): unknown =>
-    value === null || (typeof value === 'string' && !value.trim()) ? undefined : value;
-  return z.preprocess(dropBlank, field.optional()).optional() as Stated<Field>;
-}
-
-export function setOf<const Values extends readonly string[]>(
-  values: Values,
-): z.ZodArray<z.ZodType<Values[number], Values[number]>> {
-  return z
-    .array(z.enum(values) as z.ZodType<Values[number], Values[number]>)
-    .overwrite((chosen) => [...new Set(chosen)]);
-}
 
 /** A package's hotel in one city. */
 export const stay = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cities, documentTypes, MAX_PRICE_IDR, units } from '@sesafar/rules';
-import { calendarDate, count, id, line, numeric, optionalText, problem, rupiah } from './fields';
-import { offeringFacts, setOf } from './offering-facts';
+import { calendarDate, count, id, line, numeric, optionalText, problem, rupiah, setOf } from './fields';
+import { offeringFacts } from './offering-facts';
 
 export const MAX_OFFERING_PHOTOS = 10;
 export const MAX_OFFERING_SLOTS = 200;

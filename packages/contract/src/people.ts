@@ -1,13 +1,24 @@
 import { z } from 'zod';
-import { addDays, dayInRiyadh, genders, languages, linkStates, roles, userStatuses } from '@sesafar/rules';
+import {
+  addDays,
+  dayInRiyadh,
+  genders,
+  isCountryCode,
+  languages,
+  linkStates,
+  roles,
+  userStatuses,
+} from '@sesafar/rules';
 import { calendarDate, instant, line, optionalText, problem } from './fields';
 
 export const personalDetails = z.object({
   name: line(100),
   // A day's grace, because Indonesia's day starts before Riyadh's.
-  birthDate: calendarDate.refine((date) => date <= addDays(dayInRiyadh(new Date()), 1), problem('future_date')).nullish(),
+  birthDate: calendarDate
+    .refine((date) => date <= addDays(dayInRiyadh(new Date()), 1), problem('future_date'))
+    .nullish(),
   gender: z.enum(genders).nullish(),
-  nationality: z.string().trim().toUpperCase().refine((code) => /^[A-Z]{2}$/.test(code), problem('country')).optional(),
+  nationality: z.string().trim().toUpperCase().refine(isCountryCode, problem('country')).optional(),
 });
 
 export const travellerDetails = personalDetails.extend({

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { CODE_DIGITS } from '@sesafar/rules';
+import { bareCode, CODE_DIGITS } from '@sesafar/rules';
 import { problem } from './fields';
 import { user } from './people';
 
 export const signInCode = z
   .string()
   .max(40)
-  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .overwrite(bareCode)
   .refine((code) => /^\d+$/.test(code) && code.length === CODE_DIGITS, problem('code'));
 
 export const session = z.object({ accessToken: z.string(), refreshToken: z.string(), user });

@@ -54,7 +54,7 @@ const MONTH_NAMES = [
   /^(mei|may)$/,
   /^jun[ie]?$/,
   /^jul[iy]?$/,
-  /^(ag[ust]|agustus|aug(ust)?)$/,
+  /^(ag([ust]|st|ustus)|aug(ust)?)$/,
   /^sep(t|tember)?$/,
   /^o[ck]t(ober)?$/,
   /^no[vp](ember)?$/,
@@ -69,8 +69,10 @@ function realDate(year: number, month: number, day: number): CalendarDate | unde
 /** Every day that a typed date can mean: none if it is no date, two if day and month could be either way round. */
 export function readCalendarDates(typed: string): CalendarDate[] {
   const parts = typed
-    .trim()
     .toLowerCase()
+    // Visas and tickets print "17AUG2031".
+    .replace(/[a-z]+/g, ' $& ')
+    .trim()
     .split(/[\s,./-]+/);
   if (parts.length !== 3) return [];
   const named = MONTH_NAMES.findIndex((name) => parts.some((part) => name.test(part))) + 1;

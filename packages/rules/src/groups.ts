@@ -1,4 +1,5 @@
 import { SPOKEN_ALPHABET } from './order-code';
+import { bareCode } from './typed-text';
 
 export const MAX_GROUP_MEMBERS = 100;
 export const MAX_GROUPS_A_USER = 10;
@@ -8,7 +9,7 @@ const JOIN_CODE = new RegExp(`^[${SPOKEN_ALPHABET}]{${JOIN_CODE_LENGTH}}$`);
 
 /** Reads "7k4m-92qd" or "7K4M 92QD" as 7K4M92QD. */
 export function parseJoinCode(typed: string): string | undefined {
-  return JOIN_CODE.exec(typed.toUpperCase().replace(/[\s-]/g, ''))?.[0];
+  return JOIN_CODE.exec(bareCode(typed))?.[0];
 }
 
 export function formatJoinCode(code: string): string {

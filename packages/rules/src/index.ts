@@ -22,5 +22,6 @@ export * from './schedule';
 export * from './support';
 export * from './transitions';
 export * from './trip';
+export * from './typed-text';
 export * from './vocabulary';
 export * from './weekly-slots';

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { articleKinds } from '@sesafar/rules';
 import { article, articleCard, articleDetails } from '../content';
-import { byId, flag, id, optionalText, pageOf, pageQuery } from '../fields';
-import { ifStated } from '../offering-facts';
+import { byId, flag, id, ifStated, optionalText, pageOf, pageQuery } from '../fields';
 import { pictureSizes } from '../offerings';
 import { download, type RouteTable } from '../route';
 

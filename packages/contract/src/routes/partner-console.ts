@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { offeringStatuses } from '@sesafar/rules';
-import { byId, flag, id, line, optionalText, pageOf, pageQuery, problem } from '../fields';
-import { ifStated } from '../offering-facts';
+import { byId, flag, id, ifStated, line, optionalText, pageOf, pageQuery, problem } from '../fields';
 import { offeringDetails } from '../offering-forms';
 import { offering, pictureSizes } from '../offerings';
 import { order } from '../orders';

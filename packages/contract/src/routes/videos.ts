@@ -1,6 +1,5 @@
 import { video, videoDetails } from '../content';
-import { byId, id, pageOf, pageQuery } from '../fields';
-import { ifStated } from '../offering-facts';
+import { byId, id, ifStated, pageOf, pageQuery } from '../fields';
 import type { RouteTable } from '../route';
 
 export const videosRoutes = {

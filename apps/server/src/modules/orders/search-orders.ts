@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
 import { containing, hasWords, orders, orderTravellers, travellers, type Database } from '@sesafar/database';
-import { parseOrderCode, tabStatuses } from '@sesafar/rules';
+import { bareCode, parseOrderCode, tabStatuses } from '@sesafar/rules';
 
 interface Within {
   where: SQL | undefined;
@@ -13,7 +13,7 @@ export const looksLikeCode = (typed: string): boolean => /\d|^sf\b/i.test(typed)
 function waysToMatch(db: Database, typed: string): (SQL | undefined)[] {
   const code = parseOrderCode(typed);
   if (looksLikeCode(typed)) {
-    const part = containing(typed.toUpperCase().replace(/[\s-]/g, ''));
+    const part = containing(bareCode(typed));
     return [code ? eq(orders.code, code) : like(sql`replace(${orders.code}, '-', '')`, part)];
   }
   // A pilgrim's own traveller has their id and their name.
