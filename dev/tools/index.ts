@@ -80,6 +80,7 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
       FILES_DIR: filesFolder(databaseUrl),
       SMTP_URL: smtp.url,
       MAIL_FROM: 'Sesafar <salam@sesafar.test>',
+      SUPPORT_PHONE: '+6281200000000',
       SMS_URL: `http://${LOOPBACK}:${port}/cgi-bin/sendsms`,
       VIDEO_PLAYER_URL: `${url}/player/{sourceId}`,
       GATEWAY_URL: `http://${LOOPBACK}:${port}/gateway`,

@@ -8,7 +8,8 @@ import {
   toRefusal,
   type RouteName,
 } from '@sesafar/contract';
-import { rateLimits } from '@sesafar/database';
+import { auditEntries, rateLimits } from '@sesafar/database';
+import { isAudited } from '../../apps/server/src/modules/audit/audit-changes';
 import { callers, type Caller } from '../access/cast';
 import type { Call, Row } from '../access/row';
 import { accessTable } from '../access/rows';
@@ -67,4 +68,12 @@ describe.each(Object.entries(accessTable))('who may call what: %s', (_feature, r
 
 test('each secret was in some answer, so a leak of it would have been seen', () => {
   expect([...secretsMet].sort()).toEqual(Object.keys(sharedScene.secrets).sort());
+});
+
+test('each kind of change that an admin made is in the audit trail', async () => {
+  const made = Object.values(accessTable).flatMap((rows) => rows.filter(({ allowed }) => allowed.includes('admin')));
+  const changes = routeNames.filter((name) => isAudited(name) && made.some((row) => row.name === name));
+  const recorded = (await db.select().from(auditEntries)).map(({ action }) => action);
+  expect(changes).toContain('cancelOrder');
+  expect(changes.filter((name) => !recorded.includes(name))).toEqual([]);
 });

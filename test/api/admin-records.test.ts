@@ -5,7 +5,7 @@ import { bankAccount } from '../support/admin-cases';
 import { sheetsOf } from '../support/spreadsheets';
 import { outcomeOf, tally, testStack } from './test-stack';
 
-const { stack, given, guest } = await testStack();
+const { stack, db, given, guest } = await testStack({ env: { LOG_LEVEL: 'silent' } });
 const [admin, colleague] = [await given.admin(), await given.admin()];
 
 const idsOf = async (list: Promise<{ items: { id: string }[] }>) => (await list).items.map(({ id }) => id);
@@ -175,4 +175,20 @@ test('the audit trail says who did what to whom, also once the document is gone'
     },
   ]);
   expect((await admin.listAuditEntries({ aboutId: pilgrim.id, actorId: admin.id })).items).toHaveLength(2);
+});
+
+test('a change commits with its audit entry or not at all, and a repeat adds no second entry', async () => {
+  const pilgrim = await given.pilgrim({ toppedUpIdr: 500_000 });
+  const payout = { id: pilgrim.id, ...bankAccount, amountIdr: 200_000, transferRef: 'TRX-9' };
+  const payOut = () => admin.payOutWallet(payout, { idempotencyKey: 'payout' });
+
+  await db.$client.query('alter table audit_entries add constraint out_of_order check (false) not valid');
+  expect(await outcomeOf(payOut())).toBe('500 server_error');
+  await db.$client.query('alter table audit_entries drop constraint out_of_order');
+  expect(await pilgrim.getWallet()).toEqual({ balanceIdr: 500_000 });
+
+  await Promise.all([payOut(), payOut()]);
+  expect((await admin.listAuditEntries({ aboutId: pilgrim.id })).items).toMatchObject([
+    { action: 'payOutWallet', details: { amountIdr: 200_000 } },
+  ]);
 });

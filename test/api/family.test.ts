@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { openAccount } from '../../dev/accounts';
 import { checkoutOf } from '../support/given';
-import { nextEvent, outcomeOf, tally, testStack } from './test-stack';
+import { nextEvent, outcomeOf, tally, testStack, times } from './test-stack';
 
 const { stack, given, socketOf } = await testStack();
 
@@ -17,6 +17,13 @@ test('an invitation is for whoever signs in with its phone, who is family until 
   expect((await son.getMe()).role).toBe('family');
   await son.placeOrder(checkoutOf((await given.offering()).offering, son));
   expect((await son.getMe()).role).toBe('pilgrim');
+});
+
+test('an invitation sent again with its key counts once, also when it was the last of the day', async () => {
+  const pilgrim = await given.pilgrim();
+  const invite = (n: number) => pilgrim.inviteFamily({ target: `anak${n}@example.test` }, { idempotencyKey: `${n}` });
+  expect(await tally(times(60, (n) => invite(n % 30)))).toEqual({ ok: 60 });
+  expect([await outcomeOf(invite(29)), await outcomeOf(invite(30))]).toEqual(['ok', '429 rate_limited']);
 });
 
 test('an invitation lapses after 7 days', async () => {
@@ -89,4 +96,10 @@ test('ending a link holds from the next request, and on a socket that is open', 
   expect(await outcomeOf(member.getOrder({ id: order.id }))).toBe('403 forbidden');
   const own = await given.order({ pilgrim: member });
   expect(await firstHeard).toMatchObject({ orderId: own.order.id });
+});
+
+test('a member who has turned partner can still end the link', async () => {
+  const { member, link } = await given.member(await given.pilgrim());
+  await member.applyAsPartner({ companyName: 'Griya Safa', licenseNo: 'CR 4031', category: 'hotel' });
+  expect(await member.revokeFamilyLink({ id: link.id })).toMatchObject({ state: 'revoked' });
 });

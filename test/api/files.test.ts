@@ -91,8 +91,15 @@ describe('an upload', () => {
     expect({ width, height, orientation, exif }).toEqual({ width: 300, height: 400 });
   });
 
-  test('that is sent again with its key gives the same file', async () => {
+  test('that is sent again with its key gives the same file, and other bytes of that size are refused', async () => {
     expect(await upload(pdf(), owner, 'queued-1')).toBe(await upload(pdf(), owner, 'queued-1'));
+    expect(await outcomeOf(upload(pdf().fill('9', 20, 21), owner, 'queued-1'))).toBe('409 key_reused');
+  });
+
+  test('that is sent again after its first copy was swept away gives a file that opens', async () => {
+    await upload(pdf(), owner, 'queued-2');
+    await stack.advanceClock(24 * 60);
+    expect(await outcomeOf(owner.getFile({ key: await upload(pdf(), owner, 'queued-2') }))).toBe('ok');
   });
 });
 

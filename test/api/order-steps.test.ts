@@ -108,6 +108,15 @@ describe('after confirmation', () => {
     expect(await pilgrim.getWallet()).toEqual({ balanceIdr: 4_500_000 });
   });
 
+  test('a member who booked hears that their request was declined', async () => {
+    const [pilgrim, admin] = [await given.pilgrim(), await given.admin()];
+    const { member } = await given.member(pilgrim, { canBook: true });
+    const { order } = await given.confirmedOrder({ pilgrim: member, checkout: { pilgrimId: pilgrim.id } });
+    await member.requestCancellation({ id: order.id, reason: 'Booked twice' });
+    await admin.declineCancellation({ id: order.id, note: 'Tickets are issued' });
+    expect((await member.listNotifications()).items[0]!.body).toContain('Tickets are issued');
+  });
+
   test('a declined request leaves the order running, and a cancellation with no refund stays cancelled', async () => {
     const [{ pilgrim, order }, admin] = [await given.confirmedOrder(), await given.admin()];
     await pilgrim.requestCancellation({ id: order.id, reason: 'Changed my mind' });
@@ -161,6 +170,15 @@ test('the tabs page through orders newest first', async () => {
     status: 400,
     details: { field: 'cursor' },
   });
+});
+
+test('a blank in a query counts as left out, and a list is no body', async () => {
+  const { pilgrim, order } = await given.order();
+  const headers = { Authorization: `Bearer ${pilgrim.session.accessToken}` };
+  const listed = await fetch(`${stack.apiUrl}/orders?cursor&tab=&limit=%20`, { headers });
+  expect(await listed.json()).toMatchObject({ items: [{ id: order.id }] });
+  const cancelled = await fetch(`${stack.apiUrl}/orders/${order.id}/cancel`, { method: 'POST', headers, body: '[]' });
+  expect(await cancelled.json()).toMatchObject({ code: 'invalid_request', details: { field: 'body' } });
 });
 
 test('timelines and wallet transactions cannot be rewritten', async () => {

@@ -49,3 +49,10 @@ test('refusing a suspended applicant does not lift the suspension', async () => 
   await admin.refusePartner({ id, note: 'Forged licence' });
   expect(await outcomeOf(applicant.getMe())).toBe('403 account_suspended');
 });
+
+test('approving a suspended partner restores them', async () => {
+  const [partner, admin] = [await given.partner(), await given.admin()];
+  await admin.suspendPartner({ id: partner.partnerId });
+  expect(await admin.approvePartner({ id: partner.partnerId })).toMatchObject({ state: 'approved', verified: true });
+  expect((await partner.getMe()).status).toBe('active');
+});

@@ -139,4 +139,13 @@ describe('whichever comes first', () => {
     };
     expect(await race(row(sql`travellers where id = ${pilgrim.id}`), first, calls)).toEqual(outcomes);
   });
+
+  test.each([
+    ['topUp', { topUp: 'ok', leave: '409 account_in_use' }],
+    ['leave', { leave: 'ok', topUp: '404 not_found' }],
+  ])('of a top-up and deleting the account: %s', async (first, outcomes) => {
+    const pilgrim = await given.pilgrim({ toppedUpIdr: 0 });
+    const calls = { topUp: () => pilgrim.topUpWallet({ amountIdr: 50_000 }), leave: () => pilgrim.deleteMe() };
+    expect(await race(row(sql`users where id = ${pilgrim.id}`), first, calls)).toEqual(outcomes);
+  });
 });

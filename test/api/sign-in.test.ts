@@ -98,13 +98,25 @@ describe('a code', () => {
     expect(await outcomeOf(guest.requestCode({ phone: '+1 213 373 4253' }))).toBe('422 phone_unsupported');
   });
 
-  test('that could not be sent can be asked for again at once', async () => {
+  test('that could not be sent can be asked for again at once, however often', async () => {
     const email = newEmail();
     const down = vi.spyOn(services.mail, 'send').mockRejectedValue(new Error('down'));
-    expect(await outcomeOf(guest.requestCode({ email }))).toBe('503 delivery_failed');
+    for (let tries = 0; tries < 10; tries++)
+      expect(await outcomeOf(guest.requestCode({ email }))).toBe('503 delivery_failed');
     down.mockRestore();
     expect(await outcomeOf(guest.verifyCode(await codeFor({ email })))).toBe('ok');
   });
+});
+
+test('a suspended account is told where to write, at every door', async () => {
+  const { id, email, session, getMe } = await given.pilgrim();
+  await (await given.admin()).updateUser({ id, status: 'suspended' });
+  const support = { email: 'salam@sesafar.test', phone: '+6281200000000' };
+  const suspended = { code: 'account_suspended', details: { support } };
+  await expect(getMe()).rejects.toMatchObject(suspended);
+  await expect(guest.refreshSession(session)).rejects.toMatchObject(suspended);
+  await expect(guest.verifyCode(await codeFor({ email }))).rejects.toMatchObject(suspended);
+  expect((await guest.getSignInOptions()).support).toEqual(support);
 });
 
 describe('a session', () => {

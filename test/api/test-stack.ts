@@ -1,11 +1,17 @@
 import type { Socket } from 'socket.io-client';
 import { afterAll, afterEach, expect, onTestFinished } from 'vitest';
 import { createClient, isRefusal, sendOverHttp } from '@sesafar/contract';
+import { addDays, dayInRiyadh, HOUR_MS, startInRiyadh } from '@sesafar/rules';
 import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
 import type { Account } from '../../dev/accounts';
 import { createScratchDatabase, startStack, type StackOptions } from '../../dev/stack';
 import { createGiven } from '../support/given';
 import { openSocket } from '../support/sockets';
+
+/** Hours from midnight in Riyadh, Jakarta and UTC, so that no day ends under a test unless it moves the clock. */
+function msToTomorrowMorning() {
+  return startInRiyadh(addDays(dayInRiyadh(new Date()), 1)).getTime() + 9.5 * HOUR_MS - Date.now();
+}
 
 /** Starts the real server on a database of its own for this file, and audits that database after every test. */
 export async function testStack(options: Omit<StackOptions, 'databaseUrl'> = {}) {
@@ -15,6 +21,7 @@ export async function testStack(options: Omit<StackOptions, 'databaseUrl'> = {})
     ...options,
     env: { LOG_LEVEL: 'error', ...options.env },
   });
+  await stack.clock.setOffset(msToTomorrowMorning());
   const { services } = stack.server;
   afterEach(async () => expect(await findBreaches(services.db)).toEqual([]));
   afterAll(() => stack.close().finally(database.remove));

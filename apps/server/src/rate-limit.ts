@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '@sesafar/contract';
-import type { PooledDatabase } from '@sesafar/database';
+import type { Database } from '@sesafar/database';
 import { SECOND_MS } from '@sesafar/rules';
 
 export interface RateLimit {
@@ -16,9 +16,10 @@ export function tooSoon(waitMs: number): Refusal {
 
 /**
  * Counts one use for `subject`, in PostgreSQL so that every copy of the server shares the count, and refuses past the
- * limit. The function that it returns takes the use back. Call it outside any transaction.
+ * limit. The function that it returns takes the use back. In a transaction a rollback does so too, which spares
+ * a repeated request, and is why a guess is counted outside one.
  */
-export async function spend(db: PooledDatabase, limit: RateLimit, subject: string): Promise<() => Promise<unknown>> {
+export async function spend(db: Database, limit: RateLimit, subject: string): Promise<() => Promise<unknown>> {
   const limiter = new RateLimiterPostgres({
     storeClient: db.$client,
     storeType: 'pool',

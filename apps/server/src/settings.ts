@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
+import { email, phone } from '@sesafar/contract';
 import { SECOND_MS } from '@sesafar/rules';
 
 const MIN_SECRET_LENGTH = 32;
@@ -60,6 +61,8 @@ const environment = z
       .optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),
+    SUPPORT_EMAIL: email.optional(),
+    SUPPORT_PHONE: phone.optional(),
     SMS_URL: webAddress.optional(),
     SMS_PREFIXES: z
       .string()
@@ -100,6 +103,7 @@ const environment = z
     iosTeamId: env.IOS_TEAM_ID,
     androidCertificate: env.ANDROID_CERT_SHA256,
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
+    support: { email: env.SUPPORT_EMAIL ?? env.MAIL_FROM.replace(/^.*<|>$/g, ''), phone: env.SUPPORT_PHONE ?? null },
     sms: { url: env.SMS_URL, prefixes: env.SMS_PREFIXES.split(/\s*,\s*/), dailyCap: env.SMS_DAILY_CAP },
     gateway: { url: env.GATEWAY_URL, key: env.GATEWAY_KEY, webhookSecret: env.GATEWAY_WEBHOOK_SECRET },
   }));

@@ -15,6 +15,7 @@ export const orderRows = [
   row('getOrder', [...family, 'admin'], (s) => idOf(s.fresh.hold()), { of: 'unpaid' }),
   row('getOrderPlan', family, theOrder),
   row('listOrderAnnouncements', [...family, ...fulfillers], theOrder),
+  row('listOrderAnnouncements', [...family, 'admin'], (s) => idOf(s.fresh.hold()), { of: 'unpaid' }),
   row('getCalendarFile', family, (s) => ({ pilgrimId: s.owner.id })),
 
   row('prepareCheckout', bookers, theSlot),

@@ -30,7 +30,7 @@ export const travellerRows = [
   row('verifyDocument', admin, newDocument),
   row('rejectDocument', admin, async (s) => ({ ...(await newDocument(s)), rejectReason: 'Buram' })),
 
-  row('listFamilyLinks', bookers),
+  row('listFamilyLinks', users),
   row('inviteFamily', bookers, () => ({ target: newEmail() })),
   row('acceptFamilyLink', ['stranger'], (s) => idOf(s.fresh.invitation()), { alone: true }),
   row('updateFamilyLink', ['owner'], async (s) => ({ ...(await idOf(s.fresh.invitation())), canBook: true })),

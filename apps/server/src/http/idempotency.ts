@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { invalidField, Refusal } from '@sesafar/contract';
 import { arg, args, idempotencyKeys, statement } from '@sesafar/database';
@@ -11,6 +10,7 @@ interface KeyedRequest {
   userId: string;
   route: string;
   key: string;
+  inputHash: string;
 }
 
 const saveKey = statement((db) =>
@@ -34,22 +34,21 @@ const findKey = statement((db) =>
  * The key is saved last, in the action's own transaction. A repeat therefore always fails and rolls back: either it is
  * refused because of what the first request did, or it collides with the saved key. It then gets the first result.
  */
-export function withIdempotencyKey(services: Services, request: KeyedRequest, input: unknown): Services {
+export function withIdempotencyKey(services: Services, request: KeyedRequest): Services {
   if (request.key.length > MAX_KEY_LENGTH)
     throw invalidField('Idempotency-Key', `At most ${MAX_KEY_LENGTH} characters`);
-  const inputHash = hash('sha256', JSON.stringify([input]), 'base64url');
 
   const transactOnce: Transact = async (work) => {
     try {
       return await services.transact(async (tx) => {
         const result = await work(tx);
-        await saveKey(tx, { ...request, inputHash, result: JSON.stringify(result ?? null) });
+        await saveKey(tx, { ...request, result: JSON.stringify(result ?? null) });
         return result;
       });
     } catch (error) {
       const [first] = await findKey(services.db, { ...request });
       if (!first) throw error;
-      if (first.inputHash !== inputHash) throw new Refusal('key_reused');
+      if (first.inputHash !== request.inputHash) throw new Refusal('key_reused');
       return first.result as never;
     }
   };

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
@@ -31,10 +33,16 @@ async function readFile(request: Request, response: Response): Promise<object> {
   return { file: request.file };
 }
 
+/** In `?cursor&tab=`, neither is set. */
+function readQuery({ query }: Request): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => String(value).trim()));
+}
+
 async function readFields(route: Route, request: Request, response: Response): Promise<object | undefined> {
-  if (sendsQuery(route)) return request.query;
+  if (sendsQuery(route)) return readQuery(request);
   if (route.body === 'file') return readFile(request, response);
   await (route.body === 'signed' ? readText : readJson)(request, response);
+  if (Array.isArray(request.body)) throw invalidField('body', 'Send a JSON object, not a list');
   return route.body === 'signed' ? { payload: request.body, headers: request.headers } : request.body;
 }
 
@@ -47,6 +55,13 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
 
 export async function readInput(route: Route, request: Request, response: Response): Promise<object | undefined> {
   return route.input && parseInput(route.input, { ...(await readFields(route, request, response)), ...request.params });
+}
+
+/** The same for two requests that ask for the same thing. An upload counts by its bytes, whatever its name. */
+export async function hashInput({ file }: Request, input: unknown): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const part of file ? createReadStream(file.path) : [JSON.stringify([input])]) hash.update(part);
+  return hash.digest('base64url');
 }
 
 export async function removeUpload({ file }: Request): Promise<void> {

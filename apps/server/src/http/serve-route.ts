@@ -3,12 +3,13 @@ import type { Request, RequestHandler, Response } from 'express';
 import { download, hasAccess, Refusal, routes, successStatus, type Route, type RouteName } from '@sesafar/contract';
 import { languages, type Language } from '@sesafar/rules';
 import { handlers } from '../modules';
-import { recordAdminCall } from '../modules/audit/record-audit';
+import { isAudited, withAudit } from '../modules/audit/audit-changes';
 import { authenticate } from '../modules/auth/authenticate';
+import { withOperatorContact } from '../modules/auth/operator-contact';
 import type { Services } from '../services';
 import type { Caller, Download, Viewer } from './handler';
 import { withIdempotencyKey } from './idempotency';
-import { readInput, removeUpload } from './read-input';
+import { hashInput, readInput, removeUpload } from './read-input';
 
 async function admit(services: Services, route: Route, request: Request): Promise<Viewer | undefined> {
   if (route.access === 'public') return undefined;
@@ -19,6 +20,25 @@ async function admit(services: Services, route: Route, request: Request): Promis
 
 function callerOf(request: Request): Caller {
   return { address: request.ip ?? '', language: (request.acceptsLanguages(...languages) || languages[0]) as Language };
+}
+
+/** The services for one request, whose transaction also saves its audit entry and its Idempotency-Key. */
+async function servicesFor(
+  services: Services,
+  name: RouteName,
+  request: Request,
+  viewer: Viewer,
+  input: unknown,
+): Promise<Services> {
+  const audited = viewer.role === 'admin' && isAudited(name) ? withAudit(services, viewer, name, input) : services;
+  const key = 'creates' in routes[name] && request.get('Idempotency-Key');
+  if (!key) return audited;
+  return withIdempotencyKey(audited, {
+    userId: viewer.id,
+    route: name,
+    key,
+    inputHash: await hashInput(request, input),
+  });
 }
 
 function unlessCallerLeft(error: NodeJS.ErrnoException): void {
@@ -43,17 +63,12 @@ export function serveRoute(services: Services, name: RouteName): RequestHandler 
       const viewer = await admit(services, route, request);
       response.locals.userId = viewer?.id;
       const input = await readInput(route, request, response);
-      const key = route.creates && request.get('Idempotency-Key');
-      const scoped =
-        viewer && key
-          ? withIdempotencyKey(services, { userId: viewer.id, route: name, key }, request.file?.size ?? input)
-          : services;
+      const scoped = viewer ? await servicesFor(services, name, request, viewer, input) : services;
       const answer = await handler(scoped, { ...callerOf(request), ...viewer }, input);
-      if (viewer?.role === 'admin' && route.method !== 'GET')
-        await recordAdminCall(services, viewer, { name, input, answer });
-
       if (route.output === download) await sendDownload(response, answer as Download);
       else response.status(successStatus(route)).json(route.output?.parse(answer));
+    } catch (error) {
+      throw withOperatorContact(error, services.settings);
     } finally {
       await removeUpload(request);
     }

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { byId, optionalText } from '../fields';
-import { partner } from '../partners';
 import { user } from '../people';
 import type { RouteTable } from '../route';
 
@@ -16,13 +15,5 @@ export const accountsRoutes = {
       note: optionalText(1000).default(''),
     }),
     output: user,
-  },
-  suspendPartner: {
-    method: 'POST',
-    path: '/admin/partners/:id/suspend',
-    summary: "Hides a partner's offerings, cancels their unpaid holds and rejects their paid orders",
-    access: 'admin',
-    input: byId.extend({ note: optionalText(1000).default('') }),
-    output: partner,
   },
 } as const satisfies RouteTable;

@@ -7,30 +7,54 @@ const byRefreshToken = z.object({ refreshToken: z.string().max(200) });
 
 export const authRoutes = {
   getSignInOptions: {
-    method: 'GET', path: '/auth/options', summary: 'The calling codes that SMS reaches. With none, phone sign-in is not offered', access: 'public',
-    output: z.object({ phonePrefixes: z.array(z.string()) }),
+    method: 'GET',
+    path: '/auth/options',
+    summary:
+      'How to reach the operator, and the calling codes that SMS reaches. With none, phone sign-in is not offered',
+    access: 'public',
+    output: z.object({
+      phonePrefixes: z.array(z.string()),
+      support: z.object({ email: z.string(), phone: z.string().nullable() }),
+    }),
   },
   requestCode: {
-    method: 'POST', path: '/auth/otp/request', summary: 'Sends a sign-in code to an e-mail address or a phone', access: 'public',
-    input: z.object({ email: email.optional(), phone: phone.optional() }).refine((to) => !to.email !== !to.phone, { path: ['email'], message: 'Send either email or phone' }),
+    method: 'POST',
+    path: '/auth/otp/request',
+    summary: 'Sends a sign-in code to an e-mail address or a phone',
+    access: 'public',
+    input: z
+      .object({ email: email.optional(), phone: phone.optional() })
+      .refine((to) => !to.email !== !to.phone, { path: ['email'], message: 'Send either email or phone' }),
     output: z.object({ target: z.string(), resendAfterSeconds: z.number() }),
     status: 202,
   },
   verifyCode: {
-    method: 'POST', path: '/auth/otp/verify', summary: 'Signs in with a code. A new account is a pilgrim', access: 'public',
+    method: 'POST',
+    path: '/auth/otp/verify',
+    summary: 'Signs in with a code. A new account is a pilgrim',
+    access: 'public',
     input: z.object({ target, code: signInCode }),
     output: session,
   },
   refreshSession: {
-    method: 'POST', path: '/auth/refresh', summary: 'Trades a refresh token for a new pair', access: 'public',
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trades a refresh token for a new pair',
+    access: 'public',
     input: byRefreshToken,
     output: session,
   },
   signOut: {
-    method: 'POST', path: '/auth/logout', summary: 'Ends this session', access: 'public',
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'Ends this session',
+    access: 'public',
     input: byRefreshToken,
   },
   signOutEverywhere: {
-    method: 'POST', path: '/auth/logout-all', summary: 'Ends every session of the account', access: 'user',
+    method: 'POST',
+    path: '/auth/logout-all',
+    summary: 'Ends every session of the account',
+    access: 'user',
   },
 } as const satisfies RouteTable;

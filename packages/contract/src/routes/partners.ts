@@ -46,7 +46,7 @@ export const partnersRoutes = {
   approvePartner: {
     method: 'POST',
     path: '/admin/partners/:id/approve',
-    summary: 'Approves an application, once its licence has been checked',
+    summary: 'Approves an application whose licence has been checked, or restores a suspended partner',
     access: 'admin',
     input: byId.extend({ note: optionalText(1000).default('') }),
     output: partner,
@@ -57,6 +57,14 @@ export const partnersRoutes = {
     summary: 'Refuses an application, with a reason. The account is a pilgrim again, and may apply anew',
     access: 'admin',
     input: byId.extend({ note: text(1000) }),
+    output: partner,
+  },
+  suspendPartner: {
+    method: 'POST',
+    path: '/admin/partners/:id/suspend',
+    summary: "Hides a partner's offerings, cancels their unpaid holds and rejects their paid orders",
+    access: 'admin',
+    input: byId.extend({ note: optionalText(1000).default('') }),
     output: partner,
   },
 } as const satisfies RouteTable;

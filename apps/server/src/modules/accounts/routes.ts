@@ -1,5 +1,5 @@
 import type { Handlers } from '../../http/handler';
 import { acceptFamilyLink } from './join-family';
-import { suspendPartner, updateUser } from './standing';
+import { updateUser } from './standing';
 
-export const accountsHandlers = { acceptFamilyLink, updateUser, suspendPartner } satisfies Partial<Handlers>;
+export const accountsHandlers = { acceptFamilyLink, updateUser } satisfies Partial<Handlers>;

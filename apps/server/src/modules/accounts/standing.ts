@@ -1,27 +1,26 @@
-import { and, asc, eq, isNull } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
 import { partners, users } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
-import { found } from '../../http/records';
 import { userRoom } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { endSuspendedPartnersOrders } from '../orders/system-steps';
-import { changeUser, lockUser, readUser } from '../people/users';
+import { changeUser, isActiveAdmin, lockUser, readUser } from '../people/users';
 
 /** Locks every admin, so that two cannot remove each other at once. Call it before locking any one account. */
 export async function refuseIfLastAdmin(tx: Transaction, userId: string): Promise<void> {
   const admins = await tx
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.role, 'admin'), eq(users.status, 'active'), isNull(users.deletedAt)))
+    .where(isActiveAdmin)
     .orderBy(asc(users.id))
     .for('no key update');
   if (admins.length === 1 && admins[0]?.id === userId) throw new Refusal('last_admin');
 }
 
 /** A partner and their account are suspended and restored together. */
-async function setSuspended(tx: Transaction, userId: string, suspended: boolean, note: string): Promise<void> {
+export async function setSuspended(tx: Transaction, userId: string, suspended: boolean, note: string): Promise<void> {
   if (suspended) await refuseIfLastAdmin(tx, userId);
   await lockUser(tx, userId);
   const [from, to] = suspended ? (['approved', 'suspended'] as const) : (['suspended', 'approved'] as const);
@@ -41,24 +40,11 @@ export async function updateUser(
 ): Promise<Answer<'updateUser'>> {
   const user = await services.transact(async (tx) => {
     if (status) await setSuspended(tx, id, status === 'suspended', note);
-    if (walletEnabled !== undefined)
+    const before = await lockUser(tx, id);
+    if (walletEnabled === !before.walletEnabled)
       await changeUser(tx, id, { walletEnabled, walletDisabledAt: walletEnabled ? null : tx.now });
     return readUser(tx, id);
   });
   if (status === 'suspended' && user.role === 'partner') await endSuspendedPartnersOrders(services);
   return user;
-}
-
-export async function suspendPartner(
-  services: Services,
-  admin: Viewer,
-  { id, note }: Parsed<'suspendPartner'>,
-): Promise<Answer<'suspendPartner'>> {
-  const read = async (): Promise<Answer<'suspendPartner'>> =>
-    found(await services.db.select().from(partners).where(eq(partners.id, id)));
-  const { userId, state } = await read();
-  if (state !== 'approved' && state !== 'suspended')
-    throw new Refusal('already_decided', { state }, 'Only an approved partner can be suspended');
-  await updateUser(services, admin, { id: userId, status: 'suspended', note });
-  return read();
 }

@@ -7,7 +7,7 @@ import { words } from '../../locales';
 import { spend, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import { spreadsheet, table } from '../../spreadsheet';
-import { recordAudit } from '../audit/record-audit';
+import { auditRead } from '../audit/audit-read';
 import { contactOf } from './contact';
 import { filterOrders } from './find-orders';
 
@@ -53,7 +53,7 @@ export async function exportOrders(
   const where = and(gte(orders.createdAt, startInJakarta(from)), lt(orders.createdAt, startInJakarta(addDays(to, 1))));
   const ids = (await filterOrders(db, filters, { where, limit: MAX_EXPORTED_ORDERS + 1 })).map(({ id }) => id);
   if (ids.length > MAX_EXPORTED_ORDERS) throw new Refusal('too_many_rows', { limit: MAX_EXPORTED_ORDERS });
-  await recordAudit(services, admin, {
+  await auditRead(services, admin, {
     action: 'exportOrders',
     aboutId: filters.userId,
     details: { rows: ids.length },

@@ -22,7 +22,7 @@ export async function payOutWallet(
       .select()
       .from(entries)
       .where(and(eq(entries.userId, id), eq(entries.type, 'payment'), isNull(entries.orderId), sameReference));
-    if (recorded?.amountIdr === amountIdr) return;
+    if (recorded?.amountIdr === amountIdr) return undefined;
     if (recorded) throw new Refusal('reference_used');
 
     await postToWallet(tx, { userId: id, type: 'payment', amountIdr, label: transferRef });
@@ -32,6 +32,7 @@ export async function payOutWallet(
       urgent: true,
       text: ({ admin }) => admin.paidOut(transfer),
     });
+    return { userId: id };
   });
   return readAccount(db, id);
 }

@@ -42,9 +42,14 @@ export function updateArticle(
   });
 }
 
-export function deleteArticle({ transact }: Services, _admin: Viewer, { id }: Parsed<'deleteArticle'>): Promise<void> {
+export function deleteArticle(
+  { transact }: Services,
+  _admin: Viewer,
+  { id }: Parsed<'deleteArticle'>,
+): Promise<unknown> {
   return transact(async (tx) => {
     const [deleted] = await tx.delete(articles).where(eq(articles.id, id)).returning();
     if (deleted?.coverKey) await discardFiles(tx, [deleted.coverKey]);
+    return deleted;
   });
 }

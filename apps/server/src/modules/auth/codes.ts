@@ -33,12 +33,13 @@ const hashCode = ({ settings }: Services, target: string, code: string): string 
 const isCode = (target: string, codeHash: string) =>
   and(eq(signInCodes.target, target), eq(signInCodes.codeHash, codeHash));
 
-async function saveCode({ db }: Services, target: string, codeHash: string): Promise<void> {
+/** Gives a function that undoes it, so that an outage of mail or SMS uses up nobody's codes for the hour. */
+async function saveCode({ db }: Services, target: string, codeHash: string): Promise<() => Promise<unknown>> {
   const fresh = { codeHash, tries: 0, sentAt: new Date() };
   const [unused] = await db.select().from(signInCodes).where(eq(signInCodes.target, target));
   const waitMs = unused ? unused.sentAt.getTime() + RESEND_MS - Date.now() : 0;
   if (waitMs > 0) throw tooSoon(waitMs);
-  await spend(db, CODES_PER_TARGET, target);
+  const takeBack = await spend(db, CODES_PER_TARGET, target);
   const saved = await db
     .insert(signInCodes)
     .values({ target, ...fresh })
@@ -48,6 +49,7 @@ async function saveCode({ db }: Services, target: string, codeHash: string): Pro
       setWhere: lte(signInCodes.sentAt, later(new Date(), -RESEND_MS)),
     });
   if (!saved.rowCount) throw tooSoon(RESEND_MS);
+  return () => Promise.all([takeBack(), db.delete(signInCodes).where(isCode(target, codeHash))]);
 }
 
 /** Sends at once and not through the queue, so that the code itself is never stored. */
@@ -59,12 +61,11 @@ export async function sendCode(
   if (!canReach(services, target)) throw new Refusal('phone_unsupported');
   await spend(services.db, CODES_PER_ADDRESS, address);
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-  const codeHash = hashCode(services, target, code);
-  await saveCode(services, target, codeHash);
+  const undo = await saveCode(services, target, hashCode(services, target, code));
   try {
     await sendMessage(services, { ...words[language].mail.code(code, CODE_MINUTES), to: target, language });
   } catch (error) {
-    await services.db.delete(signInCodes).where(isCode(target, codeHash));
+    await undo();
     services.log.warn({ error }, 'A code could not be sent');
     throw isRefusal(error) ? error : new Refusal('delivery_failed');
   }

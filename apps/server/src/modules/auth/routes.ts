@@ -1,18 +1,12 @@
 import type { Handlers } from '../../http/handler';
-import { smsPrefixes } from '../notifications/send-message';
-import { ensureUser } from '../people/users';
-import { redeemCode, sendCode } from './codes';
-import { endAllSessions, openSession, refreshSession, signOut } from './sessions';
+import { sendCode } from './codes';
+import { endAllSessions, refreshSession, signOut } from './sessions';
+import { getSignInOptions, verifyCode } from './sign-in';
 
 export const authHandlers = {
-  getSignInOptions: (services) => ({ phonePrefixes: smsPrefixes(services) }),
+  getSignInOptions,
   requestCode: (services, caller, { email = '', phone }) => sendCode(services, caller, phone ?? email),
-  async verifyCode(services, caller, { target, code }) {
-    await redeemCode(services, caller, target, code);
-    return services.transact(async (tx) =>
-      openSession(tx, services.settings, await ensureUser(tx, target, caller.language)),
-    );
-  },
+  verifyCode,
   refreshSession,
   signOut,
   signOutEverywhere: ({ transact }, viewer) => transact((tx) => endAllSessions(tx, viewer.id)),

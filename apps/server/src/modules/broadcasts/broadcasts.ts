@@ -6,15 +6,12 @@ import { selectPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { inAudience } from './audience';
 
-function selectBroadcasts({ db }: Services) {
-  return db
+export function listBroadcasts({ db }: Services, _admin: Viewer, page: PageQuery): Promise<Answer<'listBroadcasts'>> {
+  const selection = db
     .select({ ...getTableColumns(broadcasts), authorName: users.name })
     .from(broadcasts)
     .innerJoin(users, eq(users.id, broadcasts.authorId));
-}
-
-export function listBroadcasts(services: Services, _admin: Viewer, page: PageQuery): Promise<Answer<'listBroadcasts'>> {
-  return selectPage(selectBroadcasts(services), { by: [broadcasts.id] }, page);
+  return selectPage(selection, { by: [broadcasts.id] }, page);
 }
 
 export async function countAudience(
@@ -32,13 +29,13 @@ export async function sendBroadcast(
   details: Parsed<'sendBroadcast'>,
 ): Promise<Answer<'sendBroadcast'>> {
   const counted = await countAudience(services, admin, details);
-  const { id } = await services.transactOnce(async (tx) =>
+  const broadcast = await services.transactOnce(async (tx) =>
     onlyRow(
       await tx
         .insert(broadcasts)
         .values({ ...details, ...counted, authorId: admin.id, createdAt: tx.now })
-        .returning({ id: broadcasts.id }),
+        .returning(),
     ),
   );
-  return onlyRow(await selectBroadcasts(services).where(eq(broadcasts.id, id)));
+  return { ...broadcast, authorName: admin.name };
 }

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
-import type { OperatorSettings } from '@sesafar/contract';
+import type { OperatorSettings, Parsed } from '@sesafar/contract';
 import { offerings, operatorSettings, type Database } from '@sesafar/database';
+import type { Viewer } from '../../http/handler';
+import type { Services } from '../../services';
 
 // What the Ministry of Religious Affairs reckons that a proper umrah package costs at the least.
 const DEFAULT_REFERENCE_PRICE_IDR = 23_000_000;
@@ -16,11 +18,14 @@ export async function readOperatorSettings(db: Database): Promise<OperatorSettin
   return { referencePriceIdr: saved?.referencePriceIdr ?? DEFAULT_REFERENCE_PRICE_IDR };
 }
 
-export async function changeOperatorSettings(
-  db: Database,
-  changes: Partial<OperatorSettings>,
+export function updateOperatorSettings(
+  { transact }: Services,
+  _admin: Viewer,
+  changes: Parsed<'updateOperatorSettings'>,
 ): Promise<OperatorSettings> {
-  const row = { ...changes, single: true };
-  await db.insert(operatorSettings).values(row).onConflictDoUpdate({ target: operatorSettings.single, set: row });
-  return readOperatorSettings(db);
+  return transact(async (tx) => {
+    const row = { ...changes, single: true };
+    await tx.insert(operatorSettings).values(row).onConflictDoUpdate({ target: operatorSettings.single, set: row });
+    return readOperatorSettings(tx);
+  });
 }

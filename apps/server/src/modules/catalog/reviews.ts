@@ -1,7 +1,7 @@
 import { and, count, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
 import { offerings, onlyRow, reviews, users, type Database } from '@sesafar/database';
-import type { Answer } from '../../http/handler';
+import type { Answer, Caller } from '../../http/handler';
 import { mapPage, selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
@@ -65,6 +65,7 @@ export async function listReviews(db: Database, which: SQL, page: PageQuery): Pr
 
 export async function listOfferingReviews(
   { db }: Services,
+  _caller: Caller,
   { id, ...page }: Parsed<'listOfferingReviews'>,
 ): Promise<Answer<'listOfferingReviews'>> {
   await findShownOffering(db, id);

@@ -2,7 +2,7 @@ import type { Handlers } from '../../http/handler';
 import { archiveOffering, createOffering, publishOffering, updateOffering } from './edit-offering';
 import { updateSlot } from './edit-slots';
 import { listDepartureCities, listOfferings, listSimilarOfferings } from './list-offerings';
-import { changeOperatorSettings, readOperatorSettings } from './operator-settings';
+import { readOperatorSettings, updateOperatorSettings } from './operator-settings';
 import { getOffering, getOfferingPhoto } from './read-offering';
 import { listOfferingReviews } from './reviews';
 import { listSavedOfferings, saveOffering, unsaveOffering } from './saved-offerings';
@@ -13,7 +13,7 @@ export const catalogHandlers = {
   getOffering: (services, _caller, { id }) => getOffering(services, id),
   getOfferingPhoto: (services, _caller, photo) => getOfferingPhoto(services, photo),
   listSimilarOfferings: (services, _caller, { id }) => listSimilarOfferings(services, id),
-  listOfferingReviews: (services, _caller, query) => listOfferingReviews(services, query),
+  listOfferingReviews,
   listSavedOfferings,
   saveOffering,
   unsaveOffering,
@@ -23,5 +23,5 @@ export const catalogHandlers = {
   archiveOffering,
   updateSlot,
   getOperatorSettings: ({ db }) => readOperatorSettings(db),
-  updateOperatorSettings: ({ db }, _admin, changes) => changeOperatorSettings(db, changes),
+  updateOperatorSettings,
 } satisfies Partial<Handlers>;

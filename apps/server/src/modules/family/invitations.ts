@@ -21,14 +21,14 @@ const INVITATIONS: RateLimit = { name: 'invitations', times: MAX_FAMILY_LINKS, p
 export const sendInvitation = delivery<Letter>('send_invitation', sendMessage);
 
 export async function inviteFamily(
-  { db, transactOnce }: Services,
+  { transactOnce }: Services,
   pilgrim: Viewer,
   { target, canBook }: Parsed<'inviteFamily'>,
 ): Promise<Link> {
   if (targetsOf(pilgrim).includes(target)) throw invalidField('target', 'This is your own');
-  await spend(db, INVITATIONS, pilgrim.id);
   return transactOnce(async (tx) => {
     await lockUser(tx, pilgrim.id);
+    await spend(tx, INVITATIONS, pilgrim.id);
     const live = await tx.$count(familyLinks, and(eq(familyLinks.pilgrimId, pilgrim.id), isLive(tx.now)));
     if (live >= MAX_FAMILY_LINKS) throw new Refusal('limit_reached', { limit: MAX_FAMILY_LINKS });
 

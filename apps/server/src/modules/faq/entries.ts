@@ -23,31 +23,38 @@ export function addFaqEntry(
   });
 }
 
-export async function updateFaqEntry(
-  { db }: Services,
+export function updateFaqEntry(
+  { transact }: Services,
   _admin: Viewer,
   { id, ...details }: Parsed<'updateFaqEntry'>,
 ): Promise<FaqEntry> {
-  return found(await db.update(faqEntries).set(details).where(eq(faqEntries.id, id)).returning());
+  return transact(async (tx) =>
+    found(await tx.update(faqEntries).set(details).where(eq(faqEntries.id, id)).returning()),
+  );
 }
 
-export function raiseFaqEntry({ transact }: Services, _admin: Viewer, { id }: Parsed<'raiseFaqEntry'>): Promise<void> {
+export function raiseFaqEntry(
+  { transact }: Services,
+  _admin: Viewer,
+  { id }: Parsed<'raiseFaqEntry'>,
+): Promise<FaqEntry> {
   return transact(async (tx) => {
     const all = await tx.select().from(faqEntries).orderBy(asc(faqEntries.id)).for('update');
     const entry = found(all.filter((each) => each.id === id));
     const [above] = all
       .filter(({ topic, position }) => topic === entry.topic && position < entry.position)
       .sort((a, b) => b.position - a.position);
-    if (!above) return;
+    if (!above) return entry;
     await tx.update(faqEntries).set({ position: above.position }).where(eq(faqEntries.id, id));
     await tx.update(faqEntries).set({ position: entry.position }).where(eq(faqEntries.id, above.id));
+    return entry;
   });
 }
 
-export async function deleteFaqEntry(
-  { db }: Services,
+export function deleteFaqEntry(
+  { transact }: Services,
   _admin: Viewer,
   { id }: Parsed<'deleteFaqEntry'>,
-): Promise<void> {
-  await db.delete(faqEntries).where(eq(faqEntries.id, id));
+): Promise<unknown> {
+  return transact(async (tx) => (await tx.delete(faqEntries).where(eq(faqEntries.id, id)).returning())[0]);
 }

@@ -5,7 +5,7 @@ import { documents, files } from '@sesafar/database';
 import type { Download, Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
-import { recordAudit } from '../audit/record-audit';
+import { auditRead } from '../audit/audit-read';
 import type { FileRow } from './attach-file';
 import { readBytes } from './stored-bytes';
 
@@ -32,7 +32,7 @@ export async function getFile(services: Services, viewer: Viewer, { key }: Parse
       .select({ documentType: documents.type })
       .from(documents)
       .where(eq(documents.fileKey, key));
-    await recordAudit(services, viewer, { action: 'getFile', subjectId: key, aboutId: ownerId, details });
+    await auditRead(services, viewer, { action: 'getFile', subjectId: key, aboutId: ownerId, details });
   }
   return downloadFile(services, key);
 }

@@ -53,9 +53,9 @@ export async function actOnOrder(
 ): Promise<OrderView> {
   await services.transact(async (tx) => {
     const order = await lockForMove(tx, viewer, request.id, action);
-    if (!order) return;
+    if (!order) return undefined;
     if (action === 'cancel') checkCancellation(order, request);
-    await moveOrder(tx, order, { ...request, action, by: relationOf(viewer, order), byUserId: viewer.id });
+    return moveOrder(tx, order, { ...request, action, by: relationOf(viewer, order), byUserId: viewer.id });
   });
   return getOrder(services, viewer, request);
 }

@@ -4,6 +4,7 @@ import { cancelRequests } from '@sesafar/database';
 import { isBuyer, isCommitted } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
+import { markQueuesStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { notify } from '../notifications/notify';
@@ -22,6 +23,7 @@ export async function requestCancellation(
     permit(isBuyer(await requireRelation(tx, viewer, order)));
     if (!isCommitted(order.status)) throw new Refusal('invalid_transition', { status: order.status });
     await tx.insert(cancelRequests).values({ orderId: id, reason, createdAt: tx.now }).onConflictDoNothing();
+    markQueuesStale(tx);
     await markOrderStale(tx, order);
   });
   return getOrder(services, viewer, { id });
@@ -49,13 +51,14 @@ export async function declineCancellation(
   await services.transact(async (tx) => {
     const order = await lockOrder(tx, id);
     if (!(await answerCancelRequest(tx, id, 'declined', note))) throw new Refusal('already_decided');
+    const { followers } = await markOrderStale(tx, order);
     await notify(tx, {
-      userIds: [order.userId],
+      userIds: [order.userId, ...followers.filter((follower) => follower === order.bookerId)],
       target: orderPage(order),
       urgent: true,
       text: ({ orders }) => orders.cancelDeclined(order, note),
     });
-    await markOrderStale(tx, order);
+    return order;
   });
   return getOrder(services, admin, { id });
 }

@@ -4,13 +4,13 @@ import { announcements, onlyRow, orders, type Database } from '@sesafar/database
 import { DAY_MS } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
-import { found } from '../../http/records';
+import { found, permit } from '../../http/records';
 import { spend, type RateLimit } from '../../rate-limit';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { notify, type Notice } from '../notifications/notify';
 import { orderPage } from '../orders/announce';
-import { requireRelation } from '../orders/audience';
+import { reachedPartner, requireRelation } from '../orders/audience';
 import { companyNameOf } from './company';
 import { findOwnDeparture, isOnDeparture, isUnderWay } from './departures';
 
@@ -35,8 +35,8 @@ export async function sendAnnouncement(
   { id, text }: Parsed<'sendAnnouncement'>,
 ): Promise<Answer<'sendAnnouncement'>> {
   const { title } = await findOwnDeparture(services, partner, id);
-  await spend(services.db, ANNOUNCEMENTS, id);
   return services.transactOnce(async (tx) => {
+    await spend(tx, ANNOUNCEMENTS, id);
     const companyName = await companyNameOf(tx, partner);
     const readers = await findReaders(tx, id);
     const notices = readers.map((reader): Notice => ({
@@ -82,7 +82,7 @@ export async function listOrderAnnouncements(
   const { order, underWay } = found(
     await db.select({ order: orders, underWay: isUnderWay }).from(orders).where(eq(orders.id, id)),
   );
-  await requireRelation(db, viewer, order);
+  permit((await requireRelation(db, viewer, order)) !== 'partner' || reachedPartner(order));
   // Otherwise anyone could read where a group meets by holding a seat.
   return underWay ? readAnnouncements(db, order.slotId, page) : { items: [], nextCursor: null };
 }

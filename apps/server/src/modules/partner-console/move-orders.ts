@@ -44,7 +44,7 @@ export async function moveOrders(
       await actOnOrder(services, partner, step, { id, note });
       report.moved.push(id);
     } catch (error) {
-      if (!isRefusal(error)) services.log.error({ err: error, orderId: id }, 'An order of a bulk action failed');
+      if (!isRefusal(error)) services.log.error({ error, orderId: id }, 'An order of a bulk action failed');
       const order = await getOrder(services, partner, { id }).catch(() => null);
       report.failed.push({ id, order, refusal: isRefusal(error) ? error.code : 'server_error' });
     }

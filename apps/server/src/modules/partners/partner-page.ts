@@ -1,11 +1,11 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Parsed } from '@sesafar/contract';
 import { orders, partners, reviews, type Database } from '@sesafar/database';
-import type { Answer } from '../../http/handler';
+import type { Answer, Caller } from '../../http/handler';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
 import { listReviews, rate } from '../catalog/reviews';
-import type { PartnerRow } from './application';
+import type { PartnerRow } from './decisions';
 
 /** An applicant has no page. A suspended partner keeps theirs, for the pilgrims who booked with them. */
 async function findShownPartner(db: Database, id: string): Promise<PartnerRow> {
@@ -17,7 +17,11 @@ async function findShownPartner(db: Database, id: string): Promise<PartnerRow> {
   );
 }
 
-export async function getPartnerPage({ db }: Services, id: string): Promise<Answer<'getPartnerPage'>> {
+export async function getPartnerPage(
+  { db }: Services,
+  _caller: Caller,
+  { id }: Parsed<'getPartnerPage'>,
+): Promise<Answer<'getPartnerPage'>> {
   return {
     ...(await findShownPartner(db, id)),
     ...(await rate(db, eq(reviews.partnerId, id))),
@@ -27,6 +31,7 @@ export async function getPartnerPage({ db }: Services, id: string): Promise<Answ
 
 export async function listPartnerReviews(
   { db }: Services,
+  _caller: Caller,
   { id, ...page }: Parsed<'listPartnerReviews'>,
 ): Promise<Answer<'listPartnerReviews'>> {
   await findShownPartner(db, id);

@@ -1,11 +1,6 @@
 import type { Handlers } from '../../http/handler';
-import {
-  applyAsPartner,
-  approvePartner,
-  getPartnerApplication,
-  refusePartner,
-  withdrawApplication,
-} from './application';
+import { applyAsPartner, getPartnerApplication, withdrawApplication } from './application';
+import { approvePartner, refusePartner, suspendPartner } from './decisions';
 import { getPartnerPage, listPartnerReviews } from './partner-page';
 
 export const partnersHandlers = {
@@ -14,6 +9,7 @@ export const partnersHandlers = {
   withdrawApplication,
   approvePartner,
   refusePartner,
-  getPartnerPage: (services, _caller, { id }) => getPartnerPage(services, id),
-  listPartnerReviews: (services, _caller, query) => listPartnerReviews(services, query),
+  suspendPartner,
+  getPartnerPage,
+  listPartnerReviews,
 } satisfies Partial<Handlers>;

@@ -1,9 +1,11 @@
-import type { Parsed } from '@sesafar/contract';
+import { hasAccess, type Parsed } from '@sesafar/contract';
 import { HOLD_MINUTES, HOUR_MS, later, MINUTE_MS } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
+import { permit } from '../../http/records';
 import { words } from '../../locales';
 import { spend, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
+import { lockUser } from '../people/users';
 import { requireWallet } from '../wallet/ledger';
 import { openAttempt, openCharge, readPayment } from './attempts';
 
@@ -16,8 +18,10 @@ export async function topUpWallet(
   { amountIdr, returnTo, returnPath }: Parsed<'topUpWallet'>,
 ): Promise<Answer<'topUpWallet'>> {
   requireWallet(viewer);
-  await spend(services.db, TOP_UPS, viewer.id);
   const paymentId = await services.transactOnce(async (tx) => {
+    // An account that closes or turns partner at this moment could never reach the money.
+    permit(hasAccess('booker', await lockUser(tx, viewer.id)));
+    await spend(tx, TOP_UPS, viewer.id);
     const expiresAt = later(tx.now, HOLD_MINUTES * MINUTE_MS);
     return (await openAttempt(tx, { orderId: null, payerId: viewer.id, amountIdr, expiresAt })).id;
   });

@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { Refusal } from '@sesafar/contract';
 import { arg, onlyRow, statement, travellers, users, type Database } from '@sesafar/database';
 import { targetKind, type Language } from '@sesafar/rules';
@@ -8,6 +8,8 @@ import { markStale } from '../../realtime/rooms';
 import type { Transaction } from '../../transaction';
 
 export type UserRow = typeof users.$inferSelect;
+
+export const isActiveAdmin = and(eq(users.role, 'admin'), eq(users.status, 'active'), isNull(users.deletedAt));
 
 export async function readUser(db: Database, id: string): Promise<Answer<'getMe'>> {
   const { birthDate, gender, nationality } = travellers;

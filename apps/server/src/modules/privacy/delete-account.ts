@@ -36,7 +36,7 @@ async function eraseHolding(tx: Transaction, subject: Subject, { table, rows, er
   );
 }
 
-export function deleteMe({ transact }: Services, viewer: Viewer): Promise<void> {
+export function deleteMe({ transact }: Services, viewer: Viewer): Promise<unknown> {
   return transact(async (tx) => {
     if (viewer.role === 'admin') await refuseIfLastAdmin(tx, viewer.id);
     await lockUser(tx, viewer.id);
@@ -56,5 +56,6 @@ export function deleteMe({ transact }: Services, viewer: Viewer): Promise<void> 
     const subject = { ...viewer, targets: targetsOf(viewer) };
     for (const each of personalData) await eraseHolding(tx, subject, each);
     await changeUser(tx, viewer.id, { deletedAt: tx.now });
+    return { userId: viewer.id };
   });
 }

@@ -1,20 +1,24 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Subject } from './holding';
 
-/** Everyone who was ever linked to the subject, invited by them, or sold to them. */
+/** Everyone who was ever linked to the subject, invited by them, or sold them a trip. */
 const acquaintances = ({ id, targets }: Subject): SQL => sql`
   select pilgrim_id from family_links where member_id = ${id} or target in ${targets}
   union select member_id from family_links where pilgrim_id = ${id}
   union select users.id from family_links join users on target in (email, phone) where pilgrim_id = ${id}
-  union select partners.user_id from orders join partners on partners.id = partner_id where orders.user_id = ${id}`;
+  union select partners.user_id from orders join partners on partners.id = partner_id where orders.user_id = ${id}
+  union select partners.user_id from order_travellers join orders on orders.id = order_id
+    join partners on partners.id = partner_id where traveller_id = ${id}`;
 
-/** Other people's notifications about the subject's orders and invitations. */
+/** Other people's notifications about the subject's orders, their invitations, and their documents on someone's order. */
 export const noticesNaming = (subject: Subject): SQL => sql`
   user_id in (${acquaintances(subject)}) and (
     target in (select '/orders/' || id from orders where user_id = ${subject.id})
-    or target = '/family' and starts_with(body, ${`${subject.name} `}))`;
+    or target in (select '/orders/' || order_id from order_travellers where traveller_id = ${subject.id})
+      and strpos(body, nullif(${subject.name}, '')) > 0
+    or target = '/family' and body ^@ any(${sql.param([subject.name, ...subject.targets].map((each) => `${each} `))}))`;
 
-/** The saved answers to other people's invitations of the subject, and to their bookings for them. */
+/** The saved answers to other people's invitations of the subject, to their bookings for them, and to an admin's acts. */
 export const answersNaming = (subject: Subject): SQL => sql`
-  user_id in (${acquaintances(subject)})
+  user_id in (${acquaintances(subject)} union select id from users where role = 'admin')
   and (result ->> 'target' in ${subject.targets} or result ->> 'userId' = ${subject.id})`;

@@ -7,7 +7,7 @@ import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import { threadRoom } from '../../realtime/rooms';
 import type { Services } from '../../services';
-import { recordAudit } from '../audit/record-audit';
+import { auditRead } from '../audit/audit-read';
 import { attachFile } from '../files/attach-file';
 import { downloadFile } from '../files/download-file';
 import { markTargetSeen } from '../notifications/inbox';
@@ -107,6 +107,6 @@ export async function getChatAttachment(
       .where(and(eq(chatMessages.attachmentKey, key), eq(chatMessages.threadId, id))),
   );
   if (speaksForTeam(viewer, thread) && !fromTeam)
-    await recordAudit(services, viewer, { action: 'getChatAttachment', subjectId: key, aboutId: thread.userId });
+    await auditRead(services, viewer, { action: 'getChatAttachment', subjectId: key, aboutId: thread.userId });
   return downloadFile(services, key);
 }

@@ -1,13 +1,12 @@
-import { and, asc, eq, isNull } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 import { invalidField } from '@sesafar/contract';
 import { users, type Database } from '@sesafar/database';
 import type { Answer } from '../../http/handler';
 import type { Services } from '../../services';
-
-const onTeam = and(eq(users.role, 'admin'), eq(users.status, 'active'), isNull(users.deletedAt));
+import { isActiveAdmin } from '../people/users';
 
 export async function listTeam({ db }: Services): Promise<Answer<'listTeam'>> {
-  const admins = await db.select().from(users).where(onTeam).orderBy(asc(users.name));
+  const admins = await db.select().from(users).where(isActiveAdmin).orderBy(asc(users.name));
   return {
     items: admins.map(({ id, name, email, phone }) => ({ id, name: name || (email ?? phone ?? '') })),
     nextCursor: null,
@@ -15,6 +14,6 @@ export async function listTeam({ db }: Services): Promise<Answer<'listTeam'>> {
 }
 
 export async function checkAssignee(db: Database, assigneeId: string | null): Promise<void> {
-  if (assigneeId && (await db.$count(users, and(eq(users.id, assigneeId), onTeam))) === 0)
+  if (assigneeId && (await db.$count(users, and(eq(users.id, assigneeId), isActiveAdmin))) === 0)
     throw invalidField('assigneeId', 'Name an active admin');
 }

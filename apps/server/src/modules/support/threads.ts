@@ -15,9 +15,14 @@ export async function lockThread(tx: Transaction, viewer: Viewer, id: string): P
   return partyTo(viewer, await tx.select().from(chatThreads).where(eq(chatThreads.id, id)).for('no key update'));
 }
 
-export async function changeThread(tx: Transaction, thread: ThreadRow, changes: Partial<ThreadRow>): Promise<void> {
+export async function changeThread(
+  tx: Transaction,
+  thread: ThreadRow,
+  changes: Partial<ThreadRow>,
+): Promise<ThreadRow> {
   await tx.update(chatThreads).set(changes).where(eq(chatThreads.id, thread.id));
   markBothSidesStale(tx, thread, ['getThread', 'listThreads', 'listInboxThreads']);
+  return { ...thread, ...changes };
 }
 
 /** A user has one thread for each subject, so its history goes on after it was closed. */
@@ -35,7 +40,7 @@ async function ensureThread(
           target: [chatThreads.userId, chatThreads.orderId],
           set: { state: sql`case ${chatThreads.state} when 'closed' then 'answered' else ${chatThreads.state} end` },
         })
-        .returning({ id: chatThreads.id }),
+        .returning({ id: chatThreads.id, userId: chatThreads.userId }),
     ),
   );
   return getThread(services, viewer, thread);
@@ -75,7 +80,7 @@ export async function assignThread(
 ): Promise<Thread> {
   await services.transact(async (tx) => {
     await checkAssignee(tx, assigneeId);
-    await changeThread(tx, await lockThread(tx, admin, id), { assigneeId });
+    return changeThread(tx, await lockThread(tx, admin, id), { assigneeId });
   });
   return getThread(services, admin, { id });
 }
@@ -87,9 +92,9 @@ export async function closeThread(
 ): Promise<Thread> {
   await services.transact(async (tx) => {
     const thread = await lockThread(tx, admin, id);
-    if (thread.state === 'closed') return;
+    if (thread.state === 'closed') return undefined;
     if (thread.lastSeq > lastSeq) throw new Refusal('unseen_message');
-    await changeThread(tx, thread, { state: 'closed', since: tx.now });
+    return changeThread(tx, thread, { state: 'closed', since: tx.now });
   });
   return getThread(services, admin, { id });
 }

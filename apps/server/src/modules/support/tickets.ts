@@ -3,7 +3,7 @@ import { Refusal, type Parsed, type RouteName } from '@sesafar/contract';
 import { onlyRow, ticketReplies, tickets } from '@sesafar/database';
 import { HOUR_MS, MAX_TICKET_REPLIES, MAX_WAITING_TICKETS } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { spend } from '../../rate-limit';
+import { spend, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { markTargetSeen } from '../notifications/inbox';
@@ -16,7 +16,7 @@ import { checkAssignee } from './team';
 type Ticket = Answer<'getTicket'>;
 type TicketRow = typeof tickets.$inferSelect;
 
-const NEW_TICKETS = { name: 'tickets', times: 30, perMs: HOUR_MS };
+const NEW_TICKETS: RateLimit = { name: 'tickets', times: 30, perMs: HOUR_MS };
 const ticketRoutes: RouteName[] = ['getTicket', 'listTickets', 'listInboxTickets'];
 
 const toItsUser = ({ id, userId }: TicketRow): Omit<Notice, 'text'> => ({
@@ -32,16 +32,17 @@ async function changeTicket(
   tx: Transaction,
   ticket: TicketRow,
   changes: Partial<Omit<TicketRow, 'number'>>,
-): Promise<void> {
+): Promise<TicketRow> {
   await tx.update(tickets).set(changes).where(eq(tickets.id, ticket.id));
   markBothSidesStale(tx, ticket, ticketRoutes);
+  return { ...ticket, ...changes };
 }
 
 export async function openTicket(services: Services, viewer: Viewer, details: Parsed<'openTicket'>): Promise<Ticket> {
   await permitAsking(services, viewer, details.orderId);
-  await spend(services.db, NEW_TICKETS, viewer.id);
   const id = await services.transactOnce(async (tx) => {
     await lockUser(tx, viewer.id);
+    await spend(tx, NEW_TICKETS, viewer.id);
     if (
       (await tx.$count(tickets, and(eq(tickets.userId, viewer.id), eq(tickets.state, 'open')))) >= MAX_WAITING_TICKETS
     )
@@ -75,6 +76,7 @@ export async function replyToTicket(
         text: ({ support }) => support.ticketReply(ticket.number),
         urgent: true,
       });
+    return { userId: ticket.userId, subject: ticket.subject };
   });
   return getTicket(services, sender, { id });
 }
@@ -99,11 +101,12 @@ export async function closeTicket(
 ): Promise<Ticket> {
   await services.transact(async (tx) => {
     const ticket = await lockTicket(tx, viewer, id);
-    if (ticket.state === 'closed') return;
+    if (ticket.state === 'closed') return undefined;
     if (ticket.replyCount > replyCount) throw new Refusal('unseen_message');
     await changeTicket(tx, ticket, { state: 'closed', since: tx.now });
     if (speaksForTeam(viewer, ticket))
       await notify(tx, { ...toItsUser(ticket), text: ({ support }) => support.ticketClosed(ticket.number) });
+    return ticket;
   });
   return getTicket(services, viewer, { id });
 }
@@ -115,7 +118,7 @@ export async function assignTicket(
 ): Promise<Ticket> {
   await services.transact(async (tx) => {
     await checkAssignee(tx, assigneeId);
-    await changeTicket(tx, await lockTicket(tx, admin, id), { assigneeId });
+    return changeTicket(tx, await lockTicket(tx, admin, id), { assigneeId });
   });
   return getTicket(services, admin, { id });
 }

@@ -21,18 +21,18 @@ export function addEmergencyNumber(
   });
 }
 
-export async function updateEmergencyNumber(
-  { db }: Services,
+export function updateEmergencyNumber(
+  { transact }: Services,
   _admin: Viewer,
   { id, ...details }: Parsed<'updateEmergencyNumber'>,
 ): Promise<EmergencyNumber> {
-  return found(await db.update(numbers).set(details).where(eq(numbers.id, id)).returning());
+  return transact(async (tx) => found(await tx.update(numbers).set(details).where(eq(numbers.id, id)).returning()));
 }
 
-export async function deleteEmergencyNumber(
-  { db }: Services,
+export function deleteEmergencyNumber(
+  { transact }: Services,
   _admin: Viewer,
   { id }: Parsed<'deleteEmergencyNumber'>,
-): Promise<void> {
-  await db.delete(numbers).where(eq(numbers.id, id));
+): Promise<unknown> {
+  return transact(async (tx) => (await tx.delete(numbers).where(eq(numbers.id, id)).returning())[0]);
 }

@@ -12,12 +12,14 @@ export async function listExchangeRates({ db }: Services): Promise<Answer<'listE
   return { items, nextCursor: null };
 }
 
-export async function setExchangeRate(
-  { db, clock }: Services,
+export function setExchangeRate(
+  { transact }: Services,
   _admin: Viewer,
   typed: Parsed<'setExchangeRate'>,
 ): Promise<ExchangeRate> {
-  const rate = { date: dayInJakarta(clock.now()), ...withDollarRate(typed) };
-  await db.insert(exchangeRates).values(rate).onConflictDoUpdate({ target: exchangeRates.date, set: rate });
-  return rate;
+  return transact(async (tx) => {
+    const rate = { date: dayInJakarta(tx.now), ...withDollarRate(typed) };
+    await tx.insert(exchangeRates).values(rate).onConflictDoUpdate({ target: exchangeRates.date, set: rate });
+    return rate;
+  });
 }

@@ -43,14 +43,16 @@ export function addVideo(
   });
 }
 
-export async function updateVideo(
-  { db, settings }: Services,
+export function updateVideo(
+  { transact, settings }: Services,
   _admin: Viewer,
   { id, ...details }: Parsed<'updateVideo'>,
 ): Promise<Video> {
-  return withPlayer(settings, found(await db.update(videos).set(details).where(eq(videos.id, id)).returning()));
+  return transact(async (tx) =>
+    withPlayer(settings, found(await tx.update(videos).set(details).where(eq(videos.id, id)).returning())),
+  );
 }
 
-export async function deleteVideo({ db }: Services, _admin: Viewer, { id }: Parsed<'deleteVideo'>): Promise<void> {
-  await db.delete(videos).where(eq(videos.id, id));
+export function deleteVideo({ transact }: Services, _admin: Viewer, { id }: Parsed<'deleteVideo'>): Promise<unknown> {
+  return transact(async (tx) => (await tx.delete(videos).where(eq(videos.id, id)).returning())[0]);
 }

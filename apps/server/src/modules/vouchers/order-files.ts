@@ -6,7 +6,7 @@ import type { Download, Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { recordAudit } from '../audit/record-audit';
+import { auditRead } from '../audit/audit-read';
 import { attachFile, discardFiles } from '../files/attach-file';
 import { downloadFile } from '../files/download-file';
 import { notify } from '../notifications/notify';
@@ -43,6 +43,7 @@ export async function attachOrderFile(
       target: orderPage(order),
       text: ({ papers }) => papers.fileAttached(title, order),
     });
+    return { userId: order.userId, code: order.code };
   });
   return getVoucher(services, viewer, { id });
 }
@@ -51,14 +52,13 @@ export function removeOrderFile(
   { transact }: Services,
   viewer: Viewer,
   request: Parsed<'removeOrderFile'>,
-): Promise<void> {
+): Promise<unknown> {
   return transact(async (tx) => {
-    await lockForFiles(tx, viewer, request.id);
-    const removed = await tx.delete(orderFiles).where(isOrderFile(request)).returning();
-    await discardFiles(
-      tx,
-      removed.map(({ key }) => key),
-    );
+    const order = await lockForFiles(tx, viewer, request.id);
+    const [removed] = await tx.delete(orderFiles).where(isOrderFile(request)).returning();
+    if (!removed) return undefined;
+    await discardFiles(tx, [removed.key]);
+    return order;
   });
 }
 
@@ -71,7 +71,7 @@ export async function getOrderFile(
   permit(seesOrderFiles(order));
   const { key, title } = found(await services.db.select().from(orderFiles).where(isOrderFile(request)));
   if (viewer.role === 'admin')
-    await recordAudit(services, viewer, {
+    await auditRead(services, viewer, {
       action: 'getOrderFile',
       subjectId: key,
       aboutId: order.userId,
