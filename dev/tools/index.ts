@@ -1,9 +1,8 @@
-import { once } from 'node:events';
 import http from 'node:http';
-import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import express from 'express';
 import { openDatabase } from '@sesafar/database';
+import { listen } from '../../apps/server/src/http/listen';
 import { withClient } from '../database';
 import { devSecrets, filesFolder, LOOPBACK } from '../environment';
 import { startClock, type DevClock } from './clock';
@@ -48,8 +47,7 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
   const app = express();
   // Without a limit on idle connections, none is ever closed just as a caller reuses it.
   const listener = http.createServer({ keepAliveTimeout: 0 }, app);
-  await once(listener.listen(options.port ?? 0, host), 'listening');
-  const { port } = listener.address() as AddressInfo;
+  const port = await listen(listener, { host, port: options.port ?? 0 });
   const url = `http://${lanAddress ?? 'localhost'}:${port}`;
 
   const db = openDatabase(databaseUrl, POOL_SIZE);

@@ -1,11 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Offering } from '@sesafar/contract';
-import { checkoutOf, type Given } from '../support/given';
+import { bankAccount } from '../support/admin-cases';
+import { checkoutOf, newEmail, type Given } from '../support/given';
 import { application, type Cast } from './cast';
 import type { Stage } from './scene';
-
-export const bankAccount = { bankName: 'BSI', accountNo: '7104455667788', accountName: 'Siti Rahmawati' };
-export const newEmail = () => `${randomUUID()}@example.test`;
 
 /** For what an account may have only a few of: making one ends the one before. */
 function oneAtATime<Made>(make: () => Promise<Made>, end: (made: Made) => Promise<unknown>[]) {

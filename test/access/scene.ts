@@ -1,9 +1,10 @@
 import type { PooledDatabase } from '@sesafar/database';
 import type { Inbox } from '../../dev/tools/inbox';
+import { bankAccount } from '../support/admin-cases';
 import type { Given } from '../support/given';
 import { emitOnce } from '../support/sockets';
 import { gatherCast, type Caller } from './cast';
-import { bankAccount, freshRecords } from './fresh';
+import { freshRecords } from './fresh';
 
 export interface Stage {
   apiUrl: string;

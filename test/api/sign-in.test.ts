@@ -1,14 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { describe, expect, test, vi } from 'vitest';
 import { sendOverHttp } from '@sesafar/contract';
 import { sessions, signInCodes } from '@sesafar/database';
+import { newEmail } from '../support/given';
 import { nextEvent, outcomeOf, tally, testStack, times } from './test-stack';
 
 const { stack, services, db, given, guest, socketOf } = await testStack();
 
-const newEmail = () => `${randomUUID()}@example.test`;
 const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
 const me = (token: string) => sendOverHttp(stack.apiUrl, 'getMe', undefined, { token });
 const age = (target: string, seconds: number) =>

@@ -36,6 +36,8 @@ type OrderWish = OfferingWish & {
   checkout?: Partial<Input<'placeOrder'>>;
 };
 
+export const newEmail = () => `${randomUUID()}@example.test`;
+
 export function picture(width = 120, height = 80) {
   return sharp({ create: { width, height, channels: 3, background: colors.olive } })
     .png()
@@ -64,7 +66,7 @@ export function createGiven(stack: AccountHost & Pick<Stack, 'clock'>) {
   const inDays = (days: number) => addDays(dayInRiyadh(stack.clock.now()), days);
 
   async function person(name: string, changes?: Partial<UserRow>): Promise<Person> {
-    const email = `${randomUUID()}@example.test`;
+    const email = newEmail();
     const account = await openAccount(stack, email, changes);
     const user = await account.updateMe({ name, language: 'en' });
     return { ...account, email, session: { ...account.session, user } };

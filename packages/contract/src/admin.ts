@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { documentTypes, genders, languages, roles } from '@sesafar/rules';
+import { documentTypes, genders, languages, MAX_PRICE_IDR, roles } from '@sesafar/rules';
 import { travelDocument } from './documents';
 import { calendarDate, id, instant, line, problem, rupiah } from './fields';
 import { bankAccount, refund } from './money';
@@ -161,3 +161,9 @@ export const auditEntry = z.object({
   at: instant,
 });
 export type AuditEntry = z.output<typeof auditEntry>;
+
+export const operatorSettings = z.object({
+  /** A package that costs less carries a caution. */
+  referencePriceIdr: rupiah(0, MAX_PRICE_IDR),
+});
+export type OperatorSettings = z.output<typeof operatorSettings>;

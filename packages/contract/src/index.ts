@@ -14,8 +14,6 @@ export * from './notifications';
 export * from './offering-facts';
 export * from './offering-forms';
 export * from './offerings';
-export * from './operator-settings';
-export * from './order-review';
 export * from './orders';
 export * from './partner-console';
 export * from './partners';

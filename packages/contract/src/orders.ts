@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import {
-  actors, cancelRequestStates, categories, documentTypes, MAX_PRICE_IDR, MAX_QUANTITY, orderActions, orderRelations,
-  orderStatuses, paymentMethods, units,
+  actors,
+  cancelRequestStates,
+  categories,
+  documentTypes,
+  MAX_PRICE_IDR,
+  MAX_QUANTITY,
+  orderActions,
+  orderRelations,
+  orderStatuses,
+  paymentMethods,
+  units,
 } from '@sesafar/rules';
 import { documentProblem } from './documents';
 import { count, id, instant, optionalText, rupiah } from './fields';
@@ -12,7 +21,11 @@ export const orderAmount = rupiah(0, MAX_PRICE_IDR * MAX_QUANTITY);
 export const checkout = z.object({
   offeringId: id,
   slotId: id,
-  travellerIds: z.array(id).min(1).max(MAX_QUANTITY).refine((ids) => new Set(ids).size === ids.length, 'Names a traveller twice'),
+  travellerIds: z
+    .array(id)
+    .min(1)
+    .max(MAX_QUANTITY)
+    .refine((ids) => new Set(ids).size === ids.length, 'Names a traveller twice'),
   quantity: count(1, MAX_QUANTITY),
   paymentMethod: z.enum(paymentMethods),
   notes: optionalText(1000).default(''),
@@ -92,3 +105,5 @@ export const order = z.object({
   allowedActions: z.array(z.enum(orderActions)),
 });
 export type Order = z.output<typeof order>;
+
+export const orderReview = z.object({ stars: z.int().min(1).max(5), text: optionalText(1000).default('') });

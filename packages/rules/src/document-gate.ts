@@ -29,7 +29,10 @@ export function passportLasts(expiryDate: CalendarDate | null, endDate: Calendar
 }
 
 /** Everything that keeps one traveller from a slot. A document that awaits checking passes. */
-export function documentFaults(held: readonly HeldDocument[], { requiredDocs, endDate }: DocumentNeeds): DocumentFault[] {
+export function documentFaults(
+  held: readonly HeldDocument[],
+  { requiredDocs, endDate }: DocumentNeeds,
+): DocumentFault[] {
   return requiredDocs.flatMap((type): DocumentFault[] => {
     const ofType = held.filter((document) => document.type === type);
     const usable = ofType.find((document) => document.state !== 'rejected');

@@ -1,9 +1,10 @@
+export const PDF = 'application/pdf';
 export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const extensions: Record<string, string> = {
   'image/jpeg': '.jpg',
   'image/png': '.png',
-  'application/pdf': '.pdf',
+  [PDF]: '.pdf',
   'application/json': '.json',
   'text/calendar': '.ics',
   [XLSX]: '.xlsx',

@@ -52,6 +52,8 @@ export function isActive(status: OrderStatus): boolean {
 }
 
 /** The partner has accepted and not yet finished, so only an admin can cancel. */
+export const committedStatuses: OrderStatus[] = ['confirmed', 'in_progress'];
+
 export function isCommitted(status: OrderStatus): boolean {
-  return status === 'confirmed' || status === 'in_progress';
+  return committedStatuses.includes(status);
 }

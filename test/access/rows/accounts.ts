@@ -1,4 +1,4 @@
-import { newEmail } from '../fresh';
+import { newEmail } from '../../support/given';
 import { all, anyone, bookers, except, row, users } from '../row';
 import type { Scene } from '../scene';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { bankAccount } from '../fresh';
+import { bankAccount } from '../../support/admin-cases';
 import { admin, bookers, idOf, row, users } from '../row';
 
 export const moneyRows = [

@@ -1,5 +1,4 @@
-import { picture } from '../../support/given';
-import { newEmail } from '../fresh';
+import { newEmail, picture } from '../../support/given';
 import { admin, bookers, idOf, row, users } from '../row';
 import type { Scene } from '../scene';
 

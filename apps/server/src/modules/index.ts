@@ -10,7 +10,6 @@ import { broadcastsJobs } from './broadcasts/jobs';
 import { broadcastsHandlers } from './broadcasts/routes';
 import { catalogHandlers } from './catalog/routes';
 import { documentsHandlers } from './documents/routes';
-import { familyJobs } from './family/jobs';
 import { familyHandlers } from './family/routes';
 import { faqHandlers } from './faq/routes';
 import { filesJobs } from './files/jobs';
@@ -27,9 +26,6 @@ import { partnersHandlers } from './partners/routes';
 import { paymentsHandlers } from './payments/routes';
 import { peopleHandlers } from './people/routes';
 import { privacyHandlers } from './privacy/routes';
-import { profileJobs } from './profile/jobs';
-import { profileHandlers } from './profile/routes';
-import { reviewsHandlers } from './reviews/routes';
 import { scheduleHandlers } from './schedule/routes';
 import { supportJobs } from './support/jobs';
 import { supportHandlers } from './support/routes';
@@ -59,8 +55,6 @@ export const handlers: Handlers = {
   ...paymentsHandlers,
   ...peopleHandlers,
   ...privacyHandlers,
-  ...profileHandlers,
-  ...reviewsHandlers,
   ...scheduleHandlers,
   ...supportHandlers,
   ...travelFactsHandlers,
@@ -73,10 +67,8 @@ export const jobs: Job[] = [
   ...adminJobs,
   ...authJobs,
   ...broadcastsJobs,
-  ...familyJobs,
   ...filesJobs,
   ...notificationsJobs,
   ...ordersJobs,
-  ...profileJobs,
   ...supportJobs,
 ];

@@ -1,9 +1,25 @@
 import { z } from 'zod';
-import { byId, optionalText } from '../fields';
+import { byId, optionalText, target } from '../fields';
 import { user } from '../people';
 import type { RouteTable } from '../route';
+import { signInCode } from '../sessions';
 
 export const accountsRoutes = {
+  changeContact: {
+    method: 'POST',
+    path: '/me/contact',
+    summary: 'Adds or changes the e-mail address or phone, with a code that `POST /auth/otp/request` sent to it',
+    access: 'user',
+    input: z.object({ target, code: signInCode }),
+    output: user,
+  },
+  removeTraveller: {
+    method: 'DELETE',
+    path: '/travellers/:id',
+    summary: "Removes a traveller from the user's care, with their documents",
+    access: 'booker',
+    input: byId,
+  },
   updateUser: {
     method: 'PATCH',
     path: '/admin/users/:id',

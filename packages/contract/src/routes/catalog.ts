@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { operatorSettings } from '../admin';
 import { catalogFilters, catalogSorts } from '../catalog-filters';
 import { byId, id, pageOf, pageQuery, problem } from '../fields';
 import { offering, offeringCard, pictureSizes, review } from '../offerings';
-import { operatorSettings } from '../operator-settings';
 import { download, type RouteTable } from '../route';
 
 export const catalogRoutes = {

@@ -4,14 +4,20 @@ import { download, upload, type RouteTable } from '../route';
 
 export const filesRoutes = {
   uploadFile: {
-    method: 'POST', path: '/files', summary: 'Stores a JPEG, PNG or PDF of at most 10 MB', access: 'user',
+    method: 'POST',
+    path: '/files',
+    summary: 'Stores a JPEG, PNG or PDF of at most 10 MB',
+    access: 'user',
     body: 'file',
     input: z.object({ file: upload }),
     output: z.object({ fileKey: z.string() }),
     creates: true,
   },
   getFile: {
-    method: 'GET', path: '/files/:key', summary: 'A file, for its owner or an admin', access: 'user',
+    method: 'GET',
+    path: '/files/:key',
+    summary: 'A file, for its owner or an admin',
+    access: 'user',
     input: z.object({ key: id }),
     output: download,
   },

@@ -19,8 +19,6 @@ import { partnersRoutes } from './partners';
 import { paymentsRoutes } from './payments';
 import { peopleRoutes } from './people';
 import { privacyRoutes } from './privacy';
-import { profileRoutes } from './profile';
-import { reviewsRoutes } from './reviews';
 import { scheduleRoutes } from './schedule';
 import { supportRoutes } from './support';
 import { ticketsRoutes } from './tickets';
@@ -51,8 +49,6 @@ export const routes = {
   ...paymentsRoutes,
   ...peopleRoutes,
   ...privacyRoutes,
-  ...profileRoutes,
-  ...reviewsRoutes,
   ...scheduleRoutes,
   ...supportRoutes,
   ...ticketsRoutes,

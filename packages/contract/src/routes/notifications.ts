@@ -6,16 +6,25 @@ import type { RouteTable } from '../route';
 
 export const notificationsRoutes = {
   listNotifications: {
-    method: 'GET', path: '/notifications', summary: 'Notifications, newest first', access: 'user',
+    method: 'GET',
+    path: '/notifications',
+    summary: 'Notifications, newest first',
+    access: 'user',
     input: pageQuery,
     output: pageOf(notification),
   },
   countUnreadNotifications: {
-    method: 'GET', path: '/notifications/unread', summary: 'How many are unread, counted up to 100', access: 'user',
+    method: 'GET',
+    path: '/notifications/unread',
+    summary: 'How many are unread, counted up to 100',
+    access: 'user',
     output: z.object({ unread: z.number() }),
   },
   markNotificationsRead: {
-    method: 'POST', path: '/notifications/read', summary: 'Marks these notifications as read, or all of them', access: 'user',
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Marks these notifications as read, or all of them',
+    access: 'user',
     input: z.object({ ids: z.array(count(1, Number.MAX_SAFE_INTEGER)).max(MAX_PAGE_SIZE).optional() }),
   },
 } as const satisfies RouteTable;

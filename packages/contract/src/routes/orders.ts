@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { orderTabs, paymentMethods } from '@sesafar/rules';
 import { byId, id, optionalText, pageOf, pageQuery, text } from '../fields';
 import { returnTo } from '../money';
-import { checkout, checkoutTraveller, order, orderAmount } from '../orders';
+import { checkout, checkoutTraveller, order, orderAmount, orderReview } from '../orders';
 import type { RouteTable } from '../route';
 
 const withNote = byId.extend({ note: optionalText(1000).default('') });
@@ -10,7 +10,10 @@ const orderStep = { method: 'POST', access: 'user', input: withNote, output: ord
 
 export const ordersRoutes = {
   prepareCheckout: {
-    method: 'GET', path: '/checkout/travellers', summary: 'Who can be booked on a slot, and whether each is ready', access: 'booker',
+    method: 'GET',
+    path: '/checkout/travellers',
+    summary: 'Who can be booked on a slot, and whether each is ready',
+    access: 'booker',
     input: z.object({ offeringId: id, slotId: id, pilgrimId: id.optional() }),
     output: z.object({
       travellers: z.array(checkoutTraveller),
@@ -19,23 +22,35 @@ export const ordersRoutes = {
     }),
   },
   placeOrder: {
-    method: 'POST', path: '/orders', summary: 'Holds the seats. With the wallet it also pays', access: 'booker',
+    method: 'POST',
+    path: '/orders',
+    summary: 'Holds the seats. With the wallet it also pays',
+    access: 'booker',
     input: checkout,
     output: order,
     creates: true,
   },
   listOrders: {
-    method: 'GET', path: '/orders', summary: "Newest first: one's own and followed orders, a partner's incoming orders, or all for an admin", access: 'user',
+    method: 'GET',
+    path: '/orders',
+    summary: "Newest first: one's own and followed orders, a partner's incoming orders, or all for an admin",
+    access: 'user',
     input: pageQuery.extend({ tab: z.enum(orderTabs).optional() }),
     output: pageOf(order),
   },
   getOrder: {
-    method: 'GET', path: '/orders/:id', summary: 'An order with its timeline', access: 'user',
+    method: 'GET',
+    path: '/orders/:id',
+    summary: 'An order with its timeline',
+    access: 'user',
     input: byId,
     output: order,
   },
   payOrder: {
-    method: 'POST', path: '/orders/:id/pay', summary: "Pays from the wallet, or opens the gateway's page, which returns to `/orders/<id>/payment`", access: 'booker',
+    method: 'POST',
+    path: '/orders/:id/pay',
+    summary: "Pays from the wallet, or opens the gateway's page, which returns to `/orders/<id>/payment`",
+    access: 'booker',
     input: byId.extend({ paymentMethod: z.enum(paymentMethods), returnTo }),
     output: z.object({ order, paymentUrl: z.string().optional() }),
   },
@@ -50,14 +65,29 @@ export const ordersRoutes = {
   startOrder: { ...orderStep, path: '/orders/:id/start', summary: 'Marks a confirmed order as under way' },
   completeOrder: { ...orderStep, path: '/orders/:id/complete', summary: 'Completes an order' },
   requestCancellation: {
-    method: 'POST', path: '/orders/:id/cancel-request', summary: 'Asks an admin to cancel a confirmed order', access: 'booker',
+    method: 'POST',
+    path: '/orders/:id/cancel-request',
+    summary: 'Asks an admin to cancel a confirmed order',
+    access: 'booker',
     input: byId.extend({ reason: text(1000) }),
     output: order,
     creates: true,
   },
   declineCancellation: {
-    method: 'POST', path: '/admin/orders/:id/cancel-request/decline', summary: 'Declines the open request to cancel. Cancelling the order approves it', access: 'admin',
+    method: 'POST',
+    path: '/admin/orders/:id/cancel-request/decline',
+    summary: 'Declines the open request to cancel. Cancelling the order approves it',
+    access: 'admin',
     input: byId.extend({ note: text(1000) }),
     output: order,
+  },
+  reviewOrder: {
+    method: 'POST',
+    path: '/orders/:id/review',
+    summary: "Rates a completed order, once. It counts towards the offering's rating",
+    access: 'booker',
+    input: byId.extend(orderReview.shape),
+    output: order,
+    creates: true,
   },
 } as const satisfies RouteTable;

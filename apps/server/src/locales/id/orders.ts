@@ -14,7 +14,7 @@ export const orders: Words['orders'] = {
   },
   toPilgrim: {
     awaiting_payment: ({ title, code, totalIdr }) =>
-      `${title} (${code}) kami tahan selama ${HOLD_MINUTES} menit. Totalnya ${formatRupiah(totalIdr)}.`,
+      `Kuota ${title} (${code}) kami amankan selama ${HOLD_MINUTES} menit. Totalnya ${formatRupiah(totalIdr)}.`,
     paid: ({ title, code, totalIdr }) =>
       `Pembayaran ${formatRupiah(totalIdr)} untuk ${title} (${code}) sudah kami terima. Tinggal menunggu jawaban mitra.`,
     confirmed: ({ title, code }) => `${title} (${code}) sudah dikonfirmasi. Voucher Anda siap.`,

@@ -1,5 +1,13 @@
 import type { Handlers } from '../../http/handler';
+import { changeContact } from './change-contact';
 import { acceptFamilyLink } from './join-family';
+import { removeTraveller } from './remove-traveller';
 import { updateUser } from './standing';
 
-export const accountsHandlers = { acceptFamilyLink, updateUser } satisfies Partial<Handlers>;
+// These need sign-in codes, documents or orders, which all stand on the people module.
+export const accountsHandlers = {
+  changeContact,
+  removeTraveller,
+  acceptFamilyLink,
+  updateUser,
+} satisfies Partial<Handlers>;

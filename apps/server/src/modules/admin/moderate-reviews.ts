@@ -1,21 +1,13 @@
-import { and, eq, getTableColumns, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Parsed } from '@sesafar/contract';
-import { offerings, reviews, users, type Database } from '@sesafar/database';
+import { reviews, type Database } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
-import { setReviewHidden } from '../catalog/reviews';
+import { selectReviews, setReviewHidden } from '../catalog/reviews';
 
 const views = { low: lte(reviews.stars, 2), hidden: eq(reviews.hidden, true) };
-
-function selectReviews(db: Database) {
-  return db
-    .select({ ...getTableColumns(reviews), offeringTitle: offerings.title, authorName: users.name })
-    .from(reviews)
-    .innerJoin(offerings, eq(offerings.id, reviews.offeringId))
-    .innerJoin(users, eq(users.id, reviews.userId));
-}
 
 export function listModeratedReviews(
   { db }: Services,

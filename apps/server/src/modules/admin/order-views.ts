@@ -1,16 +1,14 @@
 import { and, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { OrderView, Paged, PageQuery } from '@sesafar/contract';
 import { cancelRequests, documentFlags, orders, partners } from '@sesafar/database';
-import { dayInRiyadh, isCommitted, orderStatuses, tabStatuses } from '@sesafar/rules';
+import { committedStatuses, dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import { mapPage, readPage, selectPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { newestOrders } from '../orders/list-orders';
 
 type ReadView = (services: Services, page: PageQuery) => Promise<Paged<{ id: string }>>;
 
-const committed = orderStatuses.filter(isCommitted);
-
-export const isUnfinished = inArray(orders.status, committed);
+export const isUnfinished = inArray(orders.status, committedStatuses);
 export const isOpenRequest = eq(cancelRequests.state, 'open');
 export const isSuspended = eq(partners.state, 'suspended');
 export const flagsActiveOrder = sql`(select status from ${orders} where id = order_id) in ${tabStatuses.active}`;
@@ -41,7 +39,7 @@ export const readView: Record<OrderView, ReadView> = {
   async suspended_partner({ db }, page) {
     const ids = (await db.select({ id: partners.id }).from(partners).where(isSuspended)).map(({ id }) => id);
     return readPage(
-      (window) => newestOrders(db, orders.partnerId, ids, { ...window, statuses: committed }),
+      (window) => newestOrders(db, orders.partnerId, ids, { ...window, statuses: committedStatuses }),
       { by: [orders.id] },
       page,
     );

@@ -1,5 +1,5 @@
 import type { Handlers } from '../../http/handler';
-import { readWalletHistory } from '../wallet/history';
+import { readWalletHistory } from '../wallet/read-wallet';
 import { listAccounts, readAccount } from './accounts';
 import { listAuditEntries } from './audit-trail';
 import { listQueuedDocuments } from './document-queue';

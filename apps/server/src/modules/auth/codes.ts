@@ -21,11 +21,11 @@ import { keyedHash } from './tokens';
 
 const TRIES_PER_CODE = 5;
 const RESEND_MS = CODE_RESEND_SECONDS * SECOND_MS;
-const CODES_PER_TARGET: RateLimit = { name: 'codes-to', times: 10, perMs: HOUR_MS };
+const CODES_PER_TARGET: RateLimit = { name: 'codes_to', times: 10, perMs: HOUR_MS };
 // Loose, because a whole group shares a hotel's Wi-Fi.
-const CODES_PER_ADDRESS: RateLimit = { name: 'codes-from', times: 1000, perMs: HOUR_MS };
+const CODES_PER_ADDRESS: RateLimit = { name: 'codes_from', times: 1000, perMs: HOUR_MS };
 // One address runs out first, so that a single stranger cannot lock the owner out.
-const WRONG_TRIES_PER_ADDRESS: RateLimit = { name: 'tries-from', times: 20, perMs: DAY_MS };
+const WRONG_TRIES_PER_ADDRESS: RateLimit = { name: 'tries_from', times: 20, perMs: DAY_MS };
 const WRONG_TRIES_IN_ALL: RateLimit = { name: 'tries', times: 100, perMs: DAY_MS };
 
 const hashCode = ({ settings }: Services, target: string, code: string): string =>

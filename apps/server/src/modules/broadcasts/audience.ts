@@ -1,6 +1,6 @@
 import { and, eq, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { users } from '@sesafar/database';
-import { categories, dayInRiyadh, slotIsWindow, type BroadcastAudience } from '@sesafar/rules';
+import { categories, committedStatuses, dayInRiyadh, slotIsWindow, type BroadcastAudience } from '@sesafar/rules';
 
 /** The dates of a visa or an extra say when it is sold, and not that anyone is away. */
 const tripCategories = categories.filter((category) => !slotIsWindow(category));
@@ -12,7 +12,7 @@ function travellingOn(day: string): SQL {
     from orders
       join order_travellers on order_travellers.order_id = orders.id
       join travellers on travellers.id = order_travellers.traveller_id
-    where orders.status in ('confirmed', 'in_progress') and orders.category in ${tripCategories}
+    where orders.status in ${committedStatuses} and orders.category in ${tripCategories}
       and orders.start_date <= ${day} and orders.end_date >= ${day})`;
 }
 

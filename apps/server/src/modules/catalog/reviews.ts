@@ -53,14 +53,17 @@ function signature(name: string): string {
   return initial ? `${first} ${initial.toUpperCase()}.` : first;
 }
 
-export async function listReviews(db: Database, which: SQL, page: PageQuery): Promise<Answer<'listPartnerReviews'>> {
-  const selection = db
-    .select({ ...getTableColumns(reviews), offeringTitle: offerings.title, name: users.name })
+export function selectReviews(db: Database) {
+  return db
+    .select({ ...getTableColumns(reviews), offeringTitle: offerings.title, authorName: users.name })
     .from(reviews)
     .innerJoin(offerings, eq(offerings.id, reviews.offeringId))
     .innerJoin(users, eq(users.id, reviews.userId));
-  const listed = await selectPage(selection, { by: [reviews.id], where: shown(which) }, page);
-  return mapPage(listed, ({ name, ...row }) => ({ ...row, authorName: signature(name) }));
+}
+
+export async function listReviews(db: Database, which: SQL, page: PageQuery): Promise<Answer<'listPartnerReviews'>> {
+  const listed = await selectPage(selectReviews(db), { by: [reviews.id], where: shown(which) }, page);
+  return mapPage(listed, (review) => ({ ...review, authorName: signature(review.authorName) }));
 }
 
 export async function listOfferingReviews(

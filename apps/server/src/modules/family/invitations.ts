@@ -4,21 +4,18 @@ import { familyLinks, onlyRow } from '@sesafar/database';
 import { DAY_MS, INVITATION_DAYS, later, MAX_FAMILY_LINKS } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
-import { delivery } from '../../jobs/job';
 import { words } from '../../locales';
 import { spend, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { notify } from '../notifications/notify';
-import { sendMessage, type Letter } from '../notifications/send-message';
+import { sendLetter } from '../notifications/send-message';
 import { lockUser } from '../people/users';
 import { accountsAt, changeLink, isLive, isMember, lockLink, targetsOf, type Link } from './links';
 
 const FAMILY_PAGE = '/family';
 // Each invitation is an e-mail or an SMS to someone who did not ask for it.
 const INVITATIONS: RateLimit = { name: 'invitations', times: MAX_FAMILY_LINKS, perMs: DAY_MS };
-
-export const sendInvitation = delivery<Letter>('send_invitation', sendMessage);
 
 export async function inviteFamily(
   { transactOnce }: Services,
@@ -54,7 +51,7 @@ export async function inviteFamily(
       target: FAMILY_PAGE,
       text: ({ family }) => family.invited(name, INVITATION_DAYS),
     });
-    await sendInvitation.enqueue(tx, {
+    await sendLetter.enqueue(tx, {
       ...words[language].family.invited(name, INVITATION_DAYS),
       to: target,
       language,

@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { eq } from 'drizzle-orm';
 import { pictureSizes } from '@sesafar/contract';
 import { files } from '@sesafar/database';
-import { found } from '../../http/records';
 import type { Services } from '../../services';
+import { findFile } from './download-file';
 import { inScratchFolder } from './scratch-folder';
 import { readBytes, writeBytes } from './stored-bytes';
 
 /** A file belongs to one record, so a second record gets a copy, as if its owner had uploaded it again. */
 export async function copyPicture(services: Services, original: string): Promise<string> {
   const { db, clock } = services;
-  const file = found(await db.select().from(files).where(eq(files.key, original)));
+  const file = await findFile(services, original);
   const key = randomUUID();
   await db.insert(files).values({ ...file, key, purpose: null, createdAt: clock.now() });
   await inScratchFolder(async (folder) => {

@@ -9,7 +9,7 @@ import { auditRead } from '../audit/audit-read';
 import type { FileRow } from './attach-file';
 import { readBytes } from './stored-bytes';
 
-async function findFile({ db }: Services, key: string): Promise<FileRow> {
+export async function findFile({ db }: Services, key: string): Promise<FileRow> {
   return found(await db.select().from(files).where(eq(files.key, key)));
 }
 

@@ -6,7 +6,7 @@ import { fileTypeFromFile } from 'file-type';
 import pLimit from 'p-limit';
 import { pictureSizes, Refusal, type Parsed } from '@sesafar/contract';
 import { files, onlyRow } from '@sesafar/database';
-import { SECOND_MS } from '@sesafar/rules';
+import { PDF, SECOND_MS } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { tooSoon } from '../../rate-limit';
 import type { Services } from '../../services';
@@ -19,8 +19,6 @@ const inTurn = pLimit(2);
 const MAX_WAITING = 200;
 const RETRY_MS = 30 * SECOND_MS;
 const MAX_UNATTACHED_BYTES = 1024 ** 3;
-
-const PDF = 'application/pdf';
 
 /** Each writes the version of an upload that is kept. */
 const cleaners: Record<string, (path: string, toPath: string) => Promise<void>> = {

@@ -1,9 +1,10 @@
-import { and, asc, eq, gte, inArray, isNull } from 'drizzle-orm';
+import { and, asc, eq, gte, inArray } from 'drizzle-orm';
 import { offerings, orders, orderTravellers, partners, travellers, type Database } from '@sesafar/database';
-import { dayInRiyadh, nextTrip, type CalendarDate, type City } from '@sesafar/rules';
+import { committedStatuses, dayInRiyadh, nextTrip, type CalendarDate, type City } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Services } from '../../services';
 import { readGroupsOf } from '../groups/group-rows';
+import { keptBy } from '../people/travellers';
 
 type Booking = Pick<typeof orders.$inferSelect, 'category' | 'title' | 'startDate' | 'endDate'> &
   Pick<typeof offerings.$inferSelect, 'city' | 'facts'> & { travellerId: string; companyName: string };
@@ -22,7 +23,7 @@ function readBookings(db: Database, travellerIds: string[], today: CalendarDate)
       and(
         inArray(travellerId, travellerIds),
         inArray(category, ['package', 'hotel']),
-        inArray(orders.status, ['confirmed', 'in_progress']),
+        inArray(orders.status, committedStatuses),
         gte(endDate, today),
       ),
     );
@@ -36,11 +37,7 @@ function hotelIn(city: City, trip: Booking[]): string | undefined {
 
 export async function listLostCards({ db, clock }: Services, viewer: Viewer): Promise<Answer<'listLostCards'>> {
   const today = dayInRiyadh(clock.now());
-  const party = await db
-    .select()
-    .from(travellers)
-    .where(and(eq(travellers.userId, viewer.id), isNull(travellers.removedAt)))
-    .orderBy(asc(travellers.id));
+  const party = await db.select().from(travellers).where(keptBy(viewer.id)).orderBy(asc(travellers.id));
   const bookings = await readBookings(
     db,
     party.map(({ id }) => id),

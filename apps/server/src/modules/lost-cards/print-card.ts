@@ -9,6 +9,7 @@ import {
   lostCardLabels,
   lostPlea,
   medicalConditionNames,
+  PDF,
 } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
@@ -31,7 +32,6 @@ const PRINTS: RateLimit = { name: 'lost_cards', times: 200, perMs: HOUR_MS };
 const PLEA_HEIGHT = 128;
 const ENTRY_HEIGHT = 46;
 const VALUE_WIDTH = 330;
-const mediaType = 'application/pdf';
 
 /** A label over its value at the left, and their Arabic at the right. */
 function writeEntry(doc: Paper, label: string, value: string, arabic: string, style: TextStyle = styles.title): void {
@@ -81,5 +81,5 @@ export async function printLostCard(
         writeEntry(doc, name.en, name.id, name.ar, { ...styles.title, color: colors.wrong });
     },
   );
-  return { mediaType, fileName: fileNameOf(`${kind} ${card.name}`, mediaType), body };
+  return { mediaType: PDF, fileName: fileNameOf(`${kind} ${card.name}`, PDF), body };
 }

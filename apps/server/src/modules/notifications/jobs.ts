@@ -1,4 +1,5 @@
 import type { Job } from '../../jobs/job';
 import { sendNotice } from './notify';
+import { sendLetter } from './send-message';
 
-export const notificationsJobs: Job[] = [sendNotice];
+export const notificationsJobs: Job[] = [sendNotice, sendLetter];

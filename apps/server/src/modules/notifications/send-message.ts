@@ -1,10 +1,11 @@
 import { DAY_MS, targetKind, type Language } from '@sesafar/rules';
+import { delivery } from '../../jobs/job';
 import type { Message } from '../../locales';
 import { spend } from '../../rate-limit';
 import type { Services } from '../../services';
 import { renderMail } from './render-mail';
 
-export interface Letter extends Message {
+interface Letter extends Message {
   /** An e-mail address or a phone number. */
   to: string;
   language: Language;
@@ -37,3 +38,6 @@ export async function sendMessage(services: Services, letter: Letter): Promise<v
     });
   }
 }
+
+/** The same after the commit, to an address that may have no account. */
+export const sendLetter = delivery<Letter>('send_letter', sendMessage);

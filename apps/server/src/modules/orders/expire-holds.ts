@@ -5,7 +5,7 @@ import { SECOND_MS } from '@sesafar/rules';
 import type { Services } from '../../services';
 import { readOpenAttempts } from '../payments/attempts';
 import { checkAttempts } from './apply-charge';
-import { endOrders, findOrders } from './system-steps';
+import { endOrders, findUnconfirmed } from './system-steps';
 
 // A hold ends within 15 s of its time, whether or not the gateway answers. Money found later is sent back.
 const LAST_WORD_MS = 4 * SECOND_MS;
@@ -13,7 +13,7 @@ const LAST_WORD_MS = 4 * SECOND_MS;
 /** Cancels overdue holds, on one slot or everywhere, after asking the gateway once more whether they were paid. */
 export async function expireHolds(services: Services, slotId?: string): Promise<void> {
   const overdue = and(lte(orders.expiresAt, services.clock.now()), slotId ? eq(orders.slotId, slotId) : undefined);
-  const ids = await findOrders(services, 'awaiting_payment', overdue);
+  const ids = await findUnconfirmed(services, 'awaiting_payment', overdue);
   if (ids.length === 0) return;
   const attempts = await readOpenAttempts(services, ids);
   await Promise.race([checkAttempts(services, attempts), sleep(LAST_WORD_MS, undefined, { ref: false })]);

@@ -8,6 +8,7 @@ import { prepareCheckout } from './party';
 import { payOrder } from './pay-order';
 import { placeOrder } from './place-order';
 import { getOrder } from './read-orders';
+import { reviewOrder } from './review-order';
 import { recordRefundTransfer } from './settle-refunds';
 
 export const ordersHandlers = {
@@ -23,6 +24,7 @@ export const ordersHandlers = {
   completeOrder: (services, viewer, request) => actOnOrder(services, viewer, 'complete', request),
   requestCancellation,
   declineCancellation,
+  reviewOrder,
   gatewayCallback,
   recordRefundTransfer,
   addDocument,

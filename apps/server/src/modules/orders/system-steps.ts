@@ -8,7 +8,11 @@ import { lockOrder } from './order-rows';
 const ENDINGS = { awaiting_payment: 'cancel', paid: 'reject' } as const;
 type Unconfirmed = keyof typeof ENDINGS;
 
-export async function findOrders({ db }: Services, status: Unconfirmed, where: SQL | undefined): Promise<string[]> {
+export async function findUnconfirmed(
+  { db }: Services,
+  status: Unconfirmed,
+  where: SQL | undefined,
+): Promise<string[]> {
   return (
     await db
       .select({ id: orders.id })
@@ -28,7 +32,11 @@ export function endOrders(services: Services, status: Unconfirmed, ids: string[]
 }
 
 export async function rejectUnanswered(services: Services): Promise<void> {
-  await endOrders(services, 'paid', await findOrders(services, 'paid', lte(orders.answerBy, services.clock.now())));
+  await endOrders(
+    services,
+    'paid',
+    await findUnconfirmed(services, 'paid', lte(orders.answerBy, services.clock.now())),
+  );
 }
 
 /** Runs at a suspension and again as a deadline, which catches a checkout that was under way at that moment. */
@@ -38,5 +46,5 @@ export async function endSuspendedPartnersOrders(services: Services): Promise<vo
     services.db.select({ id: partners.id }).from(partners).where(eq(partners.state, 'suspended')),
   );
   for (const status of ['awaiting_payment', 'paid'] as const)
-    await endOrders(services, status, await findOrders(services, status, suspended));
+    await endOrders(services, status, await findUnconfirmed(services, status, suspended));
 }

@@ -1,7 +1,7 @@
 import { and, asc, eq, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Parsed } from '@sesafar/contract';
 import { offerings, orders, slots, users } from '@sesafar/database';
-import { dayInRiyadh, tabStatuses } from '@sesafar/rules';
+import { committedStatuses, dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
@@ -50,13 +50,7 @@ function currentSlots({ db, clock }: Services, partnerId: string) {
   const unfinished = db
     .select({ id: orders.slotId })
     .from(orders)
-    .where(
-      and(
-        eq(orders.partnerId, partnerId),
-        sql`${orders.status} in ('confirmed', 'in_progress')`,
-        lt(orders.endDate, today),
-      ),
-    );
+    .where(and(eq(orders.partnerId, partnerId), inArray(orders.status, committedStatuses), lt(orders.endDate, today)));
   return db
     .select({ id: slots.id })
     .from(slots)

@@ -1,17 +1,17 @@
 import { and, eq, gt, not, sql } from 'drizzle-orm';
 import { invalidField, MAX_OFFERING_SLOTS, offeringDetails, Refusal, type Parsed } from '@sesafar/contract';
-import { files, offerings, slots } from '@sesafar/database';
+import { offerings, slots } from '@sesafar/database';
 import { salesCloseAt, weeklySlots } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
-import { found, permit } from '../../http/records';
+import { permit } from '../../http/records';
 import type { Services } from '../../services';
 import { createOffering, refuseIfTakenDown } from '../catalog/edit-offering';
 import { addSlots } from '../catalog/edit-slots';
 import { lockOwnOffering } from '../catalog/lock-offering';
 import { readOwnOffering, type OfferingView } from '../catalog/read-offering';
 import { copyPicture } from '../files/copy-picture';
-import { downloadPicture } from '../files/download-file';
+import { downloadPicture, findFile } from '../files/download-file';
 import { partnerIdOf } from './company';
 
 export function listOwnOfferings(
@@ -55,7 +55,7 @@ export async function getOwnPhoto(
   partner: Viewer,
   { key, size }: Parsed<'getOwnPhoto'>,
 ): Promise<Download> {
-  const { ownerId, placeholder } = found(await services.db.select().from(files).where(eq(files.key, key)));
+  const { ownerId, placeholder } = await findFile(services, key);
   permit(ownerId === partner.id);
   if (!placeholder) throw new Refusal('not_found');
   return { ...(await downloadPicture(services, key, size)), immutable: false };

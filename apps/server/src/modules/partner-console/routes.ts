@@ -1,12 +1,13 @@
 import type { Handlers } from '../../http/handler';
 import { listAnnouncements, listOrderAnnouncements, sendAnnouncement } from './announcements';
 import { getDeparture, listDepartures } from './departures';
-import { listIncomingOrders, writePartnerNote } from './incoming-orders';
+import { listIncomingOrders } from './incoming-orders';
 import { listManifest } from './manifest';
 import { getManifest } from './manifest-sheet';
 import { moveOrders } from './move-orders';
 import { getPartnerOverview } from './overview';
 import { addOfferingSlots, duplicateOffering, getOwnOffering, getOwnPhoto, listOwnOfferings } from './own-offerings';
+import { writePartnerNote } from './partner-note';
 import { getSales } from './sales';
 import { getSalesStatement } from './sales-statement';
 

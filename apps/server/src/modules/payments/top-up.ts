@@ -10,7 +10,7 @@ import { requireWallet } from '../wallet/ledger';
 import { openAttempt, openCharge, readPayment } from './attempts';
 
 // Each top-up is a charge that the gateway is asked about until it ends.
-const TOP_UPS: RateLimit = { name: 'top-ups', times: 120, perMs: HOUR_MS };
+const TOP_UPS: RateLimit = { name: 'top_ups', times: 120, perMs: HOUR_MS };
 
 export async function topUpWallet(
   services: Services,

@@ -12,7 +12,8 @@ import { changeUser, lockUser } from './users';
 
 export type TravellerRow = typeof travellers.$inferSelect;
 
-const keptBy = (userId: string): SQL | undefined => and(eq(travellers.userId, userId), isNull(travellers.removedAt));
+export const keptBy = (userId: string): SQL | undefined =>
+  and(eq(travellers.userId, userId), isNull(travellers.removedAt));
 
 export function listTravellers({ db }: Services, viewer: Viewer, page: PageQuery): Promise<Answer<'listTravellers'>> {
   const theirs = { by: [travellers.id], where: keptBy(viewer.id), oldestFirst: true };

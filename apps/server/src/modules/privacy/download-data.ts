@@ -7,7 +7,7 @@ import { targetsOf } from '../family/links';
 import { personalData } from './personal-data';
 
 // One download reads a part of nearly every table.
-const DOWNLOADS: RateLimit = { name: 'data-downloads', times: 5, perMs: HOUR_MS };
+const DOWNLOADS: RateLimit = { name: 'data_downloads', times: 5, perMs: HOUR_MS };
 
 export async function downloadMyData({ db, clock }: Services, viewer: Viewer): Promise<Download> {
   await spend(db, DOWNLOADS, viewer.id);

@@ -1,4 +1,4 @@
-import { fileNameOf, MINUTE_MS } from '@sesafar/rules';
+import { fileNameOf, MINUTE_MS, PDF } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words, type Words } from '../../locales';
 import { makePaper, type Paper } from '../../pdf/paper';
@@ -6,9 +6,8 @@ import { spend, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import type { OrderView } from '../orders/read-orders';
 
-const PDF = 'application/pdf';
 // Laying out a PDF holds up every other request while it runs.
-const printing: RateLimit = { name: 'print', times: 60, perMs: MINUTE_MS };
+const PRINTS: RateLimit = { name: 'print', times: 60, perMs: MINUTE_MS };
 
 /** Paper has no time zone of its reader's, so it gives Jakarta's and says so. */
 export function formatInstant({ locale }: Words['papers'], instant: Date | string): string {
@@ -33,7 +32,7 @@ export async function printForOrder(
   { kind, code }: { kind: 'voucher' | 'receipt'; code: string },
   fill: (doc: Paper, say: Words['papers']) => void,
 ): Promise<Download> {
-  await spend(db, printing, userId);
+  await spend(db, PRINTS, userId);
   const say = words[language].papers;
   const footnote = say.issued(formatInstant(say, clock.now()));
   const body = await makePaper({ kind: say[kind], code, language, footnote }, (doc) => fill(doc, say));

@@ -1,14 +1,4 @@
 import type { Handlers } from '../../http/handler';
-import { readWalletHistory } from './history';
-import { readBalance, requireWallet } from './ledger';
+import { getWallet, listWalletTx } from './read-wallet';
 
-export const walletHandlers = {
-  async getWallet({ db }, viewer) {
-    requireWallet(viewer);
-    return { balanceIdr: await readBalance(db, viewer.id) };
-  },
-  listWalletTx({ db }, viewer, query) {
-    requireWallet(viewer);
-    return readWalletHistory(db, viewer.id, query);
-  },
-} satisfies Partial<Handlers>;
+export const walletHandlers = { getWallet, listWalletTx } satisfies Partial<Handlers>;

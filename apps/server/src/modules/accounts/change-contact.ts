@@ -2,16 +2,13 @@ import { Refusal, type Parsed } from '@sesafar/contract';
 import { violates } from '@sesafar/database';
 import { targetKind } from '@sesafar/rules';
 import type { Answer, Caller, Viewer } from '../../http/handler';
-import { delivery } from '../../jobs/job';
 import { words } from '../../locales';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { redeemCode } from '../auth/codes';
 import { notify } from '../notifications/notify';
-import { sendMessage, type Letter } from '../notifications/send-message';
+import { sendLetter } from '../notifications/send-message';
 import { changeUser, lockUser, readUser } from '../people/users';
-
-export const sendContactWarning = delivery<Letter>('send_contact_warning', sendMessage);
 
 export async function changeContact(
   services: Services,
@@ -32,7 +29,7 @@ export async function changeContact(
     await notify(tx, { userIds: [viewer.id], target: '/profile', text: ({ profile }) => profile.contactChanged(kind) });
     // If a stranger did this on a borrowed phone, only the earlier addresses still reach the owner.
     for (const to of [before.email, before.phone]) {
-      if (to) await sendContactWarning.enqueue(tx, { ...words[language].profile.contactChanged(kind), to, language });
+      if (to) await sendLetter.enqueue(tx, { ...words[language].profile.contactChanged(kind), to, language });
     }
     markStale(tx, [viewer.id], ['listFamilyLinks']);
     return readUser(tx, viewer.id);

@@ -4,9 +4,9 @@ import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import type { Services } from '../../services';
 import { addReview } from '../catalog/reviews';
-import { markOrderStale, requireRelation } from '../orders/audience';
-import { lockOrder } from '../orders/order-rows';
-import { getOrder, type OrderView } from '../orders/read-orders';
+import { markOrderStale, requireRelation } from './audience';
+import { lockOrder } from './order-rows';
+import { getOrder, type OrderView } from './read-orders';
 
 export async function reviewOrder(
   services: Services,

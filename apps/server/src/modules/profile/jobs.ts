@@ -1,4 +1,0 @@
-import type { Job } from '../../jobs/job';
-import { sendContactWarning } from './change-contact';
-
-export const profileJobs: Job[] = [sendContactWarning];
