@@ -118,6 +118,8 @@ describe('offerings', () => {
     );
     expect((await partner.listOwnOfferings({})).items).toMatchObject([{ openSlots: 3 }]);
     await expect(partner.addOfferingSlots(from(1))).rejects.toMatchObject({ details: { field: 'startDate' } });
+    const pastTheCalendar = { id, startDate: '2199-12-31', endDate: '2199-12-31', quota: 1, weeks: 2 };
+    await expect(partner.addOfferingSlots(pastTheCalendar)).rejects.toMatchObject({ details: { field: 'weeks' } });
   });
 });
 

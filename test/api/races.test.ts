@@ -149,3 +149,17 @@ describe('whichever comes first', () => {
     expect(await race(row(sql`users where id = ${pilgrim.id}`), first, calls)).toEqual(outcomes);
   });
 });
+
+test('two transactions that wait for each other both commit', async () => {
+  const ids = [(await given.pilgrim()).id, (await given.pilgrim()).id];
+  const locked = new Set<string>();
+  const lockBoth = (inOrder: string[]) =>
+    services.transact(async (tx) => {
+      for (const id of inOrder) {
+        await tx.execute(row(sql`users where id = ${id}`));
+        await expect.poll(() => locked.add(id).size).toBe(2);
+      }
+      return 'committed';
+    });
+  expect(await Promise.all([lockBoth(ids), lockBoth(ids.toReversed())])).toEqual(['committed', 'committed']);
+});

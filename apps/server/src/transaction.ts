@@ -1,4 +1,4 @@
-import { inTransaction, type Database, type PooledDatabase } from '@sesafar/database';
+import { databaseError, inTransaction, type Database, type PooledDatabase } from '@sesafar/database';
 import type { Clock } from './outside';
 import type { Realtime } from './realtime/rooms';
 
@@ -9,10 +9,13 @@ export type Transaction = Database & {
   realtime: Realtime;
 };
 
+/** `work` may run twice, so it changes nothing but through `tx`. */
 export type Transact = <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;
 
+const DEADLOCK = '40P01';
+
 export function createTransact(db: PooledDatabase, clock: Clock, live: Realtime): Transact {
-  return async (work) => {
+  const attempt: Transact = async (work) => {
     const heldBack: (() => void)[] = [];
     const realtime: Realtime = {
       emit: (rooms, name, event) => void heldBack.push(() => live.emit(rooms, name, event)),
@@ -24,4 +27,10 @@ export function createTransact(db: PooledDatabase, clock: Clock, live: Realtime)
     for (const send of heldBack) send();
     return result;
   };
+  // Deleting an account touches too many rows to lock them in an agreed order. Once one side has given way, the other ends.
+  return (work) =>
+    attempt(work).catch((error: unknown) => {
+      if (databaseError(error)?.code === DEADLOCK) return attempt(work);
+      throw error;
+    });
 }

@@ -1,5 +1,5 @@
 import { and, asc, eq, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
-import type { Parsed } from '@sesafar/contract';
+import { MAX_BULK_ORDERS, type Parsed } from '@sesafar/contract';
 import { offerings, orders, slots, users } from '@sesafar/database';
 import { committedStatuses, dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
@@ -37,10 +37,8 @@ export async function findOwnDeparture(services: Services, partner: Viewer, id: 
 }
 
 /** Paid for and not yet ended: the orders whose travellers a partner knows. */
-export const isUnderWay = inArray(
-  orders.status,
-  tabStatuses.active.filter((status) => status !== 'awaiting_payment'),
-);
+const underWay = tabStatuses.active.filter((status) => status !== 'awaiting_payment');
+export const isUnderWay = inArray(orders.status, underWay);
 
 export const isOnDeparture = (slotId: string): SQL | undefined => and(eq(orders.slotId, slotId), isUnderWay);
 
@@ -80,11 +78,19 @@ export async function getDeparture(
 ): Promise<Answer<'getDeparture'>> {
   const departure = await findOwnDeparture(services, partner, id);
   const { status, category, startDate, endDate, expiresAt } = orders;
-  const booked = await services.db
-    .select({ id: orders.id, status, category, startDate, endDate, expiresAt, pilgrimName: users.name })
-    .from(orders)
-    .innerJoin(users, eq(users.id, orders.userId))
-    .where(isOnDeparture(id))
-    .orderBy(asc(orders.id));
-  return { ...departure, activeOrders: booked.length, steps: stepsFor(booked, services.clock.now()) };
+  const first = [];
+  // A slot's orders share its dates, so the first few in each status are all that a step can name.
+  for (const wanted of underWay) {
+    first.push(
+      await services.db
+        .select({ id: orders.id, status, category, startDate, endDate, expiresAt, pilgrimName: users.name })
+        .from(orders)
+        .innerJoin(users, eq(users.id, orders.userId))
+        .where(and(eq(orders.slotId, id), eq(status, wanted)))
+        .orderBy(asc(orders.id))
+        .limit(MAX_BULK_ORDERS),
+    );
+  }
+  const activeOrders = await services.db.$count(orders, isOnDeparture(id));
+  return { ...departure, activeOrders, steps: stepsFor(first.flat(), services.clock.now()) };
 }

@@ -1,5 +1,12 @@
 import { and, eq, gt, not, sql } from 'drizzle-orm';
-import { invalidField, MAX_OFFERING_SLOTS, offeringDetails, Refusal, type Parsed } from '@sesafar/contract';
+import {
+  calendarDate,
+  invalidField,
+  MAX_OFFERING_SLOTS,
+  offeringDetails,
+  Refusal,
+  type Parsed,
+} from '@sesafar/contract';
 import { offerings, slots } from '@sesafar/database';
 import { salesCloseAt, weeklySlots } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
@@ -90,6 +97,8 @@ export function addOfferingSlots(
     const added = weeklySlots(series).filter(
       (slot) => !existing.some(({ startDate, endDate }) => startDate === slot.startDate && endDate === slot.endDate),
     );
+    if (added.some(({ endDate }) => !calendarDate.safeParse(endDate).success))
+      throw invalidField('weeks', 'The last of these is too far ahead');
     if (existing.length + added.length > MAX_OFFERING_SLOTS)
       throw new Refusal('limit_reached', { limit: MAX_OFFERING_SLOTS });
 
