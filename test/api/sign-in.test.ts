@@ -1,14 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { describe, expect, test, vi } from 'vitest';
 import { sendOverHttp } from '@sesafar/contract';
 import { sessions, signInCodes } from '@sesafar/database';
+import { newEmail } from '../support/given';
 import { nextEvent, outcomeOf, tally, testStack, times } from './test-stack';
 
 const { stack, services, db, given, guest, socketOf } = await testStack();
 
-const newEmail = () => `${randomUUID()}@example.test`;
 const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
 const me = (token: string) => sendOverHttp(stack.apiUrl, 'getMe', undefined, { token });
 const age = (target: string, seconds: number) =>
@@ -98,13 +97,25 @@ describe('a code', () => {
     expect(await outcomeOf(guest.requestCode({ phone: '+1 213 373 4253' }))).toBe('422 phone_unsupported');
   });
 
-  test('that could not be sent can be asked for again at once', async () => {
+  test('that could not be sent can be asked for again at once, however often', async () => {
     const email = newEmail();
     const down = vi.spyOn(services.mail, 'send').mockRejectedValue(new Error('down'));
-    expect(await outcomeOf(guest.requestCode({ email }))).toBe('503 delivery_failed');
+    for (let tries = 0; tries < 10; tries++)
+      expect(await outcomeOf(guest.requestCode({ email }))).toBe('503 delivery_failed');
     down.mockRestore();
     expect(await outcomeOf(guest.verifyCode(await codeFor({ email })))).toBe('ok');
   });
+});
+
+test('a suspended account is told where to write, at every door', async () => {
+  const { id, email, session, getMe } = await given.pilgrim();
+  await (await given.admin()).updateUser({ id, status: 'suspended' });
+  const support = { email: 'salam@sesafar.test', phone: '+6281200000000' };
+  const suspended = { code: 'account_suspended', details: { support } };
+  await expect(getMe()).rejects.toMatchObject(suspended);
+  await expect(guest.refreshSession(session)).rejects.toMatchObject(suspended);
+  await expect(guest.verifyCode(await codeFor({ email }))).rejects.toMatchObject(suspended);
+  expect((await guest.getSignInOptions()).support).toEqual(support);
 });
 
 describe('a session', () => {

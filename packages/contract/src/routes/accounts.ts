@@ -1,10 +1,25 @@
 import { z } from 'zod';
-import { byId, optionalText } from '../fields';
-import { partner } from '../partners';
+import { byId, optionalText, target } from '../fields';
 import { user } from '../people';
 import type { RouteTable } from '../route';
+import { signInCode } from '../sessions';
 
 export const accountsRoutes = {
+  changeContact: {
+    method: 'POST',
+    path: '/me/contact',
+    summary: 'Adds or changes the e-mail address or phone, with a code that `POST /auth/otp/request` sent to it',
+    access: 'user',
+    input: z.object({ target, code: signInCode }),
+    output: user,
+  },
+  removeTraveller: {
+    method: 'DELETE',
+    path: '/travellers/:id',
+    summary: "Removes a traveller from the user's care, with their documents",
+    access: 'booker',
+    input: byId,
+  },
   updateUser: {
     method: 'PATCH',
     path: '/admin/users/:id',
@@ -16,13 +31,5 @@ export const accountsRoutes = {
       note: optionalText(1000).default(''),
     }),
     output: user,
-  },
-  suspendPartner: {
-    method: 'POST',
-    path: '/admin/partners/:id/suspend',
-    summary: "Hides a partner's offerings, cancels their unpaid holds and rejects their paid orders",
-    access: 'admin',
-    input: byId.extend({ note: optionalText(1000).default('') }),
-    output: partner,
   },
 } as const satisfies RouteTable;

@@ -1,7 +1,7 @@
 import { and, count, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
 import { offerings, onlyRow, reviews, users, type Database } from '@sesafar/database';
-import type { Answer } from '../../http/handler';
+import type { Answer, Caller } from '../../http/handler';
 import { mapPage, selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
@@ -53,18 +53,22 @@ function signature(name: string): string {
   return initial ? `${first} ${initial.toUpperCase()}.` : first;
 }
 
-export async function listReviews(db: Database, which: SQL, page: PageQuery): Promise<Answer<'listPartnerReviews'>> {
-  const selection = db
-    .select({ ...getTableColumns(reviews), offeringTitle: offerings.title, name: users.name })
+export function selectReviews(db: Database) {
+  return db
+    .select({ ...getTableColumns(reviews), offeringTitle: offerings.title, authorName: users.name })
     .from(reviews)
     .innerJoin(offerings, eq(offerings.id, reviews.offeringId))
     .innerJoin(users, eq(users.id, reviews.userId));
-  const listed = await selectPage(selection, { by: [reviews.id], where: shown(which) }, page);
-  return mapPage(listed, ({ name, ...row }) => ({ ...row, authorName: signature(name) }));
+}
+
+export async function listReviews(db: Database, which: SQL, page: PageQuery): Promise<Answer<'listPartnerReviews'>> {
+  const listed = await selectPage(selectReviews(db), { by: [reviews.id], where: shown(which) }, page);
+  return mapPage(listed, (review) => ({ ...review, authorName: signature(review.authorName) }));
 }
 
 export async function listOfferingReviews(
   { db }: Services,
+  _caller: Caller,
   { id, ...page }: Parsed<'listOfferingReviews'>,
 ): Promise<Answer<'listOfferingReviews'>> {
   await findShownOffering(db, id);

@@ -1,7 +1,7 @@
 import { and, asc, eq, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
-import type { Parsed } from '@sesafar/contract';
+import { MAX_BULK_ORDERS, type Parsed } from '@sesafar/contract';
 import { offerings, orders, slots, users } from '@sesafar/database';
-import { dayInRiyadh, tabStatuses } from '@sesafar/rules';
+import { committedStatuses, dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
@@ -37,10 +37,8 @@ export async function findOwnDeparture(services: Services, partner: Viewer, id: 
 }
 
 /** Paid for and not yet ended: the orders whose travellers a partner knows. */
-export const isUnderWay = inArray(
-  orders.status,
-  tabStatuses.active.filter((status) => status !== 'awaiting_payment'),
-);
+const underWay = tabStatuses.active.filter((status) => status !== 'awaiting_payment');
+export const isUnderWay = inArray(orders.status, underWay);
 
 export const isOnDeparture = (slotId: string): SQL | undefined => and(eq(orders.slotId, slotId), isUnderWay);
 
@@ -50,13 +48,7 @@ function currentSlots({ db, clock }: Services, partnerId: string) {
   const unfinished = db
     .select({ id: orders.slotId })
     .from(orders)
-    .where(
-      and(
-        eq(orders.partnerId, partnerId),
-        sql`${orders.status} in ('confirmed', 'in_progress')`,
-        lt(orders.endDate, today),
-      ),
-    );
+    .where(and(eq(orders.partnerId, partnerId), inArray(orders.status, committedStatuses), lt(orders.endDate, today)));
   return db
     .select({ id: slots.id })
     .from(slots)
@@ -86,11 +78,19 @@ export async function getDeparture(
 ): Promise<Answer<'getDeparture'>> {
   const departure = await findOwnDeparture(services, partner, id);
   const { status, category, startDate, endDate, expiresAt } = orders;
-  const booked = await services.db
-    .select({ id: orders.id, status, category, startDate, endDate, expiresAt, pilgrimName: users.name })
-    .from(orders)
-    .innerJoin(users, eq(users.id, orders.userId))
-    .where(isOnDeparture(id))
-    .orderBy(asc(orders.id));
-  return { ...departure, activeOrders: booked.length, steps: stepsFor(booked, services.clock.now()) };
+  const first = [];
+  // A slot's orders share its dates, so the first few in each status are all that a step can name.
+  for (const wanted of underWay) {
+    first.push(
+      await services.db
+        .select({ id: orders.id, status, category, startDate, endDate, expiresAt, pilgrimName: users.name })
+        .from(orders)
+        .innerJoin(users, eq(users.id, orders.userId))
+        .where(and(eq(orders.slotId, id), eq(status, wanted)))
+        .orderBy(asc(orders.id))
+        .limit(MAX_BULK_ORDERS),
+    );
+  }
+  const activeOrders = await services.db.$count(orders, isOnDeparture(id));
+  return { ...departure, activeOrders, steps: stepsFor(first.flat(), services.clock.now()) };
 }
