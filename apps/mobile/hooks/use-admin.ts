@@ -45,7 +45,7 @@ export function useLiveConsole(): void {
 
 /** An order falls overdue with no event to say so. */
 export function useQueues(): ApiQuery<'getQueues'> {
-  return useApiQuery('getQueues', undefined, { refetchInterval: MINUTE_MS });
+  return useApiQuery('getQueues', undefined, { refetchInterval: MINUTE_MS, enabled: useUser()?.role === 'admin' });
 }
 
 export function useSalesTrend(input: Input<'getSalesTrend'>): ApiQuery<'getSalesTrend'> {

@@ -5,6 +5,7 @@ import { useThrottledCallback } from 'use-debounce';
 import type { QueryState } from '@/components/ui';
 import { invalidateRoutes } from '@/lib/query-client';
 import { type ApiList, type ApiMutation, type ApiQuery, useApiList, useApiMutation, useApiQuery } from './use-api';
+import { useUser } from './use-session';
 import { useSocketEvent } from './use-socket';
 import { useWholeList } from './use-whole-list';
 
@@ -41,7 +42,7 @@ type OfferingChange =
   | 'addOfferingSlots'
   | 'updateSlot';
 
-export function useLiveConsole(): void {
+export function useLiveOrders(): void {
   const queryClient = useQueryClient();
   const refresh = useThrottledCallback(() => void invalidateRoutes(queryClient, consoleOrderRoutes), REFRESH_EVERY_MS);
   useSocketEvent('order:status', () => refresh());
@@ -49,7 +50,7 @@ export function useLiveConsole(): void {
 }
 
 export function usePartnerOverview(): ApiQuery<'getPartnerOverview'> {
-  return useApiQuery('getPartnerOverview', undefined, showsHolds);
+  return useApiQuery('getPartnerOverview', undefined, { ...showsHolds, enabled: useUser()?.role === 'partner' });
 }
 
 export function useOwnOfferings(filter: Input<'listOwnOfferings'>): ApiList<'listOwnOfferings'> {

@@ -33,7 +33,7 @@ export function describeSubject({ action, about, details }: AuditEntry): string 
   return dotted(
     label,
     documentType && t(`catalog:documents.${documentType}`),
-    about && nameAccount(about),
+    about && about.name !== label && nameAccount(about),
     amount && action === 'cancelOrder' ? t('refund', { amount }) : amount,
     expiryDate && t('expiry', { date: formatDate(expiryDate) }),
     rows !== undefined && t('rows', { count: rows }),

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdminSections } from '@/components/admin/use-admin-sections';
-import { RequireAccount } from '@/components/auth/RequireAccount';
 import { BroadcastCard } from '@/components/broadcast/BroadcastCard';
 import { BroadcastForm } from '@/components/broadcast/BroadcastForm';
 import { ConsolePage } from '@/components/console/ConsolePage';
@@ -9,13 +7,13 @@ import { Button, Column, EmptyState, Loaded, Section, useWide } from '@/componen
 import { useBroadcasts } from '@/hooks/use-broadcasts';
 import { useBroadcastDraft } from '@/stores/broadcast-draft';
 
-function Broadcasts(): ReactElement {
+export default function BroadcastsScreen(): ReactElement {
   const { t } = useTranslation('broadcast');
   const history = useBroadcasts();
   const draftRestored = useBroadcastDraft(({ restored }) => restored);
   const wide = useWide();
   return (
-    <ConsolePage sections={useAdminSections()} title={t('title')} query={history}>
+    <ConsolePage title={t('title')} query={history}>
       <Column gap="xl" style={wide && { flexDirection: 'row' }}>
         <Column grow={wide}>
           <Section title={t('new')}>{draftRestored && <BroadcastForm />}</Section>
@@ -43,13 +41,5 @@ function Broadcasts(): ReactElement {
         </Column>
       </Column>
     </ConsolePage>
-  );
-}
-
-export default function BroadcastsScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Broadcasts />
-    </RequireAccount>
   );
 }

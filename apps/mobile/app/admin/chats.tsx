@@ -1,9 +1,7 @@
-import type { InboxView } from '@sesafar/rules';
-import { type ReactElement, useState } from 'react';
-import { RequireAccount } from '@/components/auth/RequireAccount';
+import type { ReactElement } from 'react';
 import { Chat } from '@/components/chat/Chat';
 import { TranscriptSkeleton } from '@/components/conversation/Transcript';
-import { Inbox } from '@/components/inbox/Inbox';
+import { Inbox, useInboxView } from '@/components/inbox/Inbox';
 import { InsertAnswer } from '@/components/inbox/InsertAnswer';
 import { UserBar } from '@/components/inbox/UserBar';
 import { Loaded } from '@/components/ui';
@@ -33,24 +31,15 @@ function OpenChat({ id, onClosed }: { id: string; onClosed: () => void }): React
   );
 }
 
-function Chats(): ReactElement {
-  const [view, setView] = useState<InboxView>('open');
+export default function ChatsScreen(): ReactElement {
+  const [view] = useInboxView();
   return (
     <Inbox
       kind="chats"
       query={useInboxThreads(view)}
-      view={view}
-      onView={setView}
+
       previewOf={previewOf}
       renderDetail={(id, goOn) => <OpenChat key={id} id={id} onClosed={goOn} />}
     />
-  );
-}
-
-export default function ChatsScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Chats />
-    </RequireAccount>
   );
 }

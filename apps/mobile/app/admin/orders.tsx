@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-import { AllOrders } from '@/components/admin/orders/AllOrders';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-
-export default function AllOrdersScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <AllOrders />
-    </RequireAccount>
-  );
-}
+export { AllOrders as default } from '@/components/admin/orders/AllOrders';

@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-import { Refunds } from '@/components/admin/orders/Refunds';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-
-export default function RefundsScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Refunds />
-    </RequireAccount>
-  );
-}
+export { Refunds as default } from '@/components/admin/orders/Refunds';

@@ -1,8 +1,6 @@
-import type { InboxView } from '@sesafar/rules';
-import { type ReactElement, useState } from 'react';
-import { RequireAccount } from '@/components/auth/RequireAccount';
+import type { ReactElement } from 'react';
 import { TranscriptSkeleton } from '@/components/conversation/Transcript';
-import { Inbox } from '@/components/inbox/Inbox';
+import { Inbox, useInboxView } from '@/components/inbox/Inbox';
 import { InsertAnswer } from '@/components/inbox/InsertAnswer';
 import { UserBar } from '@/components/inbox/UserBar';
 import { TicketReplies } from '@/components/tickets/TicketReplies';
@@ -32,24 +30,15 @@ function OpenTicket({ id, onClosed }: { id: string; onClosed: () => void }): Rea
   );
 }
 
-function Tickets(): ReactElement {
-  const [view, setView] = useState<InboxView>('open');
+export default function TicketsScreen(): ReactElement {
+  const [view] = useInboxView();
   return (
     <Inbox
       kind="tickets"
       query={useInboxTickets(view)}
-      view={view}
-      onView={setView}
+
       previewOf={({ number, subject }) => `#${number} ${subject}`}
       renderDetail={(id, goOn) => <OpenTicket key={id} id={id} onClosed={goOn} />}
     />
-  );
-}
-
-export default function TicketsScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Tickets />
-    </RequireAccount>
   );
 }

@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-import { Verification } from '@/components/admin/verification/Verification';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-
-export default function VerificationScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Verification />
-    </RequireAccount>
-  );
-}
+export { Verification as default } from '@/components/admin/verification/Verification';

@@ -1,6 +1,6 @@
 import type { QueueName } from '@sesafar/contract';
 import { useTranslation } from 'react-i18next';
-import type { ConsoleSection } from '@/components/console/ConsolePage';
+import type { ConsoleSection } from '@/components/console/use-console-menu';
 import { useQueues } from '@/hooks/use-admin';
 import { queuePlaces } from './queue-places';
 

@@ -1,12 +1,13 @@
-import { router, usePathname } from 'expo-router';
+import { sizes } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/shell/TabPage';
+import { StyleSheet } from 'react-native';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import {
   Button,
+  type HeaderProps,
   IconButton,
   type IconName,
-  type MenuItem,
   MenuSheet,
   Page,
   type PageProps,
@@ -16,17 +17,9 @@ import {
   useWide,
 } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
-import { consoleOf, landingOf } from '@/lib/consoles';
+import { landingOf } from '@/lib/consoles';
+import { useConsoleMenu } from './use-console-menu';
 import { useConsoleSwitch, useGoToTab } from './use-console-switch';
-
-/** A line of a console's menu. The first is its home. */
-export interface ConsoleSection extends Pick<MenuItem, 'label' | 'icon' | 'count' | 'group'> {
-  href: string;
-}
-
-type FrameProps = Omit<PageProps, 'title' | 'titleMenu' | 'sidebar' | 'left' | 'actions'> & {
-  sections: readonly ConsoleSection[];
-};
 
 export interface ConsoleHeadingProps {
   title: string;
@@ -34,56 +27,14 @@ export interface ConsoleHeadingProps {
   action?: { label: string; icon: IconName; onPress: () => void };
 }
 
-export type ConsolePageProps = FrameProps & ConsoleHeadingProps;
+export type ConsolePageProps = Omit<PageProps, 'title' | 'titleMenu' | 'sidebar' | 'left' | 'actions'> &
+  Partial<ConsoleHeadingProps>;
 
-function useMenu(sections: readonly ConsoleSection[]): MenuItem[] {
-  const pathname = usePathname();
-  const goToTab = useGoToTab();
-  const [home] = sections;
-  const here = sections.findLast(({ href }) => `${pathname}/`.startsWith(`${href}/`));
-
-  // Sections take each other's place, so that a day's work does not pile up as open screens.
-  function open(section: ConsoleSection): void {
-    if (section.href === pathname) return;
-    if (section === home) goToTab(section.href);
-    else if (here === home) router.push(section.href);
-    else router.dismissTo(section.href);
-  }
-
-  return sections.map((section) => ({ ...section, current: section === here, onPress: () => open(section) }));
-}
-
-/** The console's own header and menu. Its home, a screen of the tabs, uses it directly. */
-export function ConsoleFrame({ sections, children, ...page }: FrameProps): ReactElement {
-  const { t } = useTranslation('consoles');
-  const wide = useWide();
-  const items = useMenu(sections);
-  const goToTab = useGoToTab();
-  const [menuOpen, setMenuOpen] = useState(false);
-  const title = t(consoleOf(useUser()) ?? 'partner');
+/** Shows on a desk only. A phone has both in its header. */
+export function ConsoleHeading({ title, action }: ConsoleHeadingProps): ReactElement | null {
+  if (!useWide()) return null;
   return (
-    <TabPage
-      {...page}
-      title={title}
-      titleMenu={useConsoleSwitch('console')}
-      sidebar={<SideMenu label={title} items={items} />}
-      actions={
-        wide ? (
-          <IconButton icon="person-circle-outline" label={t('account')} onPress={() => goToTab('/dashboard')} />
-        ) : (
-          <IconButton icon="menu" label={t('menu')} onPress={() => setMenuOpen(true)} />
-        )
-      }
-    >
-      {children}
-      <MenuSheet side visible={menuOpen} title={title} items={items} onClose={() => setMenuOpen(false)} />
-    </TabPage>
-  );
-}
-
-export function ConsoleHeading({ title, action }: ConsoleHeadingProps): ReactElement {
-  return (
-    <Row wrap justify="between">
+    <Row wrap justify="between" style={styles.heading}>
       <Text variant="title" level={2}>
         {title}
       </Text>
@@ -92,20 +43,42 @@ export function ConsoleHeading({ title, action }: ConsoleHeadingProps): ReactEle
   );
 }
 
-/** A section of a console: a page with Back on a phone, and beside the menu on a desk. */
-export function ConsolePage({ title, action, sections, children, ...page }: ConsolePageProps): ReactElement {
-  const home = landingOf(useUser());
-  if (!useWide()) {
-    return (
-      <Page back={home} {...page} title={title} actions={action && <IconButton {...action} />}>
-        {children}
-      </Page>
-    );
-  }
+/**
+ * A section of a console: a page with Back on a phone, and beside the menu on a desk. Without a `title`, it is the
+ * console's home. It is one `Page` at every width, so that turning a tablet loses nothing that was typed.
+ */
+export function ConsolePage({ title, action, children, ...page }: ConsolePageProps): ReactElement {
+  const { t } = useTranslation('consoles');
+  const wide = useWide();
+  const { name, items } = useConsoleMenu();
+  const titleMenu = useConsoleSwitch('console');
+  const goToTab = useGoToTab();
+  const [menuOpen, setMenuOpen] = useState(false);
+
+  const menuButton = wide ? (
+    <IconButton icon="person-circle-outline" label={t('account')} onPress={() => goToTab('/dashboard')} />
+  ) : (
+    <IconButton icon="menu" label={t('menu')} onPress={() => setMenuOpen(true)} />
+  );
+  const header: HeaderProps =
+    title && !wide
+      ? { title, actions: action && <IconButton {...action} /> }
+      : { title: name, titleMenu, left: <NotificationBell />, actions: menuButton };
+
   return (
-    <ConsoleFrame {...page} sections={sections}>
-      {page.scroll !== false && <ConsoleHeading title={title} action={action} />}
+    <Page
+      width="wide"
+      back={landingOf(useUser())}
+      {...page}
+      {...header}
+      sidebar={<SideMenu label={name} items={items} />}
+    >
+      {title && page.scroll !== false ? <ConsoleHeading title={title} action={action} /> : null}
       {children}
-    </ConsoleFrame>
+      <MenuSheet side visible={menuOpen} title={name} items={items} onClose={() => setMenuOpen(false)} />
+    </Page>
   );
 }
+
+// As tall with a button as without, so that the title stays put from section to section.
+const styles = StyleSheet.create({ heading: { minHeight: sizes.pill } });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COVER_SHAPE } from '@/components/articles/ArticleCover';
 import { ArticleText } from '@/components/articles/ArticleText';
+import { ConsolePage } from '@/components/console/ConsolePage';
 import {
   Button,
   Card,
@@ -22,7 +23,6 @@ import {
 } from '@/components/ui';
 import { type ArticleEditing, useArticleEditor } from '@/hooks/use-article-editor';
 import { useContentChange } from '@/hooks/use-content';
-import { ContentPage } from './ContentPage';
 import { CoverField, EditedCover } from './CoverField';
 import { DeleteButton } from './DeleteButton';
 
@@ -106,7 +106,7 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
   }
 
   return (
-    <ContentPage title={t(article ? 'articles.edit' : 'articles.add')} back={ARTICLE_LIST} width="wide" footer={footer}>
+    <ConsolePage title={t(article ? 'articles.edit' : 'articles.add')} back={ARTICLE_LIST} footer={footer}>
       {resumed && (
         <Notice
           body={t('articles.restored')}
@@ -133,7 +133,7 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
           </Column>
         )}
       </Row>
-    </ContentPage>
+    </ConsolePage>
   );
 }
 

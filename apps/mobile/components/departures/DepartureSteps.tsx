@@ -2,7 +2,7 @@ import type { BulkReport, DepartureDetail } from '@sesafar/contract';
 import { isActive } from '@sesafar/rules';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PaneFooter } from '@/components/console/ConsoleSplit';
+import { PaneFooter } from '@/components/console/DetailPane';
 import { StatusTag } from '@/components/orders/StatusTag';
 import { Button, CardList, ListRow, Notice, ReasonDialog, Row, Sheet, Text, toast, useWide } from '@/components/ui';
 import { useFulfilment } from '@/hooks/use-partner-console';

@@ -1,10 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConsoleSplit } from '@/components/console/ConsoleSplit';
-import { useChosen } from '@/components/console/use-chosen';
-import { usePartnerSections } from '@/components/partner/use-partner-sections';
-import { EmptyState, PagedList, Segments, SelectField } from '@/components/ui';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { Segments, SelectField } from '@/components/ui';
 import { useAllOwnOfferings, useDepartures } from '@/hooks/use-partner-console';
 import { whenOnline } from '@/lib/when-online';
 import { AddDatesSheet } from './AddDatesSheet';
@@ -15,9 +13,7 @@ export function Quota(): ReactElement {
   const { t } = useTranslation(['departures', 'partner', 'listing']);
   const { offering: offeringId, when } = useLocalSearchParams<{ offering?: string; when?: string }>();
   const past = when === 'past';
-  const [id, choose] = useChosen();
   const [adding, setAdding] = useState(false);
-  const departures = useDepartures({ offeringId, past });
   const offerings = useAllOwnOfferings().data;
   const add =
     offerings?.length === 0
@@ -33,7 +29,7 @@ export function Quota(): ReactElement {
           { value: true, label: t('past') },
         ]}
         value={past}
-        onChange={(chosen) => router.setParams({ when: chosen ? 'past' : undefined })}
+        onChange={(chosen) => router.setParams({ when: chosen ? 'past' : undefined, id: undefined })}
       />
       <SelectField
         hideLabel
@@ -43,35 +39,23 @@ export function Quota(): ReactElement {
           ...(offerings ?? []).map(({ id, title }) => ({ value: id, label: title })),
         ]}
         value={offeringId}
-        onChange={(offering) => router.setParams({ offering })}
+        onChange={(offering) => router.setParams({ offering, id: undefined })}
       />
     </>
   );
-  const empty = past ? (
-    <EmptyState icon="calendar-outline" title={t('emptyPast.title')} body={t('emptyPast.body')} />
-  ) : (
-    <EmptyState icon="calendar-outline" title={t('empty.title')} body={t('empty.body')} action={add} />
-  );
+
   return (
     <>
-      <ConsoleSplit
-        sections={usePartnerSections()}
+      <ConsoleList
         title={t('partner:sections.quota')}
-        action={add}
-        query={departures}
-        list={
-          <PagedList
-            query={departures}
-            header={filters}
-            empty={empty}
-            renderItem={(departure) => (
-              <DepartureCard departure={departure} chosen={departure.id === id} onPress={() => choose(departure.id)} />
-            )}
-          />
-        }
-        detail={id && <DeparturePane key={id} id={id} />}
         detailTitle={t('title')}
-        placeholder={<EmptyState icon="calendar" title={t('choose.title')} body={t('choose.body')} />}
+        icon="calendar"
+        action={add}
+        query={useDepartures({ offeringId, past })}
+        filters={filters}
+        empty={past ? t('emptyPast', { returnObjects: true }) : { ...t('empty', { returnObjects: true }), action: add }}
+        renderItem={(departure, choice) => <DepartureCard departure={departure} {...choice} />}
+        renderDetail={(id) => <DeparturePane id={id} />}
       />
       {adding && <AddDatesSheet offerings={offerings ?? []} offeringId={offeringId} onClose={() => setAdding(false)} />}
     </>

@@ -5,20 +5,8 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/components/orders/ActionButton';
-import {
-  Banner,
-  Button,
-  Card,
-  Column,
-  ConfirmDialog,
-  FormSheet,
-  IconText,
-  Row,
-  Text,
-  toast,
-  useField,
-} from '@/components/ui';
+import { ConfirmButton } from '@/components/console/DecisionButtons';
+import { Banner, Button, Card, Column, FormSheet, IconText, Row, Text, toast, useField } from '@/components/ui';
 import { useOfferingChange } from '@/hooks/use-partner-console';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServerNow } from '@/hooks/use-server-now';
@@ -55,20 +43,16 @@ function QuotaSheet({
 }
 
 function SalesSwitch({ departure: { id, closed } }: { departure: Departure }): ReactElement {
-  const { t } = useTranslation('departures', { keyPrefix: closed ? 'reopen' : 'close' });
+  const { t } = useTranslation('departures');
   const update = useOfferingChange('updateSlot');
   return (
-    <ActionButton grow small variant="outline" label={t('action')} done={t('done')}>
-      {({ dialog, follow }) => (
-        <ConfirmDialog
-          {...dialog}
-          title={t('title')}
-          body={t('body')}
-          confirmLabel={t('action')}
-          onConfirm={() => follow(update.mutateAsync({ id, closed: !closed }))}
-        />
-      )}
-    </ActionButton>
+    <ConfirmButton
+      {...t(closed ? 'reopen' : 'close', { returnObjects: true })}
+      grow
+      small
+      variant="outline"
+      onConfirm={() => update.mutateAsync({ id, closed: !closed })}
+    />
   );
 }
 

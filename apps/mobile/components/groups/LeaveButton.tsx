@@ -2,8 +2,8 @@ import type { CompanionGroup } from '@sesafar/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/orders/ActionButton';
-import { ConfirmDialog, Row } from '@/components/ui';
+import { ConfirmButton } from '@/components/console/DecisionButtons';
+import { Row } from '@/components/ui';
 import { useGroupChange } from '@/hooks/use-groups';
 
 export function LeaveButton({
@@ -19,18 +19,16 @@ export function LeaveButton({
   const asLeader = senior ? t('successor', { name: senior.name }) : t('last');
   return (
     <Row>
-      <ActionButton variant="dangerOutline" label={t('action')} done={t('done')}>
-        {({ dialog, follow }) => (
-          <ConfirmDialog
-            {...dialog}
-            danger
-            title={t('title', { name })}
-            body={memberId === ownerId ? asLeader : t('body')}
-            confirmLabel={t('confirm')}
-            onConfirm={() => follow(leave.mutateAsync({ id, memberId }).then(() => router.dismissTo('/groups')))}
-          />
-        )}
-      </ActionButton>
+      <ConfirmButton
+        danger
+        variant="dangerOutline"
+        action={t('action')}
+        title={t('title', { name })}
+        body={memberId === ownerId ? asLeader : t('body')}
+        confirm={t('confirm')}
+        done={t('done')}
+        onConfirm={() => leave.mutateAsync({ id, memberId }).then(() => router.dismissTo('/groups'))}
+      />
     </Row>
   );
 }

@@ -2,20 +2,8 @@ import { type CompanionGroup, meetingPlan } from '@sesafar/contract';
 import { type CalendarDate, dayInRiyadh, MINUTE_MS } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/orders/ActionButton';
-import {
-  Banner,
-  Button,
-  Column,
-  ConfirmDialog,
-  DateField,
-  FormSheet,
-  Row,
-  Tag,
-  Text,
-  TextField,
-  useField,
-} from '@/components/ui';
+import { ConfirmButton } from '@/components/console/DecisionButtons';
+import { Banner, Button, Column, DateField, FormSheet, Row, Tag, Text, TextField, useField } from '@/components/ui';
 import { useGroupChange } from '@/hooks/use-groups';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServerNow } from '@/hooks/use-server-now';
@@ -78,17 +66,16 @@ export function MeetingPoint({ group, leads }: { group: CompanionGroup; leads: b
           {leads && (
             <Row wrap gap="md">
               <Button small label={t('change')} onPress={edit} />
-              <ActionButton small variant="outline" label={t('clear')} done={t('cleared')}>
-                {({ dialog, follow }) => (
-                  <ConfirmDialog
-                    {...dialog}
-                    danger
-                    title={t('clearTitle')}
-                    confirmLabel={t('clearAction')}
-                    onConfirm={() => follow(clear.mutateAsync({ id }))}
-                  />
-                )}
-              </ActionButton>
+              <ConfirmButton
+                small
+                danger
+                variant="outline"
+                action={t('clear')}
+                title={t('clearTitle')}
+                confirm={t('clearAction')}
+                done={t('cleared')}
+                onConfirm={() => clear.mutateAsync({ id })}
+              />
             </Row>
           )}
         </Banner>

@@ -1,8 +1,8 @@
 import type { CompanionGroup } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/orders/ActionButton';
-import { Button, Card, Column, ConfirmDialog, IconText, ProgressBar, Row, Text } from '@/components/ui';
+import { ConfirmButton } from '@/components/console/DecisionButtons';
+import { Button, Card, Column, IconText, ProgressBar, Row, Text } from '@/components/ui';
 import { useGroupChange } from '@/hooks/use-groups';
 import { useUser } from '@/hooks/use-session';
 import { formatRecent } from '@/lib/elapsed';
@@ -63,17 +63,15 @@ export function RollCall({ group, leads }: { group: CompanionGroup; leads: boole
         )
       )}
       {leads && (
-        <ActionButton variant="outline" label={t('end')} done={t('ended')}>
-          {({ dialog, follow }) => (
-            <ConfirmDialog
-              {...dialog}
-              title={t('endTitle')}
-              body={tally}
-              confirmLabel={t('endAction')}
-              onConfirm={() => follow(end.mutateAsync({ id }))}
-            />
-          )}
-        </ActionButton>
+        <ConfirmButton
+          variant="outline"
+          action={t('end')}
+          title={t('endTitle')}
+          body={tally}
+          confirm={t('endAction')}
+          done={t('ended')}
+          onConfirm={() => end.mutateAsync({ id })}
+        />
       )}
     </Card>
   );

@@ -3,20 +3,24 @@ import { type InboxView, inboxViews } from '@sesafar/rules';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdminSections } from '@/components/admin/use-admin-sections';
-import { ConsoleSplit } from '@/components/console/ConsoleSplit';
-import { useChosen } from '@/components/console/use-chosen';
+import { queuePlaces } from '@/components/admin/queue-places';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { useLinkedChoice } from '@/components/console/use-filters';
+import { ViewChips } from '@/components/console/ViewChips';
 import { ConversationCard } from '@/components/conversation/ConversationCard';
-import { ChoiceChips, EmptyState, PagedList } from '@/components/ui';
 import { useQueues } from '@/hooks/use-admin';
 import { nameAccount, withCount } from '@/lib/admin-words';
 import { InboxTags } from './InboxTags';
 
+/** Which of the team's conversations are listed, kept in the link. */
+export function useInboxView(): [InboxView, (view: InboxView | undefined) => void] {
+  const [view = 'open', setView] = useLinkedChoice('show', inboxViews);
+  return [view, setView];
+}
+
 interface InboxProps<Item> {
   kind: 'chats' | 'tickets';
   query: UseInfiniteQueryResult<Paged<Item>>;
-  view: InboxView;
-  onView: (view: InboxView) => void;
   previewOf: (item: Item) => string;
   /** `goOn` opens the next in the list. */
   renderDetail: (id: string, goOn: () => void) => ReactNode;
@@ -26,60 +30,44 @@ interface InboxProps<Item> {
 export function Inbox<Item extends Conversation>({
   kind,
   query,
-  view,
-  onView,
   previewOf,
   renderDetail,
 }: InboxProps<Item>): ReactElement {
   const { t } = useTranslation('inbox');
-  const [chosenId, choose] = useChosen();
+  const [view, setView] = useInboxView();
   const waiting = useQueues().data?.[kind];
-  const goOn = (): void => choose(query.data?.items.find(({ id, state }) => id !== chosenId && state === 'open')?.id);
+  const nextAfter = (openId: string): string | undefined =>
+    query.data?.items.find(({ id, state }) => id !== openId && state === 'open')?.id;
+
   return (
-    <ConsoleSplit
-      sections={useAdminSections()}
+    <ConsoleList
       title={t(`${kind}.title`)}
-      query={query}
-      list={
-        <PagedList
-          query={query}
-          gap="sm"
-          header={
-            <ChoiceChips
-              scroll
-              label={t('show')}
-              options={inboxViews.map((value) => ({
-                value,
-                label: withCount(t(`views.${value}`), value === 'open' && waiting),
-              }))}
-              value={view}
-              onChange={onView}
-            />
-          }
-          empty={<EmptyState icon="checkmark-done" title={t(`empty.${view}.title`)} body={t(`empty.${view}.body`)} />}
-          renderItem={(item) => (
-            <ConversationCard
-              title={nameAccount(item.user)}
-              preview={previewOf(item)}
-              at={item.since}
-              unread={item.unread}
-              chosen={item.id === chosenId}
-              onPress={() => choose(item.id)}
-            >
-              <InboxTags conversation={item} />
-            </ConversationCard>
-          )}
-        />
-      }
-      detail={chosenId && renderDetail(chosenId, goOn)}
       detailTitle={t(`${kind}.one`)}
-      placeholder={
-        <EmptyState
-          icon={kind === 'chats' ? 'chatbubbles-outline' : 'help-buoy-outline'}
-          title={t(`${kind}.choose`)}
-          body={t('chooseHint')}
+      icon={queuePlaces[kind].icon}
+      query={query}
+      filters={
+        <ViewChips
+          views={inboxViews}
+          labelOf={(name) => withCount(t(`views.${name}`), name === 'open' && waiting)}
+          value={view}
+          onChange={setView}
         />
       }
+      empty={t(`empty.${view}`, { returnObjects: true })}
+      // Opening one tells its writer that it was read.
+      placeholder={{ title: t(`${kind}.choose`), body: t('chooseHint') }}
+      renderItem={(item, choice) => (
+        <ConversationCard
+          {...choice}
+          title={nameAccount(item.user)}
+          preview={previewOf(item)}
+          at={item.since}
+          unread={item.unread}
+        >
+          <InboxTags conversation={item} />
+        </ConversationCard>
+      )}
+      renderDetail={(id, choose) => renderDetail(id, () => choose(nextAfter(id)))}
     />
   );
 }

@@ -1,9 +1,9 @@
 import type { Conversation } from '@sesafar/contract';
 import { sizes, space, widths } from '@sesafar/design-tokens';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { openAccount } from '@/components/admin/AccountLinks';
 import { ContextBar } from '@/components/conversation/ContextBar';
 import { Avatar, Button, ChoiceSheet, Column, Row, Text, Touchable } from '@/components/ui';
 import { useTeamNames } from '@/hooks/use-support';
@@ -33,7 +33,7 @@ export function UserBar({
     <>
       <ContextBar>
         <Row wrap gap="md" paddingY="md">
-          <Touchable style={styles.user} onPress={() => router.push(`/admin/people?id=${userId}`)}>
+          <Touchable style={styles.user} onPress={() => openAccount(userId)}>
             <Avatar name={user.name} />
             <Column grow gap="none">
               <Text strong underline>

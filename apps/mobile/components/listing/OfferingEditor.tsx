@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { ConsoleHeading, ConsolePage } from '@/components/console/ConsolePage';
-import { DetailPane } from '@/components/console/ConsoleSplit';
-import { usePartnerSections } from '@/components/partner/use-partner-sections';
+import { DetailPane } from '@/components/console/DetailPane';
 import { Button, Column, ConfirmDialog, IconText, Notice, Row, useWide } from '@/components/ui';
 import { useOfferingEditor } from '@/hooks/use-offering-editor';
 import { useUpload } from '@/hooks/use-upload';
@@ -106,11 +105,11 @@ function Editor({ partner, saved }: EditorProps): ReactElement {
     </Column>
   );
   return (
-    <ConsolePage {...heading} sections={usePartnerSections()} back="/partner/offerings" scroll={false} width="reading">
+    <ConsolePage {...heading} back="/partner/offerings" scroll={false} width="reading">
       <Row grow align="stretch" gap="none">
         <Column grow gap="none">
           <DetailPane footer={footer}>
-            {wide && <ConsoleHeading {...heading} />}
+            <ConsoleHeading {...heading} />
             {resumed && (
               <Notice
                 tone="waiting"

@@ -1,72 +1,31 @@
 import { type Offering, routes } from '@sesafar/contract';
 import { sizes } from '@sesafar/design-tokens';
-import { chatPath, formatRupiah, type OfferingStatus } from '@sesafar/rules';
+import { chatPath } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfferingPicture, UnpublishedPhotos } from '@/components/catalog/OfferingPicture';
+import { UnpublishedPhotos } from '@/components/catalog/OfferingPicture';
 import { Rating } from '@/components/catalog/Rating';
-import { DetailPane } from '@/components/console/ConsoleSplit';
-import { ActionButton } from '@/components/orders/ActionButton';
-import {
-  Button,
-  Card,
-  Column,
-  ConfirmDialog,
-  FormSheet,
-  Loaded,
-  Notice,
-  Row,
-  type Signal,
-  Skeleton,
-  Tag,
-  Text,
-  TextField,
-  toast,
-  useField,
-} from '@/components/ui';
+import { ConfirmButton } from '@/components/console/DecisionButtons';
+import { DetailPane } from '@/components/console/DetailPane';
+import { Button, FormSheet, Loaded, Notice, Row, Skeleton, TextField, toast, useField } from '@/components/ui';
 import { useOfferingChange, useOwnOffering } from '@/hooks/use-partner-console';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { whenOnline } from '@/lib/when-online';
 import { OfferingDates } from './OfferingDates';
+import { OfferingSummary } from './OfferingSummary';
 import { PreviewSheet } from './Preview';
-
-const tones: Record<OfferingStatus, Signal> = { draft: 'solid', published: 'good', archived: 'neutral' };
 
 interface CopyProps {
   offering: Offering;
   onCopied: (id: string) => void;
 }
 
-export function OfferingStatusTag({
-  status,
-  takedownReason,
-}: {
-  status: OfferingStatus;
-  takedownReason?: string | null;
-}): ReactElement {
-  const { t } = useTranslation('listing');
-  if (takedownReason) return <Tag tone="wrong" label={t('takenDown.tag')} />;
-  return <Tag tone={tones[status]} label={t(`statuses.${status}`)} />;
-}
-
 function StatusButton({ id, change }: { id: string; change: 'publish' | 'archive' }): ReactElement {
-  const { t } = useTranslation('listing', { keyPrefix: change });
+  const { t } = useTranslation('listing');
   const save = useOfferingChange(`${change}Offering`);
   const look = change === 'archive' && ({ small: true, grow: true, variant: 'outline' } as const);
-  return (
-    <ActionButton {...look} label={t('action')} done={t('done')}>
-      {({ dialog, follow }) => (
-        <ConfirmDialog
-          {...dialog}
-          title={t('title')}
-          body={t('body')}
-          confirmLabel={t('action')}
-          onConfirm={() => follow(save.mutateAsync({ id }))}
-        />
-      )}
-    </ActionButton>
-  );
+  return <ConfirmButton {...look} {...t(change, { returnObjects: true })} onConfirm={() => save.mutateAsync({ id })} />;
 }
 
 function DuplicateSheet({
@@ -97,33 +56,13 @@ function DuplicateSheet({
 }
 
 function Summary({ offering, onCopied }: CopyProps): ReactElement {
-  const { t } = useTranslation(['listing', 'catalog']);
+  const { t } = useTranslation('listing');
   const [open, setOpen] = useState<'preview' | 'duplicate'>();
-  const { id, title, category, photos, status, priceIdr, unit } = offering;
+  const { id, status, rating, reviewCount } = offering;
   const close = (): void => setOpen(undefined);
   return (
-    <Card variant="outlined" padding="none" gap="none">
-      <UnpublishedPhotos value={status !== 'published'}>
-        <OfferingPicture
-          offeringId={id}
-          category={category}
-          photo={photos[0]}
-          quality="full"
-          height={sizes.hero}
-          radius="none"
-        />
-      </UnpublishedPhotos>
-      <Column padding="lg">
-        <Column gap="xs">
-          <Row justify="between">
-            <OfferingStatusTag {...offering} />
-            <Rating rating={offering.rating} reviewCount={offering.reviewCount} />
-          </Row>
-          <Text variant="title" level={2}>
-            {title}
-          </Text>
-          <Text variant="price">{`${formatRupiah(priceIdr)} ${t(`catalog:perUnit.${unit}`)}`}</Text>
-        </Column>
+    <UnpublishedPhotos value={status !== 'published'}>
+      <OfferingSummary offering={offering} trailing={<Rating rating={rating} reviewCount={reviewCount} />}>
         <Row wrap gap="md">
           <Button grow small variant="outline" label={t('preview')} onPress={() => setOpen('preview')} />
           <Button
@@ -135,10 +74,10 @@ function Summary({ offering, onCopied }: CopyProps): ReactElement {
           />
           {status !== 'archived' && <StatusButton id={id} change="archive" />}
         </Row>
-      </Column>
+      </OfferingSummary>
       {open === 'preview' && <PreviewSheet offering={offering} onClose={close} />}
       {open === 'duplicate' && <DuplicateSheet offering={offering} onCopied={onCopied} onClose={close} />}
-    </Card>
+    </UnpublishedPhotos>
   );
 }
 

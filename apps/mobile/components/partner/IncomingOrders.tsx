@@ -2,77 +2,55 @@ import { incomingStates } from '@sesafar/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConsoleSplit } from '@/components/console/ConsoleSplit';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { OrderItem } from '@/components/console/OrderItem';
 import { OrderPane } from '@/components/console/OrderPane';
-import { useChosen } from '@/components/console/use-chosen';
-import { useSearch } from '@/components/console/use-filters';
+import { useLinkedChoice, useSearch } from '@/components/console/use-filters';
+import { ViewChips } from '@/components/console/ViewChips';
 import { DepartureFilter } from '@/components/departures/DepartureFilter';
-import { ChoiceChips, EmptyState, PagedList, SearchField, useWide } from '@/components/ui';
+import { SearchField } from '@/components/ui';
 import { useIncomingOrders } from '@/hooks/use-partner-console';
-import { IncomingOrderCard } from './IncomingOrderCard';
-import { usePartnerSections } from './use-partner-sections';
 
 export function IncomingOrders(): ReactElement {
   const { t } = useTranslation(['partner', 'orders']);
-  const params = useLocalSearchParams<{ show?: string; slot?: string }>();
-  const state = incomingStates.find((name) => name === params.show);
-  const [id, choose] = useChosen();
+  const { slot: slotId } = useLocalSearchParams<{ slot?: string }>();
+  const [state, setState] = useLinkedChoice('show', incomingStates);
   const [q, search] = useSearch();
-  const orders = useIncomingOrders({ state, slotId: params.slot, q });
-
-  function clearFilters(): void {
-    search.onChange('');
-    router.setParams({ show: undefined, slot: undefined });
-  }
+  const showAll = {
+    variant: 'outline',
+    label: t('orders.showAll'),
+    onPress: () => router.setParams({ show: undefined, slot: undefined }),
+  } as const;
 
   const filters = (
     <>
       <SearchField label={t('orders.search')} {...search} />
-      <ChoiceChips
-        scroll={!useWide()}
-        label={t('orders.state')}
-        options={[
-          { value: undefined, label: t('orders.all') },
-          ...incomingStates.map((value) => ({
-            value,
-            label: value === 'paid' ? t('orders.waiting') : t(`orders:status.${value}`),
-          })),
-        ]}
+      <ViewChips
+        withAll
+        views={incomingStates}
+        labelOf={(name) => (name === 'paid' ? t('orders.waiting') : t(`orders:status.${name}`))}
         value={state}
-        onChange={(show) => router.setParams({ show })}
+        onChange={setState}
       />
-      <DepartureFilter slotId={params.slot} onChange={(slot) => router.setParams({ slot })} />
+      <DepartureFilter slotId={slotId} onChange={(slot) => router.setParams({ slot, id: undefined })} />
     </>
   );
-  const empty =
-    (state ?? params.slot ?? q) ? (
-      <EmptyState
-        icon="search"
-        title={t('orders.noMatch.title')}
-        body={t('orders.noMatch.body')}
-        action={{ variant: 'outline', label: t('orders.noMatch.action'), onPress: clearFilters }}
-      />
-    ) : (
-      <EmptyState icon="file-tray-outline" title={t('orders.empty.title')} body={t('orders.empty.body')} />
-    );
+
   return (
-    <ConsoleSplit
-      sections={usePartnerSections()}
+    <ConsoleList
       title={t('sections.orders')}
-      query={orders}
-      list={
-        <PagedList
-          query={orders}
-          header={filters}
-          empty={empty}
-          renderItem={(order) => (
-            <IncomingOrderCard order={order} chosen={order.id === id} onPress={() => choose(order.id)} />
-          )}
-        />
-      }
-      detail={id && <OrderPane key={id} id={id} />}
       detailTitle={t('orders:order')}
-      placeholder={<EmptyState icon="file-tray-full" title={t('orders.choose.title')} body={t('orders.choose.body')} />}
+      icon="file-tray-full"
+      query={useIncomingOrders({ state, slotId, q })}
+      filters={filters}
+      searched={q}
+      empty={
+        (state ?? slotId)
+          ? { ...t('orders.noneHere', { returnObjects: true }), action: showAll }
+          : t('orders.empty', { returnObjects: true })
+      }
+      renderItem={(order, choice) => <OrderItem order={order} {...choice} />}
+      renderDetail={(id) => <OrderPane id={id} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import { formatRupiah } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConsoleFrame } from '@/components/console/ConsolePage';
+import { ConsolePage } from '@/components/console/ConsolePage';
 import { DepartureCard } from '@/components/departures/DepartureCard';
 import {
   Card,
@@ -27,8 +27,8 @@ import {
 import { usePartnerOverview } from '@/hooks/use-partner-console';
 import { formatDay, formatMonthName } from '@/lib/dates';
 import { dotted, formatNumber } from '@/lib/figures';
-import { IncomingOrderCard } from './IncomingOrderCard';
-import { sectionIcons, type SectionName, usePartnerSections } from './use-partner-sections';
+import { sectionIcons, type SectionName } from './use-partner-sections';
+import { WaitingOrderCard } from './WaitingOrderCard';
 
 interface Part {
   overview: Output<'getPartnerOverview'>;
@@ -117,12 +117,7 @@ function Waiting({
   return (
     <Section title={t('overview.waiting')} action={waitingOrders > 0 ? seeAll : undefined}>
       {shown.map((order) => (
-        <IncomingOrderCard
-          key={order.id}
-          order={order}
-          answerable
-          onPress={() => router.push(`/partner/orders?id=${order.id}`)}
-        />
+        <WaitingOrderCard key={order.id} order={order} />
       ))}
       {shown.length === 0 && (
         <CardList>
@@ -159,7 +154,7 @@ export function Overview({ partner }: { partner: Partner }): ReactElement {
   const wide = useWide();
   const query = usePartnerOverview();
   return (
-    <ConsoleFrame sections={usePartnerSections()} query={query}>
+    <ConsolePage query={query}>
       <Company partner={partner} />
       <Loaded query={query} skeleton={<SkeletonRows picture />}>
         {(overview) => (
@@ -173,6 +168,6 @@ export function Overview({ partner }: { partner: Partner }): ReactElement {
           </>
         )}
       </Loaded>
-    </ConsoleFrame>
+    </ConsolePage>
   );
 }

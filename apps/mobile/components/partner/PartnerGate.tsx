@@ -6,7 +6,7 @@ import { RequireAccount } from '@/components/auth/RequireAccount';
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { EmptyState, Loaded, Page } from '@/components/ui';
 import { useApplication } from '@/hooks/use-partner-application';
-import { useLiveConsole } from '@/hooks/use-partner-console';
+import { useLiveOrders } from '@/hooks/use-partner-console';
 import { useUser } from '@/hooks/use-session';
 import { useSocketEvent } from '@/hooks/use-socket';
 import { APPLICATION_PAGE } from '@/lib/consoles';
@@ -20,7 +20,7 @@ function Standing({ children }: PartnerGateProps): ReactElement {
   const { t } = useTranslation(['application', 'consoles']);
   const application = useApplication();
   const title = t('consoles:partner');
-  useLiveConsole();
+  useLiveOrders();
   // All that a suspension sends is the end of the socket.
   useSocketEvent('disconnect', () => void application.refetch());
 

@@ -2,10 +2,10 @@ import type { Partner } from '@sesafar/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmButton } from '@/components/console/DecisionButtons';
 import { useConsoleSwitch } from '@/components/console/use-console-switch';
-import { ActionButton } from '@/components/orders/ActionButton';
 import { TabPage } from '@/components/shell/TabPage';
-import { Banner, Button, CardList, Column, ConfirmDialog, FactRow, ProgressSteps } from '@/components/ui';
+import { Banner, Button, CardList, Column, FactRow, ProgressSteps } from '@/components/ui';
 import { useApplicationChange } from '@/hooks/use-partner-application';
 import { formatDateTime } from '@/lib/dates';
 
@@ -32,18 +32,13 @@ export function PendingApplication({ partner }: { partner: Partner }): ReactElem
           onPress={() => router.navigate(`/services?category=${partner.category}`)}
         />
         <Button variant="outline" icon="help-buoy" label={t('pending.help')} onPress={() => router.push('/help')} />
-        <ActionButton small variant="link" label={t('withdraw.action')} done={t('withdraw.done')}>
-          {({ dialog, follow }) => (
-            <ConfirmDialog
-              {...dialog}
-              danger
-              title={t('withdraw.title')}
-              body={t('withdraw.body')}
-              confirmLabel={t('withdraw.confirm')}
-              onConfirm={() => follow(withdraw.mutateAsync(undefined))}
-            />
-          )}
-        </ActionButton>
+        <ConfirmButton
+          {...t('withdraw', { returnObjects: true })}
+          small
+          danger
+          variant="link"
+          onConfirm={() => withdraw.mutateAsync(undefined)}
+        />
       </Column>
     </TabPage>
   );

@@ -1,14 +1,14 @@
 import type { Partner } from '@sesafar/contract';
+import { widths } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stars } from '@/components/catalog/Rating';
 import { ConsoleHeading, ConsolePage } from '@/components/console/ConsolePage';
 import { NoReviews, ReviewCard } from '@/components/offering/Reviews';
-import { Banner, Button, PagedList, Row, useWide } from '@/components/ui';
+import { Banner, Button, PagedList, Row } from '@/components/ui';
 import { usePartnerPage, usePartnerReviews } from '@/hooks/use-catalog';
 import { formatRating } from '@/lib/figures';
-import { usePartnerSections } from './use-partner-sections';
 
 export function ReviewsReceived({ partner: { id } }: { partner: Partner }): ReactElement {
   const { t } = useTranslation(['partner', 'catalog']);
@@ -17,7 +17,7 @@ export function ReviewsReceived({ partner: { id } }: { partner: Partner }): Reac
   const title = t('sections.reviews');
   const header = (
     <>
-      {useWide() && <ConsoleHeading title={title} />}
+      <ConsoleHeading title={title} />
       {reviewCount > 0 && (
         <Banner
           icon="star"
@@ -33,10 +33,11 @@ export function ReviewsReceived({ partner: { id } }: { partner: Partner }): Reac
     </>
   );
   return (
-    <ConsolePage sections={usePartnerSections()} title={title} query={reviews} scroll={false} width="reading">
+    <ConsolePage title={title} query={reviews} scroll={false}>
       <PagedList
         query={reviews}
         header={header}
+        minItemWidth={widths.listPane}
         empty={<NoReviews />}
         renderItem={(review) => <ReviewCard review={review} withOffering />}
       />

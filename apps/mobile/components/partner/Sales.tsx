@@ -31,7 +31,6 @@ import { useSales } from '@/hooks/use-partner-console';
 import { useSaveFile } from '@/hooks/use-private-files';
 import { formatMonth, formatMonthName } from '@/lib/dates';
 import { dotted, formatNumber } from '@/lib/figures';
-import { usePartnerSections } from './use-partner-sections';
 
 /** Six bars leave each a thumb's width on a small phone. */
 const MONTHS_SHOWN = 6;
@@ -117,7 +116,7 @@ export function Sales(): ReactElement {
     </>
   );
   return (
-    <ConsolePage sections={usePartnerSections()} title={t('sections.sales')} query={query}>
+    <ConsolePage title={t('sections.sales')} query={query}>
       <Loaded query={query} skeleton={skeleton}>
         {({ months, firstMonth }) => {
           const last = months.at(-1);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ConsoleSection } from '@/components/console/ConsolePage';
+import type { ConsoleSection } from '@/components/console/use-console-menu';
 import { usePartnerOverview } from '@/hooks/use-partner-console';
 
 export const sectionIcons = {

@@ -3,7 +3,7 @@ export const accounts = {
   search: 'Name, phone or e-mail',
   statuses: { pending: 'Applied', suspended: 'Suspended' },
   empty: { title: 'Nobody here', body: 'Choose All to see every account.' },
-  choose: { title: 'Choose a person', body: 'Their details, orders and wallet show here.' },
+
   joined: 'Joined',
   orders: 'Orders',
   history: 'What admins did with this account',
@@ -34,7 +34,7 @@ export const accounts = {
     views: { wallet_enabled: 'Enabled', stranded: 'Disabled, with money' },
     on: 'Enabled',
     off: 'Disabled',
-    choose: { title: 'Choose a person', body: 'Switch their wallet on or off, read its history, or pay it out.' },
+
     switch: 'Wallet enabled',
     switchHint: 'A disabled wallet is hidden from its owner. It keeps its balance and still takes refunds.',
     enabled: 'Wallet enabled for {{name}}',

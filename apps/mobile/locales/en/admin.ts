@@ -10,10 +10,9 @@ export const admin = {
     audit: 'Audit trail',
   },
   groups: { queues: 'Queues', accounts: 'Accounts', operator: 'Operator' },
-  show: 'Show',
-  all: 'All',
+
   deletedAccount: 'Deleted account',
-  noMatch: { title: 'Nothing matches', body: 'Check the spelling, or try fewer words.' },
+
   internalNote: 'Reason, for the audit trail',
   overview: {
     waiting_one: '1 thing waits for the team',
@@ -24,6 +23,8 @@ export const admin = {
     todo: 'To do',
     oldest: 'Oldest {{time}}',
     allClear: 'All clear: {{queues}}',
+    setUp: 'Finish setting up',
+    setUpHint: 'Pilgrims will look for these in the app.',
     trend: 'Orders and money',
     period: 'Period',
     periods: { day: '7 days', week: '8 weeks' },

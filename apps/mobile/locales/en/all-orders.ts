@@ -18,7 +18,7 @@ export const allOrders = {
   },
   nothingWaits: { title: 'No order needs you here', body: 'New ones appear by themselves.' },
   empty: { title: 'No orders here', body: 'Orders appear as pilgrims check out.' },
-  choose: { title: 'Choose an order', body: 'Its timeline, travellers and money show here.' },
+
   pilgrim: 'Pilgrim’s account',
   partner: 'Partner’s record',
   export: {
@@ -38,7 +38,7 @@ export const allOrders = {
       stray: 'Money that came late, twice or in the wrong amount. It goes back by itself unless the gateway refuses.',
     },
     empty: { title: 'No refund here', body: 'New ones appear by themselves.' },
-    choose: { title: 'Choose a refund', body: 'Its payer and bank account show here.' },
+
     forOrder: 'For an order that ended early',
     sendTo: 'The transfer',
     amount: 'Amount',

@@ -3,4 +3,7 @@ export const consoles = {
   admin: 'Admin Console',
   menu: 'Menu',
   account: 'Your account',
+  show: 'Show',
+  all: 'All',
+  noMatch: { title: 'No results', body: 'Check the spelling, or try fewer words.' },
 };

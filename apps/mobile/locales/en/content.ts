@@ -9,13 +9,14 @@ export const content = {
     confirm: 'Delete for good',
     done: 'Deleted',
   },
-  faqSummary: 'Answers in the Help Center',
+
   kind: 'Kind',
   titleField: 'Title',
   preview: 'Preview',
   articles: {
     title: 'Articles',
-    summary: 'With news and experiences',
+    latest: 'Latest: {{title}}',
+    none: 'Nothing published yet',
     add: 'New article',
     edit: 'Edit article',
     search: 'Search titles',
@@ -40,6 +41,7 @@ export const content = {
   },
   videos: {
     title: 'Videos',
+    count_zero: 'No videos yet',
     count_one: '1 video',
     count_other: '{{count}} videos',
     add: 'Add video',

@@ -16,7 +16,7 @@ export const departures = {
     over: 'Ended',
   },
   salesUntil: 'Until {{when}}',
-  choose: { title: 'Choose a date', body: 'Its quota, manifest and announcements open here.' },
+
   empty: { title: 'No dates coming up', body: 'Pilgrims can book an offering once it has a date with a quota.' },
   emptyPast: { title: 'No past dates', body: 'A date moves here once it has ended and its orders are complete.' },
   startDate: 'First day',

@@ -1,5 +1,8 @@
 export const faq = {
   title: 'FAQ',
+  count_zero: 'No questions yet',
+  count_one: '1 question',
+  count_other: '{{count}} questions',
   add: 'Add a question',
   edit: 'Edit question',
   question: { id: 'Question in Indonesian', en: 'Question in English' },

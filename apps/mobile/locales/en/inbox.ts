@@ -2,7 +2,7 @@ export const inbox = {
   chats: { title: 'Chats', one: 'Chat', choose: 'Choose a chat' },
   tickets: { title: 'Tickets', one: 'Ticket', choose: 'Choose a ticket' },
   chooseHint: 'Under Waiting, whoever has waited longest is at the top.',
-  show: 'Show',
+
   views: { open: 'Waiting', mine: 'Mine', answered: 'Answered', closed: 'Closed' },
   empty: {
     open: { title: 'Nobody is waiting', body: 'New questions appear here by themselves.' },

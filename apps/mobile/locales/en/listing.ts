@@ -1,7 +1,6 @@
 export const listing = {
   offering: 'Offering',
-  status: 'Status',
-  all: 'All',
+
   takenDown: {
     tag: 'Taken down',
     title: 'The Sesafar team took this down',
@@ -15,7 +14,7 @@ export const listing = {
   unsaved: 'Unsaved changes',
   unfinished: 'You have an offering that is not saved yet.',
   carryOn: 'Carry on',
-  choose: { title: 'Choose an offering', body: 'Edit it, publish it and add its dates here.' },
+
   empty: { title: 'No offerings here yet', body: 'An offering starts as a draft that only you can see.' },
   needsDate: 'Pilgrims find an offering in the catalog only while it has an open date.',
   dates: 'Dates',

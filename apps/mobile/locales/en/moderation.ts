@@ -11,7 +11,7 @@ export const moderation = {
       withdrawn: 'Withdrawn',
     },
     empty: { title: 'No company here', body: 'A company appears as soon as it applies.' },
-    choose: { title: 'Choose a company', body: 'Its licence, owner and orders show here.' },
+
     licence: 'Licence number',
     applied: 'Applied',
     checked: 'Licence checked',
@@ -43,7 +43,7 @@ export const moderation = {
       title: 'No offering here',
       body: 'A package under the reference price is flagged as soon as it is published.',
     },
-    choose: { title: 'Choose an offering', body: 'Read it as pilgrims do, and take it down if it misleads.' },
+
     cheap: '{{amount}} under the reference price',
     cheapHint: 'Ask the partner how the price covers flights, hotels and visas.',
     cheapAccepted: 'An admin has accepted this price. Pilgrims still see a caution.',
@@ -73,7 +73,7 @@ export const moderation = {
     views: { low: '1 or 2 stars', hidden: 'Hidden' },
     empty: { title: 'No review here', body: 'A pilgrim can write one when an order is completed.' },
     one: 'Review',
-    choose: { title: 'Choose a review', body: 'Read it in full, and see the order behind it.' },
+
     order: 'See the order',
   },
   hide: {

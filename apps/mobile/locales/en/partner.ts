@@ -28,8 +28,7 @@ export const partner = {
   },
   orders: {
     search: 'Find by code or name',
-    state: 'State',
-    all: 'All',
+
     waiting: 'To answer',
     date: 'Date',
     anyDate: 'Any date',
@@ -41,9 +40,10 @@ export const partner = {
     travellers: 'Travellers',
     request: 'The pilgrim asks',
     wholeManifest: 'Whole manifest',
-    choose: { title: 'Choose an order', body: 'Its travellers, timeline and files open here.' },
+
     empty: { title: 'No orders yet', body: 'An order appears here as soon as it is paid.' },
-    noMatch: { title: 'No orders match', body: 'Check the spelling, or loosen a filter.', action: 'Clear filters' },
+    noneHere: { title: 'No orders here', body: 'Try another status or date.' },
+    showAll: 'Show all orders',
   },
   note: {
     write: 'Write a note',

@@ -5,7 +5,7 @@ export const accounts: typeof en = {
   search: 'Nama, nomor HP, atau email',
   statuses: { pending: 'Mendaftar', suspended: 'Ditangguhkan' },
   empty: { title: 'Tidak ada akun di sini', body: 'Pilih Semua untuk melihat seluruh akun.' },
-  choose: { title: 'Pilih pengguna', body: 'Data diri, pesanan, dan dompetnya tampil di sini.' },
+
   joined: 'Bergabung',
   orders: 'Pesanan',
   history: 'Tindakan admin atas akun ini',
@@ -36,10 +36,7 @@ export const accounts: typeof en = {
     views: { wallet_enabled: 'Aktif', stranded: 'Nonaktif bersaldo' },
     on: 'Aktif',
     off: 'Nonaktif',
-    choose: {
-      title: 'Pilih pengguna',
-      body: 'Aktifkan atau nonaktifkan dompetnya, lihat riwayatnya, atau cairkan saldonya.',
-    },
+
     switch: 'Dompet aktif',
     switchHint: 'Dompet nonaktif tidak terlihat oleh pemiliknya. Saldonya utuh dan tetap menerima pengembalian dana.',
     enabled: 'Dompet {{name}} diaktifkan',

@@ -12,10 +12,9 @@ export const admin: typeof en = {
     audit: 'Jejak Audit',
   },
   groups: { queues: 'Antrean', accounts: 'Akun', operator: 'Pengelola' },
-  show: 'Tampilkan',
-  all: 'Semua',
+
   deletedAccount: 'Akun yang dihapus',
-  noMatch: { title: 'Tidak ada yang cocok', body: 'Periksa ejaannya, atau kurangi kata yang dicari.' },
+
   internalNote: 'Alasan, untuk jejak audit',
   overview: {
     waiting_one: '1 urusan menunggu tim',
@@ -26,6 +25,8 @@ export const admin: typeof en = {
     todo: 'Perlu dikerjakan',
     oldest: 'Terlama {{time}}',
     allClear: 'Sudah beres: {{queues}}',
+    setUp: 'Lengkapi konten',
+    setUpHint: 'Jemaah akan mencarinya di aplikasi.',
     trend: 'Pesanan dan dana',
     period: 'Periode',
     periods: { day: '7 hari', week: '8 pekan' },

@@ -21,7 +21,7 @@ export const allOrders: typeof en = {
   },
   nothingWaits: { title: 'Tidak ada yang perlu ditangani', body: 'Yang baru langsung muncul di sini.' },
   empty: { title: 'Belum ada pesanan di sini', body: 'Pesanan muncul begitu jemaah memesan.' },
-  choose: { title: 'Pilih pesanan', body: 'Riwayat, jemaah, dan pembayarannya tampil di sini.' },
+
   pilgrim: 'Akun jemaah',
   partner: 'Data mitra',
   export: {
@@ -42,7 +42,7 @@ export const allOrders: typeof en = {
         'Dana yang masuk terlambat, ganda, atau salah jumlah. Dikembalikan otomatis, kecuali ditolak gerbang pembayaran.',
     },
     empty: { title: 'Tidak ada pengembalian di sini', body: 'Yang baru langsung muncul di sini.' },
-    choose: { title: 'Pilih pengembalian', body: 'Pembayar dan rekeningnya tampil di sini.' },
+
     forOrder: 'Untuk pesanan yang batal',
     sendTo: 'Rincian transfer',
     amount: 'Jumlah',

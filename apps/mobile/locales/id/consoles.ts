@@ -1,6 +1,11 @@
-export const consoles = {
+import type { consoles as en } from '../en/consoles';
+
+export const consoles: typeof en = {
   partner: 'Konsol Mitra',
   admin: 'Konsol Admin',
   menu: 'Menu',
   account: 'Akun Anda',
+  show: 'Tampilkan',
+  all: 'Semua',
+  noMatch: { title: 'Tidak ditemukan', body: 'Periksa ejaannya, atau kurangi kata yang dicari.' },
 };

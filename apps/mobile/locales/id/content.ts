@@ -11,13 +11,14 @@ export const content: typeof en = {
     confirm: 'Hapus permanen',
     done: 'Dihapus',
   },
-  faqSummary: 'Jawaban di Pusat Bantuan',
+
   kind: 'Jenis',
   titleField: 'Judul',
   preview: 'Pratinjau',
   articles: {
     title: 'Artikel',
-    summary: 'Termasuk berita dan pengalaman',
+    latest: 'Terbaru: {{title}}',
+    none: 'Belum ada yang terbit',
     add: 'Tulisan baru',
     edit: 'Ubah tulisan',
     search: 'Cari judul',
@@ -43,6 +44,7 @@ export const content: typeof en = {
   },
   videos: {
     title: 'Video',
+    count_zero: 'Belum ada video',
     count_one: '1 video',
     count_other: '{{count}} video',
     add: 'Tambah video',

@@ -18,7 +18,7 @@ export const departures: typeof en = {
     over: 'Berakhir',
   },
   salesUntil: 'Sampai {{when}}',
-  choose: { title: 'Pilih jadwal', body: 'Kuota, manifes, dan pengumumannya tampil di sini.' },
+
   empty: { title: 'Belum ada jadwal', body: 'Layanan baru bisa dipesan setelah punya jadwal dan kuota.' },
   emptyPast: {
     title: 'Belum ada jadwal yang lewat',

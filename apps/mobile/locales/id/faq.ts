@@ -2,6 +2,9 @@ import type { faq as en } from '../en/faq';
 
 export const faq: typeof en = {
   title: 'Tanya Jawab',
+  count_zero: 'Belum ada pertanyaan',
+  count_one: '1 pertanyaan',
+  count_other: '{{count}} pertanyaan',
   add: 'Tambah pertanyaan',
   edit: 'Ubah pertanyaan',
   question: { id: 'Pertanyaan dalam bahasa Indonesia', en: 'Pertanyaan dalam bahasa Inggris' },

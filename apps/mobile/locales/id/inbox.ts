@@ -4,7 +4,7 @@ export const inbox: typeof en = {
   chats: { title: 'Chat', one: 'Chat', choose: 'Pilih chat' },
   tickets: { title: 'Tiket Bantuan', one: 'Tiket bantuan', choose: 'Pilih tiket' },
   chooseHint: 'Di tab Menunggu, yang paling lama menunggu ada di urutan teratas.',
-  show: 'Tampilkan',
+
   views: { open: 'Menunggu', mine: 'Saya', answered: 'Dijawab', closed: 'Ditutup' },
   empty: {
     open: { title: 'Tidak ada yang menunggu', body: 'Pertanyaan baru langsung muncul di sini.' },

@@ -2,8 +2,7 @@ import type { listing as en } from '../en/listing';
 
 export const listing: typeof en = {
   offering: 'Layanan',
-  status: 'Status',
-  all: 'Semua',
+
   takenDown: {
     tag: 'Diturunkan',
     title: 'Layanan ini diturunkan tim Sesafar',
@@ -17,7 +16,7 @@ export const listing: typeof en = {
   unsaved: 'Belum disimpan',
   unfinished: 'Ada layanan baru yang belum Anda simpan.',
   carryOn: 'Lanjutkan',
-  choose: { title: 'Pilih layanan', body: 'Ubah, tayangkan, dan tambah jadwalnya di sini.' },
+
   empty: { title: 'Belum ada layanan di sini', body: 'Layanan berawal sebagai draf yang hanya terlihat oleh Anda.' },
   needsDate: 'Layanan hanya muncul di katalog selama ada jadwal yang dibuka.',
   dates: 'Jadwal',

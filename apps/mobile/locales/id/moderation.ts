@@ -13,7 +13,7 @@ export const moderation: typeof en = {
       withdrawn: 'Mundur',
     },
     empty: { title: 'Tidak ada perusahaan di sini', body: 'Perusahaan muncul begitu mendaftar.' },
-    choose: { title: 'Pilih perusahaan', body: 'Izin, pemilik, dan pesanannya tampil di sini.' },
+
     licence: 'Nomor izin',
     applied: 'Mendaftar',
     checked: 'Izin diperiksa',
@@ -43,7 +43,7 @@ export const moderation: typeof en = {
     search: 'Nama layanan',
     views: { flagged: 'Ditandai', published: 'Tayang', taken_down: 'Diturunkan' },
     empty: { title: 'Tidak ada layanan di sini', body: 'Paket di bawah harga referensi ditandai begitu ditayangkan.' },
-    choose: { title: 'Pilih layanan', body: 'Baca seperti jemaah membacanya, dan turunkan jika menyesatkan.' },
+
     cheap: '{{amount}} di bawah harga referensi',
     cheapHint: 'Tanyakan kepada mitra bagaimana harga ini menutup tiket, hotel, dan visa.',
     cheapAccepted: 'Harga ini sudah diterima admin. Jemaah tetap melihat peringatannya.',
@@ -73,7 +73,7 @@ export const moderation: typeof en = {
     views: { low: 'Bintang 1–2', hidden: 'Disembunyikan' },
     empty: { title: 'Tidak ada ulasan di sini', body: 'Jemaah bisa menulis ulasan setelah pesanannya selesai.' },
     one: 'Ulasan',
-    choose: { title: 'Pilih ulasan', body: 'Baca selengkapnya dan lihat pesanannya.' },
+
     order: 'Lihat pesanan',
   },
   hide: {

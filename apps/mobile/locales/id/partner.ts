@@ -30,8 +30,7 @@ export const partner: typeof en = {
   },
   orders: {
     search: 'Cari kode atau nama',
-    state: 'Status',
-    all: 'Semua',
+
     waiting: 'Perlu dijawab',
     date: 'Jadwal',
     anyDate: 'Semua jadwal',
@@ -43,13 +42,10 @@ export const partner: typeof en = {
     travellers: 'Jemaah',
     request: 'Permintaan jemaah',
     wholeManifest: 'Lihat manifes',
-    choose: { title: 'Pilih pesanan', body: 'Data jemaah, riwayat, dan berkasnya tampil di sini.' },
+
     empty: { title: 'Belum ada pesanan', body: 'Pesanan muncul di sini begitu dibayar.' },
-    noMatch: {
-      title: 'Tidak ada pesanan yang cocok',
-      body: 'Periksa ejaannya, atau longgarkan filternya.',
-      action: 'Hapus filter',
-    },
+    noneHere: { title: 'Tidak ada pesanan di sini', body: 'Coba status atau jadwal lain.' },
+    showAll: 'Lihat semua pesanan',
   },
   note: {
     write: 'Tulis catatan',

@@ -2,14 +2,13 @@ import type { FaqEntry } from '@sesafar/contract';
 import { faqTopics } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
 import { ContentPage } from '@/components/content/ContentPage';
-import { FaqEntryRow } from '@/components/faq/FaqEntryRow';
-import { FaqEntrySheet } from '@/components/faq/FaqEntrySheet';
+import { FaqEntryRow } from '@/components/content/FaqEntryRow';
+import { FaqEntrySheet } from '@/components/content/FaqEntrySheet';
 import { CardList, EmptyState, Loaded, Section } from '@/components/ui';
 import { useFaq } from '@/hooks/use-faq';
 
-function FaqEditor(): ReactElement {
+export default function FaqEditorScreen(): ReactElement {
   const { t } = useTranslation(['faq', 'help']);
   const faq = useFaq();
   const [editing, setEditing] = useState<{ entry?: FaqEntry }>();
@@ -47,13 +46,5 @@ function FaqEditor(): ReactElement {
       </Loaded>
       {editing && <FaqEntrySheet {...editing} onClose={() => setEditing(undefined)} />}
     </ContentPage>
-  );
-}
-
-export default function FaqEditorScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <FaqEditor />
-    </RequireAccount>
   );
 }

@@ -3,7 +3,6 @@ import type { EmergencyNumber } from '@sesafar/contract';
 import { formatPhone } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
 import { ContentPage } from '@/components/content/ContentPage';
 import { EmergencyNumberSheet } from '@/components/content/EmergencyNumberSheet';
 import { CardList, ListRow, Loaded, Notice, Tag } from '@/components/ui';
@@ -22,7 +21,7 @@ function NoUrgentNumber({ replaced }: { replaced: boolean }): ReactElement {
   return <Notice tone={replaced ? 'wrong' : 'neutral'} body={t(replaced ? 'noUrgent' : 'builtIn')} action={action} />;
 }
 
-function Numbers(): ReactElement {
+export default function NumbersScreen(): ReactElement {
   const { t } = useTranslation(['content', 'emergency']);
   const language = useLanguage();
   const numbers = useEmergencyNumbers();
@@ -56,13 +55,5 @@ function Numbers(): ReactElement {
       </Loaded>
       {editing && <EmergencyNumberSheet {...editing} onClose={() => setEditing(undefined)} />}
     </ContentPage>
-  );
-}
-
-export default function NumbersScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Numbers />
-    </RequireAccount>
   );
 }

@@ -1,7 +1,6 @@
 import { formatRupiah } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
 import { ContentPage } from '@/components/content/ContentPage';
 import { RateBanner } from '@/components/tools/RateBanner';
 import { RateSheet } from '@/components/tools/RateSheet';
@@ -11,7 +10,7 @@ import { useExchangeRates } from '@/hooks/use-travel-facts';
 import { formatDate } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 
-function Rates(): ReactElement {
+export default function RatesScreen(): ReactElement {
   const { t } = useTranslation(['content', 'tools']);
   const rates = useExchangeRates();
   const setRate = useContentChange('setExchangeRate');
@@ -57,13 +56,5 @@ function Rates(): ReactElement {
         />
       )}
     </ContentPage>
-  );
-}
-
-export default function RatesScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Rates />
-    </RequireAccount>
   );
 }

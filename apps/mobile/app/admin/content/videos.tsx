@@ -1,7 +1,6 @@
 import type { Video } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
 import { ContentPage } from '@/components/content/ContentPage';
 import { VideoSheet } from '@/components/content/VideoSheet';
 import { CardList, EmptyState, Loaded, Notice, SkeletonRows } from '@/components/ui';
@@ -9,7 +8,7 @@ import { VideoRow } from '@/components/videos/VideoCards';
 import { useVideos } from '@/hooks/use-videos';
 import { dotted } from '@/lib/figures';
 
-function Videos(): ReactElement {
+export default function AllVideosScreen(): ReactElement {
   const { t } = useTranslation(['content', 'videos']);
   const videos = useVideos();
   const [editing, setEditing] = useState<{ video?: Video }>();
@@ -40,13 +39,5 @@ function Videos(): ReactElement {
       </Loaded>
       {editing && <VideoSheet {...editing} onClose={() => setEditing(undefined)} />}
     </ContentPage>
-  );
-}
-
-export default function AllVideosScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Videos />
-    </RequireAccount>
   );
 }

@@ -1,19 +1,17 @@
 import { orderViews, statusFilters } from '@sesafar/contract';
-import { formatRupiah } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { OrderItem } from '@/components/console/OrderItem';
 import { OrderPane } from '@/components/console/OrderPane';
 import { useLinkedChoice, useSearch } from '@/components/console/use-filters';
-import { StatusTag } from '@/components/orders/StatusTag';
-import { Chip, ChipRow, ChoiceChips, Row, SearchField, SelectField, Text, useWide } from '@/components/ui';
+import { ViewChips } from '@/components/console/ViewChips';
+import { Chip, ChipRow, SearchField, SelectField, Text } from '@/components/ui';
 import { useAdminList, useQueues } from '@/hooks/use-admin';
 import { withCount } from '@/lib/admin-words';
-import { formatDayRange } from '@/lib/dates';
-import { dotted } from '@/lib/figures';
 import { whenOnline } from '@/lib/when-online';
 import { NarrowedTo, openAccount } from '../AccountLinks';
-import { AdminSplit, ItemCard } from '../AdminSplit';
 import { ExportSheet } from './ExportSheet';
 
 export function AllOrders(): ReactElement {
@@ -28,13 +26,10 @@ export function AllOrders(): ReactElement {
 
   const filters = (
     <>
-      <ChoiceChips
-        scroll={!useWide()}
-        label={t('admin:show')}
-        options={[
-          { value: undefined, label: t('admin:all') },
-          ...orderViews.map((value) => ({ value, label: withCount(t(`views.${value}`), queues?.[value]) })),
-        ]}
+      <ViewChips
+        withAll
+        views={orderViews}
+        labelOf={(name) => withCount(t(`views.${name}`), queues?.[name])}
         value={view}
         onChange={setView}
       />
@@ -65,7 +60,7 @@ export function AllOrders(): ReactElement {
   );
   return (
     <>
-      <AdminSplit
+      <ConsoleList
         title={t('admin:sections.orders')}
         detailTitle={t('orders:order')}
         icon="receipt"
@@ -76,21 +71,9 @@ export function AllOrders(): ReactElement {
         }
         query={useAdminList('findOrders', view ? { view } : chosenFilters)}
         filters={filters}
-        searching={!view && Boolean(q)}
+        searched={view ? undefined : q}
         empty={t(view ? 'nothingWaits' : 'empty', { returnObjects: true })}
-        placeholder={t('choose', { returnObjects: true })}
-        renderItem={(order, choice) => (
-          <ItemCard
-            {...choice}
-            title={dotted(order.pilgrimName, order.code)}
-            caption={dotted(order.title, formatDayRange(order.startDate, order.endDate))}
-          >
-            <Row wrap justify="between" paddingY="xxs">
-              <StatusTag order={order} />
-              <Text variant="label">{formatRupiah(order.totalIdr)}</Text>
-            </Row>
-          </ItemCard>
-        )}
+        renderItem={(order, choice) => <OrderItem order={order} {...choice} />}
         renderDetail={(id) => (
           <OrderPane id={id}>
             {({ userId, partnerId }) => (

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
-import { DetailPane } from '@/components/console/ConsoleSplit';
+import { DetailPane } from '@/components/console/DetailPane';
 import {
   Banner,
   Button,

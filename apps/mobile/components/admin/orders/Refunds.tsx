@@ -2,14 +2,16 @@ import { refundViews } from '@sesafar/contract';
 import { formatRupiah } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { ItemCard } from '@/components/console/ItemCard';
 import { useLinkedChoice } from '@/components/console/use-filters';
+import { ViewChips } from '@/components/console/ViewChips';
 import { RefundStateTag } from '@/components/refunds/RefundRow';
-import { ChoiceChips, Text, useWide } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { useAdminList, useQueues } from '@/hooks/use-admin';
 import { nameAccount, withCount } from '@/lib/admin-words';
 import { formatPastDay } from '@/lib/elapsed';
 import { dotted } from '@/lib/figures';
-import { AdminSplit, ItemCard } from '../AdminSplit';
 import { RefundPane } from './RefundPane';
 
 export function Refunds(): ReactElement {
@@ -18,13 +20,9 @@ export function Refunds(): ReactElement {
   const [view = 'to_transfer', setView] = useLinkedChoice('show', refundViews);
   const filters = (
     <>
-      <ChoiceChips
-        scroll={!useWide()}
-        label={t('admin:show')}
-        options={refundViews.map((value) => ({
-          value,
-          label: withCount(t(`refunds.views.${value}`), value !== 'needs_account' && queues?.[value]),
-        }))}
+      <ViewChips
+        views={refundViews}
+        labelOf={(name) => withCount(t(`refunds.views.${name}`), name !== 'needs_account' && queues?.[name])}
         value={view}
         onChange={setView}
       />
@@ -34,14 +32,13 @@ export function Refunds(): ReactElement {
     </>
   );
   return (
-    <AdminSplit
+    <ConsoleList
       title={t('admin:sections.refunds')}
       detailTitle={t('refunds.one')}
       icon="arrow-undo"
       query={useAdminList('listOwedRefunds', { view })}
       filters={filters}
       empty={t('refunds.empty', { returnObjects: true })}
-      placeholder={t('refunds.choose', { returnObjects: true })}
       renderItem={({ amountIdr, payer, createdAt, state }, choice) => (
         <ItemCard
           {...choice}

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConsoleFrame } from '@/components/console/ConsolePage';
+import { ConsolePage } from '@/components/console/ConsolePage';
 import {
   Banner,
   Card,
@@ -26,8 +26,8 @@ import { formatDayInFull, formatWeekday } from '@/lib/dates';
 import { formatElapsed } from '@/lib/elapsed';
 import { dotted } from '@/lib/figures';
 import { queuePlaces } from '../queue-places';
-import { useAdminSections } from '../use-admin-sections';
 import { SalesTrend } from './SalesTrend';
+import { SetUp } from './SetUp';
 
 /** Each queue as it stands, the late ones first. */
 function standingOf(queues: Queues, now: number) {
@@ -44,7 +44,7 @@ function QueueCard({ name, count, waitedMs, late }: ReturnType<typeof standingOf
   const { t } = useTranslation('admin');
   const { href, icon } = queuePlaces[name];
   return (
-    <Card variant="outlined" fill onPress={() => router.push(href)}>
+    <Card variant={late ? 'outlined' : 'hairline'} fill onPress={() => router.push(href)}>
       <Row grow gap="md">
         {!useLargeText() && <IconDisc icon={icon} />}
         <Column grow gap="xxs">
@@ -55,7 +55,9 @@ function QueueCard({ name, count, waitedMs, late }: ReturnType<typeof standingOf
             </IconText>
           )}
         </Column>
-        <Text variant="title">{formatWaiting(count)}</Text>
+        <Text variant="amount" tone={late ? 'wrong' : 'plain'}>
+          {formatWaiting(count)}
+        </Text>
       </Row>
     </Card>
   );
@@ -106,11 +108,12 @@ function ToDo({ queues }: { queues: Queues }): ReactElement {
 export function Overview(): ReactElement {
   const query = useQueues();
   return (
-    <ConsoleFrame sections={useAdminSections()} query={query}>
+    <ConsolePage query={query}>
       <Loaded query={query} skeleton={<SkeletonRows picture />}>
         {(queues) => <ToDo queues={queues} />}
       </Loaded>
+      <SetUp />
       <SalesTrend />
-    </ConsoleFrame>
+    </ConsolePage>
   );
 }

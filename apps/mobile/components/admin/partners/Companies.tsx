@@ -1,11 +1,13 @@
 import type { PartnerState } from '@sesafar/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { ItemCard } from '@/components/console/ItemCard';
 import { useLinkedChoice, useSearch } from '@/components/console/use-filters';
-import { ChoiceChips, SearchField, useWide } from '@/components/ui';
+import { ViewChips } from '@/components/console/ViewChips';
+import { SearchField } from '@/components/ui';
 import { useAdminList } from '@/hooks/use-admin';
 import { dotted } from '@/lib/figures';
-import { AdminSplit, ItemCard } from '../AdminSplit';
 import { CompanyPane, PartnerStateTag } from './CompanyPane';
 
 const states = ['pending', 'approved', 'suspended'] as const;
@@ -20,15 +22,14 @@ interface CompanyListProps {
 export function CompanyList({ title, filters, state, q }: CompanyListProps): ReactElement {
   const { t } = useTranslation(['moderation', 'catalog']);
   return (
-    <AdminSplit
+    <ConsoleList
       title={title}
       detailTitle={t('partners.one')}
       icon="briefcase"
       query={useAdminList('listPartners', { state, q })}
       filters={filters}
-      searching={Boolean(q)}
+      searched={q}
       empty={t('partners.empty', { returnObjects: true })}
-      placeholder={t('partners.choose', { returnObjects: true })}
       renderItem={(partner, choice) => (
         <ItemCard
           {...choice}
@@ -43,20 +44,17 @@ export function CompanyList({ title, filters, state, q }: CompanyListProps): Rea
 }
 
 export function Companies({ title, tabs }: { title: string; tabs: ReactNode }): ReactElement {
-  const { t } = useTranslation(['moderation', 'admin']);
+  const { t } = useTranslation('moderation');
   const [state, setState] = useLinkedChoice('show', states);
   const [q, search] = useSearch();
   const filters = (
     <>
       {tabs}
       <SearchField label={t('partners.search')} {...search} />
-      <ChoiceChips
-        scroll={!useWide()}
-        label={t('admin:show')}
-        options={[
-          { value: undefined, label: t('admin:all') },
-          ...states.map((value) => ({ value, label: t(`partners.states.${value}`) })),
-        ]}
+      <ViewChips
+        withAll
+        views={states}
+        labelOf={(name) => t(`partners.states.${name}`)}
         value={state}
         onChange={setState}
       />

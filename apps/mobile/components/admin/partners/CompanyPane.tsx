@@ -3,13 +3,13 @@ import type { PartnerState } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailPane } from '@/components/console/ConsoleSplit';
+import { ConfirmButton, ReasonButton } from '@/components/console/DecisionButtons';
+import { DetailPane } from '@/components/console/DetailPane';
 import { Quote } from '@/components/orders/Quote';
 import { Banner, CardList, FactRow, ListRow, Loaded, Notice, Row, type Signal, Tag } from '@/components/ui';
 import { useAdminChange, useAdminRecord } from '@/hooks/use-admin';
 import { formatDate } from '@/lib/dates';
 import { ChatButton, ContactRow } from '../AccountLinks';
-import { ConfirmButton, ReasonButton } from '../DecisionButtons';
 import { StandingButton } from '../people/StandingButton';
 
 const tones: Record<PartnerState, Signal> = {

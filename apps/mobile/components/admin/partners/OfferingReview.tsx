@@ -1,15 +1,13 @@
 import type { ModeratedOffering } from '@sesafar/contract';
-import { sizes } from '@sesafar/design-tokens';
 import { formatRupiah } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfferingPicture } from '@/components/catalog/OfferingPicture';
-import { DetailPane } from '@/components/console/ConsoleSplit';
-import { OfferingStatusTag } from '@/components/listing/OfferingPane';
-import { Card, CardList, Column, ListRow, Loaded, Notice, Row, Text } from '@/components/ui';
+import { ConfirmButton, ReasonButton } from '@/components/console/DecisionButtons';
+import { DetailPane } from '@/components/console/DetailPane';
+import { OfferingSummary } from '@/components/listing/OfferingSummary';
+import { CardList, ListRow, Loaded, Notice, Row, Text } from '@/components/ui';
 import { useAdminChange, useAdminRecord } from '@/hooks/use-admin';
-import { ConfirmButton, ReasonButton } from '../DecisionButtons';
 
 function Decisions({
   offering: { id, priceIdr, flagged, takedownReason },
@@ -42,8 +40,8 @@ function Decisions({
 }
 
 function Listing({ offering }: { offering: ModeratedOffering }): ReactElement {
-  const { t } = useTranslation(['moderation', 'catalog']);
-  const { id, category, photos, status, priceIdr, belowReferenceIdr, flagged, takedownReason } = offering;
+  const { t } = useTranslation('moderation');
+  const { id, status, priceIdr, belowReferenceIdr, flagged, takedownReason } = offering;
   return (
     <>
       {takedownReason ? <Notice tone="wrong" title={t('offerings.views.taken_down')} body={takedownReason} /> : null}
@@ -55,26 +53,9 @@ function Listing({ offering }: { offering: ModeratedOffering }): ReactElement {
           body={t(flagged ? 'offerings.cheapHint' : 'offerings.cheapAccepted')}
         />
       ) : null}
-      <Card variant="outlined" padding="none" gap="none">
-        <OfferingPicture
-          offeringId={id}
-          category={category}
-          photo={photos[0]}
-          quality="full"
-          height={sizes.hero}
-          radius="none"
-        />
-        <Column padding="lg" gap="sm">
-          <Text variant="heading" level={2}>
-            {offering.title}
-          </Text>
-          <Row wrap justify="between">
-            <Text variant="price">{`${formatRupiah(priceIdr)} ${t(`catalog:perUnit.${offering.unit}`)}`}</Text>
-            <OfferingStatusTag status={status} takedownReason={takedownReason} />
-          </Row>
-          {offering.description ? <Text variant="small">{offering.description}</Text> : null}
-        </Column>
-      </Card>
+      <OfferingSummary offering={offering}>
+        {offering.description ? <Text variant="small">{offering.description}</Text> : null}
+      </OfferingSummary>
       <CardList>
         <ListRow icon="eye" title={t('offerings.open')} onPress={() => router.push(`/offerings/${id}`)} />
         <ListRow

@@ -5,16 +5,18 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfferingPicture } from '@/components/catalog/OfferingPicture';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { ItemCard } from '@/components/console/ItemCard';
 import { useLinkedChoice, useSearch } from '@/components/console/use-filters';
-import { ChoiceChips, Row, SearchField, Tag, Text } from '@/components/ui';
+import { ViewChips } from '@/components/console/ViewChips';
+import { Row, SearchField, Tag, Text } from '@/components/ui';
 import { useAdminList, useQueues } from '@/hooks/use-admin';
 import { withCount } from '@/lib/admin-words';
 import { NarrowedTo } from '../AccountLinks';
-import { AdminSplit, ItemCard } from '../AdminSplit';
 import { OfferingReview } from './OfferingReview';
 
 export function Offerings({ title, tabs }: { title: string; tabs: ReactNode }): ReactElement {
-  const { t } = useTranslation(['moderation', 'admin']);
+  const { t } = useTranslation('moderation');
   const flagged = useQueues().data?.flagged;
   const { partner } = useLocalSearchParams<{ partner?: string }>();
   const [view = 'published', setView] = useLinkedChoice('show', offeringViews);
@@ -23,12 +25,9 @@ export function Offerings({ title, tabs }: { title: string; tabs: ReactNode }): 
     <>
       {tabs}
       <SearchField label={t('offerings.search')} {...search} />
-      <ChoiceChips
-        label={t('admin:show')}
-        options={offeringViews.map((value) => ({
-          value,
-          label: withCount(t(`offerings.views.${value}`), value === 'flagged' && flagged),
-        }))}
+      <ViewChips
+        views={offeringViews}
+        labelOf={(name) => withCount(t(`offerings.views.${name}`), name === 'flagged' && flagged)}
         value={view}
         onChange={setView}
       />
@@ -36,15 +35,14 @@ export function Offerings({ title, tabs }: { title: string; tabs: ReactNode }): 
     </>
   );
   return (
-    <AdminSplit
+    <ConsoleList
       title={title}
       detailTitle={t('offerings.one')}
       icon="pricetags"
       query={useAdminList('listModeratedOfferings', { view, q, partnerId: partner })}
       filters={filters}
-      searching={Boolean(q)}
+      searched={q}
       empty={t('offerings.empty', { returnObjects: true })}
-      placeholder={t('offerings.choose', { returnObjects: true })}
       renderItem={({ id, category, photos, ...offering }, choice) => (
         <ItemCard
           {...choice}

@@ -3,14 +3,16 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stars } from '@/components/catalog/Rating';
-import { DetailPane } from '@/components/console/ConsoleSplit';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { ConfirmButton, ReasonButton } from '@/components/console/DecisionButtons';
+import { DetailPane } from '@/components/console/DetailPane';
+import { ItemCard } from '@/components/console/ItemCard';
 import { useLinkedChoice } from '@/components/console/use-filters';
+import { ViewChips } from '@/components/console/ViewChips';
 import { ReviewCard } from '@/components/offering/Reviews';
-import { CardList, ChoiceChips, ListRow, Loaded, Notice, Row, Tag, Text } from '@/components/ui';
+import { CardList, ListRow, Loaded, Notice, Row, Tag, Text } from '@/components/ui';
 import { useAdminChange, useAdminList, useAdminRecord } from '@/hooks/use-admin';
 import { NarrowedTo, openAccount } from '../AccountLinks';
-import { AdminSplit, ItemCard } from '../AdminSplit';
-import { ConfirmButton, ReasonButton } from '../DecisionButtons';
 
 function Decision({ review: { id, hidden } }: { review: ModeratedReview }): ReactElement {
   const { t } = useTranslation(['moderation', 'admin']);
@@ -62,12 +64,10 @@ export function Reviews({ title, tabs }: { title: string; tabs: ReactNode }): Re
   const filters = (
     <>
       {tabs}
-      <ChoiceChips
-        label={t('admin:show')}
-        options={[
-          { value: undefined, label: t('admin:all') },
-          ...reviewViews.map((value) => ({ value, label: t(`reviews.views.${value}`) })),
-        ]}
+      <ViewChips
+        withAll
+        views={reviewViews}
+        labelOf={(name) => t(`reviews.views.${name}`)}
         value={view}
         onChange={setView}
       />
@@ -75,14 +75,13 @@ export function Reviews({ title, tabs }: { title: string; tabs: ReactNode }): Re
     </>
   );
   return (
-    <AdminSplit
+    <ConsoleList
       title={title}
       detailTitle={t('reviews.one')}
       icon="star"
       query={useAdminList('listModeratedReviews', { view, partnerId: partner })}
       filters={filters}
       empty={t('reviews.empty', { returnObjects: true })}
-      placeholder={t('reviews.choose', { returnObjects: true })}
       renderItem={({ authorName, offeringTitle, stars, text, hidden }, choice) => (
         <ItemCard {...choice} title={authorName || t('admin:deletedAccount')} caption={offeringTitle}>
           <Row justify="between">

@@ -1,11 +1,13 @@
 import { accountViews } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { ItemCard } from '@/components/console/ItemCard';
 import { useLinkedChoice, useSearch } from '@/components/console/use-filters';
-import { ChoiceChips, SearchField, useWide } from '@/components/ui';
+import { ViewChips } from '@/components/console/ViewChips';
+import { SearchField } from '@/components/ui';
 import { useAdminList } from '@/hooks/use-admin';
 import { describeContact, nameAccount } from '@/lib/admin-words';
-import { AdminSplit, ItemCard } from '../AdminSplit';
 import { PersonPane, StandingTag } from './PersonPane';
 
 export function People(): ReactElement {
@@ -15,31 +17,24 @@ export function People(): ReactElement {
   const filters = (
     <>
       <SearchField label={t('search')} {...search} />
-      <ChoiceChips
-        scroll={!useWide()}
-        label={t('admin:show')}
-        options={[
-          { value: undefined, label: t('admin:all') },
-          ...accountViews.map((value) => ({
-            value,
-            label: value === 'suspended' ? t('statuses.suspended') : t(`inbox:roles.${value}`),
-          })),
-        ]}
+      <ViewChips
+        withAll
+        views={accountViews}
+        labelOf={(name) => (name === 'suspended' ? t('statuses.suspended') : t(`inbox:roles.${name}`))}
         value={view}
         onChange={setView}
       />
     </>
   );
   return (
-    <AdminSplit
+    <ConsoleList
       title={t('admin:sections.people')}
       detailTitle={t('one')}
       icon="people"
       query={useAdminList('listAccounts', { view, q })}
       filters={filters}
-      searching={Boolean(q)}
+      searched={q}
       empty={t('empty', { returnObjects: true })}
-      placeholder={t('choose', { returnObjects: true })}
       renderItem={(account, choice) => (
         <ItemCard
           {...choice}

@@ -3,7 +3,7 @@ import { formatPhone, formatRupiah } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailPane } from '@/components/console/ConsoleSplit';
+import { DetailPane } from '@/components/console/DetailPane';
 import { Avatar, Banner, CardList, FactRow, type IconName, ListRow, Loaded, Row, Tag } from '@/components/ui';
 import { useAdminRecord } from '@/hooks/use-admin';
 import { useUser } from '@/hooks/use-session';

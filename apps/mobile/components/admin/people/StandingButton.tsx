@@ -1,11 +1,11 @@
 import { formatRupiah } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmButton, ReasonButton } from '@/components/console/DecisionButtons';
 import { Loaded, Notice, SkeletonText, Text } from '@/components/ui';
 import { useAdminChange, useAdminRecord } from '@/hooks/use-admin';
 import { formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { ConfirmButton, ReasonButton } from '../DecisionButtons';
 
 const effects = [
   ['refunded', 'wrong'],

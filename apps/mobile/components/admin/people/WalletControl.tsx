@@ -2,11 +2,13 @@ import { walletViews } from '@sesafar/contract';
 import { formatRupiah } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsoleList } from '@/components/console/ConsoleList';
+import { ItemCard } from '@/components/console/ItemCard';
 import { useLinkedChoice, useSearch } from '@/components/console/use-filters';
-import { ChoiceChips, Column, Row, SearchField, Tag, Text, useWide } from '@/components/ui';
+import { ViewChips } from '@/components/console/ViewChips';
+import { Column, Row, SearchField, Tag, Text } from '@/components/ui';
 import { useAdminList, useQueues } from '@/hooks/use-admin';
 import { describeContact, nameAccount, withCount } from '@/lib/admin-words';
-import { AdminSplit, ItemCard } from '../AdminSplit';
 import { WalletPane } from './WalletPane';
 
 export function WalletControl(): ReactElement {
@@ -17,31 +19,24 @@ export function WalletControl(): ReactElement {
   const filters = (
     <>
       <SearchField label={t('search')} {...search} />
-      <ChoiceChips
-        scroll={!useWide()}
-        label={t('admin:show')}
-        options={[
-          { value: undefined, label: t('admin:all') },
-          ...walletViews.map((value) => ({
-            value,
-            label: withCount(t(`wallets.views.${value}`), value === 'stranded' && stranded),
-          })),
-        ]}
+      <ViewChips
+        withAll
+        views={walletViews}
+        labelOf={(name) => withCount(t(`wallets.views.${name}`), name === 'stranded' && stranded)}
         value={view}
         onChange={setView}
       />
     </>
   );
   return (
-    <AdminSplit
+    <ConsoleList
       title={t('admin:sections.wallets')}
       detailTitle={t('wallet:title')}
       icon="wallet"
       query={useAdminList('listAccounts', { view: view ?? 'bookers', q })}
       filters={filters}
-      searching={Boolean(q)}
+      searched={q}
       empty={t('empty', { returnObjects: true })}
-      placeholder={t('wallets.choose', { returnObjects: true })}
       renderItem={({ walletEnabled, balanceIdr, ...account }, choice) => (
         <ItemCard
           {...choice}

@@ -44,9 +44,6 @@ export function DocumentFacts({
           value={dotted(gender && t(`traveller:genders.${gender}`), countryName(nationality))}
           label={t('facts.gender')}
         />
-        <Touchable onPress={() => openAccount(owner.id)}>
-          <Fact value={`${nameAccount(owner)} ›`} label={t('facts.owner')} />
-        </Touchable>
         {type === 'passport' && <Fact value={passportNo ?? notGiven} label={t('facts.passportNo')} />}
         {issuedDate ? <Fact value={formatDate(issuedDate)} label={t('facts.issuedDate')} /> : null}
         {type !== 'photo' && (
@@ -63,6 +60,9 @@ export function DocumentFacts({
             )}
           </Row>
         )}
+        <Touchable onPress={() => openAccount(owner.id)}>
+          <Fact value={`${nameAccount(owner)} ›`} label={t('facts.owner')} />
+        </Touchable>
       </Grid>
       {draft.expiryDate !== undefined && (
         <DateField

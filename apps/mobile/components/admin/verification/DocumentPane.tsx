@@ -3,16 +3,16 @@ import { colors, radii, sizes, strokes } from '@sesafar/design-tokens';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DetailPane } from '@/components/console/ConsoleSplit';
+import { DetailPane } from '@/components/console/DetailPane';
 import { FileView } from '@/components/files/FileViewer';
-import { Button, ChoiceChips, Column, Field, Row, Text, TextField, useWide } from '@/components/ui';
+import { Button, ChoiceChips, Field, Row, TextField, useWide } from '@/components/ui';
 import { useShortcuts } from '@/hooks/use-shortcuts';
 import { DocumentFacts } from './DocumentFacts';
 import { fileOf } from './queued-file';
 import { stockReasons, useDecision } from './use-decision';
 
 /** What the header, the facts, the reasons and the buttons need of the window's height. */
-const AROUND_FILE = 9 * sizes.target;
+const AROUND_FILE = 8.5 * sizes.target;
 const reasons = [...stockReasons, 'other'] as const;
 
 interface DocumentPaneProps {
@@ -50,20 +50,13 @@ export function DocumentPane({ document, next, onDecided }: DocumentPaneProps): 
   useEffect(() => void (needsReason && scroller.current?.scrollToEnd({ animated: false })), [needsReason]);
 
   const footer = (
-    <Column gap="sm">
-      <Row wrap gap="md">
-        <Button grow variant="outline" label={t('reject')} busy={busy === 'reject'} onPress={reject} />
-        <Button grow label={t('verify')} disabled={!seen} busy={busy === 'verify'} onPress={verify} />
-      </Row>
-      {useWide() && hasKeys && (
-        <Text variant="caption" tone="muted" align="right">
-          {t('keys')}
-        </Text>
-      )}
-    </Column>
+    <Row wrap gap="md">
+      <Button grow variant="outline" label={t('reject')} busy={busy === 'reject'} onPress={reject} />
+      <Button grow label={t('verify')} disabled={!seen} busy={busy === 'verify'} onPress={verify} />
+    </Row>
   );
   return (
-    <DetailPane footer={footer} scrollRef={scroller}>
+    <DetailPane footer={footer} hint={useWide() && hasKeys ? t('keys') : undefined} scrollRef={scroller}>
       <Files document={document} next={next} />
       <DocumentFacts key={document.id} document={document} draft={draft} edit={edit} />
       <Field label={t('reason')} error={draft.lacksReason ? t('reasonNeeded') : undefined}>

@@ -2,14 +2,13 @@ import type { QueuedDocument } from '@sesafar/contract';
 import { dayInRiyadh, daysBetween, MINUTE_MS } from '@sesafar/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConsoleSplit, DetailPane } from '@/components/console/ConsoleSplit';
-import { EmptyState, Loaded, PagedList, Tag, Text } from '@/components/ui';
+import { ConsoleSplit } from '@/components/console/ConsoleSplit';
+import { DetailPane } from '@/components/console/DetailPane';
+import { ItemCard } from '@/components/console/ItemCard';
+import { EmptyState, Loaded, PagedList, Tag, Text, useWide } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
-import { useShortcuts } from '@/hooks/use-shortcuts';
 import { formatElapsed } from '@/lib/elapsed';
 import { dotted } from '@/lib/figures';
-import { ItemCard } from '../AdminSplit';
-import { useAdminSections } from '../use-admin-sections';
 import { DocumentPane } from './DocumentPane';
 import { holderOf } from './queued-file';
 import { useDocumentQueue } from './use-document-queue';
@@ -28,8 +27,9 @@ function DepartureTag({ trip, now }: Pick<QueuedDocument, 'trip'> & { now: numbe
 export function DocumentQueue({ title, tabs }: { title: string; tabs: ReactNode }): ReactElement {
   const { t } = useTranslation(['verification', 'catalog']);
   const now = useServerNow(MINUTE_MS);
-  const { query, waiting, id, current, next, choose, move, onDecided } = useDocumentQueue();
-  useShortcuts({ j: () => move(1), k: () => move(-1) });
+  const { query, waiting, id, current, next, choose, onDecided } = useDocumentQueue();
+  const cleared = <EmptyState icon="checkmark-done" title={t('empty.title')} body={t('empty.body')} />;
+  const saysSoBeside = useWide() && !id && query.data && waiting.length === 0;
 
   const list = (
     <PagedList
@@ -45,7 +45,7 @@ export function DocumentQueue({ title, tabs }: { title: string; tabs: ReactNode 
           )}
         </>
       }
-      empty={<EmptyState icon="checkmark-done" title={t('empty.title')} body={t('empty.body')} />}
+      empty={!saysSoBeside && cleared}
       renderItem={(document) => (
         <ItemCard
           title={holderOf(document)}
@@ -73,13 +73,12 @@ export function DocumentQueue({ title, tabs }: { title: string; tabs: ReactNode 
   );
   return (
     <ConsoleSplit
-      sections={useAdminSections()}
       title={title}
       query={query}
       list={list}
       detail={id && (current ? <DocumentPane document={current} next={next} onDecided={onDecided} /> : gone)}
-      detailTitle={current ? t(`catalog:documents.${current.type}`) : title}
-      placeholder={null}
+      detailHeader={{ title: current ? t(`catalog:documents.${current.type}`) : title }}
+      placeholder={saysSoBeside && cleared}
     />
   );
 }

@@ -2,30 +2,37 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActionButton } from '@/components/orders/ActionButton';
 import { type ButtonProps, ConfirmDialog, ReasonDialog } from '@/components/ui';
 
-interface Decision extends Pick<ButtonProps, 'small' | 'variant'> {
+interface Decision extends Pick<ButtonProps, 'small' | 'variant' | 'icon' | 'grow'> {
   action: string;
   title: string;
-  body: string;
+  body?: string;
   done: string;
 }
 
+interface ConfirmButtonProps extends Decision {
+  /** The dialog's button, where it does not repeat `action`. */
+  confirm?: string;
+  danger?: boolean;
+  onConfirm: () => Promise<unknown>;
+}
+
+/** A button that asks yes or no. Its words can be spread from one object of the locales. */
 export function ConfirmButton({
   action,
   title,
   body,
-  done,
-  small,
-  variant,
+  confirm = action,
+  danger,
   onConfirm,
-}: Decision & { onConfirm: () => Promise<unknown> }): ReactElement {
+  ...button
+}: ConfirmButtonProps): ReactElement {
   return (
-    <ActionButton label={action} done={done} small={small} variant={variant}>
+    <ActionButton {...button} label={action}>
       {({ dialog, follow }) => (
         <ConfirmDialog
           {...dialog}
-          title={title}
-          body={body}
-          confirmLabel={action}
+          {...{ title, body, danger }}
+          confirmLabel={confirm}
           onConfirm={() => follow(onConfirm())}
         />
       )}
@@ -46,22 +53,19 @@ export function ReasonButton({
   action,
   title,
   body,
-  done,
-  small,
   label,
   reasons,
   onConfirm,
   children,
+  ...button
 }: ReasonButtonProps): ReactElement {
   return (
-    <ActionButton label={action} done={done} small={small} variant="dangerOutline">
+    <ActionButton variant="dangerOutline" {...button} label={action}>
       {({ dialog, follow }) => (
         <ReasonDialog
           {...dialog}
+          {...{ title, body, label }}
           danger
-          title={title}
-          body={body}
-          label={label}
           suggestions={reasons}
           confirmLabel={action}
           onConfirm={(note) => follow(onConfirm(note))}

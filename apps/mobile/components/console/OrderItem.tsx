@@ -1,0 +1,40 @@
+import type { Order } from '@sesafar/contract';
+import { formatRupiah, HOUR_MS, MINUTE_MS } from '@sesafar/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusTag } from '@/components/orders/StatusTag';
+import { Row, Tag, Text } from '@/components/ui';
+import { useServerNow } from '@/hooks/use-server-now';
+import { formatDayRange } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
+import { describeQuantity } from '@/lib/order-words';
+import { type Choosable, ItemCard } from './ItemCard';
+
+const URGENT_HOURS = 6;
+
+/** How long the partner has left to accept or reject a paid order. */
+export function TimeToAnswer({ answerBy }: { answerBy: string }): ReactElement {
+  const { t } = useTranslation('partner', { keyPrefix: 'orders' });
+  const leftMs = Math.max(0, Date.parse(answerBy) - useServerNow(MINUTE_MS));
+  const hours = Math.floor(leftMs / HOUR_MS);
+  const label = hours > 0 ? t('hoursLeft', { hours }) : t('minutesLeft', { minutes: Math.floor(leftMs / MINUTE_MS) });
+  return <Tag icon="time-outline" label={label} tone={hours < URGENT_HOURS ? 'wrong' : 'waiting'} />;
+}
+
+export function OrderItem({ order, ...choice }: { order: Order } & Choosable): ReactElement {
+  return (
+    <ItemCard
+      {...choice}
+      title={dotted(order.pilgrimName, order.code)}
+      caption={dotted(order.title, formatDayRange(order.startDate, order.endDate), describeQuantity(order))}
+    >
+      <Row wrap justify="between" paddingY="xxs">
+        <Row wrap shrink gap="xs">
+          <StatusTag order={order} />
+          {order.status === 'paid' && order.answerBy ? <TimeToAnswer answerBy={order.answerBy} /> : null}
+        </Row>
+        <Text variant="label">{formatRupiah(order.totalIdr)}</Text>
+      </Row>
+    </ItemCard>
+  );
+}
