@@ -6,6 +6,22 @@ import { cycle, type Household, type Story, type World } from './world';
 const titles = { passport: 'Paspor', photo: 'Pasfoto', vaccination: 'Sertifikat vaksinasi', visa: 'Visa umrah' };
 const BASICS = ['passport', 'photo', 'vaccination'] as const;
 
+const labels = {
+  name: 'Nama lengkap',
+  birthDate: 'Tanggal lahir',
+  passportNo: 'Nomor paspor',
+  issuedDate: 'Tanggal vaksin',
+  expiryDate: 'Berlaku sampai',
+};
+const printedDate = new Intl.DateTimeFormat('id', { dateStyle: 'medium', timeZone: 'UTC' });
+
+function printed(facts: Record<string, string | null>): [label: string, value: string][] {
+  return Object.entries(labels).flatMap(([field, label]) => {
+    const value = facts[field];
+    return value ? [[label, field.endsWith('Date') ? printedDate.format(new Date(value)) : value]] : [];
+  });
+}
+
 interface Filing {
   owner: Household;
   types: readonly (keyof typeof titles)[];
@@ -31,7 +47,7 @@ export function fileDocuments(
       for (const type of types) {
         const fileKey = await uploadPicture(
           owner,
-          specimenScan(titles[type], [name, ...Object.values<string>(details[type])]),
+          specimenScan(titles[type], printed({ name, birthDate, ...details[type] })),
         );
         const { id } = await owner.addDocument({ type, fileKey, travellerId, ...details[type] });
         at(on + 1, () => (rejectReason ? admin.rejectDocument({ id, rejectReason }) : admin.verifyDocument({ id })));

@@ -22,9 +22,13 @@ export function artPhoto(name: string): Promise<Buffer> {
 }
 
 /** Stands in for the scan of a document, and could not be taken for a real one. */
-export function specimenScan(title: string, lines: string[]): Promise<Buffer> {
-  const details = lines.map(
-    (line, index) => html`<text x="210" y="${String(140 + 44 * index)}" font-size="24">${line}</text>`,
+export function specimenScan(title: string, facts: [label: string, value: string][]): Promise<Buffer> {
+  const details = facts.map(
+    ([label, value], index) =>
+      html`<g transform="translate(210 ${String(116 + 58 * index)})">
+        <text font-size="14" fill="${colors.muted}">${label}</text>
+        <text y="26" font-size="22" font-weight="bold">${value.toUpperCase()}</text>
+      </g>`,
   );
   const { markup } = html`<svg
     xmlns="http://www.w3.org/2000/svg"
@@ -40,7 +44,7 @@ export function specimenScan(title: string, lines: string[]): Promise<Buffer> {
     <circle cx="105" cy="180" r="38" fill="${colors.disabled}" />
     <path d="M42 296a63 66 0 0 1 126 0z" fill="${colors.disabled}" />
     ${details}
-    <text x="30" y="360" font-size="26" fill="${colors.wrong}">CONTOH · SPECIMEN</text>
+    <text x="30" y="368" font-size="22" fill="${colors.wrong}">CONTOH · SPECIMEN</text>
   </svg>`;
   return sharp(Buffer.from(markup)).jpeg().toBuffer();
 }

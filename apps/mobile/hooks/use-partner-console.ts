@@ -61,8 +61,8 @@ export function useAllOwnOfferings(): QueryState<OwnOffering[]> {
   return useWholeList(useOwnOfferings({ limit: MAX_PAGE_SIZE }));
 }
 
-export function useOwnOffering(id: string): ApiQuery<'getOwnOffering'> {
-  return useApiQuery('getOwnOffering', { id }, { staleTime: 0 });
+export function useOwnOffering(id = ''): ApiQuery<'getOwnOffering'> {
+  return useApiQuery('getOwnOffering', { id }, { staleTime: 0, enabled: id !== '' });
 }
 
 export function useOfferingChange<Name extends OfferingChange>(name: Name): ApiMutation<Name> {

@@ -1,5 +1,7 @@
 import { loadTravelGuide, type TravelGuide } from '@sesafar/companion';
+import type { ExchangeRate } from '@sesafar/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalPrefs } from '@/stores/local-prefs';
 import { type ApiQuery, useApiQuery } from './use-api';
 import { useBundled } from './use-bundled';
 
@@ -13,4 +15,10 @@ export function useEmergencyNumbers(): ApiQuery<'listEmergencyNumbers'> {
 
 export function useExchangeRates(): ApiQuery<'listExchangeRates'> {
   return useApiQuery('listExchangeRates');
+}
+
+/** The rate that the user typed, or else the operator's latest. */
+export function useRate(): ExchangeRate | undefined {
+  const ours = useExchangeRates().data?.items[0];
+  return useLocalPrefs((prefs) => prefs.ownRate) ?? ours;
 }

@@ -22,20 +22,22 @@ import { z } from 'zod';
 
 type SeriesValues = Partial<z.output<typeof slotSeries>>;
 
+const typedAsSaved = [
+  'title',
+  'description',
+  'city',
+  'unit',
+  'requiredDocs',
+  'photos',
+  'facts',
+  'inclusions',
+  'exclusions',
+  'policyNote',
+] as const;
+type TypedAsSaved = Pick<Offering, (typeof typedAsSaved)[number]>;
+
 /** An offering while it is typed. A list may hold blank lines, and the position is still text. */
-export type OfferingValues = Pick<
-  Offering,
-  | 'title'
-  | 'description'
-  | 'city'
-  | 'unit'
-  | 'requiredDocs'
-  | 'photos'
-  | 'facts'
-  | 'inclusions'
-  | 'exclusions'
-  | 'policyNote'
-> & {
+export type OfferingValues = TypedAsSaved & {
   priceIdr?: number;
   position: string;
   /** The first dates of a new offering. */
@@ -96,35 +98,11 @@ export function blankOffering(category: Category): OfferingValues {
 }
 
 export function valuesOf(offering: Offering): OfferingValues {
-  const {
-    title,
-    description,
-    city,
-    unit,
-    priceIdr,
-    requiredDocs,
-    photos,
-    facts,
-    inclusions,
-    exclusions,
-    policyNote,
-    lat,
-    lng,
-  } = offering;
-  const position = lat === null ? '' : `${lat.toFixed(6)}, ${lng?.toFixed(6)}`;
+  const { priceIdr, lat, lng } = offering;
   return {
-    title,
-    description,
-    city,
-    unit,
+    ...(Object.fromEntries(typedAsSaved.map((name) => [name, offering[name]])) as TypedAsSaved),
     priceIdr,
-    requiredDocs,
-    photos,
-    facts,
-    inclusions,
-    exclusions,
-    policyNote,
-    position,
+    position: lat === null ? '' : `${lat.toFixed(6)}, ${lng?.toFixed(6)}`,
     series: {},
   };
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { BroadcastCard } from '@/components/broadcast/BroadcastCard';
 import { BroadcastForm } from '@/components/broadcast/BroadcastForm';
 import { ConsolePage } from '@/components/console/ConsolePage';
-import { Button, Column, EmptyState, Loaded, Section, useWide } from '@/components/ui';
+import { Button, EmptyState, Loaded, Section } from '@/components/ui';
+import { TwoPanes } from '@/components/umrah/TwoPanes';
 import { useBroadcasts } from '@/hooks/use-broadcasts';
 import { useBroadcastDraft } from '@/stores/broadcast-draft';
 
@@ -11,35 +12,30 @@ export default function BroadcastsScreen(): ReactElement {
   const { t } = useTranslation('broadcast');
   const history = useBroadcasts();
   const draftRestored = useBroadcastDraft(({ restored }) => restored);
-  const wide = useWide();
+
   return (
     <ConsolePage title={t('title')} query={history}>
-      <Column gap="xl" style={wide && { flexDirection: 'row' }}>
-        <Column grow={wide}>
-          <Section title={t('new')}>{draftRestored && <BroadcastForm />}</Section>
-        </Column>
-        <Column grow={wide}>
-          <Section title={t('history')}>
-            <Loaded query={history}>
-              {({ items }) =>
-                items.length > 0 ? (
-                  items.map((item) => <BroadcastCard key={item.id} broadcast={item} />)
-                ) : (
-                  <EmptyState icon="megaphone-outline" title={t('empty.title')} body={t('empty.body')} />
-                )
-              }
-            </Loaded>
-            {history.hasNextPage && (
-              <Button
-                variant="outline"
-                label={t('older')}
-                busy={history.isFetchingNextPage}
-                onPress={() => void history.fetchNextPage()}
-              />
-            )}
-          </Section>
-        </Column>
-      </Column>
+      <TwoPanes lead={<Section title={t('new')}>{draftRestored && <BroadcastForm />}</Section>}>
+        <Section title={t('history')}>
+          <Loaded query={history}>
+            {({ items }) =>
+              items.length > 0 ? (
+                items.map((item) => <BroadcastCard key={item.id} broadcast={item} />)
+              ) : (
+                <EmptyState icon="megaphone-outline" title={t('empty.title')} body={t('empty.body')} />
+              )
+            }
+          </Loaded>
+          {history.hasNextPage && (
+            <Button
+              variant="outline"
+              label={t('older')}
+              busy={history.isFetchingNextPage}
+              onPress={() => void history.fetchNextPage()}
+            />
+          )}
+        </Section>
+      </TwoPanes>
     </ConsolePage>
   );
 }

@@ -5,30 +5,33 @@ import { categoryArt } from '@/assets/art';
 import { RequireAccount } from '@/components/auth/RequireAccount';
 import { GroupCard } from '@/components/groups/GroupCard';
 import { CreateGroupSheet, JoinGroupSheet } from '@/components/groups/GroupSheets';
-import { Banner, Button, IconText, Loaded, Page, Picture, Row, SkeletonRows } from '@/components/ui';
+import { Button, Card, Column, IconText, Loaded, Page, Picture, Row, SkeletonRows, Text } from '@/components/ui';
 import { useGroups } from '@/hooks/use-groups';
 import { whenOnline } from '@/lib/when-online';
+
+const uses = [
+  ['intro.meeting', 'flag'],
+  ['intro.rollCall', 'hand-left'],
+  ['intro.call', 'call'],
+  ['privacy', 'lock-closed'],
+] as const;
 
 function Introduction(): ReactElement {
   const { t } = useTranslation('groups');
   return (
-    <>
-      <Picture source={categoryArt.transport} aspectRatio={2} radius="banner" />
-      <Banner title={t('intro.title')}>
-        <IconText variant="small" tone="plain" icon="flag">
-          {t('intro.meeting')}
-        </IconText>
-        <IconText variant="small" tone="plain" icon="hand-left">
-          {t('intro.rollCall')}
-        </IconText>
-        <IconText variant="small" tone="plain" icon="call">
-          {t('intro.call')}
-        </IconText>
-        <IconText variant="small" tone="plain" icon="lock-closed">
-          {t('privacy')}
-        </IconText>
-      </Banner>
-    </>
+    <Card padding="none" gap="none">
+      <Picture source={categoryArt.transport} aspectRatio={2} radius="none" />
+      <Column padding="lg">
+        <Text variant="heading" level={2}>
+          {t('intro.title')}
+        </Text>
+        {uses.map(([words, icon]) => (
+          <IconText key={words} variant="small" tone="plain" icon={icon}>
+            {t(words)}
+          </IconText>
+        ))}
+      </Column>
+    </Card>
   );
 }
 
@@ -47,9 +50,14 @@ function Groups(): ReactElement {
   return (
     <Page title={t('title')} back="/umrah/tools" query={groups} footer={footer}>
       <Loaded query={groups} skeleton={<SkeletonRows count={2} />}>
-        {({ items }) =>
-          items.length > 0 ? items.map((group) => <GroupCard key={group.id} group={group} />) : <Introduction />
-        }
+        {({ items }) => (
+          <>
+            {items.map((group) => (
+              <GroupCard key={group.id} group={group} />
+            ))}
+            <Introduction />
+          </>
+        )}
       </Loaded>
       {sheet === 'create' && <CreateGroupSheet onClose={close} />}
       {sheet === 'join' && <JoinGroupSheet code={code} onClose={close} />}

@@ -1,8 +1,23 @@
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { art } from '@/assets/art';
 import { ApplicationForm } from '@/components/partner/ApplicationForm';
-import { Banner, Button, IconText, Page, Pulse, SkeletonText } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  IconText,
+  Page,
+  Picture,
+  Points,
+  Pulse,
+  Section,
+  SkeletonText,
+  Text,
+  useWide,
+} from '@/components/ui';
+import { TwoPanes } from '@/components/umrah/TwoPanes';
 import { useApplication } from '@/hooks/use-partner-application';
 import { useUser } from '@/hooks/use-session';
 import { APPLICATION_PAGE, consoleOf } from '@/lib/consoles';
@@ -12,6 +27,41 @@ const benefits = [
   ['quota', 'people'],
   ['licence', 'shield-checkmark'],
 ] as const;
+
+function Pitch(): ReactElement {
+  const { t } = useTranslation('application');
+  return (
+    <>
+      {useWide() && <Picture source={art.skylineDay} aspectRatio={3 / 2} radius="banner" />}
+      <Banner icon="briefcase" title={t('pitch')}>
+        {benefits.map(([benefit, icon]) => (
+          <IconText key={benefit} icon={icon} variant="small" tone="plain">
+            {t(`benefits.${benefit}`)}
+          </IconText>
+        ))}
+      </Banner>
+    </>
+  );
+}
+
+function HowToApply(): ReactElement {
+  const { t } = useTranslation('application');
+  return (
+    <Section title={t('how.title')}>
+      <Card padding="lg">
+        <Points from={1}>
+          {t('how.steps', { returnObjects: true }).map((step) => (
+            <Text key={step}>{step}</Text>
+          ))}
+        </Points>
+      </Card>
+      <Button
+        label={t('signIn')}
+        onPress={() => router.dismissTo({ pathname: '/welcome', params: { next: APPLICATION_PAGE } })}
+      />
+    </Section>
+  );
+}
 
 function Applying(): ReactElement {
   const { data, isFetched, isLoading } = useApplication();
@@ -34,22 +84,8 @@ export default function ApplyScreen(): ReactElement {
   );
 
   return (
-    <Page title={t('title')} back="/" width="form">
-      <Banner icon="briefcase" title={t('pitch')}>
-        {benefits.map(([benefit, icon]) => (
-          <IconText key={benefit} icon={icon} variant="small" tone="plain">
-            {t(`benefits.${benefit}`)}
-          </IconText>
-        ))}
-      </Banner>
-      {user ? (
-        <Applying key={user.id} />
-      ) : (
-        <Button
-          label={t('signIn')}
-          onPress={() => router.dismissTo({ pathname: '/welcome', params: { next: APPLICATION_PAGE } })}
-        />
-      )}
+    <Page title={t('title')} back="/" width="wide">
+      <TwoPanes lead={<Pitch />}>{user ? <Applying key={user.id} /> : <HowToApply />}</TwoPanes>
     </Page>
   );
 }

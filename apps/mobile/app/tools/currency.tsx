@@ -1,11 +1,12 @@
 import { dayInJakarta, withDollarRate } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Converter } from '@/components/tools/Converter';
+import { Converter, RiyalNotes } from '@/components/tools/Converter';
 import { RateBanner } from '@/components/tools/RateBanner';
 import { RateSheet } from '@/components/tools/RateSheet';
 import { Button, EmptyState, Page, Pulse, Row, SkeletonRows } from '@/components/ui';
-import { useExchangeRates } from '@/hooks/use-travel-facts';
+import { TwoPanes } from '@/components/umrah/TwoPanes';
+import { useExchangeRates, useRate } from '@/hooks/use-travel-facts';
 import { serverNow } from '@/lib/server-clock';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
 
@@ -15,22 +16,28 @@ export default function CurrencyScreen(): ReactElement {
   const own = useLocalPrefs((prefs) => prefs.ownRate);
   const [typing, setTyping] = useState(false);
   const ours = data?.items[0];
-  const rate = own ?? ours;
+  const rate = useRate();
   const typeOwn = { label: t(own ? 'changeOwn' : 'typeOwn'), onPress: () => setTyping(true) };
   return (
-    <Page worksOffline title={t('title')} back="/umrah/tools" width="form">
+    <Page worksOffline title={t('title')} back="/umrah/tools" width="wide">
       {rate && (
-        <>
-          <RateBanner rate={rate} own={own !== null}>
-            <Row wrap gap="md">
-              <Button small variant="outline" {...typeOwn} />
-              {own && ours && (
-                <Button small variant="outline" label={t('useOurs')} onPress={() => setPrefs({ ownRate: null })} />
-              )}
-            </Row>
-          </RateBanner>
-          <Converter rates={rate} />
-        </>
+        <TwoPanes
+          lead={
+            <>
+              <RateBanner rate={rate} own={own !== null}>
+                <Row wrap gap="md">
+                  <Button small variant="outline" {...typeOwn} />
+                  {own && ours && (
+                    <Button small variant="outline" label={t('useOurs')} onPress={() => setPrefs({ ownRate: null })} />
+                  )}
+                </Row>
+              </RateBanner>
+              <Converter rates={rate} />
+            </>
+          }
+        >
+          <RiyalNotes rates={rate} />
+        </TwoPanes>
       )}
       {!rate && isLoading && (
         <>
@@ -45,6 +52,7 @@ export default function CurrencyScreen(): ReactElement {
       )}
       {typing && (
         <RateSheet
+          idrPerSar={rate?.idrPerSar}
           title={t('own')}
           onSubmit={async (typed) =>
             setPrefs({ ownRate: { ...withDollarRate(typed), date: dayInJakarta(new Date(serverNow())) } })

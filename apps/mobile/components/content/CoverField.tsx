@@ -28,11 +28,11 @@ export function EditedCover({
 
 export function CoverField({ setCover, ...shown }: CoverProps & Pick<ArticleEditing, 'setCover'>): ReactElement {
   const { t } = useTranslation('content', { keyPrefix: 'articles' });
-  const { chooseFile, choosePhoto = chooseFile } = useServices().filePicker;
+  const { choosePictures } = useServices().filePicker;
   const hasCover = shown.cover === undefined ? shown.article?.coverKey : shown.cover;
 
   async function choose(): Promise<void> {
-    const picked = await choosePhoto();
+    const [picked] = await choosePictures(1);
     if (picked?.mimeType.startsWith('image/')) setCover(picked);
     else if (picked) toast(t('coverType'), { tone: 'wrong' });
   }

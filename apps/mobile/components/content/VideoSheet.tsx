@@ -3,12 +3,14 @@ import { videoKinds, videoScenes } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ChoiceChips, Field, FormSheet, Segments, TextField, useField } from '@/components/ui';
+import { Button, ChoiceChips, Field, FormSheet, Notice, Segments, TextField, useField } from '@/components/ui';
 import { Player, VIDEO_SHAPE } from '@/components/videos/Player';
 import { useContentChange, useVideoPreview } from '@/hooks/use-content';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { toastError } from '@/lib/toast-error';
 import { DeleteButton } from './DeleteButton';
+
+const WHOLE_LINK = /^\s*(https?:\/\/|www\.)/i;
 
 export function VideoSheet({ video, onClose }: { video?: Video; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['content', 'videos']);
@@ -55,6 +57,7 @@ export function VideoSheet({ video, onClose }: { video?: Video; onClose: () => v
         autoCorrect={false}
         {...sourceId}
       />
+      {WHOLE_LINK.test(sourceId.value) && <Notice flat tone="waiting" body={t('videos.wholeLink')} />}
       {previewed ? (
         <View style={{ aspectRatio: VIDEO_SHAPE }}>
           <Player url={previewed.playerUrl} title={t('preview')} onRetry={() => void play()} />

@@ -2,7 +2,7 @@ import { isRefusal, type Parsed, routes } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, SelectField, Text, toast, useField } from '@/components/ui';
-import { useOfferingChange } from '@/hooks/use-partner-console';
+import { useOfferingChange, useOwnOffering } from '@/hooks/use-partner-console';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { dotted } from '@/lib/figures';
 import { SeriesFields } from './SeriesFields';
@@ -20,6 +20,7 @@ export function AddDatesSheet({ offerings, offeringId, onClose }: AddDatesSheetP
   const { control } = form;
   const offering = useField(control, 'id');
   const startDate = useField(control, 'startDate');
+  const days = useOwnOffering(offering.value).data?.facts.days;
   const add = useOfferingChange('addOfferingSlots');
   const tooSoon = isRefusal(add.error, 'invalid_request') && add.variables?.startDate === startDate.value;
 
@@ -40,6 +41,7 @@ export function AddDatesSheet({ offerings, offeringId, onClose }: AddDatesSheetP
         />
       )}
       <SeriesFields
+        days={days}
         startDate={{ ...startDate, error: tooSoon && startDate.error ? t('tooSoon') : startDate.error }}
         endDate={useField(control, 'endDate')}
         quota={useField(control, 'quota')}

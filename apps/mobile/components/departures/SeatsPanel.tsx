@@ -1,6 +1,6 @@
 import { count, type Departure, MAX_QUOTA, newSlot } from '@sesafar/contract';
 import { colors, radii, space, strokes } from '@sesafar/design-tokens';
-import { MINUTE_MS } from '@sesafar/rules';
+import { daysBetween, MINUTE_MS } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,7 @@ function QuotaSheet({
       onClose={onClose}
     >
       <QuotaField hint={booked > 0 ? t('booked', { count: booked }) : undefined} {...useField(form.control, 'quota')} />
-      {booked === 0 && <DateFields {...dates} />}
+      {booked === 0 && <DateFields {...dates} days={daysBetween(startDate, endDate) + 1} />}
     </FormSheet>
   );
 }

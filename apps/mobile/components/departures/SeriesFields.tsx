@@ -1,5 +1,5 @@
-import { calendarDate, MAX_REPEAT_WEEKS } from '@sesafar/contract';
-import { addWeeks } from '@sesafar/rules';
+import { calendarDate, MAX_REPEAT_WEEKS, MAX_TRIP_DAYS } from '@sesafar/contract';
+import { addDays, addWeeks } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type BoundField, DateField, Grid, NumberField, Stepper } from '@/components/ui';
@@ -10,13 +10,27 @@ type DayField = Omit<BoundField<string>, 'value'> & { value: string | undefined 
 interface DateFieldsProps {
   startDate: DayField;
   endDate: DayField;
+  /** How long the offering lasts, from which the first day gives the last. */
+  days?: number;
 }
 
-export function DateFields({ startDate, endDate }: DateFieldsProps): ReactElement {
+export function DateFields({ startDate, endDate, days }: DateFieldsProps): ReactElement {
   const { t } = useTranslation('departures');
+
+  function lastDayFrom(typed: string | undefined): string | undefined {
+    const first = calendarDate.safeParse(typed).data;
+    return first && days && days <= MAX_TRIP_DAYS ? addDays(first, days - 1) : undefined;
+  }
+
+  function moveStart(first: string | undefined): void {
+    const typedByHand = endDate.value && endDate.value !== lastDayFrom(startDate.value);
+    startDate.onChange(first);
+    if (days && !typedByHand) endDate.onChange(lastDayFrom(first));
+  }
+
   return (
     <Grid maxColumns={2}>
-      <DateField label={t('startDate')} {...startDate} />
+      <DateField label={t('startDate')} {...startDate} onChange={moveStart} />
       <DateField label={t('endDate')} min={startDate.value} {...endDate} />
     </Grid>
   );

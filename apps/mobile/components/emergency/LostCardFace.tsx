@@ -1,4 +1,5 @@
 import type { LostCard } from '@sesafar/contract';
+import { space } from '@sesafar/design-tokens';
 import {
   type CardPhrase,
   formatPhone,
@@ -10,24 +11,25 @@ import {
 } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ArabicText, Card, CardList, Column, Divider, IconButton, Row, Text, useEnlargement } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { call } from '@/lib/call';
 import { dotted } from '@/lib/figures';
 
-const zooms = { plea: 1.75, label: 0.75 };
+const zooms = { plea: 1.5, request: 0.9, label: 0.75 };
 
 export function LostPlea(): ReactElement {
   const { title, request } = lostPlea;
   // The Arabic is large already, and for a stranger. Enlarged, it would push the hotel far down.
   const zoom = 1 / useEnlargement();
   return (
-    <Card variant="cream" padding="lg">
+    <Card variant="cream" gap="xs">
       <Column gap="none">
-        <ArabicText align="center" zoom={zooms.plea * zoom}>
+        <ArabicText align="center" zoom={zooms.plea * zoom} style={styles.tight}>
           {title.ar}
         </ArabicText>
-        <ArabicText align="center" zoom={zoom}>
+        <ArabicText align="center" zoom={zooms.request * zoom}>
           {request.ar}
         </ArabicText>
       </Column>
@@ -48,7 +50,7 @@ function Phrase({ phrase, warning }: { phrase: CardPhrase; warning?: boolean }):
       <Text variant={warning ? 'price' : 'small'} tone={warning ? 'wrong' : 'muted'}>
         {dotted(phrase.id, own !== phrase.id && own)}
       </Text>
-      <ArabicText zoom={zooms.label} tone={warning ? 'wrong' : 'plain'}>
+      <ArabicText zoom={zooms.label} style={!warning && styles.tight} tone={warning ? 'wrong' : 'plain'}>
         {phrase.ar}
       </ArabicText>
     </Row>
@@ -93,3 +95,6 @@ export function LostCardFacts({ card }: { card: LostCard }): ReactElement {
     </CardList>
   );
 }
+
+// Unvowelled Arabic leaves much of its line empty, and the hotel should show without scrolling.
+const styles = StyleSheet.create({ tight: { marginVertical: -space.md } });

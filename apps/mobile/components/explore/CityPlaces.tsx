@@ -1,4 +1,4 @@
-import type { Surroundings } from '@sesafar/companion';
+import { landmarkKinds, type Surroundings } from '@sesafar/companion';
 import { sizes, widths } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,15 +15,7 @@ export function CityPlaces({ city, centre, places }: Surroundings): ReactElement
   const language = useLanguage();
   const largeText = useLargeText();
   const { status, busy, locate } = useDeviceLocation();
-  const kinds = [
-    'all' as const,
-    ...new Set(
-      places
-        .map((place) => place.kind)
-        .sort()
-        .reverse(),
-    ),
-  ];
+  const kinds = ['all' as const, ...landmarkKinds.filter((each) => places.some((place) => place.kind === each))];
   const [kind, setKind] = useState<(typeof kinds)[number]>('all');
   return (
     <>

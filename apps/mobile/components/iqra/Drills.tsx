@@ -1,5 +1,5 @@
 import type { Drill } from '@sesafar/companion';
-import { colors, space, widths } from '@sesafar/design-tokens';
+import { colors, space } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ArabicText, Card, Text } from '@/components/ui';
@@ -49,7 +49,8 @@ export function Drills({ drills }: { drills: Drill[] }): ReactElement {
 
 const styles = StyleSheet.create({
   rightToLeft: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: space.sm },
-  card: { flexGrow: 1, minWidth: widths.smallTile, maxWidth: '100%' },
+  // Just under a third, so that short drills line up in three columns.
+  card: { flexGrow: 1, minWidth: '31.5%', maxWidth: '100%' },
   shown: { borderColor: colors.olive },
   hidden: { opacity: 0 },
 });

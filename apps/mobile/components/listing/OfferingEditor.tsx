@@ -40,7 +40,7 @@ function LivePreview({
   if (onClose) return <PreviewSheet offering={offering} onClose={onClose} />;
   return (
     <Column gap="none" role="region" aria-label={t('preview')} style={styles.aside}>
-      <Row ground="cream" padding="md">
+      <Row ground="white" padding="md">
         <IconText icon="eye-outline" variant="label" tone="plain">
           {t('previewHint')}
         </IconText>
@@ -120,9 +120,9 @@ function Editor({ partner, saved }: EditorProps): ReactElement {
             )}
             <Column gap="xxl">
               <BasicFields control={control} category={category} saved={saved} />
+              <FactFields control={control} category={category} />
               {!saved && <FirstDateFields control={control} />}
               <PhotoFields form={form} upload={upload} />
-              <FactFields control={control} category={category} />
               {category === 'package' && <StayFields control={control} />}
               {category === 'package' && <ItineraryFields control={control} />}
               <ContentFields control={control} category={category} />

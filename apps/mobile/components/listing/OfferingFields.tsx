@@ -83,6 +83,7 @@ export function FirstDateFields({ control }: FieldsProps): ReactElement {
   return (
     <Section title={t('firstDate')} hint={t('firstDateHint')}>
       <SeriesFields
+        days={useWatch({ control, name: 'facts.days' })}
         startDate={useField(control, 'series.startDate')}
         endDate={useField(control, 'series.endDate')}
         quota={useField(control, 'series.quota')}

@@ -21,18 +21,18 @@ interface PhotoFieldsProps {
 
 export function PhotoFields({ form, upload }: PhotoFieldsProps): ReactElement {
   const { t } = useTranslation('listing', { keyPrefix: 'form' });
-  const { chooseFile, choosePhoto = chooseFile } = useServices().filePicker;
+  const { choosePictures } = useServices().filePicker;
   const { value: photos, onChange, error } = useField(form.control, 'photos');
   const [trouble, setTrouble] = useState<string>();
 
   async function add(): Promise<void> {
     setTrouble(undefined);
-    const file = await choosePhoto();
-    if (!file) return;
-    if (file.mimeType === 'application/pdf') return setTrouble(t('notAPicture'));
-    const key = await upload.mutateAsync(file);
-    // The others may have been moved while this one was sent.
-    onChange([...form.getValues('photos'), key]);
+    for (const file of await choosePictures(MAX_OFFERING_PHOTOS - photos.length)) {
+      if (file.mimeType === 'application/pdf') return setTrouble(t('notAPicture'));
+      const key = await upload.mutateAsync(file);
+      // The others may have been moved while this one was sent.
+      onChange([...form.getValues('photos'), key]);
+    }
   }
 
   function swap(one: number, other: number): void {

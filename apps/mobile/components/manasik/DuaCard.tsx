@@ -9,7 +9,7 @@ export function DuaCard({ dua }: { dua: Dua }): ReactElement {
   const { t } = useTranslation('manasik');
   const language = useLanguage();
   return (
-    <Card>
+    <Card fill>
       <Text variant="label" tone="muted" align="center">
         {dua.occasion[language]}
       </Text>

@@ -1,9 +1,11 @@
 import { LAPS } from '@sesafar/companion';
+import { widths } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, IconText, Page, Row, Section, Tag, Text } from '@/components/ui';
+import { Button, Card, Column, Grid, IconText, Page, Row, Section, Tag, Text } from '@/components/ui';
 import { NumberBadge } from '@/components/umrah/NumberBadge';
+import { TwoPanes } from '@/components/umrah/TwoPanes';
 import { useLanguage } from '@/hooks/use-language';
 import { type OpenStep, useLaps } from '@/hooks/use-manasik';
 import { DuaCard } from './DuaCard';
@@ -31,38 +33,44 @@ export function StepGuide({ open, onFinish }: { open: OpenStep; onFinish: () => 
   return (
     <Page
       worksOffline
+      width="wide"
       title={step.title[language]}
       back="/umrah/manasik"
       footer={<Button variant="featured" {...main} />}
     >
       <PillarSteps step={step} />
-      <StepDrawing step={step} />
-      <Column gap="xs">
-        {step.isPillar && <Tag tone="solid" label={t('pillar')} />}
-        <Text variant="title" level={2}>
-          {step.summary[language]}
-        </Text>
-      </Column>
-      <Card role="list" aria-label={t('actions')} gap="md">
-        {step.actions.map((action, index) => (
-          <Row key={action.en} role="listitem" gap="md" align="start">
-            <NumberBadge small number={index + 1} />
-            <Text grow>{action[language]}</Text>
-          </Row>
-        ))}
-      </Card>
-      {notes.map(([who, icon]) => (
-        <Card key={who} variant="pale" gap="xs">
-          <IconText icon={icon} variant="body" tone="plain" strong>
-            {t(who)}
-          </IconText>
-          <Text>{step[who][language]}</Text>
+      <TwoPanes lead={<StepDrawing step={step} />}>
+        <Column gap="xs">
+          {step.isPillar && <Tag tone="solid" label={t('pillar')} />}
+          <Text variant="title" level={2}>
+            {step.summary[language]}
+          </Text>
+        </Column>
+        <Card role="list" aria-label={t('actions')} gap="md">
+          {step.actions.map((action, index) => (
+            <Row key={action.en} role="listitem" gap="md" align="start">
+              <NumberBadge small number={index + 1} />
+              <Text grow>{action[language]}</Text>
+            </Row>
+          ))}
         </Card>
-      ))}
-      <Section title={t('duas')}>
-        {duas.map((dua) => (
-          <DuaCard key={dua.name} dua={dua} />
+      </TwoPanes>
+      <Grid minItemWidth={widths.listPane} maxColumns={2}>
+        {notes.map(([who, icon]) => (
+          <Card key={who} fill variant="pale" gap="xs">
+            <IconText icon={icon} variant="body" tone="plain" strong>
+              {t(who)}
+            </IconText>
+            <Text>{step[who][language]}</Text>
+          </Card>
         ))}
+      </Grid>
+      <Section title={t('duas')}>
+        <Grid minItemWidth={widths.listPane} maxColumns={Math.min(2, duas.length)}>
+          {duas.map((dua) => (
+            <DuaCard key={dua.name} dua={dua} />
+          ))}
+        </Grid>
       </Section>
       <Prohibitions {...open} />
       {other && <Button variant="outline" {...other} />}

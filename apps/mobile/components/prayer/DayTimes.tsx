@@ -4,13 +4,14 @@ import type { CalendarDate } from '@sesafar/rules';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
-import { Card, IconButton, Notice, Row, Text } from '@/components/ui';
+import { Card, IconButton, Notice, Row, Text, useWide } from '@/components/ui';
 import { usePrayerSettings, useReminderSwitches } from '@/hooks/use-prayer-times';
 import { formatTimeAt } from '@/lib/prayer-words';
 
 /** One day's eight times, with a bell for each on a phone. */
 export function DayTimes({ place, date, next }: { place: Place; date: CalendarDate; next?: DayTime }): ReactElement {
   const { t } = useTranslation(['prayer', 'place']);
+  const wide = useWide();
   const settings = usePrayerSettings();
   const day = useMemo(() => prayerDay(place, date, settings), [place, date, settings]);
   const reminders = useReminderSwitches();
@@ -34,7 +35,7 @@ export function DayTimes({ place, date, next }: { place: Place; date: CalendarDa
               key={name}
               role="listitem"
               gap="none"
-              style={[styles.row, isPrayer && styles.prayer, name === next && styles.next]}
+              style={[styles.row, isPrayer && styles.prayer, wide && styles.onDesk, name === next && styles.next]}
             >
               <Row grow paddingX="md" paddingY="xs" accessible>
                 <Text grow strong={isPrayer} tone={tone}>
@@ -64,6 +65,7 @@ export function DayTimes({ place, date, next }: { place: Place; date: CalendarDa
 const styles = StyleSheet.create({
   row: { borderRadius: radii.tag, minHeight: sizes.pill - space.xs },
   prayer: { minHeight: sizes.disc },
+  onDesk: { minHeight: sizes.target },
   next: { backgroundColor: colors.olive },
   time: { fontVariant: ['tabular-nums'] },
 });

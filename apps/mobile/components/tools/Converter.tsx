@@ -33,37 +33,39 @@ export function Converter({ rates }: { rates: Rates }): ReactElement {
   }
 
   return (
-    <>
-      <Column>
-        {currencies.map((currency) => (
-          <TextField
-            key={currency}
-            selectTextOnFocus
-            inputMode="decimal"
-            placeholder="0"
-            style={figures}
-            label={t(`names.${currency}`)}
-            leading={<Text strong>{t(`signs.${currency}`)}</Text>}
-            value={shown(currency)}
-            error={
-              currency === typed.currency && typed.text.trim() && amount === undefined ? t('unreadable') : undefined
-            }
-            onChange={(text) => setTyped({ currency, text })}
-          />
+    <Column>
+      {currencies.map((currency) => (
+        <TextField
+          key={currency}
+          selectTextOnFocus
+          inputMode="decimal"
+          placeholder="0"
+          style={figures}
+          label={t(`names.${currency}`)}
+          leading={<Text strong>{t(`signs.${currency}`)}</Text>}
+          value={shown(currency)}
+          error={currency === typed.currency && typed.text.trim() && amount === undefined ? t('unreadable') : undefined}
+          onChange={(text) => setTyped({ currency, text })}
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function RiyalNotes({ rates }: { rates: Rates }): ReactElement {
+  const { t } = useTranslation('tools', { keyPrefix: 'currency' });
+  return (
+    <Section title={t('notes')} hint={t('caution')}>
+      <Grid minItemWidth={widths.fact} maxColumns={3} gap="sm">
+        {RIYAL_NOTES.map((note) => (
+          <Card key={note} fill gap="none">
+            <Text variant="small" tone="muted">
+              {t('riyals', { amount: note })}
+            </Text>
+            <Text variant="price">{formatRupiah(convertMoney(note, 'sar', 'idr', rates))}</Text>
+          </Card>
         ))}
-      </Column>
-      <Section title={t('notes')} hint={t('caution')}>
-        <Grid minItemWidth={widths.fact} maxColumns={3} gap="sm">
-          {RIYAL_NOTES.map((note) => (
-            <Card key={note} fill gap="none">
-              <Text variant="small" tone="muted">
-                {t('riyals', { amount: note })}
-              </Text>
-              <Text variant="price">{formatRupiah(convertMoney(note, 'sar', 'idr', rates))}</Text>
-            </Card>
-          ))}
-        </Grid>
-      </Section>
-    </>
+      </Grid>
+    </Section>
   );
 }

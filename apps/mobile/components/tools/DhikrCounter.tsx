@@ -18,6 +18,7 @@ import {
 } from '@/components/ui';
 import { CounterRing } from '@/components/umrah/CounterRing';
 import { KeepAwake } from '@/components/umrah/KeepAwake';
+import { TwoPanes } from '@/components/umrah/TwoPanes';
 import { useLanguage } from '@/hooks/use-language';
 import { formatNumber } from '@/lib/figures';
 import { haptics } from '@/lib/haptics';
@@ -66,6 +67,7 @@ export function DhikrCounter({
   return (
     <Page
       {...page}
+      width="wide"
       band={
         <ChoiceChips
           label={t('dhikr')}
@@ -96,31 +98,37 @@ export function DhikrCounter({
       }
     >
       <KeepAwake />
-      <CardList>
-        <SayingText saying={saying} />
-      </CardList>
-      <Column>
-        <CounterRing
-          size={size}
-          figure={done}
-          done={done - (roundEnd - goal)}
-          total={goal}
-          caption={t('of', { goal: formatNumber(roundEnd) })}
-          aria-label={t('count', { done })}
-          onPress={countOne}
-        />
-        <Text role="status" variant={reached ? 'label' : 'small'} tone={reached ? 'good' : 'muted'} align="center">
-          {reached ? t('reached', { count: reached }) : t('how')}
-        </Text>
-      </Column>
-      <Field label={t('goal')}>
-        <Segments
-          label={t('goal')}
-          options={GOALS.map((value) => ({ value, label: formatNumber(value) }))}
-          value={goal}
-          onChange={(dhikrGoal) => setPrefs({ dhikrGoal })}
-        />
-      </Field>
+      <TwoPanes
+        centred
+        lead={
+          <CardList>
+            <SayingText saying={saying} />
+          </CardList>
+        }
+      >
+        <Column>
+          <CounterRing
+            size={size}
+            figure={done}
+            done={done - (roundEnd - goal)}
+            total={goal}
+            caption={t('of', { goal: formatNumber(roundEnd) })}
+            aria-label={t('count', { done })}
+            onPress={countOne}
+          />
+          <Text role="status" variant={reached ? 'label' : 'small'} tone={reached ? 'good' : 'muted'} align="center">
+            {reached ? t('reached', { count: reached }) : t('how')}
+          </Text>
+        </Column>
+        <Field label={t('goal')}>
+          <Segments
+            label={t('goal')}
+            options={GOALS.map((value) => ({ value, label: formatNumber(value) }))}
+            value={goal}
+            onChange={(dhikrGoal) => setPrefs({ dhikrGoal })}
+          />
+        </Field>
+      </TwoPanes>
       <ConfirmDialog
         danger
         visible={resetting}

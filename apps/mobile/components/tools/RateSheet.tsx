@@ -8,16 +8,18 @@ type Typed = Parsed<'setExchangeRate'>;
 
 interface RateSheetProps {
   title: string;
+  /** The riyal rate to start from. */
+  idrPerSar?: number;
   onSubmit: (rates: Typed) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function RateSheet(props: RateSheetProps): ReactElement {
+export function RateSheet({ idrPerSar, ...sheet }: RateSheetProps): ReactElement {
   const { t } = useTranslation('tools', { keyPrefix: 'currency' });
-  const form = useSchemaForm(typedRates, {});
+  const form = useSchemaForm(typedRates, { idrPerSar });
   return (
-    <FormSheet {...props} form={form} submitLabel={t('save')}>
-      <MoneyField label={t('perRiyal')} {...useField(form.control, 'idrPerSar')} />
+    <FormSheet {...sheet} form={form} submitLabel={t('save')}>
+      <MoneyField selectTextOnFocus label={t('perRiyal')} {...useField(form.control, 'idrPerSar')} />
       <MoneyField label={t('perDollar')} hint={t('pegHint')} {...useField(form.control, 'idrPerUsd')} />
     </FormSheet>
   );

@@ -35,9 +35,10 @@ export function PlaceButtons({ small }: { small?: boolean }): ReactElement {
 export function LocationNeeded({ title, body }: { title: string; body: string }): ReactElement {
   const { t } = useTranslation('place');
   const { status } = useDeviceLocation();
+  const searching = status === 'searching';
   return (
-    <Banner icon="location" title={title} body={body}>
-      {status !== 'found' && (
+    <Banner icon="location" title={searching ? t('status.searching') : title} body={body}>
+      {!searching && status !== 'found' && (
         <Text variant="label" role="status">
           {t(`status.${status}`)}
         </Text>

@@ -1,11 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Video } from '@sesafar/contract';
-import { space, widths } from '@sesafar/design-tokens';
+import { radii, space, widths } from '@sesafar/design-tokens';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Column, Header, IconButton, Row, Scroll, Text, useDocumentTitle } from '@/components/ui';
+import {
+  Button,
+  Column,
+  Header,
+  IconButton,
+  PageWidthContext,
+  Row,
+  Scroll,
+  Text,
+  useDocumentTitle,
+  useWide,
+} from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useOnScreen } from '@/hooks/use-on-screen';
 import { Player, VIDEO_SHAPE } from './Player';
@@ -20,6 +31,7 @@ interface TheatreProps {
 export function Theatre({ video, onReload, children }: TheatreProps): ReactElement {
   const { t } = useTranslation('videos');
   const { takeFullScreen } = useServices();
+  const wide = useWide();
   const insets = useSafeAreaInsets();
   const [focused, onScreen] = [useIsFocused(), useOnScreen()];
   const [wantsFull, setWantsFull] = useState(false);
@@ -38,45 +50,57 @@ export function Theatre({ video, onReload, children }: TheatreProps): ReactEleme
   return (
     <Column grow gap="none" ground="paper">
       {!full && <Header title={t(`kind.${video.kind}`)} back="/umrah/videos" />}
-      <Column role="main" grow gap="none" style={!full && { paddingBottom: insets.bottom }}>
-        <Column grow={full} ground="black" style={!full && styles.inPage}>
-          <View style={full ? styles.whole : styles.framed}>
-            {playing && <Player key={tries} url={video.playerUrl} title={video.title} onRetry={retry} />}
-          </View>
+      <Row role="main" grow align="stretch" gap="none" style={!full && [styles.page, { paddingBottom: insets.bottom }]}>
+        <Column grow gap="none">
+          <Column grow={full} ground="black" style={!full && [styles.inPage, wide && styles.onDesk]}>
+            <View style={full ? styles.whole : styles.framed}>
+              {playing && <Player key={tries} url={video.playerUrl} title={video.title} onRetry={retry} />}
+            </View>
+          </Column>
+          {full ? (
+            <View style={[styles.back, { top: insets.top, left: insets.left }]}>
+              <IconButton
+                variant="cream"
+                icon="arrow-back"
+                label={t('leaveFullScreen')}
+                onPress={() => setWantsFull(false)}
+              />
+            </View>
+          ) : (
+            <PageWidthContext value="wide">
+              <Scroll>
+                <Column gap="xs">
+                  <Text variant="title" level={2}>
+                    {video.title}
+                  </Text>
+                  {video.description ? <Text tone="muted">{video.description}</Text> : null}
+                </Column>
+                <Row wrap gap="md">
+                  <Button grow icon="expand" label={t('fullScreen')} onPress={() => setWantsFull(true)} />
+                  <Button grow variant="outline" icon="refresh" label={t('reload')} onPress={retry} />
+                </Row>
+                {!wide && children}
+              </Scroll>
+            </PageWidthContext>
+          )}
         </Column>
-        {full ? (
-          <View style={[styles.back, { top: insets.top, left: insets.left }]}>
-            <IconButton
-              variant="cream"
-              icon="arrow-back"
-              label={t('leaveFullScreen')}
-              onPress={() => setWantsFull(false)}
-            />
+        {wide && !full && children ? (
+          <View style={styles.aside}>
+            <Scroll>{children}</Scroll>
           </View>
-        ) : (
-          <Scroll>
-            <Column gap="xs">
-              <Text variant="title" level={2}>
-                {video.title}
-              </Text>
-              {video.description ? <Text tone="muted">{video.description}</Text> : null}
-            </Column>
-            <Row wrap gap="md">
-              <Button grow icon="expand" label={t('fullScreen')} onPress={() => setWantsFull(true)} />
-              <Button grow variant="outline" icon="refresh" label={t('reload')} onPress={retry} />
-            </Row>
-            {children}
-          </Scroll>
-        )}
-      </Column>
+        ) : null}
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: widths.content, alignSelf: 'center' },
   // Leaves the buttons in reach in a low window.
   inPage: { maxHeight: '60%' },
-  framed: { width: '100%', maxWidth: widths.reading, aspectRatio: VIDEO_SHAPE, alignSelf: 'center', flexShrink: 1 },
+  onDesk: { margin: space.lg, marginBottom: 0, borderRadius: radii.banner, overflow: 'hidden' },
+  aside: { width: widths.listPane },
+  framed: { width: '100%', aspectRatio: VIDEO_SHAPE, alignSelf: 'center', flexShrink: 1 },
   whole: { flex: 1 },
   back: { position: 'absolute', margin: space.md },
 });

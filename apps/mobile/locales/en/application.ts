@@ -8,6 +8,14 @@ export const application = {
     quota: 'Your quota is never oversold, and the manifest writes itself.',
     licence: 'We check every licence, and pilgrims see that we did.',
   },
+  how: {
+    title: 'How it works',
+    steps: [
+      'Sign in, and give your company’s name and licence number.',
+      'We check the licence and let you know.',
+      'Publish your first offering and start taking orders.',
+    ],
+  },
   signIn: 'Sign in to apply',
   companyName: 'Company name',
   companyNameHint: 'As it is written on the licence.',

@@ -49,6 +49,7 @@ export const content = {
     emptyBody: 'Start with the live streams of the two holy mosques.',
     sourceId: 'Video id',
     sourceHint: 'The id that your video provider gives it, not the whole link.',
+    wholeLink: 'This looks like a whole link. Keep only the video’s ID, then check it with Preview.',
     description: 'Description',
     scene: 'Picture in the list',
     scenes: {

@@ -3,7 +3,11 @@ export const videos = {
   kinds: { live: 'Live from the two holy mosques', guide: 'Guide videos', religious: 'Religious videos' },
   kind: { live: 'Live', guide: 'Guide', religious: 'Religious' },
   play: 'Play {{title}}',
-  empty: { title: 'No videos yet', body: 'Until our team adds some, Manasik takes you through every step.' },
+  empty: {
+    title: 'No videos yet',
+    body: 'Until our team adds some, Manasik takes you through every step.',
+    action: 'Open Manasik',
+  },
   dataUse: 'Video uses a lot of data. Use Wi-Fi while you are roaming.',
   fullScreen: 'Full screen',
   leaveFullScreen: 'Back from full screen',

@@ -10,6 +10,14 @@ export const application: typeof en = {
     quota: 'Pesanan tidak akan melebihi kuota, dan manifes tersusun sendiri.',
     licence: 'Setiap izin kami periksa, dan jemaah bisa melihatnya.',
   },
+  how: {
+    title: 'Cara mendaftar',
+    steps: [
+      'Masuk, lalu isi nama perusahaan dan nomor izin Anda.',
+      'Kami periksa izinnya, lalu kami kabari hasilnya.',
+      'Tayangkan layanan pertama Anda dan mulai terima pesanan.',
+    ],
+  },
   signIn: 'Masuk untuk mendaftar',
   companyName: 'Nama perusahaan',
   companyNameHint: 'Sesuai yang tertulis di surat izin.',

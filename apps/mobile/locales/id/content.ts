@@ -52,6 +52,7 @@ export const content: typeof en = {
     emptyBody: 'Mulailah dengan siaran langsung dua masjid suci.',
     sourceId: 'ID video',
     sourceHint: 'ID dari penyedia video Anda, bukan seluruh tautannya.',
+    wholeLink: 'Ini tampaknya tautan lengkap. Sisakan ID videonya saja, lalu periksa lewat Pratinjau.',
     description: 'Keterangan',
     scene: 'Gambar di daftar',
     scenes: {

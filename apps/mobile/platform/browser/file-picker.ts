@@ -14,6 +14,15 @@ export const filePicker: FilePicker = {
       .assets?.[0];
     return chosen?.file ? describe(chosen.uri, chosen.file) : null;
   },
+
+  async choosePictures(limit) {
+    const { assets } = await getDocumentAsync({
+      type: ['image/jpeg', 'image/png'],
+      multiple: limit > 1,
+      base64: false,
+    });
+    return (assets ?? []).slice(0, limit).flatMap(({ uri, file }) => (file ? describe(uri, file) : []));
+  },
 };
 
 function describe(uri: string, { name, type, size }: File): PickedFile {

@@ -41,6 +41,18 @@ export const filePicker: FilePicker = {
   },
   choosePhoto: async () => firstPhoto(await ImagePicker.launchImageLibraryAsync()),
 
+  async choosePictures(limit) {
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+    });
+    const pictures: PickedFile[] = [];
+    // One at a time: ten decoded camera photos would not fit in memory.
+    for (const { uri, fileName } of assets ?? []) pictures.push(await toJpeg(uri, fileName ?? 'photo'));
+    return pictures;
+  },
+
   async chooseFile() {
     const file = (await getDocumentAsync({ type: ['image/*', 'application/pdf'] })).assets?.[0];
     if (!file) return null;

@@ -5,10 +5,11 @@ export interface PickedFile {
   sizeBytes: number;
 }
 
-/** Each answers `null` when the user backs out. */
+/** Each answers `null`, or an empty list, when the user backs out. */
 export interface FilePicker {
   takePhoto: () => Promise<PickedFile | null | 'denied'>;
   chooseFile: () => Promise<PickedFile | null>;
+  choosePictures: (limit: number) => Promise<PickedFile[]>;
   /** The photo that was taken while Android had ended the app behind the camera. */
   recoverPhoto?: () => Promise<PickedFile | null>;
   /** Where the photo library is kept apart from files, as on a phone. */

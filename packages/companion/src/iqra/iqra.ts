@@ -14,6 +14,8 @@ export interface Lesson extends LessonText {
   id: string;
   level: number;
   number: number;
+  /** A glimpse of it, for a list: its new letters, or else its first short drill. */
+  sample?: string;
 }
 
 export interface Drill {
@@ -28,20 +30,34 @@ export interface Question {
 
 const QUESTIONS = 4;
 const WRONG_CHOICES = 2;
+const DRILL_BREAK = '، ';
+const LONGEST_SAMPLE = 16;
+
+function sampleOf({ signs = '', drills = '' }: LessonText): string | undefined {
+  const short = drills.split(DRILL_BREAK).filter((drill) => drill && drill.length <= LONGEST_SAMPLE);
+  const letters = short.filter((drill) => drill.length === 2 && signs.includes(drill.charAt(0)));
+  return letters.join(' ') || short[0];
+}
 
 export const levels = [level1, level2, level3, level4, level5, level6].map(({ title, lessons }, index) => {
   const level = index + 1;
   return {
     level,
     title,
-    lessons: lessons.map((text, place): Lesson => ({ ...text, id: `${level}-${place + 1}`, level, number: place + 1 })),
+    lessons: lessons.map((text, place): Lesson => ({
+      ...text,
+      id: `${level}-${place + 1}`,
+      level,
+      number: place + 1,
+      sample: sampleOf(text),
+    })),
   };
 });
 
 export const lessons: Lesson[] = levels.flatMap((level) => level.lessons);
 
 export async function drillsOf({ drills, quotes = [] }: LessonText): Promise<Drill[]> {
-  const own = (drills?.split('، ') ?? []).map((arabic) => ({ arabic, reading: spell(read(arabic).reading) }));
+  const own = (drills?.split(DRILL_BREAK) ?? []).map((arabic) => ({ arabic, reading: spell(read(arabic).reading) }));
   const quoted = quotes.map(async ([words, reading]) => ({ arabic: await quote(words), reading: spell(reading) }));
   return [...own, ...(await Promise.all(quoted))];
 }

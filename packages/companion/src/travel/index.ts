@@ -1,6 +1,7 @@
 export type { Saying } from './dhikr';
 export type { SightedLandmark, Surroundings } from './explore';
 export type { Advice } from './health';
+export { landmarkKinds } from './landmark';
 
 export type TravelGuide = typeof import('./guide');
 

@@ -1,8 +1,10 @@
 import type { Position } from '@sesafar/rules';
 import type { Bilingual } from '../words';
 
+export const landmarkKinds = ['holy', 'ziarah', 'miqat', 'hospital', 'museum', 'transport'] as const;
+
 export interface Landmark {
-  kind: 'holy' | 'ziarah' | 'miqat' | 'museum' | 'hospital' | 'transport';
+  kind: (typeof landmarkKinds)[number];
   position: Position;
   name: Bilingual;
   about: Bilingual;

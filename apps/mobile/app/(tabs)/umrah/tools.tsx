@@ -1,10 +1,13 @@
+import { formatRupiah } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LostShortcut } from '@/components/emergency/LostButton';
 import { GroupCard } from '@/components/groups/GroupCard';
-import { CardList, Grid, IconText, IconTile, ListRow, PageWidthContext, Scroll } from '@/components/ui';
+import { CardList, Grid, IconText, IconTile, ListRow, Scroll, useWide } from '@/components/ui';
+import { TwoPanes } from '@/components/umrah/TwoPanes';
 import { useGroups } from '@/hooks/use-groups';
+import { useRate } from '@/hooks/use-travel-facts';
 import { formatNumber } from '@/lib/figures';
 import { useLocalPrefs } from '@/stores/local-prefs';
 
@@ -12,13 +15,31 @@ const opening = (href: string) => (): void => router.push(href);
 
 export default function ToolsTab(): ReactElement {
   const { t } = useTranslation(['tools', 'emergency', 'groups', 'explore']);
+  const wide = useWide();
   const done = useLocalPrefs((prefs) => prefs.dhikrCount);
   const group = useGroups().data?.items[0];
+  const rate = useRate();
+  const groups = (
+    <CardList variant="outlined">
+      <ListRow
+        icon="people"
+        title={t('groups:title')}
+        subtitle={t(group ? 'groups:others' : 'groups:summary')}
+        onPress={opening('/groups')}
+      />
+    </CardList>
+  );
   return (
-    <PageWidthContext value="reading">
-      <Scroll>
-        <LostShortcut />
-        {group && <GroupCard group={group} />}
+    <Scroll>
+      <TwoPanes
+        lead={
+          <>
+            <LostShortcut />
+            {group && <GroupCard group={group} />}
+            {wide && groups}
+          </>
+        }
+      >
         <Grid maxColumns={2}>
           <IconTile
             icon="hands-praying"
@@ -29,7 +50,7 @@ export default function ToolsTab(): ReactElement {
           <IconTile
             icon="swap-horizontal"
             title={t('currency.title')}
-            subtitle={t('currency.summary')}
+            subtitle={rate ? t('currency.riyalRate', { rate: formatRupiah(rate.idrPerSar) }) : t('currency.summary')}
             onPress={opening('/tools/currency')}
           />
           <IconTile
@@ -45,18 +66,11 @@ export default function ToolsTab(): ReactElement {
             onPress={opening('/explore')}
           />
         </Grid>
-        <CardList variant="outlined">
-          <ListRow
-            icon="people"
-            title={t('groups:title')}
-            subtitle={t(group ? 'groups:others' : 'groups:summary')}
-            onPress={opening('/groups')}
-          />
-        </CardList>
+        {!wide && groups}
         <IconText icon="cloud-offline" variant="caption" tone="muted">
           {t('offline')}
         </IconText>
-      </Scroll>
-    </PageWidthContext>
+      </TwoPanes>
+    </Scroll>
   );
 }

@@ -1,5 +1,6 @@
 import { widths } from '@sesafar/design-tokens';
 import { videoKinds } from '@sesafar/rules';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Grid, IconText, Loaded, OfflineBanner, Scroll, Section, Skeleton, useWide } from '@/components/ui';
@@ -29,7 +30,12 @@ export default function VideosTab(): ReactElement {
         >
           {() =>
             shelves.length === 0 ? (
-              <EmptyState icon="videocam-outline" title={t('empty.title')} body={t('empty.body')} />
+              <EmptyState
+                icon="videocam-outline"
+                title={t('empty.title')}
+                body={t('empty.body')}
+                action={{ label: t('empty.action'), onPress: () => router.replace('/umrah/manasik') }}
+              />
             ) : (
               <>
                 {shelves.map(({ kind, shelved }) => (

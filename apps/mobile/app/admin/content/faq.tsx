@@ -12,6 +12,7 @@ export default function FaqEditorScreen(): ReactElement {
   const { t } = useTranslation(['faq', 'help']);
   const faq = useFaq();
   const [editing, setEditing] = useState<{ entry?: FaqEntry }>();
+  const add = { label: t('add'), icon: 'add', onPress: () => setEditing({}) } as const;
 
   function topicsOf(items: FaqEntry[]): ReactElement[] {
     return faqTopics
@@ -30,17 +31,13 @@ export default function FaqEditorScreen(): ReactElement {
   }
 
   return (
-    <ContentPage
-      title={t('title')}
-      query={faq}
-      action={{ label: t('add'), icon: 'add', onPress: () => setEditing({}) }}
-    >
+    <ContentPage title={t('title')} query={faq} action={add}>
       <Loaded query={faq}>
         {({ items }) =>
           items.length > 0 ? (
             topicsOf(items)
           ) : (
-            <EmptyState icon="help" title={t('empty.title')} body={t('empty.body')} />
+            <EmptyState icon="help" title={t('empty.title')} body={t('empty.body')} action={add} />
           )
         }
       </Loaded>

@@ -15,19 +15,16 @@ export default function RatesScreen(): ReactElement {
   const rates = useExchangeRates();
   const setRate = useContentChange('setExchangeRate');
   const [typing, setTyping] = useState(false);
+  const set = { label: t('rates.set'), icon: 'add', onPress: () => setTyping(true) } as const;
   return (
-    <ContentPage
-      title={t('rates.title')}
-      query={rates}
-      action={{ label: t('rates.set'), icon: 'add', onPress: () => setTyping(true) }}
-    >
+    <ContentPage title={t('rates.title')} query={rates} action={set}>
       <Loaded query={rates}>
         {({ items: [latest, ...earlier] }) => (
           <>
             {latest ? (
               <RateBanner rate={latest} />
             ) : (
-              <EmptyState icon="swap-horizontal" title={t('rates.none')} body={t('rates.noneBody')} />
+              <EmptyState icon="swap-horizontal" title={t('rates.none')} body={t('rates.noneBody')} action={set} />
             )}
             {earlier.length > 0 && (
               <Section title={t('rates.earlier')}>
@@ -50,6 +47,7 @@ export default function RatesScreen(): ReactElement {
       </Loaded>
       {typing && (
         <RateSheet
+          idrPerSar={rates.data?.items[0]?.idrPerSar}
           title={t('rates.set')}
           onSubmit={(typed) => setRate.mutateAsync(typed)}
           onClose={() => setTyping(false)}

@@ -12,17 +12,19 @@ export default function AllVideosScreen(): ReactElement {
   const { t } = useTranslation(['content', 'videos']);
   const videos = useVideos();
   const [editing, setEditing] = useState<{ video?: Video }>();
+  const add = { label: t('videos.add'), icon: 'add', onPress: () => setEditing({}) } as const;
   return (
-    <ContentPage
-      title={t('videos.title')}
-      query={videos}
-      action={{ label: t('videos.add'), icon: 'add', onPress: () => setEditing({}) }}
-    >
+    <ContentPage title={t('videos.title')} query={videos} action={add}>
       {videos.data?.items[0]?.playerUrl === null && <Notice tone="wrong" body={t('videos:noPlayer')} />}
       <Loaded query={videos} skeleton={<SkeletonRows picture />}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState icon="videocam-outline" title={t('videos:empty.title')} body={t('videos.emptyBody')} />
+            <EmptyState
+              icon="videocam-outline"
+              title={t('videos:empty.title')}
+              body={t('videos.emptyBody')}
+              action={add}
+            />
           ) : (
             <CardList>
               {items.map((video) => (
