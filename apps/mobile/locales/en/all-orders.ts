@@ -10,13 +10,14 @@ export const allOrders = {
     suspended_partner: 'Suspended partner',
   },
   hints: {
-    cancel_requests: 'Oldest first. Cancel the order and set its refund by the policy, or decline the request.',
+    cancel_requests:
+      'Oldest first. Cancel the order and set the refund according to its policy, or decline the request.',
     document_trouble:
-      'A document was rejected or deleted after checkout. The order leaves this list when a new one comes.',
+      'A document was rejected or deleted after checkout. The order leaves this list once a new one is uploaded.',
     overdue: 'Their last day has passed, and the partner has not completed them.',
     suspended_partner: 'Their partner cannot act on them. See each one through, or cancel it with a refund.',
   },
-  nothingWaits: { title: 'No order needs you here', body: 'New ones appear by themselves.' },
+  nothingWaits: { title: 'No orders need attention', body: 'New ones appear here as they come in.' },
   empty: { title: 'No orders here', body: 'Orders appear as pilgrims check out.' },
 
   pilgrim: 'Pilgrim’s account',
@@ -35,12 +36,13 @@ export const allOrders = {
     hints: {
       to_transfer: 'The gateway could not send these back. Transfer each one from the bank, then record it here.',
       needs_account: 'These payers have been asked for a bank account, and have not given one.',
-      stray: 'Money that came late, twice or in the wrong amount. It goes back by itself unless the gateway refuses.',
+      stray:
+        'Money that came late, twice or in the wrong amount. It is refunded automatically unless the gateway refuses.',
     },
-    empty: { title: 'No refund here', body: 'New ones appear by themselves.' },
+    empty: { title: 'No refunds here', body: 'New ones appear here as they come in.' },
 
-    forOrder: 'For an order that ended early',
-    sendTo: 'The transfer',
+    forOrder: 'For a cancelled or rejected order',
+    sendTo: 'Transfer details',
     amount: 'Amount',
     copy: 'Copy: {{what}}',
     copied: 'Copied',

@@ -31,10 +31,10 @@ export const broadcast = {
     body: 'A broadcast cannot be changed or taken back.',
     action: 'Send now',
   },
-  started: 'The broadcast is going out',
+  started: 'Sending the broadcast',
   history: 'History',
   older: 'Show older',
   sent: 'Sent to {{sentCount, number}}',
   sending: 'Sending: {{sentCount, number}} of {{recipientCount, number}}',
-  empty: { title: 'Nothing sent yet', body: 'Each broadcast is listed here, with how many it reached.' },
+  empty: { title: 'Nothing sent yet', body: 'Each broadcast is listed here, with how many people it reached.' },
 };

@@ -6,11 +6,11 @@ export const content = {
     action: 'Delete',
     title: 'Delete “{{name}}”?',
     body: 'Pilgrims will no longer see it. This cannot be undone.',
-    confirm: 'Delete for good',
+    confirm: 'Delete permanently',
     done: 'Deleted',
   },
 
-  kind: 'Kind',
+  kind: 'Type',
   titleField: 'Title',
   preview: 'Preview',
   articles: {
@@ -36,7 +36,7 @@ export const content = {
     publish: 'Publish',
     unpublish: 'Unpublish',
     published: 'Published. Pilgrims can read it now.',
-    restored: 'Your unsaved changes are back.',
+    restored: 'Your unsaved changes have been restored.',
     discard: 'Discard them',
   },
   videos: {
@@ -47,8 +47,8 @@ export const content = {
     add: 'Add video',
     edit: 'Edit video',
     emptyBody: 'Start with the live streams of the two holy mosques.',
-    sourceId: 'Video id',
-    sourceHint: 'The id that your video provider gives it, not the whole link.',
+    sourceId: 'Video ID',
+    sourceHint: 'The ID from your video provider, not the whole link.',
     wholeLink: 'This looks like a whole link. Keep only the video’s ID, then check it with Preview.',
     description: 'Description',
     scene: 'Picture in the list',
@@ -68,13 +68,13 @@ export const content = {
     add: 'Add number',
     edit: 'Edit number',
     builtIn: 'Pilgrims see 911 and 997 until you add a number. Your list then replaces both.',
-    noUrgent: 'No number here is for danger to life, and pilgrims no longer see the built-in ones.',
+    noUrgent: 'No number here is marked urgent, and pilgrims no longer see the built-in ones.',
     addBuiltIn: 'Add 911 and 997',
     number: 'Number',
     numberHint: 'As dialled in Saudi Arabia: 911, or with a country code such as +62.',
     names: { id: 'Name in Indonesian', en: 'Name in English' },
-    urgent: 'For danger to life',
-    urgentHint: 'Shown first, as a large red button.',
+    urgent: 'Urgent',
+    urgentHint: 'For life-threatening emergencies. Shown first, as a large red button.',
   },
   rates: {
     title: 'Exchange rates',
@@ -85,6 +85,6 @@ export const content = {
   },
   price: {
     title: 'Reference price',
-    hint: 'A package that costs less carries a caution for pilgrims. 0 turns the caution off.',
+    hint: 'Pilgrims see a warning on any package that costs less. Enter 0 to turn it off.',
   },
 };

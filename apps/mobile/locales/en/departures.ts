@@ -5,8 +5,8 @@ export const departures = {
   current: 'Coming up',
   past: 'Past',
   filled: '{{booked, number}} of {{quota, number}}',
-  seats: { paid: 'Paid', held: 'Held', free: 'Free' },
-  seatLine: '{{paid, number}} paid · {{held, number}} held · {{free, number}} free',
+  seats: { paid: 'Paid', held: 'Held', free: 'Available' },
+  seatLine: '{{paid, number}} paid · {{held, number}} held · {{free, number}} available',
   standing: {
     onSale: 'On sale',
     full: 'Full',
@@ -43,16 +43,16 @@ export const departures = {
   close: {
     action: 'Close sales',
     title: 'Close sales for this date?',
-    body: 'Nobody new can book it. Its orders run on, and you can reopen it.',
+    body: 'No new bookings will be taken. Existing orders continue, and you can reopen sales later.',
     done: 'Sales closed',
   },
   reopen: {
     action: 'Reopen sales',
     title: 'Reopen sales for this date?',
-    body: 'Pilgrims can book what is free again.',
+    body: 'Pilgrims can book the remaining places again.',
     done: 'Sales reopened',
   },
-  orders: 'See its orders',
+  orders: 'See orders',
   manifest: {
     title: 'Manifest',
     download: 'Download .xlsx',
@@ -86,7 +86,7 @@ export const departures = {
     send: 'Send announcement',
     sentTo_one: 'Sent to {{count}} person',
     sentTo_other: 'Sent to {{count}} people',
-    earlier: 'Show earlier ones',
+    earlier: 'Show earlier announcements',
   },
   bulk: {
     orders_one: '{{count}} order',
@@ -94,7 +94,7 @@ export const departures = {
     deed: '{{step}} {{orders}}',
     question: '{{deed}}?',
     bodies: {
-      reject: 'Every payer gets all their money back, and the bookings are released. This cannot be undone.',
+      reject: 'Every payer is refunded in full, and the bookings are released. This cannot be undone.',
       accept: 'Each pilgrim gets a voucher. After this only the Sesafar team can cancel.',
       start: 'The pilgrims and their families are told that it is under way.',
       complete: 'Do this once everything has been delivered. The travellers then leave the manifest.',

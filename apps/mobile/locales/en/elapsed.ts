@@ -1,7 +1,7 @@
 export const elapsed = {
   today: 'Today',
   yesterday: 'Yesterday',
-  minutes: '{{minutes}} min',
-  hours: '{{hours}} h',
-  days: '{{days}} days',
+  minutes: '{{minutes}}\u00a0min',
+  hours: '{{hours}}\u00a0h',
+  days: '{{days}}\u00a0days',
 };

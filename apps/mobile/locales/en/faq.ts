@@ -13,8 +13,8 @@ export const faq = {
   deleteOne: 'Delete: {{question}}',
   delete: {
     title: 'Delete this question?',
-    body: '“{{question}}” leaves the Help Center in both languages.',
+    body: '“{{question}}” will be removed from the Help Center in both languages.',
     action: 'Delete question',
   },
-  empty: { title: 'No questions', body: 'Add what pilgrims ask most, so that they need not wait for a reply.' },
+  empty: { title: 'No questions yet', body: 'Add what pilgrims ask most, so they do not have to wait for a reply.' },
 };

@@ -1,13 +1,16 @@
 export const inbox = {
   chats: { title: 'Chats', one: 'Chat', choose: 'Choose a chat' },
   tickets: { title: 'Tickets', one: 'Ticket', choose: 'Choose a ticket' },
-  chooseHint: 'Under Waiting, whoever has waited longest is at the top.',
+  chooseHint: 'The longest wait is at the top of the Waiting list.',
 
   views: { open: 'Waiting', mine: 'Mine', answered: 'Answered', closed: 'Closed' },
   empty: {
-    open: { title: 'Nobody is waiting', body: 'New questions appear here by themselves.' },
-    mine: { title: 'Nothing is assigned to you', body: 'What you are first to answer becomes yours.' },
-    answered: { title: 'Nothing waits for a user', body: 'What the team has answered stays here until it is closed.' },
+    open: { title: 'Nobody is waiting', body: 'New questions appear here as they come in.' },
+    mine: {
+      title: 'Nothing is assigned to you',
+      body: 'A conversation becomes yours when you are the first to reply.',
+    },
+    answered: { title: 'No answered conversations', body: 'Answered conversations stay here until they are closed.' },
     closed: { title: 'Nothing closed yet', body: 'Close a conversation once it is settled.' },
   },
   waiting: 'Waiting {{time}}',

@@ -12,7 +12,7 @@ export const iqra = {
     start: 'Check yourself',
     title: 'Question {{number}} of {{total}}',
     ask: 'How is this read?',
-    right: 'That is right',
+    right: 'Correct',
     wrong: 'It is read “{{reading}}”',
     next: 'Next',
     score: '{{right}} of {{total}} right',

@@ -72,7 +72,7 @@ export const manasik = {
     counted: '{{done}} of 7 done',
     lastAt: 'last at {{time}}',
     undo: 'Undo',
-    twice: 'Counted twice within seconds. Undo if that was a slip.',
+    twice: 'Counted twice within seconds. Undo if that was a mistake.',
     reset: { action: 'Count from the start', title: 'Count from the start?', body: 'The count goes back to zero.' },
   },
 };

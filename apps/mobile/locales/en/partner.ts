@@ -11,7 +11,7 @@ export const partner = {
     verified: 'Verified',
     waiting: 'Waiting for you',
     seeAll: 'See all {{total}}',
-    nothingWaiting: 'Every order has its answer',
+    nothingWaiting: 'No orders are waiting',
     nothingWaitingHint: 'A new order appears here as soon as it is paid.',
     nextDepartures: 'Next departures',
     nextDates: 'Next dates',
@@ -27,7 +27,7 @@ export const partner = {
     },
   },
   orders: {
-    search: 'Find by code or name',
+    search: 'Search by code or name',
 
     waiting: 'To answer',
     date: 'Date',
@@ -38,8 +38,8 @@ export const partner = {
     documentsLacking: 'A document needs attention',
     noDocuments: 'No documents needed',
     travellers: 'Travellers',
-    request: 'The pilgrim asks',
-    wholeManifest: 'Whole manifest',
+    request: 'Pilgrim’s request',
+    wholeManifest: 'Full manifest',
 
     empty: { title: 'No orders yet', body: 'An order appears here as soon as it is paid.' },
     noneHere: { title: 'No orders here', body: 'Try another status or date.' },

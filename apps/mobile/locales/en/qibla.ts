@@ -8,14 +8,14 @@ export const qibla = {
   facing: 'You are facing the qibla',
   hold: 'Hold the phone flat, away from metal and magnets.',
   calibrate: {
-    title: 'The compass is unsure',
+    title: 'The compass needs calibrating',
     body: 'Step away from metal, take off a magnetic case, and wave the phone in a figure of eight.',
   },
   still: {
     unavailable: 'No compass on this device',
     waiting: 'Waiting for the compass',
-    right: 'The dial stands still. Face north, then turn {{degrees}}° to the right.',
-    left: 'The dial stands still. Face north, then turn {{degrees}}° to the left.',
+    right: 'The dial does not turn. Face north, then turn {{degrees}}° to the right.',
+    left: 'The dial does not turn. Face north, then turn {{degrees}}° to the left.',
   },
   beside: {
     title: 'Face the Kaaba',

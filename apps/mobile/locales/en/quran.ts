@@ -16,7 +16,7 @@ export const quran = {
   sajdah: 'Prostration',
   addBookmark: 'Bookmark {{ayah}}',
   removeBookmark: 'Remove the bookmark from {{ayah}}',
-  noBookmarks: { title: 'No bookmarks yet', body: 'Tap the ribbon on an ayah, and it will wait for you here.' },
+  noBookmarks: { title: 'No bookmarks yet', body: 'Tap the ribbon on an ayah to keep it here.' },
   found_one: '{{count}} ayah in the translation',
   found_other: '{{count}} ayahs in the translation',
   nothing: {

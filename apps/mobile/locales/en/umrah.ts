@@ -13,5 +13,5 @@ export const umrah = {
     videos: 'Videos',
   },
   notSaved: 'This browser has not saved it yet. Connect once and reload the page, and from then on it opens offline.',
-  missing: { title: 'There is no such page', body: 'The link may be wrong. Go back and choose from the list.' },
+  missing: { title: 'Page not found', body: 'The link may be wrong. Go back and choose from the list.' },
 };

@@ -5,11 +5,11 @@ export const verification = {
   leavesIn_other: 'Leaves in {{count}} days',
   neededNow: 'Needed now',
   noOrder: 'No order yet',
-  empty: { title: 'Every document is checked', body: 'New uploads appear here by themselves.' },
+  empty: { title: 'Every document is checked', body: 'New uploads appear here as they come in.' },
   gone: {
-    title: 'This one is no longer waiting',
+    title: 'This document has left the queue',
     body: 'Its owner replaced or deleted it, or another admin has decided.',
-    action: 'Go to the next',
+    action: 'Next document',
   },
   fileOf: '{{type}} of {{name}}',
   facts: {
@@ -44,7 +44,7 @@ export const verification = {
       'The name on it differs from the name on the profile. Correct the profile, or send this traveller’s own document.',
     wrong: 'This is not the document that was asked for.',
   },
-  ownReason: 'What should they put right?',
+  ownReason: 'What needs fixing?',
   reasonNeeded: 'Choose or type a reason first.',
   keys: 'Keys: V verify, 1 to 4 reason, R reject, J and K move',
   reject: 'Reject',

@@ -3,7 +3,7 @@ import type { accounts as en } from '../en/accounts';
 export const accounts: typeof en = {
   one: 'Akun',
   search: 'Nama, nomor HP, atau email',
-  statuses: { pending: 'Mendaftar', suspended: 'Ditangguhkan' },
+  statuses: { pending: 'Calon mitra', suspended: 'Ditangguhkan' },
   empty: { title: 'Tidak ada akun di sini', body: 'Pilih Semua untuk melihat seluruh akun.' },
 
   joined: 'Bergabung',

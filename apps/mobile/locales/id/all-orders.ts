@@ -19,7 +19,7 @@ export const allOrders: typeof en = {
     overdue: 'Hari terakhirnya sudah lewat, tetapi mitra belum menyelesaikannya.',
     suspended_partner: 'Mitranya tidak bisa lagi mengurus. Kawal sampai selesai, atau batalkan dan kembalikan dananya.',
   },
-  nothingWaits: { title: 'Tidak ada yang perlu ditangani', body: 'Yang baru langsung muncul di sini.' },
+  nothingWaits: { title: 'Tidak ada yang perlu ditangani', body: 'Daftar ini diperbarui otomatis.' },
   empty: { title: 'Belum ada pesanan di sini', body: 'Pesanan muncul begitu jemaah memesan.' },
 
   pilgrim: 'Akun jemaah',
@@ -27,21 +27,21 @@ export const allOrders: typeof en = {
   export: {
     action: 'Ekspor',
     title: 'Ekspor pesanan',
-    body: 'Berkas .xlsx berisi paling banyak {{limit, number}} pesanan yang dibuat pada tanggal ini (WIB). Pencarian dan filter pada daftar ikut berlaku.',
+    body: 'Berkas .xlsx berisi paling banyak {{limit, number}} pesanan yang dibuat dalam rentang tanggal ini (WIB). Pencarian dan filter pada daftar ikut berlaku.',
     from: 'Dari',
     to: 'Sampai',
     confirm: 'Unduh',
   },
   refunds: {
     one: 'Pengembalian dana',
-    views: { to_transfer: 'Perlu ditransfer', needs_account: 'Belum ada rekening', stray: 'Tak terpakai' },
+    views: { to_transfer: 'Perlu ditransfer', needs_account: 'Belum ada rekening', stray: 'Tidak sesuai' },
     hints: {
       to_transfer: 'Dana ini tidak bisa kembali lewat gerbang pembayaran. Transfer dari bank, lalu catat di sini.',
       needs_account: 'Pembayar sudah dimintai nomor rekening, tetapi belum mengisinya.',
       stray:
         'Dana yang masuk terlambat, ganda, atau salah jumlah. Dikembalikan otomatis, kecuali ditolak gerbang pembayaran.',
     },
-    empty: { title: 'Tidak ada pengembalian di sini', body: 'Yang baru langsung muncul di sini.' },
+    empty: { title: 'Tidak ada pengembalian di sini', body: 'Daftar ini diperbarui otomatis.' },
 
     forOrder: 'Untuk pesanan yang batal',
     sendTo: 'Rincian transfer',

@@ -35,7 +35,7 @@ export const application: typeof en = {
   refused: 'Pendaftaran sebelumnya belum disetujui',
   pending: {
     title: 'Izin Anda sedang kami periksa',
-    body: 'Hasilnya kami kabarkan di sini, juga lewat e-mail atau SMS. Konsol terbuka begitu Anda disetujui.',
+    body: 'Hasilnya kami kabarkan di sini, juga lewat email atau SMS. Konsol terbuka begitu Anda disetujui.',
     progress: 'Tahap pendaftaran',
     steps: ['Terkirim', 'Diperiksa', 'Disetujui'],
     sentOn: 'Dikirim pada',

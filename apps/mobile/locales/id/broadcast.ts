@@ -17,7 +17,7 @@ export const broadcast: typeof en = {
   recipients_other: '{{count, number}} penerima',
   heading: 'Judul',
   body: 'Isi pesan',
-  bodyHint: 'Muncul di Notifikasi dalam aplikasi, tanpa e-mail atau SMS.',
+  bodyHint: 'Muncul di Notifikasi dalam aplikasi, tanpa email atau SMS.',
   target: 'Saat diketuk, buka',
   targets: {
     '/notifications': 'Tidak ada',

@@ -7,7 +7,7 @@ export const content: typeof en = {
   remove: {
     action: 'Hapus',
     title: 'Hapus “{{name}}”?',
-    body: 'Jemaah tidak akan melihatnya lagi. Ini tidak dapat dibatalkan.',
+    body: 'Jemaah tidak akan melihatnya lagi. Tindakan ini tidak bisa dibatalkan.',
     confirm: 'Hapus permanen',
     done: 'Dihapus',
   },
@@ -28,7 +28,7 @@ export const content: typeof en = {
     states: { draft: 'Draf', scheduled: 'Terjadwal', published: 'Terbit' },
     write: 'Tulis',
     summaryField: 'Ringkasan',
-    summaryHint: 'Boleh kosong. Satu kalimat untuk daftar bacaan.',
+    summaryHint: 'Opsional. Satu kalimat untuk daftar bacaan.',
     body: 'Isi',
     bodyHint:
       'Markdown: ## subjudul, **tebal**, - daftar, > kutipan, [tautan](https://…). HTML tampil sebagai teks biasa.',
@@ -38,7 +38,7 @@ export const content: typeof en = {
     saveDraft: 'Simpan draf',
     publish: 'Terbitkan',
     unpublish: 'Jadikan draf',
-    published: 'Sudah terbit dan dapat dibaca jemaah.',
+    published: 'Sudah terbit dan bisa dibaca jemaah.',
     restored: 'Perubahan yang belum disimpan sudah dipulihkan.',
     discard: 'Buang perubahan',
   },
@@ -65,7 +65,7 @@ export const content: typeof en = {
     },
   },
   numbers: {
-    count_zero: 'Baru 911 dan 997 bawaan',
+    count_zero: 'Hanya nomor bawaan: 911 dan 997',
     count_one: '1 nomor',
     count_other: '{{count}} nomor',
     add: 'Tambah nomor',

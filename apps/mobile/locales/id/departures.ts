@@ -19,7 +19,7 @@ export const departures: typeof en = {
   },
   salesUntil: 'Sampai {{when}}',
 
-  empty: { title: 'Belum ada jadwal', body: 'Layanan baru bisa dipesan setelah punya jadwal dan kuota.' },
+  empty: { title: 'Belum ada jadwal', body: 'Tambahkan jadwal dan kuota agar layanan Anda bisa dipesan.' },
   emptyPast: {
     title: 'Belum ada jadwal yang lewat',
     body: 'Jadwal pindah ke sini setelah berakhir dan semua pesanannya selesai.',
@@ -84,10 +84,10 @@ export const departures: typeof en = {
   announce: {
     title: 'Pengumuman',
     action: 'Umumkan',
-    none: 'Kabari seluruh jemaah jadwal ini sekaligus, misalnya soal titik kumpul atau perubahan.',
+    none: 'Kabari seluruh jemaah di jadwal ini sekaligus, misalnya soal titik kumpul atau perubahan.',
     sheet: 'Umumkan ke semua jemaah',
     label: 'Isi pengumuman',
-    hint: 'Dikirim lewat aplikasi dan e-mail atau SMS kepada semua yang sudah membayar jadwal ini. Tidak bisa ditarik kembali.',
+    hint: 'Dikirim lewat aplikasi dan email atau SMS kepada semua yang sudah membayar jadwal ini. Tidak bisa ditarik kembali.',
     send: 'Kirim pengumuman',
     sentTo_one: 'Terkirim ke {{count}} orang',
     sentTo_other: 'Terkirim ke {{count}} orang',
@@ -99,10 +99,10 @@ export const departures: typeof en = {
     deed: '{{step}} {{orders}}',
     question: '{{deed}}?',
     bodies: {
-      reject: 'Dana setiap pembayar dikembalikan utuh dan kuotanya dilepas. Ini tidak bisa diurungkan.',
+      reject: 'Dana setiap pembayar dikembalikan utuh dan kuotanya dilepas. Tindakan ini tidak bisa dibatalkan.',
       accept: 'Setiap jemaah akan mendapat voucher. Setelah ini hanya tim Sesafar yang bisa membatalkan.',
       start: 'Jemaah dan keluarganya akan diberi tahu bahwa layanan sudah berjalan.',
-      complete: 'Lakukan setelah semua layanan diberikan. Data jemaah lalu tidak tampil lagi di manifes.',
+      complete: 'Lakukan setelah semua layanan diberikan. Sesudahnya, data jemaah tidak tampil lagi di manifes.',
     },
     note: 'Catatan untuk jemaah (opsional)',
     done: {
@@ -114,7 +114,7 @@ export const departures: typeof en = {
     left: '{{orders}} tidak bisa diproses',
     why: {
       paid: 'Terima atau tolak dulu pesanan ini.',
-      confirmed: 'Sudah dikonfirmasi, dan belum dimulai.',
+      confirmed: 'Sudah dikonfirmasi, tetapi belum dimulai.',
       ended: 'Pesanan ini sudah lebih dulu berakhir.',
     },
     understood: 'Mengerti',

@@ -6,7 +6,7 @@ export const emergency: typeof en = {
   numbers: 'Nomor darurat',
   where: 'Berlaku di Arab Saudi. Ketuk untuk menelepon.',
   call: 'Telepon {{name}}, {{number}}',
-  cannotCall: 'Perangkat ini tidak dapat menelepon. Hubungi {{number}} dari ponsel.',
+  cannotCall: 'Perangkat ini tidak bisa menelepon. Hubungi {{number}} dari ponsel.',
   phrases: 'Tunjukkan kalimat ini',
   whatIf: 'Apa yang harus dilakukan',
 };

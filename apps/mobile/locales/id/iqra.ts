@@ -9,7 +9,7 @@ export const iqra: typeof en = {
   resume: 'Lanjutkan belajar',
   progress: '{{done}} dari {{total}} pelajaran lulus',
   passed: 'Lulus',
-  drills: { title: 'Baca dengan suara', hint: 'Dari kanan ke kiri. Ketuk untuk melihat bacaannya.' },
+  drills: { title: 'Baca dengan nyaring', hint: 'Dari kanan ke kiri. Ketuk untuk melihat bacaannya.' },
   check: {
     start: 'Uji bacaan',
     title: 'Soal {{number}} dari {{total}}',

@@ -45,7 +45,7 @@ export const listing: typeof en = {
     done: 'Salinan tersimpan sebagai draf',
   },
   form: {
-    restored: 'Ini perubahan yang belum sempat Anda simpan.',
+    restored: 'Perubahan yang belum disimpan sudah dipulihkan.',
     basics: 'Informasi utama',
     title: 'Nama layanan',
     description: 'Deskripsi',
@@ -62,7 +62,7 @@ export const listing: typeof en = {
     addPhoto: 'Tambah foto',
     photo: 'Foto {{number}}',
     cover: 'Sampul',
-    sendingPhoto: 'Mengirim foto',
+    sendingPhoto: 'Mengunggah foto',
     notAPicture: 'Pilih gambar JPEG atau PNG.',
     photoGone: 'Ada foto yang kedaluwarsa karena belum disimpan. Hapus yang kosong, lalu tambahkan lagi.',
     earlier: 'Majukan {{item}}',
@@ -98,7 +98,7 @@ export const listing: typeof en = {
     requiredDocsHint:
       'Tanpa dokumen ini jemaah tidak bisa memesan. Data paspor hanya masuk manifes jika ada dokumen yang diwajibkan.',
     policyNote: 'Kebijakan pembatalan',
-    policyNoteHint: 'Berlaku setelah pesanan Anda terima. Sebelum itu, dana pembatalan kembali utuh.',
+    policyNoteHint: 'Berlaku setelah pesanan Anda terima. Jika batal sebelum itu, dana jemaah kembali utuh.',
     fix: 'Ada isian yang perlu diperbaiki. Lihat yang bertanda merah.',
     saveDraft: 'Simpan draf',
     save: 'Simpan perubahan',

@@ -6,7 +6,7 @@ export const moderation: typeof en = {
     one: 'Mitra',
     search: 'Perusahaan atau nomor izin',
     states: {
-      pending: 'Mendaftar',
+      pending: 'Menunggu',
       approved: 'Disetujui',
       suspended: 'Ditangguhkan',
       refused: 'Ditolak',
@@ -15,9 +15,9 @@ export const moderation: typeof en = {
     empty: { title: 'Tidak ada perusahaan di sini', body: 'Perusahaan muncul begitu mendaftar.' },
 
     licence: 'Nomor izin',
-    applied: 'Mendaftar',
+    applied: 'Tanggal daftar',
     checked: 'Izin diperiksa',
-    about: 'Profil menurut mereka',
+    about: 'Profil perusahaan',
     note: 'Catatan keputusan terakhir',
     checkFirst:
       'Cocokkan nomor izin ini dengan instansi penerbitnya sebelum menyetujui. Jemaah diberi tahu bahwa izinnya sudah diperiksa.',
@@ -34,7 +34,7 @@ export const moderation: typeof en = {
     action: 'Tolak',
     title: 'Tolak {{name}}?',
     body: 'Akunnya kembali menjadi akun jemaah dan boleh mendaftar ulang.',
-    label: 'Alasan, yang akan mereka baca',
+    label: 'Alasan (dibaca pendaftar)',
     reasons: ['Izin tidak ditemukan', 'Izin sudah kedaluwarsa', 'Nama berbeda dengan izin'],
     done: 'Pendaftaran ditolak',
   },
@@ -53,7 +53,7 @@ export const moderation: typeof en = {
     action: 'Turunkan',
     title: 'Turunkan layanan ini?',
     body: 'Layanan hilang dari katalog, sedangkan pesanannya tetap berjalan. Mitra tidak bisa menayangkannya sebelum Anda izinkan.',
-    label: 'Alasan, yang akan dibaca mitra',
+    label: 'Alasan (dibaca mitra)',
     reasons: ['Harganya tidak wajar', 'Deskripsinya menyesatkan', 'Fotonya tidak sesuai'],
     done: 'Layanan diturunkan',
   },

@@ -11,7 +11,7 @@ export const partner: typeof en = {
   },
   overview: {
     verified: 'Terverifikasi',
-    waiting: 'Menunggu jawaban',
+    waiting: 'Perlu dijawab',
     seeAll: 'Semua ({{total}})',
     nothingWaiting: 'Semua pesanan sudah dijawab',
     nothingWaitingHint: 'Pesanan baru muncul di sini begitu dibayar.',
@@ -37,7 +37,7 @@ export const partner: typeof en = {
     hoursLeft: 'Sisa {{hours}} jam',
     minutesLeft: 'Sisa {{minutes}} menit',
     documentsReady: 'Dokumen lengkap',
-    documentsLacking: 'Dokumen belum beres',
+    documentsLacking: 'Dokumen bermasalah',
     noDocuments: 'Tanpa syarat dokumen',
     travellers: 'Jemaah',
     request: 'Permintaan jemaah',

@@ -35,5 +35,5 @@ export const quran: typeof en = {
     en: 'English',
     none: 'Tanpa',
   },
-  jump: { title: 'Menuju ayat', label: 'Ayat 1 sampai {{last}}', action: 'Buka' },
+  jump: { title: 'Lompat ke ayat', label: 'Ayat 1 sampai {{last}}', action: 'Buka' },
 };

@@ -31,7 +31,7 @@ export const verification: typeof en = {
     field: 'Masa berlaku di dokumen',
     hint: 'Tersimpan saat Anda memverifikasi.',
   },
-  reason: 'Alasan, jika ditolak',
+  reason: 'Alasan jika ditolak',
   reasons: {
     blurred: 'Buram',
     cutOff: 'Terpotong',
@@ -48,9 +48,9 @@ export const verification: typeof en = {
   },
   ownReason: 'Apa yang perlu diperbaiki?',
   reasonNeeded: 'Pilih atau tulis alasannya dahulu.',
-  keys: 'Tombol: V verifikasi, 1–4 alasan, R tolak, J dan K pindah',
+  keys: 'Pintasan: V verifikasi, 1–4 alasan, R tolak, J dan K pindah',
   reject: 'Tolak',
-  verify: 'Verifikasi, lanjut',
+  verify: 'Verifikasi & lanjut',
   verified: '{{file}} terverifikasi',
   rejected: '{{file}} ditolak',
 };

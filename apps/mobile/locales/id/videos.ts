@@ -15,7 +15,7 @@ export const videos: typeof en = {
   leaveFullScreen: 'Kembali dari layar penuh',
   reload: 'Muat ulang',
   offline: 'Video memerlukan koneksi internet.',
-  failed: 'Video ini tidak dapat diputar',
+  failed: 'Video ini tidak bisa diputar',
   failedWhy: 'Koneksi atau siarannya mungkin sedang terganggu.',
   noPlayer: 'Pemutar video belum disiapkan.',
   more: 'Tontonan lainnya',
