@@ -1,24 +1,12 @@
 import { count, type Departure, MAX_QUOTA, newSlot } from '@sesafar/contract';
 import { colors, radii, space, strokes } from '@sesafar/design-tokens';
-import { MINUTE_MS } from '@sesafar/rules';
+import { daysBetween, MINUTE_MS } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/components/orders/ActionButton';
-import {
-  Banner,
-  Button,
-  Card,
-  Column,
-  ConfirmDialog,
-  FormSheet,
-  IconText,
-  Row,
-  Text,
-  toast,
-  useField,
-} from '@/components/ui';
+import { ConfirmButton } from '@/components/console/DecisionButtons';
+import { Banner, Button, Card, Column, FormSheet, IconText, Row, Text, toast, useField } from '@/components/ui';
 import { useOfferingChange } from '@/hooks/use-partner-console';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServerNow } from '@/hooks/use-server-now';
@@ -49,26 +37,22 @@ function QuotaSheet({
       onClose={onClose}
     >
       <QuotaField hint={booked > 0 ? t('booked', { count: booked }) : undefined} {...useField(form.control, 'quota')} />
-      {booked === 0 && <DateFields {...dates} />}
+      {booked === 0 && <DateFields {...dates} days={daysBetween(startDate, endDate) + 1} />}
     </FormSheet>
   );
 }
 
 function SalesSwitch({ departure: { id, closed } }: { departure: Departure }): ReactElement {
-  const { t } = useTranslation('departures', { keyPrefix: closed ? 'reopen' : 'close' });
+  const { t } = useTranslation('departures');
   const update = useOfferingChange('updateSlot');
   return (
-    <ActionButton grow small variant="outline" label={t('action')} done={t('done')}>
-      {({ dialog, follow }) => (
-        <ConfirmDialog
-          {...dialog}
-          title={t('title')}
-          body={t('body')}
-          confirmLabel={t('action')}
-          onConfirm={() => follow(update.mutateAsync({ id, closed: !closed }))}
-        />
-      )}
-    </ActionButton>
+    <ConfirmButton
+      {...t(closed ? 'reopen' : 'close', { returnObjects: true })}
+      grow
+      small
+      variant="outline"
+      onConfirm={() => update.mutateAsync({ id, closed: !closed })}
+    />
   );
 }
 

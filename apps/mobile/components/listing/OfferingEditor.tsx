@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { ConsoleHeading, ConsolePage } from '@/components/console/ConsolePage';
-import { DetailPane } from '@/components/console/ConsoleSplit';
-import { usePartnerSections } from '@/components/partner/use-partner-sections';
+import { DetailPane } from '@/components/console/DetailPane';
 import { Button, Column, ConfirmDialog, IconText, Notice, Row, useWide } from '@/components/ui';
 import { useOfferingEditor } from '@/hooks/use-offering-editor';
 import { useUpload } from '@/hooks/use-upload';
@@ -41,7 +40,7 @@ function LivePreview({
   if (onClose) return <PreviewSheet offering={offering} onClose={onClose} />;
   return (
     <Column gap="none" role="region" aria-label={t('preview')} style={styles.aside}>
-      <Row ground="cream" padding="md">
+      <Row ground="white" padding="md">
         <IconText icon="eye-outline" variant="label" tone="plain">
           {t('previewHint')}
         </IconText>
@@ -106,11 +105,11 @@ function Editor({ partner, saved }: EditorProps): ReactElement {
     </Column>
   );
   return (
-    <ConsolePage {...heading} sections={usePartnerSections()} back="/partner/offerings" scroll={false} width="reading">
+    <ConsolePage {...heading} back="/partner/offerings" scroll={false} width="reading">
       <Row grow align="stretch" gap="none">
         <Column grow gap="none">
           <DetailPane footer={footer}>
-            {wide && <ConsoleHeading {...heading} />}
+            <ConsoleHeading {...heading} />
             {resumed && (
               <Notice
                 tone="waiting"
@@ -121,9 +120,9 @@ function Editor({ partner, saved }: EditorProps): ReactElement {
             )}
             <Column gap="xxl">
               <BasicFields control={control} category={category} saved={saved} />
+              <FactFields control={control} category={category} />
               {!saved && <FirstDateFields control={control} />}
               <PhotoFields form={form} upload={upload} />
-              <FactFields control={control} category={category} />
               {category === 'package' && <StayFields control={control} />}
               {category === 'package' && <ItineraryFields control={control} />}
               <ContentFields control={control} category={category} />

@@ -1,5 +1,8 @@
 export const faq = {
   title: 'FAQ',
+  count_zero: 'No questions yet',
+  count_one: '1 question',
+  count_other: '{{count}} questions',
   add: 'Add a question',
   edit: 'Edit question',
   question: { id: 'Question in Indonesian', en: 'Question in English' },
@@ -10,8 +13,8 @@ export const faq = {
   deleteOne: 'Delete: {{question}}',
   delete: {
     title: 'Delete this question?',
-    body: '“{{question}}” leaves the Help Center in both languages.',
+    body: '“{{question}}” will be removed from the Help Center in both languages.',
     action: 'Delete question',
   },
-  empty: { title: 'No questions', body: 'Add what pilgrims ask most, so that they need not wait for a reply.' },
+  empty: { title: 'No questions yet', body: 'Add what pilgrims ask most, so they do not have to wait for a reply.' },
 };

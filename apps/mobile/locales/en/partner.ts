@@ -11,7 +11,7 @@ export const partner = {
     verified: 'Verified',
     waiting: 'Waiting for you',
     seeAll: 'See all {{total}}',
-    nothingWaiting: 'Every order has its answer',
+    nothingWaiting: 'No orders are waiting',
     nothingWaitingHint: 'A new order appears here as soon as it is paid.',
     nextDepartures: 'Next departures',
     nextDates: 'Next dates',
@@ -27,9 +27,8 @@ export const partner = {
     },
   },
   orders: {
-    search: 'Find by code or name',
-    state: 'State',
-    all: 'All',
+    search: 'Search by code or name',
+
     waiting: 'To answer',
     date: 'Date',
     anyDate: 'Any date',
@@ -39,11 +38,12 @@ export const partner = {
     documentsLacking: 'A document needs attention',
     noDocuments: 'No documents needed',
     travellers: 'Travellers',
-    request: 'The pilgrim asks',
-    wholeManifest: 'Whole manifest',
-    choose: { title: 'Choose an order', body: 'Its travellers, timeline and files open here.' },
+    request: 'Pilgrim’s request',
+    wholeManifest: 'Full manifest',
+
     empty: { title: 'No orders yet', body: 'An order appears here as soon as it is paid.' },
-    noMatch: { title: 'No orders match', body: 'Check the spelling, or loosen a filter.', action: 'Clear filters' },
+    noneHere: { title: 'No orders here', body: 'Try another status or date.' },
+    showAll: 'Show all orders',
   },
   note: {
     write: 'Write a note',

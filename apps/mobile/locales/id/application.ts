@@ -10,6 +10,14 @@ export const application: typeof en = {
     quota: 'Pesanan tidak akan melebihi kuota, dan manifes tersusun sendiri.',
     licence: 'Setiap izin kami periksa, dan jemaah bisa melihatnya.',
   },
+  how: {
+    title: 'Cara mendaftar',
+    steps: [
+      'Masuk, lalu isi nama perusahaan dan nomor izin Anda.',
+      'Kami periksa izinnya, lalu kami kabari hasilnya.',
+      'Tayangkan layanan pertama Anda dan mulai terima pesanan.',
+    ],
+  },
   signIn: 'Masuk untuk mendaftar',
   companyName: 'Nama perusahaan',
   companyNameHint: 'Sesuai yang tertulis di surat izin.',
@@ -27,7 +35,7 @@ export const application: typeof en = {
   refused: 'Pendaftaran sebelumnya belum disetujui',
   pending: {
     title: 'Izin Anda sedang kami periksa',
-    body: 'Hasilnya kami kabarkan di sini, juga lewat e-mail atau SMS. Konsol terbuka begitu Anda disetujui.',
+    body: 'Hasilnya kami kabarkan di sini, juga lewat email atau SMS. Konsol terbuka begitu Anda disetujui.',
     progress: 'Tahap pendaftaran',
     steps: ['Terkirim', 'Diperiksa', 'Disetujui'],
     sentOn: 'Dikirim pada',

@@ -7,17 +7,18 @@ export const content: typeof en = {
   remove: {
     action: 'Hapus',
     title: 'Hapus “{{name}}”?',
-    body: 'Jemaah tidak akan melihatnya lagi. Ini tidak dapat dibatalkan.',
+    body: 'Jemaah tidak akan melihatnya lagi. Tindakan ini tidak bisa dibatalkan.',
     confirm: 'Hapus permanen',
     done: 'Dihapus',
   },
-  faqSummary: 'Jawaban di Pusat Bantuan',
+
   kind: 'Jenis',
   titleField: 'Judul',
   preview: 'Pratinjau',
   articles: {
     title: 'Artikel',
-    summary: 'Termasuk berita dan pengalaman',
+    latest: 'Terbaru: {{title}}',
+    none: 'Belum ada yang terbit',
     add: 'Tulisan baru',
     edit: 'Ubah tulisan',
     search: 'Cari judul',
@@ -27,7 +28,7 @@ export const content: typeof en = {
     states: { draft: 'Draf', scheduled: 'Terjadwal', published: 'Terbit' },
     write: 'Tulis',
     summaryField: 'Ringkasan',
-    summaryHint: 'Boleh kosong. Satu kalimat untuk daftar bacaan.',
+    summaryHint: 'Opsional. Satu kalimat untuk daftar bacaan.',
     body: 'Isi',
     bodyHint:
       'Markdown: ## subjudul, **tebal**, - daftar, > kutipan, [tautan](https://…). HTML tampil sebagai teks biasa.',
@@ -37,12 +38,13 @@ export const content: typeof en = {
     saveDraft: 'Simpan draf',
     publish: 'Terbitkan',
     unpublish: 'Jadikan draf',
-    published: 'Sudah terbit dan dapat dibaca jemaah.',
+    published: 'Sudah terbit dan bisa dibaca jemaah.',
     restored: 'Perubahan yang belum disimpan sudah dipulihkan.',
     discard: 'Buang perubahan',
   },
   videos: {
     title: 'Video',
+    count_zero: 'Belum ada video',
     count_one: '1 video',
     count_other: '{{count}} video',
     add: 'Tambah video',
@@ -50,6 +52,7 @@ export const content: typeof en = {
     emptyBody: 'Mulailah dengan siaran langsung dua masjid suci.',
     sourceId: 'ID video',
     sourceHint: 'ID dari penyedia video Anda, bukan seluruh tautannya.',
+    wholeLink: 'Ini tampaknya tautan lengkap. Sisakan ID videonya saja, lalu periksa lewat Pratinjau.',
     description: 'Keterangan',
     scene: 'Gambar di daftar',
     scenes: {
@@ -62,7 +65,7 @@ export const content: typeof en = {
     },
   },
   numbers: {
-    count_zero: 'Baru 911 dan 997 bawaan',
+    count_zero: 'Hanya nomor bawaan: 911 dan 997',
     count_one: '1 nomor',
     count_other: '{{count}} nomor',
     add: 'Tambah nomor',

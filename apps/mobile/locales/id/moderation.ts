@@ -6,18 +6,18 @@ export const moderation: typeof en = {
     one: 'Mitra',
     search: 'Perusahaan atau nomor izin',
     states: {
-      pending: 'Mendaftar',
+      pending: 'Menunggu',
       approved: 'Disetujui',
       suspended: 'Ditangguhkan',
       refused: 'Ditolak',
       withdrawn: 'Mundur',
     },
     empty: { title: 'Tidak ada perusahaan di sini', body: 'Perusahaan muncul begitu mendaftar.' },
-    choose: { title: 'Pilih perusahaan', body: 'Izin, pemilik, dan pesanannya tampil di sini.' },
+
     licence: 'Nomor izin',
-    applied: 'Mendaftar',
+    applied: 'Tanggal daftar',
     checked: 'Izin diperiksa',
-    about: 'Profil menurut mereka',
+    about: 'Profil perusahaan',
     note: 'Catatan keputusan terakhir',
     checkFirst:
       'Cocokkan nomor izin ini dengan instansi penerbitnya sebelum menyetujui. Jemaah diberi tahu bahwa izinnya sudah diperiksa.',
@@ -34,7 +34,7 @@ export const moderation: typeof en = {
     action: 'Tolak',
     title: 'Tolak {{name}}?',
     body: 'Akunnya kembali menjadi akun jemaah dan boleh mendaftar ulang.',
-    label: 'Alasan, yang akan mereka baca',
+    label: 'Alasan (dibaca pendaftar)',
     reasons: ['Izin tidak ditemukan', 'Izin sudah kedaluwarsa', 'Nama berbeda dengan izin'],
     done: 'Pendaftaran ditolak',
   },
@@ -43,7 +43,7 @@ export const moderation: typeof en = {
     search: 'Nama layanan',
     views: { flagged: 'Ditandai', published: 'Tayang', taken_down: 'Diturunkan' },
     empty: { title: 'Tidak ada layanan di sini', body: 'Paket di bawah harga referensi ditandai begitu ditayangkan.' },
-    choose: { title: 'Pilih layanan', body: 'Baca seperti jemaah membacanya, dan turunkan jika menyesatkan.' },
+
     cheap: '{{amount}} di bawah harga referensi',
     cheapHint: 'Tanyakan kepada mitra bagaimana harga ini menutup tiket, hotel, dan visa.',
     cheapAccepted: 'Harga ini sudah diterima admin. Jemaah tetap melihat peringatannya.',
@@ -53,7 +53,7 @@ export const moderation: typeof en = {
     action: 'Turunkan',
     title: 'Turunkan layanan ini?',
     body: 'Layanan hilang dari katalog, sedangkan pesanannya tetap berjalan. Mitra tidak bisa menayangkannya sebelum Anda izinkan.',
-    label: 'Alasan, yang akan dibaca mitra',
+    label: 'Alasan (dibaca mitra)',
     reasons: ['Harganya tidak wajar', 'Deskripsinya menyesatkan', 'Fotonya tidak sesuai'],
     done: 'Layanan diturunkan',
   },
@@ -73,7 +73,7 @@ export const moderation: typeof en = {
     views: { low: 'Bintang 1–2', hidden: 'Disembunyikan' },
     empty: { title: 'Tidak ada ulasan di sini', body: 'Jemaah bisa menulis ulasan setelah pesanannya selesai.' },
     one: 'Ulasan',
-    choose: { title: 'Pilih ulasan', body: 'Baca selengkapnya dan lihat pesanannya.' },
+
     order: 'Lihat pesanan',
   },
   hide: {

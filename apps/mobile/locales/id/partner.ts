@@ -11,7 +11,7 @@ export const partner: typeof en = {
   },
   overview: {
     verified: 'Terverifikasi',
-    waiting: 'Menunggu jawaban',
+    waiting: 'Perlu dijawab',
     seeAll: 'Semua ({{total}})',
     nothingWaiting: 'Semua pesanan sudah dijawab',
     nothingWaitingHint: 'Pesanan baru muncul di sini begitu dibayar.',
@@ -30,26 +30,22 @@ export const partner: typeof en = {
   },
   orders: {
     search: 'Cari kode atau nama',
-    state: 'Status',
-    all: 'Semua',
+
     waiting: 'Perlu dijawab',
     date: 'Jadwal',
     anyDate: 'Semua jadwal',
     hoursLeft: 'Sisa {{hours}} jam',
     minutesLeft: 'Sisa {{minutes}} menit',
     documentsReady: 'Dokumen lengkap',
-    documentsLacking: 'Dokumen belum beres',
+    documentsLacking: 'Dokumen bermasalah',
     noDocuments: 'Tanpa syarat dokumen',
     travellers: 'Jemaah',
     request: 'Permintaan jemaah',
     wholeManifest: 'Lihat manifes',
-    choose: { title: 'Pilih pesanan', body: 'Data jemaah, riwayat, dan berkasnya tampil di sini.' },
+
     empty: { title: 'Belum ada pesanan', body: 'Pesanan muncul di sini begitu dibayar.' },
-    noMatch: {
-      title: 'Tidak ada pesanan yang cocok',
-      body: 'Periksa ejaannya, atau longgarkan filternya.',
-      action: 'Hapus filter',
-    },
+    noneHere: { title: 'Tidak ada pesanan di sini', body: 'Coba status atau jadwal lain.' },
+    showAll: 'Lihat semua pesanan',
   },
   note: {
     write: 'Tulis catatan',

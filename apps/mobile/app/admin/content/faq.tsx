@@ -2,17 +2,17 @@ import type { FaqEntry } from '@sesafar/contract';
 import { faqTopics } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
 import { ContentPage } from '@/components/content/ContentPage';
-import { FaqEntryRow } from '@/components/faq/FaqEntryRow';
-import { FaqEntrySheet } from '@/components/faq/FaqEntrySheet';
+import { FaqEntryRow } from '@/components/content/FaqEntryRow';
+import { FaqEntrySheet } from '@/components/content/FaqEntrySheet';
 import { CardList, EmptyState, Loaded, Section } from '@/components/ui';
 import { useFaq } from '@/hooks/use-faq';
 
-function FaqEditor(): ReactElement {
+export default function FaqEditorScreen(): ReactElement {
   const { t } = useTranslation(['faq', 'help']);
   const faq = useFaq();
   const [editing, setEditing] = useState<{ entry?: FaqEntry }>();
+  const add = { label: t('add'), icon: 'add', onPress: () => setEditing({}) } as const;
 
   function topicsOf(items: FaqEntry[]): ReactElement[] {
     return faqTopics
@@ -31,29 +31,17 @@ function FaqEditor(): ReactElement {
   }
 
   return (
-    <ContentPage
-      title={t('title')}
-      query={faq}
-      action={{ label: t('add'), icon: 'add', onPress: () => setEditing({}) }}
-    >
+    <ContentPage title={t('title')} query={faq} action={add}>
       <Loaded query={faq}>
         {({ items }) =>
           items.length > 0 ? (
             topicsOf(items)
           ) : (
-            <EmptyState icon="help" title={t('empty.title')} body={t('empty.body')} />
+            <EmptyState icon="help" title={t('empty.title')} body={t('empty.body')} action={add} />
           )
         }
       </Loaded>
       {editing && <FaqEntrySheet {...editing} onClose={() => setEditing(undefined)} />}
     </ContentPage>
-  );
-}
-
-export default function FaqEditorScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <FaqEditor />
-    </RequireAccount>
   );
 }

@@ -1,7 +1,6 @@
 import { formatRupiah } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
 import { ContentPage } from '@/components/content/ContentPage';
 import { RateBanner } from '@/components/tools/RateBanner';
 import { RateSheet } from '@/components/tools/RateSheet';
@@ -11,24 +10,21 @@ import { useExchangeRates } from '@/hooks/use-travel-facts';
 import { formatDate } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 
-function Rates(): ReactElement {
+export default function RatesScreen(): ReactElement {
   const { t } = useTranslation(['content', 'tools']);
   const rates = useExchangeRates();
   const setRate = useContentChange('setExchangeRate');
   const [typing, setTyping] = useState(false);
+  const set = { label: t('rates.set'), icon: 'add', onPress: () => setTyping(true) } as const;
   return (
-    <ContentPage
-      title={t('rates.title')}
-      query={rates}
-      action={{ label: t('rates.set'), icon: 'add', onPress: () => setTyping(true) }}
-    >
+    <ContentPage title={t('rates.title')} query={rates} action={set}>
       <Loaded query={rates}>
         {({ items: [latest, ...earlier] }) => (
           <>
             {latest ? (
               <RateBanner rate={latest} />
             ) : (
-              <EmptyState icon="swap-horizontal" title={t('rates.none')} body={t('rates.noneBody')} />
+              <EmptyState icon="swap-horizontal" title={t('rates.none')} body={t('rates.noneBody')} action={set} />
             )}
             {earlier.length > 0 && (
               <Section title={t('rates.earlier')}>
@@ -51,19 +47,12 @@ function Rates(): ReactElement {
       </Loaded>
       {typing && (
         <RateSheet
+          idrPerSar={rates.data?.items[0]?.idrPerSar}
           title={t('rates.set')}
           onSubmit={(typed) => setRate.mutateAsync(typed)}
           onClose={() => setTyping(false)}
         />
       )}
     </ContentPage>
-  );
-}
-
-export default function RatesScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Rates />
-    </RequireAccount>
   );
 }
