@@ -66,7 +66,11 @@ export function Button({
           bare ? styles.bare : disabled && styles.disabled,
         ]}
       >
-        {busy ? <Spinner tone={ink} size="sm" /> : icon && <Icon name={icon} tone={ink} size={compact ? 'sm' : 'md'} />}
+        {busy ? (
+          <Spinner tone={ink} size="sm" />
+        ) : (
+          icon && <Icon inline name={icon} tone={ink} size={compact ? 'sm' : 'md'} />
+        )}
         <Text
           variant={titled ? 'heading' : size}
           strong={!titled}

@@ -23,7 +23,7 @@ export function Chip({ label, icon, selected, role = 'checkbox', ...rest }: Chip
   return (
     <Touchable {...(selected !== undefined && { role, ...state })} {...rest} aria-label={label} style={styles.target}>
       <View style={[styles.pill, selected ? chosen : resting, rest.disabled && styles.disabled]}>
-        {icon && <Icon name={icon} size="xs" tone={ink} />}
+        {icon && <Icon inline name={icon} size="xs" tone={ink} />}
         <Text variant="label" tone={ink}>
           {label}
         </Text>
@@ -41,7 +41,7 @@ export function RemovableChip({ label, onRemove }: { label: string; onRemove: ()
         <Text variant="caption" strong tone="inverse">
           {label}
         </Text>
-        <Icon name="close" size="xs" tone="inverse" />
+        <Icon inline name="close" size="xs" tone="inverse" />
       </View>
     </Touchable>
   );

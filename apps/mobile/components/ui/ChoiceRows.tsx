@@ -33,7 +33,7 @@ function asRow({ label, hint, trailing, action, disabled, children }: ChoiceRowP
 
 export function CheckboxRow({ value = false, onChange, error, ...row }: ToggleProps): ReactElement {
   const mark = (
-    <Icon name={value ? 'checkbox' : 'square-outline'} size="lg" tone={row.disabled ? 'disabled' : 'plain'} />
+    <Icon inline name={value ? 'checkbox' : 'square-outline'} size="lg" tone={row.disabled ? 'disabled' : 'plain'} />
   );
   return (
     <Field label={row.label} hideLabel error={error}>
@@ -60,7 +60,7 @@ interface RadioRowProps extends ChoiceRowProps {
 
 function RadioRow({ selected, onPress, ...row }: RadioRowProps): ReactElement {
   const mark = (
-    <Icon name={selected ? 'radio-button-on' : 'radio-button-off'} tone={row.disabled ? 'disabled' : 'plain'} />
+    <Icon inline name={selected ? 'radio-button-on' : 'radio-button-off'} tone={row.disabled ? 'disabled' : 'plain'} />
   );
   return <ListRow {...asRow(row)} role="radio" aria-checked={selected} leading={mark} onPress={onPress} />;
 }

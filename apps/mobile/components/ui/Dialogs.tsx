@@ -38,17 +38,19 @@ export function ConfirmDialog({
   ...dialog
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation('kit');
-  const buttons = (
-    <Row wrap>
-      <Button grow variant="outline" label={cancelLabel ?? t('notNow')} onPress={dialog.onClose} />
-      <Button grow variant={danger ? 'danger' : 'primary'} label={confirmLabel} busy={busy} onPress={onConfirm} />
-    </Row>
+  const footer = (
+    <>
+      {error ? <Notice tone="wrong" body={error} /> : null}
+      <Row wrap>
+        <Button grow variant="outline" label={cancelLabel ?? t('notNow')} onPress={dialog.onClose} />
+        <Button grow variant={danger ? 'danger' : 'primary'} label={confirmLabel} busy={busy} onPress={onConfirm} />
+      </Row>
+    </>
   );
   return (
-    <Dialog {...dialog} footer={buttons}>
+    <Dialog {...dialog} footer={footer}>
       {body ? <Text tone="muted">{body}</Text> : null}
       {children}
-      {error ? <Notice tone="wrong" body={error} /> : null}
     </Dialog>
   );
 }

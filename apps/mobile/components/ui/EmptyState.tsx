@@ -2,9 +2,9 @@ import { widths } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './Button';
-import { IconDisc } from './Disc';
 import type { IconName } from './Icon';
 import { Column } from './Layout';
+import { Niche } from './Niche';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -19,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, body, action, children }: EmptyStateProps): ReactElement {
   return (
     <Column align="center" gap="lg" paddingX="lg" paddingY="xxl" style={styles.frame}>
-      <IconDisc icon={icon} large />
+      <Niche icon={icon} />
       <Column gap="sm" style={styles.frame}>
         <Text variant="heading" level={2} align="center">
           {title}

@@ -1,4 +1,4 @@
-import { colors, sizes, space } from '@sesafar/design-tokens';
+import { colors, sizes, space, widths } from '@sesafar/design-tokens';
 import { type Href, router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,16 @@ function BackArrow({ fallback }: { fallback?: Href }): ReactElement {
   return <IconButton icon="arrow-back" label={t('back')} onPress={() => goBack(fallback)} />;
 }
 
-export function Header({ title, brand, back, left, actions, titleMenu, band }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  brand,
+  back,
+  left,
+  actions,
+  titleMenu,
+  band,
+  overSidebar,
+}: HeaderProps & { overSidebar?: boolean }): ReactElement {
   const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
   const [menuOpen, setMenuOpen] = useState(false);
@@ -93,9 +102,11 @@ export function Header({ title, brand, back, left, actions, titleMenu, band }: H
           </Row>
         </Row>
         {band ? (
-          <ContentWidth paddingX="lg" style={styles.band}>
-            {band}
-          </ContentWidth>
+          <View style={overSidebar && styles.pastSidebar}>
+            <ContentWidth paddingX="lg" style={styles.band}>
+              {band}
+            </ContentWidth>
+          </View>
         ) : null}
       </OnOlive>
       {titleMenu && (
@@ -111,4 +122,5 @@ const styles = StyleSheet.create({
   dropDown: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.xs, minHeight: sizes.target },
   actions: { minWidth: sizes.target },
   band: { paddingBottom: space.md },
+  pastSidebar: { paddingLeft: widths.sideMenu },
 });

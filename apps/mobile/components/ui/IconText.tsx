@@ -24,7 +24,7 @@ export function IconText({
   return (
     <Row gap={footnote ? 'xs' : 'sm'} align="start" justify={rest.align === 'center' ? 'center' : 'start'} shrink>
       <Column justify="center" style={firstLine}>
-        <Icon name={icon} size={footnote ? 'xs' : 'sm'} tone={iconTone} />
+        <Icon name={icon} size={footnote ? 'xs' : 'sm'} inline tone={iconTone} />
       </Column>
       <Text variant={variant} tone={tone} {...rest} />
     </Row>

@@ -74,7 +74,7 @@ export function MenuSheet({ items, side, ...sheet }: MenuSheetProps): ReactEleme
   );
 }
 
-/** A console's menu on a desk, for a page's `sidebar`. */
+/** A menu that stays open on a desk, for a page's `sidebar`. */
 export function SideMenu({ label, items }: { label: string; items: readonly MenuItem[] }): ReactElement {
   return (
     <View role="navigation" aria-label={label} style={styles.side}>

@@ -41,7 +41,7 @@ export function Page(props: PageProps): ReactElement {
   return (
     <PageWidthContext value={width}>
       <AboveKeyboard style={[styles.fill, { backgroundColor: colors[ground] }]}>
-        <Header {...props} />
+        <Header {...props} overSidebar={wide && Boolean(sidebar)} />
         <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
           {wide && sidebar}
           <View role="main" style={[styles.fill, !footer && homeBar]}>

@@ -22,7 +22,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
   return (
     <View style={styles.holder}>
       <View style={[styles.tag, { backgroundColor: ground }]}>
-        {icon && <Icon name={icon} size="xs" tone={ink} />}
+        {icon && <Icon inline name={icon} size="xs" tone={ink} />}
         <Text variant="caption" strong tone={ink}>
           {label}
         </Text>

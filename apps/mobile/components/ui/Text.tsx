@@ -1,6 +1,6 @@
 import { fontWeights, typeScale, type TypeVariant } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { type Tone, toneColors } from './tones';
 import { useTextScale } from './use-text-scale';
@@ -46,6 +46,7 @@ export function Text({
       style={[
         styles.text,
         type,
+        'fontFamily' in type && styles.unhinted,
         { color: toneColors[tone], fontSize: type.fontSize * scale, lineHeight: type.lineHeight * scale },
         align && { textAlign: align },
         strong && styles.strong,
@@ -59,6 +60,8 @@ export function Text({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
+  // A browser's hinting joins the dot of Fahkwang's i to its stem.
+  unhinted: { ...Platform.select<object>({ web: { textRendering: 'geometricPrecision' } }) },
   strong: { fontWeight: fontWeights.strong },
   underline: { textDecorationLine: 'underline' },
   grow: { flex: 1 },

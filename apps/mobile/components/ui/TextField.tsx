@@ -1,7 +1,7 @@
 import { colors, sizes, space, typeScale } from '@sesafar/design-tokens';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, FieldBox, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -116,7 +116,12 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   led: { paddingLeft: space.sm },
-  multiline: { minHeight: sizes.textArea, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: sizes.textArea,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+  },
   code: {
     textAlign: 'center',
     letterSpacing: space.sm,

@@ -30,7 +30,11 @@ export function ToastHost(): ReactElement | null {
   const keyboardHeight = useKeyboardHeight();
   const { current, shownCount, hostIds } = useToasts();
   useEffect(() => {
-    useToasts.setState((state) => ({ hostIds: [...state.hostIds, id] }));
+    // What was said before a sheet opened would only cover its form.
+    useToasts.setState((state) => ({
+      hostIds: [...state.hostIds, id],
+      current: state.hostIds.length > 0 ? undefined : state.current,
+    }));
     return () => useToasts.setState((state) => ({ hostIds: state.hostIds.filter((other) => other !== id) }));
   }, [id]);
 

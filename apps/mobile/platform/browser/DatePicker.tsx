@@ -28,6 +28,7 @@ const inputStyle: CSSProperties = {
   padding: 0,
   border: 'none',
   background: 'none',
-  outlineColor: colors.gold,
+  // The field around it draws the focus ring.
+  outline: 'none',
   fontFamily: fonts.systemStack,
 };
