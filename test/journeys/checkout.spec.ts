@@ -30,7 +30,7 @@ test('check 3: checkout is blocked with "Passport required" until one is uploade
   await expect(confirm(page)).toBeEnabled();
   await expect(page.getByRole('textbox', { name: 'Notes for the partner' })).toHaveValue('A wheelchair, please');
   await confirm(page).click();
-  await expect(blocker(page, 'Tick this box to go on')).toBeInViewport();
+  await expect(blocker(page, 'Tick this box to continue')).toBeInViewport({ ratio: 1 });
 });
 
 test('check 4: a passport that expires 3 months after the slot blocks checkout', async ({ page, open, given }) => {

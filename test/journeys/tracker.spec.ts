@@ -47,7 +47,9 @@ test('check 8: a wallet order that the partner rejects is refunded to the wallet
 
 test('cancelling says what comes back, and a bank transfer then asks for an account', async ({ page, open, given }) => {
   const { pilgrim, order } = await given.paidOrder({ channel: 'bank_transfer' });
-  await open(`/orders/${order.id}`, pilgrim);
+  // On a desk the tracker stands beside the list, and must stay when its order leaves that list.
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await open('/orders', pilgrim);
   await page.getByRole('button', { name: 'Cancel order' }).click();
   await expect(page.getByRole('dialog')).toContainText(/Comes back\s*Rp 1\.000\.000/);
   await page.getByRole('button', { name: 'Yes, cancel' }).click();
@@ -60,7 +62,7 @@ test('cancelling says what comes back, and a bank transfer then asks for an acco
   await expect(page.getByText('BSI · 7123456789 · Siti Rahmawati')).toBeVisible();
 });
 
-test('offline, an order, its voucher and its files open unasked and nothing is queued; signing out wipes them', async ({
+test('offline, an order, its voucher, its files and the passport open unasked and nothing is queued; signing out wipes them', async ({
   page,
   context,
   open,
@@ -69,10 +71,12 @@ test('offline, an order, its voucher and its files open unasked and nothing is q
   const { pilgrim, partner, order } = await given.confirmedOrder({ title: 'Umrah Syawal' });
   const fileKey = await given.file(partner);
   await partner.attachOrderFile({ id: order.id, fileKey, title: 'Flight ticket' });
+  const passport = await given.document(pilgrim);
   const unpaid = await given.order({ pilgrim, partner, title: 'Umrah Ramadan' });
   await open('/orders', pilgrim);
   for (const file of ['voucher', fileKey])
     await expect.poll(() => keptOn(context)).toContain(`order-${order.id}-${file}`);
+  await expect.poll(() => keptOn(context)).toContain(`own-scan-${passport.fileKey}`);
 
   await context.setOffline(true);
   await expect(page.getByRole('status').filter({ hasText: "You're offline" })).toBeVisible();
@@ -102,4 +106,5 @@ test('offline, an order, its voucher and its files open unasked and nothing is q
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('button', { name: 'Yes, sign out' }).click();
   await expect.poll(() => keptOn(context)).not.toContain(order.id);
+  await expect.poll(() => keptOn(context)).not.toContain(passport.fileKey);
 });

@@ -15,14 +15,14 @@ test('a daughter who stays at home gets both her parents ready to go', async ({ 
   const [daughter, admin] = [await given.pilgrim(), await given.admin()];
   const page = await open('/documents', daughter);
   const parents = [
-    ['Sumarni', 'Female'],
-    ['Slamet Riyadi', 'Male'],
+    ['Sumarni', 'Mother'],
+    ['Slamet Riyadi', 'Father'],
   ] as const;
 
-  for (const [name, gender] of parents) {
+  for (const [name, kinship] of parents) {
     await press(page, 'Add a traveller');
     await page.getByRole('textbox', { name: 'Full name' }).fill(name);
-    await page.getByRole('radio', { name: gender, exact: true }).click();
+    await page.getByRole('radio', { name: kinship, exact: true }).click();
     await page.getByLabel('Date of birth').fill('1958-08-17');
     await press(page, 'Save');
     await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();

@@ -196,6 +196,15 @@ describe('a session', () => {
     await waitFor(() => expect(useDraft.getState().notes).toBe('A wheelchair for Ibu'));
   });
 
+  test('that is suspended gives way to the operator’s address', async () => {
+    const { server } = await openOrders();
+    await letTimePass(100);
+    server.handle({ getMe: () => Promise.reject(new Refusal('account_suspended', { contact: 'salam@sesafar.test' })) });
+    act(() => server.socket.disconnect());
+    expect(await screen.findByRole('button', { name: /salam@sesafar.test/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Umrah Syawal')).toBeNull();
+  });
+
   test('leaves nothing on the device after signing out', async () => {
     const { server, currentLink } = await openOrders();
     useDraft.setState({ notes: 'A wheelchair for Ibu' });

@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
+import { RequireBooker } from '@/components/auth/RequireBooker';
 import { CheckoutForm } from '@/components/checkout/CheckoutForm';
 import { Loaded, SkeletonRows } from '@/components/ui';
 import { useOffering } from '@/hooks/use-catalog';
@@ -25,8 +25,8 @@ export default function CheckoutScreen(): ReactElement {
   const { offeringId } = useLocalSearchParams<{ offeringId?: string }>();
   if (!offeringId) return <Redirect href="/services" />;
   return (
-    <RequireAccount roles={['pilgrim', 'family']}>
+    <RequireBooker>
       <Checkout offeringId={offeringId} />
-    </RequireAccount>
+    </RequireBooker>
   );
 }

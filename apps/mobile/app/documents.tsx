@@ -2,9 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireBooker } from '@/components/auth/RequireBooker';
+import { AccountPage } from '@/components/dashboard/AccountPage';
 import { TravellerDocuments } from '@/components/documents/TravellerDocuments';
 import { TravellerSheet } from '@/components/travellers/TravellerSheet';
-import { ChoiceChips, IconButton, Loaded, Page } from '@/components/ui';
+import { ChoiceChips, IconButton, Loaded } from '@/components/ui';
 import { useDocuments } from '@/hooks/use-documents';
 import { useTravellers } from '@/hooks/use-travellers';
 import { useDocumentWants } from '@/hooks/use-trips';
@@ -25,9 +26,8 @@ function Documents(): ReactElement {
   const query = joinQueries([travellers, documents], traveller && theirs && { traveller, documents: theirs });
 
   return (
-    <Page
+    <AccountPage
       title={t('title')}
-      back="/dashboard"
       query={query}
       actions={<IconButton icon="person-add-outline" label={t('traveller:add')} onPress={() => setAdding(true)} />}
       band={
@@ -47,7 +47,7 @@ function Documents(): ReactElement {
     >
       <Loaded query={query}>{(shown) => <TravellerDocuments key={shown.traveller.id} {...shown} />}</Loaded>
       {adding && <TravellerSheet onSaved={({ id }) => show(id)} onClose={() => setAdding(false)} />}
-    </Page>
+    </AccountPage>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireBooker } from '@/components/auth/RequireBooker';
+import { AccountPage } from '@/components/dashboard/AccountPage';
 import { Followed } from '@/components/family/Followed';
 import { Followers } from '@/components/family/Followers';
 import { InCare } from '@/components/family/InCare';
 import { InvitationCard } from '@/components/family/InvitationCard';
-import { Column, Loaded, Page } from '@/components/ui';
+import { Column, Loaded } from '@/components/ui';
 import { useFamily } from '@/hooks/use-family';
 import { useUser } from '@/hooks/use-session';
 import { useTravellers } from '@/hooks/use-travellers';
@@ -20,7 +21,7 @@ function Family(): ReactElement {
   const query = joinQueries([family, travellers], family.data && inCare && { ...family.data, inCare });
 
   return (
-    <Page title={t('title')} back="/dashboard" query={query}>
+    <AccountPage title={t('title')} query={query}>
       <Loaded query={query}>
         {(people) => (
           <Column gap="xl">
@@ -33,7 +34,7 @@ function Family(): ReactElement {
           </Column>
         )}
       </Loaded>
-    </Page>
+    </AccountPage>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountPage } from '@/components/dashboard/AccountPage';
 import { DataChoices } from '@/components/profile/DataChoices';
-import { Banner, CardList, Column, type IconName, IconText, Page, Section, Text } from '@/components/ui';
+import { Banner, CardList, Column, type IconName, IconText, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 
 const stored = [
@@ -36,7 +37,7 @@ export default function PrivacyScreen(): ReactElement {
   const { t } = useTranslation('privacy');
   const user = useUser();
   return (
-    <Page title={t('title')} back="/dashboard" worksOffline>
+    <AccountPage title={t('title')} worksOffline>
       <Column gap="xl">
         <Banner icon="shield-checkmark" title={t('lead.title')} body={t('lead.body')} />
         <Section title={t('stored.title')}>
@@ -55,6 +56,6 @@ export default function PrivacyScreen(): ReactElement {
         </Section>
         {user && <DataChoices />}
       </Column>
-    </Page>
+    </AccountPage>
   );
 }

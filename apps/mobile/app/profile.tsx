@@ -3,30 +3,31 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/auth/RequireAccount';
 import { SignOutDialog } from '@/components/auth/SignOutDialog';
-import { usePlace } from '@/components/dashboard/places';
+import { AccountPage } from '@/components/dashboard/AccountPage';
+import { useDestination } from '@/components/dashboard/destinations';
 import { ProfileSummary } from '@/components/dashboard/ProfileSummary';
 import { Contacts } from '@/components/profile/Contacts';
 import { DataChoices } from '@/components/profile/DataChoices';
 import { PersonalDetails } from '@/components/profile/PersonalDetails';
-import { CardList, Column, ListRow, Page, Section } from '@/components/ui';
+import { CardList, Column, ListRow, Section } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 import { formatMonthInFull } from '@/lib/dates';
 
 function Profile({ user }: { user: User }): ReactElement {
   const { t } = useTranslation(['profile', 'auth']);
-  const place = usePlace();
+  const destination = useDestination();
   const [leaving, setLeaving] = useState<'here' | 'everywhere'>();
   return (
-    <Page title={t('title')} back="/dashboard">
+    <AccountPage title={t('title')}>
       <Column gap="xl">
         <ProfileSummary user={user} caption={t('since', { month: formatMonthInFull(user.createdAt) })} />
         <PersonalDetails user={user} />
         <Contacts user={user} />
         <Section title={t('account')}>
           <CardList>
-            {hasAccess('booker', user) && <ListRow {...place('family')} title={t('travellers')} />}
-            <ListRow {...place('settings')} />
-            <ListRow {...place('privacy')} />
+            {hasAccess('booker', user) && <ListRow {...destination('family')} title={t('travellers')} />}
+            <ListRow {...destination('settings')} />
+            <ListRow {...destination('privacy')} />
             <ListRow icon="log-out" title={t('auth:signOut.action')} onPress={() => setLeaving('here')} />
             <ListRow
               icon="phone-portrait"
@@ -39,7 +40,7 @@ function Profile({ user }: { user: User }): ReactElement {
         <DataChoices />
       </Column>
       {leaving && <SignOutDialog everywhere={leaving === 'everywhere'} onClose={() => setLeaving(undefined)} />}
-    </Page>
+    </AccountPage>
   );
 }
 

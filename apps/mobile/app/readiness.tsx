@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireBooker } from '@/components/auth/RequireBooker';
+import { AccountPage } from '@/components/dashboard/AccountPage';
 import { ReadinessBanner } from '@/components/readiness/ReadinessBanner';
 import { TravellerChecklist } from '@/components/readiness/TravellerChecklist';
 import { ScheduleButton } from '@/components/schedule/ScheduleButton';
-import { EmptyState, Grid, Loaded, Page } from '@/components/ui';
+import { EmptyState, Grid, Loaded } from '@/components/ui';
 import { useReadiness } from '@/hooks/use-trips';
 
 function Readiness(): ReactElement {
@@ -14,9 +15,8 @@ function Readiness(): ReactElement {
   const query = useReadiness();
   const travellerCount = query.data?.checklists.length ?? 1;
   return (
-    <Page
+    <AccountPage
       title={t('title')}
-      back="/dashboard"
       query={query}
       width={travellerCount > 1 ? 'wide' : 'reading'}
       actions={<ScheduleButton />}
@@ -42,7 +42,7 @@ function Readiness(): ReactElement {
           )
         }
       </Loaded>
-    </Page>
+    </AccountPage>
   );
 }
 

@@ -2,32 +2,47 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/auth/RequireAccount';
+import { AccountPage } from '@/components/dashboard/AccountPage';
+import { OrderPicture } from '@/components/orders/OrderPicture';
 import { AccountNeeded } from '@/components/refunds/AccountNeeded';
 import { RefundRow } from '@/components/refunds/RefundRow';
-import { CardList, Column, EmptyState, Page, PagedList } from '@/components/ui';
+import { CardList, Column, EmptyState, ListRow, PagedList } from '@/components/ui';
+import { useOrder } from '@/hooks/use-orders';
 import { useRefunds } from '@/hooks/use-refunds';
+import { dotted } from '@/lib/figures';
+
+function RefundedOrder({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('orders');
+  const order = useOrder(id).data;
+  return (
+    <ListRow
+      leading={order && <OrderPicture order={order} />}
+      title={order?.title ?? t('order')}
+      subtitle={order && dotted(order.code, order.partnerName)}
+      onPress={() => router.push(`/orders/${id}`)}
+    />
+  );
+}
 
 function Refunds(): ReactElement {
   const { t } = useTranslation('tracker', { keyPrefix: 'refunds' });
   const refunds = useRefunds();
   return (
-    <Page title={t('title')} back="/orders?tab=cancelled" scroll={false} query={refunds}>
+    <AccountPage title={t('title')} scroll={false} query={refunds}>
       <PagedList
         query={refunds}
         empty={<EmptyState icon="arrow-undo-outline" title={t('empty.title')} body={t('empty.body')} />}
         renderItem={(refund) => (
           <Column key={refund.id} gap="sm">
             <CardList>
-              <RefundRow
-                refund={refund}
-                onPress={refund.orderId ? () => router.push(`/orders/${refund.orderId}`) : undefined}
-              />
+              {refund.orderId ? <RefundedOrder id={refund.orderId} /> : null}
+              <RefundRow refund={refund} />
             </CardList>
             <AccountNeeded refund={refund} />
           </Column>
         )}
       />
-    </Page>
+    </AccountPage>
   );
 }
 

@@ -3,8 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireBooker } from '@/components/auth/RequireBooker';
+import { AccountPage } from '@/components/dashboard/AccountPage';
 import { ScheduleDays } from '@/components/schedule/ScheduleDays';
-import { Button, ChoiceChips, EmptyState, IconText, Loaded, Page } from '@/components/ui';
+import { Button, ChoiceChips, EmptyState, IconText, Loaded } from '@/components/ui';
 import { useAddToCalendar } from '@/hooks/use-calendar';
 import { useFamily } from '@/hooks/use-family';
 import { useUser } from '@/hooks/use-session';
@@ -53,9 +54,8 @@ function Schedule({ user }: { user: { id: string; name: string } }): ReactElemen
       : { body: t('emptyTheirs', { name: pilgrim.name }) };
 
   return (
-    <Page
+    <AccountPage
       title={t('title')}
-      back="/dashboard"
       query={query}
       band={
         followed.length > 0 && (
@@ -87,7 +87,7 @@ function Schedule({ user }: { user: { id: string; name: string } }): ReactElemen
           )
         }
       </Loaded>
-    </Page>
+    </AccountPage>
   );
 }
 

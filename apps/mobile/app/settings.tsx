@@ -1,7 +1,8 @@
 import { languages } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Page, RadioGroup, Section, Text } from '@/components/ui';
+import { AccountPage } from '@/components/dashboard/AccountPage';
+import { Card, Column, RadioGroup, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 import { currentLanguage } from '@/lib/i18n';
 import { useDeviceSettings } from '@/stores/device-settings';
@@ -18,7 +19,7 @@ export default function SettingsScreen(): ReactElement {
   const user = useUser();
   const chosenScale = useDeviceSettings((settings) => settings.textScale);
   return (
-    <Page title={t('settings.title')} back="/dashboard" worksOffline>
+    <AccountPage title={t('settings.title')} worksOffline>
       <Column gap="xl">
         <Section title={t('auth:language')} hint={user ? t('settings.languageHint') : undefined}>
           <RadioGroup
@@ -41,6 +42,6 @@ export default function SettingsScreen(): ReactElement {
           </Card>
         </Section>
       </Column>
-    </Page>
+    </AccountPage>
   );
 }

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireBooker } from '@/components/auth/RequireBooker';
-import { ChoiceChips, EmptyState, Page, PagedList } from '@/components/ui';
+import { AccountPage } from '@/components/dashboard/AccountPage';
+import { ChoiceChips, EmptyState, PagedList } from '@/components/ui';
 import { BalanceCard } from '@/components/wallet/BalanceCard';
 import { TopUpResult } from '@/components/wallet/TopUpResult';
 import { TransactionRow } from '@/components/wallet/TransactionRow';
@@ -21,7 +22,7 @@ function Wallet(): ReactElement {
   const empty = filter === 'all' ? 'all' : 'filtered';
 
   return (
-    <Page title={t('title')} back="/dashboard" scroll={false} query={wallet}>
+    <AccountPage title={t('title')} scroll={false} query={wallet}>
       <PagedList
         gap="none"
         query={{ ...history, refetch: () => Promise.all([wallet.refetch(), history.refetch()]) }}
@@ -43,21 +44,21 @@ function Wallet(): ReactElement {
           <TransactionRow entry={entry} newer={entries[index - 1]} older={entries[index + 1]} />
         )}
       />
-    </Page>
+    </AccountPage>
   );
 }
 
 function NoWallet(): ReactElement {
   const { t } = useTranslation('wallet');
   return (
-    <Page title={t('title')} back="/dashboard">
+    <AccountPage title={t('title')}>
       <EmptyState
         icon="wallet-outline"
         title={t('disabled.title')}
         body={t('disabled.body')}
         action={{ label: t('disabled.action'), onPress: () => router.dismissTo('/dashboard') }}
       />
-    </Page>
+    </AccountPage>
   );
 }
 

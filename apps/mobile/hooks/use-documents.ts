@@ -1,14 +1,15 @@
-import type { RouteName, TravelDocument } from '@sesafar/contract';
-import { MAX_PAGE_SIZE } from '@sesafar/rules';
+import type { Order, RouteName, TravelDocument } from '@sesafar/contract';
+import { type DocumentType, isCommitted, MAX_PAGE_SIZE } from '@sesafar/rules';
 import { useEffect } from 'react';
 import type { QueryState } from '@/components/ui';
 import { useBackend } from '@/contexts/backend';
 import { isUndecided, newKey } from '@/lib/idempotency';
 import { invalidateRoutes } from '@/lib/query-client';
 import { dequeue, dequeueSuperseded, enqueue, fileUpload } from '@/lib/queued-uploads';
+import { accountIdOf, useSession } from '@/stores/session';
 import { type QueuedUpload, useUploadQueue } from '@/stores/upload-queue';
 import { useApiList, useApiMutation, type ApiMutation } from './use-api';
-import { type PrivateFile, storedName, usePrivateFolder } from './use-private-files';
+import { type PrivateFile, storedName, useKeptFiles, usePrivateFolder } from './use-private-files';
 import { useTravellers } from './use-travellers';
 import { useUpload } from './use-upload';
 import { useWholeList } from './use-whole-list';
@@ -16,6 +17,9 @@ import { useWholeList } from './use-whole-list';
 export const changedByADocument: RouteName[] = ['listDocuments', 'prepareCheckout', 'getOrder', 'listOrders'];
 
 const SCAN_PREFIX = 'own-scan-';
+const SHOWN_ON_A_TRIP: DocumentType[] = ['passport', 'visa', 'vaccination'];
+/** Enough for a family. The scans of a whole coach would fill a leader's phone. */
+const TRAVELLERS_KEPT = 8;
 
 /** Those of the user and of everyone in their care. */
 export function useDocuments(): QueryState<TravelDocument[]> {
@@ -30,7 +34,20 @@ export function scanOf({ fileKey: key, mediaType }: TravelDocument, title: strin
   return { id: SCAN_PREFIX + key, title, mediaType, download: (api) => api.getFile({ key }) };
 }
 
-/** A scan that was opened stays on the device for the trip, until its document is replaced or deleted. */
+/** Saves the papers that are asked for on the way, for the user and those who share their confirmed orders. */
+export function useKeptScans(orders: readonly Order[]): void {
+  const userId = useSession(accountIdOf);
+  const party = orders
+    .filter(({ status, travellerIds }) => isCommitted(status) && travellerIds.includes(userId))
+    .flatMap(({ travellerIds }) => [userId, ...travellerIds]);
+  const kept = [...new Set(party)].slice(0, TRAVELLERS_KEPT);
+  const papers = useDocuments().data?.filter(
+    ({ travellerId, type }) => kept.includes(travellerId) && SHOWN_ON_A_TRIP.includes(type),
+  );
+  useKeptFiles(papers?.map((document) => scanOf(document, '')) ?? []);
+}
+
+/** A scan stays on the device for the trip, until its document is replaced or deleted. */
 export function useForgetOldScans(): void {
   const folder = usePrivateFolder();
   const documents = useDocuments().data;

@@ -2,7 +2,7 @@ import type { FamilyLink, RouteName } from '@sesafar/contract';
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import type { QueryState } from '@/components/ui';
 import { type ApiMutation, useApiList, useApiMutation } from './use-api';
-import { useUser } from './use-session';
+import { useIsBooker, useUser } from './use-session';
 import { useWholeList } from './use-whole-list';
 
 const changedByALink: RouteName[] = ['listFamilyLinks', 'listOrders', 'getOrder', 'prepareCheckout', 'getMe'];
@@ -17,7 +17,7 @@ export interface Family {
 
 export function useFamily(): QueryState<Family> {
   const userId = useUser()?.id;
-  const list = useWholeList(useApiList('listFamilyLinks', { limit: MAX_PAGE_SIZE }));
+  const list = useWholeList(useApiList('listFamilyLinks', { limit: MAX_PAGE_SIZE }, { enabled: useIsBooker() }));
   const asMember = list.data?.filter(({ pilgrimId }) => pilgrimId !== userId) ?? [];
   return {
     ...list,

@@ -12,6 +12,8 @@ function describeRefusal({ code, details = {} }: Refusal): string {
       ? t('retryInHours', { hours: Math.ceil(minutes / 60) })
       : t('retryInMinutes', { count: minutes });
   }
+  if (code === 'account_suspended' && typeof details.contact === 'string')
+    return t('suspendedWriteTo', { contact: details.contact });
   if (code === 'file_type' && details.reason === 'unreadable') return t('damagedPicture');
   if (code === 'file_type' && typeof details.found === 'string') return t('otherFileType', { found: details.found });
   if (code === 'file_too_large' && details.reason === 'pixels')

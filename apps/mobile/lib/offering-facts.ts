@@ -12,7 +12,7 @@ export interface FactLine {
   lines: string[];
 }
 
-type Described = Pick<Offering, 'category' | 'facts' | 'distanceMetres'>;
+type Described = Pick<Offering, 'category' | 'city' | 'unit' | 'facts' | 'distanceMetres'>;
 type Stated = [FactLine['name'], IconName, string | string[] | undefined];
 
 const t = i18n.getFixedT(null, 'facts');
@@ -87,4 +87,40 @@ export function describeFacts(offering: Described): FactLine[] {
     icon,
     lines: [value].flat().filter(Boolean),
   }));
+}
+
+type Highlight = [icon: IconName, text: string | undefined];
+
+const highlightsOf: Record<Category, (offering: Described) => Highlight[]> = {
+  package({ facts }) {
+    const stay = facts.stays?.find(({ city }) => city === 'makkah');
+    return [
+      ['airplane-outline', dotted(facts.departureCity, describeFlag('directFlight', facts.directFlight))],
+      [
+        'bed-outline',
+        dotted(
+          counted('stars', stay?.stars),
+          stay?.distanceMetres !== undefined && formatDistance(stay.distanceMetres),
+        ),
+      ],
+    ];
+  },
+  visa: ({ facts: { processingDays: count } }) => [
+    ['time-outline', count === undefined ? undefined : t('readyIn', { count })],
+  ],
+  hotel: ({ city, facts, distanceMetres }) => [
+    [
+      'location-outline',
+      dotted(i18n.t(`cities.${city}`, { ns: 'catalog' }), distanceMetres !== null && formatDistance(distanceMetres)),
+    ],
+    ['bed-outline', dotted(counted('stars', facts.stars), counted('beds', facts.beds))],
+  ],
+  transport: ({ facts, unit }) => (unit === 'vehicle' ? [['people-outline', counted('people', facts.capacity)]] : []),
+  guide: ({ facts }) => [['people-outline', dotted(counted('people', facts.groupSize), counted('hours', facts.hours))]],
+  extra: ({ facts }) => [['cube-outline', facts.handover && t(`handovers.${facts.handover}`)]],
+};
+
+/** The one or two stated facts by which people choose between cards. */
+export function describeHighlights(offering: Described): Highlight[] {
+  return highlightsOf[offering.category](offering).filter(([, text]) => text);
 }

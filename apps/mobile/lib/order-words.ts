@@ -1,7 +1,8 @@
 import type { Order } from '@sesafar/contract';
 import { type CalendarDate, formatRupiah, isBuyer } from '@sesafar/rules';
 import dayjs from 'dayjs';
-import { formatDay, formatTime } from './dates';
+import { formatDateRange, formatDay, formatTime } from './dates';
+import { dotted } from './figures';
 import { i18n } from './i18n';
 import { orderRefund } from './order-money';
 
@@ -41,6 +42,7 @@ function whereTheMoneyIs(order: Order): string {
     return refund
       ? standing(`refundedTo.${refund.transferRef ? 'bank' : refund.method}`, { amount })
       : standing('refunded');
+  if (refund?.state === 'needs_account') return standing('refundWaits', { amount });
   if (order.refundInProgress) return refund ? standing('refundingAmount', { amount }) : standing('refunding');
   return standing(order.timeline.some((entry) => entry.status === 'paid') ? 'nothingOwed' : 'nothingPaid');
 }
@@ -64,6 +66,8 @@ export function describeStanding(order: Order, nowMs: number): string {
     case 'confirmed':
     case 'in_progress':
     case 'completed':
+      if (relation === 'partner' || relation === 'admin')
+        return dotted(formatDateRange(order.startDate, order.endDate), describeQuantity(order));
       return standing(`${status}.${order.category}`, { partner, start: day(order.startDate), end: day(order.endDate) });
     default:
       return whereTheMoneyIs(order);

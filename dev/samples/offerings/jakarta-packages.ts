@@ -43,7 +43,7 @@ export const jakartaPackages: PackagePlan[] = [
     facts: { departureCity: 'Jakarta', airline: 'Saudia', directFlight: true, roomSharing: 'triple' },
     nights: { madinah: 3, makkah: 5 },
     firstDeparture: 20,
-    art: ['kaaba-day', 'room-makkah-dusk'],
+    art: ['room-makkah-day', 'kaaba-day'],
   },
   {
     seller: 'lentera',

@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
+import { RequireAccount } from '@/components/auth/RequireAccount';
 import { AccountDashboard } from '@/components/dashboard/AccountDashboard';
 import { GuestDashboard } from '@/components/dashboard/GuestDashboard';
 import { useUser } from '@/hooks/use-session';
 
 export default function DashboardScreen(): ReactElement {
   const user = useUser();
-  return user ? <AccountDashboard key={user.id} user={user} /> : <GuestDashboard />;
+  return user ? (
+    <RequireAccount>
+      <AccountDashboard user={user} />
+    </RequireAccount>
+  ) : (
+    <GuestDashboard />
+  );
 }

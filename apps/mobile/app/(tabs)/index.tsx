@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatShortcut } from '@/components/chat/ChatShortcut';
+import { Invitations } from '@/components/family/Invitations';
 import { CategoryTiles } from '@/components/home/CategoryTiles';
 import { Greeting } from '@/components/home/Greeting';
 import { HomeHero } from '@/components/home/HomeHero';
@@ -11,10 +12,12 @@ import { TripHelp } from '@/components/home/TripHelp';
 import { UmrahShortcut } from '@/components/home/UmrahShortcut';
 import { ActiveOrders } from '@/components/orders/ActiveOrders';
 import { TabPage } from '@/components/shell/TabPage';
+import { useFamily } from '@/hooks/use-family';
 
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslation('shell');
   const queryClient = useQueryClient();
+  const invited = Boolean(useFamily().data?.invitations.length);
   return (
     <TabPage
       brand
@@ -23,7 +26,8 @@ export default function HomeScreen(): ReactElement {
       hero={<HomeHero />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      <ActiveOrders fallback={<Greeting />} />
+      <Invitations />
+      <ActiveOrders fallback={!invited && <Greeting />} />
       <TripHelp />
       <CategoryTiles />
       <UmrahShortcut />

@@ -2,11 +2,12 @@ import { widths } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AccountPage } from '@/components/dashboard/AccountPage';
 import { AskTheTeam } from '@/components/help/AskTheTeam';
 import { FaqResults } from '@/components/help/FaqResults';
 import { FaqTopics } from '@/components/help/FaqTopics';
 import { LatestConversations } from '@/components/help/OwnConversations';
-import { Column, Loaded, Page, SearchField, useWide } from '@/components/ui';
+import { Column, Loaded, SearchField, useWide } from '@/components/ui';
 import { useFaq } from '@/hooks/use-faq';
 import { useUser } from '@/hooks/use-session';
 
@@ -33,9 +34,8 @@ export default function HelpScreen(): ReactElement {
   );
 
   return (
-    <Page
+    <AccountPage
       title={t('title')}
-      back="/dashboard"
       width="wide"
       query={faq}
       band={<SearchField label={t('search')} maxLength={120} value={typed} onChange={setTyped} />}
@@ -43,7 +43,7 @@ export default function HelpScreen(): ReactElement {
       <Column gap="xl" style={wide && styles.sideBySide}>
         {wide || question ? [answers, team] : [team, answers]}
       </Column>
-    </Page>
+    </AccountPage>
   );
 }
 

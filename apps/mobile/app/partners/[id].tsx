@@ -2,10 +2,11 @@ import { widths } from '@sesafar/design-tokens';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/catalog/OfferingCard';
 import { PartnerProfile } from '@/components/offering/PartnerProfile';
 import { NoReviews, ReviewCard } from '@/components/offering/Reviews';
-import { EmptyState, Loaded, Page, PagedList, Segments } from '@/components/ui';
+import { Column, EmptyState, Loaded, Page, PagedList, Segments } from '@/components/ui';
 import { useOfferings, usePartnerPage, usePartnerReviews } from '@/hooks/use-catalog';
 
 interface ListProps {
@@ -58,7 +59,9 @@ export default function PartnerScreen(): ReactElement {
             header={
               <>
                 <PartnerProfile partner={partner} />
-                <Segments label={partner.companyName} options={lists} value={shown} onChange={setShown} />
+                <Column style={styles.lists}>
+                  <Segments label={partner.companyName} options={lists} value={shown} onChange={setShown} />
+                </Column>
               </>
             }
           />
@@ -67,3 +70,5 @@ export default function PartnerScreen(): ReactElement {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({ lists: { maxWidth: widths.form } });

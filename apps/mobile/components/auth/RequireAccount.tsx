@@ -4,7 +4,9 @@ import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Page } from '@/components/ui';
 import { useCurrentLink } from '@/hooks/use-current-link';
+import { useSuspension } from '@/hooks/use-session';
 import { useSession } from '@/stores/session';
+import { SuspendedPage } from './SuspendedPage';
 
 function SignInAndReturn(): ReactElement {
   return <Redirect href={{ pathname: '/welcome', params: { next: useCurrentLink() } }} />;
@@ -17,10 +19,12 @@ function SignInAndReturn(): ReactElement {
 export function RequireAccount({ roles, children }: { roles?: readonly Role[]; children: ReactNode }): ReactElement {
   const { t } = useTranslation('shell');
   const { user, expiredUserId } = useSession();
+  const suspension = useSuspension();
   const [openedSignedIn] = useState(user !== null);
 
   // Whoever signs in after a sign-out starts at Home, not where the last person left off.
   if (!user) return openedSignedIn && !expiredUserId ? <Redirect href="/welcome" /> : <SignInAndReturn />;
+  if (suspension) return <SuspendedPage {...suspension} />;
   if (!roles || roles.includes(user.role)) return <Fragment key={user.id}>{children}</Fragment>;
   return (
     <Page title={t('appName')}>

@@ -6,8 +6,8 @@ import { Button, toast } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useRequestCode } from '@/hooks/use-session';
 import { formatCountdown } from '@/lib/dates';
-import { describeError } from '@/lib/describe-error';
 import { serverNow } from '@/lib/server-clock';
+import { toastError } from '@/lib/toast-error';
 
 type Sent = Output<'requestCode'>;
 
@@ -28,7 +28,7 @@ export function ResendButton({ sent, onResent }: { sent: Sent; onResent: () => v
           toast(t('code.resent'));
           onResent();
         },
-        onError: (error) => toast(describeError(error), { tone: 'wrong' }),
+        onError: toastError,
       },
     );
   }

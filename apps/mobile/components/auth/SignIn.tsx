@@ -15,6 +15,12 @@ function continueAsGuest(to: Href): void {
   router.dismissTo(to);
 }
 
+/** A guest who was sent here from an offering goes back to it. */
+function keepLooking(): void {
+  if (useSession.getState().lookingAround && router.canGoBack()) router.back();
+  else continueAsGuest('/');
+}
+
 export function SignIn(): ReactElement {
   const { t } = useTranslation(['auth', 'shell', 'application', 'umrah']);
   const expired = useSession((session) => session.expiredUserId !== null);
@@ -37,7 +43,7 @@ export function SignIn(): ReactElement {
         <TargetForm onSent={(answer) => setSent(answer)} />
         <Button variant="outline" icon="kaaba" label={t('umrah:open')} onPress={() => continueAsGuest('/umrah')} />
         <Row wrap gap="lg" justify="center">
-          <Button variant="link" label={t('lookAround')} onPress={() => continueAsGuest('/')} />
+          <Button variant="link" label={t('lookAround')} onPress={keepLooking} />
           <Button variant="link" label={t('application:title')} onPress={() => router.push(APPLICATION_PAGE)} />
         </Row>
       </Column>

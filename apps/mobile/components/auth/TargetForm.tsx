@@ -1,5 +1,4 @@
-import { email, isRefusal, phone, type Input, type Output } from '@sesafar/contract';
-import { CODE_RESEND_SECONDS } from '@sesafar/rules';
+import { email, phone, type Input, type Output } from '@sesafar/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -39,15 +38,7 @@ export function TargetForm({ onSent }: { onSent: (sent: Output<'requestCode'>) =
   const sendOnEnter = { enterKeyHint: 'send', onSubmitEditing: request.isPending ? undefined : submit } as const;
 
   function send(to: Input<'requestCode'>): void {
-    request.mutate(to, {
-      onSuccess: onSent,
-      onError(error) {
-        const waitSeconds = isRefusal(error, 'rate_limited') ? Number(error.details?.retryAfterSeconds) : Infinity;
-        // A code went there moments ago, before a reload or a lost reply, and it still works.
-        if (waitSeconds <= CODE_RESEND_SECONDS)
-          onSent({ target: to.phone ?? to.email ?? '', resendAfterSeconds: waitSeconds });
-      },
-    });
+    request.mutate(to, { onSuccess: onSent });
   }
 
   function chooseKind(next: Kind): void {

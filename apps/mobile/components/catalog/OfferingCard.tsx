@@ -8,7 +8,8 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, Grid, IconText, Row, Skeleton, SkeletonText, Tag, Text, useWide } from '@/components/ui';
 import { describeAvailability } from '@/lib/availability';
 import { formatDay, formatDayRange } from '@/lib/dates';
-import { dotted, formatDistance } from '@/lib/figures';
+import { dotted } from '@/lib/figures';
+import { describeHighlights } from '@/lib/offering-facts';
 import { OfferingPicture } from './OfferingPicture';
 import { Rating } from './Rating';
 
@@ -19,8 +20,8 @@ export function useCardWidth(): number {
 }
 
 export const OfferingCard = memo(function OfferingCard({ offering }: { offering: Listed }): ReactElement {
-  const { t } = useTranslation(['catalog', 'facts']);
-  const { id, category, nextSlot, slotCount, distanceMetres, facts } = offering;
+  const { t } = useTranslation('catalog');
+  const { id, category, nextSlot, slotCount } = offering;
   const open = (): void =>
     router.push({ pathname: '/offerings/[id]', params: { id, ...(nextSlot && { slot: nextSlot.id }) } });
   return (
@@ -39,15 +40,11 @@ export const OfferingCard = memo(function OfferingCard({ offering }: { offering:
           <IconText icon={nextSlot ? 'shield-checkmark' : 'business'} iconTone={nextSlot ? 'good' : 'muted'}>
             {offering.partnerName}
           </IconText>
-          {category === 'hotel' && (
-            <IconText icon="location-outline">
-              {dotted(
-                t(`cities.${offering.city}`),
-                facts.stars !== undefined && t('facts:stars', { count: facts.stars }),
-                distanceMetres !== null && formatDistance(distanceMetres),
-              )}
+          {describeHighlights(offering).map(([icon, text]) => (
+            <IconText key={icon} icon={icon}>
+              {text}
             </IconText>
-          )}
+          ))}
           {nextSlot && (
             <IconText icon="calendar-outline">
               {dotted(

@@ -1,6 +1,7 @@
 import type { Offering } from '@sesafar/contract';
 import { widths } from '@sesafar/design-tokens';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { PaymentMethods } from '@/components/payment/PaymentMethods';
@@ -18,10 +19,13 @@ export function CheckoutForm({ offering }: { offering: Offering }): ReactElement
   const notes = useField(form.control, 'notes');
   const page = useRef<ScrollView>(null);
 
-  function reveal(part: 'top' | 'end'): void {
-    // A frame later, the message that asks for attention has been laid out.
-    requestAnimationFrame(() => (part === 'top' ? page.current?.scrollTo({ y: 0 }) : page.current?.scrollToEnd()));
-  }
+  const unticked = useFormState({ control: form.control, name: 'consents' }).errors.consents;
+
+  // Each scrolls a frame later, when the message that asks for attention has been laid out.
+  const revealTop = (): void => void requestAnimationFrame(() => page.current?.scrollTo({ y: 0 }));
+  useEffect(() => {
+    if (unticked) requestAnimationFrame(() => page.current?.scrollToEnd());
+  }, [unticked]);
 
   return (
     <Page
@@ -29,7 +33,7 @@ export function CheckoutForm({ offering }: { offering: Offering }): ReactElement
       back={`/offerings/${offering.id}`}
       width="wide"
       scrollRef={page}
-      footer={<ConfirmBar checkout={checkout} onReveal={reveal} />}
+      footer={<ConfirmBar checkout={checkout} onRefused={revealTop} />}
     >
       <Grid minItemWidth={widths.listPane} maxColumns={2} gap="xl">
         <Column gap="lg">
@@ -42,7 +46,7 @@ export function CheckoutForm({ offering }: { offering: Offering }): ReactElement
               returnPath={checkoutLink(values)}
             />
           </Section>
-          <TextField multiline label={t('notes')} placeholder={t('notesExample')} {...notes} />
+          <TextField multiline label={t('notes')} placeholder={t(`notesExamples.${offering.category}`)} {...notes} />
         </Column>
         <Column gap="lg">
           <Terms checkout={checkout} />

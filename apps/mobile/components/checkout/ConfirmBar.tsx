@@ -26,21 +26,19 @@ const isShownInTheForm = (error: unknown): boolean => isRefusal(error) && shownI
 
 interface ConfirmBarProps {
   checkout: CheckoutState;
-  /** Brings the part of the form that needs attention into view. */
-  onReveal: (part: 'top' | 'end') => void;
+  /** The form now shows why the order was refused. */
+  onRefused: () => void;
 }
 
-export function ConfirmBar({ checkout, onReveal }: ConfirmBarProps): ReactElement {
+export function ConfirmBar({ checkout, onRefused }: ConfirmBarProps): ReactElement {
   const { t } = useTranslation('checkout');
   const { offering, form, travellers, quantity, totalIdr, payment, people, obstacle } = checkout;
   const wide = useWide();
   const placing = useOrderChange('placeOrder');
 
   const confirm = form.handleSubmit(({ offeringId, slotId, pilgrimId, notes, consents }) => {
-    if (offering.requiredDocs.length > 0 && !consents) {
-      form.setError('consents', { message: t('consentNeeded') });
-      return onReveal('end');
-    }
+    if (offering.requiredDocs.length > 0 && !consents)
+      return form.setError('consents', { message: t('consentNeeded') });
     const travellerIds = travellers.map(({ id }) => id);
     placing.mutate(
       {
@@ -61,7 +59,7 @@ export function ConfirmBar({ checkout, onReveal }: ConfirmBarProps): ReactElemen
         onError(error) {
           if (!isShownInTheForm(error)) return;
           toastError(error);
-          onReveal('top');
+          onRefused();
         },
       },
     );

@@ -3,20 +3,22 @@ import { MAX_QUANTITY } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DocumentProblems } from '@/components/documents/DocumentProblems';
 import { TravellerSheet } from '@/components/travellers/TravellerSheet';
 import { CardList, CheckboxRow, ChoiceChips, Field, Loaded, Notice, Section, SkeletonRows, Tag } from '@/components/ui';
 import type { CheckoutState } from '@/hooks/use-checkout';
 import { whenOnline } from '@/lib/when-online';
 import { accountIdOf, useSession } from '@/stores/session';
-import { DocumentProblems } from './DocumentProblems';
 
-function Readiness({ traveller: { problems, alreadyBooked } }: { traveller: CheckoutTraveller }): ReactElement {
+function ReadinessTag({ traveller, chosen }: { traveller: CheckoutTraveller; chosen: boolean }): ReactElement {
   const { t } = useTranslation('checkout');
+  const { problems, alreadyBooked } = traveller;
+  const tone = chosen ? 'wrong' : 'neutral';
   if (alreadyBooked) return <Tag label={t('booked')} tone="waiting" />;
   if (problems.length === 0) return <Tag label={t('ready')} tone="good" />;
-  if (problems.some(({ reason }) => reason === 'not_ready')) return <Tag label={t('notReady')} tone="wrong" />;
+  if (problems.some(({ reason }) => reason === 'not_ready')) return <Tag label={t('notReady')} tone={tone} />;
   const onlyMissing = problems.every(({ reason }) => reason === 'missing');
-  return <Tag label={t(onlyMissing ? 'missing' : 'toFix', { count: problems.length })} tone="wrong" />;
+  return <Tag label={t(onlyMissing ? 'missing' : 'toFix', { count: problems.length })} tone={tone} />;
 }
 
 /** Shows only to a family member whom a pilgrim lets book. */
@@ -72,7 +74,7 @@ export function TravellerPicker({ checkout }: { checkout: CheckoutState }): Reac
                   key={traveller.id}
                   label={traveller.name}
                   hint={(traveller.tie === 'care' && traveller.kinship) || t(`ties.${traveller.tie}`)}
-                  trailing={<Readiness traveller={traveller} />}
+                  trailing={<ReadinessTag traveller={traveller} chosen={travellers.includes(traveller)} />}
                   value={travellers.includes(traveller)}
                   onChange={(chosen) => setChosen(traveller.id, chosen)}
                 />

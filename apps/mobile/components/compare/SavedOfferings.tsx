@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/catalog/OfferingCard';
 import { SaveButton } from '@/components/catalog/SaveButton';
-import { Button, CheckboxRow, ChoiceChips, Column, EmptyState, Page, PagedList, Text, toast } from '@/components/ui';
+import { AccountPage } from '@/components/dashboard/AccountPage';
+import { Button, CheckboxRow, ChoiceChips, Column, EmptyState, PagedList, Text, toast } from '@/components/ui';
 import { useSavedOfferings } from '@/hooks/use-saved-offerings';
 import { comparisonLink, MOST_COMPARED } from '@/lib/comparison';
 
@@ -21,7 +22,7 @@ export function SavedOfferings(): ReactElement {
 
   const saved = query.data?.items ?? [];
   const present = categories.filter((kind) => saved.some((offering) => offering.category === kind));
-  const category = present.find((kind) => kind === wanted) ?? saved[0]?.category;
+  const category = present.find((kind) => kind === wanted) ?? present[0];
   const items = saved.filter((offering) => offering.category === category);
   const ticked = items.map(({ id }) => id).filter((id) => tickedIds.includes(id));
 
@@ -55,7 +56,7 @@ export function SavedOfferings(): ReactElement {
     );
 
   return (
-    <Page
+    <AccountPage
       title={t('title')}
       back="/services"
       width="wide"
@@ -88,7 +89,7 @@ export function SavedOfferings(): ReactElement {
           </Column>
         )}
       />
-    </Page>
+    </AccountPage>
   );
 }
 

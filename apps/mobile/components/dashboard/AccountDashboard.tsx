@@ -12,8 +12,8 @@ import { DashboardHero } from './DashboardHero';
 import { DashboardMenu } from './DashboardMenu';
 import { DashboardTiles } from './DashboardTiles';
 import { NextTrip } from './NextTrip';
-import { PlaceList } from './PlaceList';
-import { openPlaces } from './places';
+import { DestinationList } from './DestinationList';
+import { openToAll } from './destinations';
 import { ProfileSummary } from './ProfileSummary';
 import { RefundNotice } from './RefundNotice';
 
@@ -26,7 +26,7 @@ function PilgrimOverview({ user }: { user: User }): ReactElement {
       <Frame gap={wide ? 'xl' : 'md'} align="stretch">
         <Column grow={wide}>
           <DashboardTiles walletEnabled={user.walletEnabled} />
-          {wide && <PlaceList places={['saved', 'settings', 'privacy']} />}
+          {wide && <DestinationList destinations={['saved', 'settings', 'privacy']} />}
         </Column>
         <Column grow={wide}>
           <ComingUp />
@@ -56,7 +56,7 @@ export function AccountDashboard({ user }: { user: User }): ReactElement {
     <TabPage
       title={t('title')}
       titleMenu={titleMenu}
-      actions={<DashboardMenu user={user} />}
+      actions={<DashboardMenu />}
       ground="cream"
       width={books ? 'wide' : 'reading'}
       onRefresh={() => queryClient.refetchQueries({ queryKey: [user.id], type: 'active' })}
@@ -67,7 +67,11 @@ export function AccountDashboard({ user }: { user: User }): ReactElement {
       }
     >
       {work && <Shortcut icon={work.icon} title={work.label} onPress={work.onPress} />}
-      {books ? <PilgrimOverview user={user} /> : <PlaceList places={['profile', 'notifications', ...openPlaces]} />}
+      {books ? (
+        <PilgrimOverview user={user} />
+      ) : (
+        <DestinationList destinations={['profile', 'notifications', ...openToAll]} />
+      )}
     </TabPage>
   );
 }

@@ -5,7 +5,7 @@ import { ScheduleDays } from '@/components/schedule/ScheduleDays';
 import { Card, CardList, Icon, ListRow, Section, useWide } from '@/components/ui';
 import { usePlannedOrders, useToday } from '@/hooks/use-trips';
 import { formatDay } from '@/lib/dates';
-import { usePlace } from './places';
+import { useDestination } from './destinations';
 
 const DAYS_ON_A_DESK = 3;
 
@@ -14,7 +14,7 @@ export function ComingUp(): ReactElement {
   const { t } = useTranslation(['schedule', 'orders']);
   const wide = useWide();
   const today = useToday();
-  const { icon, title, onPress } = usePlace()('schedule');
+  const { icon, title, onPress } = useDestination()('schedule');
   const orders = usePlannedOrders().data ?? [];
   const own = orders.filter(({ relation }) => relation === 'pilgrim');
   const days = scheduleDays(own.length > 0 ? own : orders).filter(({ date }) => date >= today);

@@ -11,14 +11,14 @@ import { useTravellers } from '@/hooks/use-travellers';
 import { useDocumentWants, usePlannedOrders } from '@/hooks/use-trips';
 import { useWallet } from '@/hooks/use-wallet';
 import { useUploadQueue } from '@/stores/upload-queue';
-import { usePlace } from './places';
+import { useDestination } from './destinations';
 
 function OrdersTile(): ReactElement {
   const { t } = useTranslation('dashboard', { keyPrefix: 'orders' });
   const orders = usePlannedOrders().data;
   const unpaid = orders?.filter(({ allowedActions }) => allowedActions.includes('pay')).length;
   const subtitle = orders && (orders.length > 0 ? t('active', { count: orders.length }) : t('none'));
-  return <IconTile {...usePlace()('orders')} subtitle={subtitle} count={unpaid} countTone="waiting" />;
+  return <IconTile {...useDestination()('orders')} subtitle={subtitle} count={unpaid} countTone="waiting" />;
 }
 
 function DocumentsTile(): ReactElement {
@@ -39,7 +39,13 @@ function DocumentsTile(): ReactElement {
   }
   const open = (): void => router.navigate({ pathname: '/documents', params: first ? { traveller: first } : {} });
   return (
-    <IconTile {...usePlace()('documents')} subtitle={subtitle()} count={wanted} countTone="wrong" onPress={open} />
+    <IconTile
+      {...useDestination()('documents')}
+      subtitle={subtitle()}
+      count={wanted}
+      countTone="wrong"
+      onPress={open}
+    />
   );
 }
 
@@ -55,12 +61,12 @@ function FamilyTile(): ReactElement {
     .filter(Boolean)
     .join(', ');
   const subtitle = invitations > 0 ? t('invitations', { count: invitations }) : family && (ties || t('none'));
-  return <IconTile {...usePlace()('family')} subtitle={subtitle} count={invitations} />;
+  return <IconTile {...useDestination()('family')} subtitle={subtitle} count={invitations} />;
 }
 
 function WalletTile(): ReactElement {
   const wallet = useWallet().data;
-  return <IconTile {...usePlace()('wallet')} subtitle={wallet && formatRupiah(wallet.balanceIdr)} />;
+  return <IconTile {...useDestination()('wallet')} subtitle={wallet && formatRupiah(wallet.balanceIdr)} />;
 }
 
 function NotificationsTile(): ReactElement {
@@ -68,7 +74,7 @@ function NotificationsTile(): ReactElement {
   const count = useUnreadNotifications();
   return (
     <IconTile
-      {...usePlace()('notifications')}
+      {...useDestination()('notifications')}
       subtitle={count > 0 ? t('unread', { count }) : t('none')}
       count={count}
     />
@@ -80,19 +86,23 @@ function SupportTile(): ReactElement {
   const { chats, tickets } = useUnreadSupport();
   const count = chats + tickets;
   return (
-    <IconTile {...usePlace()('support')} subtitle={count > 0 ? t('replies', { count }) : t('none')} count={count} />
+    <IconTile
+      {...useDestination()('support')}
+      subtitle={count > 0 ? t('replies', { count }) : t('none')}
+      count={count}
+    />
   );
 }
 
 export function DashboardTiles({ walletEnabled }: { walletEnabled: boolean }): ReactElement {
   const { t } = useTranslation('dashboard');
-  const place = usePlace();
+  const destination = useDestination();
   return (
     <Grid maxColumns={3}>
       <OrdersTile />
       <DocumentsTile />
       <FamilyTile />
-      {walletEnabled ? <WalletTile /> : <IconTile {...place('profile')} subtitle={t('profileHint')} />}
+      {walletEnabled ? <WalletTile /> : <IconTile {...destination('profile')} subtitle={t('profileHint')} />}
       <NotificationsTile />
       <SupportTile />
     </Grid>

@@ -6,14 +6,14 @@ import { art } from '@/assets/art';
 import { TabPage } from '@/components/shell/TabPage';
 import { Button, Column, IconText, Picture, Row, Text } from '@/components/ui';
 import { DashboardHero } from './DashboardHero';
-import { PlaceList } from './PlaceList';
-import { openPlaces, usePlace } from './places';
+import { DestinationList } from './DestinationList';
+import { openToAll, useDestination } from './destinations';
 
 const benefits = ['readiness', 'documents', 'family'] as const;
 
 export function GuestDashboard(): ReactElement {
   const { t } = useTranslation('dashboard');
-  const place = usePlace();
+  const destination = useDestination();
   const hero = (
     <DashboardHero>
       <Row gap="md">
@@ -24,7 +24,7 @@ export function GuestDashboard(): ReactElement {
       </Row>
       <Column gap="sm" paddingY="xs">
         {benefits.map((name) => (
-          <IconText key={name} icon={place(name).icon} variant="small" tone="plain">
+          <IconText key={name} icon={destination(name).icon} variant="small" tone="plain">
             {t(`guest.benefits.${name}`)}
           </IconText>
         ))}
@@ -37,7 +37,7 @@ export function GuestDashboard(): ReactElement {
   );
   return (
     <TabPage title={t('title')} ground="cream" width="reading" worksOffline hero={hero}>
-      <PlaceList places={openPlaces} />
+      <DestinationList destinations={openToAll} />
     </TabPage>
   );
 }

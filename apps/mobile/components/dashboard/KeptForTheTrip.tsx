@@ -1,11 +1,15 @@
-import { useForgetOldScans, useForgetOrphanedUploads } from '@/hooks/use-documents';
+import { useForgetOldScans, useForgetOrphanedUploads, useKeptScans } from '@/hooks/use-documents';
 import { useFamily } from '@/hooks/use-family';
+import { useFaq } from '@/hooks/use-faq';
+import { useNotifications } from '@/hooks/use-notifications';
 import { useReadiness } from '@/hooks/use-trips';
 
-/** Fetches the schedule, family and documents unasked, so that their screens open offline. It draws nothing. */
+/** Fetches unasked what a day without a network calls for. It draws nothing. */
 export function KeptForTheTrip(): null {
-  useReadiness();
+  useKeptScans(useReadiness().data?.orders ?? []);
   useFamily();
+  useNotifications();
+  useFaq();
   useForgetOldScans();
   useForgetOrphanedUploads();
   return null;

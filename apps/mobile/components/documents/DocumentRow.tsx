@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, Tag } from '@/components/ui';
 import { useToday } from '@/hooks/use-trips';
-import { formatDate, formatDay } from '@/lib/dates';
+import { formatDate } from '@/lib/dates';
 import { documentTitle, type DocumentWant } from '@/lib/document-standing';
 import type { DocumentPlace } from '@/stores/upload-queue';
 import { documentIcons } from './document-icons';
@@ -33,7 +33,7 @@ interface DocumentRowProps {
 export function DocumentRow({ place, document, want, onOpen, onUpload }: DocumentRowProps): ReactElement {
   const { t } = useTranslation(['documents', 'catalog']);
   const today = useToday();
-  const row = { icon: documentIcons[place.type], title: t(`catalog:documents.${place.type}`) };
+  const row = { icon: documentIcons[place.type], title: t(`catalog:documents.${place.type}`), chevron: !document };
   if (!document) {
     return (
       <ListRow
@@ -60,7 +60,7 @@ export function DocumentRow({ place, document, want, onOpen, onUpload }: Documen
       subtitle={
         expiryDate
           ? t(expired ? 'expired' : 'validUntil', { date: formatDate(expiryDate) })
-          : t('sentOn', { date: formatDay(createdAt) })
+          : t('sentOn', { date: formatDate(createdAt) })
       }
       trailing={<DocumentTag state={state !== 'rejected' && (expired || tooShort) ? 'expiring' : state} />}
       onPress={() => onOpen(document)}

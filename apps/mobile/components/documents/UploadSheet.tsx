@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGoToTab } from '@/components/console/use-console-switch';
 import { Button, ConfirmDialog, IconText, Notice, Sheet, Text, toast } from '@/components/ui';
 import { useDocuments, useSendDocument } from '@/hooks/use-documents';
 import { useOnline } from '@/hooks/use-online';
@@ -22,6 +23,7 @@ export function UploadSheet({ traveller: { id, name }, type, resumed, onClose }:
   const { t } = useTranslation('upload');
   const place = { traveller: { id, name }, type };
   const online = useOnline();
+  const goToTab = useGoToTab();
   const [file, setFile] = useState(resumed?.photo);
   const [leaving, setLeaving] = useState(false);
   const form = useDetailsForm(type, resumed?.details);
@@ -44,6 +46,11 @@ export function UploadSheet({ traveller: { id, name }, type, resumed, onClose }:
   function chooseAgain(): void {
     form.clearErrors('root');
     setFile(undefined);
+  }
+
+  function findVisa(): void {
+    onClose();
+    goToTab('/services?category=visa');
   }
 
   function keepWhileCovered(covered: boolean): void {
@@ -83,6 +90,7 @@ export function UploadSheet({ traveller: { id, name }, type, resumed, onClose }:
             {t(`advice.${type}`)}
           </Text>
           <FileChooser onPicked={setFile} onCovered={keepWhileCovered} />
+          {type === 'visa' && !rejectReason && <Button variant="link" label={t('findVisa')} onPress={findVisa} />}
         </>
       )}
       <ConfirmDialog

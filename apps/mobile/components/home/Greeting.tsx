@@ -8,7 +8,8 @@ const LARGEST_SCALE = 1.4;
 
 export function Greeting(): ReactElement {
   const { t } = useTranslation('home');
-  const name = useUser()?.name.split(' ')[0];
+  // In full, because the first word is often a title or "Muhammad", and not what its owner is called.
+  const name = useUser()?.name;
   return (
     <Card variant="cream" padding="lg" gap="xxs">
       <Text variant="heading" maxScale={LARGEST_SCALE}>

@@ -1,12 +1,12 @@
-import { hasAccess } from '@sesafar/contract';
 import { isCommitted, nextTrip } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LostButton } from '@/components/emergency/LostButton';
-import { Button, Row } from '@/components/ui';
+import { Button, Row, useWide } from '@/components/ui';
 import { useGroups } from '@/hooks/use-groups';
 import { useOrders } from '@/hooks/use-orders';
+import { useIsBooker } from '@/hooks/use-session';
 import { useToday } from '@/hooks/use-trips';
 import { awaitsAnswer } from '@/lib/group-words';
 import { useSession } from '@/stores/session';
@@ -16,7 +16,8 @@ export function TripHelp(): ReactElement | null {
   const { t } = useTranslation('groups');
   const { user, expiredUserId } = useSession();
   const today = useToday();
-  const orders = useOrders('active', user !== null && hasAccess('booker', user)).data?.items ?? [];
+  const wide = useWide();
+  const orders = useOrders('active', useIsBooker()).data?.items ?? [];
   const groups = useGroups().data?.items ?? [];
   if (!user) return expiredUserId ? <LostButton /> : null;
 
@@ -29,10 +30,10 @@ export function TripHelp(): ReactElement | null {
   if (!calling && !(startDate && startDate <= today)) return null;
   return (
     <Row wrap gap="md">
-      <LostButton grow />
+      <LostButton grow={!wide} />
       {group && (
         <Button
-          grow
+          grow={!wide}
           icon="people"
           variant={calling ? 'primary' : 'outline'}
           label={t(calling ? 'rollCall.title' : 'short')}

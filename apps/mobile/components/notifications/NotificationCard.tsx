@@ -11,6 +11,7 @@ const icons: Record<string, IconName> = {
   wallet: 'wallet',
   documents: 'document-text',
   family: 'people',
+  groups: 'flag',
   help: 'chatbubbles',
   partner: 'briefcase',
   umrah: 'kaaba',

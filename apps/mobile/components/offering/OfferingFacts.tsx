@@ -6,14 +6,14 @@ import { describeFacts, type FactLine } from '@/lib/offering-facts';
 
 const isList = ({ name }: FactLine): boolean => name === 'amenities' || name === 'contents';
 
-interface PointsProps {
+interface TickListProps {
   title: string;
   points: readonly string[];
   icon?: IconName;
   iconTone?: Tone;
 }
 
-function Points({ title, points, icon = 'checkmark-circle', iconTone = 'good' }: PointsProps): ReactElement | null {
+function TickList({ title, points, icon = 'checkmark-circle', iconTone = 'good' }: TickListProps): ReactElement | null {
   if (points.length === 0) return null;
   return (
     <Section title={title}>
@@ -57,10 +57,10 @@ export function OfferingFacts({ offering }: { offering: Offering }): ReactElemen
         </Section>
       )}
       {stated.filter(isList).map(({ name, lines }) => (
-        <Points key={name} title={t(`facts:names.${name}`)} points={lines} />
+        <TickList key={name} title={t(`facts:names.${name}`)} points={lines} />
       ))}
-      <Points title={t('included')} points={offering.inclusions} />
-      <Points title={t('excluded')} points={offering.exclusions} icon="close-circle-outline" iconTone="muted" />
+      <TickList title={t('included')} points={offering.inclusions} />
+      <TickList title={t('excluded')} points={offering.exclusions} icon="close-circle-outline" iconTone="muted" />
     </>
   );
 }

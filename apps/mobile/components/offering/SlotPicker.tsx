@@ -1,5 +1,6 @@
 import type { Offering, Slot } from '@sesafar/contract';
 import { colors, widths } from '@sesafar/design-tokens';
+import { daysBetween } from '@sesafar/rules';
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,10 +63,12 @@ function SlotCard({
 
 export function SlotPicker({ offering, slot: chosen, onChooseSlot }: SlotChoice): ReactElement {
   const { t } = useTranslation('offering', { keyPrefix: 'dates' });
+  const { t: facts } = useTranslation('facts');
   const slots = offering.slots.filter((slot) => slot.onSale);
   const [expanded, setExpanded] = useState(chosen !== undefined && slots.indexOf(chosen) >= DATES_SHOWN_AT_FIRST);
   if (slots.length === 0) return <Notice tone="waiting" title={t('offSale.title')} body={t('offSale.body')} />;
   const shown = expanded ? slots : slots.slice(0, DATES_SHOWN_AT_FIRST);
+  const nights = chosen && offering.category === 'hotel' ? daysBetween(chosen.startDate, chosen.endDate) : 0;
   // A range that names two months needs a wider card.
   const roomy = shown.some(({ startDate, endDate }) => !dayjs(startDate).isSame(endDate, 'month'));
   return (
@@ -95,6 +98,7 @@ export function SlotPicker({ offering, slot: chosen, onChooseSlot }: SlotChoice)
           {slots.some(isBookable)
             ? dotted(
                 formatDateRange(chosen.startDate, chosen.endDate),
+                nights > 0 && facts('nights', { count: nights }),
                 formatHijriRange(chosen.startDate, chosen.endDate),
               )
             : t('allFull')}

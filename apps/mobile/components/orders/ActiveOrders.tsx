@@ -1,13 +1,13 @@
-import { hasAccess, type Order } from '@sesafar/contract';
+import type { Order } from '@sesafar/contract';
 import { widths } from '@sesafar/design-tokens';
 import { MINUTE_MS, slotIsWindow } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Grid, Icon, Rail, useWide } from '@/components/ui';
+import { Button, Column, Grid, Icon, Pulse, Rail, SkeletonRows, useWide } from '@/components/ui';
 import { useOrders } from '@/hooks/use-orders';
 import { useServerNow } from '@/hooks/use-server-now';
-import { useUser } from '@/hooks/use-session';
+import { useIsBooker } from '@/hooks/use-session';
 import { formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { byUrgency } from '@/lib/order-sorting';
@@ -19,11 +19,17 @@ const CARDS_ON_A_DESK = 3;
 /** Home's cards. A guest, or someone with no active order, gets the fallback. */
 export function ActiveOrders({ fallback }: { fallback: ReactNode }): ReactNode {
   const { t } = useTranslation('orders');
-  const user = useUser();
-  const books = user !== null && hasAccess('booker', user);
-  const orders = useOrders('active', books).data?.items ?? [];
+  const books = useIsBooker();
+  const { data, isLoading } = useOrders('active', books);
+  const orders = data?.items ?? [];
   const nowMs = useServerNow(MINUTE_MS);
   const wide = useWide();
+  if (isLoading)
+    return (
+      <Pulse>
+        <SkeletonRows picture count={1} />
+      </Pulse>
+    );
   if (!books || orders.length === 0) return fallback;
 
   function countdown({ category, startDate }: Order): string | undefined {

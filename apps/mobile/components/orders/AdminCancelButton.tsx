@@ -3,18 +3,13 @@ import { formatRupiah } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChoiceChips, ConfirmDialog, MoneyField, ReasonDialog, TextField, useField } from '@/components/ui';
+import { ChoiceChips, ConfirmDialog, MoneyField, TextField, useField } from '@/components/ui';
 import { useOrderChange } from '@/hooks/use-orders';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { ActionButton } from './ActionButton';
-import { Quote } from './Quote';
+import { PolicyAsBought } from './PolicyAsBought';
 
 const usualPercents = [100, 75, 50, 25, 0];
-
-export function PolicyAsBought({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation(['tracker', 'checkout']);
-  return <Quote from={t('details.policy')} text={order.policyNote || t('checkout:noPolicy')} />;
-}
 
 /** Cancelling after confirmation, where an admin sets the refund by the policy. */
 export function AdminCancelButton({ order }: { order: Order }): ReactElement {
@@ -54,25 +49,6 @@ export function AdminCancelButton({ order }: { order: Order }): ReactElement {
           />
           <TextField multiline label={t('admin.note')} {...note} />
         </ConfirmDialog>
-      )}
-    </ActionButton>
-  );
-}
-
-export function DeclineRequestButton({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation('moves', { keyPrefix: 'admin' });
-  const decline = useOrderChange('declineCancellation');
-  return (
-    <ActionButton small variant="outline" label={t('decline')} done={t('declined')}>
-      {({ dialog, follow }) => (
-        <ReasonDialog
-          {...dialog}
-          title={t('declineTitle')}
-          body={t('declineBody')}
-          label={t('note')}
-          confirmLabel={t('decline')}
-          onConfirm={(note) => follow(decline.mutateAsync({ id: order.id, note }))}
-        />
       )}
     </ActionButton>
   );

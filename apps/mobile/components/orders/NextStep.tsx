@@ -1,14 +1,18 @@
 import type { Order } from '@sesafar/contract';
-import { space } from '@sesafar/design-tokens';
+import { space, widths } from '@sesafar/design-tokens';
+import { isBuyer, isCommitted } from '@sesafar/rules';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconText, Row } from '@/components/ui';
+import { Button, Column, IconText, Row, useEnlargement } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 import { formatMoment } from '@/lib/order-words';
 import { HoldCountdown } from './HoldCountdown';
 import { PayButton } from './PayButton';
 import { ReviewButton } from './ReviewButton';
+
+const holdsVoucher = (order: Order): boolean => isCommitted(order.status) && isBuyer(order.relation);
 
 function useHint(order: Order): ReactElement | undefined {
   const { t } = useTranslation('orders', { keyPrefix: 'next' });
@@ -23,6 +27,7 @@ function useHint(order: Order): ReactElement | undefined {
     [order.refundInProgress, 'refund', 'arrow-undo', 'waiting'],
     [order.status === 'paid' && order.answerBy !== null, 'answer', 'time-outline', 'muted'],
     [order.allowedActions.includes('review'), 'review', 'star-outline', 'muted'],
+    [holdsVoucher(order), 'voucher', 'ticket-outline', 'muted'],
   ] as const;
   const [, key, icon, tone] = hints.find(([applies]) => applies) ?? [];
   if (!key || !icon) return undefined;
@@ -35,13 +40,25 @@ function useHint(order: Order): ReactElement | undefined {
 
 /** The foot of an order's card: the most pressing thing about it, and the button that deals with it. */
 export function NextStep({ order }: { order: Order }): ReactElement | null {
+  const { t } = useTranslation('orders');
   const hint = useHint(order);
+  const flexBasis = widths.tile * useEnlargement();
   if (!hint) return null;
   return (
     <Row wrap justify="between" paddingX="md" style={styles.foot}>
-      {hint}
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{hint}</Column>
       {order.allowedActions.includes('pay') && <PayButton small order={order} />}
       {order.allowedActions.includes('review') && <ReviewButton key={order.id} small order={order} />}
+      {holdsVoucher(order) && (
+        <Button
+          small
+          variant="outline"
+          icon="qr-code-outline"
+          label={t('voucher')}
+          accessibilityLabel={t('voucherOf', { code: order.code })}
+          onPress={() => router.push(`/orders/${order.id}/voucher`)}
+        />
+      )}
     </Row>
   );
 }

@@ -3,6 +3,7 @@ import { formatRupiah, isActive, orderSteps } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, Column, IconText, ProgressSteps, Row, Text, Touchable } from '@/components/ui';
 import { formatDateRange, formatDayRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
@@ -32,8 +33,12 @@ export function OrderCard({ order, caption, trailing, onPress, footer, fill, cho
   const dates = (isActive(status) ? formatDayRange : formatDateRange)(order.startDate, order.endDate);
   return (
     <Card variant={chosen ? 'chosen' : 'outlined'} padding="none" gap="none" fill={fill}>
-      <Touchable aria-current={chosen} onPress={onPress ?? (() => router.push(`/orders/${order.id}`))}>
-        <Column padding="md" gap="sm">
+      <Touchable
+        aria-current={chosen}
+        style={styles.fill}
+        onPress={onPress ?? (() => router.push(`/orders/${order.id}`))}
+      >
+        <Column padding="md" gap="sm" justify="between" style={styles.fill}>
           <Row gap="md">
             <OrderPicture order={order} />
             <Column grow gap="xxs">
@@ -60,3 +65,5 @@ export function OrderCard({ order, caption, trailing, onPress, footer, fill, cho
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

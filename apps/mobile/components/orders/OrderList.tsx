@@ -1,11 +1,13 @@
 import { type OrderTab, orderTabs } from '@sesafar/rules';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftReminder } from '@/components/checkout/DraftReminder';
+import { Invitations } from '@/components/family/Invitations';
 import { ScheduleButton } from '@/components/schedule/ScheduleButton';
 import { TabPage } from '@/components/shell/TabPage';
-import { Column, EmptyState, PagedList, Segments, SkeletonRows, Text } from '@/components/ui';
+import { TrackerPane } from '@/components/tracker/TrackerPane';
+import { Column, EmptyState, PagedList, Segments, SkeletonRows, SplitView, Text, useWide } from '@/components/ui';
 import { useOrders } from '@/hooks/use-orders';
 import { byUrgency, isFollowed, ownFirst } from '@/lib/order-sorting';
 import { OrderCard } from './OrderCard';
@@ -30,38 +32,59 @@ export function OrderList({ tab }: { tab: OrderTab }): ReactElement {
   const list = useOrders(tab);
   const items = list.data && [...list.data.items].sort(tab === 'active' ? byUrgency : ownFirst);
   const firstFollowed = items?.find(isFollowed);
-  return (
-    <TabPage title={t('title')} width="reading" scroll={false} query={list} actions={<ScheduleButton />}>
-      <PagedList
-        query={{ ...list, data: items && { items } }}
-        header={
-          <>
-            <OrderTabs tab={tab} />
-            {tab === 'active' && <DraftReminder />}
-          </>
-        }
-        skeleton={<SkeletonRows picture />}
-        empty={
-          <EmptyState
-            icon="receipt-outline"
-            title={t(`empty.${tab}.title`)}
-            body={t(`empty.${tab}.body`)}
-            action={
-              tab === 'active' ? { label: t('empty.action'), onPress: () => router.navigate('/services') } : undefined
-            }
+  const wide = useWide();
+  // It stays open when a change moves it down the list or to another tab.
+  const [open, setOpen] = useState<{ tab: OrderTab; id: string }>();
+  if (items?.[0] && open?.tab !== tab) setOpen({ tab, id: items[0].id });
+  const openId = wide && open?.tab === tab ? open.id : undefined;
+
+  const cards = (
+    <PagedList
+      query={{ ...list, data: items && { items } }}
+      header={
+        <>
+          <OrderTabs tab={tab} />
+          {tab === 'active' && <Invitations />}
+          {tab === 'active' && <DraftReminder />}
+        </>
+      }
+      skeleton={<SkeletonRows picture />}
+      empty={
+        <EmptyState
+          icon="receipt-outline"
+          title={t(`empty.${tab}.title`)}
+          body={t(`empty.${tab}.body`)}
+          action={
+            tab === 'active' ? { label: t('empty.action'), onPress: () => router.navigate('/services') } : undefined
+          }
+        />
+      }
+      renderItem={(order) => (
+        <Column>
+          {order === firstFollowed && (
+            <Text variant="heading" level={2}>
+              {t('family')}
+            </Text>
+          )}
+          <OrderCard
+            order={order}
+            chosen={order.id === openId}
+            onPress={wide ? () => setOpen({ tab, id: order.id }) : undefined}
           />
-        }
-        renderItem={(order) => (
-          <Column>
-            {order === firstFollowed && (
-              <Text variant="heading" level={2}>
-                {t('family')}
-              </Text>
-            )}
-            <OrderCard order={order} />
-          </Column>
-        )}
-      />
+        </Column>
+      )}
+    />
+  );
+
+  return (
+    <TabPage
+      title={t('title')}
+      width={openId ? 'wide' : 'reading'}
+      scroll={false}
+      query={list}
+      actions={<ScheduleButton />}
+    >
+      {openId ? <SplitView list={cards} detail={<TrackerPane key={openId} id={openId} />} /> : cards}
     </TabPage>
   );
 }

@@ -31,7 +31,7 @@ export function ResultCard({
   const { t } = useTranslation('payment');
   const picture = order.category === 'package' ? art.flightDusk : categoryArt[order.category];
   return (
-    <Card variant="outlined" padding="none" gap="none" style={styles.frame}>
+    <Card variant="outlined" padding="none" gap="none">
       {outcome === 'paid' ? (
         <Picture source={picture} aspectRatio={16 / 9} radius="none" />
       ) : (
@@ -48,6 +48,9 @@ export function ResultCard({
           <Text variant="total" align="center" maxScale={1.2}>
             {formatRupiah(order.totalIdr)}
           </Text>
+          <Text variant="small" tone="muted" align="center">
+            {order.title}
+          </Text>
         </Column>
         {children}
       </Column>
@@ -56,7 +59,6 @@ export function ResultCard({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
   band: { height: sizes.target, backgroundColor: colors.cream },
   mark: { alignItems: 'center', marginTop: -sizes.discLarge / 2 },
 });

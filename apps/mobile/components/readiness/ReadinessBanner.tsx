@@ -47,7 +47,7 @@ export function ReadinessBanner({ readiness, onOpen }: ReadinessBannerProps): Re
       <Step {...(onStep && { onPress: onStep })} style={styles.step}>
         <Icon {...stateMarks[mostUrgent ? readinessFindings[mostUrgent.finding] : 'done']} />
         <Text variant="small" grow>
-          {mostUrgent ? describeNextStep(mostUrgent) : t('complete')}
+          {mostUrgent ? describeNextStep(mostUrgent) : t(name ? 'followedComplete' : 'complete')}
         </Text>
         {onStep && <Icon name="chevron-forward" size="sm" />}
       </Step>

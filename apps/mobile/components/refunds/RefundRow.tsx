@@ -21,7 +21,7 @@ export function RefundStateTag({ state }: { state: RefundState }): ReactElement 
 }
 
 /** A row of a `CardList`. */
-export function RefundRow({ refund, onPress }: { refund: Refund; onPress?: () => void }): ReactElement {
+export function RefundRow({ refund }: { refund: Refund }): ReactElement {
   const { t } = useTranslation('tracker', { keyPrefix: 'money' });
   const { state, reason, bankAccount: account, transferRef } = refund;
   const isPayer = useUser()?.id === refund.payerId;
@@ -32,7 +32,6 @@ export function RefundRow({ refund, onPress }: { refund: Refund; onPress?: () =>
   ].filter(Boolean);
   return (
     <ListRow
-      onPress={onPress}
       icon="arrow-undo"
       title={formatRupiah(refund.amountIdr)}
       subtitle={dotted(t('refund'), formatMoment(refund.sentAt ?? refund.createdAt))}

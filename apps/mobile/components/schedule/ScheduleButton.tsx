@@ -1,13 +1,11 @@
-import { hasAccess } from '@sesafar/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
-import { useUser } from '@/hooks/use-session';
+import { useIsBooker } from '@/hooks/use-session';
 
 export function ScheduleButton(): ReactElement | null {
   const { t } = useTranslation('schedule');
-  const user = useUser();
-  if (!user || !hasAccess('booker', user)) return null;
+  if (!useIsBooker()) return null;
   return <IconButton icon="calendar-outline" label={t('title')} onPress={() => router.push('/schedule')} />;
 }

@@ -1,7 +1,8 @@
 import type { Order } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeclineRequestButton, PolicyAsBought } from '@/components/orders/AdminCancelButton';
+import { DeclineRequestButton } from '@/components/orders/DeclineRequestButton';
+import { PolicyAsBought } from '@/components/orders/PolicyAsBought';
 import { Quote } from '@/components/orders/Quote';
 import { Card, ProgressSteps, Text } from '@/components/ui';
 import { formatMoment } from '@/lib/order-words';

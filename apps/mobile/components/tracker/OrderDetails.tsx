@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderPicture } from '@/components/orders/OrderPicture';
-import { CardList, FactRow, ListRow, Text } from '@/components/ui';
+import { Button, CardList, FactRow, ListRow, Text } from '@/components/ui';
 import { formatDateRange } from '@/lib/dates';
 import { describePriceLine } from '@/lib/order-words';
 
@@ -24,7 +24,16 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
         onPress={() => router.push(`/offerings/${order.offeringId}`)}
       />
       <FactRow label={t('dates')} value={formatDateRange(order.startDate, order.endDate)} />
-      <FactRow label={t('partner')} value={order.partnerName} />
+      <FactRow
+        label={t('partner')}
+        value={
+          <Button
+            variant="link"
+            label={order.partnerName}
+            onPress={() => router.push(`/partners/${order.partnerId}`)}
+          />
+        }
+      />
       <FactRow label={describePriceLine(order)} value={formatRupiah(order.totalIdr)} />
       {passages
         .filter(([, words]) => words)

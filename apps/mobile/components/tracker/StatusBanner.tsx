@@ -27,7 +27,11 @@ export function StatusBanner({ order }: { order: Order }): ReactElement {
   const { status, relation, pilgrimName: name } = order;
   const partnerWaits = relation === 'partner' && order.allowedActions.length === 0;
   return (
-    <Banner icon={icons[status]} title={standingTitle(order)} body={describeStanding(order, nowMs)}>
+    <Banner
+      icon={icons[order.refundInProgress ? 'refunded' : status]}
+      title={standingTitle(order)}
+      body={describeStanding(order, nowMs)}
+    >
       {status === 'awaiting_payment' && <HoldCountdown order={order} />}
       {relation === 'family' && <IconText icon="eye-outline">{t('following', { name })}</IconText>}
       {relation === 'booker' && <IconText icon="person-outline">{t('youBooked', { name })}</IconText>}

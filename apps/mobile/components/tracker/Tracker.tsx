@@ -2,7 +2,7 @@ import type { Order } from '@sesafar/contract';
 import { sizes, widths } from '@sesafar/design-tokens';
 import { hasVoucher, isActive, seesOrderFiles } from '@sesafar/rules';
 import type { ReactElement } from 'react';
-import { DocumentProblems } from '@/components/checkout/DocumentProblems';
+import { DocumentProblems } from '@/components/documents/DocumentProblems';
 import { OrderTravellers } from '@/components/partner/OrderTravellers';
 import { PartnerMessages } from '@/components/partner/PartnerMessages';
 import { AccountNeeded } from '@/components/refunds/AccountNeeded';

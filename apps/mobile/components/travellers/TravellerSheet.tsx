@@ -10,6 +10,14 @@ import { useUser } from '@/hooks/use-session';
 import { useAddTraveller, useUpdateTraveller } from '@/hooks/use-travellers';
 import { countryOptions, HOME_COUNTRY } from '@/lib/countries';
 
+const commonKinships = [
+  ['mother', 'female'],
+  ['father', 'male'],
+  ['wife', 'female'],
+  ['husband', 'male'],
+  ['child', null],
+] as const;
+
 interface TravellerSheetProps {
   /** The one to edit, who may be the user. Without it, a new one is added to the user's care. */
   traveller?: Traveller;
@@ -32,6 +40,13 @@ export function TravellerSheet({ traveller, onSaved, onClose }: TravellerSheetPr
   const nationality = useField(form.control, 'nationality');
   const add = useAddTraveller();
   const update = useUpdateTraveller();
+  const kinships = commonKinships.map(([key, implied]) => ({ value: t(`kinships.${key}`), implied }));
+  function chooseKinship(chosen: string): void {
+    kinship.onChange(chosen);
+    const implied = kinships.find(({ value }) => value === chosen)?.implied;
+    if (implied) gender.onChange(implied);
+  }
+
   const save = (details: z.output<typeof travellerDetails>): Promise<void> =>
     (traveller ? update.mutateAsync({ ...details, id: traveller.id }) : add.mutateAsync(details)).then(onSaved);
 
@@ -61,9 +76,9 @@ export function TravellerSheet({ traveller, onSaved, onClose }: TravellerSheetPr
           <ChoiceChips
             scroll
             label={t('commonKinships')}
-            options={t('kinships', { returnObjects: true }).map((word) => ({ value: word, label: word }))}
+            options={kinships.map(({ value }) => ({ value, label: value }))}
             value={kinship.value}
-            onChange={kinship.onChange}
+            onChange={chooseKinship}
           />
         </>
       )}

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, ListRow } from '@/components/ui';
-import { KeptNote } from './KeptVouchers';
+import { KeptNote } from './KeptNote';
 import { VoucherQr } from './VoucherQr';
 
 export function VoucherCard({ order }: { order: Order }): ReactElement {

@@ -3,7 +3,6 @@ import { sizes } from '@sesafar/design-tokens';
 import { isBuyer, seesOrderFiles } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { StatusTag } from '@/components/orders/StatusTag';
 import { Button, Card, CardList, Column, Divider, FactRow, Text } from '@/components/ui';
 import { useSaveFile } from '@/hooks/use-private-files';
@@ -11,7 +10,7 @@ import { useVoucherPdf } from '@/hooks/use-voucher';
 import { formatDateRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { describeQuantity } from '@/lib/order-words';
-import { KeptNote } from './KeptVouchers';
+import { KeptNote } from './KeptNote';
 import { OrderFiles } from './OrderFiles';
 import { VoucherQr } from './VoucherQr';
 
@@ -22,7 +21,7 @@ export function VoucherTicket({ order }: { order: Order }): ReactElement {
   const saving = useSaveFile();
   return (
     <>
-      <Card variant="outlined" padding="none" gap="none" style={styles.ticket}>
+      <Card variant="outlined" padding="none" gap="none">
         <Column ground="cream" padding="lg" gap="xs" align="center">
           <Text variant="heading" level={2} align="center">
             {order.title}
@@ -69,5 +68,3 @@ export function VoucherTicket({ order }: { order: Order }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ ticket: { overflow: 'hidden' } });

@@ -35,6 +35,15 @@ export const auth = {
     continue: 'Continue',
     otherAccount: 'Use another account',
   },
+  suspended: {
+    title: 'Your account has been suspended',
+    pilgrim:
+      'Your orders, documents and balance are kept. Ask the Sesafar team why, and how to open the account again. Prayer times, the Quran and manasik still work.',
+    partner:
+      'Your offerings are hidden, and the Sesafar team looks after your confirmed orders. Ask the team why, and how to sell again.',
+    write: 'Write to the Sesafar team',
+    noMailApp: 'No e-mail app could be opened',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

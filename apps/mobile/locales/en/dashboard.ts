@@ -5,7 +5,7 @@ export const dashboard = {
   edit: 'Edit',
   editProfile: 'Edit profile',
   profileHint: 'Details and sign-in',
-  places: {
+  destinations: {
     orders: 'Orders',
     documents: 'Documents',
     family: 'Family',

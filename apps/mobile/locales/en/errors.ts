@@ -10,6 +10,7 @@ export const errors = {
   documentNeeded:
     'Your order “{{title}}” needs this verified document. You can replace it now, or delete it once the order ends.',
   passportNeeded: 'Your order “{{title}}” needs a passport that is valid until {{date}}. Check the expiry date.',
+  suspendedWriteTo: 'This account is suspended. Write to the Sesafar team at {{contact}}.',
   damagedPicture: 'The picture is damaged. Take or save it again.',
   otherFileType: 'This file is {{found}}, whatever its name says. Save it as JPEG, PNG or PDF first.',
   tooManyPixels: 'The picture is over {{megapixels}} megapixels. Choose a smaller one.',
@@ -44,7 +45,7 @@ export const errors = {
     invitation_ended: 'This invitation has expired or was withdrawn.',
     account_in_use: 'An order, a refund or a balance is still open.',
     too_many_tickets: 'Many of your tickets are still waiting. Add to one of those instead.',
-    unseen_message: 'A new message has just come. Read it first.',
+    unseen_message: 'A new message has just arrived. Read it first.',
     last_admin: 'The last admin must stay.',
     contact_taken:
       'Another account already signs in with this. Use a different one, or change it in that account first.',

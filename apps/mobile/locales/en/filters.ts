@@ -33,7 +33,7 @@ export const filters = {
   daysBetween: '{{minDays}}–{{maxDays}} days',
   daysAtLeast: '{{minDays}} days or more',
   directOnly: 'Direct flights only',
-  withTransit: 'With a transit',
+  withTransit: 'With a stop',
   stars: 'Hotel stars',
   starsFrom: '{{stars}}+ stars',
   fiveStars: '5 stars',

@@ -6,7 +6,7 @@ export const kit = {
   switchTo: 'Switch to',
   search: 'Search',
   clearSearch: 'Clear the search',
-  noMatch: 'Nothing matches. Try other letters.',
+  noMatch: 'Nothing matches. Try another word.',
   remove: 'Remove {{label}}',
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',

@@ -51,8 +51,8 @@ export const offering = {
   policy: {
     title: 'Cancellation and policy',
     beforeConfirmed: 'Cancel before the partner confirms, and you get everything back.',
-    afterConfirmed: "After that, the partner's terms apply:",
-    none: 'The partner has stated no terms for later. Our team decides each request.',
+    afterConfirmed: 'After that, the partner’s terms apply:',
+    none: 'After that our team decides, as the partner has set no terms.',
   },
   reviews: {
     title: 'Reviews',

@@ -26,6 +26,8 @@ export const orders = {
   inDays: 'in {{days}} days',
   leaves: 'Leaves {{day}}',
   starts: 'Starts {{day}}',
+  voucher: 'Voucher',
+  voucherOf: 'Voucher {{code}}',
   allActive: 'See all active orders',
   next: {
     answer: 'Partner’s answer due by {{when}}',
@@ -33,8 +35,10 @@ export const orders = {
     cancelRequest: 'Cancellation requested',
     refund: 'Refund in progress',
     bankAccount: 'The refund needs your bank account',
+    voucher: 'Your voucher is ready',
     review: 'How was it?',
   },
+  guest: { title: 'Follow every step here', body: 'Sign in to see your orders, and those of the family you follow.' },
   empty: {
     active: {
       title: 'No active orders',

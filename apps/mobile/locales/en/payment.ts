@@ -21,7 +21,7 @@ export const payment = {
     failed: 'No money was taken, and your booking is still held.',
     wrongAmount: 'We are sending that money back. Your booking is still held, so pay the exact total.',
     timedOut:
-      'The payment service did not answer. Your booking is still held, and any money that was taken will count or come back.',
+      'We have not heard from the payment service. Your booking is still held. If you were charged, the money will pay for it or be refunded.',
   },
   retry: 'Retry payment',
   payFromWallet: 'Pay from wallet',

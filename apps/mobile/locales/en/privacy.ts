@@ -24,7 +24,7 @@ export const privacy = {
     },
     device: {
       title: 'On this device',
-      body: 'A copy of your orders and of the files that you open, for use offline. Signing out wipes it. Prayer times and qibla use your location on the device only.',
+      body: 'A copy of your orders, your travel documents and the files that you open, for use offline. Signing out wipes it. Prayer times and qibla use your location on the device only.',
     },
   },
   seen: {

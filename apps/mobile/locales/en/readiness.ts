@@ -9,6 +9,7 @@ export const readiness = {
   progress: 'Steps done',
   seeAll: 'See the checklist',
   complete: 'Alhamdulillah, everything is ready',
+  followedComplete: 'Alhamdulillah, every order is paid and confirmed',
   ready: 'Ready',
   left: '{{count}} to go',
   none: {
@@ -54,7 +55,7 @@ export const readiness = {
     expires_too_soon: 'Must be valid until {{date}}',
     missing: 'Not uploaded yet',
     incomplete: 'Date of birth and gender are needed',
-    queued: 'Goes by itself once there is a connection',
+    queued: 'Will be sent when you are back online',
     others_not_ready: 'Not ready yet. Only their own account can change them.',
     others_unpaid: '{{title}} is not paid yet',
     unconfirmed: '{{partner}} has yet to confirm {{title}}',

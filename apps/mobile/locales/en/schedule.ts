@@ -6,7 +6,7 @@ export const schedule = {
   next: 'Next: {{title}}, {{day}}',
   nothingNext: 'Your orders, day by day',
   comingUp: 'Coming up',
-  seeAll: 'Whole schedule',
+  seeAll: 'Full schedule',
   earlier_one: 'Show {{count}} earlier day',
   earlier_other: 'Show {{count}} earlier days',
   dayOf: 'Day {{day}}',
@@ -18,7 +18,7 @@ export const schedule = {
     add: 'Add to calendar',
     signature: 'Sesafar · {{name}}',
     added: 'The trip is in your calendar.',
-    denied: 'Sesafar may not use your calendar, so here is a file that it can open.',
+    denied: 'Sesafar has no access to your calendar. Open this file in your calendar app instead.',
   },
   empty: {
     title: 'Nothing scheduled yet',

@@ -39,6 +39,7 @@ export const tracker = {
     nothingPaid: 'The booking was released before it was paid for.',
     nothingOwed: 'Under the cancellation policy, no money comes back.',
     refunding: 'The money is on its way back, the same way it was paid.',
+    refundWaits: '{{amount}} will be transferred once we have a bank account for it.',
     refundingAmount: '{{amount}} is on its way back. We will say when it has been sent.',
     refunded: 'The money has been sent back.',
     refundedTo: {

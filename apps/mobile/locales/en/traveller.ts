@@ -7,7 +7,7 @@ export const traveller = {
   oneWord: 'An umrah visa needs a name of two words in the passport. The immigration office can add one.',
   kinship: 'Relation to you',
   commonKinships: 'Common relations',
-  kinships: ['Mother', 'Father', 'Wife', 'Husband', 'Child'],
+  kinships: { mother: 'Mother', father: 'Father', wife: 'Wife', husband: 'Husband', child: 'Child' },
   gender: 'Gender',
   genders: { female: 'Female', male: 'Male' },
   birthDate: 'Date of birth',

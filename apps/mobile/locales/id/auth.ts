@@ -30,12 +30,21 @@ export const auth: typeof en = {
     title: 'Selamat datang di Sesafar',
     name: 'Nama lengkap',
     nameHint: 'Sesuai yang tertulis di paspor.',
-    oneWordHint: 'Nama satu kata boleh di sini. Untuk visa umrah, nama di paspor minimal dua kata.',
+    oneWordHint: 'Boleh satu kata, tetapi visa umrah memerlukan nama minimal dua kata di paspor.',
     role: 'Saya mendaftar sebagai',
     pilgrim: 'Jemaah',
     pilgrimHint: 'Pesan untuk diri sendiri atau keluarga, lalu pantau pesanannya.',
     continue: 'Lanjutkan',
     otherAccount: 'Pakai akun lain',
+  },
+  suspended: {
+    title: 'Akun Anda ditangguhkan',
+    pilgrim:
+      'Pesanan, dokumen, dan saldo Anda tetap tersimpan. Tanyakan alasan dan cara memulihkannya kepada tim Sesafar. Jadwal salat, Al-Qur’an, dan manasik tetap bisa dibuka.',
+    partner:
+      'Layanan Anda disembunyikan, dan pesanan yang sudah dikonfirmasi ditangani tim Sesafar. Tanyakan alasan dan cara memulihkannya kepada kami.',
+    write: 'Kirim email ke tim Sesafar',
+    noMailApp: 'Aplikasi email tidak bisa dibuka',
   },
   signOut: {
     action: 'Keluar',
@@ -47,7 +56,7 @@ export const auth: typeof en = {
       action: 'Keluar dari semua perangkat',
       hint: 'Jika HP hilang atau pernah masuk di komputer umum',
       title: 'Keluar dari semua perangkat?',
-      body: 'Semua HP dan peramban, termasuk yang ini, perlu kode baru untuk membuka akun Anda.',
+      body: 'Semua HP dan komputer, termasuk yang ini, perlu kode baru untuk membuka akun Anda.',
     },
     body: 'Pesanan dan dokumen tetap tersimpan di akun Anda. Salinannya di perangkat ini akan dihapus.',
   },

@@ -42,7 +42,7 @@ export const catalog: typeof en = {
     soonest: 'Jadwal terdekat',
     cheapest: 'Harga terendah',
     dearest: 'Harga tertinggi',
-    rating: 'Ulasan terbaik',
+    rating: 'Penilaian tertinggi',
   },
   quantity: {
     person_one: '{{count}} kursi',
@@ -70,7 +70,7 @@ export const catalog: typeof en = {
   belowReference: 'Di bawah harga referensi',
   noMatch: {
     title: 'Belum ada layanan untuk filter ini',
-    body: 'Coba tanggal atau kata lain, atau longgarkan filternya.',
+    body: 'Coba kata kunci atau tanggal lain, atau kurangi filternya.',
     action: 'Hapus filter',
   },
   nothingOnSale: 'Mitra rutin menambah jadwal baru. Lihat kategori lain, atau cek lagi nanti.',

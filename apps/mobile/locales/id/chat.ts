@@ -10,7 +10,7 @@ export const chat: typeof en = {
   send: 'Kirim',
   attach: 'Lampirkan berkas',
   sendFile: 'Kirim berkas',
-  attachment: 'Mengirim berkas',
+  attachment: 'Lampiran',
   photo: 'Foto',
   pdf: 'Dokumen PDF',
   outgoing: 'Pesan keluar',
@@ -28,7 +28,7 @@ export const chat: typeof en = {
     },
     order: {
       title: 'Tanya soal pesanan ini',
-      body: 'Rinciannya sudah kami lihat, jadi cukup sampaikan keperluan Anda. Chat ini hanya bisa dibaca Anda dan tim Sesafar.',
+      body: 'Kami bisa melihat rincian pesanannya, jadi cukup sampaikan keperluan Anda. Chat ini hanya bisa dibaca Anda dan tim Sesafar.',
     },
     team: {
       title: 'Belum ada pesan',

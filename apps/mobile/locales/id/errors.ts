@@ -2,7 +2,7 @@ import type { errors as en } from '../en/errors';
 
 export const errors: typeof en = {
   offline: 'Anda sedang offline',
-  timeout: 'Server terlalu lama menjawab. Periksa koneksi, lalu coba lagi.',
+  timeout: 'Sambungan terlalu lambat. Periksa koneksi, lalu coba lagi.',
   unknown: 'Terjadi kendala. Silakan coba lagi.',
   retryInMinutes_one: 'Terlalu banyak percobaan. Coba lagi dalam 1 menit.',
   retryInMinutes_other: 'Terlalu banyak percobaan. Coba lagi dalam {{count}} menit.',
@@ -11,7 +11,8 @@ export const errors: typeof en = {
     'Dokumen terverifikasi ini masih diperlukan untuk pesanan “{{title}}”. Anda bisa menggantinya sekarang, atau menghapusnya setelah pesanan berakhir.',
   passportNeeded:
     'Pesanan “{{title}}” memerlukan paspor yang berlaku sampai {{date}}. Periksa tanggal habis berlakunya.',
-  damagedPicture: 'Gambarnya rusak. Foto atau simpan ulang.',
+  suspendedWriteTo: 'Akun ini ditangguhkan. Hubungi tim Sesafar di {{contact}}.',
+  damagedPicture: 'Gambar rusak. Foto ulang, atau pilih berkas lain.',
   otherFileType: 'Berkas ini sebenarnya berformat {{found}}. Simpan dulu sebagai JPEG, PNG, atau PDF.',
   tooManyPixels: 'Gambar melebihi {{megapixels}} megapiksel. Pilih yang lebih kecil.',
   refusal: {
@@ -19,17 +20,17 @@ export const errors: typeof en = {
     unauthorized: 'Silakan masuk untuk melanjutkan.',
     invalid_code: 'Kode salah atau sudah kedaluwarsa.',
     invalid_signature: 'Permintaan ini tidak dapat diverifikasi.',
-    forbidden: 'Akun ini tidak punya izin untuk itu.',
+    forbidden: 'Akun Anda tidak punya akses.',
     account_suspended: 'Akun ini ditangguhkan. Hubungi tim Sesafar.',
     wallet_disabled: 'Dompet belum diaktifkan untuk akun ini.',
     not_found: 'Data tidak ditemukan. Mungkin sudah dihapus.',
     unknown_join_code: 'Tidak ada rombongan dengan kode ini. Tanyakan lagi kepada ketua rombongan.',
     roll_call_ended: 'Absen ini sudah ditutup.',
     key_reused: 'Permintaan ini sudah terkirim dengan isian lain. Silakan coba lagi.',
-    already_decided: 'Ini sudah ditangani.',
+    already_decided: 'Sudah ditangani sebelumnya.',
     offering_taken_down: 'Layanan ini diturunkan tim Sesafar dan belum boleh tayang lagi.',
     bank_account_changed:
-      'Pembayar sudah mengganti rekeningnya. Pastikan dahulu ke mana dana dikirim sebelum mencatatnya.',
+      'Pembayar sudah mengganti rekeningnya. Pastikan dulu ke mana dana dikirim sebelum mencatatnya.',
     reference_used: 'Nomor referensi ini sudah dipakai untuk pencairan dengan jumlah lain.',
     limit_reached: 'Jumlahnya sudah mencapai batas.',
     offering_unavailable: 'Layanan ini tidak lagi dijual untuk tanggal tersebut.',
@@ -46,7 +47,7 @@ export const errors: typeof en = {
     invitation_ended: 'Undangan ini sudah kedaluwarsa atau dibatalkan.',
     account_in_use: 'Masih ada pesanan, pengembalian dana, atau saldo yang belum selesai.',
     too_many_tickets: 'Masih banyak tiket Anda yang menunggu jawaban. Tambahkan pesan di salah satunya.',
-    unseen_message: 'Ada pesan yang baru saja masuk. Baca dahulu.',
+    unseen_message: 'Ada pesan yang baru saja masuk. Baca dulu.',
     last_admin: 'Harus tetap ada minimal satu admin.',
     contact_taken: 'Kontak ini sudah dipakai akun lain. Gunakan kontak lain, atau ganti dulu di akun tersebut.',
     traveller_in_use: 'Jemaah ini masih ada di pesanan aktif, dan baru bisa dihapus setelah pesanan itu berakhir.',
@@ -59,7 +60,7 @@ export const errors: typeof en = {
     rate_limited: 'Terlalu banyak percobaan. Tunggu sebentar, lalu coba lagi.',
     server_error: 'Sistem kami sedang terkendala. Silakan coba lagi.',
     not_ready: 'Sesafar sedang tidak dapat diakses. Silakan coba sebentar lagi.',
-    gateway_unavailable: 'Layanan pembayaran tidak menjawab. Silakan coba lagi.',
+    gateway_unavailable: 'Sistem pembayaran tidak merespons. Silakan coba lagi.',
     delivery_failed: 'Kode gagal dikirim. Silakan coba lagi.',
   },
   problem: {

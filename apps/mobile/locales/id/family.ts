@@ -27,7 +27,7 @@ export const family: typeof en = {
   },
   followers: {
     title: 'Yang memantau Anda',
-    hint: 'Mereka bisa melihat pesanan dan jadwal Anda, tetapi tidak dokumen, dompet, atau chat.',
+    hint: 'Mereka hanya melihat pesanan dan jadwal Anda. Dokumen, dompet, dan chat tetap pribadi.',
     invite: 'Undang',
     invited: 'Diundang',
     until: 'Berlaku sampai {{date}}',
@@ -39,8 +39,7 @@ export const family: typeof en = {
     withdrawTitle: 'Tarik undangan ini?',
     withdrawBody: '{{name}} tidak bisa lagi menerimanya.',
     withdrawn: 'Undangan ditarik',
-    endBody:
-      '{{name}} tidak bisa lagi melihat pesanan dan jadwal Anda. Pesanan yang pernah ia buatkan tetap milik Anda.',
+    endBody: '{{name}} tidak bisa lagi melihat pesanan dan jadwal Anda. Pesanan yang pernah ia buat tetap milik Anda.',
   },
   followed: {
     title: 'Yang Anda pantau',
@@ -50,7 +49,7 @@ export const family: typeof en = {
     orders: 'Pesanan',
     endBody: 'Anda tidak bisa lagi melihat pesanan dan jadwal {{name}}, termasuk yang Anda pesankan.',
   },
-  end: { action: 'Akhiri akses', title: 'Akhiri akses dengan {{name}}?', done: 'Akses diakhiri' },
+  end: { action: 'Akhiri akses', title: 'Akhiri akses keluarga dengan {{name}}?', done: 'Akses diakhiri' },
   invite: {
     title: 'Undang keluarga',
     intro: 'Mereka cukup masuk ke Sesafar dengan nomor HP atau email ini, lalu menerima undangan dalam {{days}} hari.',

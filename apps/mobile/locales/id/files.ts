@@ -8,6 +8,6 @@ export const files: typeof en = {
   pdf: {
     body: 'Berkas ini dibuka dengan aplikasi pembaca PDF.',
     open: 'Buka PDF',
-    noReader: 'Belum ada aplikasi pembaca PDF di ponsel ini.',
+    noReader: 'Belum ada aplikasi pembaca PDF di HP ini.',
   },
 };

@@ -41,7 +41,7 @@ export const filters: typeof en = {
   fiveStars: 'Bintang 5',
   distance: 'Jarak ke masjid',
   within: 'Maks. {{distance}}',
-  clear: 'Hapus',
+  clear: 'Reset',
   show: 'Lihat layanan',
   showCount_one: 'Lihat {{count}} layanan',
   showCount_other: 'Lihat {{count, number}} layanan',

@@ -25,11 +25,11 @@ export const kit: typeof en = {
   slow: { title: 'Lebih lama dari biasanya', body: 'Koneksi sepertinya lambat. Tunggu sebentar, atau coba lagi.' },
   failed: 'Gagal dimuat',
   missing: { title: 'Sudah tidak tersedia', body: 'Mungkin sudah dihapus, atau tautannya keliru.' },
-  moreFailed: 'Lanjutannya gagal dimuat.',
+  moreFailed: 'Data berikutnya gagal dimuat.',
   offline: {
     title: 'Anda sedang offline',
     body: 'Halaman ini belum tersimpan di perangkat Anda. Isinya akan muncul begitu Anda tersambung.',
   },
   notRefreshed: 'Gagal diperbarui',
-  savedAt: 'Menampilkan data per {{when}}',
+  savedAt: 'Terakhir diperbarui {{when}}',
 };

@@ -22,11 +22,11 @@ export const privacy: typeof en = {
     },
     words: {
       title: 'Yang Anda tulis dan simpan',
-      body: 'Chat, tiket, ulasan, daftar simpanan, dan rombongan yang Anda ikuti.',
+      body: 'Chat, tiket, ulasan, daftar favorit, dan rombongan yang Anda ikuti.',
     },
     device: {
       title: 'Di perangkat ini',
-      body: 'Salinan pesanan dan berkas yang pernah dibuka, agar bisa dipakai tanpa internet. Semuanya terhapus saat Anda keluar. Lokasi untuk waktu salat dan kiblat hanya diolah di perangkat.',
+      body: 'Salinan pesanan, dokumen perjalanan, dan berkas yang pernah dibuka, agar bisa dipakai tanpa internet. Semuanya terhapus saat Anda keluar. Lokasi untuk waktu salat dan kiblat hanya diolah di perangkat.',
     },
   },
   seen: {
@@ -49,10 +49,10 @@ export const privacy: typeof en = {
     },
     everyone: { title: 'Orang lain', body: 'Hanya ulasan yang Anda tulis, dengan nama depan dan satu inisial.' },
   },
-  choices: 'Kendali Anda',
+  choices: 'Kelola data Anda',
   download: {
     action: 'Unduh data saya',
-    hint: 'Semua catatan dalam satu berkas. Pindaian bisa disimpan dari Dokumen.',
+    hint: 'Semua catatan dalam satu berkas. Foto dokumen diunduh dari halaman Dokumen.',
     fileName: 'Data Sesafar',
   },
   erase: {
@@ -61,7 +61,7 @@ export const privacy: typeof en = {
     title: 'Hapus akun Anda?',
     body: 'Data diri, dokumen, pesan, dan akses keluarga akan dihapus, begitu pula jemaah yang Anda urus. Catatan pembayaran tetap disimpan tanpa nama Anda.',
     understood: 'Saya paham ini tidak bisa dibatalkan',
-    tickFirst: 'Centang ini dulu',
+    tickFirst: 'Centang dulu untuk melanjutkan',
     confirm: 'Hapus permanen',
     done: 'Akun Anda sudah dihapus',
     notYet: 'Akun belum bisa dihapus',

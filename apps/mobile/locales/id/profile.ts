@@ -25,7 +25,7 @@ export const profile: typeof en = {
     title: 'Bahasa dan ukuran teks',
     languageHint: 'Berlaku juga untuk notifikasi dan email berikutnya.',
     textSize: 'Ukuran teks',
-    textSizeHint: 'Menambah ukuran yang sudah diatur di perangkat Anda.',
+    textSizeHint: 'Memperbesar teks dari ukuran bawaan perangkat.',
     sizes: { normal: 'Normal', large: 'Besar', larger: 'Lebih besar', largest: 'Paling besar' },
     sampleTitle: 'Labbaik Allahumma labbaik',
     sample: 'Aku penuhi panggilan-Mu, ya Allah. Pilih ukuran yang paling nyaman Anda baca.',

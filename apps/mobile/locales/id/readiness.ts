@@ -1,7 +1,7 @@
 import type { readiness as en } from '../en/readiness';
 
 export const readiness: typeof en = {
-  title: 'Kesiapan',
+  title: 'Persiapan',
   readyFor: 'Persiapan {{day}}',
   gettingReady: 'Persiapan berangkat',
   onTheTrip: 'Perjalanan hari ke-{{day}}',
@@ -11,11 +11,12 @@ export const readiness: typeof en = {
   progress: 'Langkah yang selesai',
   seeAll: 'Lihat daftar persiapan',
   complete: 'Alhamdulillah, semua sudah siap',
+  followedComplete: 'Alhamdulillah, semua pesanan lunas dan dikonfirmasi',
   ready: 'Siap',
-  left: 'Kurang {{count}}',
+  left: '{{count}} langkah lagi',
   none: {
     title: 'Belum ada perjalanan',
-    body: 'Setelah memesan, di sini terlihat apa saja yang masih perlu disiapkan tiap jemaah.',
+    body: 'Setelah Anda memesan, daftar persiapan tiap jemaah muncul di sini.',
     action: 'Lihat paket umrah',
   },
   steps: {
@@ -56,7 +57,7 @@ export const readiness: typeof en = {
     expires_too_soon: 'Harus berlaku sampai {{date}}',
     missing: 'Belum diunggah',
     incomplete: 'Tanggal lahir dan jenis kelamin perlu diisi',
-    queued: 'Terkirim sendiri begitu ada koneksi',
+    queued: 'Dikirim otomatis begitu ada koneksi',
     others_not_ready: 'Belum siap. Hanya pemilik akunnya yang bisa mengubah.',
     others_unpaid: '{{title}} belum dibayar',
     unconfirmed: '{{title}} belum dikonfirmasi {{partner}}',

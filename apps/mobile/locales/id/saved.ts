@@ -1,15 +1,15 @@
 import type { saved as en } from '../en/saved';
 
 export const saved: typeof en = {
-  title: 'Layanan tersimpan',
-  save: 'Simpan',
-  unsave: 'Hapus dari simpanan',
-  added: 'Masuk ke simpanan Anda',
-  removed: 'Dihapus dari simpanan',
+  title: 'Layanan favorit',
+  save: 'Simpan ke favorit',
+  unsave: 'Hapus dari favorit',
+  added: 'Tersimpan di favorit',
+  removed: 'Dihapus dari favorit',
   view: 'Lihat',
   undo: 'Urungkan',
   empty: {
-    title: 'Belum ada yang disimpan',
+    title: 'Belum ada favorit',
     body: 'Ketuk ikon hati pada layanan untuk menyimpannya, lalu bandingkan hingga tiga sekaligus.',
     action: 'Lihat layanan',
   },

@@ -12,7 +12,7 @@ export const schedule: typeof en = {
   earlier_one: 'Tampilkan {{count}} hari sebelumnya',
   earlier_other: 'Tampilkan {{count}} hari sebelumnya',
   dayOf: 'Hari ke-{{day}}',
-  kinds: { single: 'Satu hari', start: 'Hari pertama', end: 'Hari terakhir', due: 'Batas penyelesaian' },
+  kinds: { single: 'Satu hari', start: 'Hari pertama', end: 'Hari terakhir', due: 'Paling lambat selesai' },
   package: { start: 'Berangkat', end: 'Pulang' },
   hotel: { start: 'Check-in', end: 'Check-out' },
   kept: 'Tersimpan di perangkat ini dan bisa dibuka tanpa internet.',
@@ -24,7 +24,7 @@ export const schedule: typeof en = {
   },
   empty: {
     title: 'Belum ada jadwal',
-    body: 'Paket, hotel, transportasi, dan pemandu yang Anda pesan akan tersusun di sini, hari demi hari.',
+    body: 'Paket, hotel, transportasi, dan mutawif yang Anda pesan akan tersusun di sini, hari demi hari.',
     action: 'Lihat layanan',
   },
   emptyTheirs: 'Jadwal akan muncul di sini setelah {{name}} memesan.',

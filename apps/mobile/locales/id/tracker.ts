@@ -9,10 +9,10 @@ export const tracker: typeof en = {
   waitToComplete: 'Pesanan ini bisa diselesaikan mulai {{day}}.',
   standing: {
     pay: 'Bayar {{total}} sebelum pukul {{time}} agar pesanan tidak batal.',
-    unpaid: 'Pesanan ditahan sampai pukul {{time}} sambil menunggu pembayaran.',
+    unpaid: 'Kuota diamankan sampai pukul {{time}} sambil menunggu pembayaran.',
     holdOver: 'Waktu pembayaran habis, jadi pesanan ini sedang dibatalkan.',
-    waitForAnswer: '{{partner}} akan menjawab paling lambat {{when}}. Jika ditolak, dana Anda kembali utuh.',
-    answerDue: '{{partner}} harus menjawab paling lambat {{when}}. Jika tidak, dana dikembalikan.',
+    waitForAnswer: '{{partner}} akan mengonfirmasi paling lambat {{when}}. Jika ditolak, dana Anda kembali penuh.',
+    answerDue: '{{partner}} harus mengonfirmasi paling lambat {{when}}. Jika tidak, dana dikembalikan.',
     answer: 'Terima atau tolak sebelum {{when}}. Lewat dari itu, pesanan ditolak dan dana dikembalikan.',
     confirmed: {
       package: 'Kursi sudah aman. Berangkat {{start}}.',
@@ -38,9 +38,10 @@ export const tracker: typeof en = {
       guide: 'Pendampingan sudah selesai. Semoga bermanfaat.',
       extra: '{{partner}} sudah menyerahkan pesanan.',
     },
-    nothingPaid: 'Pesanan dilepas sebelum dibayar.',
-    nothingOwed: 'Sesuai kebijakan pembatalan, tidak ada dana yang dikembalikan.',
+    nothingPaid: 'Pesanan batal sebelum dibayar, jadi tidak ada biaya.',
+    nothingOwed: 'Sesuai ketentuan pembatalan, tidak ada dana yang dikembalikan.',
     refunding: 'Dana sedang dikembalikan ke metode pembayaran semula.',
+    refundWaits: '{{amount}} akan ditransfer setelah rekening tujuannya diisi.',
     refundingAmount: '{{amount}} sedang diproses. Kami kabari begitu dananya terkirim.',
     refunded: 'Dana sudah dikembalikan.',
     refundedTo: {
@@ -64,13 +65,13 @@ export const tracker: typeof en = {
     paid: '{{amount}} · {{method}}',
     by: 'Oleh {{actor}}',
     holdRanOut: 'Tidak dibayar sampai batas waktu',
-    noAnswer: 'Mitra tidak dapat mengonfirmasi tepat waktu',
+    noAnswer: 'Mitra tidak mengonfirmasi sampai batas waktu',
     offSale: 'Layanan ini tidak dijual lagi',
-    due: 'maks. {{when}}',
+    due: 'paling lambat {{when}}',
     from: 'mulai {{day}}',
-    willAnswer: '{{partner}} menerima pesanan',
+    willAnswer: 'Oleh {{partner}}',
     underWay: {
-      package: 'Ibadah umrah berjalan',
+      package: 'Perjalanan umrah',
       visa: 'Visa diproses',
       hotel: 'Jemaah menginap',
       transport: 'Jemaah dalam perjalanan',
@@ -80,11 +81,11 @@ export const tracker: typeof en = {
     actors: { you: 'Anda', family: 'anggota keluarga', team: 'tim Sesafar' },
     noteFrom: 'Catatan dari {{actor}}',
   },
-  details: { dates: 'Tanggal', partner: 'Mitra', notes: 'Catatan untuk mitra', policy: 'Kebijakan pembatalan' },
+  details: { dates: 'Tanggal', partner: 'Mitra', notes: 'Catatan untuk mitra', policy: 'Ketentuan pembatalan' },
   money: {
     title: 'Pembayaran',
     refund: 'Pengembalian dana',
-    paymentStates: { open: 'Menunggu', failed: 'Gagal', expired: 'Ditutup', succeeded: 'Diterima' },
+    paymentStates: { open: 'Menunggu', failed: 'Gagal', expired: 'Kedaluwarsa', succeeded: 'Diterima' },
     refundStates: {
       pending: 'Diproses',
       needs_account: 'Perlu rekening',
@@ -101,7 +102,7 @@ export const tracker: typeof en = {
   refunds: {
     title: 'Pengembalian dana',
     empty: {
-      title: 'Tidak ada pengembalian dana',
+      title: 'Belum ada pengembalian dana',
       body: 'Jika ada dana yang harus kembali kepada Anda, pantau prosesnya di sini.',
     },
   },
@@ -122,7 +123,7 @@ export const tracker: typeof en = {
   request: {
     title: 'Pengajuan pembatalan',
     steps: { sent: 'Terkirim', review: 'Ditinjau', open: 'Keputusan', approved: 'Disetujui', declined: 'Ditolak' },
-    open: 'Tim Sesafar sedang meninjaunya sesuai kebijakan. Sampai ada keputusan, pesanan tetap berlaku.',
+    open: 'Tim Sesafar sedang meninjaunya sesuai ketentuan. Sampai ada keputusan, pesanan tetap berlaku.',
     reason: 'Alasan, dikirim {{when}}',
     answer: 'Jawaban tim Sesafar',
   },

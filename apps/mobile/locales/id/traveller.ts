@@ -9,7 +9,7 @@ export const traveller: typeof en = {
   oneWord: 'Visa umrah memerlukan nama minimal dua kata di paspor. Penambahan nama bisa diurus di kantor imigrasi.',
   kinship: 'Hubungan dengan Anda',
   commonKinships: 'Pilihan hubungan',
-  kinships: ['Ibu', 'Ayah', 'Istri', 'Suami', 'Anak'],
+  kinships: { mother: 'Ibu', father: 'Ayah', wife: 'Istri', husband: 'Suami', child: 'Anak' },
   gender: 'Jenis kelamin',
   genders: { female: 'Perempuan', male: 'Laki-laki' },
   birthDate: 'Tanggal lahir',

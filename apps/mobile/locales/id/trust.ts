@@ -11,7 +11,7 @@ export const trust: typeof en = {
   offerings: 'Layanan',
   noOfferings: 'Belum ada layanan yang dijual',
   fiveChecks: {
-    title: '5 Pasti',
+    title: '5 Pasti Umrah',
     hint: 'Pemerintah mengimbau jemaah memastikan lima hal. Berikut keterangan dari mitra.',
     names: {
       licence: 'Izin travel',
@@ -23,8 +23,8 @@ export const trust: typeof en = {
     licence: '{{licenceNo}}, diperiksa {{date}}',
     airlineNotStated: 'Maskapai tidak dicantumkan',
     datesNotStated: 'Jadwal tidak dicantumkan',
-    contents_one: '{{count}} fasilitas dirinci',
-    contents_other: '{{count}} fasilitas dirinci',
+    contents_one: '{{count}} fasilitas tercantum',
+    contents_other: '{{count}} fasilitas tercantum',
     contentsNotStated: 'Isi paket tidak dicantumkan',
   },
 };

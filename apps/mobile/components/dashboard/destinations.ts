@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui';
 
 /** Where the Dashboard leads, from its tiles, its rows and its menu alike. */
-const places = {
+export const destinations = {
   orders: { icon: 'receipt', href: '/orders' },
   documents: { icon: 'document-text', href: '/documents' },
   family: { icon: 'people', href: '/family' },
@@ -21,16 +21,16 @@ const places = {
   about: { icon: 'information-circle', href: '/about' },
 } as const satisfies Record<string, { icon: IconName; href: Href }>;
 
-export type Place = keyof typeof places;
+export type Destination = keyof typeof destinations;
 
-export function usePlace(): (place: Place) => { icon: IconName; title: string; onPress: () => void } {
+export function useDestination(): (destination: Destination) => { icon: IconName; title: string; onPress: () => void } {
   const { t } = useTranslation('dashboard');
-  return (place) => ({
-    icon: places[place].icon,
-    title: t(`places.${place}`),
-    onPress: () => router.navigate(places[place].href),
+  return (destination) => ({
+    icon: destinations[destination].icon,
+    title: t(`destinations.${destination}`),
+    onPress: () => router.navigate(destinations[destination].href),
   });
 }
 
 /** What everyone can open, with or without an account. */
-export const openPlaces: Place[] = ['settings', 'support', 'privacy', 'about'];
+export const openToAll: Destination[] = ['settings', 'support', 'privacy', 'about'];

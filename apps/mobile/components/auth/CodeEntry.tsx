@@ -1,0 +1,73 @@
+import { isRefusal, type Output, signInCode } from '@sesafar/contract';
+import { CODE_MINUTES, targetKind } from '@sesafar/rules';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button, Notice, Row, TextField, useField } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { describeError } from '@/lib/describe-error';
+import { ResendButton } from './ResendButton';
+
+const schema = z.object({ code: signInCode });
+
+interface CodeEntryProps {
+  sent: Output<'requestCode'>;
+  label: string;
+  submitLabel: string;
+  onSubmit: (proof: { target: string; code: string }) => Promise<unknown>;
+  onChangeTarget: () => void;
+  /** Drawn last, with a way to fill in the code. */
+  footer?: (fill: (code: string) => void) => ReactNode;
+}
+
+/** Takes the code that was sent, and tries it as soon as it is whole. */
+export function CodeEntry({
+  sent,
+  label,
+  submitLabel,
+  onSubmit,
+  onChangeTarget,
+  footer,
+}: CodeEntryProps): ReactElement {
+  const { t } = useTranslation('auth', { keyPrefix: 'code' });
+  const form = useSchemaForm(schema, { code: '' });
+  const field = useField(form.control, 'code');
+  const attempt = useMutation({ mutationFn: (code: string) => onSubmit({ target: sent.target, code }) });
+  const failure = attempt.error ? describeError(attempt.error) : undefined;
+  const wrongCode = isRefusal(attempt.error, 'invalid_code');
+
+  function submit(): void {
+    if (!attempt.isPending) void form.handleSubmit(({ code }) => attempt.mutate(code))();
+  }
+
+  function type(text: string): void {
+    field.onChange(text);
+    if (attempt.isError) attempt.reset();
+    if (signInCode.safeParse(text).success) submit();
+  }
+
+  return (
+    <>
+      <TextField
+        code
+        autoFocus
+        label={label}
+        hint={t('hint', { minutes: CODE_MINUTES })}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={submit}
+        {...field}
+        onChange={type}
+        error={wrongCode ? failure : field.error}
+      />
+      {failure && !wrongCode ? <Notice tone="wrong" body={failure} /> : null}
+      <Button label={submitLabel} busy={attempt.isPending} onPress={submit} />
+      <Row wrap gap="none" justify="between">
+        <Button variant="link" label={t(`change.${targetKind(sent.target)}`)} onPress={onChangeTarget} />
+        <ResendButton sent={sent} onResent={() => type('')} />
+      </Row>
+      {footer?.(type)}
+    </>
+  );
+}
