@@ -46,7 +46,7 @@ test('check 8: a wallet order that the partner rejects is refunded to the wallet
 });
 
 test('cancelling says what comes back, and a bank transfer then asks for an account', async ({ page, open, given }) => {
-  const { pilgrim, order } = await given.paidOrder({ channel: 'bank_transfer' });
+  const { pilgrim } = await given.paidOrder({ channel: 'bank_transfer' });
   // On a desk the tracker stands beside the list, and must stay when its order leaves that list.
   await page.setViewportSize({ width: 1280, height: 800 });
   await open('/orders', pilgrim);

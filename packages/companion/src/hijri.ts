@@ -1,4 +1,10 @@
-import { CalendarDate as Day, GregorianCalendar, IslamicUmalquraCalendar, parseDate, toCalendar } from '@internationalized/date';
+import {
+  CalendarDate as Day,
+  GregorianCalendar,
+  IslamicUmalquraCalendar,
+  parseDate,
+  toCalendar,
+} from '@internationalized/date';
 import { addDays, type CalendarDate, type SlotDates } from '@sesafar/rules';
 
 export interface HijriDate {
