@@ -43,7 +43,7 @@ test('documents are decided from the keyboard, and a replaced one is not approve
   await expectAccessible(office);
 
   const [passport, photo] = [await given.document(pilgrim), await given.document(pilgrim, 'photo')];
-  await expect(office.getByText('This one is no longer waiting')).toBeVisible();
+  await expect(office.getByText('This document has left the queue')).toBeVisible();
 
   for (const [{ id }, keys, outcome] of [
     [passport, '1r', 'rejected'],
@@ -84,7 +84,7 @@ test('check 9: the wallet appears once an admin enables it, and the audit trail 
   await button(phone, /^Wallet.*Rp 500\.000/).click();
   await expect(phone.getByText('TRX-81')).toBeVisible();
 
-  await openSection(office, 'Audit trail');
+  await openSection(office, 'Audit Trail');
   await expect(button(office, /^Enabled a wallet.*Nadia Putri.*Taufik Hidayat/)).toBeVisible();
   await expectAccessible(office);
 
@@ -114,7 +114,7 @@ test('a request to cancel gets its refund, and a refund by hand is recorded', as
   ]);
   await office.setViewportSize(DESK);
 
-  await button(office, /^Requests to cancel/).click();
+  await button(office, /^Cancellation requests/).click();
   await office.getByRole('button', { name: order.code }).click();
   await button(office, 'Cancel order').click();
   await expect(office.getByRole('dialog').getByText('Half back until a month before.')).toBeVisible();

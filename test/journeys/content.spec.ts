@@ -58,7 +58,7 @@ test('an admin drafts and publishes an experience, which a pilgrim saves and rea
 
   await press(desk, /^On foot to Quba/);
   await press(desk, 'Delete');
-  await press(desk, 'Delete for good');
+  await press(desk, 'Delete permanently');
   await expect.poll(async () => (await pilgrim.listSavedArticles()).items).toEqual([]);
 });
 
@@ -72,7 +72,7 @@ test('an admin previews and adds a video, which a guest plays full screen and co
   await open('/admin/content/videos', await given.admin());
   await press(page, 'Add video');
   await field(page, 'Title').fill('Tawaf');
-  await field(page, 'Video id').fill(sourceId);
+  await field(page, 'Video ID').fill(sourceId);
   await press(page, 'Preview');
   const playing = page.frameLocator('iframe').getByText(`Sample player: ${sourceId}`);
   await expect(playing).toBeVisible();
@@ -116,7 +116,7 @@ test("an admin's emergency numbers and rate reach a pilgrim's device, and the ra
   await press(page, 'Save');
   await press(page, 'Back');
   await press(page, /^Exchange rates/);
-  await press(page, 'Set today’s rate');
+  await page.getByRole('button', { name: 'Set today’s rate' }).last().click();
   await field(page, 'Rupiah for 1 riyal').fill('4500');
   await press(page, 'Save rate');
   await expect(page.getByRole('heading', { name: '1 riyal = Rp 4.500' })).toBeVisible();

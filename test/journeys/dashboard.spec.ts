@@ -33,7 +33,7 @@ test('check 10: a family member sees the pilgrim’s orders, with no Pay or Canc
   await page.getByRole('button', { name: 'Family, 1 linked' }).click();
 
   await page.getByRole('button', { name: 'Schedule' }).click();
-  await expect(page.getByText('Fly to Madinah')).toBeVisible();
+  await expect(page.getByText('Fly to Madinah', { exact: true })).toBeVisible();
   const downloading = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Add to calendar' }).click();
   expect(await readFile(await (await downloading).path(), 'utf8')).toContain('SUMMARY:Fly to Madinah');

@@ -24,7 +24,7 @@ test('check 2: a hotel with a quota of 2 is published, after a reload that loses
   await field(page, 'First day').fill(given.inDays(30));
   await field(page, 'Last day').fill(given.inDays(34));
   const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
+  await button(page, 'Add photos').click();
   await (await choosing).setFiles({ name: 'room.png', mimeType: 'image/png', buffer: await picture() });
   await expect(page.getByText('Cover', { exact: true })).toBeVisible();
 
@@ -34,7 +34,7 @@ test('check 2: a hotel with a quota of 2 is published, after a reload that loses
   await expectAccessible(page);
   await field(page, 'Quota').fill('2');
   await button(page, 'Publish').click();
-  await expect(button(page, /0 paid · 0 held · 2 free/)).toBeVisible();
+  await expect(button(page, /0 paid · 0 held · 2 available/)).toBeVisible();
 
   await open(`/services?category=hotel&q=${title}`, await given.pilgrim());
   await expect(button(page, new RegExp(title))).toContainText('2 rooms left');
@@ -48,7 +48,7 @@ test('check 8: a wallet order that arrives live and is rejected goes back to the
 }) => {
   const sale = await given.offering();
   await open('/partner', sale.partner);
-  await expect(page.getByText('Every order has its answer')).toBeVisible();
+  await expect(page.getByText('No orders are waiting')).toBeVisible();
   const { pilgrim, order } = await given.paidOrder({ ...sale, by: 'wallet', toppedUpIdr: 5_000_000 });
 
   await expect(page.getByText(/4[78] h left/)).toBeVisible();
@@ -56,7 +56,7 @@ test('check 8: a wallet order that arrives live and is rejected goes back to the
   await button(page, 'Reject').click();
   await field(page, 'Reason').fill('The flight is full');
   await confirm(page, 'Reject order');
-  await expect(page.getByText('Every order has its answer')).toBeVisible();
+  await expect(page.getByText('No orders are waiting')).toBeVisible();
   expect((await pilgrim.getOrder({ id: order.id })).status).toBe('refunded');
 
   await open('/wallet', pilgrim);
@@ -105,8 +105,8 @@ test('an agency applies, is approved on its second try and brings a departure ho
   await field(page, 'Quota').fill('45');
   await button(page, 'Increase Repeat weekly').click();
   await confirm(page, 'Add dates');
-  await expect(button(page, /45 free/)).toHaveCount(2);
-  await button(page, /45 free/)
+  await expect(button(page, /45 available/)).toHaveCount(2);
+  await button(page, /45 available/)
     .first()
     .click();
 

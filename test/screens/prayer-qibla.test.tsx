@@ -95,7 +95,7 @@ test('the compass takes the short way, buzzes once on the qibla, warns of metal 
 
   sensors.onField!({ x: 150, y: 0, z: 40 });
   point(296);
-  expect(screen.getByText('The compass is unsure')).toBeOnTheScreen();
+  expect(screen.getByText('The compass needs calibrating')).toBeOnTheScreen();
 
   await press('Prayer Times', 'tab');
   expect([sensors.onHeading, sensors.onField]).toEqual([undefined, undefined]);

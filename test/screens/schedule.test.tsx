@@ -65,7 +65,7 @@ test('adding the trip twice leaves it in the calendar once, on the right days, b
 test('with the calendar denied, the trip is handed over as a file', async () => {
   const { saveFile } = await openApp('/schedule', false);
   await press('Add to calendar');
-  expect(await screen.findByText(/may not use your calendar/)).toBeOnTheScreen();
+  expect(await screen.findByText(/has no access to your calendar/)).toBeOnTheScreen();
   expect(saveFile).toHaveBeenCalledWith(expect.anything(), {
     fileName: 'Trip-schedule.ics',
     mediaType: 'text/calendar',

@@ -1,18 +1,32 @@
-import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { faBookQuran } from '@fortawesome/free-solid-svg-icons/faBookQuran';
+import { faHandsPraying } from '@fortawesome/free-solid-svg-icons/faHandsPraying';
+import { faKaaba } from '@fortawesome/free-solid-svg-icons/faKaaba';
+import { faMosque } from '@fortawesome/free-solid-svg-icons/faMosque';
+import { faPassport } from '@fortawesome/free-solid-svg-icons/faPassport';
+import { faPersonPraying } from '@fortawesome/free-solid-svg-icons/faPersonPraying';
 import { type IconSize, iconSizes } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { type Tone, toneColors } from './tones';
 import { useEnlargement } from './use-text-scale';
 
-// Ionicons has nothing for the pilgrimage itself.
-const pilgrimageIcons = ['kaaba', 'mosque', 'book-quran', 'person-praying', 'hands-praying', 'passport'] as const;
-type PilgrimageIcon = (typeof pilgrimageIcons)[number];
+// Ionicons has nothing for the pilgrimage itself. As outlines, these six spare the app 700 kB of Font Awesome's fonts.
+const pilgrimageIcons = {
+  kaaba: faKaaba,
+  mosque: faMosque,
+  'book-quran': faBookQuran,
+  'person-praying': faPersonPraying,
+  'hands-praying': faHandsPraying,
+  passport: faPassport,
+};
+type PilgrimageIcon = keyof typeof pilgrimageIcons;
 
 export type IconName = keyof typeof Ionicons.glyphMap | PilgrimageIcon;
 
 function isPilgrimageIcon(name: IconName): name is PilgrimageIcon {
-  return pilgrimageIcons.some((icon) => icon === name);
+  return name in pilgrimageIcons;
 }
 
 const LARGEST_SCALE = 1.5;
@@ -28,6 +42,14 @@ interface IconProps {
 /** Always decorative: the text or the control around it carries the name. */
 export function Icon({ name, size = 'md', tone = 'plain', inline }: IconProps): ReactElement {
   const scale = Math.min(useEnlargement(), inline ? LARGEST_SCALE : 1);
-  const look = { size: iconSizes[size] * Math.max(1, scale), color: toneColors[tone], 'aria-hidden': true };
-  return isPilgrimageIcon(name) ? <FontAwesome6 name={name} solid {...look} /> : <Ionicons name={name} {...look} />;
+  const side = iconSizes[size] * Math.max(1, scale);
+  if (!isPilgrimageIcon(name)) return <Ionicons name={name} size={side} color={toneColors[tone]} aria-hidden />;
+  const [width, height, , , outline] = pilgrimageIcons[name].icon;
+  return (
+    <View aria-hidden>
+      <Svg width={side} height={side} viewBox={`0 0 ${width} ${height}`}>
+        <Path d={String(outline)} fill={toneColors[tone]} />
+      </Svg>
+    </View>
+  );
 }

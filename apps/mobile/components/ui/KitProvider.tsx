@@ -3,18 +3,18 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { colors, fonts, radii } from '@sesafar/design-tokens';
 import { useFonts } from 'expo-font';
 import type { ReactElement, ReactNode } from 'react';
-import { configureFonts, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { ToastHost } from './toast';
 
 const paperFonts = configureFonts({ config: { fontFamily: fonts.system, letterSpacing: 0 } });
 
 const theme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: radii.control,
   fonts: paperFonts,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.olive,
     onPrimary: colors.white,
     secondaryContainer: colors.cream,

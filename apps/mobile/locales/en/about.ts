@@ -32,6 +32,6 @@ export const about = {
       title: 'Typefaces',
       body: 'Scheherazade New by SIL International and Fahkwang by Cadson Demak, both under the SIL Open Font License 1.1.',
     },
-    icons: { title: 'Icons', body: 'Ionicons (MIT) and Font Awesome Free (CC BY 4.0 and SIL Open Font License 1.1).' },
+    icons: { title: 'Icons', body: 'Ionicons (MIT) and Font Awesome Free (CC BY 4.0).' },
   },
 };

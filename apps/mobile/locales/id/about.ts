@@ -34,6 +34,6 @@ export const about: typeof en = {
       title: 'Jenis huruf',
       body: 'Scheherazade New dari SIL International dan Fahkwang dari Cadson Demak, keduanya berlisensi SIL Open Font License 1.1.',
     },
-    icons: { title: 'Ikon', body: 'Ionicons (MIT) dan Font Awesome Free (CC BY 4.0 dan SIL Open Font License 1.1).' },
+    icons: { title: 'Ikon', body: 'Ionicons (MIT) dan Font Awesome Free (CC BY 4.0).' },
   },
 };
