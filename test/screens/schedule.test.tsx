@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
@@ -31,7 +32,7 @@ async function openApp(link: string, granted = true) {
     getCalendarFile: () => new Blob(['BEGIN:VCALENDAR']),
   });
   const saveFile = jest.fn();
-  return { saveFile, ...(await renderApp({ user, server, link, services: { saveFile } })) };
+  return { saveFile, user, ...(await renderApp({ user, server, link, services: { saveFile } })) };
 }
 
 test('the schedule opens offline after a restart, though it was never opened before', async () => {
@@ -41,6 +42,24 @@ test('the schedule opens offline after a restart, though it was never opened bef
   act(() => server.setOnline(false));
   await restart('/schedule');
   expect(await screen.findByText('Fly to Madinah')).toBeOnTheScreen();
+});
+
+test('after an update, what an earlier release saved opens offline, unless its shape has changed', async () => {
+  const { server, restart, user } = await openApp('/settings');
+  for (let second = 0; second < 4; second++) await letTimePass(1000);
+  act(() => server.setOnline(false));
+  const key = `account.${user.id}.queries`;
+  const earlier = JSON.stringify({ ...JSON.parse((await AsyncStorage.getItem(key))!), buster: '0.9.0' });
+
+  await AsyncStorage.setItem(key, earlier);
+  await restart('/schedule');
+  expect(await screen.findByText('Fly to Madinah')).toBeOnTheScreen();
+
+  await letTimePass(2000);
+  await AsyncStorage.setItem(key, earlier.replaceAll('"visaIncluded"', '"withVisa"'));
+  await restart('/schedule');
+  expect(await screen.findAllByText(new RegExp(server.data.orders[0]!.title))).not.toHaveLength(0);
+  expect(screen.queryByText('Fly to Madinah')).toBeNull();
 });
 
 test('adding the trip twice leaves it in the calendar once, on the right days, beside the user’s own events', async () => {

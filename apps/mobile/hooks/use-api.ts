@@ -11,7 +11,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useBackend } from '@/contexts/backend';
-import { invalidateRoutes, queryKeyOf } from '@/lib/query-client';
+import { invalidateRoutes, PAGES, queryKeyOf } from '@/lib/query-client';
 import { accountIdOf, useSession } from '@/stores/session';
 
 type ListPage = Paged<unknown>;
@@ -75,7 +75,7 @@ export function useApiList<Name extends ListName>(
   const accountId = useSession(accountIdOf);
   return useInfiniteQuery({
     ...options,
-    queryKey: [...queryKeyOf(name, input, accountId), 'pages'],
+    queryKey: [...queryKeyOf(name, input, accountId), PAGES],
     queryFn: ({ pageParam, signal }) =>
       call(Object.assign({}, input, { cursor: pageParam ?? undefined }), { signal }) as Promise<ListPage>,
     initialPageParam: null as string | null,

@@ -35,7 +35,11 @@ export function useThreadAbout(orderId: string | undefined): UseQueryResult<Chat
   const about = orderId ?? 'general';
   return useQuery({
     queryKey: queryKeyOf('listThreads', { about }, useSession(accountIdOf)),
-    queryFn: async () => (await api.listThreads({ about })).items[0] ?? api.openThread({ orderId }),
+    async queryFn() {
+      const page = await api.listThreads({ about });
+      return { ...page, items: [page.items[0] ?? (await api.openThread({ orderId }))] as const };
+    },
+    select: ({ items: [thread] }) => thread,
   });
 }
 

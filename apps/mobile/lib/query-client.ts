@@ -3,6 +3,9 @@ import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { currentAccountId } from '@/stores/session';
 import { ConnectionError } from './connection-error';
 
+/** Ends the key of a list that is read page by page. */
+export const PAGES = 'pages';
+
 /** The account is part of every key, so that no answer is ever shown to anyone but the one who asked. */
 export function queryKeyOf<Name extends RouteName>(
   name: Name,

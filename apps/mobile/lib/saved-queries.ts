@@ -1,13 +1,15 @@
 import { download, routes, type Route, type RouteName } from '@sesafar/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { useSession } from '@/stores/session';
 import { accountStorage } from './account-storage';
+import { PAGES } from './query-client';
 
 /** Android cannot read back an AsyncStorage value of over 2 MB. */
 const MAX_CHARACTERS = 1_000_000;
+const RELEASE = Constants.expoConfig?.version ?? '';
 
 type SavedQuery = DehydratedState['queries'][number];
 
@@ -33,16 +35,33 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+function hasExpectedShape({ queryKey, state: { data } }: SavedQuery): boolean {
+  const answers = queryKey.at(-1) === PAGES ? (data as InfiniteData<unknown>).pages : [data];
+  return answers.every((answer) => routeOf(queryKey)?.output?.safeParse(answer).success);
+}
+
+/** A store can update the app on the eve of a trip, so another release's answers stay wherever they still fit. */
+function deserialize(saved: string): PersistedClient {
+  const client = JSON.parse(saved) as PersistedClient;
+  if (client.buster === RELEASE) return client;
+  const queries = client.clientState.queries.filter(hasExpectedShape);
+  return { ...client, buster: RELEASE, clientState: { queries, mutations: [] } };
+}
+
 /** Loads one account's saved answers, each marked for refetching, and keeps saving new ones until stopped. */
 export function saveQueries(queryClient: QueryClient, accountId: string): [stop: () => void, restored: Promise<void>] {
   // What an admin reads is other people's, even where the route is one that pilgrims use.
   const onlyPublic = useSession.getState().user?.role === 'admin';
   return persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage: accountStorage(accountId), key: 'queries', serialize }),
+    persister: createAsyncStoragePersister({
+      storage: accountStorage(accountId),
+      key: 'queries',
+      serialize,
+      deserialize,
+    }),
     maxAge: Infinity,
-    // Another release may expect other shapes.
-    buster: Constants.expoConfig?.version,
+    buster: RELEASE,
     // A failed refetch leaves the last answer in place, and that answer is just what is wanted offline.
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>

@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { Overview } from '@/components/admin/overview/Overview';
-import { RequireAccount } from '@/components/auth/RequireAccount';
+import { adminScreen } from '@/components/console/load-screens';
 
-export default function AdminConsoleScreen(): ReactElement {
-  return (
-    <RequireAccount roles={['admin']}>
-      <Overview />
-    </RequireAccount>
-  );
-}
+export default adminScreen('AdminOverview');

@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { Overview } from '@/components/partner/Overview';
-import { PartnerGate } from '@/components/partner/PartnerGate';
+import { partnerScreen } from '@/components/console/load-screens';
 
-export default function PartnerConsoleScreen(): ReactElement {
-  return <PartnerGate>{(partner) => <Overview partner={partner} />}</PartnerGate>;
-}
+export default partnerScreen('PartnerOverview');

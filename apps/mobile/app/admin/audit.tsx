@@ -1,1 +1,3 @@
-export { AuditTrail as default } from '@/components/admin/AuditTrail';
+import { adminScreen } from '@/components/console/load-screens';
+
+export default adminScreen('AuditTrail');

@@ -1,1 +1,3 @@
-export { AllOrders as default } from '@/components/admin/orders/AllOrders';
+import { adminScreen } from '@/components/console/load-screens';
+
+export default adminScreen('AllOrders');

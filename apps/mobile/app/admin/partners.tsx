@@ -1,1 +1,3 @@
-export { Partners as default } from '@/components/admin/partners/Partners';
+import { adminScreen } from '@/components/console/load-screens';
+
+export default adminScreen('Partners');

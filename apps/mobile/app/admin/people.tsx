@@ -1,1 +1,3 @@
-export { People as default } from '@/components/admin/people/People';
+import { adminScreen } from '@/components/console/load-screens';
+
+export default adminScreen('People');

@@ -1,1 +1,3 @@
-export { Refunds as default } from '@/components/admin/orders/Refunds';
+import { adminScreen } from '@/components/console/load-screens';
+
+export default adminScreen('Refunds');

@@ -1,1 +1,3 @@
-export { Verification as default } from '@/components/admin/verification/Verification';
+import { adminScreen } from '@/components/console/load-screens';
+
+export default adminScreen('Verification');

@@ -1,1 +1,3 @@
-export { WalletControl as default } from '@/components/admin/people/WalletControl';
+import { adminScreen } from '@/components/console/load-screens';
+
+export default adminScreen('WalletControl');

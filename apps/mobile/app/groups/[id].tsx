@@ -7,8 +7,7 @@ import { LeaveButton } from '@/components/groups/LeaveButton';
 import { MeetingPoint } from '@/components/groups/MeetingPoint';
 import { Members } from '@/components/groups/Members';
 import { RollCall } from '@/components/groups/RollCall';
-import { EmptyState, Loaded, Page } from '@/components/ui';
-import { TwoPanes } from '@/components/umrah/TwoPanes';
+import { EmptyState, Loaded, Page, TwoPanes } from '@/components/ui';
 import { useGroups } from '@/hooks/use-groups';
 import { accountIdOf, useSession } from '@/stores/session';
 

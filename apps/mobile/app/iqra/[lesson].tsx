@@ -3,8 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Drills } from '@/components/iqra/Drills';
 import { SelfCheck } from '@/components/iqra/SelfCheck';
-import { Banner, Button, Page, Section, Text } from '@/components/ui';
-import { Bundled } from '@/components/umrah/Bundled';
+import { Banner, Bundled, Button, Page, Section, Text } from '@/components/ui';
 import { type OpenLesson, useLesson } from '@/hooks/use-iqra';
 import { useLanguage } from '@/hooks/use-language';
 

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LapCounter } from '@/components/manasik/LapCounter';
 import { StepGuide } from '@/components/manasik/StepGuide';
-import { goBack } from '@/components/ui';
-import { Bundled } from '@/components/umrah/Bundled';
+import { Bundled, goBack } from '@/components/ui';
 import { finishStep, type OpenStep, useStep } from '@/hooks/use-manasik';
 
 const HUB = '/umrah/manasik';

@@ -15,9 +15,9 @@ import {
   Section,
   SkeletonText,
   Text,
+  TwoPanes,
   useWide,
 } from '@/components/ui';
-import { TwoPanes } from '@/components/umrah/TwoPanes';
 import { useApplication } from '@/hooks/use-partner-application';
 import { useUser } from '@/hooks/use-session';
 import { APPLICATION_PAGE, consoleOf } from '@/lib/consoles';

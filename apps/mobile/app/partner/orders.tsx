@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { IncomingOrders } from '@/components/partner/IncomingOrders';
-import { PartnerGate } from '@/components/partner/PartnerGate';
+import { partnerScreen } from '@/components/console/load-screens';
 
-export default function IncomingOrdersScreen(): ReactElement {
-  return <PartnerGate>{() => <IncomingOrders />}</PartnerGate>;
-}
+export default partnerScreen('IncomingOrders');

@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { Quota } from '@/components/departures/Quota';
-import { PartnerGate } from '@/components/partner/PartnerGate';
+import { partnerScreen } from '@/components/console/load-screens';
 
-export default function QuotaScreen(): ReactElement {
-  return <PartnerGate>{() => <Quota />}</PartnerGate>;
-}
+export default partnerScreen('Quota');

@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { PartnerGate } from '@/components/partner/PartnerGate';
-import { ReviewsReceived } from '@/components/partner/ReviewsReceived';
+import { partnerScreen } from '@/components/console/load-screens';
 
-export default function ReviewsReceivedScreen(): ReactElement {
-  return <PartnerGate>{(partner) => <ReviewsReceived partner={partner} />}</PartnerGate>;
-}
+export default partnerScreen('ReviewsReceived');

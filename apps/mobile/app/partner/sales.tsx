@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { PartnerGate } from '@/components/partner/PartnerGate';
-import { Sales } from '@/components/partner/Sales';
+import { partnerScreen } from '@/components/console/load-screens';
 
-export default function SalesScreen(): ReactElement {
-  return <PartnerGate>{() => <Sales />}</PartnerGate>;
-}
+export default partnerScreen('Sales');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DhikrCounter } from '@/components/tools/DhikrCounter';
 import type { PageProps } from '@/components/ui';
-import { Bundled } from '@/components/umrah/Bundled';
+import { Bundled } from '@/components/ui';
 import { useTravelGuide } from '@/hooks/use-travel-facts';
 
 export default function CounterScreen(): ReactElement {

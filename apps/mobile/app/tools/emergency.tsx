@@ -4,9 +4,7 @@ import { EmergencyNumbers } from '@/components/emergency/EmergencyNumbers';
 import { LostShortcut } from '@/components/emergency/LostButton';
 import { AdviceList } from '@/components/health/AdviceList';
 import { SayingText } from '@/components/tools/SayingText';
-import { CardList, Page, Section } from '@/components/ui';
-import { Bundled } from '@/components/umrah/Bundled';
-import { TwoPanes } from '@/components/umrah/TwoPanes';
+import { Bundled, CardList, Page, Section, TwoPanes } from '@/components/ui';
 import { useTravelGuide } from '@/hooks/use-travel-facts';
 
 export default function EmergencyScreen(): ReactElement {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Column, Divider, IconText, Points, Section, Text } from '@/components/ui';
-import { Bundled } from '@/components/umrah/Bundled';
+import { Banner, Bundled, Column, Divider, IconText, Points, Section, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useTravelGuide } from '@/hooks/use-travel-facts';
 import { AdviceList } from './AdviceList';

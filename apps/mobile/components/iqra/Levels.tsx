@@ -16,11 +16,11 @@ import {
   Shortcut,
   Tag,
   Text,
+  TwoPanes,
   useLargeText,
   useWide,
 } from '@/components/ui';
 import { NumberBadge } from '@/components/umrah/NumberBadge';
-import { TwoPanes } from '@/components/umrah/TwoPanes';
 import type { Iqra } from '@/hooks/use-iqra';
 import { useLanguage } from '@/hooks/use-language';
 import { dotted } from '@/lib/figures';

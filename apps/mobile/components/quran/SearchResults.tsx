@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import { EmptyState, Spinner, Text } from '@/components/ui';
-import { Bundled } from '@/components/umrah/Bundled';
+import { Bundled, EmptyState, Spinner, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { type Quran, useTranslationSearch } from '@/hooks/use-quran';
 import { EntryList } from './EntryList';

@@ -15,10 +15,10 @@ import {
   Row,
   Segments,
   Text,
+  TwoPanes,
 } from '@/components/ui';
 import { CounterRing } from '@/components/umrah/CounterRing';
 import { KeepAwake } from '@/components/umrah/KeepAwake';
-import { TwoPanes } from '@/components/umrah/TwoPanes';
 import { useLanguage } from '@/hooks/use-language';
 import { formatNumber } from '@/lib/figures';
 import { haptics } from '@/lib/haptics';

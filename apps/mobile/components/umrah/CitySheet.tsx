@@ -1,12 +1,11 @@
 import { loadTowns, type Town } from '@sesafar/companion';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CardList, ListRow, SearchField, Sheet, Text } from '@/components/ui';
+import { Bundled, Button, CardList, ListRow, SearchField, Sheet, Text } from '@/components/ui';
 import { useBundled } from '@/hooks/use-bundled';
 import { useDeviceLocation } from '@/hooks/use-place';
 import { countryName } from '@/lib/countries';
 import { setPrefs } from '@/stores/local-prefs';
-import { Bundled } from './Bundled';
 
 /** Chooses the place that Umrah Mode reckons for: a bundled town, or wherever the device is. */
 export function CitySheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -28,6 +28,7 @@ export const kit = {
   slow: { title: 'This is taking a while', body: 'The connection seems slow. You can wait, or try again.' },
   failed: 'This could not be loaded',
   missing: { title: 'This is not here any more', body: 'It may have been removed, or the link may be wrong.' },
+  notSaved: 'This browser has not saved it yet. Connect once and reload the page, and from then on it opens offline.',
   moreFailed: 'The rest could not be loaded.',
   offline: {
     title: "You're offline",

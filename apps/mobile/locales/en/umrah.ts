@@ -12,6 +12,4 @@ export const umrah = {
     tools: 'Tools',
     videos: 'Videos',
   },
-  notSaved: 'This browser has not saved it yet. Connect once and reload the page, and from then on it opens offline.',
-  missing: { title: 'Page not found', body: 'The link may be wrong. Go back and choose from the list.' },
 };

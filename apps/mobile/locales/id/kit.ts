@@ -25,6 +25,8 @@ export const kit: typeof en = {
   slow: { title: 'Lebih lama dari biasanya', body: 'Koneksi sepertinya lambat. Tunggu sebentar, atau coba lagi.' },
   failed: 'Gagal dimuat',
   missing: { title: 'Sudah tidak tersedia', body: 'Mungkin sudah dihapus, atau tautannya keliru.' },
+  notSaved:
+    'Bagian ini belum tersimpan di peramban. Sambungkan internet sekali dan muat ulang halaman; setelah itu bisa dibuka tanpa internet.',
   moreFailed: 'Data berikutnya gagal dimuat.',
   offline: {
     title: 'Anda sedang offline',

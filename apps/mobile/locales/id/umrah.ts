@@ -14,7 +14,4 @@ export const umrah: typeof en = {
     tools: 'Alat Bantu',
     videos: 'Video',
   },
-  notSaved:
-    'Bagian ini belum tersimpan di peramban. Sambungkan internet sekali dan muat ulang halaman; setelah itu bisa dibuka tanpa internet.',
-  missing: { title: 'Halaman ini tidak ada', body: 'Tautannya mungkin keliru. Kembali, lalu pilih dari daftar.' },
 };

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { EmergencyNumbers } from '@/components/emergency/EmergencyNumbers';
 import { HeatGuidance } from '@/components/health/HeatGuidance';
 import { Vaccinations } from '@/components/health/Vaccinations';
-import { Scroll } from '@/components/ui';
-import { TwoPanes } from '@/components/umrah/TwoPanes';
+import { Scroll, TwoPanes } from '@/components/ui';
 
 export default function HealthTab(): ReactElement {
   return (

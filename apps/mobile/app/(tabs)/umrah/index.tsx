@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrayerHero } from '@/components/prayer/PrayerHero';
 import { PrayerTimes } from '@/components/prayer/PrayerTimes';
-import { Scroll } from '@/components/ui';
+import { Scroll, TwoPanes } from '@/components/ui';
 import { LocationNeeded } from '@/components/umrah/LocationNeeded';
-import { TwoPanes } from '@/components/umrah/TwoPanes';
 import { useLinkedDate } from '@/hooks/use-linked-date';
 import { usePlace } from '@/hooks/use-place';
 

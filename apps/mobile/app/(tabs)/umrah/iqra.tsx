@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Levels } from '@/components/iqra/Levels';
-import { Scroll } from '@/components/ui';
-import { Bundled } from '@/components/umrah/Bundled';
+import { Bundled, Scroll } from '@/components/ui';
 import { useIqra } from '@/hooks/use-iqra';
 
 export default function IqraTab(): ReactElement {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Overview } from '@/components/manasik/Overview';
-import { Scroll } from '@/components/ui';
-import { Bundled } from '@/components/umrah/Bundled';
+import { Bundled, Scroll } from '@/components/ui';
 import { useManasik } from '@/hooks/use-manasik';
 
 export default function ManasikTab(): ReactElement {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Contents } from '@/components/quran/Contents';
 import { SearchResults } from '@/components/quran/SearchResults';
-import { ContentWidth, SearchField } from '@/components/ui';
-import { Bundled } from '@/components/umrah/Bundled';
+import { Bundled, ContentWidth, SearchField } from '@/components/ui';
 import { useQuran } from '@/hooks/use-quran';
 
 const LONGEST_SEARCH = 100;

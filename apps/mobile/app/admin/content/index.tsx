@@ -1,16 +1,3 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConsolePage } from '@/components/console/ConsolePage';
-import { AllArticles } from '@/components/content/AllArticles';
-import { ContentParts } from '@/components/content/ContentParts';
-import { useWide } from '@/components/ui';
+import { adminScreen } from '@/components/console/load-screens';
 
-export default function ContentScreen(): ReactElement {
-  const { t } = useTranslation('content');
-  if (useWide()) return <AllArticles />;
-  return (
-    <ConsolePage title={t('title')} scroll={false}>
-      <ContentParts />
-    </ConsolePage>
-  );
-}
+export default adminScreen('Content');

@@ -1,28 +1,3 @@
-import type { Partner } from '@sesafar/contract';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { OfferingEditor } from '@/components/listing/OfferingEditor';
-import { PartnerGate } from '@/components/partner/PartnerGate';
-import { Loaded } from '@/components/ui';
-import { useOwnOffering } from '@/hooks/use-partner-console';
+import { partnerScreen } from '@/components/console/load-screens';
 
-function SavedOffering({ partner }: { partner: Partner }): ReactElement {
-  const { t } = useTranslation('listing');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useOwnOffering(id);
-  // A form begun from an old copy would save old values over what a colleague has changed since.
-  const outdated = query.isFetching && !query.isFetchedAfterMount;
-  return (
-    <Loaded
-      query={{ ...query, data: outdated ? undefined : query.data }}
-      page={{ title: t('editTitle'), back: '/partner/offerings' }}
-    >
-      {(offering) => <OfferingEditor key={id} partner={partner} saved={offering} />}
-    </Loaded>
-  );
-}
-
-export default function EditOfferingScreen(): ReactElement {
-  return <PartnerGate>{(partner) => <SavedOffering partner={partner} />}</PartnerGate>;
-}
+export default partnerScreen('EditOffering');

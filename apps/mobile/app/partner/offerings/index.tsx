@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { MyOfferings } from '@/components/listing/MyOfferings';
-import { PartnerGate } from '@/components/partner/PartnerGate';
+import { partnerScreen } from '@/components/console/load-screens';
 
-export default function MyOfferingsScreen(): ReactElement {
-  return <PartnerGate>{() => <MyOfferings />}</PartnerGate>;
-}
+export default partnerScreen('MyOfferings');

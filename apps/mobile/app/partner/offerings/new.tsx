@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { OfferingEditor } from '@/components/listing/OfferingEditor';
-import { PartnerGate } from '@/components/partner/PartnerGate';
+import { partnerScreen } from '@/components/console/load-screens';
 
-export default function NewOfferingScreen(): ReactElement {
-  return <PartnerGate>{(partner) => <OfferingEditor partner={partner} />}</PartnerGate>;
-}
+export default partnerScreen('OfferingEditor');

@@ -1,26 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConsolePage } from '@/components/console/ConsolePage';
-import { ARTICLE_LIST, ArticleEditor } from '@/components/content/ArticleEditor';
-import { NotLoaded, SkeletonText } from '@/components/ui';
-import { useArticleToEdit } from '@/hooks/use-content';
-import { useArticleDrafts } from '@/stores/article-drafts';
+import { adminScreen } from '@/components/console/load-screens';
 
-function SavedArticle({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation('content');
-  const article = useArticleToEdit(id);
-  if (article.data && article.isFetchedAfterMount) return <ArticleEditor article={article.data} />;
-  return (
-    <ConsolePage worksOffline title={t('articles.edit')} back={ARTICLE_LIST}>
-      <NotLoaded query={article} skeleton={<SkeletonText lines={10} />} />
-    </ConsolePage>
-  );
-}
-
-export default function ArticleEditorScreen(): ReactElement | null {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const restored = useArticleDrafts((store) => store.restored);
-  if (!restored) return null;
-  return id === 'new' ? <ArticleEditor /> : <SavedArticle key={id} id={id} />;
-}
+export default adminScreen('EditArticle');

@@ -1,1 +1,3 @@
-export { AllArticles as default } from '@/components/content/AllArticles';
+import { adminScreen } from '@/components/console/load-screens';
+
+export default adminScreen('AllArticles');

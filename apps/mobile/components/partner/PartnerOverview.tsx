@@ -150,7 +150,7 @@ function NextDepartures({ overview: { departures } }: Part): ReactElement {
   );
 }
 
-export function Overview({ partner }: { partner: Partner }): ReactElement {
+export function PartnerOverview({ partner }: { partner: Partner }): ReactElement {
   const wide = useWide();
   const query = usePartnerOverview();
   return (

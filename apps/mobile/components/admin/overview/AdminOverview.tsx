@@ -105,7 +105,7 @@ function ToDo({ queues }: { queues: Queues }): ReactElement {
   );
 }
 
-export function Overview(): ReactElement {
+export function AdminOverview(): ReactElement {
   const query = useQueues();
   return (
     <ConsolePage query={query}>

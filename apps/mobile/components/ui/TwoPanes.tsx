@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column, Row, useWide } from '@/components/ui';
+import { Column, Row } from './Layout';
+import { useWide } from './use-wide';
 
 interface TwoPanesProps {
   lead: ReactNode;

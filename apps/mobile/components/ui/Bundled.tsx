@@ -1,7 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContentWidth, EmptyState, Page, type PageProps, Pulse, SkeletonRows } from '@/components/ui';
+import { ContentWidth } from './ContentWidth';
+import { EmptyState } from './EmptyState';
+import { Page, type PageProps } from './Page';
+import { Pulse, SkeletonRows } from './Skeleton';
 
 interface BundledProps<Content> {
   /** From `useBundled`. `null` means that the link names something that does not exist. */
@@ -22,15 +25,15 @@ export function Bundled<Content>({
   padded,
   children,
 }: BundledProps<Content>): ReactNode {
-  const { t } = useTranslation(['umrah', 'kit']);
+  const { t } = useTranslation('kit');
   if (query.data != null) return children(query.data);
 
   let state = <Pulse>{skeleton}</Pulse>;
   if (query.data === null)
     state = <EmptyState icon="trail-sign-outline" title={t('missing.title')} body={t('missing.body')} />;
   if (query.isError) {
-    const retry = { label: t('kit:retry'), onPress: () => void query.refetch() };
-    state = <EmptyState icon="cloud-download-outline" title={t('kit:failed')} body={t('notSaved')} action={retry} />;
+    const retry = { label: t('retry'), onPress: () => void query.refetch() };
+    state = <EmptyState icon="cloud-download-outline" title={t('failed')} body={t('notSaved')} action={retry} />;
   }
   if (page)
     return (

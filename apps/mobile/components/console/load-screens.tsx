@@ -1,0 +1,43 @@
+import type { Partner } from '@sesafar/contract';
+import { type ComponentType, createElement, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequireAccount } from '@/components/auth/RequireAccount';
+import { PartnerGate } from '@/components/partner/PartnerGate';
+import { Bundled } from '@/components/ui';
+import { useBundled } from '@/hooks/use-bundled';
+import type * as Screens from './screens';
+
+interface ConsoleScreensProps {
+  of: 'admin' | 'partner';
+  children: (screens: typeof Screens) => ReactNode;
+}
+
+/** A browser fetches the consoles when one first opens, so that pilgrims do not wait for them. */
+function ConsoleScreens({ of, children }: ConsoleScreensProps): ReactElement {
+  const { t } = useTranslation('consoles');
+  return (
+    <Bundled query={useBundled(['consoles'], () => import('./screens'))} page={{ title: t(of), back: false }}>
+      {children}
+    </Bundled>
+  );
+}
+
+export function adminScreen(name: keyof typeof Screens.adminScreens): ComponentType {
+  return () => (
+    <RequireAccount roles={['admin']}>
+      <ConsoleScreens of="admin">{({ adminScreens }) => createElement(adminScreens[name])}</ConsoleScreens>
+    </RequireAccount>
+  );
+}
+
+export function partnerScreen(name: keyof typeof Screens.partnerScreens): ComponentType {
+  return () => (
+    <PartnerGate>
+      {(partner) => (
+        <ConsoleScreens of="partner">
+          {({ partnerScreens }) => createElement<{ partner: Partner }>(partnerScreens[name], { partner })}
+        </ConsoleScreens>
+      )}
+    </PartnerGate>
+  );
+}

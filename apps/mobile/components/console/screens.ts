@@ -1,0 +1,58 @@
+import { AuditTrail } from '@/components/admin/AuditTrail';
+import { AllOrders } from '@/components/admin/orders/AllOrders';
+import { Refunds } from '@/components/admin/orders/Refunds';
+import { AdminOverview } from '@/components/admin/overview/AdminOverview';
+import { Partners } from '@/components/admin/partners/Partners';
+import { People } from '@/components/admin/people/People';
+import { WalletControl } from '@/components/admin/people/WalletControl';
+import { Verification } from '@/components/admin/verification/Verification';
+import { Broadcasts } from '@/components/broadcast/Broadcasts';
+import { AllArticles } from '@/components/content/AllArticles';
+import { AllEmergencyNumbers } from '@/components/content/AllEmergencyNumbers';
+import { AllVideos } from '@/components/content/AllVideos';
+import { Content } from '@/components/content/Content';
+import { EditArticle } from '@/components/content/EditArticle';
+import { ExchangeRates } from '@/components/content/ExchangeRates';
+import { FaqEditor } from '@/components/content/FaqEditor';
+import { Quota } from '@/components/departures/Quota';
+import { Chats } from '@/components/inbox/Chats';
+import { Tickets } from '@/components/inbox/Tickets';
+import { EditOffering } from '@/components/listing/EditOffering';
+import { MyOfferings } from '@/components/listing/MyOfferings';
+import { OfferingEditor } from '@/components/listing/OfferingEditor';
+import { IncomingOrders } from '@/components/partner/IncomingOrders';
+import { PartnerOverview } from '@/components/partner/PartnerOverview';
+import { ReviewsReceived } from '@/components/partner/ReviewsReceived';
+import { Sales } from '@/components/partner/Sales';
+
+export const adminScreens = {
+  AdminOverview,
+  AllArticles,
+  AllEmergencyNumbers,
+  AllOrders,
+  AllVideos,
+  AuditTrail,
+  Broadcasts,
+  Chats,
+  Content,
+  EditArticle,
+  ExchangeRates,
+  FaqEditor,
+  Partners,
+  People,
+  Refunds,
+  Tickets,
+  Verification,
+  WalletControl,
+};
+
+export const partnerScreens = {
+  EditOffering,
+  IncomingOrders,
+  MyOfferings,
+  OfferingEditor,
+  PartnerOverview,
+  Quota,
+  ReviewsReceived,
+  Sales,
+};
