@@ -7,10 +7,7 @@ import { deadline as recurring, type Deadline, type Delivery, type Job } from '.
 
 const DELIVERIES_AT_ONCE = 4;
 // A job that waits here longer than `ttl` goes back, so that `hastenDeliveries` never takes it for abandoned.
-const inBatches = {
-  localQueue: { size: 50, ttl: 10 * SECOND_MS, refetchDelay: { durationMs: 100, threshold: 25 } },
-  completeJobBatchDelay: 100,
-};
+const localQueue = { size: 50, ttl: 10 * SECOND_MS, refetchDelay: { durationMs: 100, threshold: 25 } };
 const queueUpkeep = recurring(hastenDeliveries, 10 * SECOND_MS);
 
 export interface RunningJobs {
@@ -33,7 +30,8 @@ function startQueue(services: Services, deliveries: Delivery<never>[]): Promise<
     taskList: Object.fromEntries(tasks),
     parsedCronItems: [],
     concurrency: DELIVERIES_AT_ONCE,
-    preset: { worker: inBatches },
+    // Jobs are not also completed in batches, since the runner stops for good when such a batch fails.
+    preset: { worker: { localQueue } },
     noHandleSignals: true,
     logger: new WorkerLogger(() => (_level, message) => services.log.debug(message)),
   });
