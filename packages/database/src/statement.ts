@@ -1,4 +1,4 @@
-import { fillPlaceholders, sql, type SQL } from 'drizzle-orm';
+import { fillPlaceholders, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Database } from './client';
 
@@ -24,6 +24,16 @@ export function statement<Result>(
     built.set(db.$client, prepared);
     return prepared.execute(values);
   };
+}
+
+/** A `statement` of several writes, in one round trip. None of them sees what another writes. */
+export function together(build: (db: Database) => SQLWrapper[]): (db: Database, values: Values) => Promise<unknown> {
+  return statement((db) =>
+    db
+      .with(...build(db).map((write, index) => db.$with(`write_${index}`, {}).as(write.getSQL())))
+      .select({})
+      .from(sql`(select) nothing`),
+  );
 }
 
 const dialect = new PgDialect({ casing: 'snake_case' });

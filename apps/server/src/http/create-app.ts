@@ -1,13 +1,13 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { Refusal, routeNames, routes, SERVER_TIME_HEADER, type Route } from '@sesafar/contract';
+import { Refusal, SERVER_TIME_HEADER } from '@sesafar/contract';
 import type { Services } from '../services';
 import { answerErrors } from './answer-errors';
 import { serveAppLinks } from './app-links';
 import { observeRequests, REQUEST_ID_HEADER, type Answered } from './observe-requests';
+import { serveApi } from './serve-api';
 import { serveApp } from './serve-app';
-import { serveRoute } from './serve-route';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
@@ -33,13 +33,7 @@ export function createApp(services: Services, count?: (answered: Answered) => vo
   });
   app.use(serveAppLinks(services.settings));
   if (services.settings.webDir) app.use(serveApp(services.settings.webDir, services.settings.videoPlayerUrl));
-
-  // Fixed paths go first, so that `/orders/:id` does not take `/orders/summary`.
-  const parameters = (route: Route): number => route.path.split(':').length;
-  for (const name of routeNames.toSorted((a, b) => parameters(routes[a]) - parameters(routes[b]))) {
-    const route: Route = routes[name];
-    app[route.method.toLowerCase() as Lowercase<Route['method']>](route.path, serveRoute(services, name));
-  }
+  app.use(serveApi(services));
 
   app.use(() => {
     throw new Refusal('not_found');

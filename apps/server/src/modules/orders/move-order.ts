@@ -1,5 +1,5 @@
 import { Refusal } from '@sesafar/contract';
-import { args, salesEntries, statement, timelineEntries } from '@sesafar/database';
+import { args, salesEntries, statement } from '@sesafar/database';
 import {
   answerDeadline,
   findTransition,
@@ -29,10 +29,6 @@ export interface Step {
   refundIdr?: number;
 }
 
-const appendTimeline = statement((db) =>
-  db.insert(timelineEntries).values(args('orderId', 'status', 'at', 'by', 'byUserId', 'note')),
-);
-
 const appendSale = statement((db) => db.insert(salesEntries).values(args('orderId', 'partnerId', 'at', 'amountIdr')));
 
 async function recordSale(tx: Transaction, { id, partnerId }: OrderRow, amountIdr: number): Promise<void> {
@@ -53,8 +49,7 @@ export async function moveOrder(tx: Transaction, order: OrderRow, step: Step): P
   if (!status) throw new Refusal('invalid_transition', { status: order.status });
 
   const moved = { ...order, status, ...deadlinesIn(status, order, tx.now) };
-  await (order.status === 'draft' ? insertOrder : updateOrder)(tx, moved);
-  await appendTimeline(tx, { orderId: order.id, status, at: tx.now, by, byUserId, note });
+  await (order.status === 'draft' ? insertOrder : updateOrder)(tx, { ...moved, at: tx.now, by, byUserId, note });
   if (status === 'paid') await recordSale(tx, order, order.totalIdr);
   await announce(tx, moved, status, note);
 

@@ -1,4 +1,4 @@
-import { lte } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 import { orders } from '@sesafar/database';
 import { HOUR_MS, MINUTE_MS } from '@sesafar/rules';
 import { forEachDue } from '../../jobs/job';
@@ -7,12 +7,12 @@ import type { Transaction } from '../../transaction';
 import { notify } from '../notifications/notify';
 import { orderPage } from './announce';
 import { readAudience } from './audience';
-import { lockOrder, updateOrder } from './order-rows';
+import { lockOrder } from './order-rows';
 
 async function remind(tx: Transaction, id: string): Promise<void> {
   const order = await lockOrder(tx, id);
   if (!order.remindAt || order.remindAt > tx.now) return;
-  await updateOrder(tx, { ...order, remindAt: null });
+  await tx.update(orders).set({ remindAt: null }).where(eq(orders.id, order.id));
   const leftMs = (order.answerBy ?? order.expiresAt).getTime() - tx.now.getTime();
   if (leftMs <= 0) return;
 

@@ -1,6 +1,6 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { Refusal } from '@sesafar/contract';
-import { arg, args, newId, statement, wallets, walletTransactions, type Database } from '@sesafar/database';
+import { arg, newId, sqlStatement, wallets, type Database } from '@sesafar/database';
 import type { WalletTxType } from '@sesafar/rules';
 import { markStale } from '../../realtime/rooms';
 import type { Transaction } from '../../transaction';
@@ -14,30 +14,22 @@ interface Entry {
   gatewayRef?: string;
 }
 
-const debit = statement((db) =>
-  db
-    .update(wallets)
-    .set({ balanceIdr: sql`${wallets.balanceIdr} - ${arg('amountIdr')}` })
-    .where(and(eq(wallets.userId, arg('userId')), gte(wallets.balanceIdr, arg('amountIdr'))))
-    .returning({ balanceAfter: wallets.balanceIdr }),
-);
+/** Makes a change to a balance and, if it took effect, its entry. */
+const posting = (change: SQL) =>
+  sqlStatement<{ id: string }>(sql`
+    with changed as (${change} returning balance_idr)
+    insert into wallet_transactions (id, user_id, type, amount_idr, balance_after, order_id, gateway_ref, label, created_at)
+    select ${arg('id')}, ${arg('userId')}, ${arg('type')}, ${arg('amountIdr')}, balance_idr,
+      ${arg('orderId')}, ${arg('gatewayRef')}, ${arg('label')}, ${arg('now')}
+    from changed returning id`);
 
-const credit = statement((db) =>
-  db
-    .insert(wallets)
-    .values({ userId: arg('userId'), balanceIdr: arg('amountIdr') })
-    .onConflictDoUpdate({
-      target: wallets.userId,
-      set: { balanceIdr: sql`${wallets.balanceIdr} + excluded.balance_idr` },
-    })
-    .returning({ balanceAfter: wallets.balanceIdr }),
-);
+const debit = posting(sql`
+  update wallets set balance_idr = balance_idr - ${arg('amountIdr')}
+  where user_id = ${arg('userId')} and balance_idr >= ${arg('amountIdr')}`);
 
-const append = statement((db) =>
-  db
-    .insert(walletTransactions)
-    .values(args('id', 'userId', 'type', 'amountIdr', 'balanceAfter', 'orderId', 'gatewayRef', 'label', 'createdAt')),
-);
+const credit = posting(sql`
+  insert into wallets (user_id, balance_idr) values (${arg('userId')}, ${arg('amountIdr')})
+  on conflict (user_id) do update set balance_idr = wallets.balance_idr + excluded.balance_idr`);
 
 export async function readBalance(db: Database, userId: string): Promise<number> {
   const [wallet] = await db.select().from(wallets).where(eq(wallets.userId, userId));
@@ -46,10 +38,10 @@ export async function readBalance(db: Database, userId: string): Promise<number>
 
 /** The only way in which a balance changes. A `payment` takes money out, and the other types put it in. */
 export async function postToWallet(tx: Transaction, entry: Entry): Promise<void> {
-  const [changed] = await (entry.type === 'payment' ? debit : credit)(tx, { ...entry });
-  if (!changed)
+  const row = { orderId: null, gatewayRef: null, ...entry, id: newId(), now: tx.now };
+  const [posted] = await (entry.type === 'payment' ? debit : credit)(tx, row);
+  if (!posted)
     throw new Refusal('insufficient_balance', { shortIdr: entry.amountIdr - (await readBalance(tx, entry.userId)) });
-  await append(tx, { orderId: null, gatewayRef: null, ...entry, ...changed, id: newId(), createdAt: tx.now });
   markStale(tx, [entry.userId], ['getWallet', 'listWalletTx']);
 }
 
