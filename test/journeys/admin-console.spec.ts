@@ -41,6 +41,12 @@ test('documents are decided from the keyboard, and a replaced one is not approve
   ]);
   await expect(office.getByRole('img', { name: 'Passport of Sumarni Karto' })).toBeVisible();
   await expectAccessible(office);
+  await office.setViewportSize(DESK);
+  await expect(office.getByRole('navigation', { name: 'Admin Console' })).toBeVisible();
+  const scan = office.getByRole('img', { name: 'Passport of Sumarni Karto' });
+  expect(
+    await scan.evaluate(async () => (await fetch(document.querySelector<HTMLImageElement>('img[src^=blob]')!.src)).ok),
+  ).toBe(true);
 
   const [passport, photo] = [await given.document(pilgrim), await given.document(pilgrim, 'photo')];
   await expect(office.getByText('This document has left the queue')).toBeVisible();

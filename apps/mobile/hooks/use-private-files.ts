@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   useQueries,
   useQuery,
+  useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -63,8 +64,15 @@ function useKeeping(): (file: PrivateFile) => UseQueryOptions<string> {
 /** The file's address on the device. It is downloaded the first time only. */
 export function useKeptFile(file: PrivateFile): UseQueryResult<string> {
   const folder = usePrivateFolder();
+  const queryCache = useQueryClient().getQueryCache();
   const leaving = file.temporary ? storedName(file) : undefined;
-  useEffect(() => () => void (leaving && folder.remove(leaving)), [folder, leaving]);
+  useEffect(() => {
+    if (!leaving) return;
+    // Another viewer may take the file over in the same render, as when a tablet is turned.
+    const viewed = (): boolean =>
+      queryCache.findAll({ type: 'active', predicate: ({ queryKey }) => queryKey.at(-1) === leaving }).length > 0;
+    return () => void setTimeout(() => viewed() || folder.remove(leaving));
+  }, [folder, leaving, queryCache]);
   return useQuery(useKeeping()(file));
 }
 

@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
 import type { Language } from '@sesafar/rules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';

@@ -1,21 +1,29 @@
 import type { FaqEntry } from '@sesafar/contract';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, EmptyState, Section } from '@/components/ui';
-import { createFaqSearch } from '@/lib/faq-search';
+import { Bundled, CardList, EmptyState, Section } from '@/components/ui';
+import { useBundled } from '@/hooks/use-bundled';
 import { FaqRow } from './FaqRow';
 
 export function FaqResults({ entries, typed }: { entries: readonly FaqEntry[]; typed: string }): ReactElement {
   const { t } = useTranslation('help');
-  const matches = useMemo(() => createFaqSearch(entries), [entries])(typed);
-  if (matches.length === 0) return <EmptyState icon="search" title={t('noAnswer.title')} body={t('noAnswer.body')} />;
+  const engine = useBundled(['faq-search'], () => import('@/lib/faq-search'));
+  const matches = useMemo(() => engine.data?.createFaqSearch(entries), [engine.data, entries])?.(typed) ?? [];
   return (
-    <Section title={t('answers', { count: matches.length })}>
-      <CardList>
-        {matches.map((entry, rank) => (
-          <FaqRow key={entry.id} entry={entry} startsOpen={rank === 0} />
-        ))}
-      </CardList>
-    </Section>
+    <Bundled query={engine}>
+      {() =>
+        matches.length === 0 ? (
+          <EmptyState icon="search" title={t('noAnswer.title')} body={t('noAnswer.body')} />
+        ) : (
+          <Section title={t('answers', { count: matches.length })}>
+            <CardList>
+              {matches.map((entry, rank) => (
+                <FaqRow key={entry.id} entry={entry} startsOpen={rank === 0} />
+              ))}
+            </CardList>
+          </Section>
+        )
+      }
+    </Bundled>
   );
 }

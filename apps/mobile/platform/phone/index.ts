@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
 import { Platform } from 'react-native';
 import type { AppServices } from '@/contexts/services';
 import { createServerLink } from '../server-link';
