@@ -58,6 +58,8 @@ export const listings = pgTable(
       t.stars,
       t.distanceMetres,
     ),
+    index('all_listings_by_price').on(t.priceIdr, t.offeringId, t.partnerId, t.onSaleUntil),
+    index('all_listings_by_rating').on(t.rating, t.reviewCount, t.offeringId),
     index('listings_by_partner').on(t.partnerId),
     index('listings_by_word').using('gin', t.words).with(INDEX_AT_ONCE),
   ],

@@ -1,1 +1,0 @@
-CREATE INDEX "wallet_transactions_by_type" ON "wallet_transactions" USING btree ("user_id","type","seq");
