@@ -1,15 +1,24 @@
+import type { Language } from '@sesafar/rules';
 import { i18n } from './i18n';
 
 const METRES_IN_KM = 1000;
 
+/** `toLocaleString` would build a new format for every figure. */
+function formatsWith(options: Intl.NumberFormatOptions): Record<Language, Intl.NumberFormat> {
+  return { id: new Intl.NumberFormat('id', options), en: new Intl.NumberFormat('en', options) };
+}
+
+const numberFormats = formatsWith({ maximumFractionDigits: 1 });
+const ratingFormats = formatsWith({ minimumFractionDigits: 1, maximumFractionDigits: 1 });
+
 /** 1,250.5, which Indonesian writes 1.250,5 */
 export function formatNumber(value: number): string {
-  return value.toLocaleString(i18n.language, { maximumFractionDigits: 1 });
+  return numberFormats[i18n.language as Language].format(value);
 }
 
 /** 4.0 */
 export function formatRating(rating: number): string {
-  return rating.toLocaleString(i18n.language, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  return ratingFormats[i18n.language as Language].format(rating);
 }
 
 /** 250 m, 1.2 km or 7,920 km */

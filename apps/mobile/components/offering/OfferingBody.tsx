@@ -2,7 +2,7 @@ import { widths } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Row, Section, Text, useWide } from '@/components/ui';
+import { BelowTheFold, Column, Row, Section, Text, useWide } from '@/components/ui';
 import { DocumentNeeds } from './DocumentNeeds';
 import { FiveChecks } from './FiveChecks';
 import { Gallery } from './Gallery';
@@ -60,10 +60,12 @@ export function OfferingBody({ narrow, children, ...choice }: OfferingBodyProps)
         {gallery}
         <Column padding="lg" gap="xl">
           {choosing}
-          {contents}
-          {assurance}
-          <Reviews offering={offering} />
-          {children}
+          <BelowTheFold>
+            {contents}
+            {assurance}
+            <Reviews offering={offering} />
+            {children}
+          </BelowTheFold>
         </Column>
       </Column>
     );
@@ -81,7 +83,7 @@ export function OfferingBody({ narrow, children, ...choice }: OfferingBodyProps)
           {assurance}
         </Column>
       </Row>
-      {children}
+      <BelowTheFold>{children}</BelowTheFold>
     </Column>
   );
 }

@@ -2,15 +2,20 @@ import { type ColorName, colors, type Space, space, strokes } from '@sesafar/des
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider as PaperDivider } from 'react-native-paper';
+import { stylesOf } from './styles-of';
 
-const alignments = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  stretch: 'stretch',
-  baseline: 'baseline',
-} as const;
-const justifications = { start: 'flex-start', center: 'center', end: 'flex-end', between: 'space-between' } as const;
+const alignments = stylesOf(
+  { start: 'flex-start', center: 'center', end: 'flex-end', stretch: 'stretch', baseline: 'baseline' } as const,
+  (alignItems) => ({ alignItems }),
+);
+const justifications = stylesOf(
+  { start: 'flex-start', center: 'center', end: 'flex-end', between: 'space-between' } as const,
+  (justifyContent) => ({ justifyContent }),
+);
+const gaps = stylesOf(space, (gap) => ({ gap }));
+const paddingsX = stylesOf(space, (paddingHorizontal) => ({ paddingHorizontal }));
+const paddingsY = stylesOf(space, (paddingVertical) => ({ paddingVertical }));
+const grounds = stylesOf(colors, (backgroundColor) => ({ backgroundColor }));
 
 export interface BoxProps extends ViewProps {
   gap?: Space;
@@ -43,10 +48,12 @@ export function Column({
     <View
       {...rest}
       style={[
-        { gap: space[gap], alignItems: alignments[align], justifyContent: justifications[justify] },
-        paddingX && { paddingHorizontal: space[paddingX] },
-        paddingY && { paddingVertical: space[paddingY] },
-        ground && { backgroundColor: colors[ground] },
+        gaps[gap],
+        alignments[align],
+        justifications[justify],
+        paddingX && paddingsX[paddingX],
+        paddingY && paddingsY[paddingY],
+        ground && grounds[ground],
         grow && styles.grow,
         shrink && styles.shrink,
         style,

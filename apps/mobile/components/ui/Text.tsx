@@ -2,6 +2,7 @@ import { fontWeights, typeScale, type TypeVariant } from '@sesafar/design-tokens
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
+import { stylesOf } from './styles-of';
 import { type Tone, toneColors } from './tones';
 import { useTextScale } from './use-text-scale';
 
@@ -45,9 +46,10 @@ export function Text({
       {...rest}
       style={[
         styles.text,
-        type,
+        variants[variant],
         'fontFamily' in type && styles.unhinted,
-        { color: toneColors[tone], fontSize: type.fontSize * scale, lineHeight: type.lineHeight * scale },
+        tones[tone],
+        scale !== 1 && { fontSize: type.fontSize * scale, lineHeight: type.lineHeight * scale },
         align && { textAlign: align },
         strong && styles.strong,
         underline && styles.underline,
@@ -58,6 +60,8 @@ export function Text({
   );
 }
 
+const variants = stylesOf(typeScale, (type) => ({ ...type }));
+const tones = stylesOf(toneColors, (color) => ({ color }));
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
   // A browser's hinting joins the dot of Fahkwang's i to its stem.

@@ -2,6 +2,7 @@ export * from './AboveKeyboard';
 export * from './ArabicText';
 export * from './Banner';
 export * from './BarChart';
+export * from './BelowTheFold';
 export * from './Bundled';
 export * from './Button';
 export * from './Card';

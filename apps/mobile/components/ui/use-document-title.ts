@@ -14,7 +14,8 @@ export function useDocumentTitle(title?: string): void {
     useCallback(() => {
       if (Platform.OS !== 'web') return;
       document.title = title && title !== appName ? `${title} · ${appName}` : appName;
-      document.documentElement.lang = language;
+      // Setting it restyles the whole page, even to the same value.
+      if (document.documentElement.lang !== language) document.documentElement.lang = language;
     }, [title, appName, language]),
   );
 }

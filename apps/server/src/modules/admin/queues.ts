@@ -17,7 +17,10 @@ const waitingSince = (now: Date): Record<OwnQueue, SQL> => ({
   documents: sql`select created_at from documents where ${awaitsChecking} order by 1`,
   applications: sql`select applied_at from partners where state = 'pending' order by 1`,
   cancel_requests: sql`select created_at from cancel_requests where ${isOpenRequest} order by id`,
-  document_trouble: sql`select min(since) from document_flags where ${flagsActiveOrder} group by order_id order by 1`,
+  // The offset has PostgreSQL look up only as many orders as it counts.
+  document_trouble: sql`
+    select since from (select order_id, min(since) as since from document_flags group by 1 order by 2 offset 0) flagged
+    where ${flagsActiveOrder}`,
   overdue: sql`select (end_date + 1)::timestamp at time zone 'Asia/Riyadh' from orders where ${isOverdue(now)} order by end_date`,
   suspended_partner: sql`
     select null::timestamptz from orders where ${isUnfinished} and partner_id = any(array(select id from partners where ${isSuspended}))

@@ -1,0 +1,10 @@
+import { StyleSheet, type TextStyle } from 'react-native';
+
+/** A style for each token. In a browser these become classes, which cost far less to draw than inline styles. */
+export function stylesOf<Name extends string, Token>(
+  tokens: Record<Name, Token>,
+  toStyle: (token: Token) => TextStyle,
+): Record<Name, TextStyle> {
+  const styles = Object.entries<Token>(tokens).map(([name, token]) => [name, toStyle(token)]);
+  return StyleSheet.create(Object.fromEntries(styles) as Record<Name, TextStyle>);
+}
