@@ -637,6 +637,7 @@ CREATE INDEX "users_by_text" ON "users" USING gin (("name" || ' ' || coalesce("e
 CREATE INDEX "suspended_users" ON "users" USING btree ("id") WHERE status = 'suspended';--> statement-breakpoint
 CREATE INDEX "enabled_wallets" ON "users" USING btree ("id") WHERE wallet_enabled;--> statement-breakpoint
 CREATE INDEX "disabled_wallets" ON "users" USING btree ("id") WHERE wallet_disabled_at is not null;--> statement-breakpoint
+CREATE INDEX "disabled_wallets_by_wait" ON "users" USING btree ("wallet_disabled_at") WHERE wallet_disabled_at is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "reviews_by_offering" ON "reviews" USING btree ("offering_id","id");--> statement-breakpoint
 CREATE INDEX "reviews_by_partner" ON "reviews" USING btree ("partner_id","id");--> statement-breakpoint

@@ -37,6 +37,9 @@ export const users = pgTable(
     index('disabled_wallets')
       .on(t.id)
       .where(sql`wallet_disabled_at is not null`),
+    index('disabled_wallets_by_wait')
+      .on(t.walletDisabledAt)
+      .where(sql`wallet_disabled_at is not null`),
   ],
 );
 
