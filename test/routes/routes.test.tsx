@@ -34,13 +34,12 @@ function Probe(): null {
 }
 
 function troubleOnScreen(): string[] {
-  const t = i18n.getFixedT(null, ['kit', 'shell', 'umrah']);
+  const t = i18n.getFixedT(null, ['kit', 'shell']);
   const troubles = [
     t('failed'),
     t('notRefreshed'),
     t('missing.title'),
     t('offline.title'),
-    t('umrah:missing.title'),
     t('shell:crash.title'),
     t('shell:otherRole.title'),
   ];
@@ -70,6 +69,8 @@ test.each(visits)('$name', async ({ link, sessions }) => {
 
   await waitFor(
     () => {
+      // The web view is a mock, and loads nothing by itself.
+      for (const frame of screen.UNSAFE_queryAllByType('WebView' as never)) frame.props.onLoad?.();
       expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0);
       expect(app.queryClient?.isFetching()).toBe(0);
       expect(screen.queryAllByLabelText(i18n.t('loading', { ns: 'kit' })).length).toBe(0);

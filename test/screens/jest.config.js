@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import preset from 'jest-expo/jest-preset.js';
 
 const rootDir = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -20,6 +21,8 @@ const project = (platform) => ({
       },
     ],
   },
+  // marked comes only as an ES module.
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(marked|')),
   setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
 });
 

@@ -1,3 +1,4 @@
+import { rateLimits } from '@sesafar/database';
 import { openAccount, type Account } from '../../dev/accounts';
 import { testLogins } from '../../dev/logins';
 import { addSamples } from '../../dev/samples';
@@ -17,7 +18,11 @@ async function plan(stack: Stack): Promise<SampleTour> {
   return {
     stack,
     visits: await listVisits(Object.fromEntries(accounts)),
-    signIn: async ({ visitor }) => (visitor === 'guest' ? undefined : open(visitor)),
+    async signIn({ visitor }) {
+      // Each visit is a new device that fetches its vouchers, and nobody real has dozens of those a minute.
+      await stack.server.services.db.delete(rateLimits);
+      return visitor === 'guest' ? undefined : open(visitor);
+    },
   };
 }
 

@@ -21,7 +21,7 @@ const items: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
       handover: 'home',
       contents: ['Mukena perjalanan', 'Dua kerudung', 'Manset dan kaus kaki tawaf', 'Tas sandal'],
     },
-    art: ['room-madinah-day'],
+    art: ['luggage'],
   },
   {
     title: 'Koper Umrah 24 Inci dan Tas Paspor',

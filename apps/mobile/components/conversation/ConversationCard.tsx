@@ -25,10 +25,13 @@ export function ConversationCard({
   children,
 }: ConversationCardProps): ReactElement {
   const { t } = useTranslation('chat');
+  const stacked = useLargeText();
   return (
     <Card variant={chosen ? 'chosen' : 'hairline'} gap="xs" onPress={onPress}>
-      <Row align="baseline" justify="between" wrap={useLargeText()}>
-        <Text variant="label">{title}</Text>
+      <Row align="baseline" justify="between" wrap={stacked}>
+        <Text variant="label" grow={!stacked}>
+          {title}
+        </Text>
         <Text variant="caption" tone="muted">
           {formatRecent(at)}
         </Text>

@@ -1,10 +1,10 @@
-import { type ReactNode, startTransition, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 /** Draws its children just after the rest of the screen, so that the screen opens sooner. */
 export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
   const [due, setDue] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setDue(true)));
+    const frame = requestAnimationFrame(() => setDue(true));
     return () => cancelAnimationFrame(frame);
   }, []);
   return due && children;

@@ -59,6 +59,7 @@ export const tracker = {
   timeline: {
     label: 'Timeline',
     upcoming: 'Steps to come',
+    awaitingPayment: 'Awaiting payment',
     placedBy: 'Booked by {{actor}}',
     paid: '{{amount}} · {{method}}',
     by: 'By {{actor}}',

@@ -61,6 +61,7 @@ export const tracker: typeof en = {
   timeline: {
     label: 'Riwayat status',
     upcoming: 'Tahap berikutnya',
+    awaitingPayment: 'Menunggu pembayaran',
     placedBy: 'Dipesan oleh {{actor}}',
     paid: '{{amount}} · {{method}}',
     by: 'Oleh {{actor}}',
