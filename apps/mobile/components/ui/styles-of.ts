@@ -1,10 +1,10 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 
 /** A style for each token. In a browser these become classes, which cost far less to draw than inline styles. */
-export function stylesOf<Name extends string, Token>(
+export function stylesOf<Name extends string, Token, Style extends TextStyle>(
   tokens: Record<Name, Token>,
-  toStyle: (token: Token) => TextStyle,
-): Record<Name, TextStyle> {
+  toStyle: (token: Token) => Style,
+): Record<Name, Style> {
   const styles = Object.entries<Token>(tokens).map(([name, token]) => [name, toStyle(token)]);
-  return StyleSheet.create(Object.fromEntries(styles) as Record<Name, TextStyle>);
+  return StyleSheet.create(Object.fromEntries(styles) as Record<Name, Style>);
 }
