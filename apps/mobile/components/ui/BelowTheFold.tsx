@@ -4,7 +4,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
   const [due, setDue] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => setDue(true));
+    // The first frame is the one that draws the rest.
+    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(() => setDue(true))));
     return () => cancelAnimationFrame(frame);
   }, []);
   return due && children;
