@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, body, action, children }: EmptyStatePr
     <Column align="center" gap="lg" paddingX="lg" paddingY="xxl" style={styles.frame}>
       <Niche icon={icon} />
       <Column gap="sm" style={styles.frame}>
-        <Text variant="heading" level={2} align="center">
+        <Text variant="heading" maxScale={1.6} level={2} align="center">
           {title}
         </Text>
         {body ? (

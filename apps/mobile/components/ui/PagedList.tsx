@@ -102,6 +102,7 @@ export function PagedList<Item extends { id: string | number }>({
           onEndReachedThreshold={1}
           onScroll={onScroll}
           refreshControl={usePullToRefresh(query.refetch)}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           // A new first row must come into view, not be added above it.
           maintainVisibleContentPosition={{ disabled: true }}
