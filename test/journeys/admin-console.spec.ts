@@ -13,11 +13,16 @@ async function openSection(office: Page, name: string): Promise<void> {
   await expect(office.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
+/** A desk opens the first row by itself, and its detail may repeat the name. */
+function openRow(office: Page, name: string): Promise<void> {
+  return office.getByRole('button', { name }).first().click();
+}
+
 async function find(office: Page, typed: string, shown = typed): Promise<void> {
   const searched = office.waitForResponse((response) => new URL(response.url()).searchParams.get('q') === typed);
   await office.getByRole('searchbox').fill(typed);
   await searched;
-  await office.getByRole('button', { name: shown }).click();
+  await openRow(office, shown);
 }
 
 async function decide(page: Page, action: string, reason?: string): Promise<void> {
@@ -121,7 +126,7 @@ test('a request to cancel gets its refund, and a refund by hand is recorded', as
   await office.setViewportSize(DESK);
 
   await button(office, /^Cancellation requests/).click();
-  await office.getByRole('button', { name: order.code }).click();
+  await openRow(office, order.code);
   await button(office, 'Cancel order').click();
   await expect(office.getByRole('dialog').getByText('Half back until a month before.')).toBeVisible();
   await office.getByRole('radio', { name: '50%' }).click();
@@ -139,7 +144,7 @@ test('a request to cancel gets its refund, and a refund by hand is recorded', as
   ]);
 
   await openSection(office, 'Refunds');
-  await button(office, /Hendra Gunawan/).click();
+  await openRow(office, 'Hendra Gunawan');
   await expect(office.getByText(bankAccount.accountNo)).toBeVisible();
   await pilgrim.setRefundAccount({ id: refund.id, ...bankAccount, accountNo: '999888777' });
   await expect(button(office, 'Record the transfer')).toBeDisabled();
