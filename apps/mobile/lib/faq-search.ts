@@ -1,4 +1,5 @@
 import type { FaqEntry } from '@sesafar/contract';
+import { asciiDigits } from '@sesafar/rules';
 import MiniSearch from 'minisearch';
 
 /** A whole question shares some word with nearly every answer, so matches far below the best are left out. */
@@ -10,7 +11,7 @@ const INDONESIAN_PREFIX = /^([mp]e(ng|[mnr])?|[bt]er|di)(?=.{4})/;
 
 /** An Indonesian root hides behind its prefix, so "dibayar" and "pembayaran" are also kept without one. */
 function formsOf(term: string): string[] {
-  const word = term.toLowerCase();
+  const word = asciiDigits(term).toLowerCase();
   return FILLER.test(word) ? [] : [...new Set([word, word.replace(INDONESIAN_PREFIX, '')])];
 }
 

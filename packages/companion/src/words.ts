@@ -1,11 +1,11 @@
-import type { Language } from '@sesafar/rules';
+import { asciiDigits, type Language } from '@sesafar/rules';
 
 /** One text in each of the app's languages. */
 export type Bilingual = Record<Language, string>;
 
 /** Text as it is compared in a search: lower case, with no accents, Arabic vowels or apostrophes. */
 export function fold(text: string): string {
-  return text
+  return asciiDigits(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u064b-\u065f\u0670'`‘’ʻʿ]/g, '')
     .toLowerCase()

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { documentTypes, genders, languages, MAX_PRICE_IDR, roles } from '@sesafar/rules';
+import { asciiDigits, documentTypes, genders, languages, MAX_PRICE_IDR, roles } from '@sesafar/rules';
 import { travelDocument } from './documents';
 import { calendarDate, id, instant, line, problem, rupiah } from './fields';
 import { bankAccount, refund } from './money';
@@ -13,7 +13,7 @@ export const MAX_COUNTED_WAITING = 500;
 export const MAX_EXPORTED_ORDERS = 20_000;
 export const LONGEST_SEARCH = 100;
 
-export const searchWords = line(LONGEST_SEARCH).optional();
+export const searchWords = line(LONGEST_SEARCH).overwrite(asciiDigits).optional();
 
 export const orderViews = ['cancel_requests', 'document_trouble', 'overdue', 'suspended_partner'] as const;
 export type OrderView = (typeof orderViews)[number];

@@ -11,6 +11,8 @@ export const broadcastDetails = z.object({
 
 export const broadcast = broadcastDetails.extend({
   id: z.string(),
+  title: z.string(),
+  body: z.string(),
   authorName: z.string(),
   /** As counted when it was sent. */
   recipientCount: z.number(),

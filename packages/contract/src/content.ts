@@ -44,6 +44,8 @@ export const videoDetails = z.object({
 
 export const video = videoDetails.extend({
   id: z.string(),
+  title: z.string(),
+  sourceId: z.string(),
   /** Null while the server has no player address. */
   playerUrl: z.string().nullable(),
 });
@@ -61,7 +63,10 @@ export const emergencyNumberDetails = z.object({
   urgent: z.boolean().default(false),
 });
 
-export const emergencyNumber = emergencyNumberDetails.extend({ id: z.string() });
+export const emergencyNumber = emergencyNumberDetails.extend({
+  id: z.string(),
+  name: z.record(z.enum(languages), z.string()),
+});
 export type EmergencyNumber = z.output<typeof emergencyNumber>;
 
 /** The bounds catch a digit too few or too many. */

@@ -10,5 +10,7 @@ export const faqDetails = z.object({
   answer: z.record(language, text(2000)),
 });
 
-export const faqEntry = faqDetails.extend({ id: z.string() });
+const translated = z.record(language, z.string());
+
+export const faqEntry = faqDetails.extend({ id: z.string(), question: translated, answer: translated });
 export type FaqEntry = z.output<typeof faqEntry>;

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import {
+  asciiDigits,
   DEFAULT_PAGE_SIZE,
+  looksBlank,
   MAX_PAGE_SIZE,
-  parsePhone,
   parseRupiah,
   readCalendarDates,
+  readPhones,
   startInJakarta,
   targetKind,
   visibleText,
@@ -21,6 +23,8 @@ export const fieldProblems = {
   future_date: 'This date cannot be in the future',
   email: 'Enter an e-mail address, such as nama@example.com',
   phone: 'Enter a phone number, such as 0812-3456-7890',
+  ambiguous_phone: 'This could be a Saudi mobile or an Indonesian landline: start it with +966 or +62',
+  name: 'A name needs at least one letter',
   code: 'Enter the 6 digits of the code',
   country: 'Enter a two-letter country code, such as ID',
   passport_no: 'Enter the letters and digits of the passport number',
@@ -43,11 +47,11 @@ function unreadable(context: z.RefinementCtx, key: FieldProblem): never {
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-/** Free text that may be empty. */
+/** Free text that may be empty, as it is if nothing of it can be seen. */
 export function optionalText(maxLength: number): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite((value) => (looksBlank(value) ? '' : value.trim()))
     .max(maxLength)
     .refine((value) => !UNSTORABLE.test(value), problem('characters'));
 }
@@ -56,14 +60,19 @@ export function text(maxLength: number): z.ZodString {
   return optionalText(maxLength).min(1);
 }
 
-/** A name or a title: one line, with runs of white space folded. */
+/** A title or a label: one line, with runs of white space folded. */
 export function line(maxLength: number): z.ZodString {
   return optionalText(maxLength)
     .overwrite((value) => visibleText(value).replace(/\s+/g, ' '))
     .min(1);
 }
 
-const typed = z.string().overwrite(visibleText).max(254);
+/** Of a person, a company or a bank. */
+export function properName(maxLength: number): z.ZodString {
+  return line(maxLength).refine((name) => /\p{L}/u.test(name), problem('name'));
+}
+
+const typed = z.string().overwrite(visibleText).overwrite(asciiDigits).max(254);
 const numberOrTyped = z.union([z.number(), typed]);
 type Numeric = z.ZodType<number, number | string>;
 
@@ -133,10 +142,14 @@ const emailAddress = z.email();
 const readTarget = {
   email: (value: string, context: z.RefinementCtx): string =>
     emailAddress.safeParse(value.toLowerCase()).data ?? unreadable(context, 'email'),
-  phone: (value: string, context: z.RefinementCtx): string => parsePhone(value) ?? unreadable(context, 'phone'),
+  phone(value: string, context: z.RefinementCtx): string {
+    const [number, other] = readPhones(value);
+    return other ? unreadable(context, 'ambiguous_phone') : (number ?? unreadable(context, 'phone'));
+  },
 };
 export const email = typed.transform(readTarget.email);
 export const phone = typed.transform(readTarget.phone);
+export const phoneOrNone = typed.transform((value, context) => value && readTarget.phone(value, context)).default('');
 export const target = typed.transform((value, context) => readTarget[targetKind(value)](value, context));
 
 /** An instant in an answer. The server gives a Date, and the caller gets ISO 8601 in UTC. */

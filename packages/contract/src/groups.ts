@@ -1,6 +1,15 @@
 import { z } from 'zod';
-import { medicalConditions, parseClockTime, parseJoinCode, parsePhone } from '@sesafar/rules';
-import { calendarDate, instant, line, optionalText, problem, type FieldProblem } from './fields';
+import { medicalConditions, parseClockTime, parseJoinCode } from '@sesafar/rules';
+import {
+  calendarDate,
+  instant,
+  line,
+  optionalText,
+  phoneOrNone,
+  problem,
+  properName,
+  type FieldProblem,
+} from './fields';
 
 function readBy(parse: (typed: string) => string | undefined, otherwise: FieldProblem): z.ZodString {
   return z
@@ -11,11 +20,8 @@ function readBy(parse: (typed: string) => string | undefined, otherwise: FieldPr
     .overwrite((typed) => parse(typed) ?? typed);
 }
 
-/** May be empty. */
-const tripPhone = readBy((typed) => typed && parsePhone(typed), 'phone').default('');
-
 /** The number that a member chooses to show to one group. */
-export const memberPhone = z.object({ phone: tripPhone });
+export const memberPhone = z.object({ phone: phoneOrNone });
 export const newGroup = memberPhone.extend({ name: line(60) });
 export const groupToJoin = memberPhone.extend({ code: readBy(parseJoinCode, 'join_code') });
 
@@ -55,19 +61,24 @@ export type CompanionGroup = z.output<typeof companionGroup>;
 const cardLine = optionalText(200).default('');
 
 export const lostCardDetails = z.object({
-  name: line(100),
-  leaderPhone: tripPhone,
+  name: properName(100),
+  leaderPhone: phoneOrNone,
   leaderName: cardLine,
   makkahHotel: cardLine,
   madinahHotel: cardLine,
   jeddahHotel: cardLine,
   organiser: cardLine,
-  familyPhone: tripPhone,
+  familyPhone: phoneOrNone,
   medicalNotes: cardLine,
   conditions: z.array(z.enum(medicalConditions)).max(medicalConditions.length).default([]),
 });
 export type LostCardDetails = z.output<typeof lostCardDetails>;
 
 /** With the id of its traveller. */
-export const lostCard = lostCardDetails.extend({ id: z.string(), name: z.string() });
+export const lostCard = lostCardDetails.extend({
+  id: z.string(),
+  name: z.string(),
+  leaderPhone: cardLine,
+  familyPhone: cardLine,
+});
 export type LostCard = z.output<typeof lostCard>;

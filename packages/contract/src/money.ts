@@ -1,17 +1,19 @@
 import { z } from 'zod';
 import { bareCode, paymentMethods, paymentStates, refundReasons, refundStates, walletTxTypes } from '@sesafar/rules';
-import { instant, line, problem } from './fields';
+import { instant, problem, properName } from './fields';
 
 export const bankAccount = z.object({
-  bankName: line(60),
+  bankName: properName(60),
   accountNo: z
     .string()
     .max(60)
     .overwrite((typed) => bareCode(typed).replace(/\./g, ''))
     .refine((digits) => /^\d{5,34}$/.test(digits), problem('number')),
-  accountName: line(100),
+  accountName: properName(100),
 });
-export type BankAccount = z.output<typeof bankAccount>;
+
+export const savedBankAccount = z.object({ bankName: z.string(), accountNo: z.string(), accountName: z.string() });
+export type BankAccount = z.output<typeof savedBankAccount>;
 
 export const payment = z.object({
   id: z.string(),
@@ -39,7 +41,7 @@ export const refund = z.object({
   reason: z.enum(refundReasons),
   state: z.enum(refundStates),
   /** Shown to the payer and to admins only. */
-  bankAccount: bankAccount.nullable(),
+  bankAccount: savedBankAccount.nullable(),
   transferRef: z.string().nullable(),
   createdAt: instant,
   sentAt: instant.nullable(),

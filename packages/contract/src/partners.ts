@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { categories, partnerStates } from '@sesafar/rules';
-import { instant, line, optionalText } from './fields';
+import { instant, line, optionalText, properName } from './fields';
 
 export const partnerApplication = z.object({
-  companyName: line(100),
+  companyName: properName(100),
   licenseNo: line(60),
   category: z.enum(categories),
   /** The company in its own words, for its public page. */

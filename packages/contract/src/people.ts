@@ -9,10 +9,10 @@ import {
   roles,
   userStatuses,
 } from '@sesafar/rules';
-import { calendarDate, instant, line, optionalText, problem } from './fields';
+import { calendarDate, instant, optionalText, problem, properName } from './fields';
 
 export const personalDetails = z.object({
-  name: line(100),
+  name: properName(100),
   // A day's grace, because Indonesia's day starts before Riyadh's.
   birthDate: calendarDate
     .refine((date) => date <= addDays(dayInRiyadh(new Date()), 1), problem('future_date'))

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import { HOUR_MS } from './limits';
+import { asciiDigits } from './typed-text';
 
 dayjs.extend(utc);
 
@@ -68,7 +69,7 @@ function realDate(year: number, month: number, day: number): CalendarDate | unde
 
 /** Every day that a typed date can mean: none if it is no date, two if day and month could be either way round. */
 export function readCalendarDates(typed: string): CalendarDate[] {
-  const parts = typed
+  const parts = asciiDigits(typed)
     .toLowerCase()
     // Visas and tickets print "17AUG2031".
     .replace(/[a-z]+/g, ' $& ')

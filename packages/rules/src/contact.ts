@@ -1,15 +1,28 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { visibleText } from './typed-text';
+import { asciiDigits, visibleText } from './typed-text';
 
-// An Indonesian mobile starts with 08, so ten digits from 05 are a Saudi SIM.
-const SAUDI_MOBILE = /^0(?=5([\s-]*\d){8}$)/;
+const SHORT_NAME_WORDS = 2;
+const SHORT_NAME_LETTERS = 24;
 
-/** Gives E.164. A number with no country code is Indonesian, unless it is a Saudi mobile's. */
-export function parsePhone(typed: string): string | undefined {
-  const dialled = visibleText(typed.replace(/[()]/g, '')).replace(/^00/, '+').replace(SAUDI_MOBILE, '+966');
-  const phone = parsePhoneNumberFromString(dialled, { defaultCountry: 'ID', extract: false });
-  // Indonesia has service numbers that start with 00, so the library takes "+62 00966…" for one.
-  return phone?.isValid() && !phone.ext && !phone.nationalNumber.startsWith('00') ? phone.number : undefined;
+/**
+ * Ten digits from 05 are a Saudi mobile, or a landline in Kalimantan, whose area codes start with 051 to 056. Only
+ * their grouping tells them apart.
+ */
+function withCallingCodes(typed: string): string[] {
+  const digits = typed.replace(/[\s().\u2010-\u2015-]/g, '');
+  if (!/^05\d{8}$/.test(digits)) return [typed.replace(/[()]/g, '').replace(/^00/, '+')];
+  const [saudi, indonesian] = [`+966${digits.slice(1)}`, `+62${digits.slice(1)}`];
+  if (!/^05[1-6]/.test(digits) || /^\(?05\d\D/.test(typed)) return [saudi];
+  return /^\(\d{4}\)|^\d{4}\D+\d{6}$/.test(typed) ? [indonesian] : [saudi, indonesian];
+}
+
+/** Every number, in E.164, that a typed phone can mean. Without a country code it is Indonesian or a Saudi mobile. */
+export function readPhones(typed: string): string[] {
+  return withCallingCodes(asciiDigits(visibleText(typed))).flatMap((dialled) => {
+    const phone = parsePhoneNumberFromString(dialled, { defaultCountry: 'ID', extract: false });
+    // Indonesia has service numbers that start with 00, so the library takes "+62 00966…" for one.
+    return phone?.isValid() && !phone.ext && !phone.nationalNumber.startsWith('00') ? phone.number : [];
+  });
 }
 
 export function formatPhone(phone: string): string {
@@ -29,4 +42,11 @@ export function targetKind(target: string): 'email' | 'phone' {
 /** An umrah visa needs two words in the passport. A one-word name is still valid here. */
 export function isOneWordName(name: string): boolean {
   return /^\S+$/.test(name.trim());
+}
+
+/** The start of a name, for a message to someone who did not ask for it. It cannot hold a link, a number or a sentence. */
+export function shortName(name: string): string {
+  const words = name.replace(/[‘’]/g, "'").split(' ');
+  const start = words.filter((word) => /^[\p{L}\p{M}'-]+\.?$/u.test(word)).slice(0, SHORT_NAME_WORDS);
+  return [...start.join(' ')].slice(0, SHORT_NAME_LETTERS).join('');
 }

@@ -1,4 +1,5 @@
 import { parseRupiah } from './rupiah';
+import { asciiDigits } from './typed-text';
 
 export const currencies = ['sar', 'idr', 'usd'] as const;
 export type Currency = (typeof currencies)[number];
@@ -31,7 +32,7 @@ export function convertMoney(amount: number, from: Currency, to: Currency, rates
  * digits after a mark are always thousands.
  */
 export function parseMoney(typed: string): number | undefined {
-  const [, whole = typed, mark, cents = ''] = /^(.*)([.,])(\d{0,2})$/.exec(typed.trim()) ?? [];
+  const [, whole = typed, mark, cents = ''] = /^(.*)([.,])(\d{0,2})$/.exec(asciiDigits(typed).trim()) ?? [];
   if (mark && whole.includes(mark)) return undefined;
   const units = mark && !whole ? 0 : parseRupiah(whole);
   return units === undefined || units > MAX_AMOUNT ? undefined : Number(`${units}.${cents}`);

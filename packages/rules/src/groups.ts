@@ -1,5 +1,5 @@
 import { SPOKEN_ALPHABET } from './order-code';
-import { bareCode } from './typed-text';
+import { asciiDigits, bareCode } from './typed-text';
 
 export const MAX_GROUP_MEMBERS = 100;
 export const MAX_GROUPS_A_USER = 10;
@@ -18,7 +18,8 @@ export function formatJoinCode(code: string): string {
 
 /** Reads "16.30", "16:30", "1630", "4:30 pm" or "16" as HH:mm. */
 export function parseClockTime(typed: string): string | undefined {
-  const [, hours, minutes = '00', half] = /^(\d{1,2})(?:[.:, ]?([0-5]\d))?\s*(?:([ap])m)?$/i.exec(typed.trim()) ?? [];
+  const [, hours, minutes = '00', half] =
+    /^(\d{1,2})(?:[.:, ]?([0-5]\d))?\s*(?:([ap])m)?$/i.exec(asciiDigits(typed).trim()) ?? [];
   if (hours === undefined || Number(hours) > (half ? 12 : 23)) return undefined;
   const hour = half ? (Number(hours) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hours);
   return `${String(hour).padStart(2, '0')}:${minutes}`;

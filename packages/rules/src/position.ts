@@ -1,4 +1,5 @@
 import type { Position } from './geo';
+import { asciiDigits } from './typed-text';
 
 const DECIMAL = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 // A map's link names its pin with `!3d…!4d…`, and only the middle of the view after `@`.
@@ -16,7 +17,7 @@ function degrees(parts: (string | undefined)[]): number {
 
 /** Reads a place north and east of zero as people paste it: "21.4225, 39.8262", with decimal commas, in degrees and minutes, or as a map's link. */
 export function parsePosition(typed: string): Position | undefined {
-  const text = typed.trim();
+  const text = asciiDigits(typed).trim();
   const match = /^(https?|geo):/i.test(text) ? IN_LINK.map((form) => form.exec(text)).find(Boolean) : PAIR.exec(text);
   if (!match) return undefined;
   const parts = match.slice(1);

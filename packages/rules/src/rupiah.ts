@@ -1,3 +1,5 @@
+import { asciiDigits, visibleText } from './typed-text';
+
 /** Groups by hand because `Intl` puts a no-break space after "Rp". */
 export function groupThousands(amount: number): string {
   return String(amount).replace(/\B(?=(\d{3})+$)/g, '.');
@@ -14,7 +16,7 @@ const WHOLE_AMOUNT = /^(\d+|[1-9]\d{0,2}([.,\s])\d{3}(\2\d{3})*)$/;
 
 /** Reads whole rupiah as people type them. A fraction or uneven groups ("1.25", "31.90.000") may be a slip, and are not read. */
 export function parseRupiah(typed: string): number | undefined {
-  const digits = typed.trim().replace(CURRENCY, '').replace(NO_CENTS, '$1$2$3');
+  const digits = asciiDigits(visibleText(typed)).replace(CURRENCY, '').replace(NO_CENTS, '$1$2$3');
   const amount = Number(digits.replace(/\D/g, ''));
   return WHOLE_AMOUNT.test(digits) && Number.isSafeInteger(amount) ? amount : undefined;
 }

@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { formatRupiah, parseOrderCode, parsePhone, parseRupiah, readCalendarDates } from '.';
+import {
+  formatRupiah,
+  parseClockTime,
+  parseMoney,
+  parseOrderCode,
+  parsePosition,
+  parseRupiah,
+  readCalendarDates,
+  readPhones,
+  shortName,
+} from '.';
 
 describe('rupiah', () => {
   test('are shown with dots and an ordinary space', () => {
@@ -59,15 +69,45 @@ test.each([
   '0062 812 0000 0001',
   '\u202a+62 812‑0000‑0001\u202c',
 ])('the phone %j is +6281200000001', (typed) => {
-  expect(parsePhone(typed)).toBe('+6281200000001');
+  expect(readPhones(typed)).toEqual(['+6281200000001']);
 });
 
-test.each(['+966 50 123 4567', '00966501234567', '050 123 4567'])('the phone %j is +966501234567', (typed) => {
-  expect(parsePhone(typed)).toBe('+966501234567');
+test.each([
+  ['+966 50 123 4567', ['+966501234567']],
+  ['00966501234567', ['+966501234567']],
+  ['0501234567', ['+966501234567']],
+  ['055 123 4567', ['+966551234567']],
+  ['(055) 123-4567', ['+966551234567']],
+  ['(0561) 732123', ['+62561732123']],
+  ['0561-732123', ['+62561732123']],
+  ['0561732123', ['+966561732123', '+62561732123']],
+  ['0561 732 123', ['+966561732123', '+62561732123']],
+  ['+62 006281200000001', []],
+])('the phone %j can mean %j', (typed, phones) => {
+  expect(readPhones(typed)).toEqual(phones);
 });
 
-test('a phone with two country codes is not read', () => {
-  expect(parsePhone('+62 006281200000001')).toBeUndefined();
+test.each([
+  ['٠٨١٢-٠٠٠٠-٠٠٠١', ['+6281200000001'], readPhones],
+  ['٠٥٥ ١٢٣ ٤٥٦٧', ['+966551234567'], readPhones],
+  ['١٬٢٥٠٬٠٠٠', 1_250_000, parseRupiah],
+  ['۱۲٫۵', 12.5, parseMoney],
+  ['١٧/٨/١٩٥٨', ['1958-08-17'], readCalendarDates],
+  ['١٦:٣٠', '16:30', parseClockTime],
+  ['٢١٫٤٢, ٣٩٫٨٢', { lat: 21.42, lng: 39.82 }, parsePosition],
+  ['SF-٧K٤M-９２QD', 'SF-7K4M-92QD', parseOrderCode],
+])('the digits of %j read as %j', (typed, meant, read) => {
+  expect(read(typed)).toEqual(meant);
+});
+
+test.each([
+  ['Siti Nur Rahmawati', 'Siti Nur'],
+  ['Hj. Ma’rufah', "Hj. Ma'rufah"],
+  ['Hadiah hadiah.example/klaim 0812345678', 'Hadiah'],
+  ['https://hadiah.example', ''],
+  ['A'.repeat(100), 'A'.repeat(24)],
+])('the name %j is shortened to %j', (name, short) => {
+  expect(shortName(name)).toBe(short);
 });
 
 test.each([

@@ -1,15 +1,19 @@
 import { sizes, space } from '@sesafar/design-tokens';
+import { asciiDigits } from '@sesafar/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChoiceSheet, Icon, Text, TextField, Touchable, type TextFieldProps } from '@/components/ui';
 
 export const HOME_PREFIX = '+62';
+const SAUDI_PREFIX = '+966';
 
-/** A country code that was typed or pasted wins over the one chosen beside the field. */
+/** What was typed wins over the code beside the field: a code of its own, or the 08 or 05 that tells its country. */
 export function withPrefix(typed: string, prefix: string): string {
-  if (typed.includes('+')) return typed;
-  const international = `+${typed.replace(/\D/g, '').replace(/^00/, '')}`;
+  const digits = asciiDigits(typed).replace(/\D/g, '');
+  if (typed.includes('+') || digits.startsWith('00') || prefix === HOME_PREFIX) return typed;
+  if (prefix === SAUDI_PREFIX && digits.startsWith('08')) return typed;
+  const international = `+${digits}`;
   return international.startsWith(prefix) ? international : `${prefix} ${typed}`;
 }
 

@@ -1,25 +1,12 @@
-import { builtInEmergencyNumbers } from '@sesafar/companion';
 import type { EmergencyNumber } from '@sesafar/contract';
 import { formatPhone } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, ListRow, Loaded, Notice, Tag } from '@/components/ui';
-import { useContentChange } from '@/hooks/use-content';
 import { useLanguage } from '@/hooks/use-language';
 import { useEmergencyNumbers } from '@/hooks/use-travel-facts';
-import { toastError } from '@/lib/toast-error';
 import { ContentPage } from './ContentPage';
 import { EmergencyNumberSheet } from './EmergencyNumberSheet';
-
-function NoUrgentNumber({ replaced }: { replaced: boolean }): ReactElement {
-  const { t } = useTranslation('content', { keyPrefix: 'numbers' });
-  const add = useContentChange('addEmergencyNumber');
-  async function addBuiltIn(): Promise<void> {
-    for (const number of builtInEmergencyNumbers) await add.mutateAsync(number);
-  }
-  const action = { label: t('addBuiltIn'), busy: add.isPending, onPress: () => void addBuiltIn().catch(toastError) };
-  return <Notice tone={replaced ? 'wrong' : 'neutral'} body={t(replaced ? 'noUrgent' : 'builtIn')} action={action} />;
-}
 
 export function AllEmergencyNumbers(): ReactElement {
   const { t } = useTranslation(['content', 'emergency']);
@@ -35,7 +22,7 @@ export function AllEmergencyNumbers(): ReactElement {
       <Loaded query={numbers}>
         {({ items }) => (
           <>
-            {!items.some(({ urgent }) => urgent) && <NoUrgentNumber replaced={items.length > 0} />}
+            <Notice body={t('numbers.builtIn')} />
             {items.length > 0 && (
               <CardList>
                 {items.map((entry) => (

@@ -12,8 +12,9 @@ import { call } from '@/lib/call';
 export function EmergencyNumbers(): ReactElement {
   const { t } = useTranslation('emergency');
   const language = useLanguage();
-  const entered = useEmergencyNumbers().data?.items;
-  const numbers = (entered?.length ? entered : builtInEmergencyNumbers).map(({ name, number, urgent }) => {
+  const entered = useEmergencyNumbers().data?.items ?? [];
+  const added = entered.filter(({ number }) => !builtInEmergencyNumbers.some((builtIn) => builtIn.number === number));
+  const numbers = [...builtInEmergencyNumbers, ...added].map(({ name, number, urgent }) => {
     const shown = { name: name[language], number: formatPhone(number) };
     return { ...shown, urgent, press: { 'aria-label': t('call', shown), onPress: () => call(number) } };
   });

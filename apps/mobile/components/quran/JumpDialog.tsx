@@ -1,4 +1,5 @@
 import type { Surah } from '@sesafar/companion';
+import { asciiDigits } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, TextField } from '@/components/ui';
@@ -16,7 +17,7 @@ export function JumpDialog({ surah, onJump, onClose }: JumpDialogProps): ReactEl
   const [typed, setTyped] = useState('');
   const [refused, setRefused] = useState<string>();
   const jump = (): void => {
-    const ayah = surah.ayahs[Number(typed) - 1];
+    const ayah = surah.ayahs[Number(asciiDigits(typed)) - 1];
     if (!ayah) return setRefused(typed);
     onJump(ayah.number);
     onClose();

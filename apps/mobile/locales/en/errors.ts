@@ -72,6 +72,8 @@ export const errors = {
     future_date: 'This date cannot be in the future',
     email: 'Enter an e-mail address, such as name@example.com',
     phone: 'Enter a phone number, such as 0812-3456-7890',
+    ambiguous_phone: 'This could be a Saudi mobile or an Indonesian landline. Start it with +966 or +62',
+    name: 'A name needs at least one letter',
     code: 'Enter the 6 digits of the code',
     country: 'Enter a two-letter country code, such as ID',
     passport_no: 'Enter the letters and digits of the passport number',

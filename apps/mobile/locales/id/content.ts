@@ -70,10 +70,7 @@ export const content: typeof en = {
     count_other: '{{count}} nomor',
     add: 'Tambah nomor',
     edit: 'Ubah nomor',
-    builtIn:
-      'Jemaah melihat 911 dan 997 sampai Anda menambahkan nomor. Setelah itu, daftar Anda menggantikan keduanya.',
-    noUrgent: 'Belum ada nomor gawat darurat di daftar ini, padahal nomor bawaan sudah tidak tampil.',
-    addBuiltIn: 'Tambahkan 911 dan 997',
+    builtIn: 'Jemaah selalu melihat 911 dan 997. Nomor yang Anda tambahkan tampil sesudahnya.',
     number: 'Nomor',
     numberHint: 'Seperti yang ditekan di Arab Saudi: 911, atau dengan kode negara seperti +62.',
     names: { id: 'Nama dalam bahasa Indonesia', en: 'Nama dalam bahasa Inggris' },

@@ -73,6 +73,8 @@ export const errors: typeof en = {
     future_date: 'Tanggal tidak boleh melewati hari ini',
     email: 'Isi alamat email, misalnya nama@example.com',
     phone: 'Isi nomor HP, misalnya 0812-3456-7890',
+    ambiguous_phone: 'Ini bisa nomor HP Saudi atau telepon rumah Indonesia. Awali dengan +966 atau +62',
+    name: 'Nama harus berisi huruf',
     code: 'Isi 6 angka kodenya',
     country: 'Isi dua huruf kode negara, misalnya ID',
     passport_no: 'Isi huruf dan angka nomor paspor',

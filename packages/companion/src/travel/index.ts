@@ -9,7 +9,7 @@ export function loadTravelGuide(): Promise<TravelGuide> {
   return import('./guide');
 }
 
-/** What a device has until it has fetched the operator's list. */
+/** These always show, whatever the operator has entered. */
 export const builtInEmergencyNumbers = [
   { number: '911', name: { id: 'Semua keadaan darurat', en: 'All emergencies' }, urgent: true },
   { number: '997', name: { id: 'Ambulans', en: 'Ambulance' }, urgent: true },

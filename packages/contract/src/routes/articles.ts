@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { articleKinds } from '@sesafar/rules';
+import { articleKinds, asciiDigits } from '@sesafar/rules';
 import { article, articleCard, articleDetails } from '../content';
 import { byId, flag, id, ifStated, optionalText, pageOf, pageQuery } from '../fields';
 import { pictureSizes } from '../offerings';
@@ -58,7 +58,7 @@ export const articlesRoutes = {
     path: '/admin/articles',
     summary: 'Every article, published or not, the last written first. `q` searches titles',
     access: 'admin',
-    input: feedQuery.extend({ drafts: flag.optional(), q: optionalText(100).optional() }),
+    input: feedQuery.extend({ drafts: flag.optional(), q: optionalText(100).overwrite(asciiDigits).optional() }),
     output: pageOf(articleCard),
   },
   getAnyArticle: {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { offeringStatuses } from '@sesafar/rules';
-import { byId, flag, id, ifStated, line, optionalText, pageOf, pageQuery, problem } from '../fields';
+import { searchWords } from '../admin';
+import { byId, flag, id, optionalText, pageOf, pageQuery, problem } from '../fields';
 import { offeringDetails } from '../offering-forms';
 import { offering, pictureSizes } from '../offerings';
 import { order } from '../orders';
@@ -137,7 +138,7 @@ export const partnerConsoleRoutes = {
     input: pageQuery.extend({
       state: z.enum(incomingStates).optional(),
       slotId: id.optional(),
-      q: ifStated(line(100)),
+      q: searchWords,
     }),
     output: pageOf(order),
   },

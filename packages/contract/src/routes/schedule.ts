@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { byId, id } from '../fields';
-import { itineraryDay } from '../offering-facts';
 import { download, type RouteTable } from '../route';
+
+const plannedDay = z.object({ title: z.string(), description: z.string().optional() });
 
 export const scheduleRoutes = {
   getOrderPlan: {
@@ -10,7 +11,7 @@ export const scheduleRoutes = {
     summary: "The itinerary of an order's package, and whether it includes the visa",
     access: 'booker',
     input: byId,
-    output: z.object({ itinerary: z.array(itineraryDay), visaIncluded: z.boolean() }),
+    output: z.object({ itinerary: z.array(plannedDay), visaIncluded: z.boolean() }),
   },
   getCalendarFile: {
     method: 'GET',

@@ -1,3 +1,5 @@
+import { asciiDigits } from '@sesafar/rules';
+
 const MAX_WORD_LETTERS = 40;
 const MAX_SEARCH_WORDS = 10;
 // Shorter words are one letter away from too many others.
@@ -27,7 +29,7 @@ export const spellings: readonly (readonly string[])[] = [
 ];
 
 function fold(text: string): string {
-  return text.replace(APOSTROPHES, "'").normalize('NFKD').toLowerCase().replace(/\p{M}/gu, '');
+  return asciiDigits(text).replace(APOSTROPHES, "'").normalize('NFKD').toLowerCase().replace(/\p{M}/gu, '');
 }
 
 /** Letters and digits make words, across an apostrophe ("Ka'bah"). A symbol or an emoji is a word by itself. */
