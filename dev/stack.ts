@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@sesafar/rules';
 import type { RunningServer } from '../apps/server/src/create-server';
 import { readSettings } from '../apps/server/src/settings';
 import { startServer, type HandedIn } from '../apps/server/src/start-server';
+import { bundleServer } from '../scripts/bundle-server';
 import { createDatabase, dropDatabase } from './database';
 import { filesFolder } from './environment';
 import { startDevTools, type DevTools, type DevToolsOptions } from './tools';
@@ -28,8 +29,11 @@ export interface Stack extends Pick<DevTools, 'clock' | 'inbox' | 'charges'> {
   close: () => Promise<void>;
 }
 
+let threadsBundled: Promise<unknown> | undefined;
+
 /** The real server with its real adapters, pointed at the dev tools, on a database that is already migrated. */
 export async function startStack({ ports, env, handIn, ...options }: StackOptions): Promise<Stack> {
+  await (threadsBundled ??= bundleServer());
   let server: RunningServer;
   const tools = await startDevTools({ ...options, port: ports?.tools, server: () => server });
   const settingsAt = (port: number): ReturnType<typeof readSettings> =>

@@ -8,7 +8,7 @@ import { freePort, readOptions } from './options';
 async function printPhoneLink(link: string): Promise<void> {
   console.log(`\nScan this with a phone that has Expo Go, or open ${link} in it.`);
   console.log(await QRCode.toString(link, { type: 'terminal', small: true }));
-  console.log('Anyone on this network can now read the dev inbox and sign in as any account.');
+  console.log('The phone cannot read the dev inbox: its sign-in code appears here.');
 }
 
 async function develop(): Promise<void> {

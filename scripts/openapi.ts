@@ -9,7 +9,7 @@ import * as contract from '@sesafar/contract';
 import type { Access, Route } from '@sesafar/contract';
 import project from '../package.json' with { type: 'json' };
 
-const { download, refusals, routes, sendsQuery, successStatus } = contract;
+const { DEVICE_HEADER, download, refusals, routes, SEARCH_HEADER, sendsQuery, successStatus } = contract;
 
 export const OPENAPI_FILE = new URL('../docs/openapi.json', import.meta.url);
 
@@ -39,6 +39,11 @@ const signature = z.object({
   'webhook-signature': z.string(),
 });
 
+const search = z.object({
+  [SEARCH_HEADER]: z.string().optional().describe('`q`, percent-encoded, kept out of the address'),
+});
+const KNOWS_DEVICES = ['requestCode', 'verifyCode', 'refreshSession', 'changeContact'];
+
 const json = (schema: z.ZodType): ZodOpenApiContentObject => ({ 'application/json': { schema } });
 
 function request(route: Route): Pick<ZodOpenApiOperationObject, 'requestParams' | 'requestBody'> {
@@ -54,7 +59,8 @@ function request(route: Route): Pick<ZodOpenApiOperationObject, 'requestParams' 
   const inPath = ([name]: [string, unknown]): boolean => route.path.split('/').includes(`:${name}`);
   const path = z.object(Object.fromEntries(fields.filter(inPath)));
   const rest = z.object(Object.fromEntries(fields.filter((field) => !inPath(field))));
-  if (sendsQuery(route)) return { requestParams: { path, query: rest } };
+  const header = route.access !== 'public' && 'q' in rest.shape && { header: search };
+  if (sendsQuery(route)) return { requestParams: { path, query: rest, ...header } };
   if (fields.every(inPath)) return { requestParams: { path } };
   return { requestParams: { path }, requestBody: { required: !rest.safeParse({}).success, content: json(rest) } };
 }
@@ -68,6 +74,7 @@ function operation(operationId: string, route: Route): ZodOpenApiOperationObject
     tags: route.path.split('/').slice(1, 2),
     ...(route.access === 'public' && { security: [] }),
     ...(route.creates && { parameters: [{ $ref: '#/components/parameters/idempotencyKey' }] }),
+    ...(KNOWS_DEVICES.includes(operationId) && { parameters: [{ $ref: '#/components/parameters/deviceKey' }] }),
     ...request(route),
     responses: {
       [successStatus(route)]: { description: 'Success', content },
@@ -99,7 +106,10 @@ export function describeApi(): string {
     components: {
       schemas: records(),
       securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
-      parameters: { idempotencyKey: { in: 'header', name: 'Idempotency-Key', schema: { type: 'string' } } },
+      parameters: {
+        idempotencyKey: { in: 'header', name: 'Idempotency-Key', schema: { type: 'string' } },
+        deviceKey: { in: 'header', name: DEVICE_HEADER, schema: { type: 'string' } },
+      },
       responses: { refusal: { description: refusalTable, content: json(refusal) } },
     },
   });

@@ -44,6 +44,16 @@ const changeOfPlans: Story = (world) => {
   });
 };
 
+const stuckRefund: Story = (world) => {
+  const guide = world.offering('Mutawif Pribadi');
+  world.at(-2, async () => {
+    const buyer = await signUp(world, ['Ratna Dewi', 'female', '1969-05-21']);
+    const { id, payments } = await buyer.getOrder(await buy(buyer, guide, 8));
+    await world.stack.charges.edit(cycle(payments, 0).id, (charge) => (charge.stuck = true));
+    await buyer.cancelOrder({ id });
+  });
+};
+
 const blurredPassport: Story = (world) => {
   const { at } = world;
   const trip = world.offering('Umrah Hemat 9 Hari dari Palembang');
@@ -110,5 +120,6 @@ const suspendedPartner: Story = (world) => {
 
 /** Something in each queue of the Admin Console that no other story fills. */
 export const adminQueues: Story = (world) => {
-  for (const story of [changeOfPlans, blurredPassport, closedWallet, cheapPackage, suspendedPartner]) story(world);
+  for (const story of [changeOfPlans, stuckRefund, blurredPassport, closedWallet, cheapPackage, suspendedPartner])
+    story(world);
 };

@@ -61,8 +61,6 @@ const videos: Input<'addVideo'>[] = [
 ];
 
 const numbers: Input<'addEmergencyNumber'>[] = [
-  { number: '911', name: { id: 'Semua keadaan darurat', en: 'All emergencies' }, urgent: true },
-  { number: '997', name: { id: 'Ambulans', en: 'Ambulance' }, urgent: true },
   { number: '937', name: { id: 'Konsultasi kesehatan', en: 'Health advice' } },
   { number: '1966', name: { id: 'Pusat layanan jemaah', en: 'Pilgrim care centre' } },
   { number: '999', name: { id: 'Polisi', en: 'Police' } },

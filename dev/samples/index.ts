@@ -50,7 +50,7 @@ async function untilDelivered({ server }: Stack): Promise<void> {
 
 /** Fills an empty database through the routes of a server of its own, whose mail goes nowhere. */
 export async function addSamples(databaseUrl: string): Promise<void> {
-  const stack = await startStack({ databaseUrl, handIn: { mail: { send: () => Promise.resolve() } } });
+  const stack = await startStack({ databaseUrl, handIn: { mail: { send: () => Promise.resolve('accepted') } } });
   try {
     const { at, date, play } = createTimeline(stack.clock);
     await stack.clock.setOffset(-FOUNDED_DAYS_AGO * DAY_MS);

@@ -10,8 +10,9 @@ import { openCharges, type Charges } from './gateway/charges';
 import { gatewaySandbox } from './gateway/sandbox';
 import { createInbox, type Inbox, type InboxMessage } from './inbox';
 import { samplePlayer } from './player';
-import { answerBadInput, toolRoutes } from './routes';
+import { answerBadInput, thisMachineOnly, toolRoutes } from './routes';
 import { devToolsSchema } from './schema';
+import { smsGateway } from './sms';
 import { startSmtp } from './smtp';
 
 const POOL_SIZE = 2;
@@ -61,13 +62,15 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
     express.json(),
     express.urlencoded(),
   );
+  app.use(thisMachineOnly);
+  app.use(smsGateway(inbox));
   app.use(toolRoutes({ inbox, clock, appUrl, runDeadlines: async () => server()?.runDeadlines?.() }));
   app.use(gatewaySandbox(charges, { own: url, api: () => `http://${LOOPBACK}:${server()?.port}` }));
   app.use(samplePlayer);
   app.use(answerBadInput);
 
   return {
-    url,
+    url: `http://localhost:${port}`,
     clock,
     inbox,
     charges,

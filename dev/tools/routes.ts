@@ -1,4 +1,4 @@
-import { Router, type ErrorRequestHandler } from 'express';
+import { Router, type ErrorRequestHandler, type RequestHandler } from 'express';
 import { z } from 'zod';
 import { MINUTE_MS } from '@sesafar/rules';
 import { testLogins } from '../logins';
@@ -10,7 +10,6 @@ import { pageAssets } from './pages/layout';
 const TEN_YEARS_MINUTES = 5_260_000;
 
 const inboxQuery = z.object({ to: z.string().optional() });
-const sms = z.object({ to: z.string(), text: z.string() });
 const clockMove = z.object({ advanceMinutes: z.coerce.number().min(0).max(TEN_YEARS_MINUTES) });
 
 interface ToolParts {
@@ -20,16 +19,20 @@ interface ToolParts {
   appUrl?: string;
 }
 
+const FOR_A_PHONE = /^\/(assets|logins|pay|player)(\/|$)/;
+
+/** Whoever reads the inbox can sign in as anyone, so the network gets only what a phone needs. */
+export const thisMachineOnly: RequestHandler = ({ path, socket }, response, next) => {
+  if (socket.remoteAddress === socket.localAddress || FOR_A_PHONE.test(path)) next();
+  else response.status(403).json({ code: 'forbidden', message: 'Open this on the machine that runs Sesafar' });
+};
+
 export function toolRoutes({ inbox, clock, runDeadlines, appUrl }: ToolParts): Router {
   const router = Router();
   router.use('/assets', pageAssets);
   router.get('/', (_request, response) => response.send(frontPage(clock.now(), inbox.list(), appUrl)));
   router.get('/logins', (_request, response) => response.json(Object.values(testLogins)));
   router.get('/inbox', ({ query }, response) => response.json(inbox.list(inboxQuery.parse(query).to)));
-  router.get('/cgi-bin/sendsms', ({ query }, response) => {
-    inbox.add(sms.parse(query));
-    response.status(202).type('text').send('0: Accepted for delivery');
-  });
   router.post('/clock', async (request, response) => {
     await clock.advance(clockMove.parse(request.body).advanceMinutes * MINUTE_MS);
     await runDeadlines();

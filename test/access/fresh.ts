@@ -1,4 +1,5 @@
 import type { Offering } from '@sesafar/contract';
+import { openAccount } from '../../dev/accounts';
 import { bankAccount } from '../support/admin-cases';
 import { checkoutOf, newEmail, type Given } from '../support/given';
 import { application, type Cast } from './cast';
@@ -15,7 +16,8 @@ function oneAtATime<Made>(make: () => Promise<Made>, end: (made: Made) => Promis
 }
 
 /** Makes new records of the owner and the partner, for the calls that use one up. */
-export function freshRecords({ inbox, db }: Stage, given: Given, cast: Cast, offering: Offering) {
+export function freshRecords(stage: Stage, given: Given, cast: Cast, offering: Offering) {
+  const { inbox, db } = stage;
   const { owner, bookingMember, partner, admin } = cast;
 
   const paid = () => owner.placeOrder(checkoutOf(offering, owner, { paymentMethod: 'wallet' }));
@@ -26,7 +28,11 @@ export function freshRecords({ inbox, db }: Stage, given: Given, cast: Cast, off
   return {
     hold: oneAtATime(
       () => owner.placeOrder(checkoutOf(offering, owner)),
-      ({ id }) => [owner.cancelOrder({ id })],
+      // Made a day older, so that it no longer counts among the day's unpaid holds.
+      ({ id }) => [
+        owner.cancelOrder({ id }),
+        db.$client.query("update orders set created_at = created_at - interval '1 day' where id = $1", [id]),
+      ],
     ),
     paid,
     confirmed,
@@ -64,6 +70,11 @@ export function freshRecords({ inbox, db }: Stage, given: Given, cast: Cast, off
       const refund = (await owner.cancelOrder({ id })).refunds[0]!;
       await db.$client.query("update refunds set state = 'needs_account' where id = $1", [refund.id]);
       return owner.setRefundAccount({ id: refund.id, ...bankAccount });
+    },
+    /** Another one of the owner's. */
+    async session() {
+      await openAccount(stage, owner.email);
+      return (await owner.listSessions()).items[0]!;
     },
     application: async () => (await given.pilgrim()).applyAsPartner(application),
     async code() {

@@ -1,4 +1,5 @@
 import type { PooledDatabase } from '@sesafar/database';
+import type { AccountHost } from '../../dev/accounts';
 import type { Inbox } from '../../dev/tools/inbox';
 import { bankAccount } from '../support/admin-cases';
 import type { Given } from '../support/given';
@@ -6,8 +7,7 @@ import { emitOnce } from '../support/sockets';
 import { gatherCast, type Caller } from './cast';
 import { freshRecords } from './fresh';
 
-export interface Stage {
-  apiUrl: string;
+export interface Stage extends AccountHost {
   db: PooledDatabase;
   inbox: Inbox;
   given: Given;

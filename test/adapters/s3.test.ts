@@ -7,6 +7,7 @@ import { openAccount } from '../../dev/accounts';
 import { startStack } from '../../dev/stack';
 import { testStack } from '../api/test-stack';
 import { expectToKeepFiles } from '../support/file-stores';
+import { passportPdf } from '../support/pdfs';
 import { setting } from './peer-settings';
 
 const [url, bucket] = [new URL(setting('S3_URL')), `sesafar-test-${randomUUID()}`];
@@ -28,14 +29,14 @@ test('the S3 store keeps, replaces and removes a file', () =>
   expectToKeepFiles(createS3FileStore({ url: url.origin, bucket, ...login })));
 
 test('a document sent to one server opens on another, lies encrypted in the bucket, and leaves it when deleted', async () => {
-  const [pilgrim, scan] = [await given.pilgrim(), '%PDF-1.7 X7654321'];
+  const [pilgrim, scan] = [await given.pilgrim(), await passportPdf()];
   const { fileKey } = await pilgrim.uploadFile({ file: new File([scan], 'visa.pdf') });
   const { id } = await pilgrim.addDocument({ type: 'visa', fileKey });
 
   const other = await startStack({ databaseUrl: stack.databaseUrl, env });
   const file = await (await openAccount(other, pilgrim.email)).getFile({ key: fileKey }).finally(other.close);
-  expect(await file.text()).toBe(scan);
-  expect(await text(await s3.getObject(bucket, fileKey))).not.toContain('X7654321');
+  expect(Buffer.from(await file.arrayBuffer())).toEqual(scan);
+  expect(await text(await s3.getObject(bucket, fileKey))).not.toContain('C1234567');
 
   await pilgrim.deleteDocument({ id });
   await expect.poll(() => s3.listObjectsV2(bucket).toArray()).toEqual([]);

@@ -1,7 +1,5 @@
-import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import http from 'node:http';
-import type { AddressInfo, Server } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -13,16 +11,10 @@ import { createDiskFileStore } from '../../apps/server/src/adapters/disk-file-st
 import { createHttpGateway } from '../../apps/server/src/adapters/http-gateway';
 import { createKannelSms } from '../../apps/server/src/adapters/kannel-sms';
 import { createSmtpMailer } from '../../apps/server/src/adapters/smtp-mailer';
-import { devSecrets, LOOPBACK } from '../../dev/environment';
+import { devSecrets } from '../../dev/environment';
 import { expectToKeepFiles } from '../support/file-stores';
+import { addressOf, serve } from '../support/local-servers';
 
-async function addressOf(server: Server) {
-  await once(server.listen(0, LOOPBACK), 'listening');
-  onTestFinished(() => void server.close());
-  return `${LOOPBACK}:${(server.address() as AddressInfo).port}`;
-}
-
-const serve = async (answer: http.RequestListener) => `http://${await addressOf(http.createServer(answer))}`;
 const failureOf = (call: Promise<unknown>) =>
   call.then(
     () => 'no failure',
@@ -59,9 +51,24 @@ describe('Kannel', () => {
     await sms.send({ to: '+966501234567', text: 'مكة' });
 
     expect(calls).toEqual([
-      { username: 'sesafar', charset: 'UTF-8', to: '+6281234567890', text: 'a&to=+1 100%' },
+      { username: 'sesafar', charset: 'UTF-8', to: '+6281234567890', text: 'a&to=+1 100%', coding: '0' },
       { username: 'sesafar', charset: 'UTF-8', to: '+966501234567', text: 'مكة', coding: '2' },
     ]);
+  });
+
+  test('gets a long notice as numbered parts of one SMS each, with the link whole in the last', async () => {
+    const parts: URLSearchParams[] = [];
+    const url = await serve((request, response) => {
+      parts.push(new URL(request.url!, url).searchParams);
+      response.writeHead(202).end();
+    });
+    const link = 'https://sesafar.example/orders/01a2f33c-6b87-71ea-99e0-e3ad3e593f5a';
+    const text = `${'Pesanan Anda dikonfirmasi. '.repeat(5)}\n${link}`;
+    await createKannelSms(url).send({ to: '+6281234567890', text });
+
+    expect(parts.map((part) => part.get('text')).join('')).toBe(text);
+    expect(parts.map((part) => part.get('udh')?.slice(-2))).toEqual(['\x02\x01', '\x02\x02']);
+    expect(parts[1]!.get('text')).toContain(link);
   });
 
   test.each<[string, http.RequestListener]>([

@@ -110,11 +110,11 @@ test('malformed events are refused by name, and the socket lives on', async () =
       expect(await mine.emitWithAck(name, ...junk)).toMatchObject({ ok: false, code: 'invalid_request' });
     }
   }
-  for (const text of [' \n ', 'a\0b', 'x'.repeat(MAX_MESSAGE_LENGTH + 1)])
+  for (const text of [' \n ', '\u3164', '\u200b\u2800', 'a\0b', 'x'.repeat(MAX_MESSAGE_LENGTH + 1)])
     expect(await say(mine, text)).toMatchObject({ code: 'invalid_request', details: { field: 'text' } });
   expect(await mine.emitWithAck('constructor', {})).toMatchObject({ code: 'not_found' });
   expect(await say(mine, 'Lost', { threadId: randomUUID() })).toMatchObject({ code: 'not_found' });
-  expect(await say(mine, '\u0001'.repeat(MAX_MESSAGE_LENGTH))).toMatchObject({ ok: true, seq: 1 });
+  expect(await say(mine, 'a'.padEnd(MAX_MESSAGE_LENGTH, '\u0001'))).toMatchObject({ ok: true, seq: 1 });
 });
 
 test('past its limit, an event is refused with the time to wait', async () => {

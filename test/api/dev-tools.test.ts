@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import http from 'node:http';
 import { expect, test } from 'vitest';
 import { HOUR_MS, later, SECOND_MS } from '@sesafar/rules';
+import { LOOPBACK } from '../../dev/environment';
 import { startDevTools } from '../../dev/tools';
 import { payInSandbox } from '../../dev/tools/gateway/pay';
 import { testStack } from './test-stack';
@@ -30,6 +32,14 @@ test('an SMS is in the inbox however its number is written', async () => {
     const messages = await (await fetch(`${stack.toolsUrl}/inbox?to=${to}`)).json();
     expect(messages).toMatchObject([{ to: '+6281234567890', text: expect.stringMatching(/\b\d{6}\b/) }]);
   }
+});
+
+// Only Linux has a second loopback address from which to play another machine.
+test.runIf(process.platform === 'linux')('another machine gets the test logins, and not the inbox', async () => {
+  const options = { host: LOOPBACK, port: new URL(stack.toolsUrl).port, localAddress: '127.0.0.2', agent: false };
+  const statusOf = (path: string) =>
+    new Promise((resolve) => http.get({ ...options, path }, (response) => resolve(response.resume().statusCode)));
+  expect(await Promise.all(['/', '/inbox', '/logins'].map(statusOf))).toEqual([403, 403, 200]);
 });
 
 test('the clock answers only when what fell due is done, and does not go back', async () => {

@@ -10,6 +10,7 @@ import { downloadFile } from '../../apps/server/src/modules/files/download-file'
 import type { Account } from '../../dev/accounts';
 import { filesFolder } from '../../dev/environment';
 import { picture } from '../support/given';
+import { passportPdf } from '../support/pdfs';
 import { outcomeOf, tally, testStack } from './test-stack';
 
 const { stack, services, db, given, guest } = await testStack();
@@ -21,12 +22,12 @@ const upload = async (bytes: Buffer, by: Account = owner, idempotencyKey?: strin
   (await by.uploadFile({ file: new File([bytes], 'paspor.jpg', { type: 'image/jpeg' }) }, { idempotencyKey })).fileKey;
 const bytesOf = async (answer: Blob | Response) => Buffer.from(await answer.arrayBuffer());
 const storedNames = async (key: string) => (await readdir(folder)).filter((name) => name.startsWith(key));
-const pdf = (size = 2000) => Buffer.alloc(size, '%PDF-1.7\nPassport C1234567\n');
+const pdf = await passportPdf();
 const jpeg = async (width?: number, height?: number) => sharp(await picture(width, height)).jpeg();
 
 describe('an upload', () => {
   test('has the type of its bytes, whatever its name says', async () => {
-    const sent = [await (await jpeg()).toBuffer(), await picture(), pdf()];
+    const sent = [await (await jpeg()).toBuffer(), await picture(), pdf];
     const types = await Promise.all(
       sent.map(async (bytes) => (await owner.getFile({ key: await upload(bytes) })).type),
     );
@@ -34,9 +35,9 @@ describe('an upload', () => {
   });
 
   test('of exactly 10 MB comes back whole, and one byte more is refused', async () => {
-    const largest = pdf(MAX_FILE_BYTES);
+    const largest = await passportPdf({ sizeBytes: MAX_FILE_BYTES });
     expect((await bytesOf(await owner.getFile({ key: await upload(largest) }))).equals(largest)).toBe(true);
-    expect(await outcomeOf(upload(pdf(MAX_FILE_BYTES + 1)))).toBe('413 file_too_large');
+    expect(await outcomeOf(upload(await passportPdf({ sizeBytes: MAX_FILE_BYTES + 1 })))).toBe('413 file_too_large');
   });
 
   test('of HEIC bytes named paspor.jpg is refused with the reason', async () => {
@@ -62,6 +63,28 @@ describe('an upload', () => {
           details: { reason: 'unreadable' },
         });
       }
+    }
+  });
+
+  test('of a PDF that needs a password, or is cut off, is refused with the reason', async () => {
+    const refused = (reason: string) => ({ code: 'file_type', details: { reason } });
+    for (const pdfVersion of ['1.4', '1.7ext3'] as const)
+      await expect(upload(await passportPdf({ userPassword: 'rahasia', pdfVersion }))).rejects.toMatchObject(
+        refused('password'),
+      );
+    for (const cut of [
+      pdf.subarray(0, 20),
+      pdf.subarray(0, pdf.length / 2),
+      pdf.subarray(0, -30),
+      Buffer.from('%PDF-1.7\n%%EOF\n'),
+    ])
+      await expect(upload(cut)).rejects.toMatchObject(refused('damaged_pdf'));
+  });
+
+  test('of a PDF that starts with a newline, or only forbids copying, comes back whole', async () => {
+    for (const sent of [Buffer.concat([Buffer.from('\n'), pdf]), await passportPdf({ ownerPassword: 'rahasia' })]) {
+      const stored = await owner.getFile({ key: await upload(sent) });
+      expect([stored.type, await bytesOf(stored)]).toEqual(['application/pdf', sent]);
     }
   });
 
@@ -92,21 +115,22 @@ describe('an upload', () => {
   });
 
   test('that is sent again with its key gives the same file, and other bytes of that size are refused', async () => {
-    expect(await upload(pdf(), owner, 'queued-1')).toBe(await upload(pdf(), owner, 'queued-1'));
-    expect(await outcomeOf(upload(pdf().fill('9', 20, 21), owner, 'queued-1'))).toBe('409 key_reused');
+    expect(await upload(pdf, owner, 'queued-1')).toBe(await upload(pdf, owner, 'queued-1'));
+    const other = Buffer.from(pdf.toString('latin1').replace('C1234567', 'C7654321'), 'latin1');
+    expect(await outcomeOf(upload(other, owner, 'queued-1'))).toBe('409 key_reused');
   });
 
   test('that is sent again after its first copy was swept away gives a file that opens', async () => {
-    await upload(pdf(), owner, 'queued-2');
+    await upload(pdf, owner, 'queued-2');
     await stack.advanceClock(24 * 60);
-    expect(await outcomeOf(owner.getFile({ key: await upload(pdf(), owner, 'queued-2') }))).toBe('ok');
+    expect(await outcomeOf(owner.getFile({ key: await upload(pdf, owner, 'queued-2') }))).toBe('ok');
   });
 });
 
 describe('a stored file', () => {
   test("opens only for its owner and for admins, and an admin's read is logged", async () => {
     const [key, admin, partner, { member }] = await Promise.all([
-      upload(pdf()),
+      upload(pdf),
       given.admin(),
       given.partner(),
       given.member(owner),
@@ -119,7 +143,7 @@ describe('a stored file', () => {
   });
 
   test('is unreadable on disk, and fails to open once a byte of it is changed', async () => {
-    const key = await upload(pdf());
+    const key = await upload(pdf);
     const onDisk = await readFile(path.join(folder, key));
     expect(onDisk.includes('C1234567')).toBe(false);
     await writeFile(path.join(folder, key), onDisk.with(100, onDisk[100]! ^ 1));
@@ -129,7 +153,7 @@ describe('a stored file', () => {
   });
 
   test('is removed after 24 hours unless it was attached', async () => {
-    const [key, { fileKey }] = [await upload(pdf()), await given.document(owner)];
+    const [key, { fileKey }] = [await upload(pdf), await given.document(owner)];
     await stack.advanceClock(23 * 60);
     expect(await outcomeOf(owner.getFile({ key }))).toBe('ok');
     await stack.advanceClock(60);
@@ -195,7 +219,7 @@ describe("an offering's photos", () => {
     const draft = await partner.createOffering({ ...offering, photos: [unseen] });
 
     expect(await outcomeOf(partner.updateOffering({ id, photos: [passport] }))).toBe('403 forbidden');
-    for (const key of [unseen, await upload(pdf(), partner)]) {
+    for (const key of [unseen, await upload(pdf, partner)]) {
       await expect(partner.updateOffering({ id, photos: [key] })).rejects.toMatchObject({
         details: { field: 'photos' },
       });

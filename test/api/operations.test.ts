@@ -6,6 +6,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { createClient, sendOverHttp } from '@sesafar/contract';
 import { migrateDatabase } from '@sesafar/database';
 import { createLog } from '../../apps/server/src/log';
+import { readSettings } from '../../apps/server/src/settings';
 import { createDatabase, databaseName, dropDatabase, localDatabaseUrl, withClient } from '../../dev/database';
 import { devSecrets, filesFolder, inProject, LOOPBACK } from '../../dev/environment';
 import { startStack } from '../../dev/stack';
@@ -15,6 +16,16 @@ import { nextEvent, testStack, times } from './test-stack';
 const { stack, guest, given } = await testStack({ env: { METRICS_PORT: '0', LOG_LEVEL: 'silent' } });
 const { databaseUrl } = stack;
 const FILES_DIR = filesFolder(databaseUrl);
+const { mail, gateway } = stack.server.services.settings;
+const leastSettings = {
+  ...devSecrets,
+  DATABASE_URL: databaseUrl,
+  PUBLIC_URL: stack.apiUrl,
+  FILES_DIR,
+  SMTP_URL: mail.url,
+  MAIL_FROM: mail.from,
+  GATEWAY_URL: gateway.url,
+};
 
 const guestAt = (port: number) =>
   createClient((name, input) => sendOverHttp(`http://${LOOPBACK}:${port}`, name, input));
@@ -97,6 +108,14 @@ test('a stopping server fails its health check, sends its sockets elsewhere and 
   expect(leaving.server.services.db.$client.ended).toBe(true);
 });
 
+test.each([
+  [{ PUBLIC_URL: 'https://sesafar.example' }, 1],
+  [{ PUBLIC_URL: 'https://sesafar.example', TRUSTED_PROXIES: '2' }, 2],
+  [{ PUBLIC_URL: 'http://localhost' }, 0],
+])('with %j the server trusts %i proxies', (env, trustedProxies) => {
+  expect(readSettings({ ...leastSettings, ...env })).toMatchObject({ trustedProxies });
+});
+
 describe('a start that fails', () => {
   test.each([
     [{ TOKEN_SECRET: 'secret', MAIL_FROM: ' ' }, /TOKEN_SECRET: is too weak.*\n.*MAIL_FROM: is missing/],
@@ -109,18 +128,7 @@ describe('a start that fails', () => {
   });
 
   test('exits with 1 and one line', async () => {
-    const { mail, gateway } = stack.server.services.settings;
-    const env = {
-      ...process.env,
-      ...devSecrets,
-      DATABASE_URL: databaseUrl,
-      PORT: String(stack.server.port),
-      PUBLIC_URL: stack.apiUrl,
-      FILES_DIR,
-      SMTP_URL: mail.url,
-      MAIL_FROM: mail.from,
-      GATEWAY_URL: gateway.url,
-    };
+    const env = { ...process.env, ...leastSettings, PORT: String(stack.server.port) };
     const run = promisify(execFile)(process.execPath, ['--import', 'tsx', inProject('apps/server/src/main.ts')], {
       env,
     });

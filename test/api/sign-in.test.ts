@@ -3,23 +3,14 @@ import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { describe, expect, test, vi } from 'vitest';
 import { sendOverHttp } from '@sesafar/contract';
 import { sessions, signInCodes } from '@sesafar/database';
+import { codesOf, otherThan } from '../support/codes';
 import { newEmail } from '../support/given';
 import { nextEvent, outcomeOf, tally, testStack, times } from './test-stack';
 
 const { stack, services, db, given, guest, socketOf } = await testStack();
 
-const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
+const { age, codeFor } = codesOf(stack, guest);
 const me = (token: string) => sendOverHttp(stack.apiUrl, 'getMe', undefined, { token });
-const age = (target: string, seconds: number) =>
-  db
-    .update(signInCodes)
-    .set({ sentAt: new Date(Date.now() - seconds * 1000) })
-    .where(eq(signInCodes.target, target));
-
-async function codeFor(to: { email?: string; phone?: string }) {
-  const { target } = await guest.requestCode(to);
-  return { target, code: stack.inbox.latestCode(target)! };
-}
 
 describe('a code', () => {
   test('makes a new account a pilgrim, may be pasted with a space, and works once', async () => {
@@ -78,18 +69,6 @@ describe('a code', () => {
       await age(email, 61);
     }
     await expect(guest.requestCode({ email })).rejects.toSatisfy((refusal) => refusal.details.retryAfterSeconds > 60);
-  });
-
-  test('gets 20 wrong tries a day from one address, which no resend resets and which end no session', async () => {
-    const { email, ...account } = await given.pilgrim();
-    const wrong = otherThan((await codeFor({ email })).code);
-    expect(await tally(times(22, () => guest.verifyCode({ target: email, code: wrong })))).toEqual({
-      '401 invalid_code': 20,
-      '429 rate_limited': 2,
-    });
-    await age(email, 61);
-    expect(await outcomeOf(guest.verifyCode(await codeFor({ email })))).toBe('429 rate_limited');
-    expect(await outcomeOf(account.getMe())).toBe('ok');
   });
 
   test('goes by SMS only to the countries in the settings', async () => {

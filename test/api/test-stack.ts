@@ -4,7 +4,7 @@ import { createClient, isRefusal, sendOverHttp } from '@sesafar/contract';
 import { addDays, dayInRiyadh, HOUR_MS, startInRiyadh } from '@sesafar/rules';
 import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
 import type { Account } from '../../dev/accounts';
-import { createScratchDatabase, startStack, type StackOptions } from '../../dev/stack';
+import { createScratchDatabase, startStack, type Stack, type StackOptions } from '../../dev/stack';
 import { createGiven } from '../support/given';
 import { openSocket } from '../support/sockets';
 
@@ -12,6 +12,9 @@ import { openSocket } from '../support/sockets';
 function msToTomorrowMorning() {
   return startInRiyadh(addDays(dayInRiyadh(new Date()), 1)).getTime() + 9.5 * HOUR_MS - Date.now();
 }
+
+const guestOf = ({ apiUrl }: Stack) =>
+  createClient((name, input, options) => sendOverHttp(apiUrl, name, input, options));
 
 /** Starts the real server on a database of its own for this file, and audits that database after every test. */
 export async function testStack(options: Omit<StackOptions, 'databaseUrl'> = {}) {
@@ -33,8 +36,14 @@ export async function testStack(options: Omit<StackOptions, 'databaseUrl'> = {})
     return socket;
   }
 
-  const guest = createClient((name, input, callOptions) => sendOverHttp(stack.apiUrl, name, input, callOptions));
-  return { stack, services, db: services.db, given: createGiven(stack), guest, socketOf };
+  /** A guest of another server on the same database, with other settings. It stops with the test. */
+  async function guestWith(env: StackOptions['env']) {
+    const other = await startStack({ databaseUrl: database.url, env: { LOG_LEVEL: 'silent', ...env } });
+    onTestFinished(other.close);
+    return guestOf(other);
+  }
+
+  return { stack, services, db: services.db, given: createGiven(stack), guest: guestOf(stack), guestWith, socketOf };
 }
 
 /** "409 quota_full", or "ok" if the call was not refused. */

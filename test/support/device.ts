@@ -17,3 +17,6 @@ export function rememberSession(
   const localStorage = Object.entries(saved).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
   return context.setStorageState({ cookies: [], origins: [{ origin: appUrl, localStorage }] });
 }
+
+/** All that the app has saved in this browser. */
+export const keptOn = async (device: BrowserContext) => JSON.stringify(await device.storageState({ indexedDB: true }));

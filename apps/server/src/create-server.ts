@@ -7,12 +7,15 @@ import { createHttpServer, listen } from './http/listen';
 import { startJobs, type RunningJobs } from './jobs/start-jobs';
 import { serveMetrics, type Metrics } from './metrics';
 import { jobs } from './modules';
+import { checkFileSecret } from './modules/files/file-secret';
 import type { Outside } from './outside';
+import { boundSockets } from './realtime/bound-sockets';
 import { admitSockets, createSockets } from './realtime/sockets';
 import { spreadEvents } from './realtime/spread-events';
 import type { Phase, Services } from './services';
 import type { Settings } from './settings';
 import { createTransact } from './transaction';
+import { openWorkshop } from './workshop/workshop';
 
 const IDLE_SWEEP_MS = 100;
 /** For the events of the last requests to leave for the other servers. */
@@ -50,9 +53,11 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
   const io = createSockets(db, log);
   const realtime = spreadEvents(io);
   const transact = createTransact(db, clock, realtime);
-  const services: Services = { ...parts, phase: () => phase, realtime, transact, transactOnce: transact };
+  const workshop = openWorkshop();
+  const services: Services = { ...parts, phase: () => phase, realtime, workshop, transact, transactOnce: transact };
   const server = createHttpServer(createApp(services, (answered) => metrics?.count(answered)));
   admitSockets(io.attach(server), services);
+  boundSockets(io, server);
 
   async function close(): Promise<void> {
     const wasRunning = phase === 'running';
@@ -64,13 +69,14 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
       clearInterval(sweep);
       metrics?.close();
     });
-    await sleep(LAST_EVENTS_MS);
+    await Promise.all([sleep(LAST_EVENTS_MS), workshop.close()]);
   }
 
   try {
     metrics = settings.metrics && (await serveMetrics(settings.metrics, db, () => io.sockets.sockets.size));
     const port = await listen(server, settings);
     await untilMigrated(services, port);
+    await checkFileSecret(services);
     work = await startJobs(services, jobs);
     phase = 'running';
     return { services, port, metricsPort: metrics?.port, runDeadlines: work.runDeadlines, close };

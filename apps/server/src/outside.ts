@@ -6,12 +6,15 @@ export interface Clock {
   now: () => Date;
 }
 
+/** An `unconfirmed` message was handed over with no word in time, and may well arrive. An `undeliverable` one never will. */
+export type Handover = 'accepted' | 'unconfirmed' | 'undeliverable';
+
 export interface Mailer {
-  send: (mail: { to: string; subject: string; text: string; html: string }) => Promise<void>;
+  send: (mail: { to: string; subject: string; text: string; html: string }) => Promise<Handover>;
 }
 
 export interface SmsSender {
-  send: (sms: { to: string; text: string }) => Promise<void>;
+  send: (sms: { to: string; text: string }) => Promise<Handover>;
 }
 
 export interface FileStore {

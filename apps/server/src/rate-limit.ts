@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { Refusal } from '@sesafar/contract';
+import { Refusal, type DetailsByCode } from '@sesafar/contract';
 import type { Database } from '@sesafar/database';
 import { SECOND_MS } from '@sesafar/rules';
 
@@ -10,17 +10,12 @@ export interface RateLimit {
   perMs: number;
 }
 
-export function tooSoon(waitMs: number): Refusal {
-  return new Refusal('rate_limited', { retryAfterSeconds: Math.max(1, Math.ceil(waitMs / SECOND_MS)) });
+export function tooSoon(waitMs: number, reason?: DetailsByCode['rate_limited']['reason']): Refusal {
+  return new Refusal('rate_limited', { retryAfterSeconds: Math.max(1, Math.ceil(waitMs / SECOND_MS)), reason });
 }
 
-/**
- * Counts one use for `subject`, in PostgreSQL so that every copy of the server shares the count, and refuses past the
- * limit. The function that it returns takes the use back. In a transaction a rollback does so too, which spares
- * a repeated request, and is why a guess is counted outside one.
- */
-export async function spend(db: Database, limit: RateLimit, subject: string): Promise<() => Promise<unknown>> {
-  const limiter = new RateLimiterPostgres({
+function limiterOf(db: Database, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: db.$client,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -30,9 +25,23 @@ export async function spend(db: Database, limit: RateLimit, subject: string): Pr
     points: limit.times,
     duration: limit.perMs / SECOND_MS,
   });
-  const key = createHash('sha256').update(subject).digest('base64url');
-  await limiter.consume(key).catch((error: unknown) => {
-    throw error instanceof RateLimiterRes ? tooSoon(error.msBeforeNext) : error;
-  });
-  return () => limiter.reward(key);
+}
+
+const keyOf = (subject: string): string => createHash('sha256').update(subject).digest('base64url');
+
+/**
+ * Counts one use for `subject`, in PostgreSQL so that every copy of the server shares the count, and refuses past the
+ * limit. In a transaction a rollback takes the use back, which spares a repeated request, so a wrong guess must be
+ * refused only after its count is committed.
+ */
+export async function spend(db: Database, limit: RateLimit, subject: string): Promise<void> {
+  await limiterOf(db, limit)
+    .consume(keyOf(subject))
+    .catch((error: unknown) => {
+      throw error instanceof RateLimiterRes ? tooSoon(error.msBeforeNext) : error;
+    });
+}
+
+export async function giveBack(db: Database, limit: RateLimit, subject: string): Promise<void> {
+  await limiterOf(db, limit).reward(keyOf(subject));
 }

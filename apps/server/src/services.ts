@@ -3,7 +3,8 @@ import type { PooledDatabase } from '@sesafar/database';
 import type { Outside } from './outside';
 import type { Realtime } from './realtime/rooms';
 import type { Settings } from './settings';
-import type { Transact } from './transaction';
+import type { Transact, TransactOnce } from './transaction';
+import type { Workshop } from './workshop/workshop';
 
 export type Phase = 'awaiting_migrations' | 'running' | 'stopping';
 
@@ -14,10 +15,11 @@ export interface Services extends Outside {
   log: Logger;
   phase: () => Phase;
   realtime: Realtime;
+  workshop: Workshop;
   transact: Transact;
   /**
-   * The transaction in which a `creates` route does its work. It saves the request's Idempotency-Key with its result,
-   * which must be JSON, and a repeat of the request gets that result with no second effect.
+   * The transaction in which a `creates` route does its work. It saves the request's Idempotency-Key with the id of what
+   * was made, and a repeat of the request gets that id with no second effect.
    */
-  transactOnce: Transact;
+  transactOnce: TransactOnce;
 }

@@ -40,9 +40,12 @@ export type Bucket = z.output<typeof bucket>;
 
 const folder = z.object({ FILES_DIR: z.string() }).transform((env) => ({ folder: env.FILES_DIR }));
 
+const storage = z
+  .object({ DATABASE_URL: z.string(), FILE_SECRET: secret })
+  .transform((env) => ({ databaseUrl: env.DATABASE_URL, fileSecret: env.FILE_SECRET }));
+
 const environment = z
   .object({
-    DATABASE_URL: z.string(),
     DATABASE_POOL_SIZE: whole.min(4).default(12),
     HOST: z.string().default('127.0.0.1'),
     PORT: port.default(4000),
@@ -51,10 +54,9 @@ const environment = z
     SHUTDOWN_DELAY_SECONDS: whole.max(60).default(0),
     PUBLIC_URL: webAddress,
     APP_URL: webAddress.optional(),
-    TRUSTED_PROXIES: whole.default(0),
+    TRUSTED_PROXIES: whole.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     TOKEN_SECRET: secret,
-    FILE_SECRET: secret,
     WEB_DIR: z
       .string()
       .refine((dir) => existsSync(`${dir}/index.html`), 'holds no browser app: run `npm run build`')
@@ -86,7 +88,6 @@ const environment = z
       .pipe(z.base64('must be base64, as `openssl rand -base64 32` makes it')),
   })
   .transform((env) => ({
-    databaseUrl: env.DATABASE_URL,
     databasePoolSize: env.DATABASE_POOL_SIZE,
     host: env.HOST,
     port: env.PORT,
@@ -94,10 +95,10 @@ const environment = z
     shutdownDelayMs: env.SHUTDOWN_DELAY_SECONDS * SECOND_MS,
     publicUrl: env.PUBLIC_URL,
     appUrl: env.APP_URL ?? env.PUBLIC_URL,
-    trustedProxies: env.TRUSTED_PROXIES,
+    // The server speaks no HTTPS itself, so such an address means that a proxy stands in front.
+    trustedProxies: env.TRUSTED_PROXIES ?? (/^https:/i.test(env.PUBLIC_URL) ? 1 : 0),
     logLevel: env.LOG_LEVEL,
     tokenSecret: env.TOKEN_SECRET,
-    fileSecret: env.FILE_SECRET,
     webDir: env.WEB_DIR,
     videoPlayerUrl: env.VIDEO_PLAYER_URL,
     iosTeamId: env.IOS_TEAM_ID,
@@ -108,16 +109,24 @@ const environment = z
     gateway: { url: env.GATEWAY_URL, key: env.GATEWAY_KEY, webhookSecret: env.GATEWAY_WEBHOOK_SECRET },
   }));
 
-export type Settings = z.output<typeof environment> & { files: Bucket | z.output<typeof folder> };
+/** Where the records and the files are: all that a command needs. */
+export type StorageSettings = z.output<typeof storage> & { files: Bucket | z.output<typeof folder> };
+export type Settings = z.output<typeof environment> & StorageSettings;
+
+type Environment = Record<string, string | undefined>;
+
+export const readSettings = (env: Environment): Settings => readWithStorage(environment, env);
+export const readStorageSettings = (env: Environment): StorageSettings => readWithStorage<object>(z.object({}), env);
 
 /** Throws one error that names every setting that is missing or wrong, and never its value. */
-export function readSettings(env: Record<string, string | undefined>): Settings {
+function readWithStorage<Others>(others: z.ZodType<Others>, env: Environment): Others & StorageSettings {
   const given = Object.fromEntries(Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]));
   const store: z.ZodType<Settings['files']> = given.S3_URL ? bucket : folder;
-  const { data, error } = environment.and(store.transform((files) => ({ files }))).safeParse(given, {
+  const all = others.and(storage).and(store.transform((files) => ({ files })));
+  const { data, error } = all.safeParse(given, {
     error: ({ input }) => (input === undefined ? 'is missing' : undefined),
   });
-  if (data) return data;
+  if (!error) return data;
   throw new Error(
     ['Check these settings:', ...error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`)].join('\n'),
   );

@@ -6,14 +6,17 @@ import { reasonOf } from './commands/run-command';
 import { createServer, type RunningServer, type ServerParts } from './create-server';
 import { createLog } from './log';
 import type { FileStore } from './outside';
+import { sweepScratchFolders } from './scratch-folder';
 import type { Settings } from './settings';
 
 export type HandedIn = Partial<Omit<ServerParts, 'settings' | 'db'>>;
 
 const databaseTimeouts = {
-  statement_timeout: 30 * SECOND_MS,
-  // A server that freezes in mid-transaction must not keep a slot locked for the others.
-  idle_in_transaction_session_timeout: 30 * SECOND_MS,
+  settings: {
+    statement_timeout: 30 * SECOND_MS,
+    // A server that freezes in mid-transaction must not keep a slot locked for the others.
+    idle_in_transaction_session_timeout: 30 * SECOND_MS,
+  },
   // For a database that has gone silent, and so cannot say that the time is up.
   query_timeout: 35 * SECOND_MS,
 };
@@ -41,6 +44,7 @@ export async function startServer(settings: Settings, handedIn: HandedIn = {}): 
   try {
     await db.$client.query('select').catch(blame('The database in DATABASE_URL cannot be used'));
     await tryStoring(adapters.outside.fileStore).catch(blame('Files cannot be stored in FILES_DIR or at S3_URL'));
+    await sweepScratchFolders().catch(blame('The temporary folder cannot be used'));
     const server = await createServer({
       settings,
       db,

@@ -1,4 +1,4 @@
-import { databaseError, inTransaction, type Database, type PooledDatabase } from '@sesafar/database';
+import { databaseError, inTransaction, type Database, type Made, type PooledDatabase } from '@sesafar/database';
 import type { Clock } from './outside';
 import type { Realtime } from './realtime/rooms';
 
@@ -9,10 +9,18 @@ export type Transaction = Database & {
   realtime: Realtime;
 };
 
-/** `work` may run twice, so it changes nothing but through `tx`. */
+/** `work` may run more than once, so it changes nothing but through `tx`. */
 export type Transact = <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;
 
+/** Of what `work` gives, only what is `Made` comes back, since no more is kept for a repeat of the request. */
+export interface TransactOnce {
+  <Result extends Made>(work: (tx: Transaction) => Promise<Result>): Promise<Made>;
+  (work: (tx: Transaction) => Promise<unknown>): Promise<unknown>;
+}
+
 const DEADLOCK = '40P01';
+// The side that gave way can take its first lock again before the other has woken.
+const MAX_TRIES = 4;
 
 export function createTransact(db: PooledDatabase, clock: Clock, live: Realtime): Transact {
   const attempt: Transact = async (work) => {
@@ -28,9 +36,13 @@ export function createTransact(db: PooledDatabase, clock: Clock, live: Realtime)
     return result;
   };
   // Deleting an account touches too many rows to lock them in an agreed order. Once one side has given way, the other ends.
-  return (work) =>
-    attempt(work).catch((error: unknown) => {
-      if (databaseError(error)?.code === DEADLOCK) return attempt(work);
-      throw error;
-    });
+  return async (work) => {
+    for (let tries = 1; ; tries++) {
+      try {
+        return await attempt(work);
+      } catch (error) {
+        if (databaseError(error)?.code !== DEADLOCK || tries === MAX_TRIES) throw error;
+      }
+    }
+  };
 }

@@ -17,6 +17,8 @@ export interface SandboxCharge extends Standing {
   returnUrl: string;
   callbacks: Callback[];
   refunds: { key: string; amountIdr: number; state: 'sent' | 'refused' }[];
+  /** Its refunds stay pending for ever. */
+  stuck?: true;
 }
 
 /** The sandbox's own books, against which tests can check the server's. */

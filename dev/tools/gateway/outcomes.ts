@@ -54,7 +54,8 @@ export function applyOutcome(charge: SandboxCharge, outcome: Outcome, channel: C
 }
 
 /** A key that was seen before gets its first answer again. */
-export function applyRefund(charge: SandboxCharge, key: string, amountIdr: number): 'sent' | 'refused' {
+export function applyRefund(charge: SandboxCharge, key: string, amountIdr: number): 'sent' | 'refused' | 'pending' {
+  if (charge.stuck) return 'pending';
   const earlier = charge.refunds.find((refund) => refund.key === key);
   if (earlier) return earlier.state;
 

@@ -18,7 +18,8 @@ export const searchWords = line(LONGEST_SEARCH).overwrite(asciiDigits).optional(
 export const orderViews = ['cancel_requests', 'document_trouble', 'overdue', 'suspended_partner'] as const;
 export type OrderView = (typeof orderViews)[number];
 
-export const refundViews = ['to_transfer', 'needs_account', 'stray'] as const;
+/** A `stuck` refund has waited for the gateway for over a day. */
+export const refundViews = ['to_transfer', 'stuck', 'needs_account', 'stray'] as const;
 export type RefundView = (typeof refundViews)[number];
 
 export const offeringViews = ['flagged', 'published', 'taken_down'] as const;
@@ -37,6 +38,8 @@ export const queueNames = [
   'chats',
   'tickets',
   'to_transfer',
+  'stuck',
+  'needs_account',
   ...orderViews,
   'applications',
   'stray',
@@ -91,7 +94,11 @@ export const queuedDocument = travelDocument.extend({
 });
 export type QueuedDocument = z.output<typeof queuedDocument>;
 
-export const owedRefund = refund.extend({ payer: contact, orderCode: z.string().nullable() });
+export const owedRefund = refund.extend({
+  payer: contact,
+  payerSuspended: z.boolean(),
+  orderCode: z.string().nullable(),
+});
 export type OwedRefund = z.output<typeof owedRefund>;
 
 export const account = user.extend({ balanceIdr: z.number(), partnerId: z.string().nullable() });

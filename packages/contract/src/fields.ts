@@ -109,7 +109,7 @@ type Stated<Field extends z.ZodType> = z.ZodOptional<
 /** A field that may be left out. A blank, as a form or a link holds it, counts as left out. */
 export function ifStated<Field extends z.ZodType>(field: Field): Stated<Field> {
   const dropBlank = (value: unknown): unknown =>
-    value === null || (typeof value === 'string' && !value.trim()) ? undefined : value;
+    value === null || (typeof value === 'string' && looksBlank(value)) ? undefined : value;
   return z.preprocess(dropBlank, field.optional()).optional() as Stated<Field>;
 }
 

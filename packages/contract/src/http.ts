@@ -7,14 +7,23 @@ import { routes } from './routes';
 /** Epoch milliseconds on the server's clock, sent with every answer so that countdowns need not trust the device's. */
 export const SERVER_TIME_HEADER = 'X-Server-Time';
 
+/** A random name that a device gives itself, by which the server knows that it has signed in before. */
+export const DEVICE_HEADER = 'X-Device-Key';
+/** Holds a signed-in search's `q`, percent-encoded. It may be a name or a phone number, and proxies log addresses. */
+export const SEARCH_HEADER = 'X-Search';
+
 export interface HttpOptions extends CallOptions {
   token?: string;
+  deviceKey?: string;
   language?: Language;
   onServerTime?: (epochMs: number) => void;
 }
 
-/** Puts an input into the route's path and query, and gives back what is left for the body. */
-function place(route: Route, input: unknown): { path: string; body?: Record<string, unknown> } {
+/** Puts an input into the route's path and query, and gives back what is left for the body or the search header. */
+export function placeInput(
+  route: Route,
+  input: unknown,
+): { path: string; body?: Record<string, unknown>; headers?: Record<string, string> } {
   const fields = new Map(Object.entries(input ?? {}).filter(([, value]) => value !== undefined));
   const path = route.path.replace(/:(\w+)/g, (_, name: string) => {
     const value = String(fields.get(name));
@@ -22,19 +31,22 @@ function place(route: Route, input: unknown): { path: string; body?: Record<stri
     return encodeURIComponent(value);
   });
   if (!sendsQuery(route)) return { path, body: Object.fromEntries(fields) };
+  const search = route.access !== 'public' && fields.has('q') ? encodeURIComponent(String(fields.get('q'))) : undefined;
+  if (search) fields.delete('q');
   const query = [...fields].map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`).join('&');
-  return { path: query ? `${path}?${query}` : path };
+  return { path: query ? `${path}?${query}` : path, headers: search ? { [SEARCH_HEADER]: search } : undefined };
 }
 
 /** The path and query of a call, for a picture or a download that is fetched by its address. */
 export function routePath<Name extends RouteName>(name: Name, input: Input<Name>): string {
-  return place(routes[name], input).path;
+  return placeInput(routes[name], input).path;
 }
 
-export function requestHeaders({ token, language, idempotencyKey }: HttpOptions): Record<string, string> {
+export function requestHeaders({ token, deviceKey, language, idempotencyKey }: HttpOptions): Record<string, string> {
   return {
     Accept: 'application/json',
     ...(token && { Authorization: `Bearer ${token}` }),
+    ...(deviceKey && { [DEVICE_HEADER]: deviceKey }),
     ...(language && { 'Accept-Language': language }),
     ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
   };
@@ -60,10 +72,11 @@ export async function sendOverHttp<Name extends RouteName>(
   options: HttpOptions = {},
 ): Promise<Output<Name>> {
   const route: Route = routes[name];
-  const { path, body: fields } = place(route, input);
+  const { path, body: fields, headers: searchHeader } = placeInput(route, input);
   const body = encode(route, fields);
   const headers = {
     ...requestHeaders(options),
+    ...searchHeader,
     ...(typeof body === 'string' && { 'Content-Type': 'application/json' }),
   };
   const response = await fetch(baseUrl + path, { method: route.method, headers, body, signal: options.signal });

@@ -18,6 +18,7 @@ export * from './orders';
 export * from './partner-console';
 export * from './partners';
 export * from './people';
+export type * from './refusal-details';
 export * from './refusals';
 export * from './route';
 export * from './routes';

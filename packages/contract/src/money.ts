@@ -48,6 +48,17 @@ export const refund = z.object({
 });
 export type Refund = z.output<typeof refund>;
 
+/** What a payer still knows of an order once they can no longer open it. */
+export const receipt = z.object({
+  /** The payment's. */
+  id: z.string(),
+  orderId: z.string(),
+  code: z.string(),
+  title: z.string(),
+  amountIdr: z.number(),
+});
+export type Receipt = z.output<typeof receipt>;
+
 export const walletTx = z.object({
   id: z.string(),
   userId: z.string(),

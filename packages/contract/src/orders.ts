@@ -48,12 +48,20 @@ export const checkoutTraveller = z.object({
 });
 export type CheckoutTraveller = z.output<typeof checkoutTraveller>;
 
-const timelineEntry = z.object({ status: z.enum(orderStatuses), at: instant, by: z.enum(actors), note: z.string() });
+const timelineEntry = z.object({
+  status: z.enum(orderStatuses),
+  at: instant,
+  by: z.enum(actors),
+  /** Of a family member who acted. It is kept from the partner, and a payer's from those who only follow. */
+  byName: z.string().optional(),
+  note: z.string(),
+});
 export type TimelineEntry = z.output<typeof timelineEntry>;
 
 const cancelRequest = z.object({
   id: z.string(),
   state: z.enum(cancelRequestStates),
+  /** This and the answer are empty except for the pilgrim, whoever asked, and admins. */
   reason: z.string(),
   answer: z.string(),
   createdAt: instant,
@@ -90,7 +98,7 @@ export const order = z.object({
   timeline: z.array(timelineEntry),
   notes: z.string(),
   partnerNote: z.string(),
-  /** Oldest first. Empty for those who only follow or fulfil the order. */
+  /** Oldest first. Those who only follow or fulfil the order get none but their own. */
   payments: z.array(payment),
   refunds: z.array(refund),
   refundInProgress: z.boolean(),

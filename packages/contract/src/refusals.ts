@@ -1,3 +1,5 @@
+import type { DetailsByCode } from './refusal-details';
+
 /** Every way in which the server says no: its HTTP status and its message in English. */
 export const refusals = {
   invalid_request: [400, 'The request is malformed'],
@@ -25,21 +27,24 @@ export const refusals = {
   too_many_holds: [409, 'Pay or cancel an unpaid order first'],
   too_many_rows: [409, 'This has too many rows for one spreadsheet'],
   invalid_transition: [409, 'The order cannot take this step now'],
+  cancel_requested: [409, 'The pilgrim has asked to cancel, and an admin must decide first'],
   document_in_use: [409, 'An active order needs this document'],
   document_replaced: [409, 'This document has been replaced or deleted'],
   invitation_ended: [409, 'This invitation has expired or was withdrawn'],
-  account_in_use: [409, 'An order, a refund or a balance is still open'],
+  account_in_use: [409, 'An order, a payment, a refund or a balance is still open'],
   too_many_tickets: [409, 'Wait for an answer to one of the open tickets first'],
   unseen_message: [409, 'A new message has come. Read it first'],
   last_admin: [409, 'The last admin must stay'],
   contact_taken: [409, 'Another account signs in with this'],
+  last_contact: [409, 'Add an e-mail address first, or there would be no way to sign in'],
   traveller_in_use: [409, 'This traveller is on an active order'],
   body_too_large: [413, 'The request is too large'],
   file_too_large: [413, 'The file is over 10 MB'],
   file_type: [415, 'The file must be JPEG, PNG or PDF'],
   document_missing: [422, 'A required document is missing'],
   insufficient_balance: [422, 'The wallet balance is too low'],
-  phone_unsupported: [422, 'Codes cannot be sent to this phone number. Use e-mail'],
+  phone_unsupported: [422, 'SMS does not reach this phone number. Use e-mail'],
+  address_refused: [422, 'Mail to this address was refused. Check the address'],
   rate_limited: [429, 'Too many tries. Wait a little'],
   server_error: [500, 'Something went wrong on our side'],
   not_ready: [503, 'The server is not ready'],
@@ -48,7 +53,8 @@ export const refusals = {
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type RefusalCode = keyof typeof refusals;
-export type RefusalDetails = Record<string, unknown>;
+export type RefusalDetails<Code extends RefusalCode = RefusalCode> = (DetailsByCode &
+  Record<Exclude<RefusalCode, keyof DetailsByCode>, undefined>)[Code];
 
 export interface RefusalBody {
   code: RefusalCode;
@@ -56,12 +62,12 @@ export interface RefusalBody {
   details?: RefusalDetails;
 }
 
-export class Refusal extends Error {
-  readonly code: RefusalCode;
+export class Refusal<Code extends RefusalCode = RefusalCode> extends Error {
+  readonly code: Code;
   readonly status: number;
-  readonly details?: RefusalDetails;
+  readonly details?: RefusalDetails<Code>;
 
-  constructor(code: RefusalCode, details?: RefusalDetails, message: string = refusals[code][1]) {
+  constructor(code: Code, details?: RefusalDetails<Code>, message: string = refusals[code][1]) {
     super(message);
     this.name = 'Refusal';
     this.code = code;
@@ -74,8 +80,16 @@ export class Refusal extends Error {
   }
 }
 
-export function isRefusal(error: unknown, code?: RefusalCode): error is Refusal {
+export function isRefusal<Code extends RefusalCode>(error: unknown, code?: Code): error is Refusal<Code> {
   return error instanceof Refusal && (code === undefined || error.code === code);
+}
+
+/** Gives nothing for any other error. */
+export function detailsOf<Code extends keyof DetailsByCode>(
+  error: unknown,
+  code: Code,
+): RefusalDetails<Code> | undefined {
+  return isRefusal(error, code) ? error.details : undefined;
 }
 
 export function invalidField(field: string, reason: string): Refusal {

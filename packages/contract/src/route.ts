@@ -9,6 +9,8 @@ export interface Route {
   path: string;
   summary: string;
   access: Access;
+  /** A suspended account may call it too. */
+  whileSuspended?: true;
   /** The path's parameters together with the query (GET, DELETE) or the body. */
   input?: z.ZodType<object, object>;
   /** The server sends only these fields. Without an output the answer is 204. */

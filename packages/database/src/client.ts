@@ -9,7 +9,18 @@ export type PooledDatabase = NodePgDatabase<typeof schema> & { $client: pg.Pool 
 const CONNECTION_WAIT_MS = 30_000;
 const options = { schema, casing: 'snake_case' } as const;
 
-export function openDatabase(url: string, poolSize = 10, limits?: pg.PoolConfig): PooledDatabase {
+// Every query here is short, and compiling one or starting workers for it would take longer than running it.
+const usualSettings = { jit: 'off', max_parallel_workers_per_gather: 0, timezone: 'UTC' };
+
+interface PoolOptions extends pg.PoolConfig {
+  /** PostgreSQL's own, for each connection. */
+  settings?: Record<string, string | number>;
+}
+
+export function openDatabase(url: string, poolSize = 10, { settings, ...limits }: PoolOptions = {}): PooledDatabase {
+  const setUp = Object.entries({ ...usualSettings, ...settings })
+    .map(([name, value]) => `set ${name} = ${pg.escapeLiteral(String(value))}`)
+    .join('; ');
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
@@ -18,8 +29,8 @@ export function openDatabase(url: string, poolSize = 10, limits?: pg.PoolConfig)
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_WAIT_MS,
     application_name: 'sesafar',
-    // Every query here is short, and compiling one or starting workers for it would take longer than running it.
-    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC',
+    // Set once connected, because a pooler such as PgBouncer refuses them as startup parameters.
+    onConnect: (connection) => connection.query(setUp),
     ...limits,
   });
   // A lost connection fails the query that was using it, and the pool opens another. Unheard, the event would end the process.

@@ -1,6 +1,6 @@
 import { dayInRiyadh } from './calendar';
 import { slotIsWindow, type SlotDates } from './sales';
-import { findTransition, isCommitted, type Move, type OrderRelation } from './transitions';
+import { findTransition, isCommitted, type Actor, type Move, type OrderRelation } from './transitions';
 import type { Category, OrderStatus } from './vocabulary';
 
 const offeredMoves = ['pay', 'cancel', 'accept', 'reject', 'start', 'complete'] as const satisfies readonly Move[];
@@ -17,12 +17,18 @@ export interface OrderStanding extends SlotDates {
   reviewed?: boolean;
 }
 
-export function isBuyer(relation: OrderRelation): boolean {
+export function isBuyer(relation: Actor): boolean {
   return relation === 'pilgrim' || relation === 'booker';
+}
+
+/** Completing an order would end its request to cancel, which only an admin may do. */
+export function waitsForCancelDecision(move: OfferedMove, order: OrderStanding, relation: OrderRelation): boolean {
+  return move === 'complete' && relation === 'partner' && order.cancelRequested === true;
 }
 
 function isTimely(move: OfferedMove, order: OrderStanding, relation: OrderRelation, now: Date): boolean {
   if (move === 'pay') return now < order.expiresAt;
+  if (waitsForCancelDecision(move, order, relation)) return false;
   if (relation !== 'partner' || slotIsWindow(order.category)) return true;
   if (move === 'start') return dayInRiyadh(now) >= order.startDate;
   return move !== 'complete' || dayInRiyadh(now) >= order.endDate;

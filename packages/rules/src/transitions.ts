@@ -1,6 +1,6 @@
 import type { OrderStatus } from './vocabulary';
 
-/** How a person stands to an order. A `booker` is a family member who placed it for the pilgrim. */
+/** How a person stands to an order. A `booker` is a family member who placed it, and may still book for the pilgrim. */
 export const orderRelations = ['pilgrim', 'booker', 'family', 'partner', 'admin'] as const;
 export type OrderRelation = (typeof orderRelations)[number];
 

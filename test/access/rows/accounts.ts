@@ -1,5 +1,5 @@
 import { newEmail } from '../../support/given';
-import { all, anyone, bookers, except, row, users } from '../row';
+import { all, anyone, bookers, except, idOf, row, users } from '../row';
 import type { Scene } from '../scene';
 
 const newSession = async ({ given }: Scene) => ({ refreshToken: (await given.pilgrim()).session.refreshToken });
@@ -13,9 +13,12 @@ export const accountRows = [
   row('refreshSession', anyone, newSession),
   row('signOut', anyone, newSession),
   row('signOutEverywhere', users, undefined, { alone: true }),
+  row('listSessions', users),
+  row('endSession', ['owner'], (s) => idOf(s.fresh.session())),
   row('getMe', users),
   row('updateMe', users, () => ({ birthDate: '1970-08-17' })),
   row('changeContact', users, (s) => s.fresh.code(), { alone: true }),
+  row('removePhone', users),
   row('downloadMyData', users),
   row('deleteMe', except(users, ...bookers, 'partner'), undefined, {
     alone: true,

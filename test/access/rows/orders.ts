@@ -24,6 +24,7 @@ export const orderRows = [
   }),
   row('placeOrder', ['owner', 'bookingMember'], (s) => ({ ...forOwner(s), pilgrimId: s.owner.id })),
   row('placeOrder', ['owner'], forOwner, { of: "taking the owner on one's own order" }),
+  row('recoverCheckout', bookers, () => ({ key: 'lost' })),
 
   row('payOrder', ['owner'], async (s) => ({ ...(await idOf(s.fresh.hold())), paymentMethod: 'wallet' })),
   row('cancelOrder', ['owner', 'admin'], (s) => idOf(s.fresh.paid())),

@@ -3,6 +3,9 @@ import { SECOND_MS } from '@sesafar/rules';
 
 const TIMEOUT_MS = 5 * SECOND_MS;
 
+/** The service has the request, or may have, and has not answered in time. */
+export class LateAnswer extends Error {}
+
 /** One bounded HTTP call. Its error never quotes the address or the request, which hold passwords and sign-in codes. */
 export function callService(
   name: string,
@@ -13,6 +16,7 @@ export function callService(
     .then(async ({ statusCode, body }) => ({ ok: statusCode < 300, status: statusCode, body: await body.text() }))
     .catch((error: unknown) => {
       const { name: kind, code } = error as NodeJS.ErrnoException;
-      throw new Error(`${name} did not answer (${typeof code === 'string' ? code : kind})`);
+      const message = `${name} did not answer (${typeof code === 'string' ? code : kind})`;
+      throw kind === 'TimeoutError' ? new LateAnswer(message) : new Error(message);
     });
 }

@@ -1,16 +1,18 @@
 import type { FileStore, Outside } from '../outside';
-import type { Bucket, Settings } from '../settings';
+import type { Settings } from '../settings';
 import { createDiskFileStore } from './disk-file-store';
 import { createHttpGateway } from './http-gateway';
 import { createKannelSms } from './kannel-sms';
 import { createSmtpMailer } from './smtp-mailer';
 
-// Its client is large, so a server that keeps files in a folder never loads it.
-const openBucket = async (bucket: Bucket): Promise<FileStore> =>
-  (await import('./s3-file-store')).createS3FileStore(bucket);
+export async function openFileStore({ files }: Pick<Settings, 'files'>): Promise<FileStore> {
+  // The S3 client is large, so a server that keeps files in a folder never loads it.
+  return 'folder' in files
+    ? createDiskFileStore(files.folder)
+    : (await import('./s3-file-store')).createS3FileStore(files);
+}
 
 export async function buildAdapters(settings: Settings): Promise<{ outside: Outside; close: () => void }> {
-  const { files } = settings;
   const mail = createSmtpMailer(settings.mail);
   return {
     outside: {
@@ -18,7 +20,7 @@ export async function buildAdapters(settings: Settings): Promise<{ outside: Outs
       mail,
       sms: settings.sms.url ? createKannelSms(settings.sms.url) : undefined,
       gateway: createHttpGateway(settings.gateway),
-      fileStore: 'folder' in files ? createDiskFileStore(files.folder) : await openBucket(files),
+      fileStore: await openFileStore(settings),
     },
     close: mail.close,
   };

@@ -1,13 +1,33 @@
-import { openDatabase } from '@sesafar/database';
-import { findBreaches } from '../modules/audit/invariants';
+import { parseArgs } from 'node:util';
+import { openDatabase, type Database } from '@sesafar/database';
+import { openFileStore } from '../adapters';
+import { findBreaches, IDS_SHOWN, type Breach } from '../modules/audit/invariants';
+import { findLostFiles } from '../modules/files/check-files';
+import { readStorageSettings } from '../settings';
 import { runCommand } from './run-command';
 
+async function auditFiles(db: Database, extent: 'sample' | 'all'): Promise<Breach[]> {
+  const settings = readStorageSettings(process.env);
+  const lost = await findLostFiles({ db, settings, fileStore: await openFileStore(settings) }, extent);
+  const invariant = 'Every file that a record names is in the store, and opens with FILE_SECRET';
+  return lost.length > 0 ? [{ invariant, ids: lost.slice(0, IDS_SHOWN) }] : [];
+}
+
 await runCommand(async () => {
-  const url = process.env.DATABASE_URL;
-  if (!url) throw new Error('Set DATABASE_URL to the database that should be audited.');
-  const db = openDatabase(url, 1);
-  const breaches = await findBreaches(db).finally(() => db.$client.end());
+  const { DATABASE_URL, FILES_DIR, S3_URL } = process.env;
+  if (!DATABASE_URL) throw new Error('Set DATABASE_URL to the database that should be audited.');
+  const allFiles = parseArgs({ options: { 'all-files': { type: 'boolean' } } }).values['all-files'];
+  const withFiles = allFiles || FILES_DIR || S3_URL;
+
+  const db = openDatabase(DATABASE_URL, 1);
+  const breaches = await findBreaches(db);
+  if (withFiles) breaches.push(...(await auditFiles(db, allFiles ? 'all' : 'sample')));
+  await db.$client.end();
+
   if (breaches.length > 0)
     throw new Error(breaches.map(({ invariant, ids }) => `Broken: ${invariant}\n  ${ids.join('\n  ')}`).join('\n'));
-  process.stdout.write('Seats, wallets, payments, refunds and timelines all agree.\n');
+  const ofFiles = withFiles
+    ? 'Every file that was tried opens.'
+    : 'No file was tried: neither FILES_DIR nor S3_URL is set.';
+  process.stdout.write(`Seats, wallets, payments, refunds and timelines all agree. ${ofFiles}\n`);
 });

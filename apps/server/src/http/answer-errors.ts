@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { invalidField, isRefusal, Refusal } from '@sesafar/contract';
+import { detailsOf, invalidField, isRefusal, Refusal } from '@sesafar/contract';
 import { REQUEST_ID_HEADER } from './observe-requests';
 
 /** Express and its body parser mark the caller's faults with a status below 500. */
@@ -24,8 +24,8 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
         'A request failed',
       );
     if (response.headersSent) return void response.destroy();
-    if (refusal.details?.retryAfterSeconds)
-      response.setHeader('Retry-After', Number(refusal.details.retryAfterSeconds));
+    const wait = detailsOf(refusal, 'rate_limited');
+    if (wait) response.setHeader('Retry-After', wait.retryAfterSeconds);
     response.status(refusal.status).json(refusal);
   };
 }

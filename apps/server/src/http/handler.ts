@@ -6,7 +6,10 @@ import type { Services } from '../services';
 
 /** Whoever calls a public route. Their token, if they send one, is not read. */
 export interface Caller {
+  /** For IPv6, the /64 that it lies in. */
   address: string;
+  /** Both as the caller gives them. */
+  device: { key?: string; userAgent?: string };
   language: Language;
 }
 

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import { invalidField, Refusal } from '@sesafar/contract';
-import { arg, args, idempotencyKeys, statement } from '@sesafar/database';
+import { arg, args, idempotencyKeys, statement, type Database, type Made } from '@sesafar/database';
 import type { Services } from '../services';
-import type { Transact } from '../transaction';
+import type { Transaction, TransactOnce } from '../transaction';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -38,19 +38,29 @@ export function withIdempotencyKey(services: Services, request: KeyedRequest): S
   if (request.key.length > MAX_KEY_LENGTH)
     throw invalidField('Idempotency-Key', `At most ${MAX_KEY_LENGTH} characters`);
 
-  const transactOnce: Transact = async (work) => {
+  async function transactOnce(work: (tx: Transaction) => Promise<Made | undefined>): Promise<unknown> {
     try {
       return await services.transact(async (tx) => {
-        const result = await work(tx);
-        await saveKey(tx, { ...request, result: JSON.stringify(result ?? null) });
-        return result;
+        const made = await work(tx);
+        await saveKey(tx, { ...request, result: JSON.stringify({ id: made?.id, count: made?.count }) });
+        return made;
       });
     } catch (error) {
       const [first] = await findKey(services.db, { ...request });
       if (!first) throw error;
       if (first.inputHash !== request.inputHash) throw new Refusal('key_reused');
-      return first.result as never;
+      return first.result;
     }
-  };
-  return { ...services, transactOnce };
+  }
+  return { ...services, transactOnce: transactOnce as TransactOnce };
+}
+
+/** What the request with this key made. If it has made nothing yet, the key is taken so that it never can. */
+export async function closeKey(db: Database, request: Omit<KeyedRequest, 'inputHash'>): Promise<Made | undefined> {
+  await db
+    .insert(idempotencyKeys)
+    .values({ ...request, inputHash: '' })
+    .onConflictDoNothing();
+  const [saved] = await findKey(db, request);
+  return saved?.result ?? undefined;
 }

@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import type { z } from 'zod';
-import { invalidField, Refusal, sendsQuery, type Route } from '@sesafar/contract';
+import { invalidField, Refusal, SEARCH_HEADER, sendsQuery, type Route } from '@sesafar/contract';
 import { MAX_FILE_BYTES } from '@sesafar/rules';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -17,11 +17,9 @@ const readJson: Reader = promisify(express.json(anyType));
 const readText: Reader = promisify(express.text(anyType));
 // The parser gives up on a file as it reaches the limit, so the limit is one byte more than the largest file.
 const limits = { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 1024 };
-const readMultipart: Reader = promisify(
-  multer({ storage: multer.diskStorage({}), limits, defParamCharset: 'utf8' }).single('file'),
-);
 
-async function readFile(request: Request, response: Response): Promise<object> {
+async function readFile(request: Request, response: Response, folder: string): Promise<object> {
+  const readMultipart: Reader = promisify(multer({ dest: folder, limits, defParamCharset: 'utf8' }).single('file'));
   await readMultipart(request, response).catch((error: unknown) => {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') throw new Refusal('file_too_large');
     // An error from a system call is the disk's fault, and not the sender's.
@@ -34,13 +32,14 @@ async function readFile(request: Request, response: Response): Promise<object> {
 }
 
 /** In `?cursor&tab=`, neither is set. */
-function readQuery({ query }: Request): object {
+function readQuery(request: Request): object {
+  const search = request.get(SEARCH_HEADER);
+  const query = search ? { ...request.query, q: unescape(search) } : request.query;
   return Object.fromEntries(Object.entries(query).filter(([, value]) => String(value).trim()));
 }
 
 async function readFields(route: Route, request: Request, response: Response): Promise<object | undefined> {
   if (sendsQuery(route)) return readQuery(request);
-  if (route.body === 'file') return readFile(request, response);
   await (route.body === 'signed' ? readText : readJson)(request, response);
   if (Array.isArray(request.body)) throw invalidField('body', 'Send a JSON object, not a list');
   return route.body === 'signed' ? { payload: request.body, headers: request.headers } : request.body;
@@ -53,8 +52,18 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   return data as z.output<Schema>;
 }
 
-export async function readInput(route: Route, request: Request, response: Response): Promise<object | undefined> {
-  return route.input && parseInput(route.input, { ...(await readFields(route, request, response)), ...request.params });
+/** With an `uploadFolder`, the body is a file, which is put there. */
+export async function readInput(
+  route: Route,
+  request: Request,
+  response: Response,
+  uploadFolder?: string,
+): Promise<object | undefined> {
+  if (!route.input) return undefined;
+  const fields = await (uploadFolder
+    ? readFile(request, response, uploadFolder)
+    : readFields(route, request, response));
+  return parseInput(route.input, { ...fields, ...request.params });
 }
 
 /** The same for two requests that ask for the same thing. An upload counts by its bytes, whatever its name. */
@@ -62,9 +71,4 @@ export async function hashInput({ file }: Request, input: unknown): Promise<stri
   const hash = createHash('sha256');
   for await (const part of file ? createReadStream(file.path) : [JSON.stringify([input])]) hash.update(part);
   return hash.digest('base64url');
-}
-
-export async function removeUpload({ file }: Request): Promise<void> {
-  // A file that broke off has no path, and the parser has removed it already.
-  if (file?.path) await rm(file.path, { force: true });
 }

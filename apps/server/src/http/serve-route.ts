@@ -1,25 +1,23 @@
 import { pipeline } from 'node:stream/promises';
 import type { Request, RequestHandler, Response } from 'express';
 import { download, hasAccess, Refusal, routes, successStatus, type Route, type RouteName } from '@sesafar/contract';
-import { languages, type Language } from '@sesafar/rules';
 import { handlers } from '../modules';
 import { isAudited, withAudit } from '../modules/audit/audit-changes';
 import { authenticate } from '../modules/auth/authenticate';
 import { withOperatorContact } from '../modules/auth/operator-contact';
+import { inScratchFolder } from '../scratch-folder';
 import type { Services } from '../services';
 import type { Caller, Download, Viewer } from './handler';
 import { withIdempotencyKey } from './idempotency';
-import { hashInput, readInput, removeUpload } from './read-input';
+import { readCaller } from './read-caller';
+import { hashInput, readInput } from './read-input';
 
 async function admit(services: Services, route: Route, request: Request): Promise<Viewer | undefined> {
   if (route.access === 'public') return undefined;
-  const viewer = await authenticate(services, /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1]);
+  const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+  const viewer = await authenticate(services, token, route);
   if (!hasAccess(route.access, viewer)) throw new Refusal('forbidden');
   return viewer;
-}
-
-function callerOf(request: Request): Caller {
-  return { address: request.ip ?? '', language: (request.acceptsLanguages(...languages) || languages[0]) as Language };
 }
 
 /** The services for one request, whose transaction also saves its audit entry and its Idempotency-Key. */
@@ -58,19 +56,23 @@ export function serveRoute(services: Services, name: RouteName): RequestHandler 
   const route: Route = routes[name];
   const handler = handlers[name] as (services: Services, caller: Caller, input: unknown) => unknown;
 
+  async function serve(request: Request, response: Response, viewer?: Viewer, uploadFolder?: string): Promise<unknown> {
+    const input = await readInput(route, request, response, uploadFolder);
+    const scoped = viewer ? await servicesFor(services, name, request, viewer, input) : services;
+    return handler(scoped, { ...readCaller(request), ...viewer }, input);
+  }
+
   return async (request, response) => {
     try {
       const viewer = await admit(services, route, request);
       response.locals.userId = viewer?.id;
-      const input = await readInput(route, request, response);
-      const scoped = viewer ? await servicesFor(services, name, request, viewer, input) : services;
-      const answer = await handler(scoped, { ...callerOf(request), ...viewer }, input);
+      const answer = await (route.body === 'file'
+        ? inScratchFolder((folder) => serve(request, response, viewer, folder))
+        : serve(request, response, viewer));
       if (route.output === download) await sendDownload(response, answer as Download);
       else response.status(successStatus(route)).json(route.output?.parse(answer));
     } catch (error) {
       throw withOperatorContact(error, services.settings);
-    } finally {
-      await removeUpload(request);
     }
   };
 }

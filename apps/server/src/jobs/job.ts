@@ -8,8 +8,8 @@ import type { Services } from '../services';
 export interface Delivery<Payload> {
   kind: 'delivery';
   name: string;
-  run: (services: Services, payload: Payload) => Promise<void>;
-  enqueue: (tx: Database, payload: Payload) => Promise<void>;
+  run: (services: Services, payload: Payload) => Promise<unknown>;
+  enqueue: (tx: Database, payload: Payload, notBefore?: Date) => Promise<void>;
 }
 
 /** Work that finds what has fallen due by the clock. Every copy of the server runs it, so it must be safe to repeat. */
@@ -25,7 +25,7 @@ export type Job = Delivery<never> | Deadline;
 const MAX_TRIES = 200;
 
 const addJob = sqlStatement(
-  sql`select 1 from graphile_worker.add_job(${arg('name')}, ${arg('payload')}::json, max_attempts => ${MAX_TRIES})`,
+  sql`select 1 from graphile_worker.add_job(${arg('name')}, ${arg('payload')}::json, run_at => ${arg('notBefore')}, max_attempts => ${MAX_TRIES})`,
 );
 
 export function delivery<Payload>(name: string, run: Delivery<Payload>['run']): Delivery<Payload> {
@@ -33,7 +33,8 @@ export function delivery<Payload>(name: string, run: Delivery<Payload>['run']): 
     kind: 'delivery',
     name,
     run,
-    enqueue: async (tx, payload) => void (await addJob(tx, { name, payload: JSON.stringify(payload) })),
+    enqueue: async (tx, payload, notBefore) =>
+      void (await addJob(tx, { name, payload: JSON.stringify(payload), notBefore })),
   };
 }
 

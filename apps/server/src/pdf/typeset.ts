@@ -35,13 +35,15 @@ const ARABIC_ENLARGEMENT = 1.25;
 const ARABIC = /\p{Script_Extensions=Arabic}/u;
 const PIECES = /(?:(?=\p{L})\p{Script_Extensions=Arabic}\p{M}*)+|\P{M}\p{M}*/gu;
 const INVISIBLE_OR_EMOJI = /[\p{Default_Ignorable_Code_Point}\p{Emoji_Presentation}]/gu;
+// Spelled out, a phrase that is written as one sign (ﷺ) would be eighteen letters.
+const ALL_BUT_PHRASES = /[^\ufdfa\ufdfb]+/g;
 const BEYOND_OUR_FONTS =
   /[^\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{Script_Extensions=Arabic}\n -~¡-ÿ‐-…−]+/gu;
 
 /** Any other script is spelled in Latin letters, as a passport spells it, in place of a row of empty boxes. */
 function printable(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(ALL_BUT_PHRASES, (run) => run.normalize('NFKC'))
     .replace(INVISIBLE_OR_EMOJI, '')
     .replace(/[^\S\n]/g, ' ')
     .replace(BEYOND_OUR_FONTS, (run) => anyAscii(run));

@@ -2,13 +2,17 @@ import type { Logger } from 'pino';
 import { Server, type DefaultEventsMap } from 'socket.io';
 import { isRefusal } from '@sesafar/contract';
 import type { PooledDatabase } from '@sesafar/database';
+import { SECOND_MS } from '@sesafar/rules';
 import { authenticate, type Bearer } from '../modules/auth/authenticate';
+import { tooSoon } from '../rate-limit';
 import type { Services } from '../services';
 import { createRelay } from './relay';
 import { ADMINS_ROOM, sessionRoom, userRoom } from './rooms';
 import { serveEvents } from './serve-events';
 
 const MAX_EVENT_BYTES = 32 * 1024;
+const SIGN_IN_WITHIN_MS = 10 * SECOND_MS;
+const MAX_SOCKETS_AN_ACCOUNT = 100;
 
 type Sockets = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Bearer>;
 
@@ -17,6 +21,7 @@ export function createSockets(db: PooledDatabase, log: Logger): Sockets {
   const reconnectAll = (): void => io.sockets.sockets.forEach((socket) => socket.conn.close());
   const io: Sockets = new Server({
     adapter: createRelay(db.$client, log, reconnectAll),
+    connectTimeout: SIGN_IN_WITHIN_MS,
     cors: { origin: '*' },
     maxHttpBufferSize: MAX_EVENT_BYTES,
     serveClient: false,
@@ -25,8 +30,15 @@ export function createSockets(db: PooledDatabase, log: Logger): Sockets {
 }
 
 export function admitSockets(io: Sockets, services: Services): void {
+  async function admit(token: unknown): Promise<Bearer> {
+    const bearer = await authenticate(services, token);
+    const open = io.sockets.adapter.rooms.get(userRoom(bearer.id))?.size ?? 0;
+    if (open >= MAX_SOCKETS_AN_ACCOUNT) throw tooSoon(SIGN_IN_WITHIN_MS);
+    return bearer;
+  }
+
   io.use((socket, next) => {
-    authenticate(services, socket.handshake.auth.token).then(
+    admit(socket.handshake.auth.token).then(
       (bearer) => {
         socket.data = bearer;
         next();

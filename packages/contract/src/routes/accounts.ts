@@ -8,9 +8,17 @@ export const accountsRoutes = {
   changeContact: {
     method: 'POST',
     path: '/me/contact',
-    summary: 'Adds or changes the e-mail address or phone, with a code that `POST /auth/otp/request` sent to it',
+    summary:
+      'Adds or changes the e-mail address or phone, with a code that `POST /auth/otp/request` sent to it. A change ends the other sessions',
     access: 'user',
     input: z.object({ target, code: signInCode }),
+    output: user,
+  },
+  removePhone: {
+    method: 'DELETE',
+    path: '/me/phone',
+    summary: 'Removes the phone of an account that has an e-mail address, and ends the other sessions',
+    access: 'user',
     output: user,
   },
   removeTraveller: {

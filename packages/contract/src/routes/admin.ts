@@ -79,7 +79,8 @@ export const adminRoutes = {
   listOwedRefunds: {
     ...readPersonal,
     path: '/admin/refunds',
-    summary: 'Refunds that the gateway refused, oldest first, or those of stray payments, newest first',
+    summary:
+      'Refunds that the gateway refused or has not sent in a day, oldest first, or those of stray payments, newest first',
     input: pageQuery.extend({ view: z.enum(refundViews).default('to_transfer') }),
     output: pageOf(owedRefund),
   },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { email, phone, target } from '../fields';
+import { byId, email, pageOf, pageQuery, phone, target } from '../fields';
 import type { RouteTable } from '../route';
-import { session, signInCode } from '../sessions';
+import { session, signedInDevice, signInCode, supportContact } from '../sessions';
 
 const byRefreshToken = z.object({ refreshToken: z.string().max(200) });
 
@@ -14,7 +14,7 @@ export const authRoutes = {
     access: 'public',
     output: z.object({
       phonePrefixes: z.array(z.string()),
-      support: z.object({ email: z.string(), phone: z.string().nullable() }),
+      support: supportContact,
     }),
   },
   requestCode: {
@@ -25,7 +25,12 @@ export const authRoutes = {
     input: z
       .object({ email: email.optional(), phone: phone.optional() })
       .refine((to) => !to.email !== !to.phone, { path: ['email'], message: 'Send either email or phone' }),
-    output: z.object({ target: z.string(), resendAfterSeconds: z.number() }),
+    output: z.object({
+      target: z.string(),
+      resendAfterSeconds: z.number(),
+      /** The SMS gateway got the code and has not yet said that it will deliver it. The code works if it arrives. */
+      delayed: z.boolean().optional(),
+    }),
     status: 202,
   },
   verifyCode: {
@@ -56,5 +61,20 @@ export const authRoutes = {
     path: '/auth/logout-all',
     summary: 'Ends every session of the account',
     access: 'user',
+  },
+  listSessions: {
+    method: 'GET',
+    path: '/auth/sessions',
+    summary: "The account's live sessions, newest first",
+    access: 'user',
+    input: pageQuery,
+    output: pageOf(signedInDevice),
+  },
+  endSession: {
+    method: 'DELETE',
+    path: '/auth/sessions/:id',
+    summary: "Ends one of the account's sessions",
+    access: 'user',
+    input: byId,
   },
 } as const satisfies RouteTable;

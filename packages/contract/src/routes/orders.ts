@@ -30,6 +30,14 @@ export const ordersRoutes = {
     output: order,
     creates: true,
   },
+  recoverCheckout: {
+    method: 'POST',
+    path: '/checkout/recover',
+    summary: 'Gives the order that a checkout with this `Idempotency-Key` made. If it made none, it now never will',
+    access: 'booker',
+    input: z.object({ key: text(200) }),
+    output: z.object({ orderId: z.string().nullable() }),
+  },
   listOrders: {
     method: 'GET',
     path: '/orders',

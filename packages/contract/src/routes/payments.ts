@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { byId, line, pageOf, pageQuery } from '../fields';
-import { bankAccount, payment, refund } from '../money';
+import { byId, line, optionalText, pageOf, pageQuery } from '../fields';
+import { bankAccount, payment, receipt, refund } from '../money';
 import type { RouteTable } from '../route';
 
 export const paymentsRoutes = {
@@ -20,11 +20,20 @@ export const paymentsRoutes = {
     input: byId,
     output: payment,
   },
+  listReceipts: {
+    method: 'GET',
+    path: '/receipts',
+    summary: "What the user has paid for other people's orders, newest first",
+    access: 'user',
+    input: pageQuery,
+    output: pageOf(receipt),
+  },
   listRefunds: {
     method: 'GET',
     path: '/refunds',
     summary: 'Money owed or sent back to the user, newest first',
     access: 'user',
+    whileSuspended: true,
     input: pageQuery,
     output: pageOf(refund),
   },
@@ -33,18 +42,27 @@ export const paymentsRoutes = {
     path: '/refunds/:id/bank-account',
     summary: 'Names the bank account for a refund that the gateway refused',
     access: 'user',
+    whileSuspended: true,
     input: byId.extend(bankAccount.shape),
+    output: refund,
+  },
+  takeOverRefund: {
+    method: 'POST',
+    path: '/admin/refunds/:id/take-over',
+    summary: 'Stops asking the gateway for a refund. It goes to the account given here, or the payer is asked for one',
+    access: 'admin',
+    input: byId.extend({ bankAccount: bankAccount.optional() }),
     output: refund,
   },
   recordRefundTransfer: {
     method: 'POST',
     path: '/admin/refunds/:id/transfer',
-    summary: 'Records the bank transfer that settled a refund',
+    summary: 'Records the bank transfer that settled a refund, whatever it was waiting for',
     access: 'admin',
     input: byId.extend({
       transferRef: line(100),
       /** The account that the admin sent it to. It is refused if the payer has named another since. */
-      seenAccount: bankAccount.optional(),
+      seenAccount: bankAccount.extend({ bankName: optionalText(60), accountName: optionalText(100) }).optional(),
     }),
     output: refund,
   },

@@ -22,7 +22,7 @@ export const vouchersRoutes = {
   getReceiptPdf: {
     method: 'GET',
     path: '/orders/:id/receipt.pdf',
-    summary: 'The receipt of a paid order, with any refund, for its buyer or an admin',
+    summary: 'The receipt of a paid order, with any refund, for its buyer, its payer or an admin',
     access: 'user',
     input: byId,
     output: download,

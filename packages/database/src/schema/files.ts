@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../columns';
 import { userRef } from './people';
 
@@ -23,3 +23,9 @@ export const files = pgTable(
       .where(sql`purpose is null`),
   ],
 );
+
+/** One row, by which a server can tell whether its secret is the one that encrypted the files. */
+export const fileSecretCheck = pgTable('file_secret_check', {
+  single: boolean().primaryKey().default(true),
+  fingerprint: text().notNull(),
+});

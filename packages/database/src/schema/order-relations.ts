@@ -7,6 +7,7 @@ import { reviews } from './reviews';
 
 export const orderParts = relations(orders, ({ one, many }) => ({
   pilgrim: one(users, { fields: [orders.userId], references: [users.id] }),
+  booker: one(users, { fields: [orders.bookerId], references: [users.id] }),
   partner: one(partners, { fields: [orders.partnerId], references: [partners.id] }),
   offering: one(offerings, { fields: [orders.offeringId], references: [offerings.id] }),
   seats: many(orderTravellers),

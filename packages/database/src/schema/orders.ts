@@ -55,9 +55,9 @@ export const orders = pgTable(
     index('orders_by_user').on(t.userId, t.status, t.id),
     index('orders_by_partner').on(t.partnerId, t.status, t.id),
     index('orders_by_slot').on(t.slotId, t.id),
-    index('holds_by_booker')
-      .on(t.bookerId)
-      .where(sql`status = 'awaiting_payment'`),
+    index('unpaid_by_booker')
+      .on(t.bookerId, t.createdAt)
+      .where(sql`answer_by is null`),
     index('holds_by_end')
       .on(t.expiresAt)
       .where(sql`status = 'awaiting_payment'`),
@@ -123,6 +123,8 @@ export const cancelRequests = pgTable(
     id: primaryId(),
     orderId: orderRef().notNull(),
     state: text({ enum: cancelRequestStates }).notNull().default('open'),
+    /** Null where it was not recorded. */
+    askerId: userRef(),
     reason: text().notNull(),
     answer: text().notNull().default(''),
     createdAt: moment().notNull(),

@@ -1,6 +1,12 @@
 import { bigint, index, integer, jsonb, pgTable, primaryKey, text, uuid, varchar } from 'drizzle-orm/pg-core';
 import { moment } from '../columns';
 
+/** All that is remembered of a request: which record it made or added to, and how many it added. */
+export interface Made {
+  id: string;
+  count?: number;
+}
+
 export const idempotencyKeys = pgTable(
   'idempotency_keys',
   {
@@ -8,7 +14,7 @@ export const idempotencyKeys = pgTable(
     route: text().notNull(),
     key: text().notNull(),
     inputHash: text().notNull(),
-    result: jsonb(),
+    result: jsonb().$type<Made>(),
     createdAt: moment().notNull().defaultNow(),
   },
   (t) => [primaryKey({ columns: [t.userId, t.route, t.key] }), index('idempotency_keys_by_age').on(t.createdAt)],

@@ -1,14 +1,26 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from '../columns';
 import { userRef } from './people';
 
-/** The one unused code of each target. */
-export const signInCodes = pgTable('sign_in_codes', {
-  target: text().primaryKey(),
-  codeHash: text().notNull(),
-  tries: integer().notNull().default(0),
-  sentAt: moment().notNull(),
-});
+/** A target has one unused code for each device that it knows, and one for all others. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    target: text().notNull(),
+    deviceHash: text().notNull().default(''),
+    codeHash: text().notNull(),
+    tries: integer().notNull().default(0),
+    sentAt: moment().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.target, t.deviceHash] })],
+);
+
+/** The devices from which an account has signed in. */
+export const knownDevices = pgTable(
+  'known_devices',
+  { userId: userRef().notNull(), deviceHash: text().notNull(), usedAt: moment().notNull() },
+  (t) => [primaryKey({ columns: [t.userId, t.deviceHash] })],
+);
 
 export const sessions = pgTable(
   'sessions',
@@ -17,6 +29,9 @@ export const sessions = pgTable(
     userId: userRef().notNull(),
     /** The generation of the newest refresh token. */
     generation: integer().notNull().default(0),
+    deviceName: text().notNull().default(''),
+    deviceHash: text(),
+    createdAt: moment().notNull().defaultNow(),
     usedAt: moment().notNull(),
   },
   (t) => [index('sessions_by_user').on(t.userId)],
@@ -34,3 +49,6 @@ export const refreshTokens = pgTable(
   },
   (t) => [index('refresh_tokens_by_session').on(t.sessionId)],
 );
+
+/** The last tokens of sessions that were ended, so that their devices can be told so. They lead to no account. */
+export const endedTokens = pgTable('ended_tokens', { tokenHash: text().primaryKey(), endedAt: moment().notNull() });

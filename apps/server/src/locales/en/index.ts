@@ -1,4 +1,5 @@
 export * from './admin';
+export * from './alerts';
 export * from './documents';
 export * from './family';
 export * from './groups';
@@ -8,5 +9,4 @@ export * from './orders';
 export * from './papers';
 export * from './partner-console';
 export * from './partners';
-export * from './profile';
 export * from './support';

@@ -11,7 +11,11 @@ export const money = {
     title: 'We are sending a payment back',
     body: `Your payment of ${formatRupiah(amountIdr)} came late, twice or in the wrong amount, so it was not used. You get all of it back.`,
   }),
-  straySent: (amountIdr: number): Message => ({
+  refundOwed: (amountIdr: number): Message => ({
+    title: 'An order that you paid for has ended',
+    body: `We are sending ${formatRupiah(amountIdr)} back to you.`,
+  }),
+  refundSent: (amountIdr: number): Message => ({
     title: 'Refund sent',
     body: `${formatRupiah(amountIdr)} has been sent back to you.`,
   }),

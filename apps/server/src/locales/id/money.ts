@@ -11,7 +11,11 @@ export const money: Words['money'] = {
     title: 'Pembayaran Anda kami kembalikan',
     body: `Pembayaran ${formatRupiah(amountIdr)} terlambat, ganda, atau jumlahnya tidak sesuai, sehingga tidak terpakai. Dananya kembali seluruhnya.`,
   }),
-  straySent: (amountIdr) => ({
+  refundOwed: (amountIdr) => ({
+    title: 'Pesanan yang Anda bayar tidak dilanjutkan',
+    body: `Dana ${formatRupiah(amountIdr)} sedang kami kembalikan kepada Anda.`,
+  }),
+  refundSent: (amountIdr) => ({
     title: 'Dana dikembalikan',
     body: `${formatRupiah(amountIdr)} sudah dikirim kembali kepada Anda.`,
   }),

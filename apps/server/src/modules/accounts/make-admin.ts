@@ -3,6 +3,7 @@ import { isRefusal } from '@sesafar/contract';
 import { auditEntries, sessions } from '@sesafar/database';
 import { languages } from '@sesafar/rules';
 import type { Transaction } from '../../transaction';
+import { endSessions } from '../auth/end-sessions';
 import { changeUser, ensureUser, lockUser } from '../people/users';
 import { refuseIfInUse } from './refuse-if-in-use';
 
@@ -19,6 +20,6 @@ export async function makeAdmin(tx: Transaction, target: string): Promise<void> 
 
   await changeUser(tx, id, { role: 'admin', status: 'active' });
   // A pilgrim's session lasts far longer than an admin's may.
-  await tx.delete(sessions).where(eq(sessions.userId, id));
+  await endSessions(tx, eq(sessions.userId, id));
   await tx.insert(auditEntries).values({ actorId: id, aboutId: id, action: 'makeAdmin', at: tx.now });
 }

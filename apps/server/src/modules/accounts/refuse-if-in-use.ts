@@ -1,8 +1,9 @@
-import { and, eq, gt, inArray, isNull, ne, or } from 'drizzle-orm';
-import { Refusal } from '@sesafar/contract';
+import { and, eq, gt, inArray, isNotNull, isNull, ne, or } from 'drizzle-orm';
+import { Refusal, type OpenBusiness } from '@sesafar/contract';
 import { orders, orderTravellers, payments, refunds, wallets } from '@sesafar/database';
 import { tabStatuses } from '@sesafar/rules';
 import type { Transaction } from '../../transaction';
+import { isHeldBy } from '../orders/holds';
 import { lockUser } from '../people/users';
 
 /** Locks the account, and refuses with `details.open` naming what must end before it can stop being a pilgrim's. */
@@ -16,20 +17,20 @@ export async function refuseIfInUse(tx: Transaction, userId: string): Promise<vo
       tx
         .select({ id: orders.id })
         .from(orders)
-        .where(or(eq(orders.userId, userId), and(eq(orders.bookerId, userId), eq(orders.status, 'awaiting_payment')))),
+        .where(or(eq(orders.userId, userId), isHeldBy(userId))),
     )
     .union(
       tx.select({ id: orderTravellers.orderId }).from(orderTravellers).where(eq(orderTravellers.travellerId, userId)),
     );
-  const counts = {
+  const isOpenAttempt = and(eq(payments.payerId, userId), eq(payments.state, 'open'));
+  const counts: Record<OpenBusiness, number> = {
     order: await tx.$count(orders, and(inArray(orders.id, involved), inArray(orders.status, tabStatuses.active))),
-    topup: await tx.$count(
-      payments,
-      and(eq(payments.payerId, userId), eq(payments.state, 'open'), isNull(payments.orderId)),
-    ),
+    // Its order may be cancelled, and its money on the way all the same.
+    payment: await tx.$count(payments, and(isOpenAttempt, isNotNull(payments.orderId))),
+    topup: await tx.$count(payments, and(isOpenAttempt, isNull(payments.orderId))),
     refund: await tx.$count(refunds, and(eq(refunds.payerId, userId), ne(refunds.state, 'sent'))),
     balance: await tx.$count(wallets, and(eq(wallets.userId, userId), gt(wallets.balanceIdr, 0))),
   };
-  const open = Object.entries(counts).flatMap(([kind, count]) => (count > 0 ? [kind] : []));
+  const open = (Object.keys(counts) as OpenBusiness[]).filter((kind) => counts[kind] > 0);
   if (open.length > 0) throw new Refusal('account_in_use', { open });
 }

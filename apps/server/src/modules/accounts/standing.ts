@@ -5,7 +5,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { userRoom } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { endSuspendedPartnersOrders } from '../orders/system-steps';
+import { endSuspendedPartnersOrders, releaseHoldsOf } from '../orders/end-holds';
 import { changeUser, isActiveAdmin, lockUser, readUser } from '../people/users';
 
 /** Locks every admin, so that two cannot remove each other at once. Call it before locking any one account. */
@@ -45,6 +45,7 @@ export async function updateUser(
       await changeUser(tx, id, { walletEnabled, walletDisabledAt: walletEnabled ? null : tx.now });
     return readUser(tx, id);
   });
-  if (status === 'suspended' && user.role === 'partner') await endSuspendedPartnersOrders(services);
+  if (status === 'suspended')
+    await (user.role === 'partner' ? endSuspendedPartnersOrders(services) : releaseHoldsOf(services, id));
   return user;
 }

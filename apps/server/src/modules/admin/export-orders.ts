@@ -1,12 +1,12 @@
 import { and, asc, eq, gte, lt, sql } from 'drizzle-orm';
 import { MAX_EXPORTED_ORDERS, Refusal, type Parsed } from '@sesafar/contract';
 import { orders, partners, salesEntries, users, type Database } from '@sesafar/database';
-import { addDays, dayInJakarta, HOUR_MS, startInJakarta } from '@sesafar/rules';
+import { addDays, HOUR_MS, startInJakarta } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
 import { spend, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
-import { spreadsheet, table } from '../../spreadsheet';
+import { pack, ROWS_AT_ONCE } from '../../sheets/batches';
 import { auditRead } from '../audit/audit-read';
 import { contactOf } from './contact';
 import { filterOrders } from './find-orders';
@@ -43,45 +43,27 @@ function readRows(db: Database, ids: string[]) {
     .orderBy(asc(orders.id));
 }
 
+export type ExportedOrder = Awaited<ReturnType<typeof readRows>>[number];
+
 export async function exportOrders(
   services: Services,
   admin: Viewer,
   { from, to, ...filters }: Parsed<'exportOrders'>,
 ): Promise<Download> {
-  const { db } = services;
+  const { db, workshop } = services;
+  const { language } = admin;
   await spend(db, EXPORTS, admin.id);
   const where = and(gte(orders.createdAt, startInJakarta(from)), lt(orders.createdAt, startInJakarta(addDays(to, 1))));
-  const ids = (await filterOrders(db, filters, { where, limit: MAX_EXPORTED_ORDERS + 1 })).map(({ id }) => id);
-  if (ids.length > MAX_EXPORTED_ORDERS) throw new Refusal('too_many_rows', { limit: MAX_EXPORTED_ORDERS });
-  await auditRead(services, admin, {
-    action: 'exportOrders',
-    aboutId: filters.userId,
-    details: { rows: ids.length },
+  return workshop.tabulate('ordersSheet', `${words[language].admin.orderSheet.title} ${from} ${to}`, async () => {
+    const ids = (await filterOrders(db, filters, { where, limit: MAX_EXPORTED_ORDERS + 1 })).map(({ id }) => id);
+    if (ids.length > MAX_EXPORTED_ORDERS) throw new Refusal('too_many_rows', { limit: MAX_EXPORTED_ORDERS });
+    await auditRead(services, admin, {
+      action: 'exportOrders',
+      aboutId: filters.userId,
+      details: { rows: ids.length },
+    });
+    const batches = [];
+    while (ids.length > 0) batches.push(pack(await readRows(db, ids.splice(-ROWS_AT_ONCE))));
+    return { batches, language };
   });
-
-  const {
-    admin: { orderSheet: say },
-    papers,
-    orders: { headline },
-  } = words[admin.language];
-  return spreadsheet(
-    `${say.title} ${from} ${to}`,
-    table(say.title, await readRows(db, ids), [
-      { heading: papers.code, width: 16, cell: (row) => row.code },
-      { heading: say.placedOn, width: 16, cell: (row) => ({ date: dayInJakarta(row.createdAt) }) },
-      { heading: say.status, width: 24, cell: ({ status }) => (status === 'draft' ? null : headline[status]) },
-      { heading: papers.pilgrim, width: 28, cell: (row) => row.pilgrim.name },
-      { heading: say.phone, width: 18, cell: (row) => row.pilgrim.phone },
-      { heading: say.email, width: 30, cell: (row) => row.pilgrim.email },
-      { heading: papers.partner, width: 28, cell: (row) => row.partnerName },
-      { heading: say.offering, width: 46, cell: (row) => row.title },
-      { heading: say.startDate, width: 14, cell: (row) => ({ date: row.startDate }) },
-      { heading: say.endDate, width: 14, cell: (row) => ({ date: row.endDate }) },
-      { heading: papers.quantity, width: 10, cell: (row) => row.quantity },
-      { heading: papers.method, width: 20, cell: (row) => papers.methods[row.paymentMethod] },
-      { heading: say.total, width: 18, cell: (row) => ({ idr: row.totalIdr }) },
-      { heading: say.paid, width: 18, cell: (row) => ({ idr: row.paidIdr }) },
-      { heading: say.refunded, width: 18, cell: (row) => ({ idr: row.refundedIdr }) },
-    ]),
-  );
 }

@@ -8,7 +8,7 @@ import { isStranded } from './accounts';
 import { awaitsChecking } from './document-queue';
 import { isFlagged } from './moderate-offerings';
 import { flagsActiveOrder, isOpenRequest, isOverdue, isSuspended, isUnfinished } from './order-views';
-import { isStray } from './owed-refunds';
+import { isStray, isStuck } from './owed-refunds';
 
 type OwnQueue = Exclude<QueueName, 'chats' | 'tickets'>;
 
@@ -26,6 +26,8 @@ const waitingSince = (now: Date): Record<OwnQueue, SQL> => ({
     select null::timestamptz from orders where ${isUnfinished} and partner_id = any(array(select id from partners where ${isSuspended}))
     order by partner_id`,
   to_transfer: sql`select created_at from refunds where state = 'to_transfer' order by id`,
+  stuck: sql`select created_at from refunds where ${isStuck(now)} order by 1`,
+  needs_account: sql`select created_at from refunds where state = 'needs_account' order by id`,
   stray: sql`select created_at from refunds where ${isStray} and state <> 'sent' order by 1`,
   flagged: sql`select null::timestamptz from offerings where ${isFlagged}`,
   stranded: sql`select wallet_disabled_at from users where ${isStranded} order by 1`,

@@ -3,7 +3,7 @@ import type { Parsed } from '@sesafar/contract';
 import { articles, onlyRow } from '@sesafar/database';
 import { readingMinutes } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { found } from '../../http/records';
+import { findById, found } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { attachPicture, discardFiles } from '../files/attach-file';
@@ -15,16 +15,17 @@ async function attachCover(tx: Transaction, admin: Viewer, key: string | null = 
   return { coverKey: key, placeholder };
 }
 
-export function createArticle(
-  { transactOnce }: Services,
+export async function createArticle(
+  { db, transactOnce }: Services,
   admin: Viewer,
   { coverKey, ...details }: Parsed<'createArticle'>,
 ): Promise<Answer<'createArticle'>> {
-  return transactOnce(async (tx) => {
+  const { id } = await transactOnce(async (tx) => {
     const cover = await attachCover(tx, admin, coverKey);
     const row = { ...details, ...cover, readingMinutes: readingMinutes(details.body) };
     return onlyRow(await tx.insert(articles).values(row).returning());
   });
+  return findById(db, articles, id);
 }
 
 export function updateArticle(

@@ -8,7 +8,7 @@ export interface Breach {
   ids: string[];
 }
 
-const IDS_SHOWN = 20;
+export const IDS_SHOWN = 20;
 const legalSteps = transitions.map(({ from, to }) => `${from}>${to}`);
 const signedAmount = sql`case type when 'payment' then -amount_idr else amount_idr end`;
 

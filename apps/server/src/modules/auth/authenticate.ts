@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { Refusal } from '@sesafar/contract';
+import { Refusal, type Route } from '@sesafar/contract';
 import { arg, partners, sessions, statement, users } from '@sesafar/database';
 import type { UserStatus } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
@@ -24,10 +24,10 @@ export function refuseIfSuspended(user: { status: UserStatus }): void {
 }
 
 /** The token only names a session. Rights are read afresh, so a sign-out or a suspension holds from the next request. */
-export async function authenticate({ db, settings }: Services, token: unknown): Promise<Bearer> {
+export async function authenticate({ db, settings }: Services, token: unknown, route?: Route): Promise<Bearer> {
   const claims = await readAccessToken(settings, token);
   const [viewer] = await findViewer(db, claims);
   if (!viewer) throw new Refusal('unauthorized');
-  refuseIfSuspended(viewer);
+  if (!route?.whileSuspended) refuseIfSuspended(viewer);
   return { ...viewer, ...claims };
 }

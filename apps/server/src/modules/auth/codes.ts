@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, lte, sql } from 'drizzle-orm';
 import { isRefusal, Refusal } from '@sesafar/contract';
-import { signInCodes } from '@sesafar/database';
+import { onlyRow, signInCodes } from '@sesafar/database';
 import {
   CODE_DIGITS,
   CODE_MINUTES,
@@ -12,11 +12,14 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '@sesafar/rules';
-import type { Caller } from '../../http/handler';
+import type { Answer, Caller } from '../../http/handler';
 import { words } from '../../locales';
-import { spend, tooSoon, type RateLimit } from '../../rate-limit';
+import { giveBack, spend, tooSoon, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
-import { canReach, sendMessage } from '../notifications/send-message';
+import type { Transaction } from '../../transaction';
+import { sendMessage } from '../notifications/send-message';
+import { requireReachable } from '../notifications/sms-reach';
+import { recogniseDevice } from './devices';
 import { keyedHash } from './tokens';
 
 const TRIES_PER_CODE = 5;
@@ -28,69 +31,122 @@ const CODES_PER_ADDRESS: RateLimit = { name: 'codes_from', times: 1000, perMs: H
 const WRONG_TRIES_PER_ADDRESS: RateLimit = { name: 'tries_from', times: 20, perMs: DAY_MS };
 const WRONG_TRIES_IN_ALL: RateLimit = { name: 'tries', times: 100, perMs: DAY_MS };
 
+/** A device that has signed in before has a code and limits of its own, which no stranger can use up. */
+interface Asker {
+  target: string;
+  address: string;
+  /** Empty for any other device. */
+  deviceHash: string;
+}
+
+type Counter = [RateLimit, subject: string];
+
+function codeCounters({ target, address, deviceHash }: Asker): Counter[] {
+  if (deviceHash) return [[CODES_PER_TARGET, `${target} ${deviceHash}`]];
+  return [
+    [CODES_PER_TARGET, target],
+    [CODES_PER_ADDRESS, address],
+  ];
+}
+
+function guessCounters({ target, address, deviceHash }: Asker): Counter[] {
+  if (deviceHash) return [[WRONG_TRIES_PER_ADDRESS, `${target} ${deviceHash}`]];
+  return [
+    [WRONG_TRIES_PER_ADDRESS, `${target} ${address}`],
+    [WRONG_TRIES_IN_ALL, target],
+  ];
+}
+
+async function askerOf(services: Services, caller: Caller, target: string): Promise<Asker> {
+  return { target, address: caller.address, deviceHash: await recogniseDevice(services, caller, target) };
+}
+
 const hashCode = ({ settings }: Services, target: string, code: string): string =>
   keyedHash(settings, 'code', `${target}:${code}`);
 const isCode = (target: string, codeHash: string) =>
   and(eq(signInCodes.target, target), eq(signInCodes.codeHash, codeHash));
 
-/** Gives a function that undoes it, so that an outage of mail or SMS uses up nobody's codes for the hour. */
-async function saveCode({ db }: Services, target: string, codeHash: string): Promise<() => Promise<unknown>> {
+/** Of requests that come together one saves its code, and only that one is counted. */
+async function saveCode(tx: Transaction, asker: Asker, codeHash: string): Promise<void> {
+  const { target, deviceHash } = asker;
   const fresh = { codeHash, tries: 0, sentAt: new Date() };
-  const [unused] = await db.select().from(signInCodes).where(eq(signInCodes.target, target));
-  const waitMs = unused ? unused.sentAt.getTime() + RESEND_MS - Date.now() : 0;
-  if (waitMs > 0) throw tooSoon(waitMs);
-  const takeBack = await spend(db, CODES_PER_TARGET, target);
-  const saved = await db
+  const saved = await tx
     .insert(signInCodes)
-    .values({ target, ...fresh })
+    .values({ target, deviceHash, ...fresh })
     .onConflictDoUpdate({
-      target: signInCodes.target,
+      target: [signInCodes.target, signInCodes.deviceHash],
       set: fresh,
       setWhere: lte(signInCodes.sentAt, later(new Date(), -RESEND_MS)),
     });
-  if (!saved.rowCount) throw tooSoon(RESEND_MS);
-  return () => Promise.all([takeBack(), db.delete(signInCodes).where(isCode(target, codeHash))]);
+  if (!saved.rowCount) {
+    const unused = and(eq(signInCodes.target, target), eq(signInCodes.deviceHash, deviceHash));
+    const { sentAt } = onlyRow(await tx.select().from(signInCodes).where(unused));
+    throw tooSoon(sentAt.getTime() + RESEND_MS - Date.now());
+  }
+  for (const counter of codeCounters(asker)) await spend(tx, ...counter);
 }
 
 /** Sends at once and not through the queue, so that the code itself is never stored. */
-export async function sendCode(
-  services: Services,
-  { address, language }: Caller,
-  target: string,
-): Promise<{ target: string; resendAfterSeconds: number }> {
-  if (!canReach(services, target)) throw new Refusal('phone_unsupported');
-  await spend(services.db, CODES_PER_ADDRESS, address);
+export async function sendCode(services: Services, caller: Caller, target: string): Promise<Answer<'requestCode'>> {
+  const { db, transact, log } = services;
+  requireReachable(services, target);
+  const asker = await askerOf(services, caller, target);
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-  const undo = await saveCode(services, target, hashCode(services, target, code));
+  const codeHash = hashCode(services, target, code);
+  await transact((tx) => saveCode(tx, asker, codeHash));
   try {
-    await sendMessage(services, { ...words[language].mail.code(code, CODE_MINUTES), to: target, language });
+    const handover = await sendMessage(services, {
+      ...words[caller.language].mail.code(code, CODE_MINUTES),
+      to: target,
+      language: caller.language,
+      purpose: asker.deviceHash ? 'returning_code' : 'code',
+    });
+    if (handover === 'undeliverable') throw new Refusal('address_refused');
+    return { target, resendAfterSeconds: CODE_RESEND_SECONDS, delayed: handover === 'unconfirmed' || undefined };
   } catch (error) {
-    await undo();
-    services.log.warn({ error }, 'A code could not be sent');
+    await db.delete(signInCodes).where(isCode(target, codeHash));
+    if (isRefusal(error, 'address_refused')) throw error;
+    // An outage of mail or SMS uses up nobody's codes for the hour.
+    for (const counter of codeCounters(asker)) await giveBack(db, ...counter);
+    log.warn({ error }, 'A code could not be sent');
     throw isRefusal(error) ? error : new Refusal('delivery_failed');
   }
-  return { target, resendAfterSeconds: CODE_RESEND_SECONDS };
 }
 
-/** Uses a code up, or refuses. Each try is counted before it is compared, so that tries made at once gain nothing. */
-export async function redeemCode(services: Services, { address }: Caller, target: string, code: string): Promise<void> {
-  const { db } = services;
-  const counted = [
-    await spend(db, WRONG_TRIES_PER_ADDRESS, `${target} ${address}`),
-    await spend(db, WRONG_TRIES_IN_ALL, target),
-  ];
-  const tried = await db
+/** The codes stay locked until the guess is counted, so that guesses made at once gain nothing. */
+async function tryCode(tx: Transaction, asker: Asker, guessHash: string): Promise<boolean> {
+  const { target, deviceHash } = asker;
+  // The owner cannot tell her own code from one that a stranger had sent to her, so either works.
+  const live = await tx
     .update(signInCodes)
     .set({ tries: sql`${signInCodes.tries} + 1` })
     .where(
       and(
         eq(signInCodes.target, target),
+        inArray(signInCodes.deviceHash, ['', deviceHash]),
         lt(signInCodes.tries, TRIES_PER_CODE),
         gt(signInCodes.sentAt, later(new Date(), -CODE_MINUTES * MINUTE_MS)),
       ),
-    );
-  const used =
-    tried.rowCount && (await db.delete(signInCodes).where(isCode(target, hashCode(services, target, code)))).rowCount;
-  if (!used) throw new Refusal('invalid_code');
-  await Promise.all(counted.map((takeBack) => takeBack()));
+    )
+    .returning();
+  if (live.length === 0) return false;
+  for (const counter of guessCounters(asker)) await spend(tx, ...counter);
+  if (!live.some(({ codeHash }) => codeHash === guessHash)) return false;
+
+  for (const counter of guessCounters(asker)) await giveBack(tx, ...counter);
+  await tx.delete(signInCodes).where(isCode(target, guessHash));
+  return true;
+}
+
+/** Uses a code up, or refuses. Tells whether the device has signed in to the account at `target` before. */
+export async function redeemCode(
+  services: Services,
+  caller: Caller,
+  target: string,
+  code: string,
+): Promise<{ returning: boolean }> {
+  const asker = await askerOf(services, caller, target);
+  const right = await services.transact((tx) => tryCode(tx, asker, hashCode(services, target, code)));
+  if (!right) throw new Refusal('invalid_code');
+  return { returning: asker.deviceHash !== '' };
 }

@@ -1,6 +1,7 @@
 import type { Handlers } from '../../http/handler';
 import { sendCode } from './codes';
-import { endAllSessions, refreshSession, signOut } from './sessions';
+import { endAllSessions, endSession, signOut } from './end-sessions';
+import { listSessions, refreshSession } from './sessions';
 import { getSignInOptions, verifyCode } from './sign-in';
 
 export const authHandlers = {
@@ -9,5 +10,7 @@ export const authHandlers = {
   verifyCode,
   refreshSession,
   signOut,
-  signOutEverywhere: ({ transact }, viewer) => transact((tx) => endAllSessions(tx, viewer.id)),
+  signOutEverywhere: ({ transact }, viewer) => transact((tx) => endAllSessions(tx, viewer)),
+  listSessions,
+  endSession,
 } satisfies Partial<Handlers>;

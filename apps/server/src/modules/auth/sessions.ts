@@ -1,94 +1,112 @@
 import { randomBytes } from 'node:crypto';
-import { eq, inArray, type SQL } from 'drizzle-orm';
-import { Refusal, type Parsed } from '@sesafar/contract';
-import { onlyRow, refreshTokens, sessions } from '@sesafar/database';
-import { DAY_MS, HOUR_MS } from '@sesafar/rules';
-import type { Answer, Caller } from '../../http/handler';
-import { sessionRoom } from '../../realtime/rooms';
+import { and, eq, gte, ne } from 'drizzle-orm';
+import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
+import { endedTokens, onlyRow, refreshTokens, refunds, sessions } from '@sesafar/database';
+import { DAY_MS, HOUR_MS, later, type Role } from '@sesafar/rules';
+import type { Answer, Caller, Viewer } from '../../http/handler';
+import { mapPage, selectPage } from '../../http/paging';
+import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
 import type { Transaction } from '../../transaction';
 import { readUser } from '../people/users';
 import { refuseIfSuspended } from './authenticate';
-import { keyedHash, signAccessToken } from './tokens';
+import { deviceOf, rememberDevice, type Device } from './devices';
+import { endSessions } from './end-sessions';
+import { hashRefreshToken, keyedHash, signAccessToken } from './tokens';
 
 export const SESSION_IDLE_MS = 30 * DAY_MS;
 const ADMIN_SESSION_IDLE_MS = 12 * HOUR_MS;
 
 type Session = Answer<'verifyCode'>;
 
-const hashToken = (settings: Settings, token: string): string => keyedHash(settings, 'refresh', token);
+/** A session that has not been used since then has run out. */
+const liveSince = (role: Role): Date => later(new Date(), role === 'admin' ? -ADMIN_SESSION_IDLE_MS : -SESSION_IDLE_MS);
 
-function sessionOf(tx: Transaction, tokenHash: string): SQL {
-  return inArray(
-    sessions.id,
-    tx.select({ id: refreshTokens.sessionId }).from(refreshTokens).where(eq(refreshTokens.tokenHash, tokenHash)),
-  );
+/** A suspended account keeps a session only while it is owed money, so that it can say where to send it. */
+async function refuseIfShutOut(tx: Transaction, user: Session['user']): Promise<void> {
+  const owed = and(eq(refunds.payerId, user.id), ne(refunds.state, 'sent'));
+  if (user.status === 'suspended' && (await tx.$count(refunds, owed)) === 0) refuseIfSuspended(user);
 }
 
-export async function openSession(tx: Transaction, settings: Settings, userId: string): Promise<Session> {
+export async function openSession(
+  tx: Transaction,
+  settings: Settings,
+  userId: string,
+  device?: Device,
+): Promise<Session> {
   const user = await readUser(tx, userId);
-  refuseIfSuspended(user);
-  const session = onlyRow(await tx.insert(sessions).values({ userId, usedAt: new Date() }).returning());
+  await refuseIfShutOut(tx, user);
+  const session = onlyRow(
+    await tx
+      .insert(sessions)
+      .values({ ...device, userId, usedAt: new Date() })
+      .returning(),
+  );
   const refreshToken = randomBytes(32).toString('base64url');
   await tx
     .insert(refreshTokens)
-    .values({ tokenHash: hashToken(settings, refreshToken), sessionId: session.id, generation: 0 });
+    .values({ tokenHash: hashRefreshToken(settings, refreshToken), sessionId: session.id, generation: 0 });
+  await rememberDevice(tx, userId, session.deviceHash);
+  markStale(tx, [userId], ['listSessions']);
   return { accessToken: await signAccessToken(settings, session), refreshToken, user };
 }
 
-async function endSessions(tx: Transaction, which: SQL): Promise<void> {
-  for (const { id } of await tx.delete(sessions).where(which).returning()) tx.realtime.disconnect(sessionRoom(id));
-}
-
-export function endAllSessions(tx: Transaction, userId: string): Promise<void> {
-  return endSessions(tx, eq(sessions.userId, userId));
-}
-
-async function rotate(tx: Transaction, settings: Settings, presented: string): Promise<Session | undefined> {
+async function rotate(
+  tx: Transaction,
+  settings: Settings,
+  presented: string,
+  device: Device,
+): Promise<Session | 'ended' | 'expired'> {
+  const tokenHash = hashRefreshToken(settings, presented);
   const [held] = await tx
     .select({ session: sessions, generation: refreshTokens.generation })
     .from(refreshTokens)
     .innerJoin(sessions, eq(sessions.id, refreshTokens.sessionId))
-    .where(eq(refreshTokens.tokenHash, hashToken(settings, presented)))
+    .where(eq(refreshTokens.tokenHash, tokenHash))
     .for('update', { of: sessions });
-  if (!held) return undefined;
+  if (!held) return (await tx.$count(endedTokens, eq(endedTokens.tokenHash, tokenHash))) ? 'ended' : 'expired';
 
   const { session } = held;
   const generation = held.generation + 1;
-  const user = await readUser(tx, session.userId);
-  const idle =
-    Date.now() - session.usedAt.getTime() > (user.role === 'admin' ? ADMIN_SESSION_IDLE_MS : SESSION_IDLE_MS);
   // Its successor has been used, so this token was copied and not merely sent again after a lost reply.
-  const copied = generation < session.generation;
-  if (idle || copied) return void (await endSessions(tx, eq(sessions.id, session.id)));
-  refuseIfSuspended(user);
+  if (generation < session.generation) {
+    await endSessions(tx, eq(sessions.id, session.id));
+    return 'ended';
+  }
+  const user = await readUser(tx, session.userId);
+  if (session.usedAt < liveSince(user.role)) return 'expired';
+  await refuseIfShutOut(tx, user);
 
   // Derived and not drawn, so that a request sent twice gets the same successor whichever reply arrives.
   const refreshToken = keyedHash(settings, 'successor', presented);
   await tx
     .insert(refreshTokens)
-    .values({ tokenHash: hashToken(settings, refreshToken), sessionId: session.id, generation })
+    .values({ tokenHash: hashRefreshToken(settings, refreshToken), sessionId: session.id, generation })
     .onConflictDoNothing();
-  await tx.update(sessions).set({ generation, usedAt: new Date() }).where(eq(sessions.id, session.id));
+  const { deviceName, deviceHash } = session.deviceHash ? session : device;
+  await tx
+    .update(sessions)
+    .set({ generation, deviceName, deviceHash, usedAt: new Date() })
+    .where(eq(sessions.id, session.id));
+  await rememberDevice(tx, user.id, deviceHash);
   return { accessToken: await signAccessToken(settings, session), refreshToken, user };
 }
 
 export async function refreshSession(
   { transact, settings }: Services,
-  _caller: Caller,
+  caller: Caller,
   { refreshToken }: Parsed<'refreshSession'>,
 ): Promise<Session> {
   // The refusal comes after the commit, or it would undo the ending of the session.
-  const session = await transact((tx) => rotate(tx, settings, refreshToken));
-  if (!session) throw new Refusal('unauthorized');
-  return session;
+  const outcome = await transact((tx) => rotate(tx, settings, refreshToken, deviceOf(settings, caller)));
+  if (outcome === 'ended') throw new Refusal('unauthorized', { ended: true });
+  if (outcome === 'expired') throw new Refusal('unauthorized');
+  return outcome;
 }
 
-export function signOut(
-  { transact, settings }: Services,
-  _caller: Caller,
-  { refreshToken }: Parsed<'signOut'>,
-): Promise<void> {
-  return transact((tx) => endSessions(tx, sessionOf(tx, hashToken(settings, refreshToken))));
+export async function listSessions({ db }: Services, viewer: Viewer, page: PageQuery): Promise<Answer<'listSessions'>> {
+  const where = and(eq(sessions.userId, viewer.id), gte(sessions.usedAt, liveSince(viewer.role)));
+  const live = await selectPage(db.select().from(sessions), { by: [sessions.id], where }, page);
+  return mapPage(live, (session) => ({ ...session, current: session.id === viewer.sessionId }));
 }

@@ -1,9 +1,12 @@
 import type { Parsed } from '@sesafar/contract';
+import { targetKind } from '@sesafar/rules';
 import type { Answer, Caller } from '../../http/handler';
 import type { Services } from '../../services';
-import { smsPrefixes } from '../notifications/send-message';
+import { alertOwner } from '../notifications/alert';
+import { smsPrefixes } from '../notifications/sms-reach';
 import { ensureUser } from '../people/users';
 import { redeemCode } from './codes';
+import { deviceOf } from './devices';
 import { openSession } from './sessions';
 
 export function getSignInOptions(services: Services): Answer<'getSignInOptions'> {
@@ -15,8 +18,14 @@ export async function verifyCode(
   caller: Caller,
   { target, code }: Parsed<'verifyCode'>,
 ): Promise<Answer<'verifyCode'>> {
-  await redeemCode(services, caller, target, code);
-  return services.transact(async (tx) =>
-    openSession(tx, services.settings, await ensureUser(tx, target, caller.language)),
-  );
+  const { transact, settings } = services;
+  const { returning } = await redeemCode(services, caller, target, code);
+  const device = deviceOf(settings, caller);
+  return transact(async (tx) => {
+    const session = await openSession(tx, settings, await ensureUser(tx, target, caller.language), device);
+    const otherContact = { ...session.user, [targetKind(target)]: null };
+    if (!returning)
+      await alertOwner(tx, settings, otherContact, (alerts) => alerts.newDevice(targetKind(target), device.deviceName));
+    return session;
+  });
 }

@@ -14,6 +14,8 @@ export function keyedHash({ tokenSecret }: Settings, purpose: string, value: str
   return createHmac('sha256', tokenSecret).update(`${purpose}:${value}`).digest('base64url');
 }
 
+export const hashRefreshToken = (settings: Settings, token: string): string => keyedHash(settings, 'refresh', token);
+
 type Claims = { sessionId: string; tokenExpiresAt: number };
 
 interface Keyring {

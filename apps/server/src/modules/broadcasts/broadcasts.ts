@@ -3,6 +3,7 @@ import type { PageQuery, Parsed } from '@sesafar/contract';
 import { broadcasts, onlyRow, users } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
+import { findById } from '../../http/records';
 import type { Services } from '../../services';
 import { inAudience } from './audience';
 
@@ -29,7 +30,7 @@ export async function sendBroadcast(
   details: Parsed<'sendBroadcast'>,
 ): Promise<Answer<'sendBroadcast'>> {
   const counted = await countAudience(services, admin, details);
-  const broadcast = await services.transactOnce(async (tx) =>
+  const { id } = await services.transactOnce(async (tx) =>
     onlyRow(
       await tx
         .insert(broadcasts)
@@ -37,5 +38,5 @@ export async function sendBroadcast(
         .returning(),
     ),
   );
-  return { ...broadcast, authorName: admin.name };
+  return { ...(await findById(services.db, broadcasts, id)), authorName: admin.name };
 }

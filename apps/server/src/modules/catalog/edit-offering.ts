@@ -11,12 +11,12 @@ import { arrangePhotos, distanceToMosque, refuseIfOfAnotherCategory } from './of
 import { readOwnOffering, type OfferingView } from './read-offering';
 import { relist, type OfferingRow } from './relist';
 
-export function createOffering(
-  { transactOnce }: Services,
+export async function createOffering(
+  { transact, transactOnce }: Services,
   partner: Viewer,
   { slots, ...details }: Parsed<'createOffering'>,
 ): Promise<OfferingView> {
-  return transactOnce(async (tx) => {
+  const { id } = await transactOnce(async (tx) => {
     const { id: partnerId, category } = onlyRow(
       await tx.select().from(partners).where(eq(partners.userId, partner.id)),
     );
@@ -32,8 +32,9 @@ export function createOffering(
     };
     const offering = onlyRow(await tx.insert(offerings).values(draft).returning());
     await addSlots(tx, offering, slots);
-    return readOwnOffering(tx, offering.id);
+    return offering;
   });
+  return transact((tx) => readOwnOffering(tx, id));
 }
 
 /** Saves changes to a locked offering, and shows them in the catalog. */

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { invalidField, Refusal, type Parsed } from '@sesafar/contract';
 import { familyLinks, onlyRow } from '@sesafar/database';
-import { DAY_MS, INVITATION_DAYS, later, MAX_FAMILY_LINKS } from '@sesafar/rules';
+import { DAY_MS, INVITATION_DAYS, later, MAX_FAMILY_LINKS, shortName } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import { words } from '../../locales';
@@ -10,20 +10,22 @@ import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { notify } from '../notifications/notify';
 import { sendLetter } from '../notifications/send-message';
+import { requireReachable } from '../notifications/sms-reach';
 import { lockUser } from '../people/users';
-import { accountsAt, changeLink, isLive, isMember, lockLink, targetsOf, type Link } from './links';
+import { accountsAt, changeLink, isLive, isMember, lockLink, readLink, targetsOf, type Link } from './links';
 
 const FAMILY_PAGE = '/family';
 // Each invitation is an e-mail or an SMS to someone who did not ask for it.
 const INVITATIONS: RateLimit = { name: 'invitations', times: MAX_FAMILY_LINKS, perMs: DAY_MS };
 
 export async function inviteFamily(
-  { transactOnce }: Services,
+  services: Services,
   pilgrim: Viewer,
   { target, canBook }: Parsed<'inviteFamily'>,
 ): Promise<Link> {
   if (targetsOf(pilgrim).includes(target)) throw invalidField('target', 'This is your own');
-  return transactOnce(async (tx) => {
+  requireReachable(services, target);
+  const { id } = await services.transactOnce(async (tx) => {
     await lockUser(tx, pilgrim.id);
     await spend(tx, INVITATIONS, pilgrim.id);
     const live = await tx.$count(familyLinks, and(eq(familyLinks.pilgrimId, pilgrim.id), isLive(tx.now)));
@@ -52,13 +54,14 @@ export async function inviteFamily(
       text: ({ family }) => family.invited(name, INVITATION_DAYS),
     });
     await sendLetter.enqueue(tx, {
-      ...words[language].family.invited(name, INVITATION_DAYS),
+      ...words[language].family.invited(shortName(name), INVITATION_DAYS),
       to: target,
       language,
       target: FAMILY_PAGE,
     });
     return changeLink(tx, link, terms);
   });
+  return readLink(services.db, id);
 }
 
 export async function acceptInvitation(tx: Transaction, member: Viewer, id: string): Promise<Link> {

@@ -1,6 +1,6 @@
-import { and, eq, gt, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PageQuery, Parsed, RouteName } from '@sesafar/contract';
-import { familyLinks, onlyRow, users, type Database } from '@sesafar/database';
+import { familyLinks, users, type Database } from '@sesafar/database';
 import { targetKind } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { readPage, type PageWindow } from '../../http/paging';
@@ -8,6 +8,7 @@ import { found, permit } from '../../http/records';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { withdrawNotifications } from '../notifications/inbox';
 
 export type Link = Answer<'inviteFamily'>;
 type LinkRow = typeof familyLinks.$inferSelect;
@@ -24,6 +25,10 @@ async function readLinks(db: Database, which: Partial<PageWindow>): Promise<Link
   const named = { columns: { name: true } } as const;
   const rows = await db.query.familyLinks.findMany({ ...which, with: { pilgrim: named, member: named } });
   return rows.map((row) => ({ ...row, pilgrimName: row.pilgrim.name, memberName: row.member?.name ?? null }));
+}
+
+export async function readLink(db: Database, id: string): Promise<Link> {
+  return found(await readLinks(db, { where: eq(familyLinks.id, id) }));
 }
 
 export async function accountsAt(db: Database, target: string): Promise<string[]> {
@@ -49,7 +54,7 @@ export async function changeLink(tx: Transaction, link: LinkRow, changes: Partia
     [link.pilgrimId, ...(link.memberId ? [link.memberId] : await accountsAt(tx, link.target))],
     CHANGED_BY_A_LINK,
   );
-  return onlyRow(await readLinks(tx, { where: eq(familyLinks.id, link.id) }));
+  return readLink(tx, link.id);
 }
 
 export function listFamilyLinks(
@@ -66,6 +71,10 @@ export function listFamilyLinks(
   );
 }
 
+const noticesAbout = (pilgrimId: string): SQL => sql`(
+  target in (select '/orders/' || id from orders where user_id = ${pilgrimId})
+  or target = '/family' and body ^@ (select name || ' ' from users where id = ${pilgrimId}))`;
+
 export function revokeFamilyLink(
   { transact }: Services,
   viewer: Viewer,
@@ -74,6 +83,8 @@ export function revokeFamilyLink(
   return transact(async (tx) => {
     const link = await lockLink(tx, id);
     permit(link.pilgrimId === viewer.id || isMember(link, viewer));
+    if (link.state === 'accepted' && link.memberId)
+      await withdrawNotifications(tx, link.memberId, noticesAbout(link.pilgrimId));
     return changeLink(tx, link, { state: 'revoked' });
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { arg, familyLinks, statement, type Database } from '@sesafar/database';
 
 export interface Ties {
@@ -32,3 +32,7 @@ export async function readTies(db: Database, userId: string): Promise<Ties> {
     booksFor: asMember.filter((link) => link.canBook).map((link) => link.pilgrimId),
   };
 }
+
+/** Selects each `member_id` to be told of a pilgrim's order. The lock keeps a notice from landing just after its link ended. */
+export const followersOf = (pilgrimId: SQL): SQL =>
+  sql`select member_id from family_links where pilgrim_id = ${pilgrimId} and state = 'accepted' for share`;

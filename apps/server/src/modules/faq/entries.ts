@@ -3,7 +3,7 @@ import { Refusal, type FaqEntry, type Parsed } from '@sesafar/contract';
 import { faqEntries, onlyRow } from '@sesafar/database';
 import { MAX_FAQ_ENTRIES } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { found } from '../../http/records';
+import { findById, found } from '../../http/records';
 import type { Services } from '../../services';
 
 /** All at once, so that the app can search them offline. */
@@ -11,16 +11,17 @@ export async function listFaq({ db }: Services): Promise<Answer<'listFaq'>> {
   return { items: await db.select().from(faqEntries).orderBy(asc(faqEntries.position)), nextCursor: null };
 }
 
-export function addFaqEntry(
-  { transactOnce }: Services,
+export async function addFaqEntry(
+  { db, transactOnce }: Services,
   _admin: Viewer,
   details: Parsed<'addFaqEntry'>,
 ): Promise<FaqEntry> {
-  return transactOnce(async (tx) => {
+  const { id } = await transactOnce(async (tx) => {
     if ((await tx.$count(faqEntries)) >= MAX_FAQ_ENTRIES)
       throw new Refusal('limit_reached', { limit: MAX_FAQ_ENTRIES });
     return onlyRow(await tx.insert(faqEntries).values(details).returning());
   });
+  return findById(db, faqEntries, id);
 }
 
 export function updateFaqEntry(

@@ -3,9 +3,9 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pictureSizes } from '@sesafar/contract';
 import { files } from '@sesafar/database';
+import { inScratchFolder } from '../../scratch-folder';
 import type { Services } from '../../services';
 import { findFile } from './download-file';
-import { inScratchFolder } from './scratch-folder';
 import { readBytes, writeBytes } from './stored-bytes';
 
 /** A file belongs to one record, so a second record gets a copy, as if its owner had uploaded it again. */

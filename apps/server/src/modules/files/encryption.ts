@@ -13,6 +13,11 @@ function keyFor(secret: string, name: string): Buffer {
   return Buffer.from(hkdfSync('sha256', secret, 'sesafar files', name, KEY_BYTES));
 }
 
+/** Tells one secret from another, and nothing of either. */
+export function fingerprintOf(secret: string): string {
+  return keyFor(secret, 'fingerprint').toString('base64url');
+}
+
 /** Reads the file in pieces, so that the result is its only whole copy in memory. */
 export async function encryptFile(secret: string, name: string, path: string): Promise<Buffer> {
   const nonce = randomBytes(NONCE_BYTES);

@@ -2,6 +2,7 @@ import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
 import { files, idempotencyKeys } from '@sesafar/database';
 import { HOUR_MS, later, MINUTE_MS } from '@sesafar/rules';
 import { deadline, type Job } from '../../jobs/job';
+import { sweepScratchFolders } from '../../scratch-folder';
 import type { Services } from '../../services';
 import { discardFiles } from './attach-file';
 import { removeBytes } from './stored-bytes';
@@ -26,8 +27,12 @@ function sweepUnattachedFiles({ transact }: Services): Promise<void> {
     const { userId, route, result } = idempotencyKeys;
     await tx
       .delete(idempotencyKeys)
-      .where(and(inArray(userId, owners), eq(route, 'uploadFile'), inArray(sql`${result} ->> 'fileKey'`, keys)));
+      .where(and(inArray(userId, owners), eq(route, 'uploadFile'), inArray(sql`${result} ->> 'id'`, keys)));
   });
 }
 
-export const filesJobs: Job[] = [removeBytes, deadline(sweepUnattachedFiles, MINUTE_MS)];
+export const filesJobs: Job[] = [
+  removeBytes,
+  deadline(sweepUnattachedFiles, MINUTE_MS),
+  deadline(sweepScratchFolders, HOUR_MS),
+];

@@ -46,7 +46,11 @@ export async function redrawPicture(path: string, format: PictureFormat, toPath:
   const upright = within(path, STORED_SIDE_PX).autoOrient();
   // Optimised coding would hold the whole picture in memory to save a few percent.
   const encoded = format === 'jpeg' ? upright.jpeg({ quality: STORED_QUALITY, optimiseCoding: false }) : upright.png();
-  await encoded.toFile(toPath).catch(refuseUnreadable);
+  await encoded.toFile(toPath).catch(async (error: unknown) => {
+    // sharp does not say which side failed. If the picture reads without the writing, the fault is the disk's.
+    await within(path, PLACEHOLDER_SIDE_PX).raw().toBuffer().catch(refuseUnreadable);
+    throw error;
+  });
 }
 
 export async function resizePicture(path: string, size: PictureSize, toPath: string): Promise<void> {

@@ -1,12 +1,14 @@
 import { randomInt } from 'node:crypto';
 import { and, asc, eq, type SQL } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
-import { companionGroups, groupMembers, onlyRow } from '@sesafar/database';
+import { companionGroups, groupMembers, notifications, onlyRow } from '@sesafar/database';
 import { HOUR_MS, JOIN_CODE_LENGTH, MAX_GROUP_MEMBERS, MAX_GROUPS_A_USER, SPOKEN_ALPHABET } from '@sesafar/rules';
 import type { Answer, Caller, Viewer } from '../../http/handler';
-import { spend, type RateLimit } from '../../rate-limit';
+import { found } from '../../http/records';
+import { giveBack, spend, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { withdrawNotifications } from '../notifications/inbox';
 import { notify } from '../notifications/notify';
 import { lockUser } from '../people/users';
 import { changeGroup, lockAs, lockGroup, pageOfGroup, readGroupsOf, type Group } from './group-rows';
@@ -34,18 +36,19 @@ async function admit(tx: Transaction, group: Group, userId: string, phone: strin
   return changeGroup(tx, group);
 }
 
-export function createGroup(
-  { transactOnce }: Services,
+export async function createGroup(
+  { db, transactOnce }: Services,
   leader: Viewer,
   { name, phone }: Parsed<'createGroup'>,
 ): Promise<Group> {
-  return transactOnce(async (tx) => {
+  const made = await transactOnce(async (tx) => {
     await lockUser(tx, leader.id);
     const { id } = onlyRow(
       await tx.insert(companionGroups).values({ name, ownerId: leader.id, joinCode: newJoinCode() }).returning(),
     );
     return admit(tx, await lockGroup(tx, id), leader.id, phone);
   });
+  return found((await readGroupsOf(db, leader.id)).filter(({ id }) => id === made.id));
 }
 
 export async function joinGroup(
@@ -54,14 +57,15 @@ export async function joinGroup(
   { code, phone }: Parsed<'joinGroup'>,
 ): Promise<Group> {
   // Counted before the look-up and given back after a success, so that guesses sent together are all counted.
-  const tries = [await spend(db, WRONG_CODES, viewer.id), await spend(db, WRONG_CODES_AN_ADDRESS, viewer.address)];
+  await spend(db, WRONG_CODES, viewer.id);
+  await spend(db, WRONG_CODES_AN_ADDRESS, viewer.address);
   const group = await transact(async (tx) => {
     await lockUser(tx, viewer.id);
     const [match] = await tx.select().from(companionGroups).where(eq(companionGroups.joinCode, code)).for('update');
     if (!match) throw new Refusal('unknown_join_code');
     return admit(tx, await lockGroup(tx, match.id), viewer.id, phone);
   });
-  await Promise.all(tries.map((giveBack) => giveBack()));
+  await Promise.all([giveBack(db, WRONG_CODES, viewer.id), giveBack(db, WRONG_CODES_AN_ADDRESS, viewer.address)]);
   return group;
 }
 
@@ -101,6 +105,7 @@ export function handOverGroup(
 /** A leader's place goes to the longest-standing member, and a group ends with its last one. */
 async function dropMember(tx: Transaction, before: Group, userId: string): Promise<void> {
   await tx.delete(groupMembers).where(membership(before, userId));
+  await withdrawNotifications(tx, userId, eq(notifications.target, pageOfGroup(before)));
   const group = await changeGroup(tx, before);
   const [senior] = group.memberIds;
   if (!senior) await tx.delete(companionGroups).where(eq(companionGroups.id, group.id));

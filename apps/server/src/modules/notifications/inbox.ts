@@ -49,3 +49,9 @@ export function markNotificationsRead(
 export function markTargetSeen(tx: Transaction, userId: string, target: string): Promise<void> {
   return markRead(tx, userId, eq(notifications.target, target));
 }
+
+/** Takes back notifications about something that their reader may no longer see. */
+export async function withdrawNotifications(tx: Transaction, userId: string, which: SQL): Promise<void> {
+  await tx.delete(notifications).where(and(eq(notifications.userId, userId), which));
+  markStale(tx, [userId], ['listNotifications', 'countUnreadNotifications']);
+}

@@ -38,7 +38,14 @@ const findReader = statement((db) =>
 export const sendNotice = delivery<Addressed>('send_notice', async (services, { userId, target, texts }) => {
   const [reader] = await findReader(services.db, { userId });
   const to = reader?.email ?? reader?.phone;
-  if (reader && to) await sendMessage(services, { ...texts[reader.language], to, language: reader.language, target });
+  if (reader && to)
+    await sendMessage(services, {
+      ...texts[reader.language],
+      to,
+      language: reader.language,
+      target,
+      accountId: userId,
+    });
 });
 
 /** Writes each reader's notification in their own language, as part of the caller's transaction. */

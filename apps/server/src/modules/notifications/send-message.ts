@@ -1,11 +1,14 @@
-import { DAY_MS, targetKind, type Language } from '@sesafar/rules';
+import { targetKind, type Language } from '@sesafar/rules';
 import { delivery } from '../../jobs/job';
 import type { Message } from '../../locales';
-import { spend } from '../../rate-limit';
+import type { Handover, SmsSender } from '../../outside';
 import type { Services } from '../../services';
 import { renderMail } from './render-mail';
+import { renderSms } from './render-sms';
+import { allowSms, type SmsUse } from './sms-allowance';
+import { whyUnreachable } from './sms-reach';
 
-interface Letter extends Message {
+interface Letter extends Message, SmsUse {
   /** An e-mail address or a phone number. */
   to: string;
   language: Language;
@@ -13,30 +16,24 @@ interface Letter extends Message {
   target?: string;
 }
 
-export function smsPrefixes({ sms, settings }: Services): string[] {
-  return sms ? settings.sms.prefixes : [];
+async function sendSms(services: Services, sms: SmsSender, letter: Letter, link?: string): Promise<Handover> {
+  const takeBack = await allowSms(services, letter);
+  if (!takeBack) return 'undeliverable';
+  return sms.send({ to: letter.to, text: renderSms(letter, link) }).catch(async (error: unknown) => {
+    // Otherwise the retries of an outage would use up the day's SMS.
+    await takeBack();
+    throw error;
+  });
 }
 
-export function canReach(services: Services, to: string): boolean {
-  return targetKind(to) === 'email' || smsPrefixes(services).some((prefix) => to.startsWith(prefix));
-}
-
-/** Sends an e-mail or an SMS at once. A phone that SMS does not reach gets nothing. */
-export async function sendMessage(services: Services, letter: Letter): Promise<void> {
-  const { db, mail, sms, settings } = services;
+/** Sends an e-mail or an SMS at once. It rejects only where another try may work. */
+export async function sendMessage(services: Services, letter: Letter): Promise<Handover> {
+  const { mail, sms, settings } = services;
   const { to, title, body, target } = letter;
   const link = target && settings.appUrl + target;
-  const text = link ? `${body}\n${link}` : body;
-  if (targetKind(to) === 'email') {
-    await mail.send({ to, subject: title, text, html: renderMail(letter, link) });
-  } else if (canReach(services, to)) {
-    const takeBack = await spend(db, { name: 'sms', times: settings.sms.dailyCap, perMs: DAY_MS }, 'all');
-    await sms?.send({ to, text: `Sesafar: ${text}` }).catch(async (error: unknown) => {
-      // Otherwise the retries of an outage would use up the day's sign-in codes.
-      await takeBack();
-      throw error;
-    });
-  }
+  if (targetKind(to) === 'email')
+    return mail.send({ to, subject: title, text: link ? `${body}\n${link}` : body, html: renderMail(letter, link) });
+  return sms && !whyUnreachable(services, to) ? sendSms(services, sms, letter, link) : 'undeliverable';
 }
 
 /** The same after the commit, to an address that may have no account. */

@@ -1,12 +1,13 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { invalidField, Refusal } from '@sesafar/contract';
-import { timelineEntries } from '@sesafar/database';
-import { allowedActions, isCommitted, transitions, type OfferedMove } from '@sesafar/rules';
+import { cancelRequests, timelineEntries } from '@sesafar/database';
+import { allowedActions, isCommitted, transitions, waitsForCancelDecision, type OfferedMove } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { relationOf, requireRelation } from './audience';
+import { requireRelation } from './audience';
+import { isOpenRequestOf } from './cancel-requests';
 import { moveOrder } from './move-order';
 import { lockOrder, type OrderRow } from './order-rows';
 import { getOrder, type OrderView } from './read-orders';
@@ -26,6 +27,8 @@ export async function lockForMove(
 ): Promise<OrderRow | undefined> {
   const order = await lockOrder(tx, id);
   const relation = await requireRelation(tx, viewer, order);
+  const cancelRequested = isCommitted(order.status) && (await tx.$count(cancelRequests, isOpenRequestOf(id))) > 0;
+  if (waitsForCancelDecision(move, { ...order, cancelRequested }, relation)) throw new Refusal('cancel_requested');
   if (allowedActions(order, relation, tx.now).includes(move)) return order;
 
   const results = transitions.filter(({ action, by }) => action === move && by.includes(relation)).map(({ to }) => to);
@@ -55,7 +58,8 @@ export async function actOnOrder(
     const order = await lockForMove(tx, viewer, request.id, action);
     if (!order) return undefined;
     if (action === 'cancel') checkCancellation(order, request);
-    return moveOrder(tx, order, { ...request, action, by: relationOf(viewer, order), byUserId: viewer.id });
+    const by = await requireRelation(tx, viewer, order);
+    return moveOrder(tx, order, { ...request, action, by, byUserId: viewer.id });
   });
   return getOrder(services, viewer, request);
 }

@@ -2,7 +2,7 @@ import { id, Refusal, type Parsed } from '@sesafar/contract';
 import { DAY_MS, later, type RefundReason } from '@sesafar/rules';
 import type { Caller } from '../../http/handler';
 import { forEachDue } from '../../jobs/job';
-import type { Charge } from '../../outside';
+import type { Charge, PaymentGateway } from '../../outside';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { notify } from '../notifications/notify';
@@ -13,7 +13,7 @@ import { reachedPartner } from './audience';
 import { moveOrder } from './move-order';
 import { lockOrder, type OrderRow } from './order-rows';
 
-type ChargeNews = Omit<Charge, 'paymentUrl'>;
+export type ChargeNews = Omit<Charge, 'paymentUrl'>;
 
 // A bank transfer can land after its charge has ended, and that callback may be lost too.
 const LAST_CHECK_AFTER_MS = DAY_MS;
@@ -92,17 +92,21 @@ export async function gatewayCallback(
   await applyCharge(services, charge);
 }
 
-/** Asks the gateway about attempts, ending the charge of any whose time is up. */
-export function checkAttempts(services: Services, attempts: PaymentRow[]): Promise<void> {
-  const { gateway, clock } = services;
-  return forEachDue(services, attempts, async ({ id: reference, amountIdr, expiresAt }) => {
-    const overdue = expiresAt <= clock.now();
-    const charge = await (overdue ? gateway.expireCharge(reference) : gateway.readCharge(reference));
-    if (charge) await applyCharge(services, charge);
-    else if (overdue) await applyCharge(services, { reference, amountIdr, state: 'expired', channel: null });
-  });
+/** A charge that the gateway never heard of has expired as well. */
+export async function endCharge(
+  gateway: PaymentGateway,
+  { id: reference, amountIdr }: PaymentRow,
+): Promise<ChargeNews> {
+  return (await gateway.expireCharge(reference)) ?? { reference, amountIdr, state: 'expired', channel: null };
 }
 
+/** Asks the gateway about attempts, ending the charge of any whose time is up. */
 export async function checkDueAttempts(services: Services): Promise<void> {
-  await checkAttempts(services, await claimDueAttempts(services));
+  const { gateway, clock } = services;
+  await forEachDue(services, await claimDueAttempts(services), async (attempt) => {
+    const charge = await (attempt.expiresAt <= clock.now()
+      ? endCharge(gateway, attempt)
+      : gateway.readCharge(attempt.id));
+    if (charge) await applyCharge(services, charge);
+  });
 }

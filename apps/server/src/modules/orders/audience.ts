@@ -5,7 +5,7 @@ import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import { ADMINS_ROOM, userRoom } from '../../realtime/rooms';
 import type { Transaction } from '../../transaction';
-import { readTies } from '../family/ties';
+import { followersOf, readTies } from '../family/ties';
 import type { OrderRow } from './order-rows';
 
 export interface Audience {
@@ -21,7 +21,7 @@ export const reachedPartner = (order: Pick<OrderRow, 'answerBy'>): boolean => or
 
 const selectAudience = sqlStatement<{ pilgrimName: string; followers: string[]; partnerUserId: string }>(sql`
   select name as "pilgrimName",
-    array(select member_id::text from family_links where pilgrim_id = users.id and state = 'accepted') as followers,
+    array(${followersOf(sql`users.id`)})::text[] as followers,
     (select user_id from partners where id = ${arg('partnerId')}) as "partnerUserId"
   from users where id = ${arg('userId')}`);
 
@@ -46,18 +46,19 @@ export async function markOrderStale(tx: Transaction, order: OrderRow): Promise<
 
 type Parties = Pick<OrderRow, 'userId' | 'bookerId' | 'partnerId'>;
 
-/** How a viewer who may see the order stands to it. */
-export function relationOf(viewer: Viewer, order: Parties): OrderRelation {
+/** How a viewer who may see the order stands to it. `booksFor` is the pilgrims who let them book. */
+export function relationOf(viewer: Viewer, order: Parties, booksFor: string[]): OrderRelation {
   if (viewer.role === 'admin') return 'admin';
   if (viewer.id === order.userId) return 'pilgrim';
   if (viewer.partnerId === order.partnerId) return 'partner';
-  return viewer.id === order.bookerId ? 'booker' : 'family';
+  return viewer.id === order.bookerId && booksFor.includes(order.userId) ? 'booker' : 'family';
 }
 
-/** 403 unless the viewer has to do with the order. A booker, too, needs the family link to be alive. */
+/** 403 unless the viewer has to do with the order. */
 export async function requireRelation(db: Database, viewer: Viewer, order: Parties): Promise<OrderRelation> {
-  const relation = relationOf(viewer, order);
-  if (relation === 'booker' || relation === 'family')
-    permit((await readTies(db, viewer.id)).followed.includes(order.userId));
-  return relation;
+  const relation = relationOf(viewer, order, []);
+  if (relation !== 'family') return relation;
+  const { followed, booksFor } = await readTies(db, viewer.id);
+  permit(followed.includes(order.userId));
+  return relationOf(viewer, order, booksFor);
 }

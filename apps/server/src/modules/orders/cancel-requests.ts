@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
 import { cancelRequests } from '@sesafar/database';
 import { isBuyer, isCommitted } from '@sesafar/rules';
@@ -13,6 +13,9 @@ import { markOrderStale, requireRelation } from './audience';
 import { lockOrder } from './order-rows';
 import { getOrder, type OrderView } from './read-orders';
 
+export const isOpenRequestOf = (orderId: string | SQLWrapper): SQL | undefined =>
+  and(eq(cancelRequests.orderId, orderId), eq(cancelRequests.state, 'open'));
+
 export async function requestCancellation(
   services: Services,
   viewer: Viewer,
@@ -22,25 +25,29 @@ export async function requestCancellation(
     const order = await lockOrder(tx, id);
     permit(isBuyer(await requireRelation(tx, viewer, order)));
     if (!isCommitted(order.status)) throw new Refusal('invalid_transition', { status: order.status });
-    await tx.insert(cancelRequests).values({ orderId: id, reason, createdAt: tx.now }).onConflictDoNothing();
+    await tx
+      .insert(cancelRequests)
+      .values({ orderId: id, askerId: viewer.id, reason, createdAt: tx.now })
+      .onConflictDoNothing();
     markQueuesStale(tx);
     await markOrderStale(tx, order);
   });
   return getOrder(services, viewer, { id });
 }
 
-/** Tells whether the order had an open request. */
+/** Gives the request, if the order had an open one. */
 export async function answerCancelRequest(
   tx: Transaction,
   orderId: string,
   state: 'approved' | 'declined',
   answer = '',
-): Promise<boolean> {
-  const { rowCount } = await tx
+): Promise<typeof cancelRequests.$inferSelect | undefined> {
+  const [request] = await tx
     .update(cancelRequests)
     .set({ state, answer, decidedAt: tx.now })
-    .where(and(eq(cancelRequests.orderId, orderId), eq(cancelRequests.state, 'open')));
-  return Boolean(rowCount);
+    .where(isOpenRequestOf(orderId))
+    .returning();
+  return request;
 }
 
 export async function declineCancellation(
@@ -50,10 +57,11 @@ export async function declineCancellation(
 ): Promise<OrderView> {
   await services.transact(async (tx) => {
     const order = await lockOrder(tx, id);
-    if (!(await answerCancelRequest(tx, id, 'declined', note))) throw new Refusal('already_decided');
+    const request = await answerCancelRequest(tx, id, 'declined', note);
+    if (!request) throw new Refusal('already_decided');
     const { followers } = await markOrderStale(tx, order);
     await notify(tx, {
-      userIds: [order.userId, ...followers.filter((follower) => follower === order.bookerId)],
+      userIds: [order.userId, ...followers.filter((follower) => follower === request.askerId)],
       target: orderPage(order),
       urgent: true,
       text: ({ orders }) => orders.cancelDeclined(order, note),

@@ -54,12 +54,12 @@ async function revisitOrders(tx: Transaction, traveller: TravellerRow, type: Doc
   }
 }
 
-export function addDocument(
-  { transactOnce }: Services,
+export async function addDocument(
+  { db, transactOnce }: Services,
   viewer: Viewer,
   sent: Parsed<'addDocument'>,
 ): Promise<DocumentRow> {
-  return transactOnce(async (tx) => {
+  const { id } = await transactOnce(async (tx) => {
     const traveller = await lockTraveller(tx, sent.travellerId ?? viewer.id);
     permit(traveller.userId === viewer.id);
     const replaced = await versionToReplace(tx, traveller, sent.type);
@@ -75,6 +75,9 @@ export function addDocument(
     await revisitOrders(tx, traveller, sent.type);
     return document;
   });
+  const [filed] = await db.select().from(documents).where(eq(documents.id, id));
+  if (!filed) throw new Refusal('document_replaced');
+  return filed;
 }
 
 export function deleteDocument(

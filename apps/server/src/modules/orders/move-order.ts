@@ -51,7 +51,7 @@ export async function moveOrder(tx: Transaction, order: OrderRow, step: Step): P
   const moved = { ...order, status, ...deadlinesIn(status, order, tx.now) };
   await (order.status === 'draft' ? insertOrder : updateOrder)(tx, { ...moved, at: tx.now, by, byUserId, note });
   if (status === 'paid') await recordSale(tx, order, order.totalIdr);
-  await announce(tx, moved, status, note);
+  await announce(tx, moved, status, { by, note });
 
   if (order.status === 'awaiting_payment') await endAttempts(tx, order.id);
   if (!isActive(order.status) || isActive(status)) return moved;

@@ -9,11 +9,12 @@ import {
   statement,
   timelineEntries,
 } from '@sesafar/database';
-import { allowedActions, isActive, isBuyer } from '@sesafar/rules';
+import { allowedActions, isActive, isBuyer, type OrderRelation } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
 import { documentProblems, heldDocuments } from '../documents/problems';
+import { readTies } from '../family/ties';
 import { reachedPartner, relationOf, requireRelation } from './audience';
 
 export type OrderView = Answer<'getOrder'>;
@@ -24,6 +25,7 @@ const wholeOrders = (where: SQL) =>
       where,
       with: {
         pilgrim: { columns: { name: true } },
+        booker: { columns: { name: true } },
         partner: { columns: { companyName: true } },
         offering: { columns: { photos: true } },
         seats: {
@@ -45,14 +47,34 @@ const selectMany = wholeOrders(sql`${orders.id} = any(${arg('ids')})`);
 
 type WholeOrder = Awaited<ReturnType<typeof selectOne>>[number];
 
+/** Why a buyer cancels, or asks to, may be someone's health. */
+function readsReason(viewer: Viewer, relation: OrderRelation, writerId: string | null): boolean {
+  return relation === 'pilgrim' || relation === 'admin' || writerId === viewer.id;
+}
+
+function presentTimeline(order: WholeOrder, viewer: Viewer, relation: OrderRelation): OrderView['timeline'] {
+  const onlyFollows = relation === 'family' && viewer.id !== order.bookerId;
+  return order.timeline.map((entry) => {
+    const named = entry.by === 'booker' && relation !== 'partner' && !(onlyFollows && entry.status === 'paid');
+    const writerId = entry.by === 'booker' ? order.bookerId : order.userId;
+    const note = !isBuyer(entry.by) || readsReason(viewer, relation, writerId) ? entry.note : '';
+    return { ...entry, note, byName: named ? order.booker.name : undefined };
+  });
+}
+
+function presentRequest(order: WholeOrder, viewer: Viewer, relation: OrderRelation): OrderView['cancelRequest'] {
+  const [request] = order.cancelRequests;
+  if (!request) return null;
+  return readsReason(viewer, relation, request.askerId) ? request : { ...request, reason: '', answer: '' };
+}
+
 /** Decides what each relation sees of an order. */
-function present(order: WholeOrder, viewer: Viewer, now: Date): OrderView {
-  const relation = relationOf(viewer, order);
+function present(order: WholeOrder, viewer: Viewer, relation: OrderRelation, now: Date): OrderView {
   const active = isActive(order.status);
   const travellers = order.seats.map((seat) => seat.traveller);
-  const [cancelRequest = null] = order.cancelRequests;
-  const seesMoney = isBuyer(relation) || relation === 'admin';
+  const cancelRequest = presentRequest(order, viewer, relation);
   const isOwn = (userId: string): boolean => userId === viewer.id || relation === 'admin';
+  const maySee = ({ payerId }: { payerId: string }): boolean => isBuyer(relation) || isOwn(payerId);
   return {
     ...order,
     pilgrimName: order.pilgrim.name,
@@ -65,12 +87,11 @@ function present(order: WholeOrder, viewer: Viewer, now: Date): OrderView {
           documentProblems(traveller, order, relation === 'partner' || isOwn(traveller.userId)),
         )
       : [],
-    payments: seesMoney ? order.payments : [],
-    refunds: seesMoney
-      ? order.refunds.map((refund) =>
-          isOwn(refund.payerId) ? refund : { ...refund, bankAccount: null, transferRef: null },
-        )
-      : [],
+    timeline: presentTimeline(order, viewer, relation),
+    payments: order.payments.filter(maySee),
+    refunds: order.refunds
+      .filter(maySee)
+      .map((refund) => (isOwn(refund.payerId) ? refund : { ...refund, bankAccount: null, transferRef: null })),
     refundInProgress: order.refunds.some((refund) => refund.reason === 'order_ended' && refund.state !== 'sent'),
     cancelRequest,
     relation,
@@ -84,12 +105,28 @@ function present(order: WholeOrder, viewer: Viewer, now: Date): OrderView {
 
 export async function getOrder({ db, clock }: Services, viewer: Viewer, { id }: { id: string }): Promise<OrderView> {
   const order = found(await selectOne(db, { id }));
-  permit((await requireRelation(db, viewer, order)) !== 'partner' || reachedPartner(order));
-  return present(order, viewer, clock.now());
+  const relation = await requireRelation(db, viewer, order);
+  permit(relation !== 'partner' || reachedPartner(order));
+  return present(order, viewer, relation, clock.now());
+}
+
+/** For a receipt alone, which stays its payer's whatever becomes of a family link. */
+export async function getOrderAsPayer(services: Services, viewer: Viewer, id: string): Promise<OrderView> {
+  const { db, clock } = services;
+  const order = found(await selectOne(db, { id }));
+  const paid = order.payments.some(({ applied, payerId }) => applied && payerId === viewer.id);
+  const relation = paid ? relationOf(viewer, order, []) : await requireRelation(db, viewer, order);
+  permit(paid || isBuyer(relation) || relation === 'admin');
+  return present(order, viewer, relation, clock.now());
 }
 
 /** The orders with these ids, in that order. The caller has made sure that the viewer may see them. */
 export async function presentOrders({ db, clock }: Services, viewer: Viewer, ids: string[]): Promise<OrderView[]> {
-  const byId = new Map((await selectMany(db, { ids })).map((order) => [order.id, present(order, viewer, clock.now())]));
+  const listed = await selectMany(db, { ids });
+  const bookedForOthers = listed.some(({ bookerId, userId }) => bookerId === viewer.id && userId !== viewer.id);
+  const booksFor = bookedForOthers ? (await readTies(db, viewer.id)).booksFor : [];
+  const byId = new Map(
+    listed.map((order) => [order.id, present(order, viewer, relationOf(viewer, order, booksFor), clock.now())]),
+  );
   return ids.flatMap((id) => byId.get(id) ?? []);
 }

@@ -6,14 +6,15 @@ import { addDocument, deleteDocument, reviewDocument } from './guard-documents';
 import { listOrders } from './list-orders';
 import { prepareCheckout } from './party';
 import { payOrder } from './pay-order';
-import { placeOrder } from './place-order';
+import { placeOrder, recoverCheckout } from './place-order';
 import { getOrder } from './read-orders';
 import { reviewOrder } from './review-order';
-import { recordRefundTransfer } from './settle-refunds';
+import { recordRefundTransfer, takeOverRefund } from './settle-refunds';
 
 export const ordersHandlers = {
   prepareCheckout,
   placeOrder,
+  recoverCheckout,
   listOrders,
   getOrder,
   payOrder,
@@ -26,6 +27,7 @@ export const ordersHandlers = {
   declineCancellation,
   reviewOrder,
   gatewayCallback,
+  takeOverRefund,
   recordRefundTransfer,
   addDocument,
   deleteDocument,

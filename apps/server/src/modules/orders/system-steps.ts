@@ -1,5 +1,6 @@
-import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
-import { orders, partners } from '@sesafar/database';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { orders } from '@sesafar/database';
+import type { Actor } from '@sesafar/rules';
 import { forEachDue } from '../../jobs/job';
 import type { Services } from '../../services';
 import { moveOrder } from './move-order';
@@ -21,30 +22,19 @@ export async function findUnconfirmed(
   ).map(({ id }) => id);
 }
 
-/** Ends those of the orders that nobody has moved on meanwhile. */
-export function endOrders(services: Services, status: Unconfirmed, ids: string[]): Promise<void> {
-  return forEachDue(services, ids, (id) =>
-    services.transact(async (tx) => {
-      const order = await lockOrder(tx, id);
-      if (order.status === status) await moveOrder(tx, order, { action: ENDINGS[status], by: 'system' });
-    }),
-  );
+/** Ends the order unless somebody has moved it on meanwhile. */
+export function endIfStill({ transact }: Services, status: Unconfirmed, id: string, by: Actor): Promise<void> {
+  return transact(async (tx) => {
+    const order = await lockOrder(tx, id);
+    if (order.status === status) await moveOrder(tx, order, { action: ENDINGS[status], by });
+  });
 }
 
-export async function rejectUnanswered(services: Services): Promise<void> {
-  await endOrders(
-    services,
-    'paid',
-    await findUnconfirmed(services, 'paid', lte(orders.answerBy, services.clock.now())),
-  );
+export async function rejectPaidOrders(services: Services, which: SQL): Promise<void> {
+  const ids = await findUnconfirmed(services, 'paid', which);
+  await forEachDue(services, ids, (id) => endIfStill(services, 'paid', id, 'system'));
 }
 
-/** Runs at a suspension and again as a deadline, which catches a checkout that was under way at that moment. */
-export async function endSuspendedPartnersOrders(services: Services): Promise<void> {
-  const suspended = inArray(
-    orders.partnerId,
-    services.db.select({ id: partners.id }).from(partners).where(eq(partners.state, 'suspended')),
-  );
-  for (const status of ['awaiting_payment', 'paid'] as const)
-    await endOrders(services, status, await findUnconfirmed(services, status, suspended));
+export function rejectUnanswered(services: Services): Promise<void> {
+  return rejectPaidOrders(services, lte(orders.answerBy, services.clock.now()));
 }

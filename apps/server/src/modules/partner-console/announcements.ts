@@ -4,10 +4,11 @@ import { announcements, onlyRow, orders, type Database } from '@sesafar/database
 import { DAY_MS } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
-import { found, permit } from '../../http/records';
+import { findById, found, permit } from '../../http/records';
 import { spend, type RateLimit } from '../../rate-limit';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
+import { followersOf } from '../family/ties';
 import { notify, type Notice } from '../notifications/notify';
 import { orderPage } from '../orders/announce';
 import { reachedPartner, requireRelation } from '../orders/audience';
@@ -23,8 +24,8 @@ async function findReaders(db: Database, slotId: string): Promise<{ userId: stri
     select distinct on (reader) reader as "userId", orders.id from ${orders}, lateral (
       select orders.user_id as reader
       union all
-      select member_id from family_links where pilgrim_id = orders.user_id and state = 'accepted'
-        and (member_id = booker_id or member_id in (select traveller_id from order_travellers where order_id = orders.id))
+      select member_id from (${followersOf(sql`orders.user_id`)}) as followers
+      where member_id = booker_id or member_id in (select traveller_id from order_travellers where order_id = orders.id)
     ) as readers where ${isOnDeparture(slotId)}`);
   return rows;
 }
@@ -35,7 +36,7 @@ export async function sendAnnouncement(
   { id, text }: Parsed<'sendAnnouncement'>,
 ): Promise<Answer<'sendAnnouncement'>> {
   const { title } = await findOwnDeparture(services, partner, id);
-  return services.transactOnce(async (tx) => {
+  const sent = await services.transactOnce(async (tx) => {
     await spend(tx, ANNOUNCEMENTS, id);
     const companyName = await companyNameOf(tx, partner);
     const readers = await findReaders(tx, id);
@@ -58,6 +59,7 @@ export async function sendAnnouncement(
         .returning(),
     );
   });
+  return findById(services.db, announcements, sent.id);
 }
 
 function readAnnouncements(db: Database, slotId: string, page: PageQuery): Promise<Answer<'listAnnouncements'>> {

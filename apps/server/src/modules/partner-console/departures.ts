@@ -1,11 +1,12 @@
-import { and, asc, eq, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, exists, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
 import { MAX_BULK_ORDERS, type Parsed } from '@sesafar/contract';
-import { offerings, orders, slots, users } from '@sesafar/database';
+import { cancelRequests, offerings, orders, slots, users } from '@sesafar/database';
 import { committedStatuses, dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
+import { isOpenRequestOf } from '../orders/cancel-requests';
 import { partnerIdOf } from './company';
 import { stepsFor } from './move-orders';
 
@@ -78,12 +79,24 @@ export async function getDeparture(
 ): Promise<Answer<'getDeparture'>> {
   const departure = await findOwnDeparture(services, partner, id);
   const { status, category, startDate, endDate, expiresAt } = orders;
+  const cancelRequested = exists(services.db.select().from(cancelRequests).where(isOpenRequestOf(orders.id))).mapWith(
+    Boolean,
+  );
   const first = [];
   // A slot's orders share its dates, so the first few in each status are all that a step can name.
   for (const wanted of underWay) {
     first.push(
       await services.db
-        .select({ id: orders.id, status, category, startDate, endDate, expiresAt, pilgrimName: users.name })
+        .select({
+          id: orders.id,
+          status,
+          category,
+          startDate,
+          endDate,
+          expiresAt,
+          cancelRequested,
+          pilgrimName: users.name,
+        })
         .from(orders)
         .innerJoin(users, eq(users.id, orders.userId))
         .where(and(eq(orders.slotId, id), eq(status, wanted)))

@@ -1,65 +1,38 @@
-import { Refusal, type ManifestOrder, type ManifestTraveller, type Parsed } from '@sesafar/contract';
-import { documentTypes } from '@sesafar/rules';
+import { Refusal, type Parsed } from '@sesafar/contract';
+import { orders } from '@sesafar/database';
+import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
-import { words, type Words } from '../../locales';
+import { words } from '../../locales';
 import { spend } from '../../rate-limit';
 import type { Services } from '../../services';
-import { spreadsheet, table, type Column } from '../../spreadsheet';
+import { pack } from '../../sheets/batches';
 import { SPREADSHEETS } from './company';
-import { findOwnDeparture } from './departures';
+import { findOwnDeparture, isOnDeparture } from './departures';
 import { listManifest } from './manifest';
 
-type Line = ManifestTraveller & { order: ManifestOrder; first: boolean };
-
 const MAX_MANIFEST_ORDERS = 5000;
-
-function columnsFor(lines: Line[], { partnerConsole, documents, orders }: Words): Column<Line>[] {
-  const say = partnerConsole.manifest;
-  const required = documentTypes.filter((type) =>
-    lines.some((line) => line.documents.some((document) => document.type === type)),
-  );
-  return [
-    { heading: say.number, width: 5, cell: (_, index) => index + 1 },
-    { heading: say.name, width: 30, cell: ({ name }) => name },
-    { heading: say.gender, width: 14, cell: ({ gender }) => gender && say.genders[gender] },
-    { heading: say.birthDate, width: 14, cell: ({ birthDate }) => ({ date: birthDate }) },
-    { heading: say.nationality, width: 12, cell: ({ nationality }) => nationality },
-    { heading: say.passportNo, width: 18, cell: ({ passportNo }) => passportNo },
-    { heading: say.passportExpiry, width: 20, cell: ({ passportExpiry }) => ({ date: passportExpiry }) },
-    ...required.map((type): Column<Line> => ({
-      heading: documents.names[type],
-      width: 22,
-      cell(line) {
-        const state = line.documents.find((document) => document.type === type)?.state;
-        return state ? say.states[state] : null;
-      },
-    })),
-    { heading: partnerConsole.order, width: 16, cell: ({ order }) => order.code },
-    {
-      heading: say.status,
-      width: 24,
-      cell: ({ order: { status } }) => (status === 'draft' ? null : orders.headline[status]),
-    },
-    // Once for each order, so that the column adds up.
-    { heading: say.quantity, width: 10, cell: ({ order, first }) => (first ? order.quantity : null) },
-    { heading: say.notes, width: 50, cell: ({ order, first }) => (first ? order.notes : null) },
-  ];
-}
 
 export async function getManifest(
   services: Services,
   partner: Viewer,
   { id }: Parsed<'getManifest'>,
 ): Promise<Download> {
+  const { db, workshop } = services;
+  const { language } = partner;
   const { title, startDate } = await findOwnDeparture(services, partner, id);
-  await spend(services.db, SPREADSHEETS, partner.id);
-  const { items: booked, nextCursor } = await listManifest(services, partner, { id, limit: MAX_MANIFEST_ORDERS });
-  if (nextCursor) throw new Refusal('too_many_rows', { limit: MAX_MANIFEST_ORDERS });
+  await spend(db, SPREADSHEETS, partner.id);
+  if ((await db.$count(orders, isOnDeparture(id))) > MAX_MANIFEST_ORDERS)
+    throw new Refusal('too_many_rows', { limit: MAX_MANIFEST_ORDERS });
 
-  const lines = booked.flatMap((order) =>
-    order.travellers.map((traveller, index) => ({ ...traveller, order, first: index === 0 })),
-  );
-  const say = words[partner.language];
-  const name = say.partnerConsole.manifest.title;
-  return spreadsheet(`${name} ${title} ${startDate}`, table(name, lines, columnsFor(lines, say)));
+  const name = `${words[language].partnerConsole.manifest.title} ${title} ${startDate}`;
+  return workshop.tabulate('manifestSheet', name, async () => {
+    const batches = [];
+    let cursor: string | undefined;
+    do {
+      const page = await listManifest(services, partner, { id, cursor, limit: MAX_PAGE_SIZE });
+      batches.push(pack(page.items));
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return { batches, language };
+  });
 }

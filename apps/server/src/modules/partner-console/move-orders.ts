@@ -7,15 +7,16 @@ import {
   type FulfilmentStep,
   type Parsed,
 } from '@sesafar/contract';
-import { allowedActions, orderSteps, transitions, type OrderStanding } from '@sesafar/rules';
+import { allowedActions, orderSteps, transitions, waitsForCancelDecision, type OrderStanding } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import type { Services } from '../../services';
 import { actOnOrder } from '../orders/act-on-order';
 import { getOrder } from '../orders/read-orders';
 
-function isBehind({ status }: OrderStanding, step: FulfilmentStep): boolean {
+function isBehind(order: OrderStanding, step: FulfilmentStep): boolean {
+  if (waitsForCancelDecision(step, order, 'partner')) return true;
   return transitions.some(
-    ({ action, from }) => action === step && orderSteps.indexOf(status) < orderSteps.indexOf(from),
+    ({ action, from }) => action === step && orderSteps.indexOf(order.status) < orderSteps.indexOf(from),
   );
 }
 

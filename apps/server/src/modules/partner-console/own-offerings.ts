@@ -80,12 +80,12 @@ export async function duplicateOffering(
   return createOffering(services, partner, { ...offeringDetails.parse(original), title, photos, slots: [] });
 }
 
-export function addOfferingSlots(
+export async function addOfferingSlots(
   { transactOnce }: Services,
   partner: Viewer,
   { id, ...series }: Parsed<'addOfferingSlots'>,
 ): Promise<Answer<'addOfferingSlots'>> {
-  return transactOnce(async (tx) => {
+  const { count = 0 } = await transactOnce(async (tx) => {
     const offering = await lockOwnOffering(tx, partner, id);
     if (salesCloseAt(offering.category, series) <= tx.now)
       throw invalidField('startDate', 'Sales for these dates would already have closed');
@@ -103,6 +103,7 @@ export function addOfferingSlots(
       throw new Refusal('limit_reached', { limit: MAX_OFFERING_SLOTS });
 
     await addSlots(tx, offering, added);
-    return { added: added.length };
+    return { id, count: added.length };
   });
+  return { added: count };
 }

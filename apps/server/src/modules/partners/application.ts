@@ -10,12 +10,12 @@ import { refuseIfSuspended } from '../auth/authenticate';
 import { changeUser, lockUser } from '../people/users';
 import { endApplication, type PartnerRow } from './decisions';
 
-export function applyAsPartner(
-  { transactOnce }: Services,
+export async function applyAsPartner(
+  services: Services,
   viewer: Viewer,
   application: PartnerApplication,
 ): Promise<PartnerRow> {
-  return transactOnce(async (tx) => {
+  await services.transactOnce(async (tx) => {
     const user = await lockUser(tx, viewer.id);
     refuseIfSuspended(user);
     permit(user.role !== 'admin');
@@ -34,6 +34,7 @@ export function applyAsPartner(
         .returning(),
     );
   });
+  return getPartnerApplication(services, viewer);
 }
 
 export async function getPartnerApplication({ db }: Services, viewer: Viewer): Promise<PartnerRow> {

@@ -8,7 +8,7 @@ import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { setSuspended } from '../accounts/standing';
 import { notify } from '../notifications/notify';
-import { endSuspendedPartnersOrders } from '../orders/system-steps';
+import { endSuspendedPartnersOrders } from '../orders/end-holds';
 import { changeUser, lockUser, type UserRow } from '../people/users';
 
 export type PartnerRow = typeof partners.$inferSelect;

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte } from 'drizzle-orm';
 import { Refusal, type ReturnTo } from '@sesafar/contract';
 import { arg, args, newId, payments, statement } from '@sesafar/database';
 import { APP_SCHEME, later, SECOND_MS } from '@sesafar/rules';
@@ -114,11 +114,11 @@ export function claimDueAttempts({ db, clock }: Services): Promise<PaymentRow[]>
     .returning();
 }
 
-export function readOpenAttempts({ db }: Services, orderIds: string[]): Promise<PaymentRow[]> {
+export function readOpenAttempts({ db }: Services, orderId: string): Promise<PaymentRow[]> {
   return db
     .select()
     .from(payments)
-    .where(and(sql`${payments.orderId} = any(${sql.param(orderIds)})`, eq(payments.state, 'open')));
+    .where(and(eq(payments.orderId, orderId), eq(payments.state, 'open')));
 }
 
 interface PaymentPage {

@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq, inArray, lte } from 'drizzle-orm';
-import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
+import { Refusal, type BankAccount, type PageQuery, type Parsed } from '@sesafar/contract';
 import { onlyRow, payments, refunds } from '@sesafar/database';
 import { later, MINUTE_MS, type RefundReason } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
@@ -7,8 +8,11 @@ import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import { markQueuesStale, markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
+import type { Settings } from '../../settings';
 import type { Transaction } from '../../transaction';
+import { alertOwner } from '../notifications/alert';
 import { notify } from '../notifications/notify';
+import { readUser } from '../people/users';
 import { postToWallet } from '../wallet/ledger';
 import type { PaymentRow } from './attempts';
 
@@ -34,7 +38,7 @@ async function addRefund(
 /** Gives back what paid for an order. A wallet has it at once, and the gateway is asked after the commit. */
 export async function refundOrder(
   tx: Transaction,
-  order: { id: string; title: string },
+  order: { id: string; userId: string; title: string },
   amountIdr: number,
 ): Promise<RefundRow> {
   const payment = onlyRow(
@@ -43,16 +47,26 @@ export async function refundOrder(
       .from(payments)
       .where(and(eq(payments.orderId, order.id), eq(payments.applied, true))),
   );
-  const owed = { amountIdr, reason: 'order_ended' } as const;
-  if (payment.method === 'gateway') return addRefund(tx, payment, owed);
-  await postToWallet(tx, { userId: payment.payerId, type: 'refund', amountIdr, orderId: order.id, label: order.title });
-  return addRefund(tx, payment, { ...owed, state: 'sent', sentAt: tx.now });
+  const toWallet = payment.method === 'wallet';
+  if (toWallet)
+    await postToWallet(tx, {
+      userId: payment.payerId,
+      type: 'refund',
+      amountIdr,
+      orderId: order.id,
+      label: order.title,
+    });
+  const sent = toWallet && ({ state: 'sent', sentAt: tx.now } as const);
+  const refund = await addRefund(tx, payment, { amountIdr, reason: 'order_ended', ...sent });
+  // The pilgrim hears of it with the order. Any other payer may no longer follow that.
+  if (refund.payerId !== order.userId) await tellPayer(tx, refund, toWallet ? 'refundSent' : 'refundOwed');
+  return refund;
 }
 
 export function tellPayer(
   tx: Transaction,
   refund: RefundRow,
-  news: 'strayOwed' | 'straySent' | 'needsAccount',
+  news: 'strayOwed' | 'refundOwed' | 'refundSent' | 'needsAccount',
 ): Promise<void> {
   return notify(tx, {
     userIds: [refund.payerId],
@@ -99,8 +113,22 @@ export function listRefunds({ db }: Services, viewer: Viewer, page: PageQuery): 
   return selectPage(db.select().from(refunds), { by: [refunds.id], where: eq(refunds.payerId, viewer.id) }, page);
 }
 
+export async function nameRefundAccount(
+  tx: Transaction,
+  settings: Settings,
+  refund: RefundRow,
+  bankAccount: BankAccount,
+): Promise<RefundRow> {
+  if (isDeepStrictEqual(bankAccount, refund.bankAccount)) return refund;
+  const payer = await readUser(tx, refund.payerId);
+  await alertOwner(tx, settings, payer, (alerts) =>
+    alerts.refundAccount(refund.amountIdr, bankAccount.accountNo.slice(-4)),
+  );
+  return changeRefund(tx, refund, { bankAccount, state: 'to_transfer' });
+}
+
 export function setRefundAccount(
-  { transact }: Services,
+  { transact, settings }: Services,
   viewer: Viewer,
   { id, ...bankAccount }: Parsed<'setRefundAccount'>,
 ): Promise<RefundRow> {
@@ -108,6 +136,6 @@ export function setRefundAccount(
     const refund = await lockRefund(tx, id);
     permit(refund.payerId === viewer.id);
     if (refund.state !== 'needs_account' && refund.state !== 'to_transfer') throw new Refusal('already_decided');
-    return changeRefund(tx, refund, { bankAccount, state: 'to_transfer' });
+    return nameRefundAccount(tx, settings, refund, bankAccount);
   });
 }

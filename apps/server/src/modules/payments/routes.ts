@@ -1,6 +1,7 @@
 import type { Handlers } from '../../http/handler';
 import { permit } from '../../http/records';
 import { readPayment } from './attempts';
+import { listReceipts } from './receipts';
 import { listRefunds, setRefundAccount } from './refunds';
 import { topUpWallet } from './top-up';
 
@@ -11,6 +12,7 @@ export const paymentsHandlers = {
     return payment;
   },
   topUpWallet,
+  listReceipts,
   listRefunds,
   setRefundAccount,
 } satisfies Partial<Handlers>;

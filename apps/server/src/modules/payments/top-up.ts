@@ -18,12 +18,12 @@ export async function topUpWallet(
   { amountIdr, returnTo, returnPath }: Parsed<'topUpWallet'>,
 ): Promise<Answer<'topUpWallet'>> {
   requireWallet(viewer);
-  const paymentId = await services.transactOnce(async (tx) => {
+  const { id: paymentId } = await services.transactOnce(async (tx) => {
     // An account that closes or turns partner at this moment could never reach the money.
     permit(hasAccess('booker', await lockUser(tx, viewer.id)));
     await spend(tx, TOP_UPS, viewer.id);
     const expiresAt = later(tx.now, HOLD_MINUTES * MINUTE_MS);
-    return (await openAttempt(tx, { orderId: null, payerId: viewer.id, amountIdr, expiresAt })).id;
+    return openAttempt(tx, { orderId: null, payerId: viewer.id, amountIdr, expiresAt });
   });
   const page = {
     description: words[viewer.language].money.topUp,

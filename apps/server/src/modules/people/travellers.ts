@@ -4,7 +4,7 @@ import { onlyRow, travellers } from '@sesafar/database';
 import { MAX_TRAVELLERS_IN_CARE } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
-import { found, permit } from '../../http/records';
+import { findById, found, permit } from '../../http/records';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
@@ -20,12 +20,12 @@ export function listTravellers({ db }: Services, viewer: Viewer, page: PageQuery
   return selectPage(db.select().from(travellers), theirs, page);
 }
 
-export function addTraveller(
-  { transactOnce }: Services,
+export async function addTraveller(
+  { db, transactOnce }: Services,
   viewer: Viewer,
   details: Parsed<'addTraveller'>,
 ): Promise<TravellerRow> {
-  return transactOnce(async (tx) => {
+  const { id } = await transactOnce(async (tx) => {
     await lockUser(tx, viewer.id);
     // The count includes the user's own traveller.
     if ((await tx.$count(travellers, keptBy(viewer.id))) > MAX_TRAVELLERS_IN_CARE)
@@ -38,6 +38,7 @@ export function addTraveller(
         .returning(),
     );
   });
+  return findById(db, travellers, id);
 }
 
 /** Makes a change to a traveller's documents and a checkout for them take turns. */

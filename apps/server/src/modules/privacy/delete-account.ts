@@ -8,7 +8,7 @@ import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { refuseIfInUse } from '../accounts/refuse-if-in-use';
 import { refuseIfLastAdmin } from '../accounts/standing';
-import { endAllSessions } from '../auth/sessions';
+import { endAllSessions } from '../auth/end-sessions';
 import { targetsOf } from '../family/links';
 import { readTies } from '../family/ties';
 import { discardFiles } from '../files/attach-file';
@@ -52,7 +52,7 @@ export function deleteMe({ transact }: Services, viewer: Viewer): Promise<unknow
       ['listFamilyLinks', 'listOrders', 'getOrder', 'listNotifications', 'countUnreadNotifications'],
     );
     await leaveAllGroups(tx, viewer.id);
-    await endAllSessions(tx, viewer.id);
+    await endAllSessions(tx, viewer);
     const subject = { ...viewer, targets: targetsOf(viewer) };
     for (const each of personalData) await eraseHolding(tx, subject, each);
     await changeUser(tx, viewer.id, { deletedAt: tx.now });

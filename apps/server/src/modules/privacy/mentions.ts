@@ -17,8 +17,3 @@ export const noticesNaming = (subject: Subject): SQL => sql`
     or target in (select '/orders/' || order_id from order_travellers where traveller_id = ${subject.id})
       and strpos(body, nullif(${subject.name}, '')) > 0
     or target = '/family' and body ^@ any(${sql.param([subject.name, ...subject.targets].map((each) => `${each} `))}))`;
-
-/** The saved answers to other people's invitations of the subject, to their bookings for them, and to an admin's acts. */
-export const answersNaming = (subject: Subject): SQL => sql`
-  user_id in (${acquaintances(subject)} union select id from users where role = 'admin')
-  and (result ->> 'target' in ${subject.targets} or result ->> 'userId' = ${subject.id})`;

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import * as db from '@sesafar/database';
 import { holding, type Holding, type Subject } from './holding';
-import { answersNaming, noticesNaming } from './mentions';
+import { noticesNaming } from './mentions';
 
 type Rows = (subject: Subject) => SQL;
 
@@ -40,7 +40,6 @@ export const personalData: Holding[] = [
     withheld: [db.idempotencyKeys.key, db.idempotencyKeys.inputHash],
     erase: 'delete',
   }),
-  holding(db.idempotencyKeys, { rows: answersNaming, withheld: 'all', erase: 'delete' }),
   holding(db.savedOfferings, { rows: ownedBy(db.savedOfferings.userId), erase: 'delete' }),
   holding(db.savedArticles, { rows: ownedBy(db.savedArticles.userId), erase: 'delete' }),
   holding(db.groupMembers, { rows: ownedBy(db.groupMembers.userId), erase: 'delete' }),
@@ -66,7 +65,10 @@ export const personalData: Holding[] = [
     erase: { note: '' },
   }),
   holding(db.documentFlags, { rows: ofTheirOrders(db.documentFlags.orderId), erase: 'delete' }),
-  holding(db.cancelRequests, { rows: ofTheirOrders(db.cancelRequests.orderId), erase: { reason: '', answer: '' } }),
+  holding(db.cancelRequests, {
+    rows: (subject) => or(ofTheirOrders(db.cancelRequests.orderId)(subject), eq(db.cancelRequests.askerId, subject.id)),
+    erase: { reason: '', answer: '' },
+  }),
   holding(db.orderFiles, { rows: ofTheirOrders(db.orderFiles.orderId), erase: 'delete', file: db.orderFiles.key }),
 
   holding(db.payments, { rows: ownedBy(db.payments.payerId), erase: 'keep' }),
@@ -113,7 +115,12 @@ export const personalData: Holding[] = [
     withheld: 'all',
     erase: 'delete',
   }),
-  holding(db.sessions, { rows: ownedBy(db.sessions.userId), withheld: [db.sessions.id], erase: 'delete' }),
+  holding(db.sessions, {
+    rows: ownedBy(db.sessions.userId),
+    withheld: [db.sessions.id, db.sessions.deviceHash],
+    erase: 'delete',
+  }),
+  holding(db.knownDevices, { rows: ownedBy(db.knownDevices.userId), withheld: 'all', erase: 'delete' }),
   holding(db.travellers, {
     rows: ownedBy(db.travellers.userId),
     erase: { name: '', birthDate: null, gender: null, nationality: '', kinship: '' },

@@ -40,7 +40,7 @@ async function changeTicket(
 
 export async function openTicket(services: Services, viewer: Viewer, details: Parsed<'openTicket'>): Promise<Ticket> {
   await permitAsking(services, viewer, details.orderId);
-  const id = await services.transactOnce(async (tx) => {
+  const { id } = await services.transactOnce(async (tx) => {
     await lockUser(tx, viewer.id);
     await spend(tx, NEW_TICKETS, viewer.id);
     if (
@@ -54,7 +54,7 @@ export async function openTicket(services: Services, viewer: Viewer, details: Pa
         .returning(),
     );
     markBothSidesStale(tx, ticket, ticketRoutes);
-    return ticket.id;
+    return ticket;
   });
   return getTicket(services, viewer, { id });
 }

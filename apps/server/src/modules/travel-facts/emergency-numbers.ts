@@ -3,22 +3,23 @@ import { Refusal, type EmergencyNumber, type Parsed } from '@sesafar/contract';
 import { emergencyNumbers as numbers, onlyRow } from '@sesafar/database';
 import { MAX_EMERGENCY_NUMBERS as limit } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { found } from '../../http/records';
+import { findById, found } from '../../http/records';
 import type { Services } from '../../services';
 
 export async function listEmergencyNumbers({ db }: Services): Promise<Answer<'listEmergencyNumbers'>> {
   return { items: await db.select().from(numbers).orderBy(desc(numbers.urgent), asc(numbers.id)), nextCursor: null };
 }
 
-export function addEmergencyNumber(
-  { transactOnce }: Services,
+export async function addEmergencyNumber(
+  { db, transactOnce }: Services,
   _admin: Viewer,
   details: Parsed<'addEmergencyNumber'>,
 ): Promise<EmergencyNumber> {
-  return transactOnce(async (tx) => {
+  const { id } = await transactOnce(async (tx) => {
     if ((await tx.$count(numbers)) >= limit) throw new Refusal('limit_reached', { limit });
     return onlyRow(await tx.insert(numbers).values(details).returning());
   });
+  return findById(db, numbers, id);
 }
 
 export function updateEmergencyNumber(

@@ -4,7 +4,7 @@ import { onlyRow, videos } from '@sesafar/database';
 import { MAX_VIDEOS } from '@sesafar/rules';
 import type { Answer, Caller, Viewer } from '../../http/handler';
 import { mapPage, selectPage } from '../../http/paging';
-import { found } from '../../http/records';
+import { findById, found } from '../../http/records';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
 
@@ -32,15 +32,16 @@ export function previewVideo(
   return withPlayer(settings, source);
 }
 
-export function addVideo(
-  { transactOnce, settings }: Services,
+export async function addVideo(
+  { db, transactOnce, settings }: Services,
   _admin: Viewer,
   details: Parsed<'addVideo'>,
 ): Promise<Video> {
-  return transactOnce(async (tx) => {
+  const { id } = await transactOnce(async (tx) => {
     if ((await tx.$count(videos)) >= MAX_VIDEOS) throw new Refusal('limit_reached', { limit: MAX_VIDEOS });
-    return withPlayer(settings, onlyRow(await tx.insert(videos).values(details).returning()));
+    return onlyRow(await tx.insert(videos).values(details).returning());
   });
+  return withPlayer(settings, await findById(db, videos, id));
 }
 
 export function updateVideo(

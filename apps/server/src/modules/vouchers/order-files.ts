@@ -11,7 +11,7 @@ import { attachFile, discardFiles } from '../files/attach-file';
 import { downloadFile } from '../files/download-file';
 import { notify } from '../notifications/notify';
 import { orderPage } from '../orders/announce';
-import { readAudience, relationOf } from '../orders/audience';
+import { readAudience, requireRelation } from '../orders/audience';
 import { lockOrder, type OrderRow } from '../orders/order-rows';
 import { getVoucher, readVoucherOrder } from './voucher';
 
@@ -20,7 +20,7 @@ const isOrderFile = ({ id, key }: Parsed<'getOrderFile'>): SQL | undefined =>
 
 async function lockForFiles(tx: Transaction, viewer: Viewer, id: string): Promise<OrderRow> {
   const order = await lockOrder(tx, id);
-  const relation = relationOf(viewer, order);
+  const relation = await requireRelation(tx, viewer, order);
   permit(relation === 'partner' || relation === 'admin');
   if (!attachesOrderFiles({ ...order, relation })) throw new Refusal('invalid_transition', { status: order.status });
   tx.realtime.emit((await readAudience(tx, order)).rooms, 'stale', { routes: ['getVoucher'] });

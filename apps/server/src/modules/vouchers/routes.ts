@@ -1,8 +1,7 @@
 import type { Handlers } from '../../http/handler';
 import { attachOrderFile, getOrderFile, removeOrderFile } from './order-files';
-import { getReceiptPdf } from './receipt-pdf';
+import { getReceiptPdf, getVoucherPdf } from './print-papers';
 import { getVoucher } from './voucher';
-import { getVoucherPdf } from './voucher-pdf';
 
 export const vouchersHandlers = {
   getVoucher,

@@ -3,15 +3,13 @@ import { asc, eq } from 'drizzle-orm';
 import QRCode from 'qrcode';
 import { Refusal, type Parsed, type Voucher } from '@sesafar/contract';
 import { files, orderFiles } from '@sesafar/database';
-import { colors } from '@sesafar/design-tokens';
 import { hasVoucher, seesOrderFiles } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
+import { qrLook } from '../../pdf/qr-look';
 import type { Services } from '../../services';
 import { orderPage } from '../orders/announce';
 import { getOrder, type OrderView } from '../orders/read-orders';
-
-export const qrLook = { margin: 2, color: { dark: colors.black, light: colors.white } };
 
 export function voucherLink({ settings }: Services, order: { id: string }): string {
   return settings.appUrl + orderPage(order);

@@ -1,7 +1,6 @@
 import writeExcelFile, { type CellObject, type FileContent, type Sheet } from 'write-excel-file/node';
 import { colors } from '@sesafar/design-tokens';
-import { fileNameOf, XLSX, type CalendarDate } from '@sesafar/rules';
-import type { Download } from './http/handler';
+import { type CalendarDate } from '@sesafar/rules';
 
 /** A string is always text, so `=SUM(A1)` is never run and `007` keeps its zeros. */
 export type Cell = string | number | { idr: number } | { date: CalendarDate | null } | null;
@@ -39,6 +38,6 @@ export function table<Row>(name: string, rows: readonly Row[], columns: Column<R
   };
 }
 
-export async function spreadsheet(title: string, ...tables: Sheet<FileContent>[]): Promise<Download> {
-  return { mediaType: XLSX, fileName: fileNameOf(title, XLSX), body: await writeExcelFile(tables).toBuffer() };
+export function spreadsheet(...tables: Sheet<FileContent>[]): Promise<Buffer> {
+  return writeExcelFile(tables).toBuffer();
 }

@@ -1,28 +1,16 @@
-import { Refusal, type Parsed } from '@sesafar/contract';
 import { space } from '@sesafar/design-tokens';
-import { formatRupiah, isBuyer, orderSteps } from '@sesafar/rules';
-import type { Download, Viewer } from '../../http/handler';
-import { permit } from '../../http/records';
-import { drawPanel, MARGIN, styles, write, writeHeading, writeRows } from '../../pdf/paper';
-import type { Services } from '../../services';
-import { getOrder } from '../orders/read-orders';
-import { bookingRows, formatInstant, printForOrder } from './order-paper';
+import { formatRupiah, orderSteps } from '@sesafar/rules';
+import { drawPanel, MARGIN, styles, write, writeHeading, writeRows } from './paper';
+import { bookingRows, formatInstant, makeOrderPaper, type OrderPaper } from './order-paper';
 
 const PANEL_HEIGHT = 82;
 const amounts = { align: 'right' } as const;
 
-export async function getReceiptPdf(
-  services: Services,
-  viewer: Viewer,
-  { id }: Parsed<'getReceiptPdf'>,
-): Promise<Download> {
-  const order = await getOrder(services, viewer, { id });
-  permit(isBuyer(order.relation) || order.relation === 'admin');
-  const payment = order.payments.find(({ applied }) => applied);
-  if (!payment) throw new Refusal('not_found', { status: order.status }, 'Only a paid order has a receipt');
+export function receiptPdf(paper: OrderPaper & { payment: OrderPaper['order']['payments'][number] }): Promise<Buffer> {
+  const { order, payment } = paper;
   const refund = order.refunds.find(({ paymentId }) => paymentId === payment.id);
 
-  return printForOrder(services, viewer, { kind: 'receipt', code: order.code }, (doc, say) => {
+  return makeOrderPaper('receipt', paper, (doc, say) => {
     const total = formatRupiah(order.totalIdr);
     const channel = Object.entries(say.methods).find(([name]) => name === payment.channel)?.[1];
     drawPanel(doc, PANEL_HEIGHT, (top) => {

@@ -1,32 +1,16 @@
 import QRCode from 'qrcode';
-import type { Parsed } from '@sesafar/contract';
 import { space } from '@sesafar/design-tokens';
-import type { Download, Viewer } from '../../http/handler';
-import {
-  CONTENT_WIDTH,
-  drawPanel,
-  MARGIN,
-  styles,
-  write,
-  writeHeading,
-  writePassage,
-  writeRows,
-} from '../../pdf/paper';
-import type { Services } from '../../services';
-import { bookingRows, printForOrder } from './order-paper';
-import { qrLook, readVoucherOrder, voucherLink } from './voucher';
+import { CONTENT_WIDTH, drawPanel, MARGIN, styles, write, writeHeading, writePassage, writeRows } from './paper';
+import { bookingRows, makeOrderPaper, type OrderPaper } from './order-paper';
+import { qrLook } from './qr-look';
 
 const QR_SIDE = 128;
 
-export async function getVoucherPdf(
-  services: Services,
-  viewer: Viewer,
-  { id }: Parsed<'getVoucherPdf'>,
-): Promise<Download> {
-  const order = await readVoucherOrder(services, viewer, id);
-  const qr = await QRCode.toBuffer(voucherLink(services, order), { ...qrLook, scale: 8 });
+export async function voucherPdf(paper: OrderPaper & { link: string }): Promise<Buffer> {
+  const { order, link } = paper;
+  const qr = await QRCode.toBuffer(link, { ...qrLook, scale: 8 });
 
-  return printForOrder(services, viewer, { kind: 'voucher', code: order.code }, (doc, say) => {
+  return makeOrderPaper('voucher', paper, (doc, say) => {
     drawPanel(doc, QR_SIDE + 2 * space.lg, (top) => {
       doc.image(qr, MARGIN + space.lg, top + space.lg, { width: QR_SIDE });
       const indent = space.lg + QR_SIDE + space.xl;

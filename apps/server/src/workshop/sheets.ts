@@ -1,0 +1,3 @@
+export { manifestSheet } from '../sheets/manifest';
+export { ordersSheet } from '../sheets/orders';
+export { statementSheet } from '../sheets/statement';

@@ -1,0 +1,62 @@
+import { fileNameOf, SECOND_MS, XLSX } from '@sesafar/rules';
+import type { Download } from '../http/handler';
+import type { PdfFault } from '../pdf/inspect';
+import type * as papers from './papers';
+import type * as sheets from './sheets';
+import { openThread } from './thread';
+
+type Papers = typeof papers;
+type Sheets = typeof sheets;
+
+/** Work that would hold up every request if it ran on their thread. Each kind has a thread, so none waits for another. */
+export interface Workshop {
+  print: <Name extends keyof Papers>(paper: Name, input: Parameters<Papers[Name]>[0]) => Promise<Buffer>;
+  /** `read` runs when the sheet's turn comes, so that only one sheet's rows are in memory. */
+  tabulate: <Name extends keyof Sheets>(
+    sheet: Name,
+    title: string,
+    read: () => Promise<Parameters<Sheets[Name]>[0]>,
+  ) => Promise<Download>;
+  findPdfFault: (path: string) => Promise<PdfFault | undefined>;
+  close: () => Promise<unknown>;
+}
+
+const MAX_WAITING_PDFS = 200;
+const MAX_WAITING_SHEETS = 20;
+// A PDF of one megabyte can be made to unpack to a thousand.
+const OPENING_LIMITS = { ms: 10 * SECOND_MS, bytes: 400 * 1024 ** 2, checkEveryMs: 100 };
+
+/** Gives `work` a signal that aborts once it has taken far more time or memory than any real document does. */
+function withinOpeningLimits<Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  const limits = new AbortController();
+  const [lastMs, mostBytes] = [performance.now() + OPENING_LIMITS.ms, process.memoryUsage.rss() + OPENING_LIMITS.bytes];
+  const watch = setInterval(() => {
+    if (performance.now() > lastMs || process.memoryUsage.rss() > mostBytes) limits.abort();
+  }, OPENING_LIMITS.checkEveryMs);
+  return work(limits.signal).finally(() => clearInterval(watch));
+}
+
+export function openWorkshop(): Workshop {
+  const threads = {
+    papers: openThread('papers', MAX_WAITING_PDFS),
+    sheets: openThread('sheets', MAX_WAITING_SHEETS),
+    uploads: openThread('uploads', MAX_WAITING_PDFS),
+  };
+  return {
+    print: async (paper, input) => Buffer.from(await threads.papers.inTurn((run) => run<Uint8Array>(paper, input))),
+    async tabulate(sheet, title, read) {
+      const bytes = await threads.sheets.inTurn(async (run) => run<Uint8Array>(sheet, await read()));
+      return { mediaType: XLSX, fileName: fileNameOf(title, XLSX), body: Buffer.from(bytes) };
+    },
+    findPdfFault: (path) =>
+      threads.uploads.inTurn((run) =>
+        withinOpeningLimits((signal) =>
+          run<PdfFault | undefined>('findPdfFault', path, signal).catch((error: unknown): PdfFault => {
+            if (signal.aborted) return 'damaged_pdf';
+            throw error;
+          }),
+        ),
+      ),
+    close: () => Promise.all(Object.values(threads).map(({ close }) => close())),
+  };
+}
