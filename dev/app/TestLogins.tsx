@@ -7,17 +7,21 @@ import { devToolsUrl } from './addresses';
 const INBOX_POLL_MS = 1500;
 
 async function askDevTools<Answer>(path: string): Promise<Answer> {
-  return (await (await fetch(devToolsUrl + path)).json()) as Answer;
+  const response = await fetch(devToolsUrl + path);
+  if (!response.ok) throw new Error(`The dev tools answered ${response.status}`);
+  return (await response.json()) as Answer;
 }
 
 function LatestCode({ target, fill }: Required<WelcomeFooterProps>): ReactElement | null {
-  const { data: messages } = useQuery({
+  const { data: messages, isError } = useQuery({
     queryKey: ['dev-tools', 'inbox', target],
     queryFn: () => askDevTools<{ text: string }[]>(`/inbox?to=${encodeURIComponent(target)}`),
-    refetchInterval: INBOX_POLL_MS,
+    refetchInterval: ({ state }) => !state.error && INBOX_POLL_MS,
     gcTime: 0,
   });
   const code = messages?.map(({ text }) => /\b\d{6}\b/.exec(text)?.[0]).find(Boolean);
+  if (isError)
+    return <Notice icon="construct" title="Dev inbox" body="The code is in the terminal that runs Sesafar." />;
   if (!code) return null;
   return (
     <Notice

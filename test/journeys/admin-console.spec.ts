@@ -19,7 +19,9 @@ function openRow(office: Page, name: string): Promise<void> {
 }
 
 async function find(office: Page, typed: string, shown = typed): Promise<void> {
-  const searched = office.waitForResponse((response) => new URL(response.url()).searchParams.get('q') === typed);
+  const searched = office.waitForResponse(
+    (response) => response.request().headers()['x-search'] === encodeURIComponent(typed),
+  );
   await office.getByRole('searchbox').fill(typed);
   await searched;
   await openRow(office, shown);
@@ -103,6 +105,7 @@ test('check 9: the wallet appears once an admin enables it, and the audit trail 
   await find(office, pilgrim.email);
   await decide(office, 'Suspend', 'Stolen phone');
   await expect(phone.getByText(/account is suspended/)).toBeVisible();
+  await expect(button(phone, /salam@sesafar\.test/)).toBeVisible();
 });
 
 test('a request to cancel gets its refund, and a refund by hand is recorded', async ({

@@ -1,7 +1,5 @@
-import type { BrowserContext } from '@playwright/test';
+import { keptOn } from '../support/device';
 import { expect, expectAccessible, test } from './support';
-
-const keptOn = async (device: BrowserContext) => JSON.stringify(await device.storageState({ indexedDB: true }));
 
 test('check 7: an order left unpaid for 60 minutes is cancelled, and its quota restored', async ({
   page,

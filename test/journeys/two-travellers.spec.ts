@@ -1,14 +1,5 @@
-import type { Page } from '@playwright/test';
-import { picture } from '../support/given';
 import { expect, expectAccessible, test } from './support';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-
-async function chooseScan(page: Page): Promise<void> {
-  const choosing = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (await choosing).setFiles({ name: 'scan.png', mimeType: 'image/png', buffer: await picture() });
-}
+import { chooseScan, press } from './support/controls';
 
 test('a daughter who stays at home gets both her parents ready to go', async ({ open, given }) => {
   const { offering, partner } = await given.offering({ requiredDocs: ['passport'], facts: { visaIncluded: true } });

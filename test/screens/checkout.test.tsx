@@ -2,6 +2,7 @@ import type { Payment } from '@sesafar/contract';
 import type { PaymentState } from '@sesafar/rules';
 import { act, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { ConnectionError } from '@/lib/connection-error';
 import { findById } from '../stand-ins/fake-data';
 import { moveOrder } from '../stand-ins/fake-orders';
 import { createFakeServer } from '../stand-ins/fake-server';
@@ -113,4 +114,42 @@ test('offline, Confirm says so and queues nothing, and a price that changed mean
   await press('Accept new price');
   await confirm();
   expect(server.callsTo('placeOrder')).toMatchObject([{ input: { expectedTotalIdr: 33_000_000 } }]);
+});
+
+test('a checkout whose reply was lost is found after the app is closed, and Orders stops calling it a draft', async () => {
+  const { server, restart } = await openCheckout();
+  await type('Notes for the partner', 'A wheelchair, please');
+  server.loseNextReply('placeOrder');
+  server.handle({ recoverCheckout: () => Promise.reject(new ConnectionError('timeout')) });
+  await press('Confirm and pay');
+  expect(await screen.findByText('Checking on your order')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm and pay' })).toBeDisabled();
+
+  await restart('/orders');
+  expect(await screen.findByText(/We are checking whether it went through/)).toBeOnTheScreen();
+  server.handle({ recoverCheckout: () => ({ orderId: server.data.orders[0]!.id }) });
+  await letTimePass(3000);
+  expect(await screen.findByText(/^Your order .* went through$/)).toBeOnTheScreen();
+  expect(screen.queryByText('Finish your booking')).toBeNull();
+  expect(server.callsTo('recoverCheckout').at(-1)!.input).toEqual({
+    key: server.callsTo('placeOrder')[0]!.idempotencyKey,
+  });
+});
+
+test('after a declined payment, booking the same date offers the open order, and another only if asked', async () => {
+  const { server, comeBack, restart } = await openCheckout();
+  await confirm();
+  await comeBack('failed');
+
+  await restart();
+  expect(await screen.findByText('You already hold this date')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm and pay' })).toBeDisabled();
+  await press('Pay that order');
+  await screen.findByText('Waiting for your payment');
+  expect(server.data.orders).toMatchObject([{ payments: [{ state: 'failed' }, { state: 'open' }] }]);
+
+  await restart();
+  await press('Book another');
+  await confirm();
+  expect(server.data.orders).toHaveLength(2);
 });

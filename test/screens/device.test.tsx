@@ -1,30 +1,43 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Refusal } from '@sesafar/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 import { DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { AboveKeyboard, ConfirmDialog, DateField, MenuSheet, Sheet } from '@/components/ui';
 import { describeError } from '@/lib/describe-error';
+import { restoreDevice } from '@/lib/device-storage';
 import { createAccountStore } from '@/stores/account-store';
 import { fitBackButton } from '../stand-ins/back-button';
 import { aUser } from '../stand-ins/records';
-import { press, renderApp, type } from './render-app';
+import { letTimePass, press, renderApp, type } from './render-app';
 
 const pressHardwareBack = fitBackButton();
 const show = (part: () => ReactElement): Promise<unknown> => renderApp({ link: '/part', screens: { part } });
 
 test.each(['{"state":{"dra', ''])('a store whose saved state is %j starts afresh', async (saved) => {
   await AsyncStorage.setItem('account.guest.notes', saved);
-  const store = createAccountStore('notes', 1, { drafts: [] });
-  await waitFor(() => expect(store.getState()).toEqual({ drafts: [], restored: true }));
+  await restoreDevice();
+  expect(createAccountStore('notes', 1, { drafts: [] }).getState()).toEqual({ drafts: [] });
+});
+
+test('a store that is made late is whole at once, and keeps what is written to it straight away', async () => {
+  await AsyncStorage.setItem('account.guest.late', JSON.stringify({ version: 1, state: { keys: ['saved'] } }));
+  await renderApp();
+  const store = createAccountStore('late', 1, { keys: [] as string[] });
+  store.setState(({ keys }) => ({ keys: [...keys, 'new'] }));
+  await letTimePass(100);
+  expect(store.getState().keys).toEqual(['saved', 'new']);
 });
 
 test.each([
   [new Refusal('file_type', { found: 'HEIC' }), /is HEIC/],
   [new Refusal('file_type', { reason: 'unreadable' }), /damaged/],
   [new Refusal('file_too_large', { reason: 'pixels', maxMegapixels: 50 }), /over 50 megapixels/],
-])('a refused file is explained by its real fault (%#)', (refusal, sentence) => {
+  [new Refusal('file_type', { reason: 'password' }), /needs a password/],
+  [new Refusal('phone_unsupported', { reason: 'landline' }), /not a mobile number/],
+  [new Refusal('address_refused'), /Check the address/],
+])('a refusal is explained by its real cause (%#)', (refusal, sentence) => {
   expect(describeError(refusal)).toMatch(sentence);
 });
 

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { lostCard } from '@sesafar/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
@@ -9,8 +8,8 @@ import { useSignOut } from '@/hooks/use-session';
 import { useSession } from '@/stores/session';
 import { onePage } from '../stand-ins/fake-data';
 import { createFakeServer } from '../stand-ins/fake-server';
-import { aUser } from '../stand-ins/records';
-import { letTimePass, press, renderApp, type } from './render-app';
+import { aUser, newId } from '../stand-ins/records';
+import { everythingInAsyncStorage, letTimePass, press, renderApp, type } from './render-app';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual<object>('expo-haptics'),
@@ -47,6 +46,15 @@ test('a fresh install that has never been online calls an ambulance with one tap
   expect(screen.getByRole('button', { name: 'Call All emergencies, 911' })).toBeOnTheScreen();
 });
 
+test('911 and 997 stay beside an urgent number that an admin has added', async () => {
+  const server = createFakeServer();
+  const office = { id: newId(), number: '+966500000000', name: { id: 'Posko', en: 'Office' }, urgent: true };
+  server.handle({ listEmergencyNumbers: () => onePage([office]) });
+  await renderApp({ link: '/tools/emergency', server });
+  for (const name of [/^Call Office/, 'Call Ambulance, 997', 'Call All emergencies, 911'])
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
 test('the lost card keeps what was typed, and still follows a change of hotel', async () => {
   const { stayAt, restart } = await withEditedCard();
   stayAt('Menara Multazam');
@@ -73,12 +81,10 @@ test('the lost card stays open when the session runs out, and Welcome leads back
 
 test('signing out wipes the lost card from the device', async () => {
   await withEditedCard();
-  const onDevice = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-  expect(await onDevice()).toContain('Metformin');
+  expect(await everythingInAsyncStorage()).toContain('Metformin');
   act(() => router.push('/sign-out'));
   await press('Sign out');
-  await letTimePass(2000);
-  expect(await onDevice()).not.toMatch(/Metformin|Dar Ajyad/);
+  expect(await everythingInAsyncStorage()).not.toMatch(/Metformin|Dar Ajyad/);
 });
 
 test('the dua counter ticks at each tap, and buzzes otherwise at the goal', async () => {

@@ -8,7 +8,6 @@ import type { AppServices } from '@/contexts/services';
 import { createAuth } from '@/lib/auth';
 import { phoneServices } from '@/platform/phone';
 import { reminders } from '@/platform/phone/reminders';
-import { endSession, SESSION_KEY } from '@/stores/session';
 import { openSession } from '../stand-ins/fake-accounts';
 import { createFakeServer, type FakeServer } from '../stand-ins/fake-server';
 
@@ -33,6 +32,11 @@ interface RenderedApp {
 /** Timers are fake in these tests. */
 export async function letTimePass(ms: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+export async function everythingInAsyncStorage(): Promise<string> {
+  await letTimePass(2000);
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
@@ -80,9 +84,6 @@ export async function renderApp({
       // The cache is written at most once a second.
       await letTimePass(2000);
       app.unmount();
-      const saved = await AsyncStorage.getItem(SESSION_KEY);
-      endSession();
-      if (saved) await AsyncStorage.setItem(SESSION_KEY, saved);
       app = await launch(nextLink);
     },
   };

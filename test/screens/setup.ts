@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useDeviceSettings } from '@/stores/device-settings';
-import { useLocalPrefs } from '@/stores/local-prefs';
-import { endSession } from '@/stores/session';
+import { restoreDevice } from '@/lib/device-storage';
 import { resetNotifications } from '../stand-ins/notifications';
 import { keychain } from '../stand-ins/secure-store';
 import { resetSensors } from '../stand-ins/sensors';
@@ -39,11 +37,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // Every test starts on a fresh install.
 beforeEach(async () => {
-  endSession();
-  useDeviceSettings.setState(useDeviceSettings.getInitialState());
-  useLocalPrefs.setState(useLocalPrefs.getInitialState());
   resetSensors();
   resetNotifications();
   keychain.clear();
   await AsyncStorage.clear();
+  await restoreDevice();
 });

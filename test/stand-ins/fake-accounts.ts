@@ -29,6 +29,7 @@ export function accountHandlers(data: FakeData): FakeHandlers {
       );
     },
     refreshSession({ refreshToken }) {
+      if (data.endedTokens.includes(refreshToken)) throw new Refusal('unauthorized', { ended: true });
       if (!data.refreshTokens.has(refreshToken)) throw new Refusal('unauthorized');
       return openSession(data, findById(data.users, data.refreshTokens.get(refreshToken)));
     },

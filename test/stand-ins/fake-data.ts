@@ -25,6 +25,8 @@ export interface FakeData {
   /** Each live token's user id. Clearing one of these is how its tokens expire. */
   accessTokens: Map<string, string>;
   refreshTokens: Map<string, string>;
+  /** The refresh tokens of sessions that were ended on purpose. */
+  endedTokens: string[];
 }
 
 type Viewer<Name extends RouteName> = (typeof routes)[Name]['access'] extends 'public' ? User | undefined : User;
@@ -44,6 +46,7 @@ export function emptyData(): FakeData {
     codes: new Map(),
     accessTokens: new Map(),
     refreshTokens: new Map(),
+    endedTokens: [],
   };
 }
 

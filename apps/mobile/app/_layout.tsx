@@ -4,7 +4,9 @@ import { Stack } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { ExpiredSession } from '@/components/auth/ExpiredSession';
 import { WelcomeRedirect } from '@/components/auth/WelcomeRedirect';
+import { LostCheckouts } from '@/components/checkout/LostCheckouts';
 import { KeptForTheTrip } from '@/components/dashboard/KeptForTheTrip';
 import { UploadQueue } from '@/components/documents/UploadQueue';
 import { KeptForEmergencies } from '@/components/emergency/KeptForEmergencies';
@@ -12,7 +14,7 @@ import { PrayerReminders } from '@/components/prayer/PrayerReminders';
 import { LiveAccount } from '@/components/shell/LiveAccount';
 import { Column, KitProvider } from '@/components/ui';
 import { KeptVouchers } from '@/components/vouchers/KeptVouchers';
-import { useUser } from '@/hooks/use-session';
+import { useSession } from '@/stores/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
@@ -20,7 +22,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 const screenOptions = { headerShown: false, contentStyle: { backgroundColor: colors.paper } };
 
 export default function RootLayout(): ReactElement {
-  const user = useUser();
+  const { user, expiredUserId } = useSession();
   return (
     <KitProvider>
       <StatusBar style="light" />
@@ -30,6 +32,8 @@ export default function RootLayout(): ReactElement {
       <WelcomeRedirect />
       <PrayerReminders />
       {user && <LiveAccount key={user.id} />}
+      {expiredUserId !== null && <ExpiredSession />}
+      {user && hasAccess('booker', user) && <LostCheckouts />}
       {user && <KeptVouchers />}
       {user && hasAccess('booker', user) && <KeptForTheTrip />}
       {(!user || hasAccess('booker', user)) && <KeptForEmergencies />}

@@ -5,18 +5,16 @@ import { RequireBooker } from '@/components/auth/RequireBooker';
 import { CheckoutForm } from '@/components/checkout/CheckoutForm';
 import { Loaded, SkeletonRows } from '@/components/ui';
 import { useOffering } from '@/hooks/use-catalog';
-import { useCheckoutDrafts } from '@/stores/checkout-drafts';
 
 function Checkout({ offeringId }: { offeringId: string }): ReactElement {
   const { t } = useTranslation('checkout');
-  const restored = useCheckoutDrafts((drafts) => drafts.restored);
   return (
     <Loaded
       query={useOffering(offeringId)}
       page={{ title: t('title'), back: '/services' }}
       skeleton={<SkeletonRows picture />}
     >
-      {(offering) => restored && <CheckoutForm key={offering.id} offering={offering} />}
+      {(offering) => <CheckoutForm key={offering.id} offering={offering} />}
     </Loaded>
   );
 }

@@ -7,7 +7,9 @@ import { Followers } from '@/components/family/Followers';
 import { InCare } from '@/components/family/InCare';
 import { InvitationCard } from '@/components/family/InvitationCard';
 import { Column, Loaded } from '@/components/ui';
+import { PayerReceipts } from '@/components/vouchers/PayerReceipts';
 import { useFamily } from '@/hooks/use-family';
+import { useReceipts } from '@/hooks/use-refunds';
 import { useUser } from '@/hooks/use-session';
 import { useTravellers } from '@/hooks/use-travellers';
 import { joinQueries } from '@/lib/join-queries';
@@ -17,6 +19,7 @@ function Family(): ReactElement {
   const user = useUser();
   const family = useFamily();
   const travellers = useTravellers();
+  const receipts = useReceipts().data ?? [];
   const inCare = travellers.data?.filter(({ id }) => id !== user?.id);
   const query = joinQueries([family, travellers], family.data && inCare && { ...family.data, inCare });
 
@@ -31,6 +34,7 @@ function Family(): ReactElement {
             <Followed links={people.followed} />
             <InCare travellers={people.inCare} />
             <Followers links={people.followers} />
+            {receipts.length > 0 && <PayerReceipts receipts={receipts} />}
           </Column>
         )}
       </Loaded>

@@ -8,6 +8,7 @@ import { useDestination } from '@/components/dashboard/destinations';
 import { ProfileSummary } from '@/components/dashboard/ProfileSummary';
 import { Contacts } from '@/components/profile/Contacts';
 import { DataChoices } from '@/components/profile/DataChoices';
+import { Devices } from '@/components/profile/Devices';
 import { PersonalDetails } from '@/components/profile/PersonalDetails';
 import { CardList, Column, ListRow, Section } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
@@ -23,6 +24,7 @@ function Profile({ user }: { user: User }): ReactElement {
         <ProfileSummary user={user} caption={t('since', { month: formatMonthInFull(user.createdAt) })} />
         <PersonalDetails user={user} />
         <Contacts user={user} />
+        <Devices />
         <Section title={t('account')}>
           <CardList>
             {hasAccess('booker', user) && <ListRow {...destination('family')} title={t('travellers')} />}

@@ -7,13 +7,16 @@ import { OrderPicture } from '@/components/orders/OrderPicture';
 import { AccountNeeded } from '@/components/refunds/AccountNeeded';
 import { RefundRow } from '@/components/refunds/RefundRow';
 import { CardList, Column, EmptyState, ListRow, PagedList } from '@/components/ui';
+import { PayerReceipt } from '@/components/vouchers/PayerReceipts';
 import { useOrder } from '@/hooks/use-orders';
-import { useRefunds } from '@/hooks/use-refunds';
+import { useReceiptInstead, useRefunds } from '@/hooks/use-refunds';
 import { dotted } from '@/lib/figures';
 
 function RefundedOrder({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('orders');
-  const order = useOrder(id).data;
+  const { data: order, error } = useOrder(id);
+  const receipt = useReceiptInstead(id, error);
+  if (receipt) return <PayerReceipt receipt={receipt} />;
   return (
     <ListRow
       leading={order && <OrderPicture order={order} />}

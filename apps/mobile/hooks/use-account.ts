@@ -1,10 +1,30 @@
+import type { SignedInDevice } from '@sesafar/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { QueryState } from '@/components/ui';
 import { updateSessionUser } from '@/stores/session';
-import { type ApiMutation, useApi, useApiMutation } from './use-api';
+import { type ApiMutation, useApi, useApiList, useApiMutation } from './use-api';
 import { useSignOut } from './use-session';
+import { useWholeList } from './use-whole-list';
+
+const contactChange = {
+  onSuccess: updateSessionUser,
+  invalidates: ['getMe', 'listFamilyLinks', 'listSessions'],
+} as const;
 
 export function useChangeContact(): ApiMutation<'changeContact'> {
-  return useApiMutation('changeContact', { onSuccess: updateSessionUser, invalidates: ['getMe', 'listFamilyLinks'] });
+  return useApiMutation('changeContact', contactChange);
+}
+
+export function useRemovePhone(): ApiMutation<'removePhone'> {
+  return useApiMutation('removePhone', contactChange);
+}
+
+export function useSessions(): QueryState<SignedInDevice[]> {
+  return useWholeList(useApiList('listSessions', {}, { staleTime: 0 }));
+}
+
+export function useEndSession(): ApiMutation<'endSession'> {
+  return useApiMutation('endSession', { invalidates: ['listSessions'] });
 }
 
 /** Ends something on the server, and only once that has worked, signs out here and wipes the device. */

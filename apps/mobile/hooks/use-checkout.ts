@@ -1,4 +1,4 @@
-import { checkout, type CheckoutTraveller, type Offering, type Slot } from '@sesafar/contract';
+import { checkout, type CheckoutTraveller, type Offering, type Order, type Slot } from '@sesafar/contract';
 import { MAX_QUANTITY, orderTotalIdr, seatsLeft } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -7,7 +7,9 @@ import { z } from 'zod';
 import { slotToShow } from '@/lib/availability';
 import { findDraft, saveDraft } from '@/stores/checkout-drafts';
 import { currentAccountId } from '@/stores/session';
-import { type ApiQuery, useApiQuery } from './use-api';
+import { type ApiMutation, type ApiQuery, useApiQuery } from './use-api';
+import { useLostCheckouts } from './use-lost-checkouts';
+import { useOrderChange, useOrders } from './use-orders';
 import { type MethodChoice, usePaymentMethod } from './use-payment-method';
 import { useSchemaForm } from './use-schema-form';
 
@@ -21,7 +23,7 @@ const checkoutForm = checkout.omit({ expectedTotalIdr: true }).extend({
 type CheckoutValues = z.output<typeof checkoutForm>;
 
 type SlotTrouble = 'offSale' | 'full' | 'tooFew';
-type Obstacle = 'slot' | 'price' | 'travellers' | 'documents' | 'balance';
+type Obstacle = 'unanswered' | 'held' | 'slot' | 'price' | 'travellers' | 'documents' | 'balance';
 
 /** The form, and all that follows from it. The server checks every point again. */
 export interface CheckoutState {
@@ -36,6 +38,10 @@ export interface CheckoutState {
   quantity: number;
   totalIdr: number;
   payment: MethodChoice;
+  placing: ApiMutation<'placeOrder'>;
+  /** An unpaid order for this date, until the booker says that they want another. */
+  openHold: Order | undefined;
+  bookAnother: () => void;
   /** The first thing that keeps the order from being placed. */
   obstacle: Obstacle | undefined;
 }
@@ -68,7 +74,14 @@ function troubleWith(slot: Slot | undefined, quantity: number): SlotTrouble | un
   return seatsLeft(slot) < quantity ? 'tooFew' : undefined;
 }
 
-/** Call it once the drafts have been restored. */
+function useOpenHold({ slotId, pilgrimId = currentAccountId() }: CheckoutValues): [Order | undefined, () => void] {
+  const [wantsAnotherOn, setWantsAnotherOn] = useState<string>();
+  const hold = useOrders('active').data?.items.find(
+    (order) => order.slotId === slotId && order.userId === pilgrimId && order.allowedActions.includes('pay'),
+  );
+  return [wantsAnotherOn === slotId ? undefined : hold, () => setWantsAnotherOn(slotId)];
+}
+
 export function useCheckout(offering: Offering): CheckoutState {
   const link = useLocalSearchParams<{ slotId?: string }>();
   const [start] = useState(() => startingValues(offering, link.slotId));
@@ -97,7 +110,14 @@ export function useCheckout(offering: Offering): CheckoutState {
   const totalIdr = orderTotalIdr(offering.priceIdr, quantity);
   const payment = usePaymentMethod(values.paymentMethod, totalIdr);
   const slotTrouble = troubleWith(slot, quantity);
+  const placing = useOrderChange('placeOrder');
+  const unanswered = useLostCheckouts().some((lost) => lost.offeringId === offeringId);
+  const [hold, bookAnother] = useOpenHold(values);
+  // The hold that this very checkout has just made is not an earlier one.
+  const openHold = placing.isPending || placing.isSuccess || unanswered ? undefined : hold;
   const obstacles: [Obstacle, boolean][] = [
+    ['unanswered', unanswered],
+    ['held', openHold !== undefined],
     ['slot', slotTrouble !== undefined],
     ['price', values.agreedPriceIdr !== offering.priceIdr],
     [
@@ -128,6 +148,9 @@ export function useCheckout(offering: Offering): CheckoutState {
     quantity,
     totalIdr,
     payment,
+    placing,
+    openHold,
+    bookAnother,
     obstacle,
   };
 }

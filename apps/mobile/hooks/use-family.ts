@@ -1,7 +1,11 @@
 import type { FamilyLink, RouteName } from '@sesafar/contract';
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import type { QueryState } from '@/components/ui';
+import { forgetOrders } from '@/lib/forget-orders';
 import { type ApiMutation, useApiList, useApiMutation } from './use-api';
+import { usePrivateFolder } from './use-private-files';
 import { useIsBooker, useUser } from './use-session';
 import { useWholeList } from './use-whole-list';
 
@@ -27,6 +31,24 @@ export function useFamily(): QueryState<Family> {
       invitations: asMember.filter(({ state }) => state === 'invited'),
     },
   };
+}
+
+/** What a link let the user see leaves the device as soon as the server says that the link no longer does. */
+export function useForgetUnfollowed(): void {
+  const queryClient = useQueryClient();
+  const folder = usePrivateFolder();
+  const { data, dataUpdatedAt } = useFamily();
+
+  const forget = useEffectEvent(() => {
+    if (!data) return;
+    // These name the travellers of whoever was linked when they were fetched.
+    queryClient.removeQueries({ type: 'inactive', predicate: ({ queryKey }) => queryKey[1] === 'prepareCheckout' });
+    void forgetOrders(queryClient, folder, ({ relation, userId }) => {
+      const link = data.followed.find(({ pilgrimId }) => pilgrimId === userId);
+      return relation === 'booker' ? !link?.canBook : relation === 'family' && !link;
+    });
+  });
+  useEffect(() => forget(), [dataUpdatedAt]);
 }
 
 type LinkChange = 'inviteFamily' | 'acceptFamilyLink' | 'revokeFamilyLink' | 'updateFamilyLink';

@@ -12,7 +12,7 @@ import { consoleOrderRoutes } from './use-partner-console';
 export const PAYMENT_POLL_MS = 5000;
 
 /** An order that moves may also move seats and money. */
-const changedByAnOrder: RouteName[] = [
+export const changedByAnOrder: RouteName[] = [
   'getOrder',
   'listOrders',
   'getOffering',

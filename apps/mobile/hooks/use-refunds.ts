@@ -1,4 +1,8 @@
+import type { Receipt } from '@sesafar/contract';
+import type { QueryState } from '@/components/ui';
+import { isWithdrawn } from '@/lib/query-client';
 import { type ApiList, type ApiMutation, useApiList, useApiMutation } from './use-api';
+import { useWholeList } from './use-whole-list';
 
 export function useSetRefundAccount(): ApiMutation<'setRefundAccount'> {
   return useApiMutation('setRefundAccount', { invalidates: ['getOrder', 'listOrders', 'listRefunds'] });
@@ -6,4 +10,15 @@ export function useSetRefundAccount(): ApiMutation<'setRefundAccount'> {
 
 export function useRefunds(): ApiList<'listRefunds'> {
   return useApiList('listRefunds', {}, { staleTime: 0 });
+}
+
+/** Of what the user has paid for other people. */
+export function useReceipts(enabled = true): QueryState<Receipt[]> {
+  return useWholeList(useApiList('listReceipts', {}, { staleTime: 0, enabled }));
+}
+
+/** What is left to its payer of an order that failed to open with this error. */
+export function useReceiptInstead(orderId: string, error: unknown): Receipt | undefined {
+  const withdrawn = isWithdrawn(error);
+  return useReceipts(withdrawn).data?.find((receipt) => withdrawn && receipt.orderId === orderId);
 }

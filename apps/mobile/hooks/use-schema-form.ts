@@ -1,5 +1,5 @@
 import { toNestErrors } from '@hookform/resolvers';
-import { isRefusal } from '@sesafar/contract';
+import { detailsOf } from '@sesafar/contract';
 import {
   get,
   useForm,
@@ -40,8 +40,8 @@ export function showRefusal<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   error: unknown,
 ): void {
-  const field = isRefusal(error, 'invalid_request') ? error.details?.field : undefined;
-  if (typeof field === 'string' && get(form.getValues(), field) !== undefined) {
+  const field = detailsOf(error, 'invalid_request')?.field;
+  if (field && get(form.getValues(), field) !== undefined) {
     form.setError(field as Path<Values>, { message: i18n.t('field.invalid', { ns: 'errors' }) });
   } else {
     form.setError('root', { message: describeError(error) });

@@ -1,4 +1,4 @@
-import { hasAccess, isRefusal, type User } from '@sesafar/contract';
+import { detailsOf, hasAccess, type SupportContact, type User } from '@sesafar/contract';
 import { CODE_RESEND_SECONDS } from '@sesafar/rules';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -16,17 +16,13 @@ export function useRequestCode(): ApiMutation<'requestCode'> {
   return useMutation({
     mutationFn: (to) =>
       api.requestCode(to).catch((error: unknown) => {
-        const waitSeconds = isRefusal(error, 'rate_limited') ? Number(error.details?.retryAfterSeconds) : Infinity;
+        const waitSeconds = detailsOf(error, 'rate_limited')?.retryAfterSeconds ?? Infinity;
         // A code went there moments ago, before a reload or a lost reply, and it still works.
         if (waitSeconds <= CODE_RESEND_SECONDS)
           return { target: to.phone ?? to.email ?? '', resendAfterSeconds: waitSeconds };
         throw error;
       }),
   });
-}
-
-export function useVerifyCode(): ApiMutation<'verifyCode'> {
-  return useApiMutation('verifyCode', { onSuccess: useBackend().auth.signIn });
 }
 
 export function useUpdateMe(): ApiMutation<'updateMe'> {
@@ -46,12 +42,9 @@ export function useSignInOptions(): ApiQuery<'getSignInOptions'> {
   return useApiQuery('getSignInOptions');
 }
 
-/** Set while the server refuses the account as suspended. `contact` is the operator's e-mail address. */
-export function useSuspension(): { contact: string | undefined } | undefined {
-  const { error } = useApiQuery('getMe', undefined, { enabled: false });
-  if (!isRefusal(error, 'account_suspended')) return undefined;
-  const contact = error.details?.contact;
-  return { contact: typeof contact === 'string' ? contact : undefined };
+/** Set while the server refuses the account as suspended. */
+export function useSuspension(): { support: SupportContact } | undefined {
+  return detailsOf(useApiQuery('getMe', undefined, { enabled: false }).error, 'account_suspended');
 }
 
 /** False for a guest, a partner and an admin. */

@@ -12,8 +12,8 @@ export function useUpload(): UseMutationResult<string, Error, PickedFile> & {
 } {
   const { upload } = useBackend();
   const [progress, setProgress] = useState(0);
-  // When the step after an upload fails, its retry need not send the megabytes again.
-  const [sentKeys] = useState(() => new WeakMap<PickedFile, string>());
+  // A retry of the step after an upload must name the same key, or it would count as a new request.
+  const [sentKeys] = useState(() => new Map<PickedFile['uri'], string>());
   const sending = useRef<AbortController>(null);
   useEffect(() => () => sending.current?.abort(), []);
 
@@ -23,8 +23,8 @@ export function useUpload(): UseMutationResult<string, Error, PickedFile> & {
       setProgress(0);
       sending.current = new AbortController();
       const fileKey =
-        sentKeys.get(file) ?? (await upload(file, { signal: sending.current.signal, onProgress: setProgress }));
-      sentKeys.set(file, fileKey);
+        sentKeys.get(file.uri) ?? (await upload(file, { signal: sending.current.signal, onProgress: setProgress }));
+      sentKeys.set(file.uri, fileKey);
       setProgress(1);
       return fileKey;
     },

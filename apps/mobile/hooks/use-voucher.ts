@@ -19,7 +19,7 @@ export function attachedFile(order: Order, { key, title, mediaType }: OrderFile)
 }
 
 /** It has no id, because a refund changes it. */
-export function receiptPdf({ id, code }: Order): Omit<PrivateFile, 'id'> {
+export function receiptPdf({ id, code }: Pick<Order, 'id' | 'code'>): Omit<PrivateFile, 'id'> {
   return {
     title: `${i18n.t('receipt', { ns: 'voucher' })} ${code}`,
     mediaType: PDF,

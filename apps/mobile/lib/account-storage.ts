@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { currentAccountId } from '@/stores/session';
+import type { PrivateFiles } from '@/platform/types/private-files';
+import { currentAccountId, GUEST_ID } from '@/stores/session';
+import { deviceStorage } from './device-storage';
 
 interface AccountStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -7,24 +9,27 @@ interface AccountStorage {
   removeItem: (key: string) => Promise<void>;
 }
 
-const prefixOf = (accountId: string): string => `account.${accountId}.`;
+export const accountKey = (accountId: string, name: string): string => `account.${accountId}.${name}`;
+const ownerOf = (key: string): string | undefined => /^account\.([^.]+)\./.exec(key)?.[1];
 
-/** One account's corner of AsyncStorage. */
+/** One account's corner of AsyncStorage, for what is too large to be read at every start. */
 export function accountStorage(accountId: string): AccountStorage {
-  const prefix = prefixOf(accountId);
   return {
-    getItem: (key) => AsyncStorage.getItem(prefix + key),
-    removeItem: (key) => AsyncStorage.removeItem(prefix + key),
-    async setItem(key, value) {
+    getItem: (name) => AsyncStorage.getItem(accountKey(accountId, name)),
+    removeItem: (name) => AsyncStorage.removeItem(accountKey(accountId, name)),
+    async setItem(name, value) {
       // A throttled write can come after sign-out, and would put back what was just wiped.
-      if (accountId === currentAccountId()) await AsyncStorage.setItem(prefix + key, value);
+      if (accountId === currentAccountId()) await AsyncStorage.setItem(accountKey(accountId, name), value);
     },
   };
 }
 
-export async function wipeAccountStorage(accountId: string): Promise<void> {
+/** Removes the records and files of the account that has just left, and of any other but the one in use. */
+export async function wipeAccounts(privateFiles: PrivateFiles, leaverId: string | null): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await Promise.all(
-    keys.filter((key) => key.startsWith(prefixOf(accountId))).map((key) => AsyncStorage.removeItem(key)),
-  );
+  for (const accountId of new Set([leaverId, ...keys.map(ownerOf)])) {
+    if (!accountId || accountId === GUEST_ID || accountId === currentAccountId()) continue;
+    const theirs = keys.filter((key) => ownerOf(key) === accountId);
+    await Promise.all([privateFiles(accountId).wipe(), ...theirs.map(deviceStorage.removeItem)]);
+  }
 }

@@ -3,8 +3,8 @@ import { onlineManager } from '@tanstack/react-query';
 import type { ServerLink } from '@/platform/types/server-link';
 import type { Auth } from './auth';
 import { ConnectionError } from './connection-error';
-import { currentLanguage } from './i18n';
 import { withIdempotencyKey } from './idempotency';
+import { fromThisDevice } from './this-device';
 
 export function requireOnline(): void {
   if (!onlineManager.isOnline()) throw new ConnectionError('offline');
@@ -15,7 +15,7 @@ export function createApi(serverLink: ServerLink, auth: Auth): ApiClient {
     requireOnline();
     const send = (idempotencyKey: string | undefined) =>
       auth.withToken((token) =>
-        serverLink.request(name, input, { ...options, token, idempotencyKey, language: currentLanguage() }),
+        serverLink.request(name, input, { ...options, ...fromThisDevice(), token, idempotencyKey }),
       );
 
     const needsKey = 'creates' in routes[name] && !options?.idempotencyKey;

@@ -2,15 +2,20 @@ import { isRefusal, type Session } from '@sesafar/contract';
 import type { AppServices } from '@/contexts/services';
 import type { Tokens } from '@/platform/types/token-store';
 import { beginSession, currentAccountId, endSession, expireSession, useSession } from '@/stores/session';
-import { wipeAccountStorage } from './account-storage';
-import { currentLanguage } from './i18n';
+import { wipeAccounts } from './account-storage';
+import { fromThisDevice } from './this-device';
 
 export interface Auth {
   accessToken: () => Promise<string | undefined>;
   /** Runs `call` with the access token, and once more with a new one if the server says that it has expired. */
   withToken: <Result>(call: (token: string | undefined) => Promise<Result>) => Promise<Result>;
+  /** Wipes whatever another account has left on the device. */
   signIn: (session: Session) => Promise<void>;
   signOut: () => Promise<void>;
+  /** Ends a session that this device was given and will not use. */
+  giveUp: (tokens: Tokens) => void;
+  /** Wipes the device if the session that ran out here has since been ended. */
+  checkExpired: () => Promise<void>;
 }
 
 export function createAuth({ serverLink, tokenStore, privateFiles }: AppServices): Auth {
@@ -27,25 +32,40 @@ export function createAuth({ serverLink, tokenStore, privateFiles }: AppServices
     const saved = await tokenStore.read();
     if (saved && saved.accessToken !== refused) return saved.accessToken;
 
-    const renewed = saved && (await exchange(saved.refreshToken));
+    const outcome = await exchange(saved);
     if (accountId !== currentAccountId()) return undefined;
-    if (renewed) await tokenStore.write(renewed);
-    else await tokenStore.clear().then(expireSession);
-    return renewed?.accessToken;
+    // The tokens of a session that ran out are kept, to ask with later whether it has been ended.
+    if (outcome === 'expired') return void expireSession();
+    if (outcome === 'ended') return void (await leave({ elsewhere: true }));
+    await tokenStore.write(outcome);
+    return outcome.accessToken;
   }
 
-  async function exchange(refreshToken: string): Promise<Tokens | null> {
+  async function exchange(saved: Tokens | null): Promise<Tokens | 'expired' | 'ended'> {
+    if (!saved) return 'expired';
     try {
-      const next = await serverLink.request('refreshSession', { refreshToken }, { language: currentLanguage() });
+      const next = await serverLink.request('refreshSession', { refreshToken: saved.refreshToken }, fromThisDevice());
       return { accessToken: next.accessToken, refreshToken: next.refreshToken };
     } catch (error) {
-      if (isRefusal(error, 'unauthorized')) return null;
+      if (isRefusal(error, 'unauthorized')) return error.details?.ended ? 'ended' : 'expired';
       throw error;
     }
   }
 
+  async function leave(how?: { elsewhere: boolean }): Promise<void> {
+    const { user, expiredUserId } = useSession.getState();
+    endSession(how);
+    await Promise.all([tokenStore.clear(), wipeAccounts(privateFiles, user?.id ?? expiredUserId)]);
+  }
+
+  /** It works offline too: the device has forgotten the token, and the server lets it lapse. */
+  function giveUp({ refreshToken }: Tokens): void {
+    serverLink.request('signOut', { refreshToken }, fromThisDevice()).catch(() => undefined);
+  }
+
   return {
     accessToken,
+    giveUp,
 
     async withToken(call) {
       const userId = useSession.getState().user?.id;
@@ -63,21 +83,23 @@ export function createAuth({ serverLink, tokenStore, privateFiles }: AppServices
     },
 
     async signIn({ user, accessToken, refreshToken }) {
+      const { expiredUserId } = useSession.getState();
       await tokenStore.write({ accessToken, refreshToken });
       beginSession(user);
+      await wipeAccounts(privateFiles, expiredUserId);
     },
 
     async signOut() {
-      const accountId = currentAccountId();
       // A keystore that can no longer be read must not keep anyone signed in.
       const saved = await tokenStore.read().catch(() => null);
-      endSession();
-      await Promise.all([tokenStore.clear(), wipeAccountStorage(accountId), privateFiles(accountId).wipe()]);
-      if (!saved) return;
-      // Signing out works offline too: the device has forgotten the token, and the server lets it lapse.
-      serverLink
-        .request('signOut', { refreshToken: saved.refreshToken }, { language: currentLanguage() })
-        .catch(() => undefined);
+      await leave();
+      if (saved) giveUp(saved);
+    },
+
+    async checkExpired() {
+      const { expiredUserId } = useSession.getState();
+      const ended = expiredUserId && (await exchange(await tokenStore.read())) === 'ended';
+      if (ended && expiredUserId === useSession.getState().expiredUserId) await leave({ elsewhere: true });
     },
   };
 }

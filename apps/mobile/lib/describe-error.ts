@@ -1,30 +1,32 @@
-import { isRefusal, type Refusal } from '@sesafar/contract';
+import { type DetailsByCode, isRefusal, type Refusal } from '@sesafar/contract';
 import { ConnectionError } from './connection-error';
 import { formatDate } from './dates';
 import { i18n } from './i18n';
 
 const t = i18n.getFixedT(null, 'errors');
 
-function describeRefusal({ code, details = {} }: Refusal): string {
-  if (typeof details.retryAfterSeconds === 'number') {
-    const minutes = Math.ceil(details.retryAfterSeconds / 60);
-    return minutes > 60
-      ? t('retryInHours', { hours: Math.ceil(minutes / 60) })
-      : t('retryInMinutes', { count: minutes });
-  }
-  if (code === 'account_suspended' && typeof details.contact === 'string')
-    return t('suspendedWriteTo', { contact: details.contact });
-  if (code === 'file_type' && details.reason === 'unreadable') return t('damagedPicture');
-  if (code === 'file_type' && typeof details.found === 'string') return t('otherFileType', { found: details.found });
-  if (code === 'file_too_large' && details.reason === 'pixels')
-    return t('tooManyPixels', { megapixels: Number(details.maxMegapixels) });
-  if (code === 'document_in_use' && typeof details.title === 'string') {
-    const { title, validUntil } = details;
-    return typeof validUntil === 'string'
-      ? t('passportNeeded', { title, date: formatDate(validUntil) })
-      : t('documentNeeded', { title });
-  }
-  return t(`refusal.${code}`);
+function describeWait({ retryAfterSeconds, reason }: DetailsByCode['rate_limited']): string {
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const wait =
+    minutes > 60 ? t('retryInHours', { hours: Math.ceil(minutes / 60) }) : t('retryInMinutes', { count: minutes });
+  return `${t(`tooOften.${reason ?? 'tries'}`)} ${wait}`;
+}
+
+/** For the refusals whose details say more than their code does. */
+const inDetail: { [Code in keyof DetailsByCode]?: (details: DetailsByCode[Code]) => string | false | undefined } = {
+  rate_limited: describeWait,
+  account_suspended: ({ support }) => t('suspendedWriteTo', { contact: support.email }),
+  phone_unsupported: ({ reason }) => t(`noSms.${reason}`),
+  too_many_holds: ({ of, limit }) => of === 'seats' && t('tooManySeatsHeld', { limit }),
+  limit_reached: ({ of }) => of === 'bytes' && t('storageFull'),
+  file_type: ({ reason, found }) => (reason ? t(`badFile.${reason}`) : found && t('otherFileType', { found })),
+  file_too_large: ({ maxMegapixels }) => t('tooManyPixels', { megapixels: maxMegapixels }),
+  document_in_use: ({ title, validUntil }) =>
+    validUntil ? t('passportNeeded', { title, date: formatDate(validUntil) }) : t('documentNeeded', { title }),
+};
+
+function describeRefusal({ code, details }: Refusal): string {
+  return (details && inDetail[code as keyof DetailsByCode]?.(details as never)) || t(`refusal.${code}`);
 }
 
 /** What to tell the user about anything that was thrown. */

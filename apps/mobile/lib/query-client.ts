@@ -1,5 +1,5 @@
-import { Refusal, type Input, type RouteName } from '@sesafar/contract';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { type Input, isRefusal, Refusal, type RouteName } from '@sesafar/contract';
+import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { currentAccountId } from '@/stores/session';
 import { ConnectionError } from './connection-error';
 
@@ -27,8 +27,17 @@ function isWorthRetrying(error: Error): boolean {
     : error instanceof ConnectionError && error.reason === 'offline';
 }
 
+/** It is gone, or no longer this user's to see. */
+export function isWithdrawn(error: unknown): boolean {
+  return isRefusal(error, 'forbidden') || isRefusal(error, 'not_found');
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    // Otherwise the last answer would stay saved, and open again offline.
+    queryCache: new QueryCache({
+      onError: (error, query) => isWithdrawn(error) && query.setState({ data: undefined, dataUpdatedAt: Date.now() }),
+    }),
     defaultOptions: {
       // Never collected, because what was seen at home must still open on the trip. The saved cache has a size limit.
       queries: {

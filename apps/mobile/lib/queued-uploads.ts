@@ -69,8 +69,8 @@ export async function sendQueued(
     const fileKey = upload.fileKey ?? (await sendBytes(backend, folder, upload, signal));
     if (!signal.aborted) await fileUpload(backend, upload, fileKey);
   } catch (error) {
-    // Another tab of this browser has filed it.
-    if (isRefusal(error, 'key_reused')) return;
+    // Another tab of this browser has filed it, or an earlier try did and a newer one has replaced it.
+    if (isRefusal(error, 'key_reused') || isRefusal(error, 'document_replaced')) return;
     // The server drops bytes that nothing has claimed within a day.
     const swept = upload.fileKey && isRefusal(error, 'invalid_request') && error.details?.field === 'fileKey';
     if (!swept) throw error;

@@ -5,6 +5,7 @@ import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-
 import Constants from 'expo-constants';
 import { useSession } from '@/stores/session';
 import { accountStorage } from './account-storage';
+import { SAVED_QUERIES } from './device-storage';
 import { PAGES } from './query-client';
 
 /** Android cannot read back an AsyncStorage value of over 2 MB. */
@@ -56,7 +57,7 @@ export function saveQueries(queryClient: QueryClient, accountId: string): [stop:
     queryClient,
     persister: createAsyncStoragePersister({
       storage: accountStorage(accountId),
-      key: 'queries',
+      key: SAVED_QUERIES,
       serialize,
       deserialize,
     }),

@@ -1,5 +1,6 @@
 import type { Order, TimelineEntry } from '@sesafar/contract';
-import { type Actor, formatRupiah, isActive, type OrderStatus, orderSteps, slotIsWindow } from '@sesafar/rules';
+import { formatRupiah, isActive, type OrderStatus, orderSteps, slotIsWindow } from '@sesafar/rules';
+import { currentAccountId } from '@/stores/session';
 import { formatDay } from './dates';
 import { dotted } from './figures';
 import { i18n } from './i18n';
@@ -16,20 +17,22 @@ export interface TimelineStep {
 
 const t = i18n.getFixedT(null, 'tracker', 'timeline');
 
-function actorName(order: Order, actor: Actor): string {
+function actorName(order: Order, { by: actor, byName }: TimelineEntry): string {
   // Any admin may have acted, so an admin is never "you".
   if (actor === 'admin' || actor === 'system') return t('actors.team');
-  if (actor === order.relation) return t('actors.you');
+  if (actor === 'booker' ? order.bookerId === currentAccountId() : actor === order.relation) return t('actors.you');
   if (actor === 'partner') return order.partnerName;
-  return actor === 'pilgrim' ? order.pilgrimName : t('actors.family');
+  return actor === 'pilgrim' ? order.pilgrimName : byName || t('actors.family');
 }
 
-function describeEntry(order: Order, { status, by, at, note }: TimelineEntry): string | undefined {
-  const actor = actorName(order, by);
+function describeEntry(order: Order, entry: TimelineEntry): string | undefined {
+  const { status, by, at, note } = entry;
+  const actor = actorName(order, entry);
   if (status === 'awaiting_payment') return t('placedBy', { actor });
   if (status === 'paid') {
     const method = describeMethod(appliedPayment(order) ?? { method: order.paymentMethod, channel: null });
-    return t('paid', { amount: formatRupiah(order.totalIdr), method });
+    const eitherMayPay = order.bookerId !== order.userId;
+    return dotted(t('paid', { amount: formatRupiah(order.totalIdr), method }), eitherMayPay && t('by', { actor }));
   }
   if (status === 'refunded') {
     const refund = orderRefund(order);
@@ -42,14 +45,14 @@ function describeEntry(order: Order, { status, by, at, note }: TimelineEntry): s
 }
 
 function pastStep(order: Order, entry: TimelineEntry): TimelineStep {
-  const { status, at, by, note } = entry;
+  const { status, at, note } = entry;
   const reached = status === order.status && isActive(status) ? 'current' : 'done';
   return {
     status,
     state: status === 'cancelled' || status === 'rejected' ? 'stopped' : reached,
     when: formatMoment(at),
     detail: describeEntry(order, entry),
-    note: note ? { from: t('noteFrom', { actor: actorName(order, by) }), text: note } : undefined,
+    note: note ? { from: t('noteFrom', { actor: actorName(order, entry) }), text: note } : undefined,
   };
 }
 

@@ -1,9 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AyahRef, CalcMethod, DayTime, Madhab, NamedPlace } from '@sesafar/companion';
 import type { ExchangeRate } from '@sesafar/contract';
 import type { Language } from '@sesafar/rules';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createSavedStore } from './saved-store';
 
 export interface LocalPrefs {
   calcMethod: CalcMethod;
@@ -61,12 +59,7 @@ const defaults: LocalPrefs = {
   ownRate: null,
 };
 
-/**
- * Umrah Mode's settings and progress. They belong to the device, are saved at every change and never leave it.
- * A new field only needs a default. Changing what an old one means needs a new `version` and a `migrate`.
- */
-export const useLocalPrefs = create<LocalPrefs>()(
-  persist(() => defaults, { name: 'local-prefs', version: 1, storage: createJSONStorage(() => AsyncStorage) }),
-);
+/** Umrah Mode's settings and progress. They belong to the device, are saved at every change and never leave it. */
+export const useLocalPrefs = createSavedStore(() => 'local-prefs', 1, defaults);
 
 export const setPrefs = useLocalPrefs.setState;

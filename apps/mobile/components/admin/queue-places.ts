@@ -13,6 +13,8 @@ export const queuePlaces: Record<QueueName, { href: string; icon: IconName; late
   overdue: { href: '/admin/orders?show=overdue', icon: 'alarm', lateAfterMs: 7 * DAY_MS },
   suspended_partner: { href: '/admin/orders?show=suspended_partner', icon: 'ban' },
   to_transfer: { href: '/admin/refunds', icon: 'arrow-undo', lateAfterMs: 3 * DAY_MS },
+  stuck: { href: '/admin/refunds?show=stuck', icon: 'hourglass-outline', lateAfterMs: 3 * DAY_MS },
+  needs_account: { href: '/admin/refunds?show=needs_account', icon: 'business', lateAfterMs: 7 * DAY_MS },
   stray: { href: '/admin/refunds?show=stray', icon: 'cash', lateAfterMs: 3 * DAY_MS },
   flagged: { href: '/admin/partners?part=offerings&show=flagged', icon: 'flag' },
   stranded: { href: '/admin/wallets?show=stranded', icon: 'wallet' },

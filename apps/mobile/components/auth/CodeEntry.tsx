@@ -49,6 +49,7 @@ export function CodeEntry({
 
   return (
     <>
+      {sent.delayed && <Notice tone="waiting" body={t('delayed')} />}
       <TextField
         code
         autoFocus

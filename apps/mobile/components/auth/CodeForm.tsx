@@ -1,21 +1,36 @@
-import type { Output } from '@sesafar/contract';
-import type { ReactElement } from 'react';
+import type { Input, Output, Session } from '@sesafar/contract';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Text, useBackButton } from '@/components/ui';
+import { useBackend } from '@/contexts/backend';
 import { useServices } from '@/contexts/services';
-import { useVerifyCode } from '@/hooks/use-session';
 import { formatTarget } from '@/lib/contact-words';
+import { toastError } from '@/lib/toast-error';
 import { CodeEntry } from './CodeEntry';
+import { countUnsentOfOthers, UnsentWarning } from './UnsentWarning';
 
 export function CodeForm({ sent, onBack }: { sent: Output<'requestCode'>; onBack: () => void }): ReactElement {
   const { t } = useTranslation('auth');
   const { WelcomeFooter } = useServices();
   const { target } = sent;
-  const verify = useVerifyCode();
+  const { api, auth } = useBackend();
+  const [warning, setWarning] = useState<{ session: Session; count: number }>();
   useBackButton(() => {
     onBack();
     return true;
   });
+
+  async function verify(proof: Input<'verifyCode'>): Promise<void> {
+    const session = await api.verifyCode(proof);
+    const count = countUnsentOfOthers(session.user.id);
+    if (count > 0) setWarning({ session, count });
+    else await auth.signIn(session);
+  }
+
+  function stayOut(session: Session): void {
+    auth.giveUp(session);
+    onBack();
+  }
 
   return (
     <Column gap="md">
@@ -34,10 +49,17 @@ export function CodeForm({ sent, onBack }: { sent: Output<'requestCode'>; onBack
         sent={sent}
         label={t('code.label')}
         submitLabel={t('code.signIn')}
-        onSubmit={verify.mutateAsync}
+        onSubmit={verify}
         onChangeTarget={onBack}
         footer={(fill) => WelcomeFooter && <WelcomeFooter target={target} fill={fill} />}
       />
+      {warning && (
+        <UnsentWarning
+          count={warning.count}
+          onConfirm={() => void auth.signIn(warning.session).catch(toastError)}
+          onClose={() => stayOut(warning.session)}
+        />
+      )}
     </Column>
   );
 }

@@ -24,6 +24,7 @@ function keepLooking(): void {
 export function SignIn(): ReactElement {
   const { t } = useTranslation(['auth', 'shell', 'application', 'umrah']);
   const expired = useSession((session) => session.expiredUserId !== null);
+  const endedElsewhere = useSession((session) => session.endedElsewhere);
   const [sent, setSent] = useState<Output<'requestCode'>>();
   return (
     <>
@@ -32,8 +33,8 @@ export function SignIn(): ReactElement {
         <Text variant="hero" level={1} align="center">
           {t('shell:appName')}
         </Text>
-        {expired ? (
-          <Notice tone="waiting" body={t('sessionEnded')} />
+        {expired || endedElsewhere ? (
+          <Notice tone="waiting" body={t(expired ? 'sessionEnded' : 'endedElsewhere')} />
         ) : (
           <Text tone="muted" align="center">
             {t('tagline')}

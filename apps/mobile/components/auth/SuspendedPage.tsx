@@ -1,17 +1,21 @@
+import type { SupportContact } from '@sesafar/contract';
+import { formatPhone } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { OwedRefunds } from '@/components/refunds/OwedRefunds';
 import { CardList, EmptyState, ListRow, Page, Text, toast } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
+import { call } from '@/lib/call';
 import { SignOutButton } from './SignOutButton';
 
-/** Chat and tickets are closed to a suspended account, so this gives the operator's e-mail address. */
-export function SuspendedPage({ contact }: { contact: string | undefined }): ReactElement {
+/** Chat and tickets are closed to a suspended account, so this says how else to reach the operator. */
+export function SuspendedPage({ support: { email, phone } }: { support: SupportContact }): ReactElement {
   const { t } = useTranslation(['auth', 'shell']);
   const isPartner = useUser()?.role === 'partner';
 
   function write(): void {
-    Linking.openURL(`mailto:${contact}`).catch(() => toast(t('suspended.noMailApp'), { tone: 'wrong' }));
+    Linking.openURL(`mailto:${email}`).catch(() => toast(t('suspended.noMailApp'), { tone: 'wrong' }));
   }
 
   return (
@@ -21,16 +25,18 @@ export function SuspendedPage({ contact }: { contact: string | undefined }): Rea
         title={t('suspended.title')}
         body={t(isPartner ? 'suspended.partner' : 'suspended.pilgrim')}
       />
-      {contact ? (
-        <CardList variant="chosen">
+      <CardList variant="chosen">
+        <ListRow icon="mail" title={t('suspended.write')} subtitle={<Text selectable>{email}</Text>} onPress={write} />
+        {phone ? (
           <ListRow
-            icon="mail"
-            title={t('suspended.write')}
-            subtitle={<Text selectable>{contact}</Text>}
-            onPress={write}
+            icon="call"
+            title={t('suspended.call')}
+            subtitle={<Text selectable>{formatPhone(phone)}</Text>}
+            onPress={() => call(phone)}
           />
-        </CardList>
-      ) : null}
+        ) : null}
+      </CardList>
+      <OwedRefunds />
       <SignOutButton />
     </Page>
   );

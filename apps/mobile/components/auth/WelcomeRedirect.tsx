@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useCurrentLink } from '@/hooks/use-current-link';
 import { useSession } from '@/stores/session';
 
-/** Leads to Welcome from any screen: on a first launch, until a new user has a name, and when a session runs out. */
+/** Leads to Welcome from any screen: on a first launch, until a new user has a name, and when a session runs out or is ended. */
 export function WelcomeRedirect(): null {
   const pathname = usePathname();
   const link = useCurrentLink();
@@ -23,7 +23,7 @@ export function WelcomeRedirect(): null {
   useEffect(
     () =>
       useSession.subscribe((session, before) => {
-        if (before.user && session.expiredUserId) goToWelcome();
+        if (before.user && (session.expiredUserId || session.endedElsewhere)) goToWelcome();
       }),
     [],
   );

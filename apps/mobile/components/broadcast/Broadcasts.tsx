@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { Button, EmptyState, Loaded, Section, TwoPanes } from '@/components/ui';
 import { useBroadcasts } from '@/hooks/use-broadcasts';
-import { useBroadcastDraft } from '@/stores/broadcast-draft';
 import { BroadcastCard } from './BroadcastCard';
 import { BroadcastForm } from './BroadcastForm';
 
 export function Broadcasts(): ReactElement {
   const { t } = useTranslation('broadcast');
   const history = useBroadcasts();
-  const draftRestored = useBroadcastDraft(({ restored }) => restored);
 
   return (
     <ConsolePage title={t('title')} query={history}>
-      <TwoPanes lead={<Section title={t('new')}>{draftRestored && <BroadcastForm />}</Section>}>
+      <TwoPanes
+        lead={
+          <Section title={t('new')}>
+            <BroadcastForm />
+          </Section>
+        }
+      >
         <Section title={t('history')}>
           <Loaded query={history}>
             {({ items }) =>

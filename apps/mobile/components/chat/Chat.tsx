@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Composer } from '@/components/conversation/Composer';
 import { OrderStrip } from '@/components/conversation/OrderStrip';
 import { Column, IconButton } from '@/components/ui';
-import { newKey } from '@/lib/idempotency';
+import { newKey } from '@/lib/new-key';
 import { serverNow } from '@/lib/server-clock';
 import { type QueuedMessage, queueMessage } from '@/stores/chat-outbox';
 import { editReplyDraft } from '@/stores/reply-drafts';

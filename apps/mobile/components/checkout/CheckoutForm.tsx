@@ -9,6 +9,7 @@ import { Column, Grid, Page, Section, TextField, useField } from '@/components/u
 import { checkoutLink, useCheckout } from '@/hooks/use-checkout';
 import { ChosenOffering } from './ChosenOffering';
 import { ConfirmBar } from './ConfirmBar';
+import { OpenHold } from './OpenHold';
 import { Terms } from './Terms';
 import { TravellerPicker } from './TravellerPicker';
 
@@ -37,6 +38,7 @@ export function CheckoutForm({ offering }: { offering: Offering }): ReactElement
     >
       <Grid minItemWidth={widths.listPane} maxColumns={2} gap="xl">
         <Column gap="lg">
+          {checkout.openHold && <OpenHold hold={checkout.openHold} checkout={checkout} />}
           <ChosenOffering checkout={checkout} />
           {checkout.slotTrouble !== 'offSale' && <TravellerPicker checkout={checkout} />}
           <Section title={t('payment:payWith')}>

@@ -3,15 +3,13 @@ import { formatRupiah } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { paymentLink } from '@/components/orders/PayButton';
 import { Button, Column, IconText, Notice, Row, Text, useWide } from '@/components/ui';
 import type { CheckoutState } from '@/hooks/use-checkout';
-import { useOrderChange } from '@/hooks/use-orders';
 import { describeError } from '@/lib/describe-error';
 import { describePriceLine } from '@/lib/order-words';
 import { toastError } from '@/lib/toast-error';
 import { whenOnline } from '@/lib/when-online';
-import { discardDraft } from '@/stores/checkout-drafts';
+import { leaveCheckoutFor } from './leave-checkout';
 
 /** The form reloads after a refusal, and shows each of these in its own place with the way to mend it. */
 const shownInTheForm: RefusalCode[] = [
@@ -32,9 +30,8 @@ interface ConfirmBarProps {
 
 export function ConfirmBar({ checkout, onRefused }: ConfirmBarProps): ReactElement {
   const { t } = useTranslation('checkout');
-  const { offering, form, travellers, quantity, totalIdr, payment, people, obstacle } = checkout;
+  const { offering, form, travellers, quantity, totalIdr, payment, people, placing, obstacle } = checkout;
   const wide = useWide();
-  const placing = useOrderChange('placeOrder');
 
   const confirm = form.handleSubmit(({ offeringId, slotId, pilgrimId, notes, consents }) => {
     if (offering.requiredDocs.length > 0 && !consents)
@@ -52,10 +49,7 @@ export function ConfirmBar({ checkout, onRefused }: ConfirmBarProps): ReactEleme
         expectedTotalIdr: totalIdr,
       },
       {
-        onSuccess(order) {
-          discardDraft(offeringId);
-          router.replace(paymentLink(order.id, order.allowedActions.includes('pay')));
-        },
+        onSuccess: (order) => leaveCheckoutFor(order),
         onError(error) {
           if (!isShownInTheForm(error)) return;
           toastError(error);
@@ -67,18 +61,19 @@ export function ConfirmBar({ checkout, onRefused }: ConfirmBarProps): ReactEleme
 
   const { error } = placing;
   const busy = placing.isPending || placing.isSuccess;
-  // Without an answer the order may exist after all.
-  const ordersCanHelp = !isRefusal(error) || error.code === 'too_many_holds';
+  const unanswered = obstacle === 'unanswered';
+  const ordersCanHelp = isRefusal(error, 'too_many_holds');
   return (
     <Column gap="sm">
-      {error && !isShownInTheForm(error) && (
+      {unanswered && <Notice tone="waiting" title={t('unanswered.title')} body={t('unanswered.body')} />}
+      {error && !unanswered && !isShownInTheForm(error) && (
         <Notice
           tone="wrong"
           body={describeError(error)}
           action={ordersCanHelp ? { label: t('seeOrders'), onPress: () => router.dismissTo('/orders') } : undefined}
         />
       )}
-      {obstacle && people.data && !busy && (
+      {obstacle && !unanswered && people.data && !busy && (
         <Row justify={wide ? 'end' : 'start'}>
           <IconText icon="alert-circle" tone="wrong">
             {t(`toGoOn.${obstacle}`)}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { NotLoaded, SkeletonText } from '@/components/ui';
 import { useArticleToEdit } from '@/hooks/use-content';
-import { useArticleDrafts } from '@/stores/article-drafts';
 import { ARTICLE_LIST, ArticleEditor } from './ArticleEditor';
 
 function SavedArticle({ id }: { id: string }): ReactElement {
@@ -18,9 +17,7 @@ function SavedArticle({ id }: { id: string }): ReactElement {
   );
 }
 
-export function EditArticle(): ReactElement | null {
+export function EditArticle(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const restored = useArticleDrafts((store) => store.restored);
-  if (!restored) return null;
   return id === 'new' ? <ArticleEditor /> : <SavedArticle key={id} id={id} />;
 }

@@ -1,5 +1,5 @@
 import { useForgetOldScans, useForgetOrphanedUploads, useKeptScans } from '@/hooks/use-documents';
-import { useFamily } from '@/hooks/use-family';
+import { useForgetUnfollowed } from '@/hooks/use-family';
 import { useFaq } from '@/hooks/use-faq';
 import { useNotifications } from '@/hooks/use-notifications';
 import { useReadiness } from '@/hooks/use-trips';
@@ -7,7 +7,7 @@ import { useReadiness } from '@/hooks/use-trips';
 /** Fetches unasked what a day without a network calls for. It draws nothing. */
 export function KeptForTheTrip(): null {
   useKeptScans(useReadiness().data?.orders ?? []);
-  useFamily();
+  useForgetUnfollowed();
   useNotifications();
   useFaq();
   useForgetOldScans();

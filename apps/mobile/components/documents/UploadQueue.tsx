@@ -69,10 +69,8 @@ function ResumedForm(): ReactElement | null {
 }
 
 /** Sends queued documents one at a time, whichever screen is open. */
-export function UploadQueue(): ReactElement | null {
-  const { uploads, restored } = useUploadQueue();
-  const next = uploads.find(({ refusal }) => !refusal);
-  if (!restored) return null;
+export function UploadQueue(): ReactElement {
+  const next = useUploadQueue(({ uploads }) => uploads.find(({ refusal }) => !refusal));
   return (
     <>
       {next && <Sender key={next.id} upload={next} />}

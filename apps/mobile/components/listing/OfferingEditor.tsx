@@ -12,7 +12,6 @@ import { Button, Column, ConfirmDialog, IconText, Notice, Row, useWide } from '@
 import { useOfferingEditor } from '@/hooks/use-offering-editor';
 import { useUpload } from '@/hooks/use-upload';
 import { type OfferingControl, type OfferingValues, previewOf } from '@/lib/offering-form';
-import { useOfferingDrafts } from '@/stores/offering-drafts';
 import { FactFields } from './FactFields';
 import { BasicFields, ContentFields, FirstDateFields, TermFields } from './OfferingFields';
 import { ItineraryFields, StayFields } from './PackageFields';
@@ -58,7 +57,7 @@ function Problems({ control }: { control: OfferingControl }): ReactElement | nul
   return Object.keys(errors).length > 0 ? <Notice tone="wrong" body={errors.root?.message ?? t('form.fix')} /> : null;
 }
 
-function Editor({ partner, saved }: EditorProps): ReactElement {
+export function OfferingEditor({ partner, saved }: EditorProps): ReactElement {
   const { t } = useTranslation(['listing', 'kit']);
   const wide = useWide();
   const roomy = useWindowDimensions().width >= widths.content;
@@ -151,10 +150,6 @@ function Editor({ partner, saved }: EditorProps): ReactElement {
       />
     </ConsolePage>
   );
-}
-
-export function OfferingEditor(props: EditorProps): ReactElement | null {
-  return useOfferingDrafts(({ restored }) => restored) ? <Editor {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -3,8 +3,10 @@ import { sizes } from '@sesafar/design-tokens';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { RequireAccount } from '@/components/auth/RequireAccount';
-import { Card, Loaded, type PageProps, Skeleton, SkeletonText } from '@/components/ui';
+import { Card, Loaded, Page, type PageProps, Skeleton, SkeletonText } from '@/components/ui';
+import { PayerReceipts } from '@/components/vouchers/PayerReceipts';
 import { useOrder } from '@/hooks/use-orders';
+import { useReceiptInstead } from '@/hooks/use-refunds';
 
 interface OrderScreenProps {
   /** Shown until the order has loaded. */
@@ -22,7 +24,15 @@ const framedCard = (
 
 function LinkedOrder({ skeleton = framedCard, ...rest }: OrderScreenProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <Loaded query={useOrder(id)} skeleton={skeleton} {...rest} />;
+  const query = useOrder(id);
+  const receipt = useReceiptInstead(id, query.error);
+  if (receipt)
+    return (
+      <Page {...rest.page} width="reading" worksOffline>
+        <PayerReceipts receipts={[receipt]} />
+      </Page>
+    );
+  return <Loaded query={query} skeleton={skeleton} {...rest} />;
 }
 
 /** A screen about the order that its link names. */

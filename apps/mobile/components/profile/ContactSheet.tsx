@@ -15,12 +15,13 @@ export type ContactKind = keyof typeof targets;
 
 interface ContactSheetProps {
   kind: ContactKind;
+  replaces: boolean;
   title: string;
   onClose: () => void;
 }
 
 /** Adds or changes a phone or an e-mail address, by a code sent to it. It shows for as long as it is mounted. */
-export function ContactSheet({ kind, title, onClose }: ContactSheetProps): ReactElement {
+export function ContactSheet({ kind, replaces, title, onClose }: ContactSheetProps): ReactElement {
   const { t } = useTranslation(['profile', 'auth']);
   const [sent, setSent] = useState<Output<'requestCode'>>();
   const form = useSchemaForm(targets[kind], { target: '' });
@@ -72,7 +73,7 @@ export function ContactSheet({ kind, title, onClose }: ContactSheetProps): React
         <>
           <TextField
             autoFocus
-            hint={t('contact.intro')}
+            hint={replaces ? `${t('contact.intro')} ${t('contact.endsOthers')}` : t('contact.intro')}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="send"

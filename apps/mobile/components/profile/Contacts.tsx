@@ -6,10 +6,12 @@ import { useSignInOptions } from '@/hooks/use-session';
 import { formatTarget } from '@/lib/contact-words';
 import { whenOnline } from '@/lib/when-online';
 import { type ContactKind, ContactSheet } from './ContactSheet';
+import { RemovePhoneDialog } from './RemovePhoneDialog';
 
 export function Contacts({ user }: { user: User }): ReactElement {
   const { t } = useTranslation(['profile', 'auth']);
   const [changing, setChanging] = useState<ContactKind>();
+  const [removing, setRemoving] = useState(false);
   const sendsSms = useSignInOptions().data?.phonePrefixes.length !== 0;
   const kinds: ContactKind[] = sendsSms || user.phone ? ['phone', 'email'] : ['email'];
   const titleOf = (kind: ContactKind): string => t(`contact.${user[kind] ? 'changing' : 'adding'}.${kind}`);
@@ -34,8 +36,24 @@ export function Contacts({ user }: { user: User }): ReactElement {
             }
           />
         ))}
+        {user.phone && user.email ? (
+          <ListRow
+            icon="trash"
+            title={t('removePhone.action')}
+            subtitle={t('removePhone.hint')}
+            onPress={whenOnline(() => setRemoving(true))}
+          />
+        ) : null}
       </CardList>
-      {changing && <ContactSheet kind={changing} title={titleOf(changing)} onClose={() => setChanging(undefined)} />}
+      {removing && <RemovePhoneDialog onClose={() => setRemoving(false)} />}
+      {changing && (
+        <ContactSheet
+          kind={changing}
+          replaces={user[changing] !== null}
+          title={titleOf(changing)}
+          onClose={() => setChanging(undefined)}
+        />
+      )}
     </Section>
   );
 }

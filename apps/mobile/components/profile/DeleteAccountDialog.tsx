@@ -1,19 +1,16 @@
-import { isRefusal } from '@sesafar/contract';
+import { detailsOf } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckboxRow, ConfirmDialog, Notice, toast } from '@/components/ui';
 import { useLeave } from '@/hooks/use-account';
 import { describeError } from '@/lib/describe-error';
 
-const obstacles = ['order', 'topup', 'refund', 'balance'] as const;
-
 /** It shows for as long as it is mounted. */
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('privacy', { keyPrefix: 'erase' });
   const [understood, setUnderstood] = useState<boolean>();
   const erase = useLeave('deleteMe', () => toast(t('done')));
-  const open = isRefusal(erase.error, 'account_in_use') && erase.error.details?.open;
-  const inTheWay = obstacles.filter((kind) => Array.isArray(open) && open.includes(kind));
+  const inTheWay = detailsOf(erase.error, 'account_in_use')?.open ?? [];
 
   return (
     <ConfirmDialog

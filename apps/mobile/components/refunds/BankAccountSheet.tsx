@@ -11,12 +11,20 @@ const commonBanks = ['BSI', 'BCA', 'BRI', 'Mandiri', 'BNI'].map((name) => ({ val
 interface BankAccountSheetProps {
   amountIdr: number;
   account?: BankAccount | null;
+  /** In place of the payer's own note on who sees the account. */
+  caution?: string;
   onSave: (account: BankAccount) => Promise<unknown>;
   onClose: () => void;
 }
 
 /** Asks where to transfer money. It shows for as long as it is mounted. */
-export function BankAccountSheet({ amountIdr, account, onSave, onClose }: BankAccountSheetProps): ReactElement {
+export function BankAccountSheet({
+  amountIdr,
+  account,
+  caution,
+  onSave,
+  onClose,
+}: BankAccountSheetProps): ReactElement {
   const { t } = useTranslation('tracker', { keyPrefix: 'bank' });
   const accountName = useUser()?.name;
   const form = useSchemaForm(bankAccount, account ?? { bankName: '', accountNo: '', accountName });
@@ -43,7 +51,7 @@ export function BankAccountSheet({ amountIdr, account, onSave, onClose }: BankAc
         autoCapitalize="words"
         {...useField(form.control, 'accountName')}
       />
-      <IconText icon="lock-closed">{t('privacy')}</IconText>
+      <IconText icon="lock-closed">{caution ?? t('privacy')}</IconText>
     </FormSheet>
   );
 }

@@ -5,15 +5,25 @@ import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BackendContext } from '@/contexts/backend';
 import { ServicesContext, type AppServices } from '@/contexts/services';
-import { useRestored } from '@/hooks/use-restored';
+import { useQueriesRestored, useStoresRestored } from '@/hooks/use-restored';
 import { createBackend } from '@/lib/backend';
+import { readDevice } from '@/lib/device-storage';
 import { i18n } from '@/lib/i18n';
-import { useSession } from '@/stores/session';
+import { SESSION_KEY, useSession } from '@/stores/session';
 
-/** Everything that the screens stand on. It waits for the device's storage, never for the network. */
-export function AppRoot({ services, children }: { services: AppServices; children: ReactNode }): ReactNode {
+interface AppRootProps {
+  services: AppServices;
+  children: ReactNode;
+}
+
+async function followOtherTab(changedKey: string): Promise<void> {
+  await readDevice();
+  if (changedKey === SESSION_KEY) await useSession.persist.rehydrate();
+}
+
+function Providers({ services, children }: AppRootProps): ReactNode {
   const [backend] = useState(() => createBackend(services));
-  const restored = useRestored(backend.queryClient);
+  const restored = useQueriesRestored(backend.queryClient);
 
   useEffect(() => {
     onlineManager.setEventListener(services.network.watch);
@@ -21,7 +31,7 @@ export function AppRoot({ services, children }: { services: AppServices; childre
       const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
       return () => subscription.remove();
     });
-    return services.tokenStore.watch?.(() => void useSession.persist.rehydrate());
+    return services.tokenStore.watch?.((key) => void followOtherTab(key));
   }, [services]);
 
   return (
@@ -35,4 +45,9 @@ export function AppRoot({ services, children }: { services: AppServices; childre
       </BackendContext>
     </ServicesContext>
   );
+}
+
+/** Everything that the screens stand on. It waits for the device's storage, never for the network. */
+export function AppRoot(props: AppRootProps): ReactNode {
+  return useStoresRestored() && <Providers {...props} />;
 }

@@ -39,7 +39,11 @@ export function StatusBanner({ order }: { order: Order }): ReactElement {
         <IconText icon="time-outline">{t('waitToStart', { day: formatDay(order.startDate) })}</IconText>
       )}
       {partnerWaits && status === 'in_progress' && (
-        <IconText icon="time-outline">{t('waitToComplete', { day: formatDay(order.endDate) })}</IconText>
+        <IconText icon="time-outline">
+          {order.cancelRequest?.state === 'open'
+            ? t('waitForDecision')
+            : t('waitToComplete', { day: formatDay(order.endDate) })}
+        </IconText>
       )}
       {order.review && (
         <Card gap="xs">

@@ -69,9 +69,7 @@ interface LoadedProps<Data> extends NotLoadedProps {
 
 /** Shows a query's data, or else a skeleton, a retry when it is slow or fails, or that the device is offline. */
 export function Loaded<Data>({ query, skeleton, page, children }: LoadedProps<Data>): ReactElement {
-  // What was saved must go once the server says that it is gone, or no longer this user's to see.
-  const withdrawn = isRefusal(query.error, 'forbidden') || isRefusal(query.error, 'not_found');
-  if (query.data !== undefined && !withdrawn) return <LoadedQuery value={query}>{children(query.data)}</LoadedQuery>;
+  if (query.data !== undefined) return <LoadedQuery value={query}>{children(query.data)}</LoadedQuery>;
   const state = <NotLoaded query={query} skeleton={skeleton} />;
   return page ? (
     <Page {...page} worksOffline>

@@ -1,11 +1,15 @@
 import type { Order } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, ListRow, Spinner } from '@/components/ui';
+import { Icon, ListRow, type ListRowProps, Spinner } from '@/components/ui';
 import { useSaveFile } from '@/hooks/use-private-files';
 import { receiptPdf } from '@/hooks/use-voucher';
 
-export function ReceiptRow({ order }: { order: Order }): ReactElement {
+interface ReceiptRowProps extends Partial<Pick<ListRowProps, 'title' | 'subtitle'>> {
+  order: Pick<Order, 'id' | 'code'>;
+}
+
+export function ReceiptRow({ order, ...words }: ReceiptRowProps): ReactElement {
   const { t } = useTranslation('voucher');
   const saving = useSaveFile();
   return (
@@ -13,6 +17,7 @@ export function ReceiptRow({ order }: { order: Order }): ReactElement {
       icon="receipt"
       title={t('receipt')}
       subtitle={t('download')}
+      {...words}
       chevron={false}
       trailing={saving.isPending ? <Spinner /> : <Icon name="download-outline" />}
       disabled={saving.isPending}

@@ -38,6 +38,8 @@ export const admin = {
     chats: 'Chats to answer',
     tickets: 'Tickets to answer',
     to_transfer: 'Refunds to transfer',
+    stuck: 'Stuck refunds',
+    needs_account: 'Refunds with no account',
     cancel_requests: 'Cancellation requests',
     document_trouble: 'Orders with document problems',
     overdue: 'Overdue orders',

@@ -32,9 +32,10 @@ export const allOrders = {
   },
   refunds: {
     one: 'Refund',
-    views: { to_transfer: 'To transfer', needs_account: 'No account yet', stray: 'Stray payments' },
+    views: { to_transfer: 'To transfer', stuck: 'Stuck', needs_account: 'No account yet', stray: 'Stray payments' },
     hints: {
       to_transfer: 'The gateway could not send these back. Transfer each one from the bank, then record it here.',
+      stuck: 'The gateway has not sent these for over a day. It is still asked every minute.',
       needs_account: 'These payers have been asked for a bank account, and have not given one.',
       stray:
         'Money that came late, twice or in the wrong amount. It is refunded automatically unless the gateway refuses.',
@@ -51,6 +52,17 @@ export const allOrders = {
       body: 'If you have already sent the money to the one below, talk to the payer before you record anything.',
       action: 'Show the new account',
     },
+    suspended: 'The payer’s account is suspended. Make sure that the bank account is theirs.',
+    gatewayReference: 'Payment reference',
+    takeOver: {
+      action: 'Transfer by hand',
+      title: 'Transfer this refund by hand?',
+      body: 'First have the payment provider confirm that it has not sent the money and never will, or the payer gets it twice. We then stop asking the gateway, and ask the payer for a bank account.',
+      confirm: 'Stop asking the gateway',
+      done: 'The payer has been asked for a bank account',
+    },
+    enterAccount: 'Enter their account',
+    enterCaution: 'Enter only an account that you know to be the payer’s. They are told of it.',
     record: 'Record the transfer',
     recordBody: 'Record it only once the bank has sent {{amount}}. The payer is told at once.',
     reference: 'Transfer reference',

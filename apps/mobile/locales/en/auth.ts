@@ -1,6 +1,15 @@
 export const auth = {
   tagline: 'Book your umrah from verified partners and follow every step.',
   sessionEnded: 'Your session has ended. Sign in again to carry on where you were.',
+  endedElsewhere: 'This device was signed out, and its copies of your data were removed.',
+  unsentOfOthers: {
+    title: 'Another account has unsent files here',
+    body_one:
+      'Someone else was signed in on this device, and a file or message of theirs has not been sent. Signing in discards it. To keep it, let them sign in first.',
+    body_other:
+      'Someone else was signed in on this device, and {{count}} files or messages of theirs have not been sent. Signing in discards them. To keep them, let that person sign in first.',
+    confirm: 'Discard and sign in',
+  },
   signInWith: 'Sign in with',
   phone: 'Phone',
   email: 'E-mail',
@@ -18,6 +27,7 @@ export const auth = {
     sentTo: 'We sent a 6-digit code to',
     label: 'Sign-in code',
     hint: 'It works for {{minutes}} minutes. Never share it, even with our team.',
+    delayed: 'SMS is slow right now, so the code may take a few minutes. If it does not come, use e-mail.',
     signIn: 'Sign in',
     resend: 'Send a new code',
     resendIn: 'New code in {{time}}',
@@ -42,6 +52,7 @@ export const auth = {
     partner:
       'Your offerings are hidden, and the Sesafar team looks after your confirmed orders. Ask the team why, and how to sell again.',
     write: 'Write to the Sesafar team',
+    call: 'Call the Sesafar team',
     noMailApp: 'No e-mail app could be opened',
   },
   signOut: {

@@ -34,7 +34,19 @@ export const checkout = {
   consentNeeded: 'Tick this box to continue',
   confirm: 'Confirm and pay',
   seeOrders: 'See orders',
+  unanswered: {
+    title: 'Checking on your order',
+    body: 'No answer came, so it may have gone through. We find out as soon as there is a connection.',
+  },
+  wentThrough: 'Your order {{code}} went through',
+  held: {
+    title: 'You already hold this date',
+    body: 'Order {{code}} for {{total}} is held until {{time}}, and has not been paid yet.',
+    pay: 'Pay that order',
+    another: 'Book another',
+  },
   toGoOn: {
+    held: 'To continue, pay the open order or choose to book another.',
     slot: 'To continue, choose a date with enough room.',
     price: 'To continue, accept the new price.',
     travellers: 'To continue, check who is travelling.',
@@ -55,7 +67,12 @@ export const checkout = {
       action: 'Accept new price',
     },
   },
-  draft: { title: 'Finish your booking', body: '{{title}}. Nothing is held yet.', discard: 'Discard this draft' },
+  draft: {
+    title: 'Finish your booking',
+    body: '{{title}}. Nothing is held yet.',
+    unanswered: '{{title}}. We are checking whether it went through.',
+    discard: 'Discard this draft',
+  },
   problems: {
     missing: {
       passport: 'Passport required',

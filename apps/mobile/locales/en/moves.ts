@@ -52,13 +52,13 @@ export const moves = {
   ask: {
     action: 'Ask to cancel',
     title: 'Ask to cancel?',
-    body: '{{partner}} has confirmed, so the Sesafar team decides how much of the {{total}} comes back to whoever paid. The booking stands until then.',
+    body: '{{partner}} has confirmed, so the Sesafar team decides how much of the {{total}} comes back to whoever paid. The booking stands until then. The partner and family who follow the order do not see your reason.',
     policy: 'The policy when you booked',
     confirm: 'Send request',
     done: 'Request sent. We will tell you the decision.',
   },
   admin: {
-    body: 'The booking is released at once. The pilgrim and the partner see your note.',
+    body: 'The booking is released at once. The pilgrim, their family and the partner see your note, so leave the pilgrim’s reason out of it.',
     note: 'Note for the pilgrim',
     refund: 'Refund',
     refundHint: 'From Rp 0 to {{total}}',

@@ -8,7 +8,7 @@ export const privacy = {
     title: 'What we store',
     account: {
       title: 'Who you are',
-      body: 'Your phone number or e-mail, and the name, date of birth, gender and nationality of each traveller.',
+      body: 'Your phone number or e-mail, the devices that you sign in on, and the name, date of birth, gender and nationality of each traveller.',
     },
     documents: {
       title: 'Your documents',
@@ -68,6 +68,7 @@ export const privacy = {
     notYet: 'It cannot be deleted yet',
     open: {
       order: 'An order is still active.',
+      payment: 'We are still checking whether a payment arrived. Try again in a few minutes.',
       topup: 'A top-up is waiting for its payment.',
       refund: 'A refund has not reached you yet.',
       balance: 'Your wallet still holds money. Ask our team to pay it out.',

@@ -5,6 +5,7 @@ export const tracker = {
   youBooked: 'You booked this for {{name}}.',
   waitToStart: 'You can start this order from {{day}}.',
   waitToComplete: 'You can complete this order from {{day}}.',
+  waitForDecision: 'You cannot complete this order until the Sesafar team decides on the request to cancel.',
   standing: {
     pay: 'Pay {{total}} by {{time}} to keep this booking.',
     unpaid: 'The booking is held until {{time}}, waiting for its payment.',

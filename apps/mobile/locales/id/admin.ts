@@ -40,6 +40,8 @@ export const admin: typeof en = {
     chats: 'Chat belum dijawab',
     tickets: 'Tiket belum dijawab',
     to_transfer: 'Dana perlu ditransfer',
+    stuck: 'Pengembalian tertahan',
+    needs_account: 'Pengembalian tanpa rekening',
     cancel_requests: 'Permintaan pembatalan',
     document_trouble: 'Pesanan terkendala dokumen',
     overdue: 'Pesanan lewat jadwal',

@@ -34,9 +34,15 @@ export const allOrders: typeof en = {
   },
   refunds: {
     one: 'Pengembalian dana',
-    views: { to_transfer: 'Perlu ditransfer', needs_account: 'Belum ada rekening', stray: 'Tidak sesuai' },
+    views: {
+      to_transfer: 'Perlu ditransfer',
+      stuck: 'Tertahan',
+      needs_account: 'Belum ada rekening',
+      stray: 'Tidak sesuai',
+    },
     hints: {
       to_transfer: 'Dana ini tidak bisa kembali lewat gerbang pembayaran. Transfer dari bank, lalu catat di sini.',
+      stuck: 'Sudah lebih dari sehari belum dikirim gerbang pembayaran. Permintaannya tetap diulang tiap menit.',
       needs_account: 'Pembayar sudah dimintai nomor rekening, tetapi belum mengisinya.',
       stray:
         'Dana yang masuk terlambat, ganda, atau salah jumlah. Dikembalikan otomatis, kecuali ditolak gerbang pembayaran.',
@@ -53,6 +59,17 @@ export const allOrders: typeof en = {
       body: 'Jika dana sudah telanjur dikirim ke rekening di bawah, hubungi pembayar sebelum mencatat apa pun.',
       action: 'Lihat rekening baru',
     },
+    suspended: 'Akun pembayar sedang ditangguhkan. Pastikan rekeningnya memang miliknya.',
+    gatewayReference: 'Referensi pembayaran',
+    takeOver: {
+      action: 'Transfer manual',
+      title: 'Transfer dana ini secara manual?',
+      body: 'Pastikan dulu kepada penyedia pembayaran bahwa dana belum dan tidak akan dikirim, agar pembayar tidak menerimanya dua kali. Setelah itu kami berhenti meminta ke gerbang pembayaran, lalu meminta rekening pembayar.',
+      confirm: 'Alihkan ke transfer manual',
+      done: 'Pembayar sudah dimintai nomor rekening',
+    },
+    enterAccount: 'Isikan rekeningnya',
+    enterCaution: 'Isi hanya rekening yang Anda yakini milik pembayar. Ia akan diberi tahu.',
     record: 'Catat transfer',
     recordBody: 'Catat hanya setelah bank mengirim {{amount}}. Pembayar langsung diberi tahu.',
     reference: 'Nomor referensi transfer',

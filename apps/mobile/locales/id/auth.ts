@@ -3,6 +3,15 @@ import type { auth as en } from '../en/auth';
 export const auth: typeof en = {
   tagline: 'Pesan umrah dari mitra terverifikasi dan pantau setiap langkahnya.',
   sessionEnded: 'Sesi Anda telah berakhir. Masuk lagi untuk melanjutkan.',
+  endedElsewhere: 'Akun telah dikeluarkan dari perangkat ini, dan salinan datanya sudah dihapus.',
+  unsentOfOthers: {
+    title: 'Ada berkas akun lain yang belum terkirim',
+    body_one:
+      'Perangkat ini sebelumnya dipakai akun lain, dan satu berkas atau pesannya belum terkirim. Jika Anda masuk, kiriman itu dibuang. Agar tidak hilang, minta pemiliknya masuk dulu.',
+    body_other:
+      'Perangkat ini sebelumnya dipakai akun lain, dan {{count}} berkas atau pesannya belum terkirim. Jika Anda masuk, kiriman itu dibuang. Agar tidak hilang, minta pemiliknya masuk dulu.',
+    confirm: 'Buang dan masuk',
+  },
   signInWith: 'Masuk dengan',
   phone: 'Nomor HP',
   email: 'Email',
@@ -20,6 +29,7 @@ export const auth: typeof en = {
     sentTo: 'Kode 6 angka sudah kami kirim ke',
     label: 'Kode masuk',
     hint: 'Berlaku {{minutes}} menit. Jangan berikan kepada siapa pun, termasuk tim kami.',
+    delayed: 'SMS sedang lambat, jadi kode mungkin baru tiba beberapa menit lagi. Jika tidak datang, gunakan email.',
     signIn: 'Masuk',
     resend: 'Kirim ulang kode',
     resendIn: 'Kirim ulang dalam {{time}}',
@@ -44,6 +54,7 @@ export const auth: typeof en = {
     partner:
       'Layanan Anda disembunyikan, dan pesanan yang sudah dikonfirmasi ditangani tim Sesafar. Tanyakan alasan dan cara memulihkannya kepada kami.',
     write: 'Kirim email ke tim Sesafar',
+    call: 'Telepon tim Sesafar',
     noMailApp: 'Aplikasi email tidak bisa dibuka',
   },
   signOut: {

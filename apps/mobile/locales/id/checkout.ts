@@ -43,7 +43,19 @@ export const checkout: typeof en = {
   consentNeeded: 'Centang dulu untuk melanjutkan',
   confirm: 'Pesan dan bayar',
   seeOrders: 'Lihat pesanan',
+  unanswered: {
+    title: 'Memeriksa pesanan Anda',
+    body: 'Belum ada jawaban, jadi pesanan mungkin sudah masuk. Kami pastikan begitu ada sambungan.',
+  },
+  wentThrough: 'Pesanan {{code}} sudah masuk',
+  held: {
+    title: 'Tanggal ini sudah Anda pesan',
+    body: 'Pesanan {{code}} senilai {{total}} diamankan sampai pukul {{time}} dan belum dibayar.',
+    pay: 'Bayar pesanan itu',
+    another: 'Pesan satu lagi',
+  },
   toGoOn: {
+    held: 'Bayar pesanan yang sudah ada, atau pilih pesan satu lagi.',
     slot: 'Pilih dulu tanggal yang kuotanya cukup.',
     price: 'Setujui dulu harga barunya.',
     travellers: 'Periksa dulu jemaah yang dipilih.',
@@ -64,7 +76,12 @@ export const checkout: typeof en = {
       action: 'Setujui harga baru',
     },
   },
-  draft: { title: 'Lanjutkan pemesanan', body: '{{title}}. Kuota belum diamankan.', discard: 'Hapus draf ini' },
+  draft: {
+    title: 'Lanjutkan pemesanan',
+    body: '{{title}}. Kuota belum diamankan.',
+    unanswered: '{{title}}. Kami sedang memeriksa apakah pesanannya sudah masuk.',
+    discard: 'Hapus draf ini',
+  },
   problems: {
     missing: {
       passport: 'Paspor diperlukan',

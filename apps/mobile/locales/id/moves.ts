@@ -54,13 +54,13 @@ export const moves: typeof en = {
   ask: {
     action: 'Ajukan pembatalan',
     title: 'Ajukan pembatalan?',
-    body: '{{partner}} sudah mengonfirmasi, jadi besar pengembalian dari {{total}} ditentukan tim Sesafar. Sampai ada keputusan, pesanan tetap berlaku.',
+    body: '{{partner}} sudah mengonfirmasi, jadi besar pengembalian dari {{total}} ditentukan tim Sesafar. Sampai ada keputusan, pesanan tetap berlaku. Alasan Anda tidak terlihat oleh mitra maupun keluarga yang memantau.',
     policy: 'Ketentuan saat Anda memesan',
     confirm: 'Kirim pengajuan',
     done: 'Pengajuan terkirim. Keputusannya akan kami kabarkan.',
   },
   admin: {
-    body: 'Kuota langsung dilepas. Jemaah dan mitra akan melihat catatan Anda.',
+    body: 'Kuota langsung dilepas. Jemaah, keluarganya, dan mitra akan melihat catatan Anda, jadi jangan cantumkan alasan jemaah.',
     note: 'Catatan untuk jemaah',
     refund: 'Dana yang dikembalikan',
     refundHint: 'Dari Rp 0 sampai {{total}}',

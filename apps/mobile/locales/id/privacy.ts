@@ -10,7 +10,7 @@ export const privacy: typeof en = {
     title: 'Yang kami simpan',
     account: {
       title: 'Identitas',
-      body: 'Nomor HP atau email Anda, serta nama, tanggal lahir, jenis kelamin, dan kewarganegaraan tiap jemaah.',
+      body: 'Nomor HP atau email Anda, perangkat yang dipakai untuk masuk, serta nama, tanggal lahir, jenis kelamin, dan kewarganegaraan tiap jemaah.',
     },
     documents: {
       title: 'Dokumen',
@@ -67,6 +67,7 @@ export const privacy: typeof en = {
     notYet: 'Akun belum bisa dihapus',
     open: {
       order: 'Masih ada pesanan yang aktif.',
+      payment: 'Kami masih memeriksa apakah ada pembayaran yang masuk. Coba lagi dalam beberapa menit.',
       topup: 'Masih ada isi saldo yang menunggu pembayaran.',
       refund: 'Masih ada pengembalian dana yang belum Anda terima.',
       balance: 'Dompet Anda masih bersaldo. Minta tim kami mencairkannya.',

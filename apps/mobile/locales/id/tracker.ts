@@ -7,6 +7,7 @@ export const tracker: typeof en = {
   youBooked: 'Anda memesankan ini untuk {{name}}.',
   waitToStart: 'Pesanan ini bisa dimulai pada {{day}}.',
   waitToComplete: 'Pesanan ini bisa diselesaikan mulai {{day}}.',
+  waitForDecision: 'Pesanan ini belum bisa diselesaikan sampai tim Sesafar memutuskan pengajuan pembatalannya.',
   standing: {
     pay: 'Bayar {{total}} sebelum pukul {{time}} agar pesanan tidak batal.',
     unpaid: 'Kuota diamankan sampai pukul {{time}} sambil menunggu pembayaran.',

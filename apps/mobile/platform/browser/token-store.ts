@@ -1,4 +1,3 @@
-import { SESSION_KEY } from '@/stores/session';
 import type { Tokens, TokenStore } from '../types/token-store';
 
 const KEY = 'tokens';
@@ -17,7 +16,7 @@ export const tokenStore: TokenStore = {
   exclusively: async (task) => await (isSecureContext ? navigator.locks.request(KEY, task) : task()),
   watch(onChange) {
     const onStorage = ({ key }: StorageEvent): void => {
-      if (key === SESSION_KEY) onChange();
+      if (key) onChange(key);
     };
     addEventListener('storage', onStorage);
     return () => removeEventListener('storage', onStorage);

@@ -30,6 +30,7 @@ import { formatMoment } from '@/lib/order-words';
 import { toastError } from '@/lib/toast-error';
 import { whenOnline } from '@/lib/when-online';
 import { ChatButton, ContactRow } from '../AccountLinks';
+import { EnterAccountButton, TakeOverButton } from './TakeOverButton';
 
 interface Transfer {
   refund: OwedRefund;
@@ -101,6 +102,8 @@ function Refund({ refund }: { refund: OwedRefund }): ReactElement {
   const footer = (
     <Row wrap gap="md">
       <ChatButton userId={refund.payerId} />
+      {state === 'pending' && <TakeOverButton refund={refund} />}
+      {state === 'needs_account' && <EnterAccountButton refund={refund} />}
       {state === 'to_transfer' && (
         <Button grow label={t('refunds.record')} disabled={changed} onPress={whenOnline(() => setRecording(true))} />
       )}
@@ -122,6 +125,9 @@ function Refund({ refund }: { refund: OwedRefund }): ReactElement {
           action={{ label: t('refunds.changed.action'), onPress: () => setAccount(bankAccount) }}
         />
       )}
+      {refund.payerSuspended && state !== 'sent' && (
+        <Notice tone="waiting" icon="pause" body={t('refunds.suspended')} />
+      )}
       <CardList>
         <ContactRow contact={refund.payer} />
         {orderCode ? (
@@ -132,6 +138,7 @@ function Refund({ refund }: { refund: OwedRefund }): ReactElement {
             onPress={() => router.push(`/admin/orders?id=${orderId}`)}
           />
         ) : null}
+        <FactRow label={t('refunds.gatewayReference')} value={refund.paymentId} />
       </CardList>
       {account && <Destination refund={refund} account={account} />}
       {account && recording && <TransferSheet refund={refund} account={account} onClose={() => setRecording(false)} />}

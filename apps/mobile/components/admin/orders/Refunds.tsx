@@ -22,7 +22,7 @@ export function Refunds(): ReactElement {
     <>
       <ViewChips
         views={refundViews}
-        labelOf={(name) => withCount(t(`refunds.views.${name}`), name !== 'needs_account' && queues?.[name])}
+        labelOf={(name) => withCount(t(`refunds.views.${name}`), queues?.[name])}
         value={view}
         onChange={setView}
       />
