@@ -3,12 +3,13 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from '@/locales/en';
+import type * as consoleOnly from '@/locales/en/console-only';
 import * as id from '@/locales/id';
 import { useDeviceSettings } from '@/stores/device-settings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: typeof en;
+    resources: typeof en & typeof consoleOnly;
   }
 }
 

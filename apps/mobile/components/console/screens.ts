@@ -24,6 +24,13 @@ import { IncomingOrders } from '@/components/partner/IncomingOrders';
 import { PartnerOverview } from '@/components/partner/PartnerOverview';
 import { ReviewsReceived } from '@/components/partner/ReviewsReceived';
 import { Sales } from '@/components/partner/Sales';
+import { i18n } from '@/lib/i18n';
+import * as en from '@/locales/en/console-only';
+import * as id from '@/locales/id/console-only';
+
+// The words that only these screens use come with them, which spares a pilgrim's first load.
+for (const [language, namespaces] of Object.entries({ en, id: id satisfies typeof en }))
+  for (const [namespace, words] of Object.entries(namespaces)) i18n.addResourceBundle(language, namespace, words);
 
 export const adminScreens = {
   AdminOverview,
