@@ -13,15 +13,37 @@ const centre = net.connect(Number(setting('FAKE_SMSC_PORT')), smsUrl.hostname);
 const lines = createInterface(centre)[Symbol.asyncIterator]();
 afterAll(() => void centre.destroy());
 
-function fromUcs2(escaped: string) {
+function bytesOf(escaped: string) {
   const bytes = escaped.replaceAll('+', ' ').replace(/%(..)/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
-  return Buffer.from(bytes, 'latin1').swap16().toString('utf16le');
+  return Buffer.from(bytes, 'latin1');
 }
+const fromUcs2 = (bytes: Buffer) => bytes.swap16().toString('utf16le');
 
 async function nextSms() {
   const [from, to, coding, ...words] = (await lines.next()).value.split(' ');
-  return { from, to, text: coding === 'text' ? words.join(' ') : fromUcs2(words[0]) };
+  return { from, to, text: coding === 'text' ? words.join(' ') : fromUcs2(bytesOf(words[0])) };
 }
+
+/** Joins the parts of the next SMS by their headers, as a phone does. */
+async function nextLongSms() {
+  const parts: Buffer[] = [];
+  for (let [received, count] = [0, 1]; received < count; received++) {
+    const [, header, data] = / udh (\S+) data (\S+)$/.exec((await lines.next()).value) ?? expect.fail('It was cut off');
+    const [total, number] = bytesOf(header!).subarray(-2);
+    count = total!;
+    parts[number! - 1] = bytesOf(data!);
+  }
+  return Buffer.concat(parts);
+}
+
+test.each([
+  ['Latin', 'Pesanan Anda dikonfirmasi. ', String],
+  ['Arabic', 'Pesanan فندق مكة dikonfirmasi. ', fromUcs2],
+])('a notice of 190 %s characters arrives with its link', async (_script, sentence, decode) => {
+  const text = '\nhttps://sesafar.example/orders/01a2f33c-6b87-71ea-99e0-e3ad3e593f5a'.padStart(190, sentence);
+  await createKannelSms(smsUrl.href).send({ to: '+6281234567890', text });
+  expect(decode(await nextLongSms())).toBe(text);
+});
 
 test('a phone signs in with the code that Kannel delivered', async () => {
   await guest.requestCode({ phone: '0812-3456-7890' });

@@ -1,11 +1,11 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { createClient, sendOverHttp } from '@sesafar/contract';
-import { openDatabase } from '@sesafar/database';
+import { inTransaction, openDatabase } from '@sesafar/database';
 import { MINUTE_MS } from '@sesafar/rules';
 import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
 import { createDatabase, databaseName, dropDatabase } from '../../dev/database';
@@ -17,13 +17,13 @@ import { startCluster } from './cluster';
 
 const run = promisify(execFile);
 
-test('a backup taken under load opens elsewhere, with its documents, its money and its unsent mail', async () => {
+test('a backup taken under load opens elsewhere, with a document that was replaced meanwhile, its money and its unsent mail', async () => {
   const cluster = await startCluster(1);
   onTestFinished(cluster.close);
   const { given, env, inbox } = cluster;
   const backup = await mkdtemp(path.join(tmpdir(), 'sesafar-backup-'));
   onTestFinished(() => rm(backup, { recursive: true }));
-  const [dump, files] = [path.join(backup, 'sesafar.dump'), path.join(backup, 'files')];
+  const [dump, files] = [path.join(backup, 'sesafar.dump'), path.join(backup, 'sesafar-files')];
 
   cluster.mail.cut();
   const { pilgrim, offering, order } = await given.paidOrder({ by: 'wallet', category: 'hotel' });
@@ -31,8 +31,19 @@ test('a backup taken under load opens elsewhere, with its documents, its money a
   const original = await (await pilgrim.getFile(passport)).arrayBuffer();
   const load = await startBookingLoad(cluster);
   await load.more(20);
-  await run('pg_dump', ['--format=custom', `--file=${dump}`, env.DATABASE_URL!]);
-  await cp(env.FILES_DIR!, files, { recursive: true });
+  // A table that the dump must wait for keeps it open while the passport is replaced and its bytes fall due.
+  const { backingUp } = await inTransaction(cluster.db, async ({ $client }) => {
+    await $client.query('lock table videos');
+    const backingUp = run('npm', ['run', 'backup', '--', backup], { env: { ...process.env, ...env } });
+    const count = async (rows: string) => (await cluster.db.$client.query(`select from ${rows}`)).rowCount;
+    await expect.poll(() => count("pg_locks where relation = 'videos'::regclass and not granted")).toBe(1);
+    await given.document(pilgrim);
+    await expect
+      .poll(() => count("graphile_worker.jobs where task_identifier = 'remove_bytes' and run_at <= now()"))
+      .toBe(0);
+    return { backingUp };
+  });
+  await backingUp;
   await load.stop();
   await cluster.copies[0]!.close();
   await rm(env.FILES_DIR!, { recursive: true });
