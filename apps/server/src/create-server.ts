@@ -57,7 +57,7 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
   const services: Services = { ...parts, phase: () => phase, realtime, workshop, transact, transactOnce: transact };
   const server = createHttpServer(createApp(services, (answered) => metrics?.count(answered)));
   admitSockets(io.attach(server), services);
-  boundSockets(io, server);
+  boundSockets(io);
 
   async function close(): Promise<void> {
     const wasRunning = phase === 'running';

@@ -1,4 +1,3 @@
-import type http from 'node:http';
 import type { Server, Socket } from 'socket.io';
 import { SECOND_MS } from '@sesafar/rules';
 
@@ -39,16 +38,12 @@ function bound(connection: Connection, isSignedIn: () => boolean): void {
 }
 
 /** Socket.IO queues answers without end for a peer that sends and never reads. Such a connection is cut. */
-export function boundSockets(io: Server, server: http.Server): void {
+export function boundSockets(io: Server): void {
   const signedIn = new WeakSet<Connection>();
   io.engine.on('connection', (connection: Connection) => bound(connection, () => signedIn.has(connection)));
   io.on('connection', (socket) => {
     signedIn.add(socket.conn);
     // A connection whose socket has left would otherwise stay open with nobody signed in on it.
     socket.on('disconnect', (reason) => reason === 'client namespace disconnect' && socket.conn.close());
-  });
-  // The answers to WebSocket's own pings never pass through Socket.IO.
-  server.on('upgrade', (_request, wire) => {
-    wire.on('data', () => wire.writableLength > MAX_UNSENT_BYTES && wire.destroy());
   });
 }
