@@ -10,7 +10,7 @@ interface Stage {
 }
 
 /** Gives the tap that sends it, unless opening the screen does. */
-type Approach = (stage: Stage) => Promise<(() => Promise<void>) | void>;
+type Approach = (stage: Stage) => Promise<(() => Promise<void>) | undefined>;
 
 const tap = (page: Page, name: string) => () => page.getByRole('button', { name, exact: true }).last().click();
 

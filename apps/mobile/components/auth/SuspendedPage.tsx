@@ -25,6 +25,7 @@ export function SuspendedPage({ support: { email, phone } }: { support: SupportC
         title={t('suspended.title')}
         body={t(isPartner ? 'suspended.partner' : 'suspended.pilgrim')}
       />
+      <OwedRefunds />
       <CardList variant="chosen">
         <ListRow icon="mail" title={t('suspended.write')} subtitle={<Text selectable>{email}</Text>} onPress={write} />
         {phone ? (
@@ -36,7 +37,6 @@ export function SuspendedPage({ support: { email, phone } }: { support: SupportC
           />
         ) : null}
       </CardList>
-      <OwedRefunds />
       <SignOutButton />
     </Page>
   );

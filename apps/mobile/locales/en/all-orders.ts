@@ -56,7 +56,7 @@ export const allOrders = {
     gatewayReference: 'Payment reference',
     takeOver: {
       action: 'Transfer by hand',
-      title: 'Transfer this refund by hand?',
+      title: 'Transfer by hand?',
       body: 'First have the payment provider confirm that it has not sent the money and never will, or the payer gets it twice. We then stop asking the gateway, and ask the payer for a bank account.',
       confirm: 'Stop asking the gateway',
       done: 'The payer has been asked for a bank account',

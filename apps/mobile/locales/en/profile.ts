@@ -23,7 +23,7 @@ export const profile = {
   removePhone: {
     action: 'Remove phone number',
     hint: 'If it is no longer yours',
-    title: 'Remove your phone number?',
+    title: 'Remove this number?',
     body: 'Only your e-mail address will sign in to this account, and your other devices are signed out.',
     confirm: 'Remove it',
     done: 'Phone number removed',

@@ -63,7 +63,7 @@ export const allOrders: typeof en = {
     gatewayReference: 'Referensi pembayaran',
     takeOver: {
       action: 'Transfer manual',
-      title: 'Transfer dana ini secara manual?',
+      title: 'Transfer secara manual?',
       body: 'Pastikan dulu kepada penyedia pembayaran bahwa dana belum dan tidak akan dikirim, agar pembayar tidak menerimanya dua kali. Setelah itu kami berhenti meminta ke gerbang pembayaran, lalu meminta rekening pembayar.',
       confirm: 'Alihkan ke transfer manual',
       done: 'Pembayar sudah dimintai nomor rekening',
