@@ -2,6 +2,7 @@ import type { Offering } from '@sesafar/contract';
 import { openAccount } from '../../dev/accounts';
 import { bankAccount } from '../support/admin-cases';
 import { checkoutOf, newEmail, type Given } from '../support/given';
+import { backdate } from '../support/holds';
 import { application, type Cast } from './cast';
 import type { Stage } from './scene';
 
@@ -28,11 +29,7 @@ export function freshRecords(stage: Stage, given: Given, cast: Cast, offering: O
   return {
     hold: oneAtATime(
       () => owner.placeOrder(checkoutOf(offering, owner)),
-      // Made a day older, so that it no longer counts among the day's unpaid holds.
-      ({ id }) => [
-        owner.cancelOrder({ id }),
-        db.$client.query("update orders set created_at = created_at - interval '1 day' where id = $1", [id]),
-      ],
+      ({ id }) => [owner.cancelOrder({ id }), backdate(db, id)],
     ),
     paid,
     confirmed,

@@ -5,6 +5,7 @@ import { createClient, isRefusal, sendOverHttp, type Order } from '@sesafar/cont
 import { MAX_TOPUP_IDR, type OrderStatus } from '@sesafar/rules';
 import { payInSandbox } from '../../dev/tools/gateway/pay';
 import { checkoutOf, type Person } from '../support/given';
+import { backdate } from '../support/holds';
 import type { Cluster } from './cluster';
 
 const BUYERS = 8;
@@ -12,7 +13,7 @@ const RETRY_MS = 50;
 const PAUSE_MS = 100;
 
 /** Books, pays, accepts, rejects and cancels on one slot until it is stopped, and remembers all that was acknowledged. */
-export async function startBookingLoad({ given, copies }: Cluster) {
+export async function startBookingLoad({ given, copies, db }: Cluster) {
   const { partner, offering } = await given.offering({ category: 'extra', priceIdr: 10_000, quota: 1_000_000 });
   const buyers = await Promise.all(Array.from({ length: BUYERS }, () => given.pilgrim({ toppedUpIdr: MAX_TOPUP_IDR })));
   const acknowledged = new Map<string, Set<OrderStatus>>();
@@ -51,6 +52,7 @@ export async function startBookingLoad({ given, copies }: Cluster) {
       // The gateway is away, or its callback was lost. In the second case the money must find its way back.
       note(await buyer.cancelOrder(order));
     }
+    await backdate(db, order.id);
   }
 
   const running = Promise.all(

@@ -60,6 +60,7 @@ export async function startCluster(size: number, settings: Record<string, string
   const server = { services: { transact, settings: readSettings(env) } };
   return {
     apiUrl,
+    server,
     copies,
     env,
     log,

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -16,14 +16,60 @@ import { startBookingLoad } from './booking-load';
 import { startCluster } from './cluster';
 
 const run = promisify(execFile);
+const npmRun = (env: object, script: string, argument: string) =>
+  run('npm', ['run', script, '--', argument], { env: { ...process.env, ...env } });
 
-test('a backup taken under load opens elsewhere, with a document that was replaced meanwhile, its money and its unsent mail', async () => {
+async function withBackupFolder() {
   const cluster = await startCluster(1);
   onTestFinished(cluster.close);
+  const folder = await mkdtemp(path.join(tmpdir(), 'sesafar-backup-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+
+  /** Gives the settings of the restored copy. */
+  async function restore() {
+    const name = `${databaseName(cluster.env.DATABASE_URL!)}_restored`;
+    const DATABASE_URL = await createDatabase(name);
+    onTestFinished(() => dropDatabase(name));
+    await run('pg_restore', [
+      '--no-owner',
+      '--exit-on-error',
+      `--dbname=${DATABASE_URL}`,
+      path.join(folder, 'sesafar.dump'),
+    ]);
+    return { ...cluster.env, DATABASE_URL, FILES_DIR: path.join(folder, 'sesafar-files') };
+  }
+  return { cluster, restore, backUp: () => npmRun(cluster.env, 'backup', folder) };
+}
+
+test('a backup holds the file of a document that is replaced while its dump is being made', async () => {
+  const {
+    cluster: { given, db },
+    backUp,
+    restore,
+  } = await withBackupFolder();
+  const count = async (rows: string) => (await db.$client.query(`select from ${rows}`)).rowCount;
+  const pilgrim = await given.pilgrim();
+  const { fileKey } = await given.document(pilgrim);
+
+  // The dump waits for this table until the server has had its chance to remove the old file.
+  const { backingUp } = await inTransaction(db, async ({ $client }) => {
+    await $client.query('lock table videos');
+    const backingUp = backUp();
+    await expect.poll(() => count("pg_locks where relation = 'videos'::regclass and not granted")).toBe(1);
+    await given.document(pilgrim);
+    await expect.poll(() => count('graphile_worker.jobs where run_at <= now()')).toBe(0);
+    return { backingUp };
+  });
+  await backingUp;
+
+  const restored = await restore();
+  expect(await readdir(restored.FILES_DIR)).toEqual([fileKey]);
+  expect((await npmRun(restored, 'audit', '--all-files')).stdout).toContain('Every file that was tried opens');
+});
+
+test('a backup taken under load opens elsewhere, with its documents, its money and its unsent mail', async () => {
+  const { cluster, backUp, restore } = await withBackupFolder();
   const { given, env, inbox } = cluster;
-  const backup = await mkdtemp(path.join(tmpdir(), 'sesafar-backup-'));
-  onTestFinished(() => rm(backup, { recursive: true }));
-  const [dump, files] = [path.join(backup, 'sesafar.dump'), path.join(backup, 'sesafar-files')];
 
   cluster.mail.cut();
   const { pilgrim, offering, order } = await given.paidOrder({ by: 'wallet', category: 'hotel' });
@@ -31,29 +77,14 @@ test('a backup taken under load opens elsewhere, with a document that was replac
   const original = await (await pilgrim.getFile(passport)).arrayBuffer();
   const load = await startBookingLoad(cluster);
   await load.more(20);
-  // A table that the dump must wait for keeps it open while the passport is replaced and its bytes fall due.
-  const { backingUp } = await inTransaction(cluster.db, async ({ $client }) => {
-    await $client.query('lock table videos');
-    const backingUp = run('npm', ['run', 'backup', '--', backup], { env: { ...process.env, ...env } });
-    const count = async (rows: string) => (await cluster.db.$client.query(`select from ${rows}`)).rowCount;
-    await expect.poll(() => count("pg_locks where relation = 'videos'::regclass and not granted")).toBe(1);
-    await given.document(pilgrim);
-    await expect
-      .poll(() => count("graphile_worker.jobs where task_identifier = 'remove_bytes' and run_at <= now()"))
-      .toBe(0);
-    return { backingUp };
-  });
-  await backingUp;
+  await backUp();
   await load.stop();
   await cluster.copies[0]!.close();
   await rm(env.FILES_DIR!, { recursive: true });
   cluster.mail.mend();
 
-  const name = `${databaseName(env.DATABASE_URL!)}_restored`;
-  const databaseUrl = await createDatabase(name);
-  onTestFinished(() => dropDatabase(name));
-  await run('pg_restore', ['--no-owner', '--exit-on-error', `--dbname=${databaseUrl}`, dump]);
-  const server = await startServerProcess({ ...env, DATABASE_URL: databaseUrl, FILES_DIR: files });
+  const restored = await restore();
+  const server = await startServerProcess(restored);
   onTestFinished(async () => void (await server.stop()));
   const there = createClient((route, input) =>
     sendOverHttp(`http://${LOOPBACK}:${server.port}`, route, input, { token: pilgrim.session.accessToken }),
@@ -68,6 +99,6 @@ test('a backup taken under load opens elsewhere, with a document that was replac
     .poll(() => inbox.list(pilgrim.email).some(({ text }) => text.includes(order.id)), { timeout: 3 * MINUTE_MS })
     .toBe(true);
 
-  const db = openDatabase(databaseUrl, 1);
+  const db = openDatabase(restored.DATABASE_URL, 1);
   expect(await findBreaches(db).finally(() => db.$client.end())).toEqual([]);
 });
