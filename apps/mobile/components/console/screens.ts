@@ -29,7 +29,7 @@ import * as en from '@/locales/en/console-only';
 import * as id from '@/locales/id/console-only';
 
 // The words that only these screens use come with them, which spares a pilgrim's first load.
-for (const [language, namespaces] of Object.entries({ en, id: id satisfies typeof en }))
+for (const [language, namespaces] of Object.entries({ en, id: { ...id } satisfies typeof en }))
   for (const [namespace, words] of Object.entries(namespaces)) i18n.addResourceBundle(language, namespace, words);
 
 export const adminScreens = {
