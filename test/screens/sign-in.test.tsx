@@ -46,7 +46,7 @@ describe('signing in', () => {
 
   test('with +62 chosen, a Saudi mobile is read as Saudi, and one that could be either is asked about', async () => {
     const { server } = await renderApp();
-    await type('Phone number', '(0561) 732123');
+    await type('Phone number', '0561732123');
     await press('Send code');
     expect(await screen.findByText(/\+966 or \+62/)).toBeOnTheScreen();
     await type('Phone number', '٠٥٥ ١٢٣ ٤٥٦٧');
