@@ -70,7 +70,7 @@ test('an admin previews and adds a video, which a guest plays full screen and co
 }) => {
   const sourceId = '"><script>alert(1)</script>';
   await open('/admin/content/videos', await given.admin());
-  await press(page, 'Add video');
+  await press(page.getByRole('banner'), 'Add video');
   await field(page, 'Title').fill('Tawaf');
   await field(page, 'Video ID').fill(sourceId);
   await press(page, 'Preview');

@@ -92,7 +92,7 @@ export const creations: Partial<Record<RouteName, [table: string, approach: Appr
   ],
   openTicket: [
     'tickets',
-    form(asPilgrim('/help'), 'Send a ticket', { Subject: 'Zamzam', 'What happened?': 'How much?' }, 'Send ticket'),
+    form(asPilgrim('/help'), 'Send a ticket', { Subject: 'Luggage', 'What happened?': 'How much?' }, 'Send ticket'),
   ],
   replyToTicket: [
     'ticket_replies',
