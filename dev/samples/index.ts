@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '@sesafar/rules';
-import { startStack, type Stack } from '../stack';
+import { untilDelivered } from '../deliveries';
+import { startStack } from '../stack';
 import { adminQueues } from './admin-queues';
 import { busySlots } from './busy-slots';
 import { addOfferings } from './catalog';
@@ -41,12 +41,6 @@ const stories: Story[] = [
 
 /** People, partners and offerings date from then, so a story can start on any later day. */
 const FOUNDED_DAYS_AGO = 180;
-const QUEUE_POLL_MS = 50;
-
-async function untilDelivered({ server }: Stack): Promise<void> {
-  const waiting = 'SELECT FROM graphile_worker.jobs WHERE run_at <= now() AND last_error IS NULL LIMIT 1';
-  while ((await server.services.db.$client.query(waiting)).rowCount) await sleep(QUEUE_POLL_MS);
-}
 
 /** Fills an empty database through the routes of a server of its own, whose mail goes nowhere. */
 export async function addSamples(databaseUrl: string): Promise<void> {
@@ -64,7 +58,7 @@ export async function addSamples(databaseUrl: string): Promise<void> {
     };
     for (const story of stories) story({ stack, ...people, offerings, offering, at, date });
     await play();
-    await untilDelivered(stack);
+    await untilDelivered(stack.server.services.db);
   } finally {
     await stack.close();
   }

@@ -70,6 +70,14 @@ test('each secret was in some answer, so a leak of it would have been seen', () 
   expect([...secretsMet].sort()).toEqual(Object.keys(sharedScene.secrets).sort());
 });
 
+// What an admin does for themselves is no act of the operator's.
+const PERSONAL = /^\/(auth|files|groups|lost-cards|notifications|saved-)/;
+const isAudited = (name: RouteName) =>
+  routes[name].method !== 'GET' &&
+  !PERSONAL.test(routes[name].path) &&
+  name !== 'updateMe' &&
+  name !== 'markTicketRead';
+
 test('each kind of change that an admin made is in the audit trail', async () => {
   const made = Object.values(accessTable).flatMap((rows) => rows.filter(({ allowed }) => allowed.includes('admin')));
   const changes = routeNames.filter((name) => isAudited(name) && made.some((row) => row.name === name));

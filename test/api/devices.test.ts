@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { sessions } from '@sesafar/database';
 import { openAccount } from '../../dev/accounts';
+import { untilDelivered } from '../../dev/deliveries';
 import { bankAccount, refundToTransfer } from '../support/admin-cases';
 import { callerWith } from '../support/callers';
 import { codesOf } from '../support/codes';
@@ -30,7 +31,7 @@ async function withBothContacts() {
 
 /** All that has been sent there, once nothing more is waiting to be. */
 async function sentTo(to: string) {
-  await expect.poll(async () => (await db.execute(sql`select from graphile_worker.jobs`)).rowCount).toBe(0);
+  await untilDelivered(db);
   return stack.inbox.list(to).map(({ text }) => text);
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
 import type { Order } from '@sesafar/contract';
-import { databaseError, timelineEntries, walletTransactions } from '@sesafar/database';
+import { databaseError, orderEvents, ledger } from '@sesafar/database';
 import { openAccount } from '../../dev/accounts';
 import { checkoutOf } from '../support/given';
 import { nextEvent, outcomeOf, tally, testStack } from './test-stack';
@@ -183,7 +183,7 @@ test('a blank in a query counts as left out, and a list is no body', async () =>
 
 test('timelines and wallet transactions cannot be rewritten', async () => {
   await given.paidOrder({ by: 'wallet' });
-  for (const change of [db.delete(timelineEntries), db.update(walletTransactions).set({ amountIdr: 1 })]) {
+  for (const change of [db.delete(orderEvents), db.update(ledger).set({ amountIdr: 1 })]) {
     await expect(change).rejects.toSatisfy((error) => /append-only/.test(databaseError(error)!.message));
   }
 });

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
 import { slots, wallets } from '@sesafar/database';
-import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
+import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import { payInSandbox } from '../../dev/tools/gateway/pay';
 import { postCallback } from '../support/callbacks';
 import { outcomeOf, tally, testStack } from './test-stack';

@@ -200,8 +200,8 @@ describe('deleting an account', () => {
 test('a timeline entry can lose its note, and change in no other way', async () => {
   const { order } = await given.order();
   for (const change of [`note = 'forged'`, `status = 'paid'`]) {
-    await expect(
-      db.$client.query(`update timeline_entries set ${change} where order_id = $1`, [order.id]),
-    ).rejects.toThrow('append-only');
+    await expect(db.$client.query(`update order_events set ${change} where order_id = $1`, [order.id])).rejects.toThrow(
+      'append-only',
+    );
   }
 });

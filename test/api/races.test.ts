@@ -109,7 +109,7 @@ describe('whichever comes first', () => {
   // The checkout is stopped at a table that it writes to after taking its seats, or between its quote and that.
   test.each([
     ['book', 'idempotency_keys', { book: 'ok', lower: '409 quota_below_booked' }, { quota: 2, booked: 2 }],
-    ['lower', 'timeline_entries', { lower: 'ok', book: '409 quota_full' }, { quota: 1, booked: 0 }],
+    ['lower', 'order_events', { lower: 'ok', book: '409 quota_full' }, { quota: 1, booked: 0 }],
   ])('of book and lower the quota: %s', async (_first, stopAt, outcomes, seats) => {
     const [{ partner, offering, slot }, pilgrim] = [
       await given.offering({ category: 'hotel', quota: 2 }),

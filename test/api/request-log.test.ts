@@ -40,7 +40,7 @@ test('no line holds a code, a token, a contact, a query or a passport number, ev
   await db.execute(sql`alter table documents add constraint out_of_order check (passport_no is null)`);
   expect(await outcomeOf(given.document(pilgrim, 'passport', { passportNo }))).toBe('500 server_error');
   const { partner, order } = await given.paidOrder();
-  await db.execute(sql`alter table timeline_entries add constraint out_of_order check (note = '')`);
+  await db.execute(sql`alter table order_events add constraint out_of_order check (note = '')`);
   const { failed } = await partner.moveOrders({ step: 'accept', orderIds: [order.id], note: passportNo });
   expect(failed).toMatchObject([{ refusal: 'server_error' }]);
 

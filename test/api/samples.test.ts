@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { categories } from '@sesafar/rules';
-import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
+import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import { openAccount } from '../../dev/accounts';
 import { withClient } from '../../dev/database';
 import { testLogins } from '../../dev/logins';

@@ -12,7 +12,9 @@ const { stack, db, given, guest, guestWith } = await testStack({
 });
 const { offering } = await given.offering();
 
-const untried = async () => (await db.execute(sql`select from graphile_worker.jobs where last_error is null`)).rowCount;
+const untried = async () =>
+  (await db.execute(sql`select from outbox union all select from graphile_worker.jobs where last_error is null`))
+    .rowCount;
 beforeEach(async () => {
   await db.execute(sql`select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs`);
   await db.delete(rateLimits);

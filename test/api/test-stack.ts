@@ -2,7 +2,7 @@ import type { Socket } from 'socket.io-client';
 import { afterAll, afterEach, expect, onTestFinished } from 'vitest';
 import { createClient, isRefusal, sendOverHttp } from '@sesafar/contract';
 import { addDays, dayInRiyadh, HOUR_MS, startInRiyadh } from '@sesafar/rules';
-import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
+import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import type { Account } from '../../dev/accounts';
 import { createScratchDatabase, startStack, type Stack, type StackOptions } from '../../dev/stack';
 import { createGiven } from '../support/given';

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { afterAll, expect, test } from 'vitest';
 import { migrateDatabase, openDatabase } from '@sesafar/database';
-import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
+import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import { openAccount } from '../../dev/accounts';
 import { createDatabase, dropDatabase } from '../../dev/database';
 import { filesFolder, inProject } from '../../dev/environment';

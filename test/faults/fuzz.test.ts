@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { colors } from '@sesafar/design-tokens';
-import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
+import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import { tally, times } from '../api/test-stack';
 import { runFuzz } from '../fuzz/run-fuzz';
 import { startCluster } from './cluster';

@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createClient, sendOverHttp } from '@sesafar/contract';
 import { inTransaction, openDatabase } from '@sesafar/database';
 import { MINUTE_MS } from '@sesafar/rules';
-import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
+import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import { createDatabase, databaseName, dropDatabase } from '../../dev/database';
 import { LOOPBACK } from '../../dev/environment';
 import { checkoutOf } from '../support/given';

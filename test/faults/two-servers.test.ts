@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { MAX_MESSAGE_LENGTH, MINUTE_MS } from '@sesafar/rules';
-import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
+import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import { nextEvent } from '../api/test-stack';
 import type { Person } from '../support/given';
 import { openSocket } from '../support/sockets';

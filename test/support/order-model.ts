@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, vi } from 'vitest';
 import { isRefusal } from '@sesafar/contract';
-import { payments, refunds, timelineEntries } from '@sesafar/database';
-import { findBreaches } from '../../apps/server/src/modules/audit/invariants';
+import { payments, refunds, orderEvents } from '@sesafar/database';
+import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import { channels, type Standing } from '../../dev/tools/gateway/charges';
 import { applyOutcome, outcomes } from '../../dev/tools/gateway/outcomes';
 import type { testStack } from '../api/test-stack';
@@ -173,7 +173,5 @@ export async function runOrderModel(world: World, { seed, length }: { seed: numb
     for (const { standing } of callbacks.toReversed()) await postCallback(stack.apiUrl, standing);
   await stack.advanceClock(2 * 24 * 60);
   await expectBooksToAgree(world);
-  return (await db.selectDistinct({ status: timelineEntries.status }).from(timelineEntries)).map(
-    ({ status }) => status,
-  );
+  return (await db.selectDistinct({ status: orderEvents.status }).from(orderEvents)).map(({ status }) => status);
 }

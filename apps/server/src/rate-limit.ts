@@ -34,7 +34,7 @@ const keyOf = (subject: string): string => createHash('sha256').update(subject).
  * limit. In a transaction a rollback takes the use back, which spares a repeated request, so a wrong guess must be
  * refused only after its count is committed.
  */
-export async function spend(db: Database, limit: RateLimit, subject: string): Promise<void> {
+export async function countUse(db: Database, limit: RateLimit, subject: string): Promise<void> {
   await limiterOf(db, limit)
     .consume(keyOf(subject))
     .catch((error: unknown) => {
@@ -42,6 +42,6 @@ export async function spend(db: Database, limit: RateLimit, subject: string): Pr
     });
 }
 
-export async function giveBack(db: Database, limit: RateLimit, subject: string): Promise<void> {
+export async function uncountUse(db: Database, limit: RateLimit, subject: string): Promise<void> {
   await limiterOf(db, limit).reward(keyOf(subject));
 }

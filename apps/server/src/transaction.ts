@@ -1,4 +1,11 @@
-import { databaseError, inTransaction, type Database, type Made, type PooledDatabase } from '@sesafar/database';
+import {
+  databaseError,
+  inTransaction,
+  type Database,
+  type Made,
+  type PooledDatabase,
+  type WithCommit,
+} from '@sesafar/database';
 import type { Clock } from './outside';
 import type { Realtime } from './realtime/rooms';
 
@@ -7,6 +14,7 @@ export type Transaction = Database & {
   now: Date;
   /** Holds its events back until the commit, and drops them on a rollback. */
   realtime: Realtime;
+  withCommit: WithCommit;
 };
 
 /** `work` may run more than once, so it changes nothing but through `tx`. */
@@ -18,30 +26,38 @@ export interface TransactOnce {
   (work: (tx: Transaction) => Promise<unknown>): Promise<unknown>;
 }
 
+// Deleting an account touches too many rows to lock them in an agreed order. Once one side has given way, the other ends.
 const DEADLOCK = '40P01';
+// Seats and balances are read without a lock. If they have gone by the save, the next try sees that and says why.
+const GUARDS = ['booked_within_quota', 'balance_not_negative', 'one_seat_a_traveller', 'orders_code_unique'];
 // The side that gave way can take its first lock again before the other has woken.
-const MAX_TRIES = 4;
+const MAX_TRIES = 8;
+
+function lostARace(error: unknown): boolean {
+  const { code, constraint = '' } = databaseError(error) ?? {};
+  return code === DEADLOCK || GUARDS.includes(constraint);
+}
 
 export function createTransact(db: PooledDatabase, clock: Clock, live: Realtime): Transact {
   const attempt: Transact = async (work) => {
     const heldBack: (() => void)[] = [];
     const realtime: Realtime = {
       emit: (rooms, name, event) => void heldBack.push(() => live.emit(rooms, name, event)),
+      stale: (rooms, topics) => void heldBack.push(() => live.stale(rooms, topics)),
       disconnect: (room) => void heldBack.push(() => live.disconnect(room)),
     };
-    const result = await inTransaction(db, (connection) =>
-      work(Object.assign(Object.create(connection) as Database, { now: clock.now(), realtime })),
+    const result = await inTransaction(db, (connection, withCommit) =>
+      work(Object.assign(Object.create(connection) as Database, { now: clock.now(), realtime, withCommit })),
     );
     for (const send of heldBack) send();
     return result;
   };
-  // Deleting an account touches too many rows to lock them in an agreed order. Once one side has given way, the other ends.
   return async (work) => {
     for (let tries = 1; ; tries++) {
       try {
         return await attempt(work);
       } catch (error) {
-        if (databaseError(error)?.code !== DEADLOCK || tries === MAX_TRIES) throw error;
+        if (!lostARace(error) || tries === MAX_TRIES) throw error;
       }
     }
   };

@@ -145,6 +145,9 @@ export const auditDetails = z
   .object({
     /** An order's code, a company or a title, as it was then. */
     label: z.string(),
+    /** The traveller or the company whose document, application or offering it is. `about` is only their account. */
+    holderName: z.string(),
+    publication: z.enum(['published', 'scheduled', 'withdrawn']),
     documentType: z.enum(documentTypes),
     expiryDate: z.string(),
     walletEnabled: z.boolean(),

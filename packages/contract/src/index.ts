@@ -24,4 +24,5 @@ export * from './route';
 export * from './routes';
 export * from './sessions';
 export * from './support';
+export * from './topics';
 export * from './vouchers';

@@ -18,10 +18,12 @@ const slotSeats = z.object({
 export const slot = slotSeats.extend({
   /** Sales are open, though it may be full. False once they close, and on an offering that has left the catalog. */
   onSale: z.boolean(),
+  /** Changes with the slot's dates, the price and all else that an order keeps. A checkout sends it back. */
+  termsVersion: z.string(),
 });
 export type Slot = z.output<typeof slot>;
 
-const listing = {
+const essentials = {
   id: z.string(),
   partnerId: z.string(),
   category: z.enum(categories),
@@ -43,7 +45,7 @@ const listing = {
 
 /** An offering in a list. Its `facts` leave out the itinerary. */
 export const offeringCard = z.object({
-  ...listing,
+  ...essentials,
   partnerName: z.string(),
   /** The key of the first photo. */
   photo: z.string().nullable(),
@@ -57,7 +59,7 @@ export const offeringCard = z.object({
 export type OfferingCard = z.output<typeof offeringCard>;
 
 export const offering = z.object({
-  ...listing,
+  ...essentials,
   partner: partnerSummary,
   description: z.string(),
   /** File keys, for `getOfferingPhoto`. */
@@ -74,6 +76,19 @@ export const offering = z.object({
   policyNote: z.string(),
 });
 export type Offering = z.output<typeof offering>;
+
+/** What an offering promised when an order was placed, beyond what the order itself holds. */
+export const orderTerms = offering.pick({
+  city: true,
+  facts: true,
+  inclusions: true,
+  exclusions: true,
+  policyNote: true,
+  lat: true,
+  lng: true,
+  distanceMetres: true,
+});
+export type OrderTerms = z.output<typeof orderTerms>;
 
 export const review = z.object({
   id: z.string(),

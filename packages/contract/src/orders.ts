@@ -4,6 +4,7 @@ import {
   cancelRequestStates,
   categories,
   documentTypes,
+  endReasons,
   MAX_PRICE_IDR,
   MAX_QUANTITY,
   orderActions,
@@ -15,6 +16,7 @@ import {
 import { documentProblem } from './documents';
 import { count, id, instant, optionalText, rupiah } from './fields';
 import { payment, refund } from './money';
+import { identity } from './people';
 
 export const orderAmount = rupiah(0, MAX_PRICE_IDR * MAX_QUANTITY);
 
@@ -33,6 +35,10 @@ export const checkout = z.object({
   pilgrimId: id.optional(),
   /** The total that the booker saw. `price_changed` gives the new one as `details.totalIdr`. */
   expectedTotalIdr: orderAmount.optional(),
+  /** Of the slot as the booker saw it. If it has changed, nothing is booked. */
+  termsVersion: z.string().trim().max(100).optional(),
+  /** Whether the booker lets the partner have the travellers' passport details. Left out, it is yes where documents are required. */
+  sharesDetails: z.boolean().optional(),
 });
 export type Checkout = z.output<typeof checkout>;
 
@@ -54,6 +60,8 @@ const timelineEntry = z.object({
   by: z.enum(actors),
   /** Of a family member who acted. It is kept from the partner, and a payer's from those who only follow. */
   byName: z.string().optional(),
+  /** Why it ended, where nobody chose to end it. */
+  reason: z.enum(endReasons).optional(),
   note: z.string(),
 });
 export type TimelineEntry = z.output<typeof timelineEntry>;
@@ -66,6 +74,14 @@ const cancelRequest = z.object({
   answer: z.string(),
   createdAt: instant,
   decidedAt: instant.nullable(),
+});
+
+const orderTraveller = z.object({
+  id: z.string(),
+  /** As booked. */
+  name: z.string(),
+  /** A change that the partner or an admin has yet to accept. Only they and whoever made it get this. */
+  change: z.object({ booked: identity, now: identity }).optional(),
 });
 
 export const order = z.object({
@@ -88,7 +104,9 @@ export const order = z.object({
   requiredDocs: z.array(z.enum(documentTypes)),
   policyNote: z.string(),
   travellerIds: z.array(z.string()),
-  travellers: z.array(z.object({ id: z.string(), name: z.string() })),
+  travellers: z.array(orderTraveller),
+  /** Who agreed to give the partner the travellers' passport details, and when. */
+  detailsShared: timelineEntry.pick({ at: true, by: true, byName: true }).optional(),
   documentProblems: z.array(documentProblem),
   priceIdr: z.number(),
   quantity: z.number(),

@@ -1,16 +1,9 @@
 import { z } from 'zod';
-import {
-  categories,
-  documentStates,
-  documentTypes,
-  genders,
-  offeringStatuses,
-  orderStatuses,
-  units,
-} from '@sesafar/rules';
+import { categories, documentStates, documentTypes, offeringStatuses, orderStatuses, units } from '@sesafar/rules';
 import { count, instant, problem, text } from './fields';
 import { MAX_QUOTA, slotFields } from './offering-forms';
 import { slot } from './offerings';
+import { identity } from './people';
 import { refusals, type RefusalCode } from './refusals';
 
 export const MAX_REPEAT_WEEKS = 52;
@@ -45,7 +38,7 @@ export const ownOffering = z.object({
 export type OwnOffering = z.output<typeof ownOffering>;
 
 /** A slot as its partner runs it. */
-export const departure = slot.extend({
+export const departure = slot.omit({ termsVersion: true }).extend({
   offeringId: z.string(),
   title: z.string(),
   category: z.enum(categories),
@@ -71,11 +64,11 @@ export type DepartureDetail = z.output<typeof departureDetail>;
 const manifestStates = [...documentStates, 'missing', 'expires_too_soon'] as const;
 export type ManifestState = (typeof manifestStates)[number];
 
-const manifestTraveller = z.object({
+/** With the name, sex and birth date that were booked. */
+const manifestTraveller = identity.extend({
   id: z.string(),
-  name: z.string(),
-  gender: z.enum(genders).nullable(),
-  birthDate: z.string().nullable(),
+  /** What they have been changed to since, until that is accepted. */
+  changedTo: identity.optional(),
   nationality: z.string(),
   passportNo: z.string().nullable(),
   passportExpiry: z.string().nullable(),

@@ -26,14 +26,14 @@ export const travellerDetails = personalDetails.extend({
   kinship: optionalText(40).optional(),
 });
 
-const person = {
-  id: z.string(),
+export const identity = z.object({
   /** Empty until a new user gives it. */
   name: z.string(),
   birthDate: z.string().nullable(),
   gender: z.enum(genders).nullable(),
-  nationality: z.string(),
-};
+});
+
+const person = { id: z.string(), ...identity.shape, nationality: z.string() };
 
 export const user = z.object({
   ...person,

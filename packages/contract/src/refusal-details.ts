@@ -19,6 +19,8 @@ export interface DetailsByCode {
   quota_full: { seatsLeft: number };
   quota_below_booked: { booked: number };
   price_changed: { priceIdr: number; totalIdr: number };
+  /** As they are now. */
+  terms_changed: { termsVersion: string; priceIdr: number; startDate: string; endDate: string };
   too_many_holds: { limit: number; of: 'holds' | 'seats' };
   too_many_rows: { limit: number };
   too_many_tickets: { limit: number };

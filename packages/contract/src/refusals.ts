@@ -23,6 +23,8 @@ export const refusals = {
   quota_below_booked: [409, 'The quota cannot be less than what is booked'],
   dates_frozen: [409, 'The dates cannot change while anything is booked'],
   price_changed: [409, 'The price has changed'],
+  terms_changed: [409, 'The dates, the price or the terms have changed'],
+  traveller_changed: [409, "The traveller's details have changed again"],
   traveller_booked: [409, 'A traveller already has an order for these dates'],
   too_many_holds: [409, 'Pay or cancel an unpaid order first'],
   too_many_rows: [409, 'This has too many rows for one spreadsheet'],

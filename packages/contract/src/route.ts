@@ -4,11 +4,47 @@ import type { Role, UserStatus } from '@sesafar/rules';
 /** Who may call a route. A `booker` is a pilgrim or a family member; a `partner` is an approved one. */
 export type Access = 'public' | 'user' | 'booker' | 'partner' | 'admin';
 
+/** The kinds of record that an answer can be made from. `seats` is how full a slot is. */
+export type Topic =
+  | 'account'
+  | 'announcements'
+  | 'articles'
+  | 'auditTrail'
+  | 'broadcasts'
+  | 'documents'
+  | 'emergencyNumbers'
+  | 'family'
+  | 'faq'
+  | 'groups'
+  | 'notifications'
+  | 'offerings'
+  | 'orders'
+  | 'partners'
+  | 'payments'
+  | 'rates'
+  | 'refunds'
+  | 'reviews'
+  | 'savedArticles'
+  | 'savedOfferings'
+  | 'seats'
+  | 'sessions'
+  | 'settings'
+  | 'threads'
+  | 'tickets'
+  | 'travellers'
+  | 'videos'
+  | 'vouchers'
+  | 'wallet';
+
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   summary: string;
   access: Access;
+  /** What its answer is made from. The app fetches it again when one of these changes. */
+  reads?: readonly Topic[];
+  /** What a call may change. */
+  changes?: readonly Topic[];
   /** A suspended account may call it too. */
   whileSuspended?: true;
   /** The path's parameters together with the query (GET, DELETE) or the body. */

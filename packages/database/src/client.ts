@@ -29,6 +29,8 @@ export function openDatabase(url: string, poolSize = 10, { settings, ...limits }
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_WAIT_MS,
     application_name: 'sesafar',
+    // Queries that do not wait for each other share a round trip. They still run one after another.
+    pipeline: true,
     // Set once connected, because a pooler such as PgBouncer refuses them as startup parameters.
     onConnect: (connection) => connection.query(setUp),
     ...limits,
@@ -41,23 +43,31 @@ export function openDatabase(url: string, poolSize = 10, { settings, ...limits }
 
 const byConnection = new WeakMap<pg.PoolClient, Database>();
 
+/** Takes a write that was sent and whose result nobody reads. The commit follows it in the same round trip, or fails with it. */
+export type WithCommit = (write: Promise<unknown>) => void;
+
 /** Unlike Drizzle's own transaction, this keeps one `Database` for each connection, so its statements stay built. */
 export async function inTransaction<Result>(
   db: PooledDatabase,
-  work: (db: Database) => Promise<Result>,
+  work: (db: Database, withCommit: WithCommit) => Promise<Result>,
 ): Promise<Result> {
   const connection = await db.$client.connect();
   const bound = byConnection.get(connection) ?? drizzle(connection, options);
   byConnection.set(connection, bound);
+  const writes: Promise<unknown>[] = [];
+  const failures: unknown[] = [];
   let broken = false;
   try {
     await connection.query('begin');
-    const result = await work(bound);
-    await connection.query('commit');
+    const result = await work(bound, (write) => writes.push(write.catch((error: unknown) => failures.push(error))));
+    // After a write that failed, PostgreSQL takes a commit for a rollback.
+    await Promise.all([...writes, connection.query('commit')]);
+    if (failures.length > 0) throw failures[0];
     return result;
   } catch (error) {
-    await connection.query('rollback').catch(() => (broken = true));
-    throw error;
+    await Promise.all([...writes, connection.query('rollback').catch(() => (broken = true))]);
+    // Whatever came after a failed write failed because of it.
+    throw failures[0] ?? error;
   } finally {
     connection.release(broken);
   }

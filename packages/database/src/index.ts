@@ -5,3 +5,4 @@ export * from './matching';
 export * from './migrate';
 export * from './schema';
 export * from './statement';
+export * from './writes';

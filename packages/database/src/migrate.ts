@@ -11,9 +11,13 @@ const manifest = createRequire(import.meta.url).resolve('@sesafar/database/packa
 const migrationsFolder = path.join(manifest, '../migrations');
 const NO_SUCH_TABLE = '42P01';
 
-/** Brings the job queue's tables and ours up to date. Runs that start together take turns. */
-export async function migrateDatabase(url: string): Promise<void> {
+/** Brings the job queue's tables and ours up to date, all or nothing. Runs that start together take turns. */
+export async function migrateDatabase(url: string, onProgress?: (step: string) => void): Promise<void> {
   const [turn, db] = [openDatabase(url, 1, { idleTimeoutMillis: 0 }), openDatabase(url, 1)];
+  // A long migration says what it is at with RAISE INFO.
+  db.$client.on('connect', (connection) =>
+    connection.on('notice', ({ severity, message = '' }) => severity === 'INFO' && onProgress?.(message)),
+  );
   try {
     await turn.$client.query("select pg_advisory_lock(hashtext('sesafar migrations'))");
     await runMigrations({ pgPool: db.$client, logger: new Logger(() => () => undefined) });

@@ -41,3 +41,28 @@ export function documentFaults(
     return [{ type, reason: 'expires_too_soon', validUntil: passportNeededUntil(endDate) }];
   });
 }
+
+export interface DocumentedTraveller {
+  id: string;
+  /** The account that keeps them. */
+  userId: string;
+  name: string;
+  documents: HeldDocument[];
+}
+
+export interface TravellerProblem extends Partial<Omit<DocumentFault, 'reason'>> {
+  reason: DocumentFault['reason'] | 'not_ready';
+  travellerId: string;
+  travellerName: string;
+}
+
+/** Without `inDetail`, tells only whether the documents pass. */
+export function documentProblems(
+  traveller: DocumentedTraveller,
+  needs: DocumentNeeds,
+  inDetail: boolean,
+): TravellerProblem[] {
+  const faults = documentFaults(traveller.documents, needs);
+  const told = inDetail || faults.length === 0 ? faults : [{ reason: 'not_ready' as const }];
+  return told.map((fault) => ({ ...fault, travellerId: traveller.id, travellerName: traveller.name }));
+}

@@ -1,4 +1,4 @@
-import { isBuyer } from './order-actions';
+import { isBuyer } from './order';
 import { isCommitted, type OrderRelation } from './transitions';
 import type { OrderStatus } from './vocabulary';
 

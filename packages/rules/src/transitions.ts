@@ -7,7 +7,8 @@ export type OrderRelation = (typeof orderRelations)[number];
 export const actors = [...orderRelations, 'system'] as const;
 export type Actor = (typeof actors)[number];
 
-export type Move = 'place' | 'pay' | 'cancel' | 'accept' | 'reject' | 'start' | 'complete' | 'refund';
+export const moves = ['place', 'pay', 'cancel', 'accept', 'reject', 'start', 'complete', 'refund'] as const;
+export type Move = (typeof moves)[number];
 
 export interface Transition {
   action: Move;

@@ -61,6 +61,14 @@ export const refundReasons = ['order_ended', 'late', 'duplicate', 'wrong_amount'
 export type RefundReason = (typeof refundReasons)[number];
 
 export const cancelRequestStates = ['open', 'approved', 'declined'] as const;
+export type CancelRequestState = (typeof cancelRequestStates)[number];
+
+export const travellerStates = ['going', 'withdrawn'] as const;
+export type TravellerState = (typeof travellerStates)[number];
+
+/** Why an order ended, where nobody chose to end it. */
+export const endReasons = ['hold_expired', 'no_answer', 'partner_suspended', 'account_suspended'] as const;
+export type EndReason = (typeof endReasons)[number];
 
 export const walletTxTypes = ['topup', 'payment', 'refund'] as const;
 export type WalletTxType = (typeof walletTxTypes)[number];

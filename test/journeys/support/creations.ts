@@ -216,7 +216,7 @@ export const creations: Partial<Record<RouteName, [table: string, approach: Appr
     ),
   ],
   payOutWallet: [
-    'wallet_transactions',
+    'ledger',
     form(
       aboutSomeone('/admin/wallets'),
       'Pay out',

@@ -1,6 +1,7 @@
 import { target as emailOrPhone } from '@sesafar/contract';
 import { openDatabase } from '@sesafar/database';
 import { makeAdmin } from '../modules/accounts/make-admin';
+import { nobodyListens } from '../realtime/rooms';
 import { createTransact } from '../transaction';
 import { runCommand } from './run-command';
 
@@ -12,11 +13,7 @@ await runCommand(async () => {
   if (!url) throw new Error('Set DATABASE_URL to the database that should get the admin.');
 
   const db = openDatabase(url, 1);
-  const transact = createTransact(
-    db,
-    { now: () => new Date() },
-    { emit: () => undefined, disconnect: () => undefined },
-  );
+  const transact = createTransact(db, { now: () => new Date() }, nobodyListens);
   await transact((tx) => makeAdmin(tx, target)).finally(() => db.$client.end());
   process.stdout.write(`${target} is an admin. Sign in with it in the app.\n`);
 });

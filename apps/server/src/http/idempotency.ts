@@ -1,6 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { invalidField, Refusal } from '@sesafar/contract';
-import { arg, args, idempotencyKeys, statement, type Database, type Made } from '@sesafar/database';
+import { idempotencyKeys, sqlStatement, statement, type Args, type Database, type Made } from '@sesafar/database';
 import type { Services } from '../services';
 import type { Transaction, TransactOnce } from '../transaction';
 
@@ -13,21 +13,19 @@ interface KeyedRequest {
   inputHash: string;
 }
 
-const saveKey = statement((db) =>
-  db.insert(idempotencyKeys).values(args('userId', 'route', 'key', 'inputHash', 'result')),
+type Key = Omit<KeyedRequest, 'inputHash'>;
+
+const saveKey = sqlStatement<KeyedRequest & { resultJson: string }>(
+  ({ userId, route, key, inputHash, resultJson }) => sql`
+    insert into ${idempotencyKeys} (user_id, route, key, input_hash, result)
+    values (${userId}, ${route}, ${key}, ${inputHash}, ${resultJson})`,
 );
 
-const findKey = statement((db) =>
+const findKey = statement((db, { userId, route, key }: Args<Key>) =>
   db
     .select()
     .from(idempotencyKeys)
-    .where(
-      and(
-        eq(idempotencyKeys.userId, arg('userId')),
-        eq(idempotencyKeys.route, arg('route')),
-        eq(idempotencyKeys.key, arg('key')),
-      ),
-    ),
+    .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.route, route), eq(idempotencyKeys.key, key))),
 );
 
 /**
@@ -42,11 +40,11 @@ export function withIdempotencyKey(services: Services, request: KeyedRequest): S
     try {
       return await services.transact(async (tx) => {
         const made = await work(tx);
-        await saveKey(tx, { ...request, result: JSON.stringify({ id: made?.id, count: made?.count }) });
+        tx.withCommit(saveKey(tx, { ...request, resultJson: JSON.stringify({ id: made?.id, count: made?.count }) }));
         return made;
       });
     } catch (error) {
-      const [first] = await findKey(services.db, { ...request });
+      const [first] = await findKey(services.db, request);
       if (!first) throw error;
       if (first.inputHash !== request.inputHash) throw new Refusal('key_reused');
       return first.result;
@@ -56,7 +54,7 @@ export function withIdempotencyKey(services: Services, request: KeyedRequest): S
 }
 
 /** What the request with this key made. If it has made nothing yet, the key is taken so that it never can. */
-export async function closeKey(db: Database, request: Omit<KeyedRequest, 'inputHash'>): Promise<Made | undefined> {
+export async function closeKey(db: Database, request: Key): Promise<Made | undefined> {
   await db
     .insert(idempotencyKeys)
     .values({ ...request, inputHash: '' })

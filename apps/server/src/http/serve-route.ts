@@ -2,9 +2,9 @@ import { pipeline } from 'node:stream/promises';
 import type { Request, RequestHandler, Response } from 'express';
 import { download, hasAccess, Refusal, routes, successStatus, type Route, type RouteName } from '@sesafar/contract';
 import { handlers } from '../modules';
-import { isAudited, withAudit } from '../modules/audit/audit-changes';
 import { authenticate } from '../modules/auth/authenticate';
 import { withOperatorContact } from '../modules/auth/operator-contact';
+import { markStale } from '../realtime/rooms';
 import { inScratchFolder } from '../scratch-folder';
 import type { Services } from '../services';
 import type { Caller, Download, Viewer } from './handler';
@@ -20,7 +20,7 @@ async function admit(services: Services, route: Route, request: Request): Promis
   return viewer;
 }
 
-/** The services for one request, whose transaction also saves its audit entry and its Idempotency-Key. */
+/** The services for one request, whose transaction also saves its Idempotency-Key. */
 async function servicesFor(
   services: Services,
   name: RouteName,
@@ -28,10 +28,9 @@ async function servicesFor(
   viewer: Viewer,
   input: unknown,
 ): Promise<Services> {
-  const audited = viewer.role === 'admin' && isAudited(name) ? withAudit(services, viewer, name, input) : services;
   const key = 'creates' in routes[name] && request.get('Idempotency-Key');
-  if (!key) return audited;
-  return withIdempotencyKey(audited, {
+  if (!key) return services;
+  return withIdempotencyKey(services, {
     userId: viewer.id,
     route: name,
     key,
@@ -69,6 +68,7 @@ export function serveRoute(services: Services, name: RouteName): RequestHandler 
       const answer = await (route.body === 'file'
         ? inScratchFolder((folder) => serve(request, response, viewer, folder))
         : serve(request, response, viewer));
+      if (viewer && route.changes?.length) markStale(services, [viewer.id], ...route.changes);
       if (route.output === download) await sendDownload(response, answer as Download);
       else response.status(successStatus(route)).json(route.output?.parse(answer));
     } catch (error) {

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { arg, sqlStatement, type Database } from '@sesafar/database';
+import { sqlStatement, type Database } from '@sesafar/database';
 import { SECOND_MS } from '@sesafar/rules';
 import type { Services } from '../services';
 
@@ -8,6 +8,7 @@ import type { Services } from '../services';
 export interface Delivery<Payload> {
   kind: 'delivery';
   name: string;
+  /** For a list, it may give a promise for each item. Only those that fail are then tried again. */
   run: (services: Services, payload: Payload) => Promise<unknown>;
   enqueue: (tx: Database, payload: Payload, notBefore?: Date) => Promise<void>;
 }
@@ -24,8 +25,9 @@ export type Job = Delivery<never> | Deadline;
 // With the waits of `hastenDeliveries`, these last a little over two days.
 const MAX_TRIES = 200;
 
-const addJob = sqlStatement(
-  sql`select 1 from graphile_worker.add_job(${arg('name')}, ${arg('payload')}::json, run_at => ${arg('notBefore')}, max_attempts => ${MAX_TRIES})`,
+const addJob = sqlStatement<{ name: string; payload: string; notBefore: Date | undefined }>(
+  ({ name, payload, notBefore }) =>
+    sql`select 1 from graphile_worker.add_job(${name}, ${payload}::json, run_at => ${notBefore}, max_attempts => ${MAX_TRIES})`,
 );
 
 export function delivery<Payload>(name: string, run: Delivery<Payload>['run']): Delivery<Payload> {

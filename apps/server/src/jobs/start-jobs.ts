@@ -15,16 +15,20 @@ export interface RunningJobs {
   stop: () => Promise<void>;
 }
 
+function taskOf(services: Services, { name, run: deliver }: Delivery<never>): (payload: never) => Promise<unknown> {
+  function fail(error: unknown): never {
+    services.log.warn({ error, job: name }, 'A delivery failed, and will be tried again');
+    // The queue stores the message of what is thrown, and the original may hold personal data.
+    throw new Error('See the log');
+  }
+  return async (payload) => {
+    const parts = await deliver(services, payload).catch(fail);
+    return Array.isArray(parts) ? parts.map((part: Promise<unknown>) => part.catch(fail)) : undefined;
+  };
+}
+
 function startQueue(services: Services, deliveries: Delivery<never>[]): Promise<Runner> {
-  const tasks = deliveries.map(({ name, run }) => [
-    name,
-    (payload: never) =>
-      run(services, payload).catch((error: unknown) => {
-        services.log.warn({ error, job: name }, 'A delivery failed, and will be tried again');
-        // The queue stores the message of what is thrown, and the original may hold personal data.
-        throw new Error('See the log');
-      }),
-  ]);
+  const tasks = deliveries.map((each) => [each.name, taskOf(services, each)]);
   return run({
     pgPool: services.db.$client,
     taskList: Object.fromEntries(tasks),

@@ -9,6 +9,7 @@ import { authHandlers } from './auth/routes';
 import { broadcastsJobs } from './broadcasts/jobs';
 import { broadcastsHandlers } from './broadcasts/routes';
 import { catalogHandlers } from './catalog/routes';
+import { checkoutHandlers } from './checkout/routes';
 import { documentsHandlers } from './documents/routes';
 import { familyHandlers } from './family/routes';
 import { faqHandlers } from './faq/routes';
@@ -41,6 +42,7 @@ export const handlers: Handlers = {
   ...authHandlers,
   ...broadcastsHandlers,
   ...catalogHandlers,
+  ...checkoutHandlers,
   ...documentsHandlers,
   ...familyHandlers,
   ...faqHandlers,
@@ -68,7 +70,8 @@ export const jobs: Job[] = [
   ...authJobs,
   ...broadcastsJobs,
   ...filesJobs,
-  ...notificationsJobs,
   ...ordersJobs,
   ...supportJobs,
+  // Last, so that a run of all the deadlines also posts the mail that they cause.
+  ...notificationsJobs,
 ];

@@ -1,7 +1,7 @@
 import { type Language } from '@sesafar/rules';
 import { words, type Words } from '../locales';
 import { makePaper, type Paper } from './paper';
-import type { OrderView } from '../modules/orders/read-orders';
+import type { OrderView } from '../modules/orders/show-order';
 
 export interface OrderPaper {
   order: OrderView;

@@ -1,25 +1,28 @@
-import type { RouteName, ServerEvents } from '@sesafar/contract';
+import type { ServerEvents, Topic } from '@sesafar/contract';
 
 export interface Realtime {
-  emit: <Name extends keyof ServerEvents>(
+  emit: <Name extends Exclude<keyof ServerEvents, 'stale'>>(
     rooms: string[],
     name: Name,
     event: Parameters<ServerEvents[Name]>[0],
   ) => void;
+  stale: (rooms: string[], topics: readonly Topic[]) => void;
   disconnect: (room: string) => void;
 }
+
+/** For a process that has no sockets. */
+export const nobodyListens: Realtime = { emit: () => undefined, stale: () => undefined, disconnect: () => undefined };
 
 export const ADMINS_ROOM = 'admins';
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const threadRoom = (threadId: string): string => `thread:${threadId}`;
 export const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
-/** Tells these users' open apps to fetch the routes again. */
-export function markStale({ realtime }: { realtime: Realtime }, userIds: string[], routes: RouteName[]): void {
-  realtime.emit(userIds.map(userRoom), 'stale', { routes });
+/** Tells these users' open apps to fetch again what reads these topics. A caller hears of their route's `changes` anyway. */
+export function markStale({ realtime }: { realtime: Realtime }, userIds: string[], ...topics: Topic[]): void {
+  realtime.stale([...new Set(userIds)].map(userRoom), topics);
 }
 
-/** Tells open Admin Consoles that what waits for them has changed. They hear of an order's steps already. */
-export function markQueuesStale({ realtime }: { realtime: Realtime }): void {
-  realtime.emit([ADMINS_ROOM], 'stale', { routes: ['getQueues'] });
+export function markStaleForAdmins({ realtime }: { realtime: Realtime }, ...topics: Topic[]): void {
+  realtime.stale([ADMINS_ROOM], topics);
 }

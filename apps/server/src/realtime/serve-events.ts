@@ -14,7 +14,7 @@ import { found, permit } from '../http/records';
 import { parseInput } from '../http/read-input';
 import { authenticate } from '../modules/auth/authenticate';
 import { supportEvents } from '../modules/support/events';
-import { spend, tooSoon } from '../rate-limit';
+import { countUse, tooSoon } from '../rate-limit';
 import type { Services } from '../services';
 
 const MAX_WAITING_EVENTS = 300;
@@ -24,7 +24,7 @@ async function handle(services: Services, socket: Socket, name: ClientEventName,
   // The handshake only admitted the socket. Word of a sign-out or a suspension may still be on its way to this server.
   const viewer = await authenticate(services, socket.handshake.auth.token);
   permit(hasAccess(access, viewer));
-  await spend(services.db, { name, ...limit }, viewer.id);
+  await countUse(services.db, { name, ...limit }, viewer.id);
   const sender = { ...viewer, join: (room: string) => socket.join(room) };
   return output.parse(await supportEvents[name](services, sender, input as never));
 }

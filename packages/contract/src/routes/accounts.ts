@@ -11,6 +11,7 @@ export const accountsRoutes = {
     summary:
       'Adds or changes the e-mail address or phone, with a code that `POST /auth/otp/request` sent to it. A change ends the other sessions',
     access: 'user',
+    changes: ['account', 'family', 'sessions'],
     input: z.object({ target, code: signInCode }),
     output: user,
   },
@@ -19,6 +20,7 @@ export const accountsRoutes = {
     path: '/me/phone',
     summary: 'Removes the phone of an account that has an e-mail address, and ends the other sessions',
     access: 'user',
+    changes: ['account', 'family', 'sessions'],
     output: user,
   },
   removeTraveller: {
@@ -26,6 +28,7 @@ export const accountsRoutes = {
     path: '/travellers/:id',
     summary: "Removes a traveller from the user's care, with their documents",
     access: 'booker',
+    changes: ['travellers', 'documents'],
     input: byId,
   },
   updateUser: {
@@ -33,6 +36,7 @@ export const accountsRoutes = {
     path: '/admin/users/:id',
     summary: "Suspends or restores an account, a partner's included, or switches its wallet",
     access: 'admin',
+    changes: ['account', 'partners', 'orders'],
     input: byId.extend({
       walletEnabled: z.boolean().optional(),
       status: z.enum(['active', 'suspended']).optional(),

@@ -12,6 +12,7 @@ export const authRoutes = {
     summary:
       'How to reach the operator, and the calling codes that SMS reaches. With none, phone sign-in is not offered',
     access: 'public',
+    reads: [],
     output: z.object({
       phonePrefixes: z.array(z.string()),
       support: supportContact,
@@ -22,6 +23,7 @@ export const authRoutes = {
     path: '/auth/otp/request',
     summary: 'Sends a sign-in code to an e-mail address or a phone',
     access: 'public',
+    changes: [],
     input: z
       .object({ email: email.optional(), phone: phone.optional() })
       .refine((to) => !to.email !== !to.phone, { path: ['email'], message: 'Send either email or phone' }),
@@ -38,6 +40,7 @@ export const authRoutes = {
     path: '/auth/otp/verify',
     summary: 'Signs in with a code. A new account is a pilgrim',
     access: 'public',
+    changes: [],
     input: z.object({ target, code: signInCode }),
     output: session,
   },
@@ -46,6 +49,7 @@ export const authRoutes = {
     path: '/auth/refresh',
     summary: 'Trades a refresh token for a new pair',
     access: 'public',
+    changes: [],
     input: byRefreshToken,
     output: session,
   },
@@ -54,6 +58,7 @@ export const authRoutes = {
     path: '/auth/logout',
     summary: 'Ends this session',
     access: 'public',
+    changes: [],
     input: byRefreshToken,
   },
   signOutEverywhere: {
@@ -61,12 +66,14 @@ export const authRoutes = {
     path: '/auth/logout-all',
     summary: 'Ends every session of the account',
     access: 'user',
+    changes: [],
   },
   listSessions: {
     method: 'GET',
     path: '/auth/sessions',
     summary: "The account's live sessions, newest first",
     access: 'user',
+    reads: ['sessions'],
     input: pageQuery,
     output: pageOf(signedInDevice),
   },
@@ -75,6 +82,7 @@ export const authRoutes = {
     path: '/auth/sessions/:id',
     summary: "Ends one of the account's sessions",
     access: 'user',
+    changes: ['sessions'],
     input: byId,
   },
 } as const satisfies RouteTable;

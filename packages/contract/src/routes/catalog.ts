@@ -11,6 +11,7 @@ export const catalogRoutes = {
     path: '/offerings',
     summary: 'The offerings on sale that pass every filter, and their number',
     access: 'public',
+    reads: ['offerings', 'seats'],
     input: catalogFilters
       .extend({ ...pageQuery.shape, sort: z.enum(catalogSorts).default('soonest') })
       .refine(({ date, dateTo }) => !date || !dateTo || date <= dateTo, problem('date_order', 'dateTo')),
@@ -21,6 +22,7 @@ export const catalogRoutes = {
     path: '/departure-cities',
     summary: 'The cities that packages on sale leave from, the busiest first',
     access: 'public',
+    reads: ['offerings'],
     output: pageOf(z.object({ name: z.string(), offerings: z.number() })),
   },
   getOffering: {
@@ -28,6 +30,7 @@ export const catalogRoutes = {
     path: '/offerings/:id',
     summary: 'An offering with its slots. It still opens after leaving the catalog, but never as a draft',
     access: 'public',
+    reads: ['offerings', 'seats'],
     input: byId,
     output: offering,
   },
@@ -44,6 +47,7 @@ export const catalogRoutes = {
     path: '/offerings/:id/similar',
     summary: 'A few offerings with seats in the same category and city, nearest in price',
     access: 'public',
+    reads: ['offerings'],
     input: byId,
     output: pageOf(offeringCard),
   },
@@ -52,6 +56,7 @@ export const catalogRoutes = {
     path: '/offerings/:id/reviews',
     summary: 'Reviews, newest first. `starCounts` counts those with one star to those with five',
     access: 'public',
+    reads: ['reviews'],
     input: pageQuery.extend({ id }),
     output: pageOf(review).extend({ starCounts: z.array(z.number()) }),
   },
@@ -60,6 +65,7 @@ export const catalogRoutes = {
     path: '/saved-offerings',
     summary: 'Saved offerings, the latest first. A page of 100 holds them all',
     access: 'user',
+    reads: ['savedOfferings'],
     input: pageQuery,
     output: pageOf(offeringCard),
   },
@@ -68,6 +74,7 @@ export const catalogRoutes = {
     path: '/saved-offerings/:id',
     summary: 'Saves an offering to the account, or answers `limit_reached`',
     access: 'user',
+    changes: ['savedOfferings'],
     input: byId,
   },
   unsaveOffering: {
@@ -75,6 +82,7 @@ export const catalogRoutes = {
     path: '/saved-offerings/:id',
     summary: 'Takes an offering off the saved list',
     access: 'user',
+    changes: ['savedOfferings'],
     input: byId,
   },
   getOperatorSettings: {
@@ -82,6 +90,7 @@ export const catalogRoutes = {
     path: '/admin/settings',
     summary: "The operator's settings",
     access: 'admin',
+    reads: ['settings'],
     output: operatorSettings,
   },
   updateOperatorSettings: {
@@ -89,6 +98,7 @@ export const catalogRoutes = {
     path: '/admin/settings',
     summary: "Changes the operator's settings",
     access: 'admin',
+    changes: ['settings', 'offerings'],
     input: operatorSettings.partial(),
     output: operatorSettings,
   },

@@ -13,6 +13,7 @@ export const documentsRoutes = {
     path: '/documents',
     summary: 'The current documents of the user and of those in their care',
     access: 'booker',
+    reads: ['documents'],
     input: pageQuery.extend({ travellerId: id.optional() }),
     output: pageOf(travelDocument),
   },
@@ -21,6 +22,7 @@ export const documentsRoutes = {
     path: '/documents',
     summary: 'Files a document. Any type but `other` replaces the one before',
     access: 'booker',
+    changes: ['documents', 'orders'],
     input: z
       .object({
         type: z.enum(documentTypes),
@@ -39,6 +41,7 @@ export const documentsRoutes = {
     path: '/documents/:id',
     summary: 'Deletes a document and its file. `document_in_use` names the order that needs it',
     access: 'booker',
+    changes: ['documents', 'orders'],
     input: byId,
   },
   verifyDocument: {
@@ -46,6 +49,7 @@ export const documentsRoutes = {
     path: '/admin/documents/:id/verify',
     summary: 'Verifies this version of a document, correcting its expiry if need be',
     access: 'admin',
+    changes: ['documents', 'orders'],
     input: decision.extend({ expiryDate: calendarDate.optional() }),
     output: travelDocument,
   },
@@ -54,6 +58,7 @@ export const documentsRoutes = {
     path: '/admin/documents/:id/reject',
     summary: 'Rejects this version of a document',
     access: 'admin',
+    changes: ['documents', 'orders'],
     input: decision.extend({ rejectReason: text(500) }),
     output: travelDocument,
   },

@@ -8,6 +8,7 @@ export const faqRoutes = {
     path: '/faq',
     summary: 'Every question and answer, in both languages',
     access: 'public',
+    reads: ['faq'],
     output: pageOf(faqEntry),
   },
   addFaqEntry: {
@@ -15,6 +16,7 @@ export const faqRoutes = {
     path: '/admin/faq',
     summary: 'Adds a question at the end of its topic',
     access: 'admin',
+    changes: ['faq'],
     input: faqDetails,
     output: faqEntry,
     creates: true,
@@ -24,6 +26,7 @@ export const faqRoutes = {
     path: '/admin/faq/:id',
     summary: 'Rewrites a question and its answer',
     access: 'admin',
+    changes: ['faq'],
     input: faqDetails.extend({ id }),
     output: faqEntry,
   },
@@ -32,6 +35,7 @@ export const faqRoutes = {
     path: '/admin/faq/:id/raise',
     summary: 'Moves a question one place up in its topic',
     access: 'admin',
+    changes: ['faq'],
     input: byId,
   },
   deleteFaqEntry: {
@@ -39,6 +43,7 @@ export const faqRoutes = {
     path: '/admin/faq/:id',
     summary: 'Deletes a question',
     access: 'admin',
+    changes: ['faq'],
     input: byId,
   },
 } as const satisfies RouteTable;

@@ -8,6 +8,7 @@ export const filesRoutes = {
     path: '/files',
     summary: 'Stores a JPEG, PNG or PDF of at most 10 MB',
     access: 'user',
+    changes: [],
     body: 'file',
     input: z.object({ file: upload }),
     output: z.object({ fileKey: z.string() }),

@@ -10,6 +10,7 @@ export const notificationsRoutes = {
     path: '/notifications',
     summary: 'Notifications, newest first',
     access: 'user',
+    reads: ['notifications'],
     input: pageQuery,
     output: pageOf(notification),
   },
@@ -18,6 +19,7 @@ export const notificationsRoutes = {
     path: '/notifications/unread',
     summary: 'How many are unread, counted up to 100',
     access: 'user',
+    reads: ['notifications'],
     output: z.object({ unread: z.number() }),
   },
   markNotificationsRead: {
@@ -25,6 +27,7 @@ export const notificationsRoutes = {
     path: '/notifications/read',
     summary: 'Marks these notifications as read, or all of them',
     access: 'user',
+    changes: ['notifications'],
     input: z.object({ ids: z.array(count(1, Number.MAX_SAFE_INTEGER)).max(MAX_PAGE_SIZE).optional() }),
   },
 } as const satisfies RouteTable;

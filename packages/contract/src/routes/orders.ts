@@ -2,11 +2,19 @@ import { z } from 'zod';
 import { orderTabs, paymentMethods } from '@sesafar/rules';
 import { byId, id, optionalText, pageOf, pageQuery, text } from '../fields';
 import { returnTo } from '../money';
+import { orderTerms } from '../offerings';
 import { checkout, checkoutTraveller, order, orderAmount, orderReview } from '../orders';
+import { identity } from '../people';
 import type { RouteTable } from '../route';
 
 const withNote = byId.extend({ note: optionalText(1000).default('') });
-const orderStep = { method: 'POST', access: 'user', input: withNote, output: order } as const;
+const orderStep = {
+  method: 'POST',
+  access: 'user',
+  changes: ['orders', 'seats', 'wallet', 'refunds'],
+  input: withNote,
+  output: order,
+} as const;
 
 export const ordersRoutes = {
   prepareCheckout: {
@@ -14,6 +22,7 @@ export const ordersRoutes = {
     path: '/checkout/travellers',
     summary: 'Who can be booked on a slot, and whether each is ready',
     access: 'booker',
+    reads: ['travellers', 'documents', 'family', 'orders'],
     input: z.object({ offeringId: id, slotId: id, pilgrimId: id.optional() }),
     output: z.object({
       travellers: z.array(checkoutTraveller),
@@ -26,6 +35,7 @@ export const ordersRoutes = {
     path: '/orders',
     summary: 'Holds the seats. With the wallet it also pays',
     access: 'booker',
+    changes: ['orders', 'seats', 'wallet'],
     input: checkout,
     output: order,
     creates: true,
@@ -35,6 +45,7 @@ export const ordersRoutes = {
     path: '/checkout/recover',
     summary: 'Gives the order that a checkout with this `Idempotency-Key` made. If it made none, it now never will',
     access: 'booker',
+    changes: [],
     input: z.object({ key: text(200) }),
     output: z.object({ orderId: z.string().nullable() }),
   },
@@ -43,6 +54,7 @@ export const ordersRoutes = {
     path: '/orders',
     summary: "Newest first: one's own and followed orders, a partner's incoming orders, or all for an admin",
     access: 'user',
+    reads: ['orders', 'family', 'payments', 'refunds'],
     input: pageQuery.extend({ tab: z.enum(orderTabs).optional() }),
     output: pageOf(order),
   },
@@ -51,14 +63,25 @@ export const ordersRoutes = {
     path: '/orders/:id',
     summary: 'An order with its timeline',
     access: 'user',
+    reads: ['orders', 'family', 'payments', 'refunds'],
     input: byId,
     output: order,
+  },
+  getOrderTerms: {
+    method: 'GET',
+    path: '/orders/:id/terms',
+    summary: 'What the offering promised when the order was placed. Editing the offering never changes it',
+    access: 'user',
+    reads: [],
+    input: byId,
+    output: orderTerms,
   },
   payOrder: {
     method: 'POST',
     path: '/orders/:id/pay',
     summary: "Pays from the wallet, or opens the gateway's page, which returns to `/orders/<id>/payment`",
     access: 'booker',
+    changes: ['orders', 'wallet'],
     input: byId.extend({ paymentMethod: z.enum(paymentMethods), returnTo }),
     output: z.object({ order, paymentUrl: z.string().optional() }),
   },
@@ -77,6 +100,7 @@ export const ordersRoutes = {
     path: '/orders/:id/cancel-request',
     summary: 'Asks an admin to cancel a confirmed order',
     access: 'booker',
+    changes: ['orders'],
     input: byId.extend({ reason: text(1000) }),
     output: order,
     creates: true,
@@ -86,7 +110,17 @@ export const ordersRoutes = {
     path: '/admin/orders/:id/cancel-request/decline',
     summary: 'Declines the open request to cancel. Cancelling the order approves it',
     access: 'admin',
+    changes: ['orders'],
     input: byId.extend({ note: text(1000) }),
+    output: order,
+  },
+  acceptTravellerChange: {
+    method: 'POST',
+    path: '/orders/:id/travellers/:travellerId/accept',
+    summary: "Puts a traveller's new name, sex and birth date on the order, as its partner or an admin saw them",
+    access: 'user',
+    changes: ['orders', 'vouchers'],
+    input: byId.extend({ travellerId: id, seen: identity }),
     output: order,
   },
   reviewOrder: {
@@ -94,6 +128,7 @@ export const ordersRoutes = {
     path: '/orders/:id/review',
     summary: "Rates a completed order, once. It counts towards the offering's rating",
     access: 'booker',
+    changes: ['orders', 'reviews', 'offerings'],
     input: byId.extend(orderReview.shape),
     output: order,
     creates: true,

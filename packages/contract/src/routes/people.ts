@@ -5,12 +5,20 @@ import { personalDetails, traveller, travellerDetails, user } from '../people';
 import type { RouteTable } from '../route';
 
 export const peopleRoutes = {
-  getMe: { method: 'GET', path: '/me', summary: 'The signed-in user', access: 'user', output: user },
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user',
+    access: 'user',
+    reads: ['account'],
+    output: user,
+  },
   updateMe: {
     method: 'PATCH',
     path: '/me',
     summary: 'Changes personal details or the language of notices',
     access: 'user',
+    changes: ['account', 'travellers', 'documents', 'orders'],
     input: personalDetails.extend({ language: z.enum(languages) }).partial(),
     output: user,
   },
@@ -19,6 +27,7 @@ export const peopleRoutes = {
     path: '/travellers',
     summary: 'The user, then the travellers in their care',
     access: 'booker',
+    reads: ['travellers'],
     input: pageQuery,
     output: pageOf(traveller),
   },
@@ -27,6 +36,7 @@ export const peopleRoutes = {
     path: '/travellers',
     summary: "Adds a traveller to the user's care",
     access: 'booker',
+    changes: ['travellers'],
     input: travellerDetails,
     output: traveller,
     creates: true,
@@ -36,6 +46,7 @@ export const peopleRoutes = {
     path: '/travellers/:id',
     summary: "Changes a traveller's details",
     access: 'booker',
+    changes: ['account', 'travellers', 'documents', 'orders'],
     input: travellerDetails.partial().extend({ id }),
     output: traveller,
   },

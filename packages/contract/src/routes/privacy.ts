@@ -13,5 +13,6 @@ export const privacyRoutes = {
     path: '/me',
     summary: 'Erases the account. `account_in_use` lists what is still open as `details.open`',
     access: 'user',
+    changes: [],
   },
 } as const satisfies RouteTable;

@@ -10,6 +10,7 @@ export const scheduleRoutes = {
     path: '/orders/:id/plan',
     summary: "The itinerary of an order's package, and whether it includes the visa",
     access: 'booker',
+    reads: [],
     input: byId,
     output: z.object({ itinerary: z.array(plannedDay), visaIncluded: z.boolean() }),
   },

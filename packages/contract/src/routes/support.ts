@@ -8,6 +8,7 @@ export const supportRoutes = {
     path: '/support/unread',
     summary: "How many of the team's replies the user has not read",
     access: 'user',
+    reads: ['threads', 'tickets'],
     output: z.object({ chats: z.number(), tickets: z.number() }),
   },
   listTeam: {
@@ -15,6 +16,7 @@ export const supportRoutes = {
     path: '/admin/team',
     summary: 'The admins who can be given a chat or a ticket',
     access: 'admin',
+    reads: ['account'],
     output: pageOf(z.object({ id: z.string(), name: z.string() })),
   },
 } as const satisfies RouteTable;

@@ -8,6 +8,7 @@ export const travelFactsRoutes = {
     path: '/emergency-numbers',
     summary: 'Every emergency number, the urgent ones first',
     access: 'public',
+    reads: ['emergencyNumbers'],
     output: pageOf(emergencyNumber),
   },
   addEmergencyNumber: {
@@ -15,6 +16,7 @@ export const travelFactsRoutes = {
     path: '/admin/emergency-numbers',
     summary: 'Adds an emergency number',
     access: 'admin',
+    changes: ['emergencyNumbers'],
     input: emergencyNumberDetails,
     output: emergencyNumber,
     creates: true,
@@ -24,6 +26,7 @@ export const travelFactsRoutes = {
     path: '/admin/emergency-numbers/:id',
     summary: 'Rewrites an emergency number',
     access: 'admin',
+    changes: ['emergencyNumbers'],
     input: emergencyNumberDetails.extend({ id }),
     output: emergencyNumber,
   },
@@ -32,6 +35,7 @@ export const travelFactsRoutes = {
     path: '/admin/emergency-numbers/:id',
     summary: 'Deletes an emergency number',
     access: 'admin',
+    changes: ['emergencyNumbers'],
     input: byId,
   },
   listExchangeRates: {
@@ -39,6 +43,7 @@ export const travelFactsRoutes = {
     path: '/rates',
     summary: 'The last ten exchange rates, newest first',
     access: 'public',
+    reads: ['rates'],
     output: pageOf(exchangeRate),
   },
   setExchangeRate: {
@@ -46,6 +51,7 @@ export const travelFactsRoutes = {
     path: '/admin/rates',
     summary: "Sets today's rates. The dollar's, if left out, follows from the riyal's peg",
     access: 'admin',
+    changes: ['rates'],
     input: typedRates,
     output: exchangeRate,
   },

@@ -8,6 +8,7 @@ export const vouchersRoutes = {
     path: '/orders/:id/voucher',
     summary: "A confirmed order's code, QR code and attached files. Not for family who only follow it",
     access: 'user',
+    reads: ['vouchers'],
     input: byId,
     output: voucher,
   },
@@ -32,6 +33,7 @@ export const vouchersRoutes = {
     path: '/orders/:id/files',
     summary: 'Attaches a file to a confirmed order, as its partner or an admin',
     access: 'user',
+    changes: ['vouchers'],
     input: byId.extend({ fileKey: id, ...orderFileDetails.shape }),
     output: voucher,
     creates: true,
@@ -49,6 +51,7 @@ export const vouchersRoutes = {
     path: '/orders/:id/files/:key',
     summary: "Deletes an attached file, as the order's partner or an admin",
     access: 'user',
+    changes: ['vouchers'],
     input: byId.extend({ key: id }),
   },
 } as const satisfies RouteTable;

@@ -15,6 +15,7 @@ export const walletRoutes = {
     path: '/wallet',
     summary: 'The balance of an enabled wallet',
     access: 'booker',
+    reads: ['wallet'],
     output: z.object({ balanceIdr: z.number() }),
   },
   listWalletTx: {
@@ -22,6 +23,7 @@ export const walletRoutes = {
     path: '/wallet/tx',
     summary: 'Wallet transactions, newest first',
     access: 'booker',
+    reads: ['wallet'],
     input: pageQuery.extend({ type: z.enum(walletTxTypes).optional() }),
     output: pageOf(walletTx),
   },
@@ -30,6 +32,7 @@ export const walletRoutes = {
     path: '/wallet/topups',
     summary: "Opens the gateway's page for a top-up, which returns to `returnPath` with `payment=<paymentId>`",
     access: 'booker',
+    changes: ['payments'],
     input: z.object({
       amountIdr: rupiah(MIN_TOPUP_IDR, MAX_TOPUP_IDR),
       returnTo,

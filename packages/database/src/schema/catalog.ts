@@ -34,6 +34,21 @@ export const partners = pgTable('partners', {
   verifiedAt: moment(),
 });
 
+/** What an offering promises, beyond the title, price and documents that an order holds itself. */
+const promises = () => ({
+  city: text({ enum: cities }).notNull(),
+  facts: jsonb().$type<OfferingFacts>().notNull().default({}),
+  inclusions: text().array().notNull().default([]),
+  exclusions: text().array().notNull().default([]),
+  policyNote: text().notNull().default(''),
+  lat: doublePrecision(),
+  lng: doublePrecision(),
+  distanceMetres: integer(),
+});
+
+/** Promises as they once stood. A row never changes, and its id is a hash of the rest, so orders share one copy. */
+export const offeringTerms = pgTable('offering_terms', { id: uuid().primaryKey(), ...promises() });
+
 export const offerings = pgTable(
   'offerings',
   {
@@ -45,19 +60,14 @@ export const offerings = pgTable(
     unit: text({ enum: units }).notNull(),
     title: text().notNull(),
     description: text().notNull(),
-    city: text({ enum: cities }).notNull(),
     priceIdr: idr().notNull(),
     photos: uuid().array().notNull().default([]),
     /** The ThumbHash of each photo. */
     placeholders: text().array().notNull().default([]),
-    facts: jsonb().$type<OfferingFacts>().notNull().default({}),
-    inclusions: text().array().notNull().default([]),
-    exclusions: text().array().notNull().default([]),
+    ...promises(),
+    /** The copy of them that an order placed now would keep. A new draft has none. */
+    termsId: uuid().references(() => offeringTerms.id),
     requiredDocs: text({ enum: documentTypes }).array().notNull(),
-    policyNote: text().notNull().default(''),
-    lat: doublePrecision(),
-    lng: doublePrecision(),
-    distanceMetres: integer(),
     rating: doublePrecision().notNull().default(0),
     reviewCount: integer().notNull().default(0),
     status: text({ enum: offeringStatuses }).notNull().default('draft'),

@@ -6,6 +6,7 @@ export * from './documents';
 export * from './faq';
 export * from './files';
 export * from './groups';
+export * from './ledger';
 export * from './listings';
 export * from './money';
 export * from './notifications';

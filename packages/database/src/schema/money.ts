@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { BankAccount } from '@sesafar/contract';
-import { paymentMethods, paymentStates, refundReasons, refundStates, walletTxTypes } from '@sesafar/rules';
-import { idr, moment, primaryId, sequence } from '../columns';
+import { paymentMethods, paymentStates, refundReasons, refundStates } from '@sesafar/rules';
+import { idr, moment, primaryId } from '../columns';
 import { orderRef } from './orders';
 import { userRef } from './people';
 
@@ -19,6 +19,8 @@ export const payments = pgTable(
     amountIdr: idr().notNull(),
     receivedIdr: idr().notNull().default(0),
     applied: boolean().notNull().default(false),
+    /** It paid for an order before the ledger existed, so its partner is never owed it. */
+    settledOutside: boolean().notNull().default(false),
     createdAt: moment().notNull(),
     expiresAt: moment().notNull(),
     /** When to ask the gateway about it next. */
@@ -31,9 +33,6 @@ export const payments = pgTable(
       .on(t.checkAt)
       .where(sql`check_at is not null`),
     index('payments_by_payer').on(t.payerId),
-    uniqueIndex('one_applied_payment')
-      .on(t.orderId)
-      .where(sql`applied`),
   ],
 );
 
@@ -44,7 +43,6 @@ export const refunds = pgTable(
     id: primaryId(),
     paymentId: uuid()
       .notNull()
-      .unique('one_refund_a_payment')
       .references(() => payments.id),
     orderId: orderRef(),
     payerId: userRef().notNull(),
@@ -74,27 +72,7 @@ export const refunds = pgTable(
   ],
 );
 
+/** The running balance of a wallet's account in the ledger, by which PostgreSQL refuses an overdraft. */
 export const wallets = pgTable('wallets', { userId: userRef().primaryKey(), balanceIdr: idr().notNull() }, () => [
   check('balance_not_negative', sql`balance_idr >= 0`),
 ]);
-
-export const walletTransactions = pgTable(
-  'wallet_transactions',
-  {
-    id: primaryId(),
-    seq: sequence(),
-    userId: userRef().notNull(),
-    type: text({ enum: walletTxTypes }).notNull(),
-    amountIdr: idr().notNull(),
-    balanceAfter: idr().notNull(),
-    orderId: orderRef(),
-    gatewayRef: text(),
-    label: text().notNull(),
-    createdAt: moment().notNull(),
-  },
-  (t) => [
-    index('wallet_transactions_by_user').on(t.userId, t.seq),
-    index('wallet_transactions_by_type').on(t.userId, t.type, t.seq),
-    check('wallet_amount_is_positive', sql`amount_idr > 0`),
-  ],
-);

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, sequence } from '../columns';
 import { userRef } from './people';
 
@@ -21,3 +21,9 @@ export const notifications = pgTable(
       .where(sql`not read`),
   ],
 );
+
+/** Notifications that are also to go by e-mail or SMS, until a batch of them is handed to the job queue. */
+export const outbox = pgTable('outbox', {
+  notificationId: bigint({ mode: 'number' }).primaryKey(),
+  userId: uuid().notNull(),
+});

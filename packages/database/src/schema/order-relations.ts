@@ -1,7 +1,7 @@
 import { relations } from 'drizzle-orm';
-import { offerings, partners } from './catalog';
+import { offerings, offeringTerms, partners } from './catalog';
 import { payments, refunds } from './money';
-import { cancelRequests, orders, orderTravellers, timelineEntries } from './orders';
+import { cancelRequests, orders, orderTravellers, orderEvents } from './orders';
 import { travellers, users } from './people';
 import { reviews } from './reviews';
 
@@ -10,8 +10,9 @@ export const orderParts = relations(orders, ({ one, many }) => ({
   booker: one(users, { fields: [orders.bookerId], references: [users.id] }),
   partner: one(partners, { fields: [orders.partnerId], references: [partners.id] }),
   offering: one(offerings, { fields: [orders.offeringId], references: [offerings.id] }),
-  seats: many(orderTravellers),
-  timeline: many(timelineEntries),
+  terms: one(offeringTerms, { fields: [orders.termsId], references: [offeringTerms.id] }),
+  travellers: many(orderTravellers),
+  events: many(orderEvents),
   payments: many(payments),
   refunds: many(refunds),
   cancelRequests: many(cancelRequests),
@@ -20,16 +21,16 @@ export const orderParts = relations(orders, ({ one, many }) => ({
 
 export const orderTravellerRelations = relations(orderTravellers, ({ one }) => ({
   order: one(orders, { fields: [orderTravellers.orderId], references: [orders.id] }),
-  traveller: one(travellers, { fields: [orderTravellers.travellerId], references: [travellers.id] }),
+  person: one(travellers, { fields: [orderTravellers.travellerId], references: [travellers.id] }),
 }));
 
 const partOfOrder = <
-  Part extends typeof timelineEntries | typeof payments | typeof refunds | typeof cancelRequests | typeof reviews,
+  Part extends typeof orderEvents | typeof payments | typeof refunds | typeof cancelRequests | typeof reviews,
 >(
   part: Part,
 ) => relations(part, ({ one }) => ({ order: one(orders, { fields: [part.orderId], references: [orders.id] }) }));
 
-export const timelineRelations = partOfOrder(timelineEntries);
+export const orderEventRelations = partOfOrder(orderEvents);
 export const paymentRelations = partOfOrder(payments);
 export const refundRelations = partOfOrder(refunds);
 export const cancelRequestRelations = partOfOrder(cancelRequests);

@@ -1,16 +1,22 @@
 import { sql } from 'drizzle-orm';
-import { check, date, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { check, date, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import {
   actors,
   cancelRequestStates,
   categories,
   documentTypes,
+  endReasons,
+  genders,
+  orderEventKinds,
   orderStatuses,
   paymentMethods,
+  travellerStates,
   units,
+  type OrderEventData,
+  type Transition,
 } from '@sesafar/rules';
 import { idr, moment, primaryId, sequence } from '../columns';
-import { offerings, partners, slots } from './catalog';
+import { offerings, offeringTerms, partners, slots } from './catalog';
 import { travellers, userRef } from './people';
 
 export const orders = pgTable(
@@ -37,7 +43,9 @@ export const orders = pgTable(
     startDate: date().notNull(),
     endDate: date().notNull(),
     requiredDocs: text({ enum: documentTypes }).array().notNull(),
-    policyNote: text().notNull(),
+    termsId: uuid()
+      .notNull()
+      .references(() => offeringTerms.id),
 
     quantity: integer().notNull(),
     totalIdr: idr().notNull(),
@@ -47,6 +55,8 @@ export const orders = pgTable(
     partnerNote: text().notNull().default(''),
     createdAt: moment().notNull(),
     expiresAt: moment().notNull(),
+    /** Its partner knows of it from then on. */
+    paidAt: moment(),
     answerBy: moment(),
     /** When whoever must act next is reminded: the pilgrim to pay, or the partner to answer. */
     remindAt: moment(),
@@ -57,7 +67,7 @@ export const orders = pgTable(
     index('orders_by_slot').on(t.slotId, t.id),
     index('unpaid_by_booker')
       .on(t.bookerId, t.createdAt)
-      .where(sql`answer_by is null`),
+      .where(sql`paid_at is null`),
     index('holds_by_end')
       .on(t.expiresAt)
       .where(sql`status = 'awaiting_payment'`),
@@ -89,32 +99,47 @@ export const orderRef = () => uuid().references(() => orders.id);
 export const orderTravellers = pgTable(
   'order_travellers',
   {
+    id: primaryId(),
     orderId: orderRef().notNull(),
     position: integer().notNull(),
     travellerId: uuid()
       .notNull()
       .references(() => travellers.id),
+    state: text({ enum: travellerStates }).notNull().default('going'),
+    // As booked.
+    name: text().notNull(),
+    gender: text({ enum: genders }),
+    birthDate: date(),
     /** The slot, while the order is active and per person. */
     seatSlotId: uuid(),
   },
   (t) => [
-    primaryKey({ columns: [t.orderId, t.position] }),
+    uniqueIndex('order_travellers_in_order').on(t.orderId, t.position),
     uniqueIndex('one_seat_a_traveller').on(t.travellerId, t.seatSlotId),
   ],
 );
 
-export const timelineEntries = pgTable(
-  'timeline_entries',
+/** An order's history. Its timeline is the events that have a status. */
+export const orderEvents = pgTable(
+  'order_events',
   {
     orderId: orderRef().notNull(),
     seq: sequence(),
-    status: text({ enum: orderStatuses }).notNull(),
+    kind: text({ enum: orderEventKinds }).notNull(),
+    status: text().$type<Transition['to']>(),
     at: moment().notNull(),
     by: text({ enum: actors }).notNull(),
     byUserId: uuid(),
+    reason: text({ enum: endReasons }),
     note: text().notNull(),
+    data: jsonb().$type<OrderEventData>(),
   },
-  (t) => [primaryKey({ columns: [t.orderId, t.seq] })],
+  (t) => [
+    primaryKey({ columns: [t.orderId, t.seq] }),
+    index('orders_with_changed_travellers')
+      .on(t.orderId)
+      .where(sql`kind = 'change_traveller'`),
+  ],
 );
 
 export const cancelRequests = pgTable(

@@ -1,11 +1,14 @@
-import { formatRupiah, HOLD_MINUTES } from '@sesafar/rules';
+import { formatRupiah, HOLD_MINUTES, type Identity } from '@sesafar/rules';
 import type { Message } from '..';
+import { describeIdentity } from '../describe-identity';
 
 interface Told {
   title: string;
   code: string;
   totalIdr: number;
 }
+
+const person = (identity: Identity): string => describeIdentity(identity, 'en-GB', { female: 'female', male: 'male' });
 
 export const orders = {
   headline: {
@@ -32,6 +35,24 @@ export const orders = {
     refunded: ({ title, code }: Told) => `The refund for ${title} (${code}) has been sent to the one who paid.`,
   },
   toOthers: ({ title, code }: Told, pilgrimName: string) => `${title} (${code}), for ${pilgrimName || 'a pilgrim'}.`,
+  because: {
+    hold_expired: 'It was not paid in time.',
+    no_answer: 'The partner did not answer in time.',
+    partner_suspended: 'The partner can no longer take orders on Sesafar.',
+    account_suspended: 'Our team released the hold.',
+  },
+  travellerChanged: ({ title, code }: Told, booked: Identity, now: Identity): Message => ({
+    title: "A traveller's details have changed",
+    body: `${code}: ${person(booked)} is now ${person(now)}. ${title} keeps the booked details until you accept the change.`,
+  }),
+  travellerChangedBack: ({ title, code }: Told, booked: Identity): Message => ({
+    title: "A traveller's details are as booked again",
+    body: `${person(booked)} travels on ${title} (${code}). There is nothing left to accept.`,
+  }),
+  travellerAccepted: ({ title, code }: Told, name: string): Message => ({
+    title: "A traveller's new details were accepted",
+    body: `${title} (${code}) now has the new details of ${name}.`,
+  }),
   note: (note: string) => `Note: ${note}`,
   paySoon: ({ title, code }: Told, minutes: number): Message => ({
     title: 'Your hold ends soon',

@@ -1,5 +1,9 @@
-import { formatRupiah, HOLD_MINUTES } from '@sesafar/rules';
+import { formatRupiah, HOLD_MINUTES, type Identity } from '@sesafar/rules';
 import type { Words } from '..';
+import { describeIdentity } from '../describe-identity';
+
+const person = (identity: Identity): string =>
+  describeIdentity(identity, 'id', { female: 'perempuan', male: 'laki-laki' });
 
 export const orders: Words['orders'] = {
   headline: {
@@ -26,6 +30,24 @@ export const orders: Words['orders'] = {
     refunded: ({ title, code }) => `Pengembalian dana ${title} (${code}) sudah dikirim kepada pembayarnya.`,
   },
   toOthers: ({ title, code }, pilgrimName) => `${title} (${code}), atas nama ${pilgrimName || 'seorang jemaah'}.`,
+  because: {
+    hold_expired: 'Batas waktu pembayarannya habis.',
+    no_answer: 'Mitra tidak menjawab tepat waktu.',
+    partner_suspended: 'Mitra tidak dapat lagi menerima pesanan di Sesafar.',
+    account_suspended: 'Tim kami melepas kuotanya.',
+  },
+  travellerChanged: ({ title, code }, booked, now) => ({
+    title: 'Data jemaah berubah',
+    body: `${code}: ${person(booked)} menjadi ${person(now)}. ${title} tetap memakai data saat dipesan sampai Anda menyetujui perubahannya.`,
+  }),
+  travellerChangedBack: ({ title, code }, booked) => ({
+    title: 'Data jemaah kembali seperti saat dipesan',
+    body: `${person(booked)} tetap berangkat pada ${title} (${code}). Tidak ada lagi yang perlu disetujui.`,
+  }),
+  travellerAccepted: ({ title, code }, name) => ({
+    title: 'Perubahan data jemaah disetujui',
+    body: `${title} (${code}) kini memakai data terbaru ${name}.`,
+  }),
   note: (note) => `Catatan: ${note}`,
   paySoon: ({ title, code }, minutes) => ({
     title: 'Batas pembayaran hampir habis',

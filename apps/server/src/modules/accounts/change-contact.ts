@@ -3,8 +3,8 @@ import { violates } from '@sesafar/database';
 import { targetKind } from '@sesafar/rules';
 import type { Answer, Caller, Viewer } from '../../http/handler';
 import type { Message, Words } from '../../locales';
-import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
+import { recordAct } from '../audit/record-act';
 import { redeemCode } from '../auth/codes';
 import { endOtherSessions } from '../auth/end-sessions';
 import { alertOwner } from '../notifications/alert';
@@ -30,10 +30,10 @@ function setContact(
     if (before[kind]) await endOtherSessions(tx, viewer);
 
     const news = (alerts: Words['alerts']): Message => (target ? alerts.contactChanged(kind) : alerts.phoneRemoved);
-    await notify(tx, { userIds: [viewer.id], target: '/profile', text: ({ alerts }) => news(alerts) });
+    notify(tx, { userIds: [viewer.id], target: '/profile', text: ({ alerts }) => news(alerts) });
     // If a stranger did this on a borrowed phone, only the earlier addresses still reach the owner.
     await alertOwner(tx, settings, before, news);
-    markStale(tx, [viewer.id], ['listFamilyLinks']);
+    await recordAct(tx, viewer, target ? 'changeContact' : 'removePhone', { subjectId: viewer.id, aboutId: viewer.id });
     return readUser(tx, viewer.id);
   });
 }

@@ -3,7 +3,7 @@ import { Refusal, type OpenBusiness } from '@sesafar/contract';
 import { orders, orderTravellers, payments, refunds, wallets } from '@sesafar/database';
 import { tabStatuses } from '@sesafar/rules';
 import type { Transaction } from '../../transaction';
-import { isHeldBy } from '../orders/holds';
+import { isHeldBy } from '../orders/end-holds';
 import { lockUser } from '../people/users';
 
 /** Locks the account, and refuses with `details.open` naming what must end before it can stop being a pilgrim's. */

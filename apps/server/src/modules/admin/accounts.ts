@@ -1,15 +1,16 @@
 import { and, eq, getTableColumns, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { target, type Parsed, type PeopleView } from '@sesafar/contract';
-import { findableText, hasWords, partners, travellers, users, wallets, type Database } from '@sesafar/database';
+import { findableText, hasWords, partners, travellers, users, type Database } from '@sesafar/database';
 import { targetKind } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
+import { balanceOf } from '../ledger/wallets';
 
 const PART_OF_PHONE = /^[+(]*\d[\d\s().-]*$/;
 
-const balanceIdr = sql`coalesce((select balance_idr from ${wallets} where user_id = users.id), 0)`.mapWith(Number);
+const balanceIdr = balanceOf(sql`users.id`);
 
 export const isStranded = and(isNotNull(users.walletDisabledAt), sql`${balanceIdr} > 0`);
 

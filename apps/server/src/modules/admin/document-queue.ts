@@ -5,7 +5,7 @@ import { documents, travellers, users } from '@sesafar/database';
 import { dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { readCursor, toPage } from '../../http/paging';
-import { markQueuesStale } from '../../realtime/rooms';
+import { markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { contactOf } from './contact';
 
@@ -52,5 +52,5 @@ export async function rankDocuments(services: Services): Promise<void> {
     update documents set departs_on = ${departure} where id = any(array(
       select id from documents where ${awaitsChecking} and departs_on is distinct from ${departure}
       for no key update skip locked))`);
-  if (rowCount) markQueuesStale(services);
+  if (rowCount) markStaleForAdmins(services, 'documents');
 }

@@ -1,20 +1,20 @@
-import { and, asc, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, asc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { MAX_EXPORTED_ORDERS, Refusal, type Parsed } from '@sesafar/contract';
-import { orders, partners, salesEntries, users, type Database } from '@sesafar/database';
+import { ledger, orders, partners, users, type Database } from '@sesafar/database';
 import { addDays, HOUR_MS, startInJakarta } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
-import { spend, type RateLimit } from '../../rate-limit';
+import { countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import { pack, ROWS_AT_ONCE } from '../../sheets/batches';
-import { auditRead } from '../audit/audit-read';
+import { recordRead } from '../audit/record-act';
 import { contactOf } from './contact';
 import { filterOrders } from './find-orders';
 
 const EXPORTS: RateLimit = { name: 'order_exports', times: 60, perMs: HOUR_MS };
 
-const moved = (sign: 1 | -1) =>
-  sql`(select coalesce(sum(abs(amount_idr)), 0) from ${salesEntries} where order_id = orders.id and sign(amount_idr) = ${sign})`.mapWith(
+const moved = (kind: 'payment' | 'refund'): SQL<number> =>
+  sql`(select coalesce(sum(amount_idr), 0) from ${ledger} where order_id = orders.id and kind = ${kind})`.mapWith(
     Number,
   );
 
@@ -33,8 +33,8 @@ function readRows(db: Database, ids: string[]) {
       paymentMethod,
       pilgrim: contactOf(users),
       partnerName: partners.companyName,
-      paidIdr: moved(1),
-      refundedIdr: moved(-1),
+      paidIdr: moved('payment'),
+      refundedIdr: moved('refund'),
     })
     .from(orders)
     .innerJoin(users, eq(users.id, orders.userId))
@@ -52,16 +52,12 @@ export async function exportOrders(
 ): Promise<Download> {
   const { db, workshop } = services;
   const { language } = admin;
-  await spend(db, EXPORTS, admin.id);
+  await countUse(db, EXPORTS, admin.id);
   const where = and(gte(orders.createdAt, startInJakarta(from)), lt(orders.createdAt, startInJakarta(addDays(to, 1))));
   return workshop.tabulate('ordersSheet', `${words[language].admin.orderSheet.title} ${from} ${to}`, async () => {
     const ids = (await filterOrders(db, filters, { where, limit: MAX_EXPORTED_ORDERS + 1 })).map(({ id }) => id);
     if (ids.length > MAX_EXPORTED_ORDERS) throw new Refusal('too_many_rows', { limit: MAX_EXPORTED_ORDERS });
-    await auditRead(services, admin, {
-      action: 'exportOrders',
-      aboutId: filters.userId,
-      details: { rows: ids.length },
-    });
+    await recordRead(services, admin, 'exportOrders', { aboutId: filters.userId, rows: ids.length });
     const batches = [];
     while (ids.length > 0) batches.push(pack(await readRows(db, ids.splice(-ROWS_AT_ONCE))));
     return { batches, language };

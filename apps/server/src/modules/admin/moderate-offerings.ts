@@ -6,6 +6,7 @@ import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
+import { recordAct, type Deed } from '../audit/record-act';
 import { changeOffering } from '../catalog/edit-offering';
 import { lockOffering } from '../catalog/lock-offering';
 import { belowReferenceIdr, referencePriceIdr } from '../catalog/operator-settings';
@@ -64,32 +65,52 @@ export async function readModeratedOffering(db: Database, id: string): Promise<M
   return found(await selectOfferings(db).where(and(eq(offerings.id, id), isNotNull(offerings.publishedAt))));
 }
 
+const deedOn = ({ id, userId, title, partnerName }: Moderated): Deed => ({
+  subjectId: id,
+  aboutId: userId,
+  label: title,
+  holderName: partnerName,
+});
+
 /** Without a reason the offering is allowed again, and stays archived until its partner publishes it. */
-export function setTakedown({ transact }: Services, id: string, reason: string | null): Promise<Moderated> {
+export function setTakedown(
+  { transact }: Services,
+  admin: Viewer,
+  id: string,
+  reason: string | null,
+): Promise<Moderated> {
   return transact(async (tx) => {
     await lockOffering(tx, id);
     const before = await readModeratedOffering(tx, id);
     if (Boolean(before.takedownReason) === Boolean(reason)) return before;
 
     await changeOffering(tx, id, { status: 'archived', takedownReason: reason });
-    await notify(tx, {
+    notify(tx, {
       userIds: [before.userId],
       target: `/partner/offerings?id=${id}`,
       urgent: true,
       text: ({ admin }) => (reason ? admin.takenDown(before.title, reason) : admin.allowed(before.title)),
     });
-    markStale(tx, [before.userId], ['listOwnOfferings', 'getOwnOffering', 'getPartnerOverview']);
+    markStale(tx, [before.userId], 'offerings');
+    await recordAct(tx, admin, reason ? 'takeDownOffering' : 'allowOffering', {
+      ...deedOn(before),
+      note: reason ?? '',
+    });
     return readModeratedOffering(tx, id);
   });
 }
 
 export function acceptOfferingPrice(
   { transact }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, priceIdr }: Parsed<'acceptOfferingPrice'>,
 ): Promise<Moderated> {
   return transact(async (tx) => {
+    const before = await lockOffering(tx, id);
     await tx.update(offerings).set({ acceptedPriceIdr: priceIdr }).where(eq(offerings.id, id));
-    return readModeratedOffering(tx, id);
+    const offering = await readModeratedOffering(tx, id);
+    if (before.acceptedPriceIdr !== priceIdr)
+      await recordAct(tx, admin, 'acceptOfferingPrice', { ...deedOn(offering), amountIdr: priceIdr });
+    return offering;
   });
 }

@@ -5,6 +5,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
+import { recordAct } from '../audit/record-act';
 import { selectReviews, setReviewHidden } from '../catalog/reviews';
 
 const views = { low: lte(reviews.stars, 2), hidden: eq(reviews.hidden, true) };
@@ -22,9 +23,17 @@ export async function readModeratedReview(db: Database, id: string): Promise<Ans
   return found(await selectReviews(db).where(eq(reviews.id, id)));
 }
 
-export function moderateReview({ transact }: Services, id: string, hidden: boolean): Promise<Answer<'hideReview'>> {
+export function moderateReview(
+  { transact }: Services,
+  admin: Viewer,
+  { id, note }: { id: string; note?: string },
+  hidden: boolean,
+): Promise<Answer<'hideReview'>> {
   return transact(async (tx) => {
-    await setReviewHidden(tx, id, hidden);
-    return readModeratedReview(tx, id);
+    const changed = await setReviewHidden(tx, id, hidden);
+    const review = await readModeratedReview(tx, id);
+    const deed = { subjectId: id, aboutId: review.userId, label: review.offeringTitle, note };
+    if (changed) await recordAct(tx, admin, hidden ? 'hideReview' : 'restoreReview', deed);
+    return review;
   });
 }

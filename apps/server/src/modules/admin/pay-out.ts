@@ -1,38 +1,51 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
-import { walletTransactions as entries } from '@sesafar/database';
+import { ledger, newId } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Services } from '../../services';
+import { noteOf, recordAct } from '../audit/record-act';
+import { postTransfers } from '../ledger/transfers';
+import { readBalance } from '../ledger/wallets';
 import { notify } from '../notifications/notify';
 import { lockUser } from '../people/users';
-import { postToWallet } from '../wallet/ledger';
 import { readAccount } from './accounts';
 
 export async function payOutWallet(
   { db, transactOnce }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, ...transfer }: Parsed<'payOutWallet'>,
 ): Promise<Answer<'payOutWallet'>> {
-  const { amountIdr, transferRef } = transfer;
+  const { amountIdr, transferRef, bankName, accountNo, accountName } = transfer;
   await transactOnce(async (tx) => {
     const { walletEnabled } = await lockUser(tx, id);
     // Two admins send two keys, so only the bank's reference shows that they mean one transfer.
-    const sameReference = sql`lower(${entries.label}) = lower(${transferRef})`;
+    const sameReference = sql`lower(${ledger.label}) = lower(${transferRef})`;
     const [recorded] = await tx
       .select()
-      .from(entries)
-      .where(and(eq(entries.userId, id), eq(entries.type, 'payment'), isNull(entries.orderId), sameReference));
-    if (recorded?.amountIdr === amountIdr) return undefined;
+      .from(ledger)
+      .where(and(eq(ledger.userId, id), eq(ledger.toAccount, 'bank'), sameReference));
+    if (recorded?.amountIdr === amountIdr) return;
     if (recorded) throw new Refusal('reference_used');
 
-    await postToWallet(tx, { userId: id, type: 'payment', amountIdr, label: transferRef });
-    await notify(tx, {
+    const shortIdr = amountIdr - (await readBalance(tx, id));
+    if (shortIdr > 0) throw new Refusal('insufficient_balance', { shortIdr });
+    postTransfers(tx, {
+      kind: 'payment',
+      causeId: newId(),
+      from: 'wallet',
+      to: 'bank',
+      amountIdr,
+      userId: id,
+      label: transferRef,
+    });
+    notify(tx, {
       userIds: [id],
       target: walletEnabled ? '/wallet' : '/dashboard',
       urgent: true,
       text: ({ admin }) => admin.paidOut(transfer),
     });
-    return { userId: id };
+    const note = noteOf(bankName, accountNo, accountName, transferRef);
+    await recordAct(tx, admin, 'payOutWallet', { subjectId: id, aboutId: id, amountIdr, note });
   });
   return readAccount(db, id);
 }

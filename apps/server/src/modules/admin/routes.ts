@@ -1,5 +1,5 @@
 import type { Handlers } from '../../http/handler';
-import { readWalletHistory } from '../wallet/read-wallet';
+import { readWalletHistory } from '../ledger/wallets';
 import { listAccounts, readAccount } from './accounts';
 import { listAuditEntries } from './audit-trail';
 import { listQueuedDocuments } from './document-queue';
@@ -26,13 +26,13 @@ export const adminHandlers = {
   previewSuspension: ({ db }, _admin, { id }) => previewSuspension(db, id),
   listModeratedOfferings,
   getModeratedOffering: ({ db }, _admin, { id }) => readModeratedOffering(db, id),
-  takeDownOffering: (services, _admin, { id, note }) => setTakedown(services, id, note),
-  allowOffering: (services, _admin, { id }) => setTakedown(services, id, null),
+  takeDownOffering: (services, admin, { id, note }) => setTakedown(services, admin, id, note),
+  allowOffering: (services, admin, { id }) => setTakedown(services, admin, id, null),
   acceptOfferingPrice,
   listModeratedReviews,
   getModeratedReview: ({ db }, _admin, { id }) => readModeratedReview(db, id),
-  hideReview: (services, _admin, { id }) => moderateReview(services, id, true),
-  restoreReview: (services, _admin, { id }) => moderateReview(services, id, false),
+  hideReview: (services, admin, request) => moderateReview(services, admin, request, true),
+  restoreReview: (services, admin, request) => moderateReview(services, admin, request, false),
   listAccounts,
   getAccount: ({ db }, _admin, { id }) => readAccount(db, id),
   listAccountWalletTx: ({ db }, _admin, { id, ...page }) => readWalletHistory(db, id, page),

@@ -4,7 +4,6 @@ import { articles, savedArticles, type Database } from '@sesafar/database';
 import { MAX_SAVED_ARTICLES } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { found } from '../../http/records';
-import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { lockUser } from '../people/users';
 import { cardColumns, isPublished } from './read-articles';
@@ -37,7 +36,6 @@ export function saveArticle({ transact }: Services, viewer: Viewer, { id }: Pars
     await tx.insert(savedArticles).values({ userId: viewer.id, articleId: id }).onConflictDoNothing();
     if ((await readSaved(tx, viewer.id, tx.now)).length > MAX_SAVED_ARTICLES)
       throw new Refusal('limit_reached', { limit: MAX_SAVED_ARTICLES });
-    markStale(tx, [viewer.id], ['listSavedArticles']);
   });
 }
 
@@ -49,5 +47,4 @@ export async function unsaveArticle(
   await services.db
     .delete(savedArticles)
     .where(and(eq(savedArticles.userId, viewer.id), eq(savedArticles.articleId, id)));
-  markStale(services, [viewer.id], ['listSavedArticles']);
 }

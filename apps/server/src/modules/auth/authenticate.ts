@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { Refusal, type Route } from '@sesafar/contract';
-import { arg, partners, sessions, statement, users } from '@sesafar/database';
+import { partners, sessions, statement, users, type Args } from '@sesafar/database';
 import type { UserStatus } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import type { Services } from '../../services';
@@ -10,13 +10,13 @@ export type Bearer = Viewer & { tokenExpiresAt: number };
 
 const { id, role, status, name, email, phone, language, walletEnabled } = users;
 
-const findViewer = statement((db) =>
+const findViewer = statement((db, { sessionId }: Args<{ sessionId: string }>) =>
   db
     .select({ id, role, status, name, email, phone, language, walletEnabled, partnerId: partners.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(partners, eq(partners.userId, users.id))
-    .where(eq(sessions.id, arg('sessionId'))),
+    .where(eq(sessions.id, sessionId)),
 );
 
 export function refuseIfSuspended(user: { status: UserStatus }): void {

@@ -14,7 +14,7 @@ import {
 } from '@sesafar/rules';
 import type { Answer, Caller } from '../../http/handler';
 import { words } from '../../locales';
-import { giveBack, spend, tooSoon, type RateLimit } from '../../rate-limit';
+import { uncountUse, countUse, tooSoon, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { sendMessage } from '../notifications/send-message';
@@ -83,7 +83,7 @@ async function saveCode(tx: Transaction, asker: Asker, codeHash: string): Promis
     const { sentAt } = onlyRow(await tx.select().from(signInCodes).where(unused));
     throw tooSoon(sentAt.getTime() + RESEND_MS - Date.now());
   }
-  for (const counter of codeCounters(asker)) await spend(tx, ...counter);
+  for (const counter of codeCounters(asker)) await countUse(tx, ...counter);
 }
 
 /** Sends at once and not through the queue, so that the code itself is never stored. */
@@ -107,7 +107,7 @@ export async function sendCode(services: Services, caller: Caller, target: strin
     await db.delete(signInCodes).where(isCode(target, codeHash));
     if (isRefusal(error, 'address_refused')) throw error;
     // An outage of mail or SMS uses up nobody's codes for the hour.
-    for (const counter of codeCounters(asker)) await giveBack(db, ...counter);
+    for (const counter of codeCounters(asker)) await uncountUse(db, ...counter);
     log.warn({ error }, 'A code could not be sent');
     throw isRefusal(error) ? error : new Refusal('delivery_failed');
   }
@@ -130,10 +130,10 @@ async function tryCode(tx: Transaction, asker: Asker, guessHash: string): Promis
     )
     .returning();
   if (live.length === 0) return false;
-  for (const counter of guessCounters(asker)) await spend(tx, ...counter);
+  for (const counter of guessCounters(asker)) await countUse(tx, ...counter);
   if (!live.some(({ codeHash }) => codeHash === guessHash)) return false;
 
-  for (const counter of guessCounters(asker)) await giveBack(tx, ...counter);
+  for (const counter of guessCounters(asker)) await uncountUse(tx, ...counter);
   await tx.delete(signInCodes).where(isCode(target, guessHash));
   return true;
 }

@@ -22,7 +22,7 @@ export async function endSessions(tx: Transaction, which: SQL | undefined): Prom
     await tx.insert(endedTokens).values(held.map((token) => ({ ...token, endedAt: new Date() })));
     await tx.delete(sessions).where(eq(sessions.id, id));
     tx.realtime.disconnect(sessionRoom(id));
-    markStale(tx, [userId], ['listSessions']);
+    markStale(tx, [userId], 'sessions');
   }
 }
 

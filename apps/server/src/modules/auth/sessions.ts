@@ -48,7 +48,7 @@ export async function openSession(
     .insert(refreshTokens)
     .values({ tokenHash: hashRefreshToken(settings, refreshToken), sessionId: session.id, generation: 0 });
   await rememberDevice(tx, userId, session.deviceHash);
-  markStale(tx, [userId], ['listSessions']);
+  markStale(tx, [userId], 'sessions');
   return { accessToken: await signAccessToken(settings, session), refreshToken, user };
 }
 

@@ -5,6 +5,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { findById } from '../../http/records';
 import type { Services } from '../../services';
+import { recordAct } from '../audit/record-act';
 import { inAudience } from './audience';
 
 export function listBroadcasts({ db }: Services, _admin: Viewer, page: PageQuery): Promise<Answer<'listBroadcasts'>> {
@@ -30,13 +31,15 @@ export async function sendBroadcast(
   details: Parsed<'sendBroadcast'>,
 ): Promise<Answer<'sendBroadcast'>> {
   const counted = await countAudience(services, admin, details);
-  const { id } = await services.transactOnce(async (tx) =>
-    onlyRow(
+  const { id } = await services.transactOnce(async (tx) => {
+    const broadcast = onlyRow(
       await tx
         .insert(broadcasts)
         .values({ ...details, ...counted, authorId: admin.id, createdAt: tx.now })
         .returning(),
-    ),
-  );
+    );
+    await recordAct(tx, admin, 'sendBroadcast', { subjectId: broadcast.id, label: broadcast.title });
+    return broadcast;
+  });
   return { ...(await findById(services.db, broadcasts, id)), authorName: admin.name };
 }

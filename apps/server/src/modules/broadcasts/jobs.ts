@@ -2,7 +2,7 @@ import { and, asc, eq, gt, isNull, sql } from 'drizzle-orm';
 import { broadcasts, users } from '@sesafar/database';
 import { SECOND_MS } from '@sesafar/rules';
 import { deadline, type Job } from '../../jobs/job';
-import { ADMINS_ROOM, markStale } from '../../realtime/rooms';
+import { markStale, markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { inAudience } from './audience';
 
@@ -38,8 +38,8 @@ function sendNextBatch({ transact }: Services): Promise<void> {
         finishedAt: reached.length < RECIPIENTS_A_SECOND ? tx.now : null,
       })
       .where(eq(broadcasts.id, id));
-    markStale(tx, reached, ['listNotifications', 'countUnreadNotifications']);
-    tx.realtime.emit([ADMINS_ROOM], 'stale', { routes: ['listBroadcasts'] });
+    markStale(tx, reached, 'notifications');
+    markStaleForAdmins(tx, 'broadcasts');
   });
 }
 

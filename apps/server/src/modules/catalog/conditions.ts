@@ -1,29 +1,35 @@
-import { eq, gt, gte, lte, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, gt, gte, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { CatalogFilters } from '@sesafar/contract';
-import { arg, listings, offerings, partners, slots } from '@sesafar/database';
+import { listings, partners, slots } from '@sesafar/database';
+import { salesAreOpen } from './on-sale';
 
 export type Filter = keyof CatalogFilters;
 
-const slotFilters = {
-  date: gte(slots.endDate, arg('date')),
-  dateTo: lte(slots.startDate, arg('dateTo')),
-  seats: sql`${slots.quota} - ${slots.booked} >= ${arg('seats')}`,
-};
+/** The time, and the value of each filter that is set, as a statement's arguments. */
+export type Asked = Partial<Record<Filter, SQL>> & { now: SQL };
 
-const listingFilters: Record<Exclude<Filter, keyof typeof slotFilters>, SQL> = {
-  q: sql`${listings.words} @@ ${arg('q')}::tsquery`,
-  category: eq(listings.category, arg('category')),
-  city: sql`${arg('city')} = any(${listings.cities})`,
-  partnerId: eq(listings.partnerId, arg('partnerId')),
-  price: lte(listings.priceIdr, arg('price')),
-  minPrice: gte(listings.priceIdr, arg('minPrice')),
-  rating: gte(listings.rating, arg('rating')),
-  departureCity: eq(listings.departureCity, sql`lower(${arg('departureCity')})`),
-  minDays: gte(listings.days, arg('minDays')),
-  maxDays: lte(listings.days, arg('maxDays')),
-  directFlight: eq(listings.directFlight, arg('directFlight')),
-  stars: gte(listings.stars, arg('stars')),
-  maxDistanceMetres: lte(listings.distanceMetres, arg('maxDistanceMetres')),
+type Condition = (value: SQL) => SQL;
+
+const slotFilters = {
+  date: (date) => gte(slots.endDate, date),
+  dateTo: (dateTo) => lte(slots.startDate, dateTo),
+  seats: (seats) => sql`${slots.quota} - ${slots.booked} >= ${seats}`,
+} satisfies Partial<Record<Filter, Condition>>;
+
+const listingFilters: Record<Exclude<Filter, keyof typeof slotFilters>, Condition> = {
+  q: (q) => sql`${listings.words} @@ ${q}::tsquery`,
+  category: (category) => eq(listings.category, category),
+  city: (city) => sql`${city} = any(${listings.cities})`,
+  partnerId: (partnerId) => eq(listings.partnerId, partnerId),
+  price: (price) => lte(listings.priceIdr, price),
+  minPrice: (minPrice) => gte(listings.priceIdr, minPrice),
+  rating: (rating) => gte(listings.rating, rating),
+  departureCity: (city) => eq(listings.departureCity, sql`lower(${city})`),
+  minDays: (minDays) => gte(listings.days, minDays),
+  maxDays: (maxDays) => lte(listings.days, maxDays),
+  directFlight: (direct) => eq(listings.directFlight, direct),
+  stars: (stars) => gte(listings.stars, stars),
+  maxDistanceMetres: (metres) => lte(listings.distanceMetres, metres),
 };
 
 const filterNames = Object.keys({ ...listingFilters, ...slotFilters }) as Filter[];
@@ -32,20 +38,16 @@ export function filtersSetIn(filters: CatalogFilters): Filter[] {
   return filterNames.filter((name) => filters[name] !== undefined);
 }
 
-function conditionsFor(filters: Filter[], conditions: Partial<Record<Filter, SQL>>): SQL[] {
-  return filters.flatMap((name) => conditions[name] ?? []);
+function conditionsFor(asked: Asked, conditions: Partial<Record<Filter, Condition>>): SQL[] {
+  return filterNames.flatMap((name) => (asked[name] && conditions[name]?.(asked[name])) ?? []);
 }
 
 function allOf(...conditions: SQL[]): SQL {
   return sql.join(conditions, sql` and `);
 }
 
-export const offeringIsListed = sql`${offerings.status} = 'published' and ${partners.verified}`;
-
-export const salesAreOpen = allOf(not(slots.closed), gt(slots.salesCloseAt, arg('now')));
-
-export function slotPasses(filters: Filter[]): SQL {
-  return allOf(salesAreOpen, ...conditionsFor(filters, slotFilters));
+export function slotPasses(asked: Asked): SQL {
+  return allOf(salesAreOpen(asked.now), ...conditionsFor(asked, slotFilters));
 }
 
 export function hasSlot(offeringId: SQLWrapper, slotCondition: SQL): SQL {
@@ -61,16 +63,16 @@ export function nextSlot(offeringId: SQLWrapper, slotCondition: SQL): SQL {
   )`;
 }
 
-/** The listings on sale that pass the filters: their `offering_id` and the given columns. */
-export function matching(filters: Filter[], columns: SQLWrapper[]): SQL {
-  const narrowsSlots = filters.some((name) => name in slotFilters);
+/** The listings that have a slot on sale and pass the filters: their `offering_id` and the given columns. */
+export function matching(asked: Asked, columns: SQLWrapper[]): SQL {
+  const narrowsSlots = conditionsFor(asked, slotFilters).length > 0;
   return sql`(
     select ${sql.join([listings.offeringId, ...columns], sql`, `)} from ${listings}
     where ${allOf(
-      gt(listings.onSaleUntil, arg('now')),
+      gt(listings.onSaleUntil, asked.now),
       sql`${listings.partnerId} not in (select id from ${partners} where not verified)`,
-      ...conditionsFor(filters, listingFilters),
-      ...(narrowsSlots ? [hasSlot(listings.offeringId, slotPasses(filters))] : []),
+      ...conditionsFor(asked, listingFilters),
+      ...(narrowsSlots ? [hasSlot(listings.offeringId, slotPasses(asked))] : []),
     )}
   )`;
 }

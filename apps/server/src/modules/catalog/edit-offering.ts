@@ -10,6 +10,7 @@ import { lockOwnOffering } from './lock-offering';
 import { arrangePhotos, distanceToMosque, refuseIfOfAnotherCategory } from './offering-columns';
 import { readOwnOffering, type OfferingView } from './read-offering';
 import { relist, type OfferingRow } from './relist';
+import { copyTerms } from './terms';
 
 export async function createOffering(
   { transact, transactOnce }: Services,
@@ -44,6 +45,7 @@ export async function changeOffering(
   changes: Partial<OfferingRow>,
 ): Promise<OfferingView> {
   await tx.update(offerings).set(changes).where(eq(offerings.id, id));
+  await copyTerms(tx, id);
   await relist(tx, id);
   return readOwnOffering(tx, id);
 }

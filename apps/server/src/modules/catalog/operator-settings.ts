@@ -3,6 +3,7 @@ import type { OperatorSettings, Parsed } from '@sesafar/contract';
 import { offerings, operatorSettings, type Database } from '@sesafar/database';
 import type { Viewer } from '../../http/handler';
 import type { Services } from '../../services';
+import { recordAct } from '../audit/record-act';
 
 // What the Ministry of Religious Affairs reckons that a proper umrah package costs at the least.
 const DEFAULT_REFERENCE_PRICE_IDR = 23_000_000;
@@ -20,12 +21,13 @@ export async function readOperatorSettings(db: Database): Promise<OperatorSettin
 
 export function updateOperatorSettings(
   { transact }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   changes: Parsed<'updateOperatorSettings'>,
 ): Promise<OperatorSettings> {
   return transact(async (tx) => {
     const row = { ...changes, single: true };
     await tx.insert(operatorSettings).values(row).onConflictDoUpdate({ target: operatorSettings.single, set: row });
+    await recordAct(tx, admin, 'updateOperatorSettings', { amountIdr: changes.referencePriceIdr });
     return readOperatorSettings(tx);
   });
 }

@@ -1,21 +1,24 @@
 import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { Refusal, type Parsed, type Slot } from '@sesafar/contract';
-import { arg, offerings, partners, slots, statement, type Database } from '@sesafar/database';
+import { offerings, partners, slots, statement, type Args, type Database } from '@sesafar/database';
 import type { Answer, Download } from '../../http/handler';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { downloadPicture } from '../files/download-file';
-import { offeringIsListed, salesAreOpen } from './conditions';
+import { isOnSale, salesAreOpen } from './on-sale';
 import { belowReferenceIdr } from './operator-settings';
+import { termsVersion } from './terms';
 
 export type OfferingView = Answer<'getOffering'>;
 
-const hasId = eq(offerings.id, arg('id'));
-// Orders, saved lists and shared links still lead to an offering that has left the catalog.
-const hasIdAndWasPublished = and(hasId, isNotNull(offerings.publishedAt));
+type Opened = Args<{ id: string; now: Date }>;
 
-function selectOffering(db: Database, slotCondition: SQL) {
+const hasId = (id: SQL): SQL => eq(offerings.id, id);
+// Orders, saved lists and shared links still lead to an offering that has left the catalog.
+const wasPublished = (id: SQL): SQL | undefined => and(hasId(id), isNotNull(offerings.publishedAt));
+
+function selectOffering(db: Database, now: SQL, slotCondition: SQL) {
   const { id, companyName, licenseNo, verified, verifiedAt } = partners;
   return db
     .select({
@@ -24,7 +27,8 @@ function selectOffering(db: Database, slotCondition: SQL) {
       partner: { id, companyName, licenseNo, verified, verifiedAt },
       slots: sql<Slot[]>`(
         select coalesce(json_agg(slot order by "startDate", id), '[]') from (
-          select id, start_date as "startDate", end_date as "endDate", quota, booked, ${offeringIsListed} and ${salesAreOpen} as "onSale"
+          select id, start_date as "startDate", end_date as "endDate", quota, booked, ${isOnSale(now)} as "onSale",
+            ${termsVersion} as "termsVersion"
           from ${slots} where ${slots.offeringId} = ${offerings.id} and ${slotCondition}
         ) slot
       )`,
@@ -33,8 +37,10 @@ function selectOffering(db: Database, slotCondition: SQL) {
     .innerJoin(partners, eq(partners.id, offerings.partnerId));
 }
 
-const selectForAnyone = statement((db) => selectOffering(db, salesAreOpen).where(hasIdAndWasPublished));
-const selectForPartner = statement((db) => selectOffering(db, sql`true`).where(hasId));
+const selectForAnyone = statement((db, { id, now }: Opened) =>
+  selectOffering(db, now, salesAreOpen(now)).where(wasPublished(id)),
+);
+const selectForPartner = statement((db, { id, now }: Opened) => selectOffering(db, now, sql`true`).where(hasId(id)));
 
 export async function getOffering({ db, clock }: Services, id: string): Promise<OfferingView> {
   return found(await selectForAnyone(db, { id, now: clock.now() }));
@@ -45,9 +51,9 @@ export async function readOwnOffering(tx: Transaction, id: string): Promise<Offe
   return found(await selectForPartner(tx, { id, now: tx.now }));
 }
 
-const selectShown = statement((db) => {
+const selectShown = statement((db, asked: Args<{ id: string }>) => {
   const { id, category, city, priceIdr, photos } = offerings;
-  return db.select({ id, category, city, priceIdr, photos }).from(offerings).where(hasIdAndWasPublished);
+  return db.select({ id, category, city, priceIdr, photos }).from(offerings).where(wasPublished(asked.id));
 });
 
 /** A few columns of an offering that anyone may open, or 404. */

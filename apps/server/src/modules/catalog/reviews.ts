@@ -38,12 +38,16 @@ export async function addReview(tx: Transaction, review: NewReview): Promise<voi
   await rateAnew(tx, review.offeringId);
 }
 
-/** A hidden review is neither listed nor counted in a rating. */
-export async function setReviewHidden(tx: Transaction, id: string, hidden: boolean): Promise<void> {
+/** A hidden review is neither listed nor counted in a rating. Gives whether this changed it. */
+export async function setReviewHidden(tx: Transaction, id: string, hidden: boolean): Promise<boolean> {
   const { offeringId } = found(await tx.select().from(reviews).where(eq(reviews.id, id)));
   await lockOffering(tx, offeringId);
-  await tx.update(reviews).set({ hidden }).where(eq(reviews.id, id));
+  const { rowCount } = await tx
+    .update(reviews)
+    .set({ hidden })
+    .where(and(eq(reviews.id, id), eq(reviews.hidden, !hidden)));
   await rateAnew(tx, offeringId);
+  return rowCount === 1;
 }
 
 /** Anyone can read a review, so "Siti Nur Aminah" signs it as "Siti A." */

@@ -1,24 +1,22 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
-import { arg, onlyRow, savedOfferings, sqlStatement } from '@sesafar/database';
+import { onlyRow, savedOfferings, sqlStatement } from '@sesafar/database';
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
-import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { lockUser } from '../people/users';
 import { cardsOf, type Cards } from './cards';
-import { offeringIsListed, salesAreOpen } from './conditions';
+import { isOnSale } from './on-sale';
 import { findShownOffering } from './read-offering';
 
 // One page holds them all, so the app can draw every heart from one request.
 const MAX_SAVED = MAX_PAGE_SIZE;
 
-const saved = sql`(select * from unnest(${arg('ids')}::uuid[]) with ordinality as saved(offering_id, place))`;
-
-const selectCards = sqlStatement<Cards>(
-  sql`select ${cardsOf(saved, sql`place`, sql`${offeringIsListed} and ${salesAreOpen}`)}`,
-);
+const selectCards = sqlStatement<{ ids: string[]; now: Date }, Cards>(({ ids, now }) => {
+  const saved = sql`(select * from unnest(${ids}::uuid[]) with ordinality as saved(offering_id, place))`;
+  return sql`select ${cardsOf(saved, sql`place`, isOnSale(now))}`;
+});
 
 export async function listSavedOfferings(
   { db, clock }: Services,
@@ -39,7 +37,6 @@ export function saveOffering({ transact }: Services, viewer: Viewer, { id }: Par
     if ((await tx.$count(savedOfferings, eq(savedOfferings.userId, viewer.id))) > MAX_SAVED) {
       throw new Refusal('limit_reached', { limit: MAX_SAVED });
     }
-    markStale(tx, [viewer.id], ['listSavedOfferings']);
   });
 }
 
@@ -51,5 +48,4 @@ export async function unsaveOffering(
   await services.db
     .delete(savedOfferings)
     .where(and(eq(savedOfferings.userId, viewer.id), eq(savedOfferings.offeringId, id)));
-  markStale(services, [viewer.id], ['listSavedOfferings']);
 }

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { calendarDate, id, type CatalogSort, type OfferingCard } from '@sesafar/contract';
-import { arg } from '@sesafar/database';
+import type { Args } from '@sesafar/database';
 
 /** The columns to sort by, each with what a cursor may hold for it. */
 const sortKeys = z.object({
@@ -13,12 +13,14 @@ const sortKeys = z.object({
 });
 type SortKey = keyof z.output<typeof sortKeys>;
 
+/** Where a page ended: the values of its sort's columns in the last row. */
+export type SortPlace = Partial<z.output<typeof sortKeys>>;
+
 interface Sort {
   /** What it needs of a listing besides the id. */
   columns: SQL[];
   order: SQL;
-  /** Takes the fields of a cursor as its values. */
-  afterCursor: SQL;
+  afterCursor: (place: Args<SortPlace>) => SQL;
   cursor: z.ZodType<object>;
   cursorOf: (card: OfferingCard) => object;
 }
@@ -33,7 +35,8 @@ function sortBy(columns: SortKey[], direction: 'asc' | 'desc'): Sort {
   return {
     columns: columns.filter((key) => key !== 'start_date').map((key) => sql.raw(key)),
     order: sql.raw(keys.map((key) => `${key} ${direction}`).join(', ')),
-    afterCursor: sql`(${sql.raw(keys.join(', '))}) ${sql.raw(direction === 'asc' ? '>' : '<')} ${keys.map(arg)}`,
+    afterCursor: (place) =>
+      sql`(${sql.raw(keys.join(', '))}) ${sql.raw(direction === 'asc' ? '>' : '<')} ${keys.map((key) => place[key])}`,
     cursor,
     cursorOf: (card) =>
       cursor.parse({

@@ -26,7 +26,7 @@ export async function decideDocument(
   if (seenState && seenState !== before.state) throw new Refusal('already_decided');
 
   const document = onlyRow(await tx.update(documents).set(decision).where(eq(documents.id, before.id)).returning());
-  await notify(tx, {
+  notify(tx, {
     userIds: [document.userId],
     target: `/documents?traveller=${traveller.id}`,
     urgent: state === 'rejected',

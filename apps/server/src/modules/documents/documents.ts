@@ -4,7 +4,7 @@ import { documents, onlyRow } from '@sesafar/database';
 import { MAX_OTHER_DOCUMENTS, type DocumentType } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
-import { markQueuesStale, markStale } from '../../realtime/rooms';
+import { markStale, markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { attachFile, discardFiles } from '../files/attach-file';
@@ -27,8 +27,15 @@ export function listDocuments(
 }
 
 export function markDocumentsStale(tx: Transaction, userId: string): void {
-  markStale(tx, [userId], ['listDocuments', 'prepareCheckout']);
-  markQueuesStale(tx);
+  markStale(tx, [userId], 'documents');
+  markStaleForAdmins(tx, 'documents');
+}
+
+/** They were checked against who the traveller was then. */
+export async function unverifyDocuments(tx: Transaction, { id, userId }: TravellerRow): Promise<void> {
+  const verified = and(eq(documents.travellerId, id), eq(documents.state, 'verified'));
+  await tx.update(documents).set({ state: 'uploaded' }).where(verified);
+  markDocumentsStale(tx, userId);
 }
 
 /** Locks the document's traveller. Gives nothing if that version is gone, also when it went while waiting for the lock. */

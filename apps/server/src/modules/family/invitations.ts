@@ -5,7 +5,7 @@ import { DAY_MS, INVITATION_DAYS, later, MAX_FAMILY_LINKS, shortName } from '@se
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import { words } from '../../locales';
-import { spend, type RateLimit } from '../../rate-limit';
+import { countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { notify } from '../notifications/notify';
@@ -27,7 +27,7 @@ export async function inviteFamily(
   requireReachable(services, target);
   const { id } = await services.transactOnce(async (tx) => {
     await lockUser(tx, pilgrim.id);
-    await spend(tx, INVITATIONS, pilgrim.id);
+    await countUse(tx, INVITATIONS, pilgrim.id);
     const live = await tx.$count(familyLinks, and(eq(familyLinks.pilgrimId, pilgrim.id), isLive(tx.now)));
     if (live >= MAX_FAMILY_LINKS) throw new Refusal('limit_reached', { limit: MAX_FAMILY_LINKS });
 
@@ -48,7 +48,7 @@ export async function inviteFamily(
       );
 
     const { language, name } = pilgrim;
-    await notify(tx, {
+    notify(tx, {
       userIds: await accountsAt(tx, target),
       target: FAMILY_PAGE,
       text: ({ family }) => family.invited(name, INVITATION_DAYS),
@@ -74,7 +74,7 @@ export async function acceptInvitation(tx: Transaction, member: Viewer, id: stri
     .update(familyLinks)
     .set({ state: 'revoked' })
     .where(and(eq(familyLinks.pilgrimId, link.pilgrimId), eq(familyLinks.memberId, member.id)));
-  await notify(tx, {
+  notify(tx, {
     userIds: [link.pilgrimId],
     target: FAMILY_PAGE,
     text: ({ family }) => family.accepted(member.name || link.target),

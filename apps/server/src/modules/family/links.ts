@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
-import type { PageQuery, Parsed, RouteName } from '@sesafar/contract';
+import type { PageQuery, Parsed } from '@sesafar/contract';
 import { familyLinks, users, type Database } from '@sesafar/database';
 import { targetKind } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
@@ -12,8 +12,6 @@ import { withdrawNotifications } from '../notifications/inbox';
 
 export type Link = Answer<'inviteFamily'>;
 type LinkRow = typeof familyLinks.$inferSelect;
-
-const CHANGED_BY_A_LINK: RouteName[] = ['listFamilyLinks', 'listOrders', 'getOrder', 'prepareCheckout'];
 
 export const targetsOf = ({ email, phone }: Viewer): string[] => [email, phone].filter((target) => target !== null);
 export const isLive = (now: Date): SQL | undefined =>
@@ -49,11 +47,7 @@ export async function changeLink(tx: Transaction, link: LinkRow, changes: Partia
     .update(familyLinks)
     .set({ ...link, ...changes })
     .where(eq(familyLinks.id, link.id));
-  markStale(
-    tx,
-    [link.pilgrimId, ...(link.memberId ? [link.memberId] : await accountsAt(tx, link.target))],
-    CHANGED_BY_A_LINK,
-  );
+  markStale(tx, [link.pilgrimId, ...(link.memberId ? [link.memberId] : await accountsAt(tx, link.target))], 'family');
   return readLink(tx, link.id);
 }
 

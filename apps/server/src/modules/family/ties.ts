@@ -1,5 +1,5 @@
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';
-import { arg, familyLinks, statement, type Database } from '@sesafar/database';
+import { familyLinks, statement, type Args, type Database } from '@sesafar/database';
 
 export interface Ties {
   /** The members who follow this user's orders. */
@@ -10,15 +10,12 @@ export interface Ties {
   booksFor: string[];
 }
 
-const selectLiveLinks = statement((db) =>
+const selectLiveLinks = statement((db, { userId }: Args<{ userId: string }>) =>
   db
     .select({ pilgrimId: familyLinks.pilgrimId, memberId: familyLinks.memberId, canBook: familyLinks.canBook })
     .from(familyLinks)
     .where(
-      and(
-        eq(familyLinks.state, 'accepted'),
-        or(eq(familyLinks.pilgrimId, arg('userId')), eq(familyLinks.memberId, arg('userId'))),
-      ),
+      and(eq(familyLinks.state, 'accepted'), or(eq(familyLinks.pilgrimId, userId), eq(familyLinks.memberId, userId))),
     ),
 );
 
@@ -33,6 +30,11 @@ export async function readTies(db: Database, userId: string): Promise<Ties> {
   };
 }
 
+export const membersOf = (pilgrimId: SQL): SQL =>
+  sql`select member_id from family_links where pilgrim_id = ${pilgrimId} and state = 'accepted'`;
+
+export const letsBook = (pilgrimId: SQL, memberId: SQL): SQL =>
+  sql`exists (${membersOf(pilgrimId)} and member_id = ${memberId} and can_book)`;
+
 /** Selects each `member_id` to be told of a pilgrim's order. The lock keeps a notice from landing just after its link ended. */
-export const followersOf = (pilgrimId: SQL): SQL =>
-  sql`select member_id from family_links where pilgrim_id = ${pilgrimId} and state = 'accepted' for share`;
+export const followersOf = (pilgrimId: SQL): SQL => sql`${membersOf(pilgrimId)} for share`;

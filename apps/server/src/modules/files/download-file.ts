@@ -1,11 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
 import type { Parsed, PictureSize } from '@sesafar/contract';
-import { documents, files } from '@sesafar/database';
+import { documents, files, travellers } from '@sesafar/database';
 import type { Download, Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
-import { auditRead } from '../audit/audit-read';
+import { recordRead } from '../audit/record-act';
 import type { FileRow } from './attach-file';
 import { readBytes } from './stored-bytes';
 
@@ -29,10 +29,11 @@ export async function getFile(services: Services, viewer: Viewer, { key }: Parse
   if (ownerId !== viewer.id) {
     permit(viewer.role === 'admin');
     const [details] = await services.db
-      .select({ documentType: documents.type })
+      .select({ documentType: documents.type, holderName: travellers.name })
       .from(documents)
+      .innerJoin(travellers, eq(travellers.id, documents.travellerId))
       .where(eq(documents.fileKey, key));
-    await auditRead(services, viewer, { action: 'getFile', subjectId: key, aboutId: ownerId, details });
+    await recordRead(services, viewer, 'getFile', { subjectId: key, aboutId: ownerId, ...details });
   }
   return downloadFile(services, key);
 }

@@ -3,7 +3,7 @@ import { invalidField, Refusal, type Parsed } from '@sesafar/contract';
 import { groupMembers, newId, users } from '@sesafar/database';
 import { DAY_MS, dayInRiyadh, type CalendarDate, type Language } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
-import { spend, type RateLimit } from '../../rate-limit';
+import { countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import { notify, type Notice } from '../notifications/notify';
 import { changeGroup, lockAs, pageOfGroup, type Group } from './group-rows';
@@ -28,7 +28,7 @@ export async function setMeeting(
   leader: Viewer,
   { id, ...plan }: Parsed<'setMeeting'>,
 ): Promise<Group> {
-  await spend(db, SUMMONSES, leader.id);
+  await countUse(db, SUMMONSES, leader.id);
   return transact(async (tx) => {
     const group = await lockAs('leader', tx, leader, id);
     if (plan.date < dayInRiyadh(tx.now)) throw invalidField('date', 'This day has passed');
@@ -43,7 +43,7 @@ export async function setMeeting(
       // Never by SMS: any user can lead a group, and sign-in codes share the daily cap.
       urgent: reader.email !== null,
     }));
-    await notify(tx, ...notices);
+    notify(tx, ...notices);
     return changeGroup(tx, group, { meeting: { ...plan, sentAt: tx.now.toISOString() } });
   });
 }
@@ -53,7 +53,7 @@ export function clearMeeting({ transact }: Services, leader: Viewer, { id }: Par
     const group = await lockAs('leader', tx, leader, id);
     const { meeting, name } = group;
     if (meeting && meeting.date >= dayInRiyadh(tx.now))
-      await notify(
+      notify(
         tx,
         toFollowers(group, ({ groups }) => groups.meetingCalledOff(name, meeting.place)),
       );
@@ -66,13 +66,13 @@ export async function startRollCall(
   leader: Viewer,
   { id }: Parsed<'startRollCall'>,
 ): Promise<Group> {
-  await spend(db, SUMMONSES, leader.id);
+  await countUse(db, SUMMONSES, leader.id);
   return transact(async (tx) => {
     const group = await lockAs('leader', tx, leader, id);
     // A retry must not wipe the answers that have come in.
     if (group.rollCall) return group;
     await tx.update(groupMembers).set({ presentAt: tx.now }).where(membership(group, leader.id));
-    await notify(
+    notify(
       tx,
       toFollowers(group, ({ groups }) => groups.rollCall(group.name)),
     );

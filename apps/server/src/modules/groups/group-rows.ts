@@ -65,6 +65,6 @@ export async function changeGroup(
 ): Promise<Group> {
   if (changes) await tx.update(companionGroups).set(changes).where(eq(companionGroups.id, id));
   const group = await lockGroup(tx, id);
-  markStale(tx, [...new Set([...memberIds, ...group.memberIds])], ['listGroups', 'listLostCards']);
+  markStale(tx, [...memberIds, ...group.memberIds], 'groups');
   return group;
 }

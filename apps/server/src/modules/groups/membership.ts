@@ -5,7 +5,7 @@ import { companionGroups, groupMembers, notifications, onlyRow } from '@sesafar/
 import { HOUR_MS, JOIN_CODE_LENGTH, MAX_GROUP_MEMBERS, MAX_GROUPS_A_USER, SPOKEN_ALPHABET } from '@sesafar/rules';
 import type { Answer, Caller, Viewer } from '../../http/handler';
 import { found } from '../../http/records';
-import { giveBack, spend, type RateLimit } from '../../rate-limit';
+import { uncountUse, countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { withdrawNotifications } from '../notifications/inbox';
@@ -57,15 +57,15 @@ export async function joinGroup(
   { code, phone }: Parsed<'joinGroup'>,
 ): Promise<Group> {
   // Counted before the look-up and given back after a success, so that guesses sent together are all counted.
-  await spend(db, WRONG_CODES, viewer.id);
-  await spend(db, WRONG_CODES_AN_ADDRESS, viewer.address);
+  await countUse(db, WRONG_CODES, viewer.id);
+  await countUse(db, WRONG_CODES_AN_ADDRESS, viewer.address);
   const group = await transact(async (tx) => {
     await lockUser(tx, viewer.id);
     const [match] = await tx.select().from(companionGroups).where(eq(companionGroups.joinCode, code)).for('update');
     if (!match) throw new Refusal('unknown_join_code');
     return admit(tx, await lockGroup(tx, match.id), viewer.id, phone);
   });
-  await Promise.all([giveBack(db, WRONG_CODES, viewer.id), giveBack(db, WRONG_CODES_AN_ADDRESS, viewer.address)]);
+  await Promise.all([uncountUse(db, WRONG_CODES, viewer.id), uncountUse(db, WRONG_CODES_AN_ADDRESS, viewer.address)]);
   return group;
 }
 
@@ -82,7 +82,7 @@ export function setGroupPhone(
 }
 
 async function appoint(tx: Transaction, group: Group, ownerId: string): Promise<Group> {
-  await notify(tx, {
+  notify(tx, {
     userIds: [ownerId],
     target: pageOfGroup(group),
     text: ({ groups }) => groups.nowLeader(group.name),
@@ -125,7 +125,7 @@ export function removeGroupMember(
     if (leaving) return;
     // They know the old code.
     await changeGroup(tx, group, { joinCode: newJoinCode() });
-    await notify(tx, { userIds: [memberId], target: '/groups', text: ({ groups }) => groups.removed(group.name) });
+    notify(tx, { userIds: [memberId], target: '/groups', text: ({ groups }) => groups.removed(group.name) });
   });
 }
 

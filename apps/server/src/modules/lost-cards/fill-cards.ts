@@ -1,5 +1,5 @@
 import { and, asc, eq, gte, inArray } from 'drizzle-orm';
-import { offerings, orders, orderTravellers, partners, travellers, type Database } from '@sesafar/database';
+import { offeringTerms, orders, orderTravellers, partners, travellers, type Database } from '@sesafar/database';
 import { committedStatuses, dayInRiyadh, nextTrip, type CalendarDate, type City } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Services } from '../../services';
@@ -7,17 +7,17 @@ import { readGroupsOf } from '../groups/group-rows';
 import { keptBy } from '../people/travellers';
 
 type Booking = Pick<typeof orders.$inferSelect, 'category' | 'title' | 'startDate' | 'endDate'> &
-  Pick<typeof offerings.$inferSelect, 'city' | 'facts'> & { travellerId: string; companyName: string };
+  Pick<typeof offeringTerms.$inferSelect, 'city' | 'facts'> & { travellerId: string; companyName: string };
 
 function readBookings(db: Database, travellerIds: string[], today: CalendarDate): Promise<Booking[]> {
   const { category, title, startDate, endDate } = orders;
-  const { city, facts } = offerings;
+  const { city, facts } = offeringTerms;
   const { travellerId } = orderTravellers;
   return db
     .select({ category, title, startDate, endDate, city, facts, travellerId, companyName: partners.companyName })
     .from(orderTravellers)
     .innerJoin(orders, eq(orders.id, orderTravellers.orderId))
-    .innerJoin(offerings, eq(offerings.id, orders.offeringId))
+    .innerJoin(offeringTerms, eq(offeringTerms.id, orders.termsId))
     .innerJoin(partners, eq(partners.id, orders.partnerId))
     .where(
       and(

@@ -1,7 +1,7 @@
 import type { LostCardDetails } from '@sesafar/contract';
 import { fileNameOf, HOUR_MS, lostPlea, PDF } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
-import { spend, type RateLimit } from '../../rate-limit';
+import { countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 
 const PRINTS: RateLimit = { name: 'lost_cards', times: 200, perMs: HOUR_MS };
@@ -12,7 +12,7 @@ export async function printLostCard(
   { id, language }: Viewer,
   card: LostCardDetails,
 ): Promise<Download> {
-  await spend(db, PRINTS, id);
+  await countUse(db, PRINTS, id);
   const body = await workshop.print('lostCardPdf', { card, language });
   return { mediaType: PDF, fileName: fileNameOf(`${lostPlea.title[language]} ${card.name}`, PDF), body };
 }

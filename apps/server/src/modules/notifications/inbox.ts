@@ -34,7 +34,7 @@ async function markRead(tx: Transaction, userId: string, which: SQL | undefined)
     .update(notifications)
     .set({ read: true })
     .where(and(eq(notifications.userId, userId), not(notifications.read), which));
-  if (rowCount) markStale(tx, [userId], ['listNotifications', 'countUnreadNotifications']);
+  if (rowCount) markStale(tx, [userId], 'notifications');
 }
 
 export function markNotificationsRead(
@@ -53,5 +53,5 @@ export function markTargetSeen(tx: Transaction, userId: string, target: string):
 /** Takes back notifications about something that their reader may no longer see. */
 export async function withdrawNotifications(tx: Transaction, userId: string, which: SQL): Promise<void> {
   await tx.delete(notifications).where(and(eq(notifications.userId, userId), which));
-  markStale(tx, [userId], ['listNotifications', 'countUnreadNotifications']);
+  markStale(tx, [userId], 'notifications');
 }

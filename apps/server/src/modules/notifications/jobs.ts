@@ -1,5 +1,7 @@
-import type { Job } from '../../jobs/job';
-import { sendNotice } from './notify';
+import { deadline, type Job } from '../../jobs/job';
+import { emptyOutbox, sendNotices } from './outbox';
 import { sendLetter } from './send-message';
 
-export const notificationsJobs: Job[] = [sendNotice, sendLetter];
+const GATHER_MAIL_MS = 200;
+
+export const notificationsJobs: Job[] = [deadline(emptyOutbox, GATHER_MAIL_MS), sendNotices, sendLetter];

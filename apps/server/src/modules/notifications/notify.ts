@@ -1,11 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
-import { arg, sqlStatement, statement, users } from '@sesafar/database';
+import { sql } from 'drizzle-orm';
+import { writer, writeTogether, type Write } from '@sesafar/database';
 import type { Language } from '@sesafar/rules';
-import { delivery } from '../../jobs/job';
 import { words, type Message, type Words } from '../../locales';
 import { markStale } from '../../realtime/rooms';
 import type { Transaction } from '../../transaction';
-import { sendMessage } from './send-message';
 
 export interface Notice {
   userIds: string[];
@@ -16,49 +14,38 @@ export interface Notice {
   urgent?: boolean;
 }
 
-interface Addressed {
-  userId: string;
-  target: string;
+interface Worded extends Omit<Notice, 'text'> {
   texts: Record<Language, Message>;
+  at: Date;
 }
 
-const insertNotifications = sqlStatement(sql`
-  insert into notifications (user_id, title, body, target, created_at)
-  select "userId", text ->> 'title', text ->> 'body', target, ${arg('now')}
-  from jsonb_to_recordset(${arg('notices')}) as notice("userId" uuid, target text, texts jsonb),
-    lateral (select texts -> language as text from users where id = "userId" and deleted_at is null limit 1) as reader`);
-
-const findReader = statement((db) =>
-  db
-    .select({ email: users.email, phone: users.phone, language: users.language })
-    .from(users)
-    .where(eq(users.id, arg('userId'))),
+const addNotifications = writer<Worded>(
+  (notices) => sql`
+    addressed as (
+      select nextval('notifications_id_seq') as id, user_id, message, target, urgent, at
+      from json_to_recordset(${notices}::json) as notice("userIds" uuid[], target text, texts json, urgent boolean, at timestamptz),
+        unnest("userIds") as user_id,
+        lateral (select texts -> language as message from users where id = user_id and deleted_at is null limit 1) as reader
+    ), notified as (
+      insert into notifications (id, user_id, title, body, target, created_at) overriding system value
+      select id, user_id, message ->> 'title', message ->> 'body', target, at from addressed
+    ), posted_out as (insert into outbox (notification_id, user_id) select id, user_id from addressed where urgent)`,
 );
 
-export const sendNotice = delivery<Addressed>('send_notice', async (services, { userId, target, texts }) => {
-  const [reader] = await findReader(services.db, { userId });
-  const to = reader?.email ?? reader?.phone;
-  if (reader && to)
-    await sendMessage(services, {
-      ...texts[reader.language],
-      to,
-      language: reader.language,
-      target,
-      accountId: userId,
-    });
-});
-
-/** Writes each reader's notification in their own language, as part of the caller's transaction. */
-export async function notify(tx: Transaction, ...notices: Notice[]): Promise<void> {
-  const addressed = notices.flatMap(({ userIds, target, text, urgent }) =>
-    userIds.map((userId) => ({ userId, target, urgent, texts: { id: text(words.id), en: text(words.en) } })),
-  );
-  if (addressed.length === 0) return;
-  await insertNotifications(tx, { notices: JSON.stringify(addressed), now: tx.now });
-  for (const notice of addressed) if (notice.urgent) await sendNotice.enqueue(tx, notice);
+/** For a caller that saves its notices in one statement with other things. */
+export function noticesWrite(tx: Transaction, notices: Notice[]): Write {
+  const wanted = notices.filter(({ userIds }) => userIds.length > 0);
   markStale(
     tx,
-    addressed.map(({ userId }) => userId),
-    ['listNotifications', 'countUnreadNotifications'],
+    wanted.flatMap(({ userIds }) => userIds),
+    'notifications',
   );
+  return addNotifications(
+    wanted.map(({ text, ...notice }) => ({ ...notice, at: tx.now, texts: { id: text(words.id), en: text(words.en) } })),
+  );
+}
+
+/** Writes each reader's notification in their own language, as part of the caller's transaction. */
+export function notify(tx: Transaction, ...notices: Notice[]): void {
+  tx.withCommit(writeTogether(tx, [noticesWrite(tx, notices)]));
 }

@@ -1,6 +1,6 @@
 import { isRefusal } from '@sesafar/contract';
 import { DAY_MS } from '@sesafar/rules';
-import { giveBack, spend, type RateLimit } from '../../rate-limit';
+import { uncountUse, countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 
 /** A `returning_code` is asked for by a device that has signed in before. An `alert` is about an account's safety. */
@@ -37,16 +37,16 @@ export function allowSms(
   const shares = sharesOf(dailyCap, purpose);
   const own = daily(`sms_${purpose}_to`, Math.min(MOST_FOR_AN_ACCOUNT, Math.ceil(dailyCap / 10)));
   const takeBack = (): Promise<unknown> =>
-    Promise.all([accountId && giveBack(db, own, accountId), ...shares.map((share) => giveBack(db, share, 'all'))]);
+    Promise.all([accountId && uncountUse(db, own, accountId), ...shares.map((share) => uncountUse(db, share, 'all'))]);
 
   return transact(async (tx) => {
     try {
-      if (accountId) await spend(tx, own, accountId);
+      if (accountId) await countUse(tx, own, accountId);
     } catch (error) {
       if (isRefusal(error, 'rate_limited')) return undefined;
       throw error;
     }
-    for (const share of shares) await spend(tx, share, 'all');
+    for (const share of shares) await countUse(tx, share, 'all');
     return takeBack;
   });
 }

@@ -1,65 +1,74 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { invalidField, Refusal } from '@sesafar/contract';
-import { cancelRequests, timelineEntries } from '@sesafar/database';
-import { allowedActions, isCommitted, transitions, waitsForCancelDecision, type OfferedMove } from '@sesafar/rules';
+import type { Parsed, RouteName } from '@sesafar/contract';
+import { keptIdr, type OrderAct, type OrderRelation } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
-import { permit } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { recordAct } from '../audit/record-act';
+import { addReview } from '../catalog/reviews';
 import { requireRelation } from './audience';
-import { isOpenRequestOf } from './cancel-requests';
-import { moveOrder } from './move-order';
-import { lockOrder, type OrderRow } from './order-rows';
-import { getOrder, type OrderView } from './read-orders';
+import { commandOrder } from './command-order';
+import { lockOrder, type LockedOrder } from './load-order';
+import { getOrder } from './read-orders';
+import { showOrder, type OrderView } from './show-order';
 
-interface Request {
-  id: string;
-  note: string;
-  refundIdr?: number;
-}
+/** The acts that an admin may make too, each with its name in the audit trail. */
+const auditedAs: Partial<Record<OrderAct['kind'], RouteName>> = {
+  accept: 'acceptOrder',
+  reject: 'rejectOrder',
+  start: 'startOrder',
+  complete: 'completeOrder',
+  cancel: 'cancelOrder',
+  decline_cancel: 'declineCancellation',
+  accept_traveller: 'acceptTravellerChange',
+};
 
-/** Locks an order that the viewer may move this way now. Gives nothing if the move has already taken effect. */
-export async function lockForMove(
+export async function actAs(
   tx: Transaction,
   viewer: Viewer,
-  id: string,
-  move: OfferedMove,
-): Promise<OrderRow | undefined> {
-  const order = await lockOrder(tx, id);
-  const relation = await requireRelation(tx, viewer, order);
-  const cancelRequested = isCommitted(order.status) && (await tx.$count(cancelRequests, isOpenRequestOf(id))) > 0;
-  if (waitsForCancelDecision(move, { ...order, cancelRequested }, relation)) throw new Refusal('cancel_requested');
-  if (allowedActions(order, relation, tx.now).includes(move)) return order;
-
-  const results = transitions.filter(({ action, by }) => action === move && by.includes(relation)).map(({ to }) => to);
-  permit(results.length > 0);
-  const repeated = await tx.$count(
-    timelineEntries,
-    and(eq(timelineEntries.orderId, id), inArray(timelineEntries.status, results)),
-  );
-  if (!repeated) throw new Refusal('invalid_transition', { status: order.status });
-  return undefined;
+  before: LockedOrder,
+  act: OrderAct,
+): Promise<{ order: LockedOrder; by: OrderRelation }> {
+  const by = await requireRelation(tx, viewer, before);
+  const order = commandOrder(tx, before, { ...act, by, byUserId: viewer.id });
+  const action = auditedAs[act.kind];
+  if (action && order !== before) {
+    await recordAct(tx, viewer, action, {
+      subjectId: order.id,
+      aboutId: order.userId,
+      label: order.code,
+      note: 'note' in act ? act.note : undefined,
+      amountIdr: act.kind === 'cancel' && order.paidAt ? keptIdr(before) - keptIdr(order) : undefined,
+    });
+  }
+  return { order, by };
 }
 
-function checkCancellation(order: OrderRow, { note, refundIdr = order.totalIdr }: Request): void {
-  if (order.status === 'paid' && refundIdr !== order.totalIdr)
-    throw invalidField('refundIdr', 'Before confirmation the refund is in full');
-  if (refundIdr > order.totalIdr) throw invalidField('refundIdr', 'Cannot be more than was paid');
-  if (isCommitted(order.status) && !note) throw invalidField('note', 'Say why a confirmed order is cancelled');
+export function actOnOrder({ transact }: Services, viewer: Viewer, id: string, act: OrderAct): Promise<OrderView> {
+  return transact(async (tx) => {
+    const { order, by } = await actAs(tx, viewer, await lockOrder(tx, id), act);
+    return showOrder(order, viewer, by, tx.now);
+  });
 }
 
-export async function actOnOrder(
+export async function requestCancellation(
   services: Services,
   viewer: Viewer,
-  action: Exclude<OfferedMove, 'pay'>,
-  request: Request,
+  { id, reason }: Parsed<'requestCancellation'>,
 ): Promise<OrderView> {
-  await services.transact(async (tx) => {
-    const order = await lockForMove(tx, viewer, request.id, action);
-    if (!order) return undefined;
-    if (action === 'cancel') checkCancellation(order, request);
-    const by = await requireRelation(tx, viewer, order);
-    return moveOrder(tx, order, { ...request, action, by, byUserId: viewer.id });
+  await services.transactOnce(async (tx) => {
+    await actAs(tx, viewer, await lockOrder(tx, id), { kind: 'request_cancel', note: reason });
   });
-  return getOrder(services, viewer, request);
+  return getOrder(services, viewer, { id });
+}
+
+export async function reviewOrder(
+  services: Services,
+  viewer: Viewer,
+  { id, stars, text }: Parsed<'reviewOrder'>,
+): Promise<OrderView> {
+  await services.transactOnce(async (tx) => {
+    const { order } = await actAs(tx, viewer, await lockOrder(tx, id), { kind: 'review' });
+    await addReview(tx, { orderId: id, offeringId: order.offeringId, userId: viewer.id, stars, text });
+  });
+  return getOrder(services, viewer, { id });
 }

@@ -1,65 +1,32 @@
 import { id, Refusal, type Parsed } from '@sesafar/contract';
-import { DAY_MS, later, type RefundReason } from '@sesafar/rules';
+import { DAY_MS, later, succeeded, whyStray, type PaymentRecord } from '@sesafar/rules';
 import type { Caller } from '../../http/handler';
 import { forEachDue } from '../../jobs/job';
 import type { Charge, PaymentGateway } from '../../outside';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { notify } from '../notifications/notify';
-import { claimDueAttempts, lockPayment, readPayment, saveOutcome, type PaymentRow } from '../payments/attempts';
+import { claimDueAttempts, lockPayment, readPayment, saveOutcome } from '../payments/attempts';
 import { refundStrayMoney } from '../payments/refunds';
-import { postToWallet } from '../wallet/ledger';
-import { reachedPartner } from './audience';
-import { moveOrder } from './move-order';
-import { lockOrder, type OrderRow } from './order-rows';
+import { creditTopUp } from '../payments/top-up';
+import { asBuyer, commandOrder } from './command-order';
+import { lockOrder, type LockedOrder } from './load-order';
 
 export type ChargeNews = Omit<Charge, 'paymentUrl'>;
 
 // A bank transfer can land after its charge has ended, and that callback may be lost too.
 const LAST_CHECK_AFTER_MS = DAY_MS;
 
-export async function markPaid(tx: Transaction, order: OrderRow, { payerId, method }: PaymentRow): Promise<void> {
-  await moveOrder(
-    tx,
-    { ...order, paymentMethod: method },
-    { action: 'pay', by: payerId === order.userId ? 'pilgrim' : 'booker', byUserId: payerId },
-  );
-}
-
-function whyStray(attempt: PaymentRow, order: OrderRow | undefined, receivedIdr: number): RefundReason | undefined {
-  if (receivedIdr !== attempt.amountIdr) return 'wrong_amount';
-  if (!order) return attempt.state === 'open' ? undefined : 'late';
-  if (order.status === 'awaiting_payment') return undefined;
-  return reachedPartner(order) ? 'duplicate' : 'late';
-}
-
 async function takeMoney(
   tx: Transaction,
-  attempt: PaymentRow,
-  order: OrderRow | undefined,
+  attempt: PaymentRecord,
+  order: LockedOrder | undefined,
   { amountIdr, channel }: ChargeNews,
 ): Promise<void> {
-  const stray = whyStray(attempt, order, amountIdr);
-  const payment: PaymentRow = {
-    ...attempt,
-    state: 'succeeded',
-    channel,
-    receivedIdr: amountIdr,
-    applied: !stray,
-    checkAt: null,
-    settledAt: tx.now,
-  };
-  await saveOutcome(tx, payment);
-  if (stray) return refundStrayMoney(tx, payment, stray);
-  if (order) return markPaid(tx, order, payment);
-  await postToWallet(tx, {
-    userId: payment.payerId,
-    type: 'topup',
-    amountIdr,
-    gatewayRef: payment.id,
-    label: channel ?? '',
-  });
-  await notify(tx, { userIds: [payment.payerId], target: '/wallet', text: ({ money }) => money.toppedUp(amountIdr) });
+  const payment = { ...succeeded(attempt, amountIdr, tx.now), channel };
+  const stray = whyStray(attempt, amountIdr, order);
+  if (stray) refundStrayMoney(tx, payment, stray);
+  else if (order) commandOrder(tx, order, { kind: 'receive', payment, ...asBuyer(order, payment.payerId) });
+  else await creditTopUp(tx, payment);
 }
 
 /** Records what the gateway says of a charge. News comes twice, late and out of order, so an attempt only moves forward. */
@@ -68,7 +35,8 @@ export async function applyCharge(services: Services, charge: ChargeNews): Promi
   const { orderId } = await readPayment(services, charge.reference);
   await services.transact(async (tx) => {
     const order = orderId ? await lockOrder(tx, orderId) : undefined;
-    const attempt = await lockPayment(tx, charge.reference);
+    const attempt =
+      order?.payments.find(({ id }) => id === charge.reference) ?? (await lockPayment(tx, charge.reference));
     if (attempt.state === 'succeeded') return;
     if (charge.state === 'succeeded') return takeMoney(tx, attempt, order, charge);
 
@@ -95,7 +63,7 @@ export async function gatewayCallback(
 /** A charge that the gateway never heard of has expired as well. */
 export async function endCharge(
   gateway: PaymentGateway,
-  { id: reference, amountIdr }: PaymentRow,
+  { id: reference, amountIdr }: PaymentRecord,
 ): Promise<ChargeNews> {
   return (await gateway.expireCharge(reference)) ?? { reference, amountIdr, state: 'expired', channel: null };
 }

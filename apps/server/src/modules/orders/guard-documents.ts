@@ -1,32 +1,20 @@
-import { and, arrayContains, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
-import { documentFlags, documents, orders, orderTravellers } from '@sesafar/database';
-import { documentFaults, passportLasts, passportNeededUntil, tabStatuses, type DocumentType } from '@sesafar/rules';
+import { documentFlags, documents } from '@sesafar/database';
+import { documentFaults, passportLasts, passportNeededUntil, type DocumentType } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { recordAct } from '../audit/record-act';
 import { decideDocument, type Decision } from '../documents/decide-document';
 import { fileDocument, lockDocument, removeDocument, versionToReplace, type DocumentRow } from '../documents/documents';
 import { notify } from '../notifications/notify';
 import { lockTraveller, type TravellerRow } from '../people/travellers';
-import { orderPage } from './announce';
-import { markOrderStale } from './audience';
-import type { OrderRow } from './order-rows';
-
-function ordersNeeding(tx: Transaction, traveller: TravellerRow, type: DocumentType): Promise<OrderRow[]> {
-  return tx
-    .select(getTableColumns(orders))
-    .from(orderTravellers)
-    .innerJoin(orders, eq(orders.id, orderTravellers.orderId))
-    .where(
-      and(
-        eq(orderTravellers.travellerId, traveller.id),
-        inArray(orders.status, tabStatuses.active),
-        arrayContains(orders.requiredDocs, [type]),
-      ),
-    );
-}
+import { activeOrdersOf } from './booked-travellers';
+import { orderPage } from './notices';
+import { partnerOf, roomsOf } from './audience';
+import { lockOrder, type OrderRow } from './load-order';
 
 function neededBy({ id: orderId, code, title }: OrderRow, validUntil?: string): Refusal {
   return new Refusal('document_in_use', { orderId, code, title, validUntil });
@@ -36,8 +24,9 @@ function neededBy({ id: orderId, code, title }: OrderRow, validUntil?: string): 
 async function revisitOrders(tx: Transaction, traveller: TravellerRow, type: DocumentType): Promise<void> {
   const held = await tx.select().from(documents).where(eq(documents.travellerId, traveller.id));
   const ofThisDocument = and(eq(documentFlags.travellerId, traveller.id), eq(documentFlags.type, type));
-  for (const order of await ordersNeeding(tx, traveller, type)) {
-    const { partner } = await markOrderStale(tx, order);
+  for (const { id } of await activeOrdersOf(tx, traveller, type)) {
+    const order = await lockOrder(tx, id);
+    tx.realtime.stale(roomsOf(order), ['orders']);
     if (documentFaults(held, { requiredDocs: [type], endDate: order.endDate }).length === 0) {
       await tx.delete(documentFlags).where(and(eq(documentFlags.orderId, order.id), ofThisDocument));
       continue;
@@ -46,8 +35,8 @@ async function revisitOrders(tx: Transaction, traveller: TravellerRow, type: Doc
       .insert(documentFlags)
       .values({ orderId: order.id, travellerId: traveller.id, type, since: tx.now })
       .onConflictDoNothing();
-    await notify(tx, {
-      userIds: [order.userId, ...partner],
+    notify(tx, {
+      userIds: [order.userId, ...partnerOf(order)],
       target: orderPage(order),
       text: (words) => words.orders.documentTrouble(order, traveller.name),
     });
@@ -64,7 +53,7 @@ export async function addDocument(
     permit(traveller.userId === viewer.id);
     const replaced = await versionToReplace(tx, traveller, sent.type);
     if (replaced?.type === 'passport') {
-      const needing = await ordersNeeding(tx, traveller, 'passport');
+      const needing = await activeOrdersOf(tx, traveller, 'passport');
       const spoilt = needing.find(
         ({ endDate }) =>
           passportLasts(replaced.expiryDate, endDate) && !passportLasts(sent.expiryDate ?? null, endDate),
@@ -90,17 +79,26 @@ export function deleteDocument(
     if (!locked) throw new Refusal('not_found');
     const { document, traveller } = locked;
     permit(document.userId === viewer.id);
-    const [needing] = document.state === 'verified' ? await ordersNeeding(tx, traveller, document.type) : [];
+    const [needing] = document.state === 'verified' ? await activeOrdersOf(tx, traveller, document.type) : [];
     if (needing) throw neededBy(needing);
     await removeDocument(tx, document);
     await revisitOrders(tx, traveller, document.type);
   });
 }
 
-export function reviewDocument({ transact }: Services, decision: Decision): Promise<DocumentRow> {
+export function reviewDocument({ transact }: Services, admin: Viewer, decision: Decision): Promise<DocumentRow> {
   return transact(async (tx) => {
     const { document, traveller, changed } = await decideDocument(tx, decision);
-    if (changed) await revisitOrders(tx, traveller, document.type);
+    if (!changed) return document;
+    await revisitOrders(tx, traveller, document.type);
+    await recordAct(tx, admin, decision.state === 'verified' ? 'verifyDocument' : 'rejectDocument', {
+      subjectId: document.id,
+      aboutId: document.userId,
+      holderName: traveller.name,
+      documentType: document.type,
+      expiryDate: decision.expiryDate,
+      note: decision.rejectReason ?? '',
+    });
     return document;
   });
 }

@@ -1,9 +1,8 @@
 import { deadline, type Job } from '../../jobs/job';
 import { checkDueAttempts } from './apply-charge';
 import { endSuspendedPartnersOrders, expireHolds } from './end-holds';
-import { sendReminders } from './reminders';
 import { sendDueRefunds } from './settle-refunds';
-import { rejectUnanswered } from './system-steps';
+import { rejectUnanswered, sendReminders } from './system-steps';
 
 // When all are run in turn, what one brings about is there for the next.
 export const ordersJobs: Job[] = [

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND_MS } from '@sesafar/rules';
+import { SECOND_MS, type PaymentRecord } from '@sesafar/rules';
 import type { Services } from '../../services';
-import type { PaymentRow } from '../payments/attempts';
 import { endCharge, type ChargeNews } from './apply-charge';
 
 const TRIES = 3;
@@ -13,7 +12,10 @@ const AWAY_AFTER_MS = 4 * SECOND_MS;
  * for as long as the gateway answers about any, however long that takes. A gateway that is away is asked no more, so
  * that it keeps no seats held: money that turns up later is sent back.
  */
-export function askingLastWord({ gateway, log }: Services): (attempt: PaymentRow) => Promise<ChargeNews | undefined> {
+export function askingLastWord({
+  gateway,
+  log,
+}: Services): (attempt: PaymentRecord) => Promise<ChargeNews | undefined> {
   let failingSince = Infinity;
   let away = false;
   let answeredAt = 0;

@@ -6,8 +6,9 @@ import type { Answer, Viewer } from '../../http/handler';
 import { readPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { readTies } from '../family/ties';
-import { presentOrders, type OrderView } from './read-orders';
+import { presentOrders } from './read-orders';
 import { newestWithin } from './search-orders';
+import type { OrderView } from './show-order';
 
 interface Selection {
   statuses: readonly OrderStatus[];
@@ -40,7 +41,7 @@ async function visibleOrders(db: Database, viewer: Viewer, selection: Selection)
   if (viewer.partnerId && hasAccess('partner', viewer)) {
     return newestOrders(db, orders.partnerId, [viewer.partnerId], {
       ...selection,
-      where: and(isNotNull(orders.answerBy), where),
+      where: and(isNotNull(orders.paidAt), where),
     });
   }
   return newestOrders(db, orders.userId, [viewer.id, ...(await readTies(db, viewer.id)).followed], selection);

@@ -1,29 +1,33 @@
 import type { Parsed } from '@sesafar/contract';
+import { checkAction, paymentTermsOf, type PaymentRecord } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Charge } from '../../outside';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { openAttempt, openCharge, recordWalletPayment, type PaymentTerms } from '../payments/attempts';
-import { postToWallet, requireWallet } from '../wallet/ledger';
-import { lockForMove } from './act-on-order';
-import { orderPage } from './announce';
-import { applyCharge, markPaid } from './apply-charge';
-import type { OrderRow } from './order-rows';
+import { readBalance } from '../ledger/wallets';
+import { openAttempt, openCharge } from '../payments/attempts';
+import { requireWallet } from '../wallet/read-wallet';
+import { actAs } from './act-on-order';
+import { requireRelation } from './audience';
+import { toError } from './command-order';
+import { lockOrder, type LockedOrder } from './load-order';
+import { orderPage } from './notices';
+import { applyCharge } from './apply-charge';
 import { getOrder } from './read-orders';
+import { showOrder, type OrderView } from './show-order';
 
-function termsOf(order: OrderRow, payer: Viewer): PaymentTerms {
-  return { orderId: order.id, payerId: payer.id, amountIdr: order.totalIdr, expiresAt: order.expiresAt };
-}
-
-export async function payFromWallet(tx: Transaction, payer: Viewer, order: OrderRow): Promise<void> {
-  await markPaid(tx, order, await recordWalletPayment(tx, termsOf(order, payer)));
-  await postToWallet(tx, {
-    userId: payer.id,
-    type: 'payment',
-    amountIdr: order.totalIdr,
-    orderId: order.id,
-    label: order.title,
-  });
+/** A retry gets the attempt that is still open. Gives nothing for an order that has been paid. */
+async function attemptToPay(
+  tx: Transaction,
+  payer: Viewer,
+  id: string,
+): Promise<{ order: LockedOrder; attempt: PaymentRecord } | undefined> {
+  const order = await lockOrder(tx, id);
+  const obstacle = checkAction('pay', order, await requireRelation(tx, payer, order), tx.now);
+  if (obstacle === 'done') return undefined;
+  if (obstacle) throw toError(obstacle);
+  const open = order.payments.find(({ state, payerId }) => state === 'open' && payerId === payer.id);
+  return { order, attempt: open ?? openAttempt(tx, paymentTermsOf(order, payer.id)) };
 }
 
 async function chargeOrder(
@@ -31,10 +35,7 @@ async function chargeOrder(
   payer: Viewer,
   { id, returnTo }: Parsed<'payOrder'>,
 ): Promise<Charge | undefined> {
-  const opened = await services.transact(async (tx) => {
-    const order = await lockForMove(tx, payer, id, 'pay');
-    return order && { order, attempt: await openAttempt(tx, termsOf(order, payer)) };
-  });
+  const opened = await services.transact((tx) => attemptToPay(tx, payer, id));
   if (!opened) return undefined;
   const { order, attempt } = opened;
   const charge = await openCharge(services, attempt, {
@@ -57,11 +58,12 @@ async function openPaymentPage(
   return charge?.state === 'open' ? charge.paymentUrl : undefined;
 }
 
-async function debitWallet({ transact }: Services, payer: Viewer, { id }: Parsed<'payOrder'>): Promise<undefined> {
+function debitWallet({ transact }: Services, payer: Viewer, id: string): Promise<OrderView> {
   requireWallet(payer);
-  await transact(async (tx) => {
-    const order = await lockForMove(tx, payer, id, 'pay');
-    if (order) await payFromWallet(tx, payer, order);
+  return transact(async (tx) => {
+    const before = await lockOrder(tx, id);
+    const { order, by } = await actAs(tx, payer, before, { kind: 'pay', walletIdr: await readBalance(tx, payer.id) });
+    return showOrder(order, payer, by, tx.now);
   });
 }
 
@@ -70,10 +72,7 @@ export async function payOrder(
   payer: Viewer,
   request: Parsed<'payOrder'>,
 ): Promise<Answer<'payOrder'>> {
-  const paymentUrl = await (request.paymentMethod === 'wallet' ? debitWallet : openPaymentPage)(
-    services,
-    payer,
-    request,
-  );
+  if (request.paymentMethod === 'wallet') return { order: await debitWallet(services, payer, request.id) };
+  const paymentUrl = await openPaymentPage(services, payer, request);
   return { order: await getOrder(services, payer, request), paymentUrl };
 }

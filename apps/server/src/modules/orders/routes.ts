@@ -1,37 +1,36 @@
 import type { Handlers } from '../../http/handler';
-import { actOnOrder } from './act-on-order';
+import { actOnOrder, requestCancellation, reviewOrder } from './act-on-order';
 import { gatewayCallback } from './apply-charge';
-import { declineCancellation, requestCancellation } from './cancel-requests';
 import { addDocument, deleteDocument, reviewDocument } from './guard-documents';
 import { listOrders } from './list-orders';
-import { prepareCheckout } from './party';
 import { payOrder } from './pay-order';
-import { placeOrder, recoverCheckout } from './place-order';
-import { getOrder } from './read-orders';
-import { reviewOrder } from './review-order';
+import { getOrder, getOrderTerms } from './read-orders';
 import { recordRefundTransfer, takeOverRefund } from './settle-refunds';
 
 export const ordersHandlers = {
-  prepareCheckout,
-  placeOrder,
-  recoverCheckout,
   listOrders,
   getOrder,
+  getOrderTerms,
   payOrder,
-  cancelOrder: (services, viewer, request) => actOnOrder(services, viewer, 'cancel', request),
-  acceptOrder: (services, viewer, request) => actOnOrder(services, viewer, 'accept', request),
-  rejectOrder: (services, viewer, request) => actOnOrder(services, viewer, 'reject', request),
-  startOrder: (services, viewer, request) => actOnOrder(services, viewer, 'start', request),
-  completeOrder: (services, viewer, request) => actOnOrder(services, viewer, 'complete', request),
+  cancelOrder: (services, viewer, { id, ...said }) => actOnOrder(services, viewer, id, { kind: 'cancel', ...said }),
+  acceptOrder: (services, viewer, { id, note }) => actOnOrder(services, viewer, id, { kind: 'accept', note }),
+  rejectOrder: (services, viewer, { id, note }) => actOnOrder(services, viewer, id, { kind: 'reject', note }),
+  startOrder: (services, viewer, { id, note }) => actOnOrder(services, viewer, id, { kind: 'start', note }),
+  completeOrder: (services, viewer, { id, note }) => actOnOrder(services, viewer, id, { kind: 'complete', note }),
   requestCancellation,
-  declineCancellation,
+  declineCancellation: (services, admin, { id, note }) =>
+    actOnOrder(services, admin, id, { kind: 'decline_cancel', note }),
+  writePartnerNote: (services, partner, { id, partnerNote }) =>
+    actOnOrder(services, partner, id, { kind: 'write_note', note: partnerNote }),
+  acceptTravellerChange: (services, viewer, { id, ...said }) =>
+    actOnOrder(services, viewer, id, { kind: 'accept_traveller', ...said }),
   reviewOrder,
   gatewayCallback,
   takeOverRefund,
   recordRefundTransfer,
   addDocument,
   deleteDocument,
-  verifyDocument: (services, _admin, request) =>
-    reviewDocument(services, { ...request, state: 'verified', rejectReason: null }),
-  rejectDocument: (services, _admin, request) => reviewDocument(services, { ...request, state: 'rejected' }),
+  verifyDocument: (services, admin, request) =>
+    reviewDocument(services, admin, { ...request, state: 'verified', rejectReason: null }),
+  rejectDocument: (services, admin, request) => reviewDocument(services, admin, { ...request, state: 'rejected' }),
 } satisfies Partial<Handlers>;

@@ -1,5 +1,13 @@
 import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
-import { containing, hasWords, orders, orderTravellers, travellers, type Database } from '@sesafar/database';
+import {
+  containing,
+  hasWords,
+  orderEvents,
+  orders,
+  orderTravellers,
+  travellers,
+  type Database,
+} from '@sesafar/database';
 import { bareCode, parseOrderCode, tabStatuses } from '@sesafar/rules';
 
 interface Within {
@@ -22,10 +30,15 @@ function waysToMatch(db: Database, typed: string): (SQL | undefined)[] {
     .select({ id: orderTravellers.orderId })
     .from(orderTravellers)
     .where(inArray(orderTravellers.travellerId, named));
+  const renamedSince = db
+    .select({ id: orderEvents.orderId })
+    .from(orderEvents)
+    .innerJoin(orderTravellers, eq(orderTravellers.orderId, orderEvents.orderId))
+    .where(and(eq(orderEvents.kind, 'change_traveller'), hasWords(orderTravellers.name, typed)));
   return [
     inArray(orders.userId, named),
     // A partner knows who travels only until the order ends.
-    and(inArray(orders.id, carrying), inArray(orders.status, tabStatuses.active)),
+    ...[carrying, renamedSince].map((ids) => and(inArray(orders.id, ids), inArray(orders.status, tabStatuses.active))),
     ...(code ? [eq(orders.code, code)] : []),
   ];
 }

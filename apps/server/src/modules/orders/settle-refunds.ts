@@ -1,26 +1,29 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal, type Parsed } from '@sesafar/contract';
 import { refunds } from '@sesafar/database';
+import type { Acting, RefundRecord } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
-import { findById } from '../../http/records';
+import { findById, found } from '../../http/records';
 import { forEachDue } from '../../jobs/job';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { noteOf, recordAct, type Deed } from '../audit/record-act';
+import { notify } from '../notifications/notify';
 import {
-  changeRefund,
   claimDueRefunds,
   lockRefund,
+  markStraySent,
   nameRefundAccount,
-  tellPayer,
-  type RefundRow,
+  saveRefund,
+  toPayer,
 } from '../payments/refunds';
-import { moveOrder } from './move-order';
-import { lockOrder, type OrderRow } from './order-rows';
+import { BY_SYSTEM, commandOrder } from './command-order';
+import { lockOrder, type LockedOrder } from './load-order';
 
 interface Owed {
-  refund: RefundRow;
+  refund: RefundRecord;
   /** The order that becomes `refunded`. Stray money moves no order. */
-  order?: OrderRow;
+  order?: LockedOrder;
 }
 
 async function lockOwed(tx: Transaction, id: string): Promise<Owed> {
@@ -29,27 +32,29 @@ async function lockOwed(tx: Transaction, id: string): Promise<Owed> {
   return { order, refund: await lockRefund(tx, id) };
 }
 
-async function markSent(tx: Transaction, { refund, order }: Owed, transferRef?: string): Promise<RefundRow> {
-  if (order) await moveOrder(tx, order, { action: 'refund', by: 'system' });
-  if (refund.payerId !== order?.userId) await tellPayer(tx, refund, 'refundSent');
-  return changeRefund(tx, refund, { state: 'sent', sentAt: tx.now, transferRef });
+function markSent(tx: Transaction, { refund, order }: Owed, sender: Acting, transferRef?: string): RefundRecord {
+  if (!order) return markStraySent(tx, refund, transferRef);
+  const sent = commandOrder(tx, order, { kind: 'send_refund', refundId: refund.id, transferRef, ...sender });
+  return found(sent.refunds.filter(({ id }) => id === refund.id));
 }
 
+const deedOn = ({ id, payerId, amountIdr }: RefundRecord): Deed => ({ subjectId: id, aboutId: payerId, amountIdr });
+
 /** Asks the gateway for a refund, and records its answer. */
-async function askGateway({ gateway, transact }: Services, { id, paymentId, amountIdr }: RefundRow): Promise<void> {
+async function askGateway({ gateway, transact }: Services, { id, paymentId, amountIdr }: RefundRecord): Promise<void> {
   const outcome = await gateway.refund({ key: id, reference: paymentId, amountIdr });
   if (outcome === 'pending') return;
   await transact(async (tx) => {
     const owed = await lockOwed(tx, id);
     // An admin may have taken it over while the gateway was being asked, and must not send it again.
-    if (outcome === 'sent' && owed.refund.state !== 'sent') await markSent(tx, owed);
-    else if (owed.refund.state === 'pending') await askForAccount(tx, owed.refund);
+    if (outcome === 'sent' && owed.refund.state !== 'sent') markSent(tx, owed, BY_SYSTEM);
+    else if (owed.refund.state === 'pending') askForAccount(tx, owed.refund);
   });
 }
 
-async function askForAccount(tx: Transaction, refund: RefundRow): Promise<RefundRow> {
-  await tellPayer(tx, refund, 'needsAccount');
-  return changeRefund(tx, refund, { state: 'needs_account' });
+function askForAccount(tx: Transaction, refund: RefundRecord): RefundRecord {
+  notify(tx, toPayer(refund, 'needsAccount'));
+  return saveRefund(tx, { ...refund, state: 'needs_account' });
 }
 
 export async function sendDueRefunds(services: Services): Promise<void> {
@@ -66,32 +71,38 @@ async function refuseIfGatewaySent({ db, gateway }: Services, id: string): Promi
 
 export async function takeOverRefund(
   services: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, bankAccount }: Parsed<'takeOverRefund'>,
-): Promise<RefundRow> {
+): Promise<RefundRecord> {
   await refuseIfGatewaySent(services, id);
   return services.transact(async (tx) => {
     const refund = await lockRefund(tx, id);
     if (refund.state === 'sent') throw new Refusal('already_decided');
-    if (!bankAccount) return refund.state === 'pending' ? askForAccount(tx, refund) : refund;
-    return nameRefundAccount(tx, services.settings, refund, bankAccount);
+    if (!bankAccount && refund.state !== 'pending') return refund;
+    const taken = bankAccount
+      ? await nameRefundAccount(tx, services.settings, refund, bankAccount)
+      : askForAccount(tx, refund);
+    const note = noteOf(bankAccount?.bankName, bankAccount?.accountNo, bankAccount?.accountName);
+    if (taken !== refund) await recordAct(tx, admin, 'takeOverRefund', { ...deedOn(refund), note });
+    return taken;
   });
 }
 
 export async function recordRefundTransfer(
   services: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, transferRef, seenAccount }: Parsed<'recordRefundTransfer'>,
-): Promise<RefundRow> {
+): Promise<RefundRecord> {
   await refuseIfGatewaySent(services, id);
   return services.transact(async (tx) => {
-    const owed = await lockOwed(tx, id);
-    const { refund } = owed;
+    const { refund } = await lockOwed(tx, id);
     if (refund.transferRef === transferRef) return refund;
     if (refund.state === 'sent') throw new Refusal('already_decided');
-    if (seenAccount && !refund.bankAccount) await nameRefundAccount(tx, services.settings, refund, seenAccount);
-    else if (seenAccount && !isDeepStrictEqual(seenAccount, refund.bankAccount))
+    if (seenAccount && refund.bankAccount && !isDeepStrictEqual(seenAccount, refund.bankAccount))
       throw new Refusal('bank_account_changed');
-    return markSent(tx, owed, transferRef);
+    if (seenAccount) await nameRefundAccount(tx, services.settings, refund, seenAccount);
+    await recordAct(tx, admin, 'recordRefundTransfer', { ...deedOn(refund), note: transferRef });
+    // Read again, for the account that may just have been named.
+    return markSent(tx, await lockOwed(tx, id), { by: 'admin', byUserId: admin.id }, transferRef);
   });
 }

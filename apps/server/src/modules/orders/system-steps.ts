@@ -1,40 +1,45 @@
 import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { orders } from '@sesafar/database';
-import type { Actor } from '@sesafar/rules';
+import type { EndReason, OrderCommand } from '@sesafar/rules';
 import { forEachDue } from '../../jobs/job';
 import type { Services } from '../../services';
-import { moveOrder } from './move-order';
-import { lockOrder } from './order-rows';
+import { BY_SYSTEM, commandOrder } from './command-order';
+import { lockOrder } from './load-order';
 
-const ENDINGS = { awaiting_payment: 'cancel', paid: 'reject' } as const;
-type Unconfirmed = keyof typeof ENDINGS;
+type Unconfirmed = 'awaiting_payment' | 'paid';
 
-export async function findUnconfirmed(
-  { db }: Services,
-  status: Unconfirmed,
-  where: SQL | undefined,
-): Promise<string[]> {
-  return (
-    await db
-      .select({ id: orders.id })
-      .from(orders)
-      .where(and(eq(orders.status, status), where))
-  ).map(({ id }) => id);
+async function findIds({ db }: Services, where: SQL | undefined): Promise<string[]> {
+  return (await db.select({ id: orders.id }).from(orders).where(where)).map(({ id }) => id);
+}
+
+export function findUnconfirmed(services: Services, status: Unconfirmed, where: SQL | undefined): Promise<string[]> {
+  return findIds(services, and(eq(orders.status, status), where));
 }
 
 /** Ends the order unless somebody has moved it on meanwhile. */
-export function endIfStill({ transact }: Services, status: Unconfirmed, id: string, by: Actor): Promise<void> {
+export function endIfStill(
+  { transact }: Services,
+  status: Unconfirmed,
+  id: string,
+  ending: OrderCommand,
+): Promise<void> {
   return transact(async (tx) => {
     const order = await lockOrder(tx, id);
-    if (order.status === status) await moveOrder(tx, order, { action: ENDINGS[status], by });
+    if (order.status === status) commandOrder(tx, order, ending);
   });
 }
 
-export async function rejectPaidOrders(services: Services, which: SQL): Promise<void> {
+export async function rejectPaidOrders(services: Services, which: SQL, reason: EndReason): Promise<void> {
   const ids = await findUnconfirmed(services, 'paid', which);
-  await forEachDue(services, ids, (id) => endIfStill(services, 'paid', id, 'system'));
+  await forEachDue(services, ids, (id) => endIfStill(services, 'paid', id, { kind: 'reject', reason, ...BY_SYSTEM }));
 }
 
 export function rejectUnanswered(services: Services): Promise<void> {
-  return rejectPaidOrders(services, lte(orders.answerBy, services.clock.now()));
+  return rejectPaidOrders(services, lte(orders.answerBy, services.clock.now()), 'no_answer');
+}
+
+export async function sendReminders(services: Services): Promise<void> {
+  await forEachDue(services, await findIds(services, lte(orders.remindAt, services.clock.now())), (id) =>
+    services.transact(async (tx) => commandOrder(tx, await lockOrder(tx, id), { kind: 'remind', ...BY_SYSTEM })),
+  );
 }

@@ -4,14 +4,14 @@ import { announcements, onlyRow, orders, type Database } from '@sesafar/database
 import { DAY_MS } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
-import { findById, found, permit } from '../../http/records';
-import { spend, type RateLimit } from '../../rate-limit';
+import { findById, found } from '../../http/records';
+import { countUse, type RateLimit } from '../../rate-limit';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { followersOf } from '../family/ties';
 import { notify, type Notice } from '../notifications/notify';
-import { orderPage } from '../orders/announce';
-import { reachedPartner, requireRelation } from '../orders/audience';
+import { orderPage } from '../orders/notices';
+import { requireReader } from '../orders/audience';
 import { companyNameOf } from './company';
 import { findOwnDeparture, isOnDeparture, isUnderWay } from './departures';
 
@@ -37,7 +37,7 @@ export async function sendAnnouncement(
 ): Promise<Answer<'sendAnnouncement'>> {
   const { title } = await findOwnDeparture(services, partner, id);
   const sent = await services.transactOnce(async (tx) => {
-    await spend(tx, ANNOUNCEMENTS, id);
+    await countUse(tx, ANNOUNCEMENTS, id);
     const companyName = await companyNameOf(tx, partner);
     const readers = await findReaders(tx, id);
     const notices = readers.map((reader): Notice => ({
@@ -46,11 +46,11 @@ export async function sendAnnouncement(
       urgent: true,
       text: ({ partnerConsole }) => partnerConsole.announcement(companyName, title, text),
     }));
-    await notify(tx, ...notices);
+    notify(tx, ...notices);
     markStale(
       tx,
-      [partner.id, ...readers.map(({ userId }) => userId)],
-      ['listAnnouncements', 'listOrderAnnouncements'],
+      readers.map(({ userId }) => userId),
+      'announcements',
     );
     return onlyRow(
       await tx
@@ -84,7 +84,7 @@ export async function listOrderAnnouncements(
   const { order, underWay } = found(
     await db.select({ order: orders, underWay: isUnderWay }).from(orders).where(eq(orders.id, id)),
   );
-  permit((await requireRelation(db, viewer, order)) !== 'partner' || reachedPartner(order));
+  await requireReader(db, viewer, order);
   // Otherwise anyone could read where a group meets by holding a seat.
   return underWay ? readAnnouncements(db, order.slotId, page) : { items: [], nextCursor: null };
 }

@@ -1,12 +1,12 @@
 import { and, asc, eq, exists, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
 import { MAX_BULK_ORDERS, type Parsed } from '@sesafar/contract';
-import { cancelRequests, offerings, orders, slots, users } from '@sesafar/database';
+import { cancelRequests, offerings, orders, partners, slots, users } from '@sesafar/database';
 import { committedStatuses, dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
-import { isOpenRequestOf } from '../orders/cancel-requests';
+import { isOnSale } from '../catalog/on-sale';
 import { partnerIdOf } from './company';
 import { stepsFor } from './move-orders';
 
@@ -21,14 +21,15 @@ function selectDepartures({ db, clock }: Services) {
       category: offerings.category,
       unit: offerings.unit,
       offeringStatus: offerings.status,
-      onSale: sql<boolean>`${offerings.status} = 'published' and not ${slots.closed} and ${slots.salesCloseAt} > ${clock.now()}`,
+      onSale: isOnSale(clock.now()),
       held: sql<number>`(
         select coalesce(sum(quantity), 0)::int from ${orders}
         where ${orders.partnerId} = ${offerings.partnerId} and ${orders.status} = 'awaiting_payment' and ${orders.slotId} = ${slots.id}
       )`,
     })
     .from(slots)
-    .innerJoin(offerings, eq(offerings.id, slots.offeringId));
+    .innerJoin(offerings, eq(offerings.id, slots.offeringId))
+    .innerJoin(partners, eq(partners.id, offerings.partnerId));
 }
 
 export async function findOwnDeparture(services: Services, partner: Viewer, id: string): Promise<DepartureRow> {
@@ -79,9 +80,8 @@ export async function getDeparture(
 ): Promise<Answer<'getDeparture'>> {
   const departure = await findOwnDeparture(services, partner, id);
   const { status, category, startDate, endDate, expiresAt } = orders;
-  const cancelRequested = exists(services.db.select().from(cancelRequests).where(isOpenRequestOf(orders.id))).mapWith(
-    Boolean,
-  );
+  const isItsOpenRequest = and(eq(cancelRequests.orderId, orders.id), eq(cancelRequests.state, 'open'));
+  const cancelRequested = exists(services.db.select().from(cancelRequests).where(isItsOpenRequest)).mapWith(Boolean);
   const first = [];
   // A slot's orders share its dates, so the first few in each status are all that a step can name.
   for (const wanted of underWay) {

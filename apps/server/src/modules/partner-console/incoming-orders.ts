@@ -21,7 +21,7 @@ function mostUrgent(db: Database, which: SQL | undefined, page: PageQuery): Prom
 function findIncoming(db: Database, partnerId: string, { state, slotId, q, ...page }: Query): Promise<Found> {
   const which = and(
     eq(orders.partnerId, partnerId),
-    isNotNull(orders.answerBy),
+    isNotNull(orders.paidAt),
     slotId ? eq(orders.slotId, slotId) : undefined,
   );
   if (state === 'paid' && !q) return mostUrgent(db, which, page);

@@ -3,7 +3,7 @@ import { orders } from '@sesafar/database';
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
-import { spend } from '../../rate-limit';
+import { countUse } from '../../rate-limit';
 import type { Services } from '../../services';
 import { pack } from '../../sheets/batches';
 import { SPREADSHEETS } from './company';
@@ -20,7 +20,7 @@ export async function getManifest(
   const { db, workshop } = services;
   const { language } = partner;
   const { title, startDate } = await findOwnDeparture(services, partner, id);
-  await spend(db, SPREADSHEETS, partner.id);
+  await countUse(db, SPREADSHEETS, partner.id);
   if ((await db.$count(orders, isOnDeparture(id))) > MAX_MANIFEST_ORDERS)
     throw new Refusal('too_many_rows', { limit: MAX_MANIFEST_ORDERS });
 

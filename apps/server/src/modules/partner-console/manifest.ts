@@ -1,7 +1,7 @@
 import { and, asc, eq } from 'drizzle-orm';
 import type { ManifestOrder, ManifestTraveller, Parsed } from '@sesafar/contract';
-import { orders, orderTravellers, type Database, type documents } from '@sesafar/database';
-import { documentFaults, type DocumentNeeds } from '@sesafar/rules';
+import { orderEvents, orders, orderTravellers, type Database, type documents } from '@sesafar/database';
+import { documentFaults, identityOf, unacceptedIdentity, type DocumentNeeds } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { readPage, type PageWindow } from '../../http/paging';
 import type { Services } from '../../services';
@@ -9,9 +9,8 @@ import { findOwnDeparture, isOnDeparture } from './departures';
 
 type Papers = Pick<ManifestTraveller, 'passportNo' | 'passportExpiry' | 'documents'>;
 
-function papersOf(held: (typeof documents.$inferSelect)[], needs: DocumentNeeds): Papers {
-  // Only a checkout that requires documents asks the pilgrim's leave to pass these on.
-  const passport = needs.requiredDocs.length > 0 ? held.find(({ type }) => type === 'passport') : undefined;
+function papersOf(held: (typeof documents.$inferSelect)[], needs: DocumentNeeds, shared: boolean): Papers {
+  const passport = shared ? held.find(({ type }) => type === 'passport') : undefined;
   const faults = documentFaults(held, needs);
   return {
     passportNo: passport?.passportNo ?? null,
@@ -29,11 +28,19 @@ function papersOf(held: (typeof documents.$inferSelect)[], needs: DocumentNeeds)
 async function readManifest(db: Database, window: PageWindow): Promise<ManifestOrder[]> {
   const booked = await db.query.orders.findMany({
     ...window,
-    with: { seats: { orderBy: asc(orderTravellers.position), with: { traveller: { with: { documents: true } } } } },
+    with: {
+      travellers: { orderBy: asc(orderTravellers.position), with: { person: { with: { documents: true } } } },
+      events: { columns: { kind: true }, where: eq(orderEvents.kind, 'share_details') },
+    },
   });
   return booked.map((order) => ({
     ...order,
-    travellers: order.seats.map(({ traveller }) => ({ ...traveller, ...papersOf(traveller.documents, order) })),
+    travellers: order.travellers.map((traveller) => ({
+      ...traveller.person,
+      ...identityOf(traveller),
+      ...papersOf(traveller.person.documents, order, order.events.length > 0),
+      changedTo: unacceptedIdentity(traveller),
+    })),
   }));
 }
 

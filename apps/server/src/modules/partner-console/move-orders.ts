@@ -7,14 +7,14 @@ import {
   type FulfilmentStep,
   type Parsed,
 } from '@sesafar/contract';
-import { allowedActions, orderSteps, transitions, waitsForCancelDecision, type OrderStanding } from '@sesafar/rules';
+import { allowedActions, orderSteps, transitions, whyNot, type OrderState } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import type { Services } from '../../services';
 import { actOnOrder } from '../orders/act-on-order';
 import { getOrder } from '../orders/read-orders';
 
-function isBehind(order: OrderStanding, step: FulfilmentStep): boolean {
-  if (waitsForCancelDecision(step, order, 'partner')) return true;
+function isBehind(order: OrderState, step: FulfilmentStep, now: Date): boolean {
+  if (whyNot(step, order, 'partner', now)?.code === 'cancel_requested') return true;
   return transitions.some(
     ({ action, from }) => action === step && orderSteps.indexOf(order.status) < orderSteps.indexOf(from),
   );
@@ -22,12 +22,12 @@ function isBehind(order: OrderStanding, step: FulfilmentStep): boolean {
 
 /** The steps that some of these orders can take. Orders that lag behind are named too, so that the report shows who was left. */
 export function stepsFor(
-  booked: (OrderStanding & { id: string; pilgrimName: string })[],
+  booked: (OrderState & { id: string; pilgrimName: string })[],
   now: Date,
 ): DepartureDetail['steps'] {
   return fulfilmentSteps.flatMap((step) => {
     const ready = booked.filter((order) => allowedActions(order, 'partner', now).includes(step));
-    const named = [...ready, ...booked.filter((order) => isBehind(order, step))].slice(0, MAX_BULK_ORDERS);
+    const named = [...ready, ...booked.filter((order) => isBehind(order, step, now))].slice(0, MAX_BULK_ORDERS);
     if (ready.length === 0) return [];
     return { step, orderIds: named.map(({ id }) => id), pilgrimNames: named.map(({ pilgrimName }) => pilgrimName) };
   });
@@ -42,7 +42,7 @@ export async function moveOrders(
   const report: BulkReport = { moved: [], failed: [] };
   for (const id of new Set(orderIds)) {
     try {
-      await actOnOrder(services, partner, step, { id, note });
+      await actOnOrder(services, partner, id, { kind: step, note });
       report.moved.push(id);
     } catch (error) {
       if (!isRefusal(error)) services.log.error({ error, orderId: id }, 'An order of a bulk action failed');

@@ -3,10 +3,11 @@ import { MAX_COUNTED_ORDERS } from '@sesafar/contract';
 import { offerings, onlyRow, orders } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Services } from '../../services';
+import { sumSales } from '../ledger/sales';
 import { partnerIdOf } from './company';
 import { isUnderWay, listDepartures } from './departures';
 import { listIncomingOrders } from './incoming-orders';
-import { monthAt, sumMonth } from './sales';
+import { monthsOf } from './sales';
 
 const ORDERS_SHOWN = 3;
 const DEPARTURES_SHOWN = 5;
@@ -30,6 +31,6 @@ export async function getPartnerOverview(services: Services, partner: Viewer): P
     ...onlyRow(counts),
     waiting: (await listIncomingOrders(services, partner, { state: 'paid', limit: ORDERS_SHOWN })).items,
     departures: (await listDepartures(services, partner, { past: false, limit: DEPARTURES_SHOWN })).items,
-    sales: await sumMonth(db, partner, monthAt(clock.now())),
+    sales: onlyRow(await sumSales(db, monthsOf({ months: 1 }, clock.now()).all, partnerId)),
   };
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import {
   calendarDate,
   invalidField,
@@ -16,6 +16,7 @@ import type { Services } from '../../services';
 import { createOffering, refuseIfTakenDown } from '../catalog/edit-offering';
 import { addSlots } from '../catalog/edit-slots';
 import { lockOwnOffering } from '../catalog/lock-offering';
+import { salesAreOpen } from '../catalog/on-sale';
 import { readOwnOffering, type OfferingView } from '../catalog/read-offering';
 import { copyPicture } from '../files/copy-picture';
 import { downloadPicture, findFile } from '../files/download-file';
@@ -37,10 +38,7 @@ export function listOwnOfferings(
       status: offerings.status,
       takedownReason: offerings.takedownReason,
       photo: sql<string | null>`${offerings.photos}[1]`,
-      openSlots: db.$count(
-        slots,
-        and(eq(slots.offeringId, id), not(slots.closed), gt(slots.salesCloseAt, clock.now())),
-      ),
+      openSlots: db.$count(slots, and(eq(slots.offeringId, id), salesAreOpen(clock.now()))),
     })
     .from(offerings);
   const where = and(eq(offerings.partnerId, partnerIdOf(partner)), status && eq(offerings.status, status));

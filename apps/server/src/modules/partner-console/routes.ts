@@ -7,7 +7,6 @@ import { getManifest } from './manifest-sheet';
 import { moveOrders } from './move-orders';
 import { getPartnerOverview } from './overview';
 import { addOfferingSlots, duplicateOffering, getOwnOffering, getOwnPhoto, listOwnOfferings } from './own-offerings';
-import { writePartnerNote } from './partner-note';
 import { getSales } from './sales';
 import { getSalesStatement } from './sales-statement';
 
@@ -27,7 +26,6 @@ export const partnerConsoleHandlers = {
   listOrderAnnouncements,
   listIncomingOrders,
   moveOrders,
-  writePartnerNote,
   getSales,
   getSalesStatement,
 } satisfies Partial<Handlers>;

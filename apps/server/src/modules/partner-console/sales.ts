@@ -1,39 +1,26 @@
-import { and, eq, gte, lt, min, sql, type SQL } from 'drizzle-orm';
-import type { SalesMonth, SalesPeriod } from '@sesafar/contract';
-import { onlyRow, salesEntries, type Database } from '@sesafar/database';
+import { eq, min } from 'drizzle-orm';
+import type { SalesPeriod } from '@sesafar/contract';
+import { ledger, onlyRow } from '@sesafar/database';
 import { dayInJakarta, monthOf, monthsLater, startInJakarta } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Services } from '../../services';
+import { sumSales, type Span } from '../ledger/sales';
 import { partnerIdOf } from './company';
 
-const startOf = (month: string): Date => startInJakarta(`${month}-01`);
-export const monthAt = (moment: Date): string => monthOf(dayInJakarta(moment));
+const monthAt = (moment: Date): string => monthOf(dayInJakarta(moment));
 
-export function spanOf({ until, months }: SalesPeriod, now: Date): { first: string; last: string; all: string[] } {
+export function spanOf(first: string, last = first): Span {
+  return { since: startInJakarta(`${first}-01`), before: startInJakarta(`${monthsLater(last, 1)}-01`) };
+}
+
+export function monthsOf(
+  { until, months }: SalesPeriod,
+  now: Date,
+): { first: string; last: string; all: (Span & { month: string })[] } {
   const last = until ?? monthAt(now);
   const first = monthsLater(last, 1 - months);
-  return { first, last, all: Array.from({ length: months }, (_, index) => monthsLater(first, index)) };
-}
-
-export function entriesOf(partner: Viewer, first: string, last: string): SQL | undefined {
-  const { partnerId, at } = salesEntries;
-  return and(eq(partnerId, partnerIdOf(partner)), gte(at, startOf(first)), lt(at, startOf(monthsLater(last, 1))));
-}
-
-export const salesSums = {
-  orders: sql`count(*) filter (where amount_idr > 0)`.mapWith(Number),
-  paidIdr: sql`coalesce(sum(amount_idr) filter (where amount_idr > 0), 0)`.mapWith(Number),
-  refundedIdr: sql`coalesce(-sum(amount_idr) filter (where amount_idr < 0), 0)`.mapWith(Number),
-};
-
-export async function sumMonth(db: Database, partner: Viewer, month: string): Promise<SalesMonth> {
-  const sums = onlyRow(
-    await db
-      .select(salesSums)
-      .from(salesEntries)
-      .where(entriesOf(partner, month, month)),
-  );
-  return { month, ...sums, netIdr: sums.paidIdr - sums.refundedIdr };
+  const all = Array.from({ length: months }, (_, index) => monthsLater(first, index));
+  return { first, last, all: all.map((month) => ({ month, ...spanOf(month) })) };
 }
 
 export async function getSales(
@@ -41,13 +28,13 @@ export async function getSales(
   partner: Viewer,
   period: SalesPeriod,
 ): Promise<Answer<'getSales'>> {
-  const months = [];
-  for (const month of spanOf(period, clock.now()).all) months.push(await sumMonth(db, partner, month));
+  const partnerId = partnerIdOf(partner);
+  const months = await sumSales(db, monthsOf(period, clock.now()).all, partnerId);
   const { firstAt } = onlyRow(
     await db
-      .select({ firstAt: min(salesEntries.at) })
-      .from(salesEntries)
-      .where(eq(salesEntries.partnerId, partnerIdOf(partner))),
+      .select({ firstAt: min(ledger.at) })
+      .from(ledger)
+      .where(eq(ledger.partnerId, partnerId)),
   );
   return { months, firstMonth: firstAt && monthAt(firstAt) };
 }

@@ -3,7 +3,7 @@ import { Refusal, type PartnerApplication } from '@sesafar/contract';
 import { onlyRow, partners } from '@sesafar/database';
 import type { Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
-import { markQueuesStale, markStale } from '../../realtime/rooms';
+import { markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { refuseIfInUse } from '../accounts/refuse-if-in-use';
 import { refuseIfSuspended } from '../auth/authenticate';
@@ -24,8 +24,7 @@ export async function applyAsPartner(
     await changeUser(tx, user.id, { role: 'partner', status: 'pending' });
     // Someone who was refused, or withdrew, applies again on the same row.
     const pending = { ...application, userId: user.id, state: 'pending' as const, note: '', appliedAt: tx.now };
-    markQueuesStale(tx);
-    markStale(tx, [user.id], ['getPartnerApplication']);
+    markStaleForAdmins(tx, 'partners');
     return onlyRow(
       await tx
         .insert(partners)
@@ -43,5 +42,5 @@ export async function getPartnerApplication({ db }: Services, viewer: Viewer): P
 
 export async function withdrawApplication(services: Services, viewer: Viewer): Promise<PartnerRow> {
   const { id } = await getPartnerApplication(services, viewer);
-  return services.transact((tx) => endApplication(tx, id, 'withdrawn', ''));
+  return services.transact((tx) => endApplication(tx, viewer, id, 'withdrawn', ''));
 }

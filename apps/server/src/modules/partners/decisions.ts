@@ -3,10 +3,11 @@ import { Refusal, type Parsed } from '@sesafar/contract';
 import { onlyRow, partners } from '@sesafar/database';
 import type { Viewer } from '../../http/handler';
 import { found } from '../../http/records';
-import { markQueuesStale, markStale } from '../../realtime/rooms';
+import { markStale, markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { setSuspended } from '../accounts/standing';
+import { setSuspended } from '../accounts/suspension';
+import { recordAct, type Deed } from '../audit/record-act';
 import { notify } from '../notifications/notify';
 import { endSuspendedPartnersOrders } from '../orders/end-holds';
 import { changeUser, lockUser, type UserRow } from '../people/users';
@@ -23,9 +24,17 @@ async function lockPartner(tx: Transaction, id: string): Promise<{ partner: Part
   return { partner: await readPartner(tx, id), user };
 }
 
+const deedOn = ({ id, userId, companyName }: PartnerRow, note: string): Deed => ({
+  subjectId: id,
+  aboutId: userId,
+  label: companyName,
+  holderName: companyName,
+  note,
+});
+
 export function approvePartner(
   { transact }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, note }: Parsed<'approvePartner'>,
 ): Promise<PartnerRow> {
   return transact(async (tx) => {
@@ -33,6 +42,7 @@ export function approvePartner(
     if (partner.state === 'approved') return partner;
     if (partner.state === 'suspended') {
       await setSuspended(tx, user.id, false, note);
+      await recordAct(tx, admin, 'approvePartner', { ...deedOn(partner, note), status: 'active' });
       return readPartner(tx, id);
     }
     if (partner.state !== 'pending') throw new Refusal('already_decided', { state: partner.state });
@@ -40,13 +50,14 @@ export function approvePartner(
       throw new Refusal('already_decided', undefined, 'The account is suspended. Restore it first');
 
     await changeUser(tx, user.id, { status: 'active' });
-    await notify(tx, {
+    await recordAct(tx, admin, 'approvePartner', deedOn(partner, note));
+    notify(tx, {
       userIds: [user.id],
       target: '/partner',
       text: (words) => words.partners.approved(partner.companyName, note),
       urgent: true,
     });
-    markStale(tx, [user.id], ['getPartnerApplication']);
+    markStale(tx, [user.id], 'partners');
     return onlyRow(
       await tx
         .update(partners)
@@ -60,6 +71,7 @@ export function approvePartner(
 /** Makes an applicant a pilgrim again. */
 export async function endApplication(
   tx: Transaction,
+  actor: Viewer,
   id: string,
   state: 'refused' | 'withdrawn',
   note: string,
@@ -70,36 +82,38 @@ export async function endApplication(
 
   await changeUser(tx, user.id, { role: 'pilgrim', status: user.status === 'suspended' ? 'suspended' : 'active' });
   if (state === 'refused') {
-    await notify(tx, {
+    await recordAct(tx, actor, 'refusePartner', deedOn(partner, note));
+    notify(tx, {
       userIds: [user.id],
       target: '/partner/apply',
       text: (words) => words.partners.refused(partner.companyName, note),
       urgent: true,
     });
   }
-  markStale(tx, [user.id], ['getPartnerApplication']);
-  markQueuesStale(tx);
+  markStale(tx, [user.id], 'partners');
+  markStaleForAdmins(tx, 'partners');
   return onlyRow(await tx.update(partners).set({ state, note }).where(eq(partners.id, id)).returning());
 }
 
 export function refusePartner(
   { transact }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, note }: Parsed<'refusePartner'>,
 ): Promise<PartnerRow> {
-  return transact((tx) => endApplication(tx, id, 'refused', note));
+  return transact((tx) => endApplication(tx, admin, id, 'refused', note));
 }
 
 export async function suspendPartner(
   services: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, note }: Parsed<'suspendPartner'>,
 ): Promise<PartnerRow> {
   const partner = await services.transact(async (tx) => {
-    const { userId, state } = await readPartner(tx, id);
+    const before = await readPartner(tx, id);
+    const { userId, state } = before;
     if (state !== 'approved' && state !== 'suspended')
       throw new Refusal('already_decided', { state }, 'Only an approved partner can be suspended');
-    await setSuspended(tx, userId, true, note);
+    if (await setSuspended(tx, userId, true, note)) await recordAct(tx, admin, 'suspendPartner', deedOn(before, note));
     return readPartner(tx, id);
   });
   await endSuspendedPartnersOrders(services);

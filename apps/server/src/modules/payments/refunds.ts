@@ -1,102 +1,81 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { Refusal, type BankAccount, type PageQuery, type Parsed } from '@sesafar/contract';
-import { onlyRow, payments, refunds } from '@sesafar/database';
-import { later, MINUTE_MS, type RefundReason } from '@sesafar/rules';
+import { inserter, newId, refunds, replacer, writeTogether } from '@sesafar/database';
+import {
+  later,
+  MINUTE_MS,
+  newRefund,
+  sentRefund,
+  type PaymentRecord,
+  type RefundReason,
+  type RefundRecord,
+} from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
-import { markQueuesStale, markStale } from '../../realtime/rooms';
+import { markStale, markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
 import type { Transaction } from '../../transaction';
+import { postTransfers } from '../ledger/transfers';
 import { alertOwner } from '../notifications/alert';
-import { notify } from '../notifications/notify';
+import { notify, type Notice } from '../notifications/notify';
 import { readUser } from '../people/users';
-import { postToWallet } from '../wallet/ledger';
-import type { PaymentRow } from './attempts';
-
-export type RefundRow = typeof refunds.$inferSelect;
+import { saveOutcome } from './attempts';
 
 const RETRY_EVERY_MS = MINUTE_MS;
 
-async function addRefund(
-  tx: Transaction,
-  payment: PaymentRow,
-  owed: Pick<RefundRow, 'amountIdr' | 'reason'> & Partial<RefundRow>,
-): Promise<RefundRow> {
-  const { id: paymentId, orderId, payerId, method } = payment;
-  markStale(tx, [payerId], ['listRefunds']);
-  return onlyRow(
-    await tx
-      .insert(refunds)
-      .values({ paymentId, orderId, payerId, method, createdAt: tx.now, retryAt: tx.now, ...owed })
-      .returning(),
-  );
-}
+export const addRefunds = inserter(refunds);
+export const replaceRefunds = replacer(refunds);
 
-/** Gives back what paid for an order. A wallet has it at once, and the gateway is asked after the commit. */
-export async function refundOrder(
-  tx: Transaction,
-  order: { id: string; userId: string; title: string },
-  amountIdr: number,
-): Promise<RefundRow> {
-  const payment = onlyRow(
-    await tx
-      .select()
-      .from(payments)
-      .where(and(eq(payments.orderId, order.id), eq(payments.applied, true))),
-  );
-  const toWallet = payment.method === 'wallet';
-  if (toWallet)
-    await postToWallet(tx, {
-      userId: payment.payerId,
-      type: 'refund',
-      amountIdr,
-      orderId: order.id,
-      label: order.title,
-    });
-  const sent = toWallet && ({ state: 'sent', sentAt: tx.now } as const);
-  const refund = await addRefund(tx, payment, { amountIdr, reason: 'order_ended', ...sent });
-  // The pilgrim hears of it with the order. Any other payer may no longer follow that.
-  if (refund.payerId !== order.userId) await tellPayer(tx, refund, toWallet ? 'refundSent' : 'refundOwed');
-  return refund;
-}
-
-export function tellPayer(
-  tx: Transaction,
-  refund: RefundRow,
+export function toPayer(
+  refund: RefundRecord,
   news: 'strayOwed' | 'refundOwed' | 'refundSent' | 'needsAccount',
-): Promise<void> {
-  return notify(tx, {
+): Notice {
+  return {
     userIds: [refund.payerId],
     target: '/refunds',
     urgent: true,
     text: ({ money }) => money[news](refund.amountIdr),
-  });
+  };
 }
 
-export async function refundStrayMoney(tx: Transaction, payment: PaymentRow, reason: RefundReason): Promise<void> {
-  await tellPayer(tx, await addRefund(tx, payment, { amountIdr: payment.receivedIdr, reason }), 'strayOwed');
-  markQueuesStale(tx);
+export function markRefundStale(tx: Transaction, { payerId }: RefundRecord): void {
+  markStale(tx, [payerId], 'refunds');
+  markStaleForAdmins(tx, 'refunds');
 }
 
-export async function lockRefund(tx: Transaction, id: string): Promise<RefundRow> {
+/** Records money that paid for nothing, and owes all of it back. */
+export function refundStrayMoney(tx: Transaction, payment: PaymentRecord, reason: RefundReason): void {
+  const { id, receivedIdr: amountIdr } = payment;
+  const refund = newRefund(payment, { id: newId(), amountIdr, reason }, tx.now);
+  saveOutcome(tx, payment);
+  tx.withCommit(writeTogether(tx, [addRefunds([refund])]));
+  postTransfers(tx, { kind: 'payment', causeId: id, from: 'gateway', to: 'refunds', amountIdr, gatewayRef: id });
+  notify(tx, toPayer(refund, 'strayOwed'));
+  markRefundStale(tx, refund);
+}
+
+export async function lockRefund(tx: Transaction, id: string): Promise<RefundRecord> {
   return found(await tx.select().from(refunds).where(eq(refunds.id, id)).for('no key update'));
 }
 
-export async function changeRefund(
-  tx: Transaction,
-  refund: RefundRow,
-  changes: Partial<RefundRow>,
-): Promise<RefundRow> {
-  markStale(tx, [refund.payerId], ['listRefunds', 'getOrder']);
-  markQueuesStale(tx);
-  return onlyRow(await tx.update(refunds).set(changes).where(eq(refunds.id, refund.id)).returning());
+export function saveRefund(tx: Transaction, refund: RefundRecord): RefundRecord {
+  tx.withCommit(writeTogether(tx, [replaceRefunds([refund])]));
+  markRefundStale(tx, refund);
+  return refund;
+}
+
+export function markStraySent(tx: Transaction, owed: RefundRecord, transferRef?: string): RefundRecord {
+  const { refund, transfer } = sentRefund(owed, tx.now, transferRef);
+  postTransfers(tx, transfer);
+  notify(tx, toPayer(refund, 'refundSent'));
+  return saveRefund(tx, refund);
 }
 
 /** Takes the refunds that the gateway should be asked for, and sets their next try so that no other server takes them too. */
-export function claimDueRefunds({ db, clock }: Services): Promise<RefundRow[]> {
+export function claimDueRefunds({ db, clock }: Services): Promise<RefundRecord[]> {
   const due = db
     .select({ id: refunds.id })
     .from(refunds)
@@ -116,22 +95,22 @@ export function listRefunds({ db }: Services, viewer: Viewer, page: PageQuery): 
 export async function nameRefundAccount(
   tx: Transaction,
   settings: Settings,
-  refund: RefundRow,
+  refund: RefundRecord,
   bankAccount: BankAccount,
-): Promise<RefundRow> {
+): Promise<RefundRecord> {
   if (isDeepStrictEqual(bankAccount, refund.bankAccount)) return refund;
   const payer = await readUser(tx, refund.payerId);
   await alertOwner(tx, settings, payer, (alerts) =>
     alerts.refundAccount(refund.amountIdr, bankAccount.accountNo.slice(-4)),
   );
-  return changeRefund(tx, refund, { bankAccount, state: 'to_transfer' });
+  return saveRefund(tx, { ...refund, bankAccount, state: 'to_transfer' });
 }
 
 export function setRefundAccount(
   { transact, settings }: Services,
   viewer: Viewer,
   { id, ...bankAccount }: Parsed<'setRefundAccount'>,
-): Promise<RefundRow> {
+): Promise<RefundRecord> {
   return transact(async (tx) => {
     const refund = await lockRefund(tx, id);
     permit(refund.payerId === viewer.id);

@@ -4,11 +4,10 @@ import { onlyRow, travellers } from '@sesafar/database';
 import { MAX_TRAVELLERS_IN_CARE } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
-import { findById, found, permit } from '../../http/records';
-import { markStale } from '../../realtime/rooms';
+import { findById, found } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { changeUser, lockUser } from './users';
+import { lockUser } from './users';
 
 export type TravellerRow = typeof travellers.$inferSelect;
 
@@ -30,7 +29,6 @@ export async function addTraveller(
     // The count includes the user's own traveller.
     if ((await tx.$count(travellers, keptBy(viewer.id))) > MAX_TRAVELLERS_IN_CARE)
       throw new Refusal('limit_reached', { limit: MAX_TRAVELLERS_IN_CARE });
-    markStale(tx, [viewer.id], ['listTravellers', 'prepareCheckout']);
     return onlyRow(
       await tx
         .insert(travellers)
@@ -50,15 +48,4 @@ export async function lockTraveller(tx: Transaction, id: string): Promise<Travel
       .where(and(eq(travellers.id, id), isNull(travellers.removedAt)))
       .for('no key update'),
   );
-}
-
-export async function changeTraveller(
-  tx: Transaction,
-  viewer: Viewer,
-  details: Parsed<'updateTraveller'>,
-): Promise<TravellerRow> {
-  if (details.id === viewer.id) await changeUser(tx, viewer.id, { name: details.name });
-  permit((await lockTraveller(tx, details.id)).userId === viewer.id);
-  markStale(tx, [viewer.id], ['listTravellers', 'prepareCheckout']);
-  return onlyRow(await tx.update(travellers).set(details).where(eq(travellers.id, details.id)).returning());
 }

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { Refusal } from '@sesafar/contract';
-import { arg, onlyRow, statement, travellers, users, type Database } from '@sesafar/database';
+import { onlyRow, travellers, users, type Database } from '@sesafar/database';
 import { targetKind, type Language } from '@sesafar/rules';
 import type { Answer } from '../../http/handler';
 import { found } from '../../http/records';
@@ -22,17 +22,9 @@ export async function readUser(db: Database, id: string): Promise<Answer<'getMe'
   );
 }
 
-const selectForUpdate = statement((db) =>
-  db
-    .select()
-    .from(users)
-    .where(eq(users.id, arg('id')))
-    .for('no key update'),
-);
-
 /** Makes one account's checkouts, its counted additions and its closing take turns. */
 export async function lockUser(tx: Transaction, id: string): Promise<UserRow> {
-  const user = found(await selectForUpdate(tx, { id }));
+  const user = found(await tx.select().from(users).where(eq(users.id, id)).for('no key update'));
   if (user.deletedAt) throw new Refusal('not_found');
   return user;
 }
@@ -43,7 +35,7 @@ export async function changeUser(tx: Transaction, id: string, changes: Partial<U
     .update(users)
     .set({ ...changes, id })
     .where(eq(users.id, id));
-  markStale(tx, [id], ['getMe']);
+  markStale(tx, [id], 'account');
 }
 
 /** The id of the account with this e-mail address or phone, which is made as a pilgrim if there is none. */

@@ -7,7 +7,8 @@ import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { refuseIfInUse } from '../accounts/refuse-if-in-use';
-import { refuseIfLastAdmin } from '../accounts/standing';
+import { refuseIfLastAdmin } from '../accounts/suspension';
+import { recordAct } from '../audit/record-act';
 import { endAllSessions } from '../auth/end-sessions';
 import { targetsOf } from '../family/links';
 import { readTies } from '../family/ties';
@@ -36,7 +37,7 @@ async function eraseHolding(tx: Transaction, subject: Subject, { table, rows, er
   );
 }
 
-export function deleteMe({ transact }: Services, viewer: Viewer): Promise<unknown> {
+export function deleteMe({ transact }: Services, viewer: Viewer): Promise<void> {
   return transact(async (tx) => {
     if (viewer.role === 'admin') await refuseIfLastAdmin(tx, viewer.id);
     await lockUser(tx, viewer.id);
@@ -46,16 +47,12 @@ export function deleteMe({ transact }: Services, viewer: Viewer): Promise<unknow
     if (viewer.partnerId) await refuseIfSelling(tx, viewer.partnerId);
 
     const { followers, followed } = await readTies(tx, viewer.id);
-    markStale(
-      tx,
-      [viewer.id, ...followers, ...followed],
-      ['listFamilyLinks', 'listOrders', 'getOrder', 'listNotifications', 'countUnreadNotifications'],
-    );
+    markStale(tx, [...followers, ...followed], 'family', 'notifications');
     await leaveAllGroups(tx, viewer.id);
     await endAllSessions(tx, viewer);
     const subject = { ...viewer, targets: targetsOf(viewer) };
     for (const each of personalData) await eraseHolding(tx, subject, each);
     await changeUser(tx, viewer.id, { deletedAt: tx.now });
-    return { userId: viewer.id };
+    await recordAct(tx, viewer, 'deleteMe', { aboutId: viewer.id });
   });
 }

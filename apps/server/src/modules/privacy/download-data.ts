@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { HOUR_MS } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
-import { spend, type RateLimit } from '../../rate-limit';
+import { countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import { targetsOf } from '../family/links';
 import { personalData } from './personal-data';
@@ -10,7 +10,7 @@ import { personalData } from './personal-data';
 const DOWNLOADS: RateLimit = { name: 'data_downloads', times: 5, perMs: HOUR_MS };
 
 export async function downloadMyData({ db, clock }: Services, viewer: Viewer): Promise<Download> {
-  await spend(db, DOWNLOADS, viewer.id);
+  await countUse(db, DOWNLOADS, viewer.id);
   const subject = { ...viewer, targets: targetsOf(viewer) };
   const records: Record<string, unknown[]> = {};
   for (const { table, rows, withheld = [] } of personalData.toReversed()) {

@@ -58,10 +58,14 @@ export const personalData: Holding[] = [
   holding(db.tickets, { rows: ownedBy(db.tickets.userId), erase: 'delete' }),
 
   holding(db.orders, { rows: ownedBy(db.orders.userId), erase: { notes: '', partnerNote: '' } }),
-  holding(db.orderTravellers, { rows: ofTheirOrders(db.orderTravellers.orderId), erase: 'keep' }),
-  holding(db.timelineEntries, {
-    rows: ofTheirOrders(db.timelineEntries.orderId),
-    withheld: [db.timelineEntries.byUserId],
+  // On whoever's order: a relative who travels on one of theirs is that relative's to download and to erase.
+  holding(db.orderTravellers, {
+    rows: under(db.orderTravellers.travellerId, db.travellers.userId),
+    erase: { name: '', gender: null, birthDate: null },
+  }),
+  holding(db.orderEvents, {
+    rows: ofTheirOrders(db.orderEvents.orderId),
+    withheld: [db.orderEvents.byUserId],
     erase: { note: '' },
   }),
   holding(db.documentFlags, { rows: ofTheirOrders(db.documentFlags.orderId), erase: 'delete' }),
@@ -73,9 +77,8 @@ export const personalData: Holding[] = [
 
   holding(db.payments, { rows: ownedBy(db.payments.payerId), erase: 'keep' }),
   holding(db.refunds, { rows: ownedBy(db.refunds.payerId), erase: { bankAccount: null } }),
-  holding(db.salesEntries, { rows: ofTheirOrders(db.salesEntries.orderId), withheld: 'all', erase: 'keep' }),
   holding(db.wallets, { rows: ownedBy(db.wallets.userId), erase: 'keep' }),
-  holding(db.walletTransactions, { rows: ownedBy(db.walletTransactions.userId), erase: 'keep' }),
+  holding(db.ledger, { rows: ownedBy(db.ledger.userId), erase: 'keep' }),
 
   holding(db.documents, { rows: ownedBy(db.documents.userId), erase: 'delete', file: db.documents.fileKey }),
   // An attached file goes or stays with what it is attached to: a partner's ticket is the pilgrim's to keep.

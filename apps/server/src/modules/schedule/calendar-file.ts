@@ -1,7 +1,7 @@
 import { and, asc, eq, inArray } from 'drizzle-orm';
 import { createEvents, type DateArray } from 'ics';
 import type { Parsed } from '@sesafar/contract';
-import { offerings, orders, partners } from '@sesafar/database';
+import { offeringTerms, orders, partners } from '@sesafar/database';
 import { addDays, calendarEvents, tabStatuses, type CalendarDate } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
@@ -17,9 +17,9 @@ export async function getCalendarFile(
 ): Promise<Download> {
   permit(pilgrimId === viewer.id || (await readTies(db, viewer.id)).followed.includes(pilgrimId));
   const active = await db
-    .select({ order: orders, facts: offerings.facts, partnerName: partners.companyName })
+    .select({ order: orders, facts: offeringTerms.facts, partnerName: partners.companyName })
     .from(orders)
-    .innerJoin(offerings, eq(offerings.id, orders.offeringId))
+    .innerJoin(offeringTerms, eq(offeringTerms.id, orders.termsId))
     .innerJoin(partners, eq(partners.id, orders.partnerId))
     .where(and(eq(orders.userId, pilgrimId), inArray(orders.status, tabStatuses.active)))
     .orderBy(asc(orders.startDate));

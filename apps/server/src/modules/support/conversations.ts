@@ -1,5 +1,4 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { RouteName } from '@sesafar/contract';
 import type { chatThreads, tickets } from '@sesafar/database';
 import type { InboxView, ThreadState } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
@@ -58,13 +57,17 @@ export function afterWriting(
     : { state: 'open', since: row.state === 'open' ? row.since : now, teamUnread: row.teamUnread + 1 };
 }
 
-export function markBothSidesStale(tx: Transaction, { userId }: { userId: string }, routes: RouteName[]): void {
-  tx.realtime.emit([userRoom(userId), ADMINS_ROOM], 'stale', { routes: [...routes, 'countUnreadSupport'] });
+export function markBothSidesStale(
+  tx: Transaction,
+  { userId }: { userId: string },
+  topic: 'threads' | 'tickets',
+): void {
+  tx.realtime.stale([userRoom(userId), ADMINS_ROOM], [topic]);
 }
 
-export type Listing = Omit<List, 'by'>;
+export type Selection = Omit<List, 'by'>;
 
-export function inboxListing(table: ConversationTable, admin: Viewer, view: InboxView): Listing {
+export function inInbox(table: ConversationTable, admin: Viewer, view: InboxView): Selection {
   if (view === 'mine') return { where: and(eq(table.assigneeId, admin.id), sql`${table.state} <> 'closed'`) };
   return { where: eq(table.state, view), oldestFirst: view === 'open' };
 }

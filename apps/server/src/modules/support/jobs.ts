@@ -26,7 +26,7 @@ function notifyOfUnreadReplies({ transact }: Services): Promise<void> {
       text: ({ support }) => support.chatReply,
       urgent: true,
     }));
-    await notify(tx, ...notices);
+    notify(tx, ...notices);
   });
 }
 

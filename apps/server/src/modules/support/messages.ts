@@ -7,7 +7,7 @@ import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import { threadRoom } from '../../realtime/rooms';
 import type { Services } from '../../services';
-import { auditRead } from '../audit/audit-read';
+import { recordRead } from '../audit/record-act';
 import { attachFile } from '../files/attach-file';
 import { downloadFile } from '../files/download-file';
 import { markTargetSeen } from '../notifications/inbox';
@@ -107,6 +107,6 @@ export async function getChatAttachment(
       .where(and(eq(chatMessages.attachmentKey, key), eq(chatMessages.threadId, id))),
   );
   if (speaksForTeam(viewer, thread) && !fromTeam)
-    await auditRead(services, viewer, { action: 'getChatAttachment', subjectId: key, aboutId: thread.userId });
+    await recordRead(services, viewer, 'getChatAttachment', { subjectId: key, aboutId: thread.userId });
   return downloadFile(services, key);
 }

@@ -4,7 +4,7 @@ import { chatThreads } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import { mapPage, readPage } from '../../http/paging';
 import type { Services } from '../../services';
-import { inboxListing, partyTo, userAndOrder, withUnread, type Listing } from './conversations';
+import { inInbox, partyTo, userAndOrder, withUnread, type Selection } from './conversations';
 
 export type ThreadRow = typeof chatThreads.$inferSelect;
 
@@ -28,12 +28,12 @@ export async function getThread(
 async function readThreads(
   { db }: Services,
   viewer: Viewer,
-  listing: Listing,
+  selection: Selection,
   page: PageQuery,
 ): Promise<Answer<'listThreads'>> {
   const threads = await readPage(
     (window) => db.query.chatThreads.findMany({ ...window, with: details }),
-    { ...listing, by: [chatThreads.since, chatThreads.id] },
+    { ...selection, by: [chatThreads.since, chatThreads.id] },
     page,
   );
   return mapPage(threads, (row) => present(viewer, row));
@@ -57,5 +57,5 @@ export function listInboxThreads(
   admin: Viewer,
   { view, ...page }: Parsed<'listInboxThreads'>,
 ): Promise<Answer<'listInboxThreads'>> {
-  return readThreads(services, admin, inboxListing(chatThreads, admin, view), page);
+  return readThreads(services, admin, inInbox(chatThreads, admin, view), page);
 }

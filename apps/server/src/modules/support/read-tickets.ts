@@ -4,7 +4,7 @@ import { ticketReplies, tickets } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import { mapPage, readPage } from '../../http/paging';
 import type { Services } from '../../services';
-import { inboxListing, partyTo, userAndOrder, withUnread, type Listing } from './conversations';
+import { inInbox, partyTo, userAndOrder, withUnread, type Selection } from './conversations';
 
 export async function getTicket(
   { db }: Services,
@@ -21,12 +21,12 @@ export async function getTicket(
 async function readTickets(
   { db }: Services,
   viewer: Viewer,
-  listing: Listing,
+  selection: Selection,
   page: PageQuery,
 ): Promise<Answer<'listTickets'>> {
   const listed = await readPage(
     (window) => db.query.tickets.findMany({ ...window, with: userAndOrder }),
-    { ...listing, by: [tickets.since, tickets.id] },
+    { ...selection, by: [tickets.since, tickets.id] },
     page,
   );
   return mapPage(listed, (row) => withUnread(viewer, row));
@@ -41,5 +41,5 @@ export function listInboxTickets(
   admin: Viewer,
   { view, ...page }: Parsed<'listInboxTickets'>,
 ): Promise<Answer<'listInboxTickets'>> {
-  return readTickets(services, admin, inboxListing(tickets, admin, view), page);
+  return readTickets(services, admin, inInbox(tickets, admin, view), page);
 }

@@ -5,11 +5,14 @@ import type { Answer, Viewer } from '../../http/handler';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { recordAct, type Deed } from '../audit/record-act';
 import { markBothSidesStale, partyTo, permitAsking } from './conversations';
 import { getThread, type ThreadRow } from './read-threads';
 import { checkAssignee } from './team';
 
 type Thread = Answer<'getThread'>;
+
+const deedOn = ({ id, userId }: Pick<ThreadRow, 'id' | 'userId'>): Deed => ({ subjectId: id, aboutId: userId });
 
 export async function lockThread(tx: Transaction, viewer: Viewer, id: string): Promise<ThreadRow> {
   return partyTo(viewer, await tx.select().from(chatThreads).where(eq(chatThreads.id, id)).for('no key update'));
@@ -21,7 +24,7 @@ export async function changeThread(
   changes: Partial<ThreadRow>,
 ): Promise<ThreadRow> {
   await tx.update(chatThreads).set(changes).where(eq(chatThreads.id, thread.id));
-  markBothSidesStale(tx, thread, ['getThread', 'listThreads', 'listInboxThreads']);
+  markBothSidesStale(tx, thread, 'threads');
   return { ...thread, ...changes };
 }
 
@@ -31,8 +34,8 @@ async function ensureThread(
   viewer: Viewer,
   subject: Parsed<'openThreadWithUser'>,
 ): Promise<Thread> {
-  const thread = await services.transactOnce(async (tx) =>
-    onlyRow(
+  const thread = await services.transactOnce(async (tx) => {
+    const opened = onlyRow(
       await tx
         .insert(chatThreads)
         .values({ ...subject, since: tx.now })
@@ -41,8 +44,10 @@ async function ensureThread(
           set: { state: sql`case ${chatThreads.state} when 'closed' then 'answered' else ${chatThreads.state} end` },
         })
         .returning({ id: chatThreads.id, userId: chatThreads.userId }),
-    ),
-  );
+    );
+    await recordAct(tx, viewer, 'openThreadWithUser', deedOn(opened));
+    return opened;
+  });
   return getThread(services, viewer, thread);
 }
 
@@ -80,7 +85,10 @@ export async function assignThread(
 ): Promise<Thread> {
   await services.transact(async (tx) => {
     await checkAssignee(tx, assigneeId);
-    return changeThread(tx, await lockThread(tx, admin, id), { assigneeId });
+    const thread = await lockThread(tx, admin, id);
+    if (thread.assigneeId === assigneeId) return;
+    await changeThread(tx, thread, { assigneeId });
+    await recordAct(tx, admin, 'assignThread', deedOn(thread));
   });
   return getThread(services, admin, { id });
 }
@@ -92,9 +100,10 @@ export async function closeThread(
 ): Promise<Thread> {
   await services.transact(async (tx) => {
     const thread = await lockThread(tx, admin, id);
-    if (thread.state === 'closed') return undefined;
+    if (thread.state === 'closed') return;
     if (thread.lastSeq > lastSeq) throw new Refusal('unseen_message');
-    return changeThread(tx, thread, { state: 'closed', since: tx.now });
+    await changeThread(tx, thread, { state: 'closed', since: tx.now });
+    await recordAct(tx, admin, 'closeThread', deedOn(thread));
   });
   return getThread(services, admin, { id });
 }

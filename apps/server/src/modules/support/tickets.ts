@@ -1,11 +1,12 @@
 import { and, eq } from 'drizzle-orm';
-import { Refusal, type Parsed, type RouteName } from '@sesafar/contract';
+import { Refusal, type Parsed } from '@sesafar/contract';
 import { onlyRow, ticketReplies, tickets } from '@sesafar/database';
 import { HOUR_MS, MAX_TICKET_REPLIES, MAX_WAITING_TICKETS } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { spend, type RateLimit } from '../../rate-limit';
+import { countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { recordAct, type Deed } from '../audit/record-act';
 import { markTargetSeen } from '../notifications/inbox';
 import { notify, type Notice } from '../notifications/notify';
 import { lockUser } from '../people/users';
@@ -17,7 +18,7 @@ type Ticket = Answer<'getTicket'>;
 type TicketRow = typeof tickets.$inferSelect;
 
 const NEW_TICKETS: RateLimit = { name: 'tickets', times: 30, perMs: HOUR_MS };
-const ticketRoutes: RouteName[] = ['getTicket', 'listTickets', 'listInboxTickets'];
+const deedOn = ({ id, userId, subject }: TicketRow): Deed => ({ subjectId: id, aboutId: userId, label: subject });
 
 const toItsUser = ({ id, userId }: TicketRow): Omit<Notice, 'text'> => ({
   userIds: [userId],
@@ -32,17 +33,16 @@ async function changeTicket(
   tx: Transaction,
   ticket: TicketRow,
   changes: Partial<Omit<TicketRow, 'number'>>,
-): Promise<TicketRow> {
+): Promise<void> {
   await tx.update(tickets).set(changes).where(eq(tickets.id, ticket.id));
-  markBothSidesStale(tx, ticket, ticketRoutes);
-  return { ...ticket, ...changes };
+  markBothSidesStale(tx, ticket, 'tickets');
 }
 
 export async function openTicket(services: Services, viewer: Viewer, details: Parsed<'openTicket'>): Promise<Ticket> {
   await permitAsking(services, viewer, details.orderId);
   const { id } = await services.transactOnce(async (tx) => {
     await lockUser(tx, viewer.id);
-    await spend(tx, NEW_TICKETS, viewer.id);
+    await countUse(tx, NEW_TICKETS, viewer.id);
     if (
       (await tx.$count(tickets, and(eq(tickets.userId, viewer.id), eq(tickets.state, 'open')))) >= MAX_WAITING_TICKETS
     )
@@ -53,7 +53,7 @@ export async function openTicket(services: Services, viewer: Viewer, details: Pa
         .values({ ...details, userId: viewer.id, teamUnread: 1, since: tx.now, createdAt: tx.now })
         .returning(),
     );
-    markBothSidesStale(tx, ticket, ticketRoutes);
+    markBothSidesStale(tx, ticket, 'tickets');
     return ticket;
   });
   return getTicket(services, viewer, { id });
@@ -71,12 +71,12 @@ export async function replyToTicket(
     await tx.insert(ticketReplies).values({ ticketId: id, seq, fromTeam, text, senderId: sender.id, sentAt: tx.now });
     await changeTicket(tx, ticket, { ...afterWriting(ticket, sender, tx.now), replyCount: seq });
     if (fromTeam && ticket.userUnread === 0)
-      await notify(tx, {
+      notify(tx, {
         ...toItsUser(ticket),
         text: ({ support }) => support.ticketReply(ticket.number),
         urgent: true,
       });
-    return { userId: ticket.userId, subject: ticket.subject };
+    await recordAct(tx, sender, 'replyToTicket', deedOn(ticket));
   });
   return getTicket(services, sender, { id });
 }
@@ -101,12 +101,12 @@ export async function closeTicket(
 ): Promise<Ticket> {
   await services.transact(async (tx) => {
     const ticket = await lockTicket(tx, viewer, id);
-    if (ticket.state === 'closed') return undefined;
+    if (ticket.state === 'closed') return;
     if (ticket.replyCount > replyCount) throw new Refusal('unseen_message');
     await changeTicket(tx, ticket, { state: 'closed', since: tx.now });
     if (speaksForTeam(viewer, ticket))
-      await notify(tx, { ...toItsUser(ticket), text: ({ support }) => support.ticketClosed(ticket.number) });
-    return ticket;
+      notify(tx, { ...toItsUser(ticket), text: ({ support }) => support.ticketClosed(ticket.number) });
+    await recordAct(tx, viewer, 'closeTicket', deedOn(ticket));
   });
   return getTicket(services, viewer, { id });
 }
@@ -118,7 +118,10 @@ export async function assignTicket(
 ): Promise<Ticket> {
   await services.transact(async (tx) => {
     await checkAssignee(tx, assigneeId);
-    return changeTicket(tx, await lockTicket(tx, admin, id), { assigneeId });
+    const ticket = await lockTicket(tx, admin, id);
+    if (ticket.assigneeId === assigneeId) return;
+    await changeTicket(tx, ticket, { assigneeId });
+    await recordAct(tx, admin, 'assignTicket', deedOn(ticket));
   });
   return getTicket(services, admin, { id });
 }

@@ -5,6 +5,9 @@ import { MAX_EMERGENCY_NUMBERS as limit } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { findById, found } from '../../http/records';
 import type { Services } from '../../services';
+import { recorderOf } from '../audit/recorded';
+
+const recorded = recorderOf<typeof numbers.$inferSelect>(({ number }) => number);
 
 export async function listEmergencyNumbers({ db }: Services): Promise<Answer<'listEmergencyNumbers'>> {
   return { items: await db.select().from(numbers).orderBy(desc(numbers.urgent), asc(numbers.id)), nextCursor: null };
@@ -12,28 +15,39 @@ export async function listEmergencyNumbers({ db }: Services): Promise<Answer<'li
 
 export async function addEmergencyNumber(
   { db, transactOnce }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   details: Parsed<'addEmergencyNumber'>,
 ): Promise<EmergencyNumber> {
   const { id } = await transactOnce(async (tx) => {
     if ((await tx.$count(numbers)) >= limit) throw new Refusal('limit_reached', { limit });
-    return onlyRow(await tx.insert(numbers).values(details).returning());
+    return onlyRow(await recorded(tx, admin, 'addEmergencyNumber', tx.insert(numbers).values(details).returning()));
   });
   return findById(db, numbers, id);
 }
 
 export function updateEmergencyNumber(
   { transact }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, ...details }: Parsed<'updateEmergencyNumber'>,
 ): Promise<EmergencyNumber> {
-  return transact(async (tx) => found(await tx.update(numbers).set(details).where(eq(numbers.id, id)).returning()));
+  return transact(async (tx) =>
+    found(
+      await recorded(
+        tx,
+        admin,
+        'updateEmergencyNumber',
+        tx.update(numbers).set(details).where(eq(numbers.id, id)).returning(),
+      ),
+    ),
+  );
 }
 
 export function deleteEmergencyNumber(
   { transact }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id }: Parsed<'deleteEmergencyNumber'>,
 ): Promise<unknown> {
-  return transact(async (tx) => (await tx.delete(numbers).where(eq(numbers.id, id)).returning())[0]);
+  return transact((tx) =>
+    recorded(tx, admin, 'deleteEmergencyNumber', tx.delete(numbers).where(eq(numbers.id, id)).returning()),
+  );
 }

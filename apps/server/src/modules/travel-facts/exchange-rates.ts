@@ -4,6 +4,7 @@ import { exchangeRates } from '@sesafar/database';
 import { dayInJakarta, withDollarRate } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Services } from '../../services';
+import { recordAct } from '../audit/record-act';
 
 const RATES_LISTED = 10;
 
@@ -14,12 +15,13 @@ export async function listExchangeRates({ db }: Services): Promise<Answer<'listE
 
 export function setExchangeRate(
   { transact }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   typed: Parsed<'setExchangeRate'>,
 ): Promise<ExchangeRate> {
   return transact(async (tx) => {
     const rate = { date: dayInJakarta(tx.now), ...withDollarRate(typed) };
     await tx.insert(exchangeRates).values(rate).onConflictDoUpdate({ target: exchangeRates.date, set: rate });
+    await recordAct(tx, admin, 'setExchangeRate', { amountIdr: rate.idrPerSar });
     return rate;
   });
 }

@@ -7,6 +7,9 @@ import { mapPage, selectPage } from '../../http/paging';
 import { findById, found } from '../../http/records';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
+import { recorderOf } from '../audit/recorded';
+
+const recorded = recorderOf<typeof videos.$inferSelect>(({ title }) => title);
 
 function withPlayer<Row extends { sourceId: string }>(settings: Settings, row: Row): Row & Pick<Video, 'playerUrl'> {
   return {
@@ -34,26 +37,27 @@ export function previewVideo(
 
 export async function addVideo(
   { db, transactOnce, settings }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   details: Parsed<'addVideo'>,
 ): Promise<Video> {
   const { id } = await transactOnce(async (tx) => {
     if ((await tx.$count(videos)) >= MAX_VIDEOS) throw new Refusal('limit_reached', { limit: MAX_VIDEOS });
-    return onlyRow(await tx.insert(videos).values(details).returning());
+    return onlyRow(await recorded(tx, admin, 'addVideo', tx.insert(videos).values(details).returning()));
   });
   return withPlayer(settings, await findById(db, videos, id));
 }
 
 export function updateVideo(
   { transact, settings }: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, ...details }: Parsed<'updateVideo'>,
 ): Promise<Video> {
-  return transact(async (tx) =>
-    withPlayer(settings, found(await tx.update(videos).set(details).where(eq(videos.id, id)).returning())),
-  );
+  return transact(async (tx) => {
+    const update = tx.update(videos).set(details).where(eq(videos.id, id));
+    return withPlayer(settings, found(await recorded(tx, admin, 'updateVideo', update.returning())));
+  });
 }
 
-export function deleteVideo({ transact }: Services, _admin: Viewer, { id }: Parsed<'deleteVideo'>): Promise<unknown> {
-  return transact(async (tx) => (await tx.delete(videos).where(eq(videos.id, id)).returning())[0]);
+export function deleteVideo({ transact }: Services, admin: Viewer, { id }: Parsed<'deleteVideo'>): Promise<unknown> {
+  return transact((tx) => recorded(tx, admin, 'deleteVideo', tx.delete(videos).where(eq(videos.id, id)).returning()));
 }

@@ -6,24 +6,30 @@ import type { Download, Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { auditRead } from '../audit/audit-read';
+import { recordAct, recordRead, type Deed } from '../audit/record-act';
 import { attachFile, discardFiles } from '../files/attach-file';
 import { downloadFile } from '../files/download-file';
 import { notify } from '../notifications/notify';
-import { orderPage } from '../orders/announce';
-import { readAudience, requireRelation } from '../orders/audience';
-import { lockOrder, type OrderRow } from '../orders/order-rows';
+import { orderPage } from '../orders/notices';
+import { requireRelation, roomsOf } from '../orders/audience';
+import { lockOrder, type OrderRow } from '../orders/load-order';
 import { getVoucher, readVoucherOrder } from './voucher';
 
 const isOrderFile = ({ id, key }: Parsed<'getOrderFile'>): SQL | undefined =>
   and(eq(orderFiles.orderId, id), eq(orderFiles.key, key));
+
+const deedOn = ({ id, userId, code }: Pick<OrderRow, 'id' | 'userId' | 'code'>): Deed => ({
+  subjectId: id,
+  aboutId: userId,
+  label: code,
+});
 
 async function lockForFiles(tx: Transaction, viewer: Viewer, id: string): Promise<OrderRow> {
   const order = await lockOrder(tx, id);
   const relation = await requireRelation(tx, viewer, order);
   permit(relation === 'partner' || relation === 'admin');
   if (!attachesOrderFiles({ ...order, relation })) throw new Refusal('invalid_transition', { status: order.status });
-  tx.realtime.emit((await readAudience(tx, order)).rooms, 'stale', { routes: ['getVoucher'] });
+  tx.realtime.stale(roomsOf(order), ['vouchers']);
   return order;
 }
 
@@ -38,12 +44,12 @@ export async function attachOrderFile(
       throw new Refusal('limit_reached', { limit: MAX_ORDER_FILES });
     await attachFile(tx, { key, ownerId: viewer.id, purpose: 'voucher' });
     await tx.insert(orderFiles).values({ key, orderId: id, title });
-    await notify(tx, {
+    notify(tx, {
       userIds: [order.userId],
       target: orderPage(order),
       text: ({ papers }) => papers.fileAttached(title, order),
     });
-    return { userId: order.userId, code: order.code };
+    await recordAct(tx, viewer, 'attachOrderFile', deedOn(order));
   });
   return getVoucher(services, viewer, { id });
 }
@@ -52,13 +58,13 @@ export function removeOrderFile(
   { transact }: Services,
   viewer: Viewer,
   request: Parsed<'removeOrderFile'>,
-): Promise<unknown> {
+): Promise<void> {
   return transact(async (tx) => {
     const order = await lockForFiles(tx, viewer, request.id);
     const [removed] = await tx.delete(orderFiles).where(isOrderFile(request)).returning();
-    if (!removed) return undefined;
+    if (!removed) return;
     await discardFiles(tx, [removed.key]);
-    return order;
+    await recordAct(tx, viewer, 'removeOrderFile', deedOn(order));
   });
 }
 
@@ -70,13 +76,7 @@ export async function getOrderFile(
   const order = await readVoucherOrder(services, viewer, request.id);
   permit(seesOrderFiles(order));
   const { key, title } = found(await services.db.select().from(orderFiles).where(isOrderFile(request)));
-  if (viewer.role === 'admin')
-    await auditRead(services, viewer, {
-      action: 'getOrderFile',
-      subjectId: key,
-      aboutId: order.userId,
-      details: { label: order.code },
-    });
+  if (viewer.role === 'admin') await recordRead(services, viewer, 'getOrderFile', { ...deedOn(order), subjectId: key });
   const download = await downloadFile(services, key);
   return { ...download, fileName: fileNameOf(title, download.mediaType) };
 }

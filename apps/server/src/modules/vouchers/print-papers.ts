@@ -3,9 +3,10 @@ import { fileNameOf, MINUTE_MS, PDF } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
 import type { OrderPaper } from '../../pdf/order-paper';
-import { spend, type RateLimit } from '../../rate-limit';
+import { countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
-import { getOrderAsPayer, type OrderView } from '../orders/read-orders';
+import { getOrderAsPayer } from '../orders/read-orders';
+import type { OrderView } from '../orders/show-order';
 import { readVoucherOrder, voucherLink } from './voucher';
 
 // Everyone's papers are laid out in turn.
@@ -17,7 +18,7 @@ async function issue(
   { kind, order }: { kind: 'voucher' | 'receipt'; order: OrderView },
   print: (paper: OrderPaper) => Promise<Buffer>,
 ): Promise<Download> {
-  await spend(db, PRINTS, id);
+  await countUse(db, PRINTS, id);
   const body = await print({ order, language, issuedAt: clock.now() });
   return { mediaType: PDF, body, fileName: fileNameOf(`${words[language].papers[kind]} ${order.code}`, PDF) };
 }

@@ -8,8 +8,9 @@ import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import { qrLook } from '../../pdf/qr-look';
 import type { Services } from '../../services';
-import { orderPage } from '../orders/announce';
-import { getOrder, type OrderView } from '../orders/read-orders';
+import { orderPage } from '../orders/notices';
+import { getOrder } from '../orders/read-orders';
+import type { OrderView } from '../orders/show-order';
 
 export function voucherLink({ settings }: Services, order: { id: string }): string {
   return settings.appUrl + orderPage(order);

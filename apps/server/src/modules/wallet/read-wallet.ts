@@ -1,18 +1,10 @@
-import { and, eq } from 'drizzle-orm';
-import type { Parsed } from '@sesafar/contract';
-import { walletTransactions as entries, type Database } from '@sesafar/database';
+import { Refusal, type Parsed } from '@sesafar/contract';
 import type { Answer, Viewer } from '../../http/handler';
-import { selectPage } from '../../http/paging';
 import type { Services } from '../../services';
-import { readBalance, requireWallet } from './ledger';
+import { readBalance, readWalletHistory } from '../ledger/wallets';
 
-export function readWalletHistory(
-  db: Database,
-  userId: string,
-  { type, ...page }: Parsed<'listWalletTx'>,
-): Promise<Answer<'listWalletTx'>> {
-  const where = and(eq(entries.userId, userId), type && eq(entries.type, type));
-  return selectPage(db.select().from(entries), { by: [entries.seq], where }, page);
+export function requireWallet(user: { walletEnabled: boolean }): void {
+  if (!user.walletEnabled) throw new Refusal('wallet_disabled');
 }
 
 export async function getWallet({ db }: Services, viewer: Viewer): Promise<Answer<'getWallet'>> {

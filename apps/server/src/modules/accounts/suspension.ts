@@ -5,6 +5,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { userRoom } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { recordAct } from '../audit/record-act';
 import { endSuspendedPartnersOrders, releaseHoldsOf } from '../orders/end-holds';
 import { changeUser, isActiveAdmin, lockUser, readUser } from '../people/users';
 
@@ -19,10 +20,16 @@ export async function refuseIfLastAdmin(tx: Transaction, userId: string): Promis
   if (admins.length === 1 && admins[0]?.id === userId) throw new Refusal('last_admin');
 }
 
-/** A partner and their account are suspended and restored together. */
-export async function setSuspended(tx: Transaction, userId: string, suspended: boolean, note: string): Promise<void> {
+/** A partner and their account are suspended and restored together. Gives whether that changed anything. */
+export async function setSuspended(
+  tx: Transaction,
+  userId: string,
+  suspended: boolean,
+  note: string,
+): Promise<boolean> {
   if (suspended) await refuseIfLastAdmin(tx, userId);
-  await lockUser(tx, userId);
+  const before = await lockUser(tx, userId);
+  if (suspended === (before.status === 'suspended')) return false;
   const [from, to] = suspended ? (['approved', 'suspended'] as const) : (['suspended', 'approved'] as const);
   await tx
     .update(partners)
@@ -31,18 +38,20 @@ export async function setSuspended(tx: Transaction, userId: string, suspended: b
   const applying = await tx.$count(partners, and(eq(partners.userId, userId), eq(partners.state, 'pending')));
   await changeUser(tx, userId, { status: suspended ? 'suspended' : applying ? 'pending' : 'active' });
   if (suspended) tx.realtime.disconnect(userRoom(userId));
+  return true;
 }
 
 export async function updateUser(
   services: Services,
-  _admin: Viewer,
+  admin: Viewer,
   { id, status, walletEnabled, note }: Parsed<'updateUser'>,
 ): Promise<Answer<'updateUser'>> {
   const user = await services.transact(async (tx) => {
-    if (status) await setSuspended(tx, id, status === 'suspended', note);
-    const before = await lockUser(tx, id);
-    if (walletEnabled === !before.walletEnabled)
-      await changeUser(tx, id, { walletEnabled, walletDisabledAt: walletEnabled ? null : tx.now });
+    const newStatus = status && (await setSuspended(tx, id, status === 'suspended', note)) && { status };
+    const newWallet = walletEnabled === !(await lockUser(tx, id)).walletEnabled && { walletEnabled };
+    if (newWallet) await changeUser(tx, id, { walletEnabled, walletDisabledAt: walletEnabled ? null : tx.now });
+    if (newStatus || newWallet)
+      await recordAct(tx, admin, 'updateUser', { subjectId: id, aboutId: id, note, ...newStatus, ...newWallet });
     return readUser(tx, id);
   });
   if (status === 'suspended')

@@ -1,0 +1,43 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { ledger, onlyRow, type Database } from '@sesafar/database';
+
+/** `before` is the first moment that is not in it. */
+export interface Span {
+  since: Date;
+  before: Date;
+}
+
+export interface Sales {
+  orders: number;
+  paidIdr: number;
+  refundedIdr: number;
+  netIdr: number;
+}
+
+/** The ledger's payments for a partner's orders, and the refunds of them. */
+export const isSaleOf = (partnerId: string | SQL, { since, before }: Record<keyof Span, Date | SQL>): SQL =>
+  sql`ledger.partner_id = ${partnerId} and at >= ${since} and at < ${before} and kind in ('payment', 'refund')`;
+
+/** A JSON list of the spans, each with its `Sales`: of one partner, or of all. */
+export function salesIn<Given extends Span>(spans: Given[], partnerId?: string): SQL<(Given & Sales)[]> {
+  const span = { since: sql`(span ->> 'since')::timestamptz`, before: sql`(span ->> 'before')::timestamptz` };
+  // Going partner by partner uses the index of their statements, and spares each payment a second one.
+  return sql`(
+    select jsonb_agg(span || to_jsonb(sales) || jsonb_build_object('netIdr', "paidIdr" - "refundedIdr") order by place)
+    from jsonb_array_elements(${JSON.stringify(spans)}::jsonb) with ordinality as spans(span, place), lateral (
+      select count(*) filter (where kind = 'payment') as orders,
+        coalesce(sum(amount_idr) filter (where kind = 'payment'), 0) as "paidIdr",
+        coalesce(sum(amount_idr) filter (where kind = 'refund'), 0) as "refundedIdr"
+      from partners, lateral (select kind, amount_idr from ${ledger} where ${isSaleOf(sql`partners.id`, span)} order by at) as entries
+      where ${partnerId ? sql`partners.id = ${partnerId}` : sql`true`}
+    ) as sales)`;
+}
+
+export async function sumSales<Given extends Span>(
+  db: Database,
+  spans: Given[],
+  partnerId?: string,
+): Promise<(Omit<Given, keyof Span> & Sales)[]> {
+  const { rows } = await db.execute<{ sums: (Given & Sales)[] }>(sql`select ${salesIn(spans, partnerId)} as sums`);
+  return onlyRow(rows).sums;
+}

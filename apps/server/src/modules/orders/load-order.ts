@@ -1,0 +1,90 @@
+import { asc, eq, sql, type SQL } from 'drizzle-orm';
+import {
+  cancelRequests,
+  orderEvents,
+  orders,
+  orderTravellers,
+  payments,
+  refunds,
+  sqlStatement,
+  statement,
+  type Args,
+  type Database,
+} from '@sesafar/database';
+import type { OrderRecord } from '@sesafar/rules';
+import { found } from '../../http/records';
+import type { Transaction } from '../../transaction';
+import { followersOf } from '../family/ties';
+
+export type OrderRow = typeof orders.$inferSelect;
+
+/** All that an order is decided on and shown from. */
+export interface WholeOrder extends OrderRecord, Omit<OrderRow, keyof OrderRecord> {
+  pilgrim: { name: string };
+  booker: { name: string };
+  partner: { userId: string; companyName: string };
+  offering: { photos: string[] };
+  terms: { policyNote: string };
+}
+
+/** An order that this transaction alone can change, with the family members who will hear of it. */
+export interface LockedOrder extends WholeOrder {
+  followerIds: string[];
+}
+
+const wholeOrders = (db: Database, where: SQL) =>
+  db.query.orders.findMany({
+    where,
+    with: {
+      pilgrim: { columns: { name: true } },
+      booker: { columns: { name: true } },
+      partner: { columns: { userId: true, companyName: true } },
+      offering: { columns: { photos: true } },
+      terms: { columns: { policyNote: true } },
+      travellers: {
+        orderBy: asc(orderTravellers.position),
+        with: {
+          person: {
+            columns: { id: true, userId: true, name: true, gender: true, birthDate: true },
+            with: { documents: { columns: { type: true, state: true, expiryDate: true } } },
+          },
+        },
+      },
+      events: { columns: { orderId: false, seq: false }, orderBy: asc(orderEvents.seq) },
+      payments: { orderBy: asc(payments.id) },
+      refunds: { orderBy: asc(refunds.id) },
+      cancelRequests: { orderBy: asc(cancelRequests.id) },
+      review: { columns: { stars: true, text: true } },
+    },
+  });
+
+const selectOne = statement((db, { id }: Args<{ id: string }>) => wholeOrders(db, eq(orders.id, id)));
+const selectMany = statement((db, { ids }: Args<{ ids: string[] }>) =>
+  wholeOrders(db, sql`${orders.id} = any(${ids})`),
+);
+
+export async function loadOrder(db: Database, id: string): Promise<WholeOrder> {
+  return found(await selectOne(db, { id }));
+}
+
+/** In no particular order. */
+export function loadOrders(db: Database, ids: string[]): Promise<WholeOrder[]> {
+  return selectMany(db, { ids });
+}
+
+const takeLock = sqlStatement<{ id: string }>(({ id }) => sql`select from orders where id = ${id} for no key update`);
+
+// A payer names a refund's bank account under that refund's lock alone.
+const lockItsParts = sqlStatement<{ id: string }, Pick<LockedOrder, 'followerIds'>>(
+  ({ id }) => sql`
+    select array(${followersOf(sql`orders.user_id`)})::text[] as "followerIds",
+      array(select 1 from refunds where order_id = orders.id order by id for no key update) as locked
+    from orders where id = ${id}`,
+);
+
+/** Locks are taken in this order: users, travellers, order, refund, wallet, slot. */
+export async function lockOrder(tx: Transaction, id: string): Promise<LockedOrder> {
+  // One round trip. The read is a statement of its own, so that it sees whatever committed while the locks were awaited.
+  const [, parts, order] = await Promise.all([takeLock(tx, { id }), lockItsParts(tx, { id }), loadOrder(tx, id)]);
+  return { ...order, followerIds: found(parts).followerIds };
+}
