@@ -25,6 +25,8 @@ export interface DevToolsOptions {
   lanAddress?: string;
   appUrl?: string;
   onMessage?: (message: InboxMessage) => void;
+  /** For a benchmark, whose own reading of the mail would take CPU from the server. */
+  discardsMail?: boolean;
   /** Asked at each use, because the server starts after the tools that it is pointed at. */
   server: () => { port: number; runDeadlines?: () => Promise<void> } | undefined;
 }
@@ -55,7 +57,7 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
   const clock = await startClock(db.$client);
   const charges = openCharges(db, clock);
   const inbox = createInbox(options.onMessage);
-  const smtp = await startSmtp(inbox);
+  const smtp = await startSmtp(options.discardsMail ? undefined : inbox);
 
   app.use(
     cors({ origin: [/^http:\/\/(localhost|127\.0\.0\.1):\d+$/, appUrl ?? url] }),

@@ -2,18 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { routes } from '@sesafar/contract';
 import { devSecrets } from '../../dev/environment';
-import type { Standing } from '../../dev/tools/gateway/charges';
+import type { ChargeReport } from '../../dev/tools/gateway/charges';
 
 /** Posts a callback as the gateway would, and gives the status of the answer. */
 export async function postCallback(
   apiUrl: string,
-  standing: Standing,
+  report: ChargeReport,
   { secret = devSecrets.GATEWAY_WEBHOOK_SECRET, sentAt = new Date() } = {},
 ) {
   const id = `msg_${randomUUID()}`;
   const body = JSON.stringify({
     type: 'charge.updated',
-    data: { ...standing, paymentUrl: 'https://gateway.test/pay' },
+    data: { ...report, paymentUrl: 'https://gateway.test/pay' },
   });
   const headers = {
     'webhook-id': id,

@@ -3,7 +3,7 @@ import { expect, vi } from 'vitest';
 import { isRefusal } from '@sesafar/contract';
 import { payments, refunds, orderEvents } from '@sesafar/database';
 import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
-import { channels, type Standing } from '../../dev/tools/gateway/charges';
+import { channels, type ChargeReport } from '../../dev/tools/gateway/charges';
 import { applyOutcome, outcomes } from '../../dev/tools/gateway/outcomes';
 import type { testStack } from '../api/test-stack';
 import { postCallback } from './callbacks';
@@ -39,7 +39,7 @@ async function createCommands({ stack, given }: World, pick: Pick) {
   const slots = [{ startDate: given.inDays(1), endDate: given.inDays(900), quota: 6 }];
   const sales = [await given.offering({ category: 'extra', slots }), await given.offering({ category: 'visa', slots })];
   /** Callbacks that the gateway has made and not yet delivered. */
-  const delayed: Standing[] = [];
+  const delayed: ChargeReport[] = [];
 
   type Act = (order: Awaited<ReturnType<typeof admin.getOrder>>) => Promise<unknown>;
   const onAnOrderOf = async (actor: typeof admin, act: Act) => {
@@ -84,14 +84,14 @@ async function createCommands({ stack, given }: World, pick: Pick) {
     const made =
       charge &&
       (await stack.charges.edit(charge.reference, (held) => applyOutcome(held, pick(outcomes), pick(channels))));
-    delayed.push(...(made ?? []).map(({ standing }) => standing));
+    delayed.push(...(made ?? []).map(({ report }) => report));
   }
   async function deliverCallback() {
-    const standing = pick(delayed);
-    if (!standing) return;
+    const report = pick(delayed);
+    if (!report) return;
     const fate = pick(['delivered', 'delivered', 'repeated', 'dropped']);
-    if (fate !== 'repeated') delayed.splice(delayed.indexOf(standing), 1);
-    if (fate !== 'dropped') expect(await postCallback(stack.apiUrl, standing)).toBe(204);
+    if (fate !== 'repeated') delayed.splice(delayed.indexOf(report), 1);
+    if (fate !== 'dropped') expect(await postCallback(stack.apiUrl, report)).toBe(204);
   }
   async function refundByHand() {
     const payer = pick(buyers);
@@ -170,7 +170,7 @@ export async function runOrderModel(world: World, { seed, length }: { seed: numb
   // The gateway comes back, and sends again what it could not deliver, as providers do.
   vi.restoreAllMocks();
   for (const { callbacks } of await stack.charges.list())
-    for (const { standing } of callbacks.toReversed()) await postCallback(stack.apiUrl, standing);
+    for (const { report } of callbacks.toReversed()) await postCallback(stack.apiUrl, report);
   await stack.advanceClock(2 * 24 * 60);
   await expectBooksToAgree(world);
   return (await db.selectDistinct({ status: orderEvents.status }).from(orderEvents)).map(({ status }) => status);

@@ -50,7 +50,7 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
   let metrics: Metrics | undefined;
   let work: RunningJobs | undefined;
 
-  const io = createSockets(db, log);
+  const { io, relay } = createSockets(db, log);
   const realtime = spreadEvents(io);
   const transact = createTransact(db, clock, realtime);
   const workshop = openWorkshop();
@@ -69,7 +69,7 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
       clearInterval(sweep);
       metrics?.close();
     });
-    await Promise.all([sleep(LAST_EVENTS_MS), workshop.close()]);
+    await Promise.all([sleep(LAST_EVENTS_MS).then(relay.close), workshop.close()]);
   }
 
   try {

@@ -9,8 +9,15 @@ export interface Clock {
 /** An `unconfirmed` message was handed over with no word in time, and may well arrive. An `undeliverable` one never will. */
 export type Handover = 'accepted' | 'unconfirmed' | 'undeliverable';
 
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
 export interface Mailer {
-  send: (mail: { to: string; subject: string; text: string; html: string }) => Promise<Handover>;
+  send: (mail: Mail) => Promise<Handover>;
 }
 
 export interface SmsSender {

@@ -4,14 +4,14 @@ import type { Charge, Clock } from '../../../apps/server/src/outside';
 export const channels = ['card', 'bank_transfer', 'qris'] as const;
 export type Channel = (typeof channels)[number];
 
-export type Standing = Omit<Charge, 'paymentUrl'>;
+export type ChargeReport = Omit<Charge, 'paymentUrl'>;
 
 export interface Callback {
   id: string;
-  standing: Standing;
+  report: ChargeReport;
 }
 
-export interface SandboxCharge extends Standing {
+export interface SandboxCharge extends ChargeReport {
   description: string;
   expiresAt: string;
   returnUrl: string;
@@ -31,7 +31,7 @@ export interface Charges {
   edit: <Result>(reference: string, change: (charge: SandboxCharge) => Result) => Promise<Result | undefined>;
 }
 
-export function standingOf({ reference, state, amountIdr, channel }: Standing): Standing {
+export function reportOf({ reference, state, amountIdr, channel }: ChargeReport): ChargeReport {
   return { reference, state, amountIdr, channel };
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { PaymentState } from '@sesafar/rules';
-import { standingOf, type Callback, type Channel, type SandboxCharge } from './charges';
+import { reportOf, type Callback, type Channel, type SandboxCharge } from './charges';
 
 export const outcomes = [
   'success',
@@ -48,7 +48,7 @@ export function applyOutcome(charge: SandboxCharge, outcome: Outcome, channel: C
   charge.state = to;
   charge.channel = channel;
   if (takes) charge.amountIdr = takes(charge.amountIdr);
-  const callback = { id: `msg_${randomUUID()}`, standing: standingOf(charge) };
+  const callback = { id: `msg_${randomUUID()}`, report: reportOf(charge) };
   if (deliveries > 0) charge.callbacks.push(callback);
   return Array.from({ length: deliveries }, () => callback);
 }

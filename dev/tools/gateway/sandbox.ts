@@ -6,7 +6,7 @@ import { languages, SECOND_MS } from '@sesafar/rules';
 import type { Charge } from '../../../apps/server/src/outside';
 import { devSecrets } from '../../environment';
 import { paymentPage } from '../pages/payment-page';
-import { channels, standingOf, type Callback, type Charges, type Standing } from './charges';
+import { channels, reportOf, type Callback, type Charges, type ChargeReport } from './charges';
 import { applyOutcome, applyRefund, outcomes } from './outcomes';
 
 const CALLBACK_TIMEOUT_MS = 30 * SECOND_MS;
@@ -21,18 +21,18 @@ const language = z.enum(languages).catch(languages[0]);
 export function gatewaySandbox(charges: Charges, addresses: { own: string; api: () => string }): Router {
   const webhook = new Webhook(devSecrets.GATEWAY_WEBHOOK_SECRET);
 
-  function present(charge: Standing): Charge {
-    return { ...standingOf(charge), paymentUrl: `${addresses.own}/pay/${encodeURIComponent(charge.reference)}` };
+  function present(charge: ChargeReport): Charge {
+    return { ...reportOf(charge), paymentUrl: `${addresses.own}/pay/${encodeURIComponent(charge.reference)}` };
   }
 
-  function answer(response: Response, charge: Standing | undefined): void {
+  function answer(response: Response, charge: ChargeReport | undefined): void {
     if (charge) response.json(present(charge));
     else response.status(404).json({ code: 'unknown_charge' });
   }
 
-  async function send({ id, standing }: Callback): Promise<void> {
+  async function send({ id, report }: Callback): Promise<void> {
     const now = new Date();
-    const body = JSON.stringify({ type: 'charge.updated', timestamp: now, data: present(standing) });
+    const body = JSON.stringify({ type: 'charge.updated', timestamp: now, data: present(report) });
     const headers = {
       'Content-Type': 'application/json',
       'webhook-id': id,

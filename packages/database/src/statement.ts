@@ -15,6 +15,9 @@ export function argsOf<Values>(): Args<Values> {
   return new Proxy({} as Args<Values>, { get: (_args, name: string) => sql`${sql.placeholder(name)}` });
 }
 
+/** A list of ids whose length the planner cannot see. If it could, it would plan the statement anew for every short list. */
+export const idList = (ids: SQL<string[]>): SQL => sql`(select ${ids}::uuid[])::uuid[]`;
+
 let statementCount = 0;
 
 /**

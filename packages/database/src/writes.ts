@@ -33,6 +33,15 @@ export function givenRows(rowsJson: SQL, columns: Record<string, PgColumn>): SQL
   return sql`json_to_recordset(${rowsJson}::json) as given(${list(typed)})`;
 }
 
+const written = new WeakMap<Date, string>();
+
+/** A null is left out, and read back as one. Most of a change's dates are one and the same, and JSON is slow to write each. */
+function inJson(value: unknown): unknown {
+  if (!(value instanceof Date)) return value ?? undefined;
+  if (!written.has(value)) written.set(value, value.toISOString());
+  return written.get(value);
+}
+
 /** Every column but a sequence, so that none can be left unsaved. */
 type WholeRow<Table extends PgTable> = Omit<Table['$inferSelect'], 'seq'>;
 
@@ -48,8 +57,8 @@ function wholeRowWriter<Table extends PgTable>(table: Table, verb: 'insert' | 'r
       ${verb === 'replace' ? overwrite : undefined})`,
   );
   function ownFields(row: WholeRow<Table>): object {
-    const own: Partial<WholeRow<Table>> = {};
-    for (const field of fields) own[field] = row[field];
+    const own: Partial<Record<keyof WholeRow<Table>, unknown>> = {};
+    for (const field of fields) own[field] = inJson(row[field]);
     return own;
   }
   return (rows) => write(rows.map(ownFields));

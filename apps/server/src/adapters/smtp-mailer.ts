@@ -1,20 +1,14 @@
-import { createTransport } from 'nodemailer';
 import pLimit from 'p-limit';
 import { SECOND_MS } from '@sesafar/rules';
 import type { Handover, Mailer } from '../outside';
 import type { Settings } from '../settings';
+import { mailComposer } from './compose-mail';
+import { keepSmtpConnections, type SmtpError } from './smtp-connections';
 
 const CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
 // For a message in all, its turn included. It is under the 20 seconds for which the app waits for a code to be sent.
 const SEND_TIMEOUT_MS = 15 * SECOND_MS;
 const CONNECTIONS = 5;
-
-interface SmtpError {
-  code?: string;
-  command?: string;
-  response?: string;
-  responseCode?: number;
-}
 
 /** A status of 5.7 is about our own right to send, which the operator can put right. */
 const NO_SUCH_MAILBOX = /^(501|55[013])(?![ -]5\.7\.)/;
@@ -26,20 +20,15 @@ function explain({ code, command, response = '', responseCode }: SmtpError): Han
 }
 
 export function createSmtpMailer({ url, from }: Settings['mail']): Mailer & { close: () => void } {
-  const transport = createTransport({
-    url,
+  const connections = keepSmtpConnections(url, {
     // A password is never sent before the connection is encrypted.
     requireTLS: new URL(url).username !== '',
-    pool: true,
-    maxConnections: CONNECTIONS,
     dnsTimeout: CONNECT_TIMEOUT_MS,
     connectionTimeout: CONNECT_TIMEOUT_MS,
     greetingTimeout: CONNECT_TIMEOUT_MS,
     socketTimeout: SEND_TIMEOUT_MS,
-    disableFileAccess: true,
-    disableUrlAccess: true,
   });
-  // Messages wait here and not in the pool, which cannot be told that one has been given up.
+  const compose = mailComposer(from);
   const inTurn = pLimit(CONNECTIONS);
 
   return {
@@ -50,11 +39,11 @@ export function createSmtpMailer({ url, from }: Settings['mail']): Mailer & { cl
           givenUp = true;
           reject(new Error('The mail server did not take the message in time'));
         }, SEND_TIMEOUT_MS);
-        inTurn(async () => givenUp || transport.sendMail({ from, ...mail }))
+        inTurn(async () => givenUp || connections.send(compose(mail)))
           .then((): Handover => 'accepted', explain)
           .then(resolve, reject)
           .finally(() => clearTimeout(timer));
       }),
-    close: () => transport.close(),
+    close: connections.close,
   };
 }

@@ -1,6 +1,6 @@
-import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { detailsOf, invalidField, isRefusal, Refusal } from '@sesafar/contract';
+import { sendJson, type Request, type Response } from './exchange';
 import { REQUEST_ID_HEADER } from './observe-requests';
 
 /** Express and its body parser mark the caller's faults with a status below 500. */
@@ -13,19 +13,18 @@ function callersFault(error: unknown): Refusal | undefined {
   return undefined;
 }
 
-export function answerErrors(log: Logger): ErrorRequestHandler {
-  // Express knows an error handler by its four parameters.
-  return (error: unknown, request, response, _next) => {
+export function answerErrors(log: Logger): (error: unknown, request: Request, response: Response) => void {
+  return (error, request, response) => {
     const refusal = callersFault(error) ?? new Refusal('server_error');
-    response.locals.refusal = refusal.code;
+    request.refusal = refusal.code;
     if (refusal.code === 'server_error')
       log.error(
-        { error, requestId: response.get(REQUEST_ID_HEADER), method: request.method, route: request.route?.path },
+        { error, requestId: response.getHeader(REQUEST_ID_HEADER), method: request.method, route: request.route?.path },
         'A request failed',
       );
     if (response.headersSent) return void response.destroy();
     const wait = detailsOf(refusal, 'rate_limited');
     if (wait) response.setHeader('Retry-After', wait.retryAfterSeconds);
-    response.status(refusal.status).json(refusal);
+    sendJson(response, refusal.status, refusal);
   };
 }

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { APP_ID } from '@sesafar/rules';
 import type { Settings } from '../settings';
+import { sendJson } from './exchange';
 
 /** Tells iOS and Android that the phone app may open this site's links. */
 export function serveAppLinks({ iosTeamId, androidCertificate }: Settings): Router {
@@ -10,6 +11,10 @@ export function serveAppLinks({ iosTeamId, androidCertificate }: Settings): Rout
     target: { namespace: 'android_app', package_name: APP_ID, sha256_cert_fingerprints: [androidCertificate] },
   };
   return Router()
-    .get('/.well-known/apple-app-site-association', (_request, response) => response.json({ applinks: { details } }))
-    .get('/.well-known/assetlinks.json', (_request, response) => response.json(androidCertificate ? [statement] : []));
+    .get('/.well-known/apple-app-site-association', (_request, response) =>
+      sendJson(response, 200, { applinks: { details } }),
+    )
+    .get('/.well-known/assetlinks.json', (_request, response) =>
+      sendJson(response, 200, androidCertificate ? [statement] : []),
+    );
 }

@@ -1,20 +1,21 @@
+import type { RequestListener } from 'node:http';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import { Router } from 'express';
 import helmet from 'helmet';
 import { Refusal, SERVER_TIME_HEADER } from '@sesafar/contract';
 import type { Services } from '../services';
 import { answerErrors } from './answer-errors';
 import { serveAppLinks } from './app-links';
+import type { Middleware } from './exchange';
 import { observeRequests, REQUEST_ID_HEADER, type Answered } from './observe-requests';
 import { serveApi } from './serve-api';
 import { serveApp } from './serve-app';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
-export function createApp(services: Services, count?: (answered: Answered) => void): Express {
-  const app = express();
-  app.set('trust proxy', services.settings.trustedProxies);
-  app.set('etag', false);
+/** A router, and not an Express application: that changes the prototype of each request and response, which halves the speed. */
+export function createApp(services: Services, count?: (answered: Answered) => void): RequestListener {
+  const app = Router();
   app.use(observeRequests(services, count));
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   // Any origin may call: rights come from the bearer token alone, and a browser never adds that by itself.
@@ -35,9 +36,9 @@ export function createApp(services: Services, count?: (answered: Answered) => vo
   if (services.settings.webDir) app.use(serveApp(services.settings.webDir, services.settings.videoPlayerUrl));
   app.use(serveApi(services));
 
-  app.use(() => {
-    throw new Refusal('not_found');
-  });
-  app.use(answerErrors(services.log));
-  return app;
+  // Its types ask for Express's own request, of which a router uses nothing.
+  const route = app as unknown as Middleware;
+  const answerError = answerErrors(services.log);
+  return (request, response) =>
+    route(request, response, (error) => answerError(error ?? new Refusal('not_found'), request, response));
 }

@@ -40,7 +40,7 @@ export function withIdempotencyKey(services: Services, request: KeyedRequest): S
     try {
       return await services.transact(async (tx) => {
         const made = await work(tx);
-        tx.withCommit(saveKey(tx, { ...request, resultJson: JSON.stringify({ id: made?.id, count: made?.count }) }));
+        tx.withCommit(saveKey(tx, { resultJson: JSON.stringify({ id: made?.id, count: made?.count }), ...request }));
         return made;
       });
     } catch (error) {

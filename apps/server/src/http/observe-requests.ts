@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { RequestHandler } from 'express';
 import { routes } from '@sesafar/contract';
 import type { Services } from '../services';
+import { headerOf, type Middleware } from './exchange';
 
 export const REQUEST_ID_HEADER = 'X-Request-Id';
 
@@ -21,21 +21,21 @@ export interface Answered {
 }
 
 /** Gives each request an id, and logs one line for it. Nothing that the caller wrote is in that line. */
-export function observeRequests({ log, settings }: Services, count?: (answered: Answered) => void): RequestHandler {
+export function observeRequests({ log, settings }: Services, count?: (answered: Answered) => void): Middleware {
   return (request, response, next) => {
     const startedAt = performance.now();
-    const fromProxy = settings.trustedProxies > 0 && request.get(REQUEST_ID_HEADER);
+    const fromProxy = settings.trustedProxies > 0 && headerOf(request, REQUEST_ID_HEADER);
     const requestId = fromProxy && PROXY_REQUEST_ID.test(fromProxy) ? fromProxy : randomUUID();
     response.setHeader(REQUEST_ID_HEADER, requestId);
 
     response.once('close', () => {
       const answered: Answered = {
-        method: request.method,
+        method: request.method ?? '',
         route: typeof request.route?.path === 'string' ? request.route.path : NO_ROUTE,
         status: response.writableEnded ? response.statusCode : CALLER_LEFT,
         ms: Math.round((performance.now() - startedAt) * 10) / 10,
       };
-      const { userId, refusal } = response.locals;
+      const { userId, refusal } = request;
       count?.(answered);
       log[routine.has(answered.route) ? 'debug' : 'info']({ requestId, ...answered, userId, refusal }, 'Request');
     });

@@ -1,7 +1,9 @@
-import type { Request } from 'express';
+import accepts from 'accepts';
 import ipaddr from 'ipaddr.js';
+import proxyAddress from 'proxy-addr';
 import { DEVICE_HEADER } from '@sesafar/contract';
 import { languages, type Language } from '@sesafar/rules';
+import { headerOf, type Request } from './exchange';
 import type { Caller } from './handler';
 
 const BYTES_OF_A_NETWORK = 8;
@@ -12,10 +14,10 @@ function networkOf(ip: string): string {
   return ipaddr.process(ip).toByteArray().slice(0, BYTES_OF_A_NETWORK).join('.');
 }
 
-export function readCaller(request: Request): Caller {
+export function readCaller(request: Request, trustedProxies: number): Caller {
   return {
-    address: networkOf(request.ip ?? ''),
-    device: { key: request.get(DEVICE_HEADER), userAgent: request.get('User-Agent') },
-    language: (request.acceptsLanguages(...languages) || languages[0]) as Language,
+    address: networkOf(proxyAddress(request, (_address, hop) => hop < trustedProxies) ?? ''),
+    device: { key: headerOf(request, DEVICE_HEADER), userAgent: headerOf(request, 'User-Agent') },
+    language: (accepts(request).languages(...languages) || languages[0]) as Language,
   };
 }

@@ -1,12 +1,13 @@
-import { createHash } from 'node:crypto';
+import { createHash, hash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
-import express, { type Request, type Response } from 'express';
+import express from 'express';
 import multer from 'multer';
 import type { z } from 'zod';
 import { invalidField, Refusal, SEARCH_HEADER, sendsQuery, type Route } from '@sesafar/contract';
 import { MAX_FILE_BYTES } from '@sesafar/rules';
+import { headerOf, queryOf, type Middleware, type Request, type Response } from './exchange';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -19,7 +20,9 @@ const readText: Reader = promisify(express.text(anyType));
 const limits = { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 1024 };
 
 async function readFile(request: Request, response: Response, folder: string): Promise<object> {
-  const readMultipart: Reader = promisify(multer({ dest: folder, limits, defParamCharset: 'utf8' }).single('file'));
+  const readMultipart: Reader = promisify(
+    multer({ dest: folder, limits, defParamCharset: 'utf8' }).single('file') as Middleware,
+  );
   await readMultipart(request, response).catch((error: unknown) => {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') throw new Refusal('file_too_large');
     // An error from a system call is the disk's fault, and not the sender's.
@@ -33,8 +36,8 @@ async function readFile(request: Request, response: Response, folder: string): P
 
 /** In `?cursor&tab=`, neither is set. */
 function readQuery(request: Request): object {
-  const search = request.get(SEARCH_HEADER);
-  const query = search ? { ...request.query, q: unescape(search) } : request.query;
+  const search = headerOf(request, SEARCH_HEADER);
+  const query = search ? { ...queryOf(request), q: unescape(search) } : queryOf(request);
   return Object.fromEntries(Object.entries(query).filter(([, value]) => String(value).trim()));
 }
 
@@ -68,7 +71,8 @@ export async function readInput(
 
 /** The same for two requests that ask for the same thing. An upload counts by its bytes, whatever its name. */
 export async function hashInput({ file }: Request, input: unknown): Promise<string> {
-  const hash = createHash('sha256');
-  for await (const part of file ? createReadStream(file.path) : [JSON.stringify([input])]) hash.update(part);
-  return hash.digest('base64url');
+  if (!file) return hash('sha256', JSON.stringify([input]), 'base64url');
+  const ofBytes = createHash('sha256');
+  for await (const part of createReadStream(file.path)) ofBytes.update(part);
+  return ofBytes.digest('base64url');
 }

@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { Router, type RequestHandler } from 'express';
+import accepts from 'accepts';
+import express, { type RequestHandler } from 'express';
 import serveCompressed from 'express-static-gzip';
 import { contentSecurityPolicy } from 'helmet';
 import { routes } from '@sesafar/contract';
+import { pathOf, type Middleware, type Request } from './exchange';
 
 const FILE_NAME = /\.\w+$/;
 /** Expo puts a hash of each file's content in the names under these folders. */
@@ -28,8 +30,11 @@ const policyWith = (playerOrigins: string[]): RequestHandler =>
     },
   });
 
+const wantsPage = (request: Request): boolean =>
+  accepts(request).types('json', 'html') === 'html' && !pathOf(request).startsWith(routes.getHealth.path);
+
 /** Serves the browser build beside the API. `/orders/:id` is in both, so only a request for a page gets the app. */
-export function serveApp(folder: string, videoPlayerUrl?: string): Router {
+export function serveApp(folder: string, videoPlayerUrl?: string): Middleware {
   const pagePolicy = policyWith(videoPlayerUrl ? [new URL(videoPlayerUrl).origin] : []);
   const page = readFileSync(path.join(folder, 'index.html'), 'utf8');
   const files = serveCompressed(folder, {
@@ -44,15 +49,16 @@ export function serveApp(folder: string, videoPlayerUrl?: string): Router {
     },
   });
 
-  return Router()
+  const site = express()
+    .disable('x-powered-by')
+    .disable('etag')
     .get(FILE_NAME, pagePolicy, files)
     .get(
       /^/,
-      (request, _response, next) => {
-        const wantsPage = request.accepts('json', 'html') === 'html' && !request.path.startsWith(routes.getHealth.path);
-        next(wantsPage ? undefined : 'router');
-      },
+      (request, _response, next) => next(wantsPage(request) ? undefined : 'router'),
       pagePolicy,
       (_request, response) => response.vary('Accept').set('Cache-Control', 'no-cache').send(page),
-    );
+    ) as Middleware;
+  return (request, response, next) =>
+    FILE_NAME.test(pathOf(request)) || wantsPage(request) ? site(request, response, next) : next();
 }

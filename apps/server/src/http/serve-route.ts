@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import type { Request, RequestHandler, Response } from 'express';
+import { create as attachmentNamed } from 'content-disposition';
 import { download, hasAccess, Refusal, routes, successStatus, type Route, type RouteName } from '@sesafar/contract';
 import { handlers } from '../modules';
 import { authenticate } from '../modules/auth/authenticate';
@@ -7,6 +7,7 @@ import { withOperatorContact } from '../modules/auth/operator-contact';
 import { markStale } from '../realtime/rooms';
 import { inScratchFolder } from '../scratch-folder';
 import type { Services } from '../services';
+import { headerOf, sendJson, type Middleware, type Request, type Response } from './exchange';
 import type { Caller, Download, Viewer } from './handler';
 import { withIdempotencyKey } from './idempotency';
 import { readCaller } from './read-caller';
@@ -14,7 +15,7 @@ import { hashInput, readInput } from './read-input';
 
 async function admit(services: Services, route: Route, request: Request): Promise<Viewer | undefined> {
   if (route.access === 'public') return undefined;
-  const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+  const token = /^Bearer +(\S+)$/i.exec(headerOf(request, 'Authorization') ?? '')?.[1];
   const viewer = await authenticate(services, token, route);
   if (!hasAccess(route.access, viewer)) throw new Refusal('forbidden');
   return viewer;
@@ -28,7 +29,7 @@ async function servicesFor(
   viewer: Viewer,
   input: unknown,
 ): Promise<Services> {
-  const key = 'creates' in routes[name] && request.get('Idempotency-Key');
+  const key = 'creates' in routes[name] && headerOf(request, 'Idempotency-Key');
   if (!key) return services;
   return withIdempotencyKey(services, {
     userId: viewer.id,
@@ -43,34 +44,34 @@ function unlessCallerLeft(error: NodeJS.ErrnoException): void {
 }
 
 async function sendDownload(response: Response, { mediaType, body, fileName, immutable }: Download): Promise<void> {
-  if (fileName) response.attachment(fileName);
+  if (fileName) response.setHeader('Content-Disposition', attachmentNamed(fileName));
   if (immutable) response.setHeader('Cache-Control', 'public, max-age=31536000, immutable');
-  response.type(mediaType);
-  if (Buffer.isBuffer(body)) response.send(body);
+  response.setHeader('Content-Type', /^text\/|\/json$/.test(mediaType) ? `${mediaType}; charset=utf-8` : mediaType);
+  if (Buffer.isBuffer(body)) response.end(body);
   else await pipeline(body, response).catch(unlessCallerLeft);
 }
 
 /** Does for one route all that its entry in the contract says, around its handler. */
-export function serveRoute(services: Services, name: RouteName): RequestHandler {
+export function serveRoute(services: Services, name: RouteName): Middleware {
   const route: Route = routes[name];
   const handler = handlers[name] as (services: Services, caller: Caller, input: unknown) => unknown;
 
   async function serve(request: Request, response: Response, viewer?: Viewer, uploadFolder?: string): Promise<unknown> {
     const input = await readInput(route, request, response, uploadFolder);
     const scoped = viewer ? await servicesFor(services, name, request, viewer, input) : services;
-    return handler(scoped, { ...readCaller(request), ...viewer }, input);
+    return handler(scoped, Object.assign(readCaller(request, services.settings.trustedProxies), viewer), input);
   }
 
   return async (request, response) => {
     try {
       const viewer = await admit(services, route, request);
-      response.locals.userId = viewer?.id;
+      request.userId = viewer?.id;
       const answer = await (route.body === 'file'
         ? inScratchFolder((folder) => serve(request, response, viewer, folder))
         : serve(request, response, viewer));
       if (viewer && route.changes?.length) markStale(services, [viewer.id], ...route.changes);
       if (route.output === download) await sendDownload(response, answer as Download);
-      else response.status(successStatus(route)).json(route.output?.parse(answer));
+      else sendJson(response, successStatus(route), route.output?.parse(answer));
     } catch (error) {
       throw withOperatorContact(error, services.settings);
     }

@@ -2,24 +2,44 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+export interface Relay {
+  adapter: ReturnType<typeof createAdapter>;
+  close: () => Promise<void>;
+}
+
 /**
  * Carries events between the copies of the server, through PostgreSQL. `afterGap` is called when this copy hears the
  * others again after a time in which it could not.
  */
-export function createRelay(pool: pg.Pool, log: Logger, afterGap: () => void): ReturnType<typeof createAdapter> {
-  let tries = 0;
+export function openRelay(options: pg.PoolOptions, log: Logger, afterGap: () => void): Relay {
+  // One connection listens, and the other sends.
+  const pool = new pg.Pool({ ...options, max: 2 });
+  const taken = new Set<pg.PoolClient>();
+  let deaf = false;
 
-  // The adapter never gives back a listening connection that broke, so one from the pool would be lost to it for good.
-  async function connect(): Promise<pg.Client & { release: () => void }> {
-    const listener = new pg.Client(pool.options);
-    listener.on('error', (error) => log.warn({ error }, 'This server stopped hearing the others'));
+  pool.on('error', () => undefined);
+  pool.on('acquire', (connection) => taken.add(connection));
+  pool.on('release', (_error, connection) => taken.delete(connection));
+  pool.on('connect', (connection) => {
+    connection.on('error', (error) => log.warn({ error }, 'This server stopped hearing the others'));
+    // The adapter opens another listening connection, but never gives back the one that broke.
+    connection.on('end', () => {
+      if (!taken.has(connection)) return;
+      deaf = true;
+      connection.release(true);
+    });
     // Every server sends a heartbeat and hears its own, so the first one comes within seconds.
-    if (tries++ > 0) listener.once('notification', afterGap);
-    await listener.connect();
-    return Object.assign(listener, { release: () => void listener.end() });
-  }
-
-  return createAdapter({ connect, query: pool.query.bind(pool) } as unknown as pg.Pool, {
-    errorHandler: (error) => log.warn({ error }, 'An event did not reach the other servers'),
+    connection.once('notification', () => deaf && afterGap());
   });
+
+  const errorHandler = (error: Error): void => log.warn({ error }, 'An event did not reach the other servers');
+  return {
+    adapter: createAdapter(pool, { errorHandler }),
+    close() {
+      // A server that stops as it starts has closed the adapter before that got its connection.
+      pool.on('acquire', (connection) => void connection.end());
+      for (const connection of taken) void connection.end();
+      return pool.end();
+    },
+  };
 }

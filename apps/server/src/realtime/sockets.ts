@@ -6,7 +6,7 @@ import { SECOND_MS } from '@sesafar/rules';
 import { authenticate, type Bearer } from '../modules/auth/authenticate';
 import { tooSoon } from '../rate-limit';
 import type { Services } from '../services';
-import { createRelay } from './relay';
+import { openRelay, type Relay } from './relay';
 import { ADMINS_ROOM, sessionRoom, userRoom } from './rooms';
 import { serveEvents } from './serve-events';
 
@@ -16,17 +16,18 @@ const MAX_SOCKETS_AN_ACCOUNT = 100;
 
 type Sockets = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Bearer>;
 
-export function createSockets(db: PooledDatabase, log: Logger): Sockets {
+export function createSockets(db: PooledDatabase, log: Logger): { io: Sockets; relay: Relay } {
   // A client whose connection is cut comes back by itself, is authorised anew, and fetches what it missed.
   const reconnectAll = (): void => io.sockets.sockets.forEach((socket) => socket.conn.close());
+  const relay = openRelay(db.$client.options, log, reconnectAll);
   const io: Sockets = new Server({
-    adapter: createRelay(db.$client, log, reconnectAll),
+    adapter: relay.adapter,
     connectTimeout: SIGN_IN_WITHIN_MS,
     cors: { origin: '*' },
     maxHttpBufferSize: MAX_EVENT_BYTES,
     serveClient: false,
   });
-  return io;
+  return { io, relay };
 }
 
 export function admitSockets(io: Sockets, services: Services): void {

@@ -60,6 +60,6 @@ export function move(change: Deciding, action: Move, told: Partial<OrderEvent> =
   const status = findTransition(from, action, told.by ?? change.by)?.to;
   if (!status) throw new Error(`The table of transitions has no ${action} from ${from}`);
   amend(change, { status, ...deadlinesIn(status, change) });
-  addEvent(change, action, { ...told, status });
+  addEvent(change, action, { status, ...told });
   if (from === 'awaiting_payment') endOpenAttempts(change);
 }

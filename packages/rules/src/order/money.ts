@@ -33,10 +33,10 @@ function addTransfer(
 ): void {
   const { from, to } = transfer;
   transfers.push({
-    ...transfer,
     orderId: order.id,
     partnerId: order.partnerId,
     settledOutside,
+    ...transfer,
     ...((from === 'wallet' || to === 'wallet') && { userId: payerId, label: order.title }),
     ...(from === 'gateway' && { gatewayRef: id }),
   });

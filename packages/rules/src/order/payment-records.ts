@@ -6,8 +6,8 @@ export type PaymentTerms = Pick<PaymentRecord, 'orderId' | 'payerId' | 'amountId
 
 export function newAttempt(id: string, terms: PaymentTerms, now: Date): PaymentRecord {
   return {
-    ...terms,
     id,
+    ...terms,
     method: 'gateway',
     channel: null,
     state: 'open',

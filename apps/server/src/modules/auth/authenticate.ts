@@ -29,5 +29,5 @@ export async function authenticate({ db, settings }: Services, token: unknown, r
   const [viewer] = await findViewer(db, claims);
   if (!viewer) throw new Refusal('unauthorized');
   if (!route?.whileSuspended) refuseIfSuspended(viewer);
-  return { ...viewer, ...claims };
+  return Object.assign(viewer, claims);
 }

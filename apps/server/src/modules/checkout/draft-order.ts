@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { hasAccess, Refusal, type Checkout } from '@sesafar/contract';
-import { newId, offerings, partners, slots, sqlStatement, statement, type Args } from '@sesafar/database';
+import { idList, newId, offerings, partners, slots, sqlStatement, statement, type Args } from '@sesafar/database';
 import {
   formatOrderCode,
   HOLD_MINUTES,
@@ -39,7 +39,7 @@ type Account = Pick<UserRow, 'name' | 'role' | 'status'>;
 const lockParty = sqlStatement<Wanted>(
   ({ bookerId, pilgrimId, travellerIds }) => sql`
     select array(select 1 from users where id in (${bookerId}, ${pilgrimId}) order by id for no key update)
-      || array(select 1 from travellers where id = any(${travellerIds}) order by id for share) is null`,
+      || array(select 1 from travellers where id = any(${idList(travellerIds)}) order by id for share) is null`,
 );
 
 const accountOf = (id: SQL): SQL<Account | null> =>
@@ -67,7 +67,7 @@ const selectOffer = statement((db, wanted: Args<Wanted>) => {
       booker: accountOf(wanted.bookerId),
       pilgrim: accountOf(wanted.pilgrimId),
       followerIds: sql<string[]>`array(${followersOf(wanted.pilgrimId)})::text[]`,
-      party: candidates(wanted, wanted.travellerIds),
+      party: candidates(wanted, idList(wanted.travellerIds)),
       unpaid: unpaidOrders(wanted),
       walletIdr: balanceOf(wanted.bookerId),
     })
@@ -101,14 +101,22 @@ export async function draftOrder(
     const person = party.find(({ id }) => id === travellerId);
     permit(person);
     const seatSlotId = bought.unit === 'person' ? slotId : null;
-    const place = { id: newId(), orderId, position: index + 1, state: 'going' as const, seatSlotId };
-    return { ...place, ...identityOf(person), travellerId, person };
+    return {
+      id: newId(),
+      orderId,
+      position: index + 1,
+      state: 'going' as const,
+      seatSlotId,
+      travellerId,
+      person,
+      ...identityOf(person),
+    };
   });
   if (pilgrim.role === 'family') await changeUser(tx, pilgrimId, { role: 'pilgrim' });
 
   const draft: LockedOrder = {
-    ...bought,
     id: orderId,
+    ...bought,
     code: newOrderCode(),
     status: 'draft',
     userId: pilgrimId,

@@ -46,14 +46,9 @@ export async function lockGroup(tx: Transaction, id: string): Promise<Group> {
   return onlyRow(await withMembers(tx, [row]));
 }
 
-export async function lockAs(
-  standing: 'member' | 'leader',
-  tx: Transaction,
-  viewer: Viewer,
-  id: string,
-): Promise<Group> {
+export async function lockAs(rank: 'member' | 'leader', tx: Transaction, viewer: Viewer, id: string): Promise<Group> {
   const group = await lockGroup(tx, id);
-  permit(standing === 'leader' ? group.ownerId === viewer.id : group.memberIds.includes(viewer.id));
+  permit(rank === 'leader' ? group.ownerId === viewer.id : group.memberIds.includes(viewer.id));
   return group;
 }
 

@@ -41,8 +41,8 @@ export function transfersWrite(tx: Transaction, transfers: Transfer[]): Write {
   );
   return addEntries(
     transfers.map(({ from, to, label = '', settledOutside = false, ...transfer }, index) => ({
-      ...transfer,
       id: newId(),
+      ...transfer,
       at: tx.now,
       fromAccount: from,
       toAccount: to,

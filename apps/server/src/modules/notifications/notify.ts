@@ -41,7 +41,7 @@ export function noticesWrite(tx: Transaction, notices: Notice[]): Write {
     'notifications',
   );
   return addNotifications(
-    wanted.map(({ text, ...notice }) => ({ ...notice, at: tx.now, texts: { id: text(words.id), en: text(words.en) } })),
+    wanted.map(({ text, ...notice }) => ({ at: tx.now, texts: { id: text(words.id), en: text(words.en) }, ...notice })),
   );
 }
 

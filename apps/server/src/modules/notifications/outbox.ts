@@ -18,13 +18,14 @@ interface Unsent {
   userId: string;
 }
 
-type Addressed = Message & { id: string; accountId: string; to: string | null; language: Language; target: string };
+type Addressed = Message & { id: string; accountId: string; to: string; language: Language; target: string };
 
 const selectAddressed = sqlStatement<{ batchJson: string }, Addressed>(
   ({ batchJson }) => sql`
     select letter.* from json_to_recordset(${batchJson}::json) as unsent(id bigint, "userId" uuid), lateral (
       select notifications.id, title, body, target, users.id as "accountId", coalesce(email, phone) as "to", language
-      from notifications join users on users.id = user_id where user_id = "userId" and notifications.id = unsent.id limit 1
+      from notifications join users on users.id = user_id where user_id = "userId" and notifications.id = unsent.id
+        and deleted_at is null limit 1
     ) as letter`,
 );
 
@@ -37,7 +38,7 @@ export const sendNotices = delivery<Unsent[]>('send_notices', async (services, b
       if (performance.now() > endsAt) throw new Error('The batch ran out of time');
       // Its notification may have been withdrawn, or its account deleted.
       const letter = letters.find((each) => each.id === id);
-      return letter?.to ? sendMessage(services, { ...letter, to: letter.to }) : undefined;
+      return letter && sendMessage(services, letter);
     }),
   );
 });

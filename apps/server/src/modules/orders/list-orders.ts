@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { hasAccess, type Paged, type Parsed } from '@sesafar/contract';
 import { orders, type Database } from '@sesafar/database';
 import { orderStatuses, tabStatuses, type OrderStatus } from '@sesafar/rules';
@@ -7,7 +7,7 @@ import { readPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { readTies } from '../family/ties';
 import { presentOrders } from './read-orders';
-import { newestWithin } from './search-orders';
+import { newestMatches, newestWithin } from './search-orders';
 import type { OrderView } from './show-order';
 
 interface Selection {
@@ -20,19 +20,14 @@ interface Selection {
  * The newest orders of some owners in some statuses. Taking the newest of each owner and status first reads a few rows
  * from the end of an index, where one `in (…)` would sort every order that they ever had.
  */
-export async function newestOrders(
+export function newestOrders(
   db: Database,
   owner: typeof orders.userId | typeof orders.partnerId,
   ownerIds: string[],
-  { statuses, where, limit }: Selection,
+  { statuses, ...within }: Selection,
 ): Promise<{ id: string }[]> {
-  // With `status = wanted`, a partner who has most of the orders tempts the planner to walk the whole primary key.
-  const { rows } = await db.execute<{ id: string }>(sql`
-    select newest.id from unnest(${sql.param(ownerIds)}::uuid[]) as owner_id, unnest(${sql.param(statuses)}::text[]) as wanted,
-      lateral (select id from ${orders} where ${and(eq(owner, sql`owner_id`), sql`status between wanted and wanted`, where)}
-               order by status desc, id desc limit ${limit}) as newest
-    order by newest.id desc limit ${limit}`);
-  return rows;
+  const ways = ownerIds.flatMap((id) => statuses.map((status) => and(eq(owner, id), eq(orders.status, status))));
+  return newestMatches(db, ways, within);
 }
 
 async function visibleOrders(db: Database, viewer: Viewer, selection: Selection): Promise<{ id: string }[]> {

@@ -73,7 +73,7 @@ export function saveChange(tx: Transaction, before: LockedOrder, change: OrderCh
   tx.withCommit(
     writeTogether(tx, [
       ...orderWrites(before, order),
-      addEvents(events.map((event) => ({ ...event, orderId: order.id }))),
+      addEvents(events.map((event) => ({ orderId: order.id, ...event }))),
       transfersWrite(tx, transfers),
       noticesWrite(tx, noticesOf(order, events)),
     ]),

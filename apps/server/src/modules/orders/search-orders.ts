@@ -58,14 +58,14 @@ export async function newestMatches(
   ways: (SQL | undefined)[],
   { where, limit }: Within,
 ): Promise<{ id: string }[]> {
-  const ids = new Set<string>();
-  // Asked one by one, because under an `or` none of them could use its index.
-  for (const match of ways) {
-    for (const { id } of await newestWithin(db, { where: and(match, where), limit })) ids.add(id);
-  }
-  return [...ids]
-    .sort()
-    .reverse()
-    .slice(0, limit)
-    .map((id) => ({ id }));
+  if (ways.length === 0) return [];
+  // Each is a query of its own, because under an `or` none of them could use its index.
+  const each = ways.map(
+    (match) => sql`(select id from ${orders} where ${and(match, where) ?? sql`true`} order by id desc limit ${limit})`,
+  );
+  return (
+    await db.execute<{ id: string }>(
+      sql`select id from (${sql.join(each, sql` union `)}) as matches order by id desc limit ${limit}`,
+    )
+  ).rows;
 }

@@ -57,6 +57,7 @@ export function showOrder(order: WholeOrder, viewer: Viewer, relation: OrderRela
     return { id: booked.travellerId, name: booked.name, change: now && { booked: identityOf(booked), now } };
   });
   return {
+    relation,
     ...order,
     pilgrimName: order.pilgrim.name,
     partnerName: order.partner.companyName,
@@ -75,7 +76,6 @@ export function showOrder(order: WholeOrder, viewer: Viewer, relation: OrderRela
       .map((refund) => (isOwn(refund.payerId) ? refund : { ...refund, bankAccount: null, transferRef: null })),
     refundInProgress: owesRefund(order),
     cancelRequest: showRequest(order, viewer, relation),
-    relation,
     allowedActions: allowedActions(stateOf(order), relation, now),
   };
 }

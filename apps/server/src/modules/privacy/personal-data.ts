@@ -33,6 +33,7 @@ export const personalData: Holding[] = [
     withheld: [db.auditEntries.actorId, db.auditEntries.note],
     erase: { note: '', details: {} },
   }),
+  holding(db.outbox, { rows: ownedBy(db.outbox.userId), withheld: 'all', erase: 'delete' }),
   holding(db.notifications, { rows: ownedBy(db.notifications.userId), erase: 'delete' }),
   holding(db.notifications, { rows: noticesNaming, withheld: 'all', erase: 'delete' }),
   holding(db.idempotencyKeys, {
