@@ -2,17 +2,21 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import Head from 'expo-router/head';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
 import { AppRoot } from '@/components/shell/AppRoot';
 import type { AppServices } from '@/contexts/services';
 
-export function startApp(services: AppServices): void {
+const screens = require.context('./app');
+
+export function App(): ReactElement {
+  return (
+    <Head.Provider>
+      <ExpoRoot context={screens} />
+    </Head.Provider>
+  );
+}
+
+export function start(app: ReactElement, services: AppServices): void {
   void preventAutoHideAsync();
-  const screens = require.context('./app');
-  registerRootComponent(() => (
-    <AppRoot services={services}>
-      <Head.Provider>
-        <ExpoRoot context={screens} />
-      </Head.Provider>
-    </AppRoot>
-  ));
+  registerRootComponent(() => <AppRoot services={services}>{app}</AppRoot>);
 }

@@ -1,10 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Button, CardList, Column, ListRow, Notice } from '@/components/ui';
-import type { WelcomeFooterProps } from '@/platform/types/welcome-footer';
+import type { Input } from '@sesafar/contract';
+import { Button, CardList, Column, ListRow, Notice, TextField } from '@/components/ui';
+import { useBackend } from '@/contexts/backend';
+import { useRequestCode } from '@/hooks/use-session';
+import { describeError } from '@/lib/describe-error';
 import { devToolsUrl } from './addresses';
 
 const INBOX_POLL_MS = 1500;
+
+type Proof = Input<'verifyCode'>;
 
 async function askDevTools<Answer>(path: string): Promise<Answer> {
   const response = await fetch(devToolsUrl + path);
@@ -12,28 +17,15 @@ async function askDevTools<Answer>(path: string): Promise<Answer> {
   return (await response.json()) as Answer;
 }
 
-function LatestCode({ target, fill }: Required<WelcomeFooterProps>): ReactElement | null {
-  const { data: messages, isError } = useQuery({
-    queryKey: ['dev-tools', 'inbox', target],
-    queryFn: () => askDevTools<{ text: string }[]>(`/inbox?to=${encodeURIComponent(target)}`),
-    refetchInterval: ({ state }) => !state.error && INBOX_POLL_MS,
-    gcTime: 0,
-  });
-  const code = messages?.map(({ text }) => /\b\d{6}\b/.exec(text)?.[0]).find(Boolean);
-  if (isError)
-    return <Notice icon="construct" title="Dev inbox" body="The code is in the terminal that runs Sesafar." />;
-  if (!code) return null;
-  return (
-    <Notice
-      icon="construct"
-      title="Dev inbox"
-      body={`Latest code: ${code}`}
-      action={{ label: 'Use it', variant: 'outline', onPress: () => fill(code) }}
-    />
+async function readNewestCode(sinceMs: number, to = ''): Promise<Proof | null> {
+  const inbox = await askDevTools<{ to: string; code?: string; receivedAt: string }[]>(
+    `/inbox?to=${encodeURIComponent(to)}`,
   );
+  const newest = inbox.find(({ code, receivedAt }) => code && Date.parse(receivedAt) >= sinceMs);
+  return newest?.code ? { target: newest.to, code: newest.code } : null;
 }
 
-function LoginList({ fill }: WelcomeFooterProps): ReactElement | null {
+function LoginList({ onChoose }: { onChoose: (email: string) => void }): ReactElement | null {
   const { data: logins, isError } = useQuery({
     queryKey: ['dev-tools', 'logins'],
     queryFn: () => askDevTools<{ role: string; email: string; about?: string }[]>('/logins'),
@@ -43,25 +35,71 @@ function LoginList({ fill }: WelcomeFooterProps): ReactElement | null {
   return (
     <CardList>
       {logins.map(({ role, email, about }) => (
-        <ListRow key={email} title={email} subtitle={about ?? role} onPress={() => fill(email)} />
+        <ListRow key={email} title={email} subtitle={about ?? role} onPress={() => onChoose(email)} />
       ))}
     </CardList>
   );
 }
 
-/** Types a test login, and then the code from the dev inbox, into the real sign-in form. */
-export function TestLogins({ target, fill }: WelcomeFooterProps): ReactElement {
-  const [open, setOpen] = useState(false);
-  if (target) return <LatestCode target={target} fill={fill} />;
+/** The inbox answers only the machine that runs it, so on a phone the code is typed. */
+function TypedCode({ target, onSubmit }: { target: string; onSubmit: (proof: Proof) => void }): ReactElement {
+  const [code, setCode] = useState('');
   return (
-    <Column gap="none">
+    <>
+      <TextField
+        label={`Code for ${target}`}
+        hint="It is in the terminal that runs Sesafar."
+        inputMode="numeric"
+        value={code}
+        onChange={setCode}
+      />
+      <Button label="Sign in" onPress={() => onSubmit({ target, code })} />
+    </>
+  );
+}
+
+/** Signs in through the real routes: as a test login at one tap, or with the code that the form above has just asked for. */
+export function TestLogins(): ReactElement {
+  const { api, auth } = useBackend();
+  const [shownAtMs] = useState(Date.now);
+  const [open, setOpen] = useState(false);
+  const request = useRequestCode();
+  const signIn = useMutation({ mutationFn: async (proof: Proof) => auth.signIn(await api.verifyCode(proof)) });
+  const { data: newest, isError: inboxIsShut } = useQuery({
+    queryKey: ['dev-tools', 'inbox', shownAtMs],
+    queryFn: () => readNewestCode(shownAtMs),
+    refetchInterval: ({ state }) => !state.error && INBOX_POLL_MS,
+    gcTime: 0,
+  });
+  const error = request.error ?? signIn.error;
+
+  async function signInAs(email: string): Promise<void> {
+    setOpen(false);
+    await request.mutateAsync({ email });
+    const proof = await readNewestCode(0, email);
+    if (proof) signIn.mutate(proof);
+  }
+
+  return (
+    <Column gap="sm">
+      {newest && !request.data && (
+        <Notice
+          icon="construct"
+          title="Dev inbox"
+          body={`Latest code: ${newest.code}`}
+          action={{ label: 'Use it', variant: 'outline', onPress: () => signIn.mutate(newest) }}
+        />
+      )}
+      {inboxIsShut && request.data && <TypedCode target={request.data.target} onSubmit={signIn.mutate} />}
+      {error && <Notice tone="wrong" body={describeError(error)} />}
       <Button
         variant="plain"
-        icon={open ? 'chevron-up' : 'construct-outline'}
+        icon={open ? 'chevron-down' : 'construct-outline'}
         label="Test logins"
+        busy={request.isPending || signIn.isPending}
         onPress={() => setOpen(!open)}
       />
-      {open && <LoginList fill={fill} />}
+      {open && <LoginList onChoose={(email) => void signInAs(email).catch(() => undefined)} />}
     </Column>
   );
 }

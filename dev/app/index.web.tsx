@@ -1,8 +1,8 @@
 import '@expo/metro-runtime';
 import { browserServices } from '@/platform/browser';
-import { startApp } from '@/start';
+import { start } from '@/start';
 import { apiUrl } from './addresses';
 import { createPollingChannel } from './polling-channel';
-import { TestLogins } from './TestLogins';
+import { DevApp } from './DevApp';
 
-startApp({ ...browserServices(apiUrl), createNotificationChannel: createPollingChannel, WelcomeFooter: TestLogins });
+start(<DevApp />, { ...browserServices(apiUrl), createNotificationChannel: createPollingChannel });

@@ -5,12 +5,14 @@ import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ExpiredSession } from '@/components/auth/ExpiredSession';
+import { StillOpen } from '@/components/auth/SuspendedPage';
 import { WelcomeRedirect } from '@/components/auth/WelcomeRedirect';
 import { LostCheckouts } from '@/components/checkout/LostCheckouts';
 import { KeptForTheTrip } from '@/components/dashboard/KeptForTheTrip';
 import { UploadQueue } from '@/components/documents/UploadQueue';
 import { KeptForEmergencies } from '@/components/emergency/KeptForEmergencies';
 import { PrayerReminders } from '@/components/prayer/PrayerReminders';
+import { OwedRefunds } from '@/components/refunds/OwedRefunds';
 import { LiveAccount } from '@/components/shell/LiveAccount';
 import { Column, KitProvider } from '@/components/ui';
 import { KeptVouchers } from '@/components/vouchers/KeptVouchers';
@@ -27,7 +29,9 @@ export default function RootLayout(): ReactElement {
     <KitProvider>
       <StatusBar style="light" />
       <Column grow gap="none" onLayout={hide}>
-        <Stack screenOptions={screenOptions} />
+        <StillOpen value={<OwedRefunds />}>
+          <Stack screenOptions={screenOptions} />
+        </StillOpen>
       </Column>
       <WelcomeRedirect />
       <PrayerReminders />

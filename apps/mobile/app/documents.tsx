@@ -6,8 +6,7 @@ import { AccountPage } from '@/components/dashboard/AccountPage';
 import { TravellerDocuments } from '@/components/documents/TravellerDocuments';
 import { TravellerSheet } from '@/components/travellers/TravellerSheet';
 import { ChoiceChips, IconButton, Loaded } from '@/components/ui';
-import { useDocuments } from '@/hooks/use-documents';
-import { useTravellers } from '@/hooks/use-travellers';
+import { useDocuments, useTravellers } from '@/hooks/use-party';
 import { useDocumentWants } from '@/hooks/use-trips';
 import { joinQueries } from '@/lib/join-queries';
 

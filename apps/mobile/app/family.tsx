@@ -9,9 +9,9 @@ import { InvitationCard } from '@/components/family/InvitationCard';
 import { Column, Loaded } from '@/components/ui';
 import { PayerReceipts } from '@/components/vouchers/PayerReceipts';
 import { useFamily } from '@/hooks/use-family';
+import { useTravellers } from '@/hooks/use-party';
 import { useReceipts } from '@/hooks/use-refunds';
 import { useUser } from '@/hooks/use-session';
-import { useTravellers } from '@/hooks/use-travellers';
 import { joinQueries } from '@/lib/join-queries';
 
 function Family(): ReactElement {

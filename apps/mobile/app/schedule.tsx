@@ -9,7 +9,8 @@ import { Button, ChoiceChips, EmptyState, IconText, Loaded } from '@/components/
 import { useAddToCalendar } from '@/hooks/use-calendar';
 import { useFamily } from '@/hooks/use-family';
 import { useUser } from '@/hooks/use-session';
-import { type PlannedOrder, usePlannedOrders, useToday } from '@/hooks/use-trips';
+import { usePlannedOrders, useToday } from '@/hooks/use-trips';
+import type { PlannedOrder } from '@/lib/planned-order';
 
 function Days({ orders }: { orders: PlannedOrder[] }): ReactElement {
   const { t } = useTranslation('schedule');

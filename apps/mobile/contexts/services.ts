@@ -16,7 +16,6 @@ import type { ServerLink } from '@/platform/types/server-link';
 import type { ShareText } from '@/platform/types/share-text';
 import type { TokenStore } from '@/platform/types/token-store';
 import type { TakeFullScreen, VideoFrameProps } from '@/platform/types/video';
-import type { WelcomeFooterProps } from '@/platform/types/welcome-footer';
 
 /** Everything that differs between a phone, a browser and a test. The entry point hands it in. */
 export interface AppServices {
@@ -46,8 +45,6 @@ export interface AppServices {
   HotelMap?: ComponentType<HotelMapProps>;
   /** Called once for each signed-in account. */
   createNotificationChannel?: (api: ApiClient) => NotificationChannel;
-  /** Drawn under the sign-in form. */
-  WelcomeFooter?: ComponentType<WelcomeFooterProps>;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -1,6 +1,6 @@
 import type { SignedInDevice } from '@sesafar/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { QueryState } from '@/components/ui';
+import type { QueryState } from '@/lib/query-state';
 import { updateSessionUser } from '@/stores/session';
 import { type ApiMutation, useApi, useApiList, useApiMutation } from './use-api';
 import { useSignOut } from './use-session';
@@ -8,7 +8,6 @@ import { useWholeList } from './use-whole-list';
 
 const contactChange = {
   onSuccess: updateSessionUser,
-  invalidates: ['getMe', 'listFamilyLinks', 'listSessions'],
 } as const;
 
 export function useChangeContact(): ApiMutation<'changeContact'> {
@@ -24,7 +23,7 @@ export function useSessions(): QueryState<SignedInDevice[]> {
 }
 
 export function useEndSession(): ApiMutation<'endSession'> {
-  return useApiMutation('endSession', { invalidates: ['listSessions'] });
+  return useApiMutation('endSession');
 }
 
 /** Ends something on the server, and only once that has worked, signs out here and wipes the device. */

@@ -1,4 +1,11 @@
-import type { ApiClient, Input, Output, Paged, RouteName } from '@sesafar/contract';
+import {
+  topicsChangedBy,
+  type ApiClient,
+  type Input,
+  type Output,
+  type Paged,
+  type RouteName,
+} from '@sesafar/contract';
 import {
   useInfiniteQuery,
   useMutation,
@@ -11,7 +18,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useBackend } from '@/contexts/backend';
-import { invalidateRoutes, PAGES, queryKeyOf } from '@/lib/query-client';
+import { invalidateTopics, PAGES, queryKeyOf } from '@/lib/query-client';
 import { accountIdOf, useSession } from '@/stores/session';
 
 type ListPage = Paged<unknown>;
@@ -35,13 +42,7 @@ interface ListOptions {
   keepPrevious?: boolean;
 }
 
-interface MutationOptions<Name extends RouteName> extends Omit<
-  UseMutationOptions<Output<Name>, Error, Input<Name>>,
-  'mutationFn'
-> {
-  /** Routes whose answers this one changes. */
-  invalidates?: readonly RouteName[];
-}
+type MutationOptions<Name extends RouteName> = Omit<UseMutationOptions<Output<Name>, Error, Input<Name>>, 'mutationFn'>;
 
 export function useApi(): ApiClient {
   return useBackend().api;
@@ -85,15 +86,17 @@ export function useApiList<Name extends ListName>(
   }) as ApiList<Name>;
 }
 
+/** Fetches again whatever reads the topics that this route changes. */
 export function useApiMutation<Name extends RouteName>(
   name: Name,
-  { invalidates = [], ...options }: MutationOptions<Name> = {},
+  options: MutationOptions<Name> = {},
 ): ApiMutation<Name> {
   const call = useCall(name);
   const { queryClient } = useBackend();
   return useMutation({
     ...options,
     // After a failure too: a refusal often means that the screen was out of date, and a lost reply may hide a success.
-    mutationFn: (input: Input<Name>) => call(input).finally(() => void invalidateRoutes(queryClient, invalidates)),
+    mutationFn: (input: Input<Name>) =>
+      call(input).finally(() => void invalidateTopics(queryClient, topicsChangedBy(name))),
   });
 }

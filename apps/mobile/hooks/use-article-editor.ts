@@ -4,7 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { serverNow } from '@/lib/server-clock';
 import type { PickedFile } from '@/platform/types/file-picker';
 import { type ArticleDraft, setArticleDraft, useArticleDrafts } from '@/stores/article-drafts';
-import { useContentChange } from './use-content';
+import { useApiMutation } from './use-api';
 import { showRefusal, useSchemaForm } from './use-schema-form';
 import { useUpload } from './use-upload';
 
@@ -32,7 +32,7 @@ export function useArticleEditor(article: Article | undefined, onSaved: (saved: 
   // A retry must send the same body, or a lost reply would publish the article twice.
   const [publishedAt, setPublishedAt] = useState(article?.publishedAt);
   const upload = useUpload();
-  const [create, update] = [useContentChange('createArticle'), useContentChange('updateArticle')];
+  const [create, update] = [useApiMutation('createArticle'), useApiMutation('updateArticle')];
 
   useEffect(
     () =>

@@ -31,7 +31,7 @@ export function useSavedArticles(): ApiQuery<'listSavedArticles'> {
 export function useBookmark(id: string, onSaved: () => void): { saved: boolean; toggle: () => void } {
   const list = useApiQuery('listSavedArticles', undefined, { enabled: useUser() !== null });
   const listed = list.data?.items.some((article) => article.id === id) ?? false;
-  const options = { onError: toastError, onSuccess: () => list.refetch() };
+  const options = { onError: toastError, onSuccess: () => list.refetch({ cancelRefetch: false }) };
   const [save, unsave] = [useApiMutation('saveArticle', options), useApiMutation('unsaveArticle', options)];
   if (save.isPending || unsave.isPending) return { saved: save.isPending, toggle: () => undefined };
   return {

@@ -10,5 +10,5 @@ export function useAudienceCount(audience: BroadcastAudience | undefined): ApiQu
 }
 
 export function useSendBroadcast(): ApiMutation<'sendBroadcast'> {
-  return useApiMutation('sendBroadcast', { invalidates: ['listBroadcasts'] });
+  return useApiMutation('sendBroadcast');
 }

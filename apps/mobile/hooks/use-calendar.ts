@@ -1,11 +1,11 @@
 import { calendarEvents } from '@sesafar/rules';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui';
+import type { PlannedOrder } from '@/lib/planned-order';
+import { toast } from '@/stores/toasts';
 import { useServices } from '@/contexts/services';
 import { toastError } from '@/lib/toast-error';
 import { useSaveFile } from './use-private-files';
-import type { PlannedOrder } from './use-trips';
 
 interface Trip {
   pilgrim: { id: string; name: string };

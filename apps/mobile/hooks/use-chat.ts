@@ -1,22 +1,12 @@
 import type { ChatThread } from '@sesafar/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useBackend } from '@/contexts/backend';
 import { isUnbroken, keepMessage } from '@/lib/chat-history';
 import { emitEvent } from '@/lib/emit-event';
 import { queryKeyOf } from '@/lib/query-client';
-import { toastError } from '@/lib/toast-error';
 import { accountIdOf, useSession } from '@/stores/session';
-import {
-  type ApiList,
-  type ApiMutation,
-  type ApiQuery,
-  useApi,
-  useApiList,
-  useApiMutation,
-  useApiQuery,
-} from './use-api';
+import { type ApiList, type ApiQuery, useApi, useApiList, useApiQuery } from './use-api';
 import { useOnScreen } from './use-on-screen';
 import { useSocketConnected, useSocketEvent } from './use-socket';
 import { useOnTeam } from './use-support';
@@ -84,13 +74,4 @@ export function useReadMark(thread: ChatThread, seq: number): void {
     // A mark that is lost goes again with the next message, visit or connection.
     if (due) emitEvent(socket, 'thread:read', { threadId: thread.id, seq }).catch(() => undefined);
   }, [socket, thread.id, seq, due]);
-}
-
-/** For an admin who writes first: makes the thread if need be, and opens it in the inbox. */
-export function useChatWithUser(): ApiMutation<'openThreadWithUser'> {
-  return useApiMutation('openThreadWithUser', {
-    invalidates: ['getThread'],
-    onSuccess: ({ id }) => router.push(`/admin/chats?id=${id}`),
-    onError: toastError,
-  });
 }

@@ -9,7 +9,8 @@ import { findDraft, saveDraft } from '@/stores/checkout-drafts';
 import { currentAccountId } from '@/stores/session';
 import { type ApiMutation, type ApiQuery, useApiQuery } from './use-api';
 import { useLostCheckouts } from './use-lost-checkouts';
-import { useOrderChange, useOrders } from './use-orders';
+import { useOrders } from './use-order-list';
+import { useOrderChange } from './use-orders';
 import { type MethodChoice, usePaymentMethod } from './use-payment-method';
 import { useSchemaForm } from './use-schema-form';
 

@@ -1,21 +1,16 @@
-import type { Order, RouteName, TravelDocument } from '@sesafar/contract';
-import { type DocumentType, isCommitted, MAX_PAGE_SIZE } from '@sesafar/rules';
+import { topicsChangedBy, type Order, type TravelDocument } from '@sesafar/contract';
+import { type DocumentType, isCommitted } from '@sesafar/rules';
 import { useEffect } from 'react';
-import type { QueryState } from '@/components/ui';
 import { useBackend } from '@/contexts/backend';
 import { isUndecided } from '@/lib/idempotency';
 import { newKey } from '@/lib/new-key';
-import { invalidateRoutes } from '@/lib/query-client';
+import { invalidateTopics } from '@/lib/query-client';
 import { dequeue, dequeueSuperseded, enqueue, fileUpload } from '@/lib/queued-uploads';
 import { accountIdOf, useSession } from '@/stores/session';
 import { type QueuedUpload, useUploadQueue } from '@/stores/upload-queue';
-import { useApiList, useApiMutation, type ApiMutation } from './use-api';
+import { useDocuments, useTravellers } from './use-party';
 import { type PrivateFile, storedName, useKeptFiles, usePrivateFolder } from './use-private-files';
-import { useTravellers } from './use-travellers';
 import { useUpload } from './use-upload';
-import { useWholeList } from './use-whole-list';
-
-export const changedByADocument: RouteName[] = ['listDocuments', 'prepareCheckout', 'getOrder', 'listOrders'];
 
 const SCAN_PREFIX = 'own-scan-';
 const SHOWN_ON_A_TRIP: DocumentType[] = ['passport', 'visa', 'vaccination'];
@@ -23,13 +18,6 @@ const SHOWN_ON_A_TRIP: DocumentType[] = ['passport', 'visa', 'vaccination'];
 const TRAVELLERS_KEPT = 8;
 
 /** Those of the user and of everyone in their care. */
-export function useDocuments(): QueryState<TravelDocument[]> {
-  return useWholeList(useApiList('listDocuments', { limit: MAX_PAGE_SIZE }));
-}
-
-export function useDocumentChange<Name extends 'addDocument' | 'deleteDocument'>(name: Name): ApiMutation<Name> {
-  return useApiMutation(name, { invalidates: changedByADocument });
-}
 
 export function scanOf({ fileKey: key, mediaType }: TravelDocument, title: string): PrivateFile {
   return { id: SCAN_PREFIX + key, title, mediaType, download: (api) => api.getFile({ key }) };
@@ -91,7 +79,7 @@ export function useSendDocument(): DocumentSender {
       await enqueue(folder, upload);
       return 'queued';
     }
-    void invalidateRoutes(backend.queryClient, changedByADocument);
+    void invalidateTopics(backend.queryClient, topicsChangedBy('addDocument'));
     await dequeueSuperseded(folder, upload);
     return 'sent';
   };

@@ -1,15 +1,13 @@
-import type { FamilyLink, RouteName } from '@sesafar/contract';
+import type { FamilyLink } from '@sesafar/contract';
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import type { QueryState } from '@/components/ui';
+import type { QueryState } from '@/lib/query-state';
 import { forgetOrders } from '@/lib/forget-orders';
-import { type ApiMutation, useApiList, useApiMutation } from './use-api';
+import { useApiList } from './use-api';
 import { usePrivateFolder } from './use-private-files';
 import { useIsBooker, useUser } from './use-session';
 import { useWholeList } from './use-whole-list';
-
-const changedByALink: RouteName[] = ['listFamilyLinks', 'listOrders', 'getOrder', 'prepareCheckout', 'getMe'];
 
 export interface Family {
   /** Those who follow the user, or are invited to. */
@@ -49,10 +47,4 @@ export function useForgetUnfollowed(): void {
     });
   });
   useEffect(() => forget(), [dataUpdatedAt]);
-}
-
-type LinkChange = 'inviteFamily' | 'acceptFamilyLink' | 'revokeFamilyLink' | 'updateFamilyLink';
-
-export function useLinkChange<Name extends LinkChange>(name: Name): ApiMutation<Name> {
-  return useApiMutation(name, { invalidates: changedByALink });
 }

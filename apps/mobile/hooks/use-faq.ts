@@ -7,5 +7,5 @@ export function useFaq(): ApiQuery<'listFaq'> {
 export function useFaqChange<Name extends 'addFaqEntry' | 'updateFaqEntry' | 'raiseFaqEntry' | 'deleteFaqEntry'>(
   name: Name,
 ): ApiMutation<Name> {
-  return useApiMutation(name, { invalidates: ['listFaq'] });
+  return useApiMutation(name);
 }

@@ -1,6 +1,6 @@
 import type { Output, RouteName } from '@sesafar/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { invalidateRoutes } from '@/lib/query-client';
+import { queryKeyOf } from '@/lib/query-client';
 import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from './use-api';
 import { useUser } from './use-session';
 
@@ -16,8 +16,7 @@ export function useGroups(): ApiQuery<'listGroups'> {
 export function useGroupChange<Name extends GroupChange>(name: Name): ApiMutation<Name> {
   const queryClient = useQueryClient();
   return useApiMutation(name, {
-    invalidates: ['listLostCards'],
-    onSuccess: () => invalidateRoutes(queryClient, ['listGroups']),
-    onError: () => void invalidateRoutes(queryClient, ['listGroups']),
+    onSuccess: () =>
+      queryClient.refetchQueries({ queryKey: queryKeyOf('listGroups', undefined) }, { cancelRefetch: false }),
   });
 }

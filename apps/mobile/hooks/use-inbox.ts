@@ -1,5 +1,5 @@
 import type { InboxView } from '@sesafar/rules';
-import { type ApiList, type ApiMutation, useApiList, useApiMutation } from './use-api';
+import { type ApiList, useApiList } from './use-api';
 
 export function useInboxThreads(view: InboxView): ApiList<'listInboxThreads'> {
   return useApiList('listInboxThreads', { view });
@@ -7,8 +7,4 @@ export function useInboxThreads(view: InboxView): ApiList<'listInboxThreads'> {
 
 export function useInboxTickets(view: InboxView): ApiList<'listInboxTickets'> {
   return useApiList('listInboxTickets', { view });
-}
-
-export function useThreadChange<Name extends 'assignThread' | 'closeThread'>(name: Name): ApiMutation<Name> {
-  return useApiMutation(name, { invalidates: ['getThread', 'listInboxThreads'] });
 }

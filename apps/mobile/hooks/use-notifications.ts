@@ -2,14 +2,12 @@ import type { AppNotification } from '@sesafar/contract';
 import { type Href, router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui';
+import { toast } from '@/stores/toasts';
 import { useBackend } from '@/contexts/backend';
 import { useServices } from '@/contexts/services';
-import { invalidateRoutes } from '@/lib/query-client';
+import { invalidateTopics } from '@/lib/query-client';
 import { type ApiList, type ApiMutation, useApiList, useApiMutation, useApiQuery } from './use-api';
 import { useUser } from './use-session';
-
-const notificationRoutes = ['listNotifications', 'countUnreadNotifications'] as const;
 
 export function useNotifications(): ApiList<'listNotifications'> {
   return useApiList('listNotifications', {});
@@ -20,7 +18,7 @@ export function useUnreadNotifications(): number {
 }
 
 export function useMarkNotificationsRead(): ApiMutation<'markNotificationsRead'> {
-  return useApiMutation('markNotificationsRead', { invalidates: notificationRoutes });
+  return useApiMutation('markNotificationsRead');
 }
 
 export function useOpenNotification(): (notification: AppNotification) => void {
@@ -40,7 +38,7 @@ export function useNotificationChannel(): void {
 
   const raise = useEffectEvent((notification: AppNotification) => {
     toast(notification.title, { action: { label: t('open'), onPress: () => open(notification) } });
-    void invalidateRoutes(queryClient, notificationRoutes);
+    void invalidateTopics(queryClient, ['notifications']);
   });
 
   useEffect(() => {

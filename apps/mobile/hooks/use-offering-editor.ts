@@ -3,7 +3,7 @@ import { type Category, salesCloseAt } from '@sesafar/rules';
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui';
+import { toast } from '@/stores/toasts';
 import { describeError } from '@/lib/describe-error';
 import {
   blankOffering,
@@ -15,7 +15,7 @@ import {
 } from '@/lib/offering-form';
 import { serverNow } from '@/lib/server-clock';
 import { keepOfferingDraft, NEW_OFFERING, useOfferingDrafts } from '@/stores/offering-drafts';
-import { useOfferingChange } from './use-partner-console';
+import { useApiMutation } from './use-api';
 import { showRefusal, useSchemaForm } from './use-schema-form';
 
 type Intent = 'save' | 'publish';
@@ -35,15 +35,15 @@ export function useOfferingEditor(
   saved: Offering | undefined,
   onSaved: (id: string) => void,
 ): OfferingEditor {
-  const { t } = useTranslation(['listing', 'departures']);
+  const { t } = useTranslation(['ownOfferings', 'departures']);
   const draftId = saved?.id ?? NEW_OFFERING;
   const [untouched] = useState(() => (saved ? valuesOf(saved) : blankOffering(category)));
   const [draft, setDraft] = useState(() => useOfferingDrafts.getState().drafts[draftId]);
   const [submitting, setSubmitting] = useState<Intent>();
   const form = useSchemaForm(offeringForm, draft ?? untouched);
-  const create = useOfferingChange('createOffering');
-  const update = useOfferingChange('updateOffering');
-  const publish = useOfferingChange('publishOffering');
+  const create = useApiMutation('createOffering');
+  const update = useApiMutation('updateOffering');
+  const publish = useApiMutation('publishOffering');
 
   useEffect(
     () =>

@@ -1,28 +1,13 @@
-import type { Order, RouteName } from '@sesafar/contract';
-import type { OrderTab } from '@sesafar/rules';
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import type { Input, Order } from '@sesafar/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useServices } from '@/contexts/services';
 import { queryKeyOf } from '@/lib/query-client';
 import { accountIdOf, useSession } from '@/stores/session';
 import { type ApiList, type ApiMutation, type ApiQuery, useApiList, useApiMutation, useApiQuery } from './use-api';
-import { consoleOrderRoutes } from './use-partner-console';
+import { keepOrder } from './use-order-list';
 
 /** A hotel's Wi-Fi may block the socket, and nobody should be left wondering whether their money arrived. */
 export const PAYMENT_POLL_MS = 5000;
-
-/** An order that moves may also move seats and money. */
-export const changedByAnOrder: RouteName[] = [
-  'getOrder',
-  'listOrders',
-  'getOffering',
-  'listOfferings',
-  'prepareCheckout',
-  'getWallet',
-  'listWalletTx',
-  'listRefunds',
-  ...consoleOrderRoutes,
-];
 
 type OrderChange =
   | 'placeOrder'
@@ -33,26 +18,8 @@ type OrderChange =
   | 'completeOrder'
   | 'requestCancellation'
   | 'declineCancellation'
+  | 'acceptTravellerChange'
   | 'reviewOrder';
-
-/** Gives the tracker an order that came by another route, unless it holds a newer one. */
-function keepOrder(queryClient: QueryClient, accountId: string, order: Order, updatedAt = Date.now()): void {
-  const key = queryKeyOf('getOrder', { id: order.id }, accountId);
-  if (updatedAt > (queryClient.getQueryState(key)?.dataUpdatedAt ?? 0))
-    queryClient.setQueryData(key, order, { updatedAt });
-}
-
-/** Every order that a list has shown opens at once, and offline. */
-export function useOrders(tab: OrderTab, enabled = true): ApiList<'listOrders'> {
-  const queryClient = useQueryClient();
-  const accountId = useSession(accountIdOf);
-  const list = useApiList('listOrders', { tab }, { enabled });
-  const { data, dataUpdatedAt } = list;
-  useEffect(() => {
-    for (const order of data?.items ?? []) keepOrder(queryClient, accountId, order, dataUpdatedAt);
-  }, [queryClient, accountId, data, dataUpdatedAt]);
-  return list;
-}
 
 export function useOrder(id: string): ApiQuery<'getOrder'> {
   return useApiQuery(
@@ -65,12 +32,20 @@ export function useOrder(id: string): ApiQuery<'getOrder'> {
   );
 }
 
+export function useOrderAnnouncements(orderId: string, enabled: boolean): ApiList<'listOrderAnnouncements'> {
+  return useApiList('listOrderAnnouncements', { id: orderId }, { enabled });
+}
+
+/** Of a departure, or of one order on it, for its partner. */
+export function useManifest(filter: Input<'listManifest'>): ApiList<'listManifest'> {
+  return useApiList('listManifest', filter, { staleTime: 0 });
+}
+
 /** Any route that changes an order and answers with it. */
 export function useOrderChange<Name extends OrderChange>(name: Name): ApiMutation<Name> {
   const queryClient = useQueryClient();
   const accountId = useSession(accountIdOf);
   return useApiMutation(name, {
-    invalidates: changedByAnOrder,
     onSuccess: (order) => keepOrder(queryClient, accountId, order as Order),
   });
 }
@@ -81,7 +56,6 @@ export function usePayOrder(): ApiMutation<'payOrder'> {
   const accountId = useSession(accountIdOf);
   const { paymentPage } = useServices();
   return useApiMutation('payOrder', {
-    invalidates: changedByAnOrder,
     async onSuccess({ order, paymentUrl }) {
       keepOrder(queryClient, accountId, order);
       if (!paymentUrl) return;

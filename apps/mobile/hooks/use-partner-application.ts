@@ -8,5 +8,5 @@ export function useApplication(): ApiQuery<'getPartnerApplication'> {
 export function useApplicationChange<Name extends 'applyAsPartner' | 'withdrawApplication'>(
   name: Name,
 ): ApiMutation<Name> {
-  return useApiMutation(name, { invalidates: ['getPartnerApplication', 'getMe'] });
+  return useApiMutation(name);
 }

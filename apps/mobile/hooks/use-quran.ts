@@ -2,7 +2,7 @@ import { type AyahMatch, type AyahRef, isSameAyah, loadQuran, type Surah, type S
 import type { Language } from '@sesafar/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
-import { loadArabicFont } from '@/components/ui';
+import { loadArabicFont } from '@/lib/ui/arabic-font';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
 import { useBundled } from './use-bundled';
 import { useLanguage } from './use-language';

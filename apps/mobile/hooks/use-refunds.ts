@@ -1,11 +1,11 @@
 import type { Receipt } from '@sesafar/contract';
-import type { QueryState } from '@/components/ui';
+import type { QueryState } from '@/lib/query-state';
 import { isWithdrawn } from '@/lib/query-client';
 import { type ApiList, type ApiMutation, useApiList, useApiMutation } from './use-api';
 import { useWholeList } from './use-whole-list';
 
 export function useSetRefundAccount(): ApiMutation<'setRefundAccount'> {
-  return useApiMutation('setRefundAccount', { invalidates: ['getOrder', 'listOrders', 'listRefunds'] });
+  return useApiMutation('setRefundAccount');
 }
 
 export function useRefunds(): ApiList<'listRefunds'> {

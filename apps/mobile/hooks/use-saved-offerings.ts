@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui';
+import { toast } from '@/stores/toasts';
 import { toastError } from '@/lib/toast-error';
 import { type ApiQuery, useApiMutation, useApiQuery } from './use-api';
 import { useUser } from './use-session';
@@ -15,12 +15,15 @@ export function useSavedOffering(id: string): { saved: boolean; toggle: () => vo
   const { t } = useTranslation('saved');
   const list = useSavedOfferings();
 
-  const save = useApiMutation('saveOffering', { onError: toastError, onSuccess: () => list.refetch() });
+  const save = useApiMutation('saveOffering', {
+    onError: toastError,
+    onSuccess: () => list.refetch({ cancelRefetch: false }),
+  });
   const unsave = useApiMutation('unsaveOffering', {
     onError: toastError,
     onSuccess: () => {
       toast(t('removed'), { action: { label: t('undo'), onPress: () => save.mutate({ id }) } });
-      return list.refetch();
+      return list.refetch({ cancelRefetch: false });
     },
   });
   const changing = save.isPending || unsave.isPending;

@@ -26,7 +26,7 @@ export function useRequestCode(): ApiMutation<'requestCode'> {
 }
 
 export function useUpdateMe(): ApiMutation<'updateMe'> {
-  return useApiMutation('updateMe', { onSuccess: updateSessionUser, invalidates: ['getMe', 'listTravellers'] });
+  return useApiMutation('updateMe', { onSuccess: updateSessionUser });
 }
 
 export function useSignOut(): () => Promise<void> {

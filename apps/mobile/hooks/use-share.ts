@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui';
+import { toast } from '@/stores/toasts';
 import { useServices } from '@/contexts/services';
 
 /** Shares text, with a link to the screen at `path` if one is given. */

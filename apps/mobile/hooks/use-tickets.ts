@@ -6,8 +6,6 @@ import { accountIdOf, useSession } from '@/stores/session';
 import { type ApiList, type ApiMutation, type ApiQuery, useApiList, useApiMutation, useApiQuery } from './use-api';
 import { useOnScreen } from './use-on-screen';
 
-const invalidates = ['getTicket', 'listTickets', 'listInboxTickets', 'countUnreadSupport'] as const;
-
 export function useTickets(): ApiList<'listTickets'> {
   return useApiList('listTickets', {});
 }
@@ -15,7 +13,7 @@ export function useTickets(): ApiList<'listTickets'> {
 /** Showing a ticket marks it as read. */
 export function useTicket(id: string): ApiQuery<'getTicket'> {
   const ticket = useApiQuery('getTicket', { id });
-  const { mutate: markRead } = useApiMutation('markTicketRead', { invalidates });
+  const { mutate: markRead } = useApiMutation('markTicketRead');
   const unread = useOnScreen() && !ticket.isPaused ? ticket.data?.unread : 0;
   useEffect(() => {
     if (unread) markRead({ id });
@@ -31,7 +29,7 @@ export function useTicketChange<Name extends 'openTicket' | 'replyToTicket' | 'c
   const accountId = useSession(accountIdOf);
   const keep = (ticket: Ticket): unknown =>
     queryClient.setQueryData(queryKeyOf('getTicket', { id: ticket.id }, accountId), ticket);
-  return useApiMutation(name, { invalidates, onSuccess: (ticket) => keep(ticket as Ticket) });
+  return useApiMutation(name, { onSuccess: (ticket) => keep(ticket as Ticket) });
 }
 
 /** The user's latest orders, whatever their status. */

@@ -1,22 +1,18 @@
-import type { Order, Output } from '@sesafar/contract';
-import { assessReadiness, type CalendarDate, MINUTE_MS, nextTrip, type Readiness } from '@sesafar/rules';
+import { assessReadiness, type CalendarDate, MINUTE_MS, nextTrip } from '@sesafar/rules';
 import { useQueries } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import type { QueryState } from '@/components/ui';
+import type { PlannedOrder, TripReadiness } from '@/lib/planned-order';
+import type { QueryState } from '@/lib/query-state';
 import { type DocumentWant, documentWants } from '@/lib/document-standing';
 import { joinQueries } from '@/lib/join-queries';
 import { queryKeyOf } from '@/lib/query-client';
 import { accountIdOf, useSession } from '@/stores/session';
 import { useUploadQueue } from '@/stores/upload-queue';
 import { useApi } from './use-api';
-import { useDocuments } from './use-documents';
-import { useOrders } from './use-orders';
+import { useOrders } from './use-order-list';
+import { useDocuments, useTravellers } from './use-party';
 import { useServerNow } from './use-server-now';
-import { useTravellers } from './use-travellers';
 import { useWholeList } from './use-whole-list';
-
-export type PlannedOrder = Order & Output<'getOrderPlan'>;
-export type TripReadiness = Readiness<PlannedOrder>;
 
 /** The day where the user is. */
 export function useToday(): CalendarDate {

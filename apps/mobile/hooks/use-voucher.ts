@@ -61,9 +61,9 @@ export function useKeptVoucher(order: Order): ReturnType<typeof useKeptFiles> {
 }
 
 export function useAttachOrderFile(): ApiMutation<'attachOrderFile'> {
-  return useApiMutation('attachOrderFile', { invalidates: ['getVoucher'] });
+  return useApiMutation('attachOrderFile');
 }
 
 export function useRemoveOrderFile(): ApiMutation<'removeOrderFile'> {
-  return useApiMutation('removeOrderFile', { invalidates: ['getVoucher'] });
+  return useApiMutation('removeOrderFile');
 }

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { QueryState } from '@/components/ui';
+import type { QueryState } from '@/lib/query-state';
 
 /** Reads a list to its end, for a screen that counts or compares its items. Only for lists that have a limit. */
 export function useWholeList<Item>(list: UseInfiniteQueryResult<{ items: Item[] }>): QueryState<Item[]> {

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { toast } from '@/components/ui';
+import { toast } from '@/stores/toasts';
 import { i18n } from './i18n';
 
 export function call(number: string): void {

@@ -1,7 +1,6 @@
 import { getName, getNames, registerLocale } from 'i18n-iso-countries';
 import english from 'i18n-iso-countries/langs/en.json';
 import indonesian from 'i18n-iso-countries/langs/id.json';
-import type { Option } from '@/components/ui';
 import { i18n } from './i18n';
 
 export const HOME_COUNTRY = 'ID';
@@ -14,7 +13,7 @@ export function countryName(code: string): string {
 }
 
 /** Indonesia, then the rest by name. */
-export function countryOptions(): Option<string>[] {
+export function countryOptions(): { value: string; label: string }[] {
   const { compare } = new Intl.Collator(i18n.language);
   return Object.entries(getNames(i18n.language))
     .map(([value, label]) => ({ value, label }))

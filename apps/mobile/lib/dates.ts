@@ -75,3 +75,8 @@ export function formatCountdown(leftMs: number): string {
   const seconds = Math.max(0, Math.ceil(leftMs / 1000));
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
+
+/** 7 Jan, 14:05 */
+export function formatMoment(instant: string): string {
+  return `${formatDay(instant)}, ${formatTime(instant)}`;
+}

@@ -1,8 +1,8 @@
 import type { Order, TravelDocument } from '@sesafar/contract';
 import { type DocumentType, documentTypes, isMendable } from '@sesafar/rules';
-import type { TripReadiness } from '@/hooks/use-trips';
 import type { DocumentPlace } from '@/stores/upload-queue';
 import { i18n } from './i18n';
+import type { TripReadiness } from './planned-order';
 
 /** Sumarni's passport */
 export function documentTitle({ traveller: { name }, type }: DocumentPlace): string {

@@ -2,7 +2,7 @@ import type { AppNotification, Order, Paged, RouteName } from '@sesafar/contract
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { PrivateFolder } from '@/platform/types/private-files';
 import { currentAccountId } from '@/stores/session';
-import { invalidateRoutes } from './query-client';
+import { invalidateTopics } from './query-client';
 
 type SavedList<Item> = InfiniteData<Paged<Item>>;
 
@@ -42,6 +42,6 @@ export async function forgetOrders(
   dropFromLists<Order>(queryClient, 'listOrders', ({ id }) => namesOne(id));
   dropFromLists<AppNotification>(queryClient, 'listNotifications', ({ target }) => namesOne(target));
   void queryClient.resetQueries({ queryKey: [currentAccountId()], predicate: ({ queryHash }) => namesOne(queryHash) });
-  void invalidateRoutes(queryClient, ['listOrders', 'listNotifications']);
+  void invalidateTopics(queryClient, ['orders', 'notifications']);
   await Promise.all((await folder.list()).filter(namesOne).map(folder.remove));
 }

@@ -1,4 +1,4 @@
-import type { QueryState } from '@/components/ui';
+import type { QueryState } from '@/lib/query-state';
 
 /** Several queries as one, for a screen whose `data` is worked out from them all. */
 export function joinQueries<Data>(queries: readonly QueryState[], data: Data | undefined): QueryState<Data> {

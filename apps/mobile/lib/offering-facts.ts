@@ -1,6 +1,6 @@
 import type { Offering, Stay } from '@sesafar/contract';
 import { type Category, cities } from '@sesafar/rules';
-import type { IconName } from '@/components/ui';
+import type { IconName } from '@/lib/ui/icons';
 import type { facts as words } from '@/locales/en/facts';
 import { dotted, formatDistance } from './figures';
 import { i18n } from './i18n';

@@ -147,6 +147,7 @@ export function previewOf(values: OfferingValues, partner: Partner, saved: Offer
       id: slot.startDate,
       booked: 0,
       onSale: true,
+      termsVersion: '',
     })),
     ...saved,
     ...values,

@@ -1,6 +1,6 @@
 import type { Position } from '@sesafar/rules';
 import { Linking, Platform } from 'react-native';
-import { toast } from '@/components/ui';
+import { toast } from '@/stores/toasts';
 import { i18n } from './i18n';
 
 /** Drops a named pin in the device's own maps app, or in a new tab of a browser. */

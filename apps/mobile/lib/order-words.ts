@@ -1,18 +1,13 @@
 import type { Order } from '@sesafar/contract';
 import { type CalendarDate, formatRupiah, isBuyer } from '@sesafar/rules';
 import dayjs from 'dayjs';
-import { formatDateRange, formatDay, formatTime } from './dates';
+import { formatDateRange, formatDay, formatMoment, formatTime } from './dates';
 import { dotted } from './figures';
 import { i18n } from './i18n';
 import { orderRefund } from './order-money';
 
 const t = i18n.getFixedT(null, 'orders');
-const standing = i18n.getFixedT(null, 'tracker', 'standing');
-
-/** 7 Jan, 14:05 */
-export function formatMoment(instant: string): string {
-  return `${formatDay(instant)}, ${formatTime(instant)}`;
-}
+const progress = i18n.getFixedT(null, 'tracker', 'progress');
 
 /** "today", "tomorrow" or "in 67 days". Nothing for a day that has passed. */
 export function describeWait(date: CalendarDate, nowMs: number): string | undefined {
@@ -30,7 +25,7 @@ export function describePriceLine({ quantity, priceIdr }: Pick<Order, 'quantity'
   return `${quantity} × ${formatRupiah(priceIdr)}`;
 }
 
-export function standingTitle({ status, category, refundInProgress }: Order): string {
+export function progressTitle({ status, category, refundInProgress }: Order): string {
   if (status === 'in_progress') return i18n.t(`underWay.${category}`, { ns: 'tracker' });
   return refundInProgress ? t('next.refund') : t(`status.${status}`);
 }
@@ -40,35 +35,35 @@ function whereTheMoneyIs(order: Order): string {
   const amount = formatRupiah(refund?.amountIdr ?? 0);
   if (order.status === 'refunded')
     return refund
-      ? standing(`refundedTo.${refund.transferRef ? 'bank' : refund.method}`, { amount })
-      : standing('refunded');
-  if (refund?.state === 'needs_account') return standing('refundWaits', { amount });
-  if (order.refundInProgress) return refund ? standing('refundingAmount', { amount }) : standing('refunding');
-  return standing(order.timeline.some((entry) => entry.status === 'paid') ? 'nothingOwed' : 'nothingPaid');
+      ? progress(`refundedTo.${refund.transferRef ? 'bank' : refund.method}`, { amount })
+      : progress('refunded');
+  if (refund?.state === 'needs_account') return progress('refundWaits', { amount });
+  if (order.refundInProgress) return refund ? progress('refundingAmount', { amount }) : progress('refunding');
+  return progress(order.timeline.some((entry) => entry.status === 'paid') ? 'nothingOwed' : 'nothingPaid');
 }
 
 /** What happens next, who must act and by when, or where the money is, in words for this viewer. */
-export function describeStanding(order: Order, nowMs: number): string {
+export function describeProgress(order: Order, nowMs: number): string {
   const { status, relation, partnerName: partner } = order;
   const day = (date: CalendarDate): string => [formatDay(date), describeWait(date, nowMs)].filter(Boolean).join(', ');
   switch (status) {
     case 'awaiting_payment':
-      if (nowMs >= Date.parse(order.expiresAt)) return standing('holdOver');
-      return standing(isBuyer(relation) ? 'pay' : 'unpaid', {
+      if (nowMs >= Date.parse(order.expiresAt)) return progress('holdOver');
+      return progress(isBuyer(relation) ? 'pay' : 'unpaid', {
         total: formatRupiah(order.totalIdr),
         time: formatTime(order.expiresAt),
       });
     case 'paid': {
       const when = order.answerBy ? formatMoment(order.answerBy) : '';
-      if (relation === 'partner') return standing('answer', { when });
-      return standing(isBuyer(relation) ? 'waitForAnswer' : 'answerDue', { partner, when });
+      if (relation === 'partner') return progress('answer', { when });
+      return progress(isBuyer(relation) ? 'waitForAnswer' : 'answerDue', { partner, when });
     }
     case 'confirmed':
     case 'in_progress':
     case 'completed':
       if (relation === 'partner' || relation === 'admin')
         return dotted(formatDateRange(order.startDate, order.endDate), describeQuantity(order));
-      return standing(`${status}.${order.category}`, { partner, start: day(order.startDate), end: day(order.endDate) });
+      return progress(`${status}.${order.category}`, { partner, start: day(order.startDate), end: day(order.endDate) });
     default:
       return whereTheMoneyIs(order);
   }

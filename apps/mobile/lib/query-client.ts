@@ -1,4 +1,4 @@
-import { type Input, isRefusal, Refusal, type RouteName } from '@sesafar/contract';
+import { isRefusal, Refusal, routesReading, type Input, type RouteName, type Topic } from '@sesafar/contract';
 import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { currentAccountId } from '@/stores/session';
 import { ConnectionError } from './connection-error';
@@ -17,7 +17,14 @@ export function queryKeyOf<Name extends RouteName>(
 
 /** Refetches what is on screen from these routes, and marks the rest as out of date. */
 export async function invalidateRoutes(queryClient: QueryClient, names: readonly RouteName[]): Promise<void> {
-  await Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [currentAccountId(), name] })));
+  await queryClient.invalidateQueries({
+    queryKey: [currentAccountId()],
+    predicate: ({ queryKey }) => names.includes(queryKey[1] as RouteName),
+  });
+}
+
+export function invalidateTopics(queryClient: QueryClient, topics: readonly Topic[]): Promise<void> {
+  return invalidateRoutes(queryClient, routesReading(topics));
 }
 
 /** A refusal would only be repeated, and a time-out has kept the user waiting long enough. */

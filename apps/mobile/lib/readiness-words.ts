@@ -5,11 +5,11 @@ import {
   type OpenFinding,
   type ReadinessCheck,
 } from '@sesafar/rules';
-import type { PlannedOrder, TripReadiness } from '@/hooks/use-trips';
 import { formatDate, formatDayInFull, formatTime } from './dates';
 import { isDocumentType } from './document-standing';
 import { dotted } from './figures';
 import { i18n } from './i18n';
+import type { PlannedOrder, TripReadiness } from './planned-order';
 
 export type Check = ReadinessCheck<PlannedOrder>;
 

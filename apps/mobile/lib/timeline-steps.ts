@@ -1,11 +1,10 @@
 import type { Order, TimelineEntry } from '@sesafar/contract';
 import { formatRupiah, isActive, type OrderStatus, orderSteps, slotIsWindow } from '@sesafar/rules';
 import { currentAccountId } from '@/stores/session';
-import { formatDay } from './dates';
+import { formatDay, formatMoment } from './dates';
 import { dotted } from './figures';
 import { i18n } from './i18n';
 import { appliedPayment, describeMethod, orderRefund } from './order-money';
-import { formatMoment } from './order-words';
 
 export interface TimelineStep {
   status: OrderStatus;

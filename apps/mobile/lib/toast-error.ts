@@ -1,4 +1,4 @@
-import { toast } from '@/components/ui';
+import { toast } from '@/stores/toasts';
 import { describeError } from './describe-error';
 
 export function toastError(error: Error): void {

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { NewUserForm } from '@/components/auth/NewUserForm';
 import { SignIn } from '@/components/auth/SignIn';
 import { WelcomeFrame } from '@/components/auth/WelcomeFrame';
+import { LostButton } from '@/components/emergency/LostButton';
 import { useUser } from '@/hooks/use-session';
 import { landingOf } from '@/lib/consoles';
 
@@ -19,5 +20,5 @@ export default function WelcomeScreen(): ReactElement {
     if (ready) router.dismissTo(destination);
   }, [ready, destination]);
 
-  return <WelcomeFrame>{user ? !ready && <NewUserForm /> : <SignIn />}</WelcomeFrame>;
+  return <WelcomeFrame>{user ? !ready && <NewUserForm /> : <SignIn whileExpired={<LostButton />} />}</WelcomeFrame>;
 }

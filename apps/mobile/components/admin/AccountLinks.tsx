@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, ChipRow, ListRow, RemovableChip } from '@/components/ui';
+import { useChatWithUser } from '@/hooks/order/use-chat-with-user';
 import { useAdminRecord } from '@/hooks/use-admin';
-import { useChatWithUser } from '@/hooks/use-chat';
 import { describeContact, nameAccount } from '@/lib/admin-words';
 
 export function openAccount(id: string): void {

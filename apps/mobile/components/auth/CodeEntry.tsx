@@ -1,7 +1,7 @@
 import { isRefusal, type Output, signInCode } from '@sesafar/contract';
 import { CODE_MINUTES, targetKind } from '@sesafar/rules';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Notice, Row, TextField, useField } from '@/components/ui';
@@ -17,19 +17,10 @@ interface CodeEntryProps {
   submitLabel: string;
   onSubmit: (proof: { target: string; code: string }) => Promise<unknown>;
   onChangeTarget: () => void;
-  /** Drawn last, with a way to fill in the code. */
-  footer?: (fill: (code: string) => void) => ReactNode;
 }
 
 /** Takes the code that was sent, and tries it as soon as it is whole. */
-export function CodeEntry({
-  sent,
-  label,
-  submitLabel,
-  onSubmit,
-  onChangeTarget,
-  footer,
-}: CodeEntryProps): ReactElement {
+export function CodeEntry({ sent, label, submitLabel, onSubmit, onChangeTarget }: CodeEntryProps): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'code' });
   const form = useSchemaForm(schema, { code: '' });
   const field = useField(form.control, 'code');
@@ -68,7 +59,6 @@ export function CodeEntry({
         <Button variant="link" label={t(`change.${targetKind(sent.target)}`)} onPress={onChangeTarget} />
         <ResendButton sent={sent} onResent={() => type('')} />
       </Row>
-      {footer?.(type)}
     </>
   );
 }

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Text, useBackButton } from '@/components/ui';
 import { useBackend } from '@/contexts/backend';
-import { useServices } from '@/contexts/services';
 import { formatTarget } from '@/lib/contact-words';
 import { toastError } from '@/lib/toast-error';
 import { CodeEntry } from './CodeEntry';
@@ -11,7 +10,6 @@ import { countUnsentOfOthers, UnsentWarning } from './UnsentWarning';
 
 export function CodeForm({ sent, onBack }: { sent: Output<'requestCode'>; onBack: () => void }): ReactElement {
   const { t } = useTranslation('auth');
-  const { WelcomeFooter } = useServices();
   const { target } = sent;
   const { api, auth } = useBackend();
   const [warning, setWarning] = useState<{ session: Session; count: number }>();
@@ -51,7 +49,6 @@ export function CodeForm({ sent, onBack }: { sent: Output<'requestCode'>; onBack
         submitLabel={t('code.signIn')}
         onSubmit={verify}
         onChangeTarget={onBack}
-        footer={(fill) => WelcomeFooter && <WelcomeFooter target={target} fill={fill} />}
       />
       {warning && (
         <UnsentWarning

@@ -3,7 +3,6 @@ import { type Href, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LostButton } from '@/components/emergency/LostButton';
 import { Button, Column, Notice, Row, Text } from '@/components/ui';
 import { APPLICATION_PAGE } from '@/lib/consoles';
 import { lookAround, useSession } from '@/stores/session';
@@ -21,7 +20,8 @@ function keepLooking(): void {
   else continueAsGuest('/');
 }
 
-export function SignIn(): ReactElement {
+/** `whileExpired` is for someone whose session ran out, and who may need what the device still holds. */
+export function SignIn({ whileExpired }: { whileExpired: ReactElement }): ReactElement {
   const { t } = useTranslation(['auth', 'shell', 'application', 'umrah']);
   const expired = useSession((session) => session.expiredUserId !== null);
   const endedElsewhere = useSession((session) => session.endedElsewhere);
@@ -40,7 +40,7 @@ export function SignIn(): ReactElement {
             {t('tagline')}
           </Text>
         )}
-        {expired && <LostButton />}
+        {expired && whileExpired}
         <TargetForm onSent={(answer) => setSent(answer)} />
         <Button variant="outline" icon="kaaba" label={t('umrah:open')} onPress={() => continueAsGuest('/umrah')} />
         <Row wrap gap="lg" justify="center">

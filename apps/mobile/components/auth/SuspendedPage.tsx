@@ -1,13 +1,15 @@
 import type { SupportContact } from '@sesafar/contract';
 import { formatPhone } from '@sesafar/rules';
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { OwedRefunds } from '@/components/refunds/OwedRefunds';
 import { CardList, EmptyState, ListRow, Page, Text, toast } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 import { call } from '@/lib/call';
 import { SignOutButton } from './SignOutButton';
+
+/** What a suspended account can still do, which the root layout supplies. */
+export const StillOpen = createContext<ReactNode>(null);
 
 /** Chat and tickets are closed to a suspended account, so this says how else to reach the operator. */
 export function SuspendedPage({ support: { email, phone } }: { support: SupportContact }): ReactElement {
@@ -25,7 +27,7 @@ export function SuspendedPage({ support: { email, phone } }: { support: SupportC
         title={t('suspended.title')}
         body={t(isPartner ? 'suspended.partner' : 'suspended.pilgrim')}
       />
-      <OwedRefunds />
+      {use(StillOpen)}
       <CardList variant="chosen">
         <ListRow icon="mail" title={t('suspended.write')} subtitle={<Text selectable>{email}</Text>} onPress={write} />
         {phone ? (

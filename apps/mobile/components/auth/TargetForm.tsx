@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Column, Notice, Segments, TextField, useField } from '@/components/ui';
-import { useServices } from '@/contexts/services';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useRequestCode, useSignInOptions } from '@/hooks/use-session';
 import { describeError } from '@/lib/describe-error';
@@ -23,7 +22,6 @@ function schemaFor(kind: Kind, prefix: string): z.ZodType<Input<'requestCode'>, 
 
 export function TargetForm({ onSent }: { onSent: (sent: Output<'requestCode'>) => void }): ReactElement {
   const { t } = useTranslation('auth');
-  const { WelcomeFooter } = useServices();
   const prefixes = useSignInOptions().data?.phonePrefixes ?? [HOME_PREFIX];
   const [chosenKind, setKind] = useState<Kind>('phone');
   const [chosenPrefix, setPrefix] = useState<string>();
@@ -79,7 +77,6 @@ export function TargetForm({ onSent }: { onSent: (sent: Output<'requestCode'>) =
       )}
       {request.error && <Notice tone="wrong" body={describeError(request.error)} />}
       <Button label={t('sendCode')} busy={request.isPending} onPress={submit} />
-      {WelcomeFooter && <WelcomeFooter fill={(address) => send({ email: address })} />}
     </Column>
   );
 }

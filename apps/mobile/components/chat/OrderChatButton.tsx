@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
-import { useChatWithUser } from '@/hooks/use-chat';
+import { useChatWithUser } from '@/hooks/order/use-chat-with-user';
 
 /** With the team, or for an admin with the pilgrim. It is the main button only while nothing else moves the order on. */
 export function OrderChatButton({ order: { id, userId, relation, allowedActions } }: { order: Order }): ReactElement {

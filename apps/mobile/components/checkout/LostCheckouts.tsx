@@ -1,4 +1,4 @@
-import type { Order } from '@sesafar/contract';
+import { topicsChangedBy, type Order } from '@sesafar/contract';
 import { useQuery } from '@tanstack/react-query';
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
 import { useBackend } from '@/contexts/backend';
 import { type LostCheckout, useLostCheckouts } from '@/hooks/use-lost-checkouts';
-import { changedByAnOrder } from '@/hooks/use-orders';
 import { isUndecided } from '@/lib/idempotency';
-import { invalidateRoutes } from '@/lib/query-client';
+import { invalidateTopics } from '@/lib/query-client';
 import { discardDraft } from '@/stores/checkout-drafts';
 import { forgetRequest } from '@/stores/unanswered-requests';
 import { leaveCheckoutFor } from './leave-checkout';
@@ -33,7 +32,7 @@ function Recovery({ checkout: { key, offeringId } }: { checkout: LostCheckout })
   const conclude = useEffectEvent(() => {
     forgetRequest(key);
     if (!order) return;
-    void invalidateRoutes(queryClient, changedByAnOrder);
+    void invalidateTopics(queryClient, topicsChangedBy('placeOrder'));
     if (pathname === '/checkout' && link.offeringId === offeringId) return leaveCheckoutFor(order);
     discardDraft(offeringId);
     const onPress = (): void => router.push(`/orders/${order.id}`);

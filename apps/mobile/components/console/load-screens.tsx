@@ -1,5 +1,4 @@
-import type { Partner } from '@sesafar/contract';
-import { type ComponentType, createElement, type ReactElement, type ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/auth/RequireAccount';
 import { PartnerGate } from '@/components/partner/PartnerGate';
@@ -22,20 +21,20 @@ function ConsoleScreens({ of, children }: ConsoleScreensProps): ReactElement {
   );
 }
 
-export function adminScreen(name: keyof typeof Screens.adminScreens): ComponentType {
+export function adminScreen(name: Screens.AdminScreenName): ComponentType {
   return () => (
     <RequireAccount roles={['admin']}>
-      <ConsoleScreens of="admin">{({ adminScreens }) => createElement(adminScreens[name])}</ConsoleScreens>
+      <ConsoleScreens of="admin">{({ AdminScreen }) => <AdminScreen name={name} />}</ConsoleScreens>
     </RequireAccount>
   );
 }
 
-export function partnerScreen(name: keyof typeof Screens.partnerScreens): ComponentType {
+export function partnerScreen(name: Screens.PartnerScreenName): ComponentType {
   return () => (
     <PartnerGate>
       {(partner) => (
         <ConsoleScreens of="partner">
-          {({ partnerScreens }) => createElement<{ partner: Partner }>(partnerScreens[name], { partner })}
+          {({ PartnerScreen }) => <PartnerScreen name={name} partner={partner} />}
         </ConsoleScreens>
       )}
     </PartnerGate>

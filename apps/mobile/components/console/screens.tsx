@@ -1,3 +1,5 @@
+import { createElement, type ReactElement } from 'react';
+import type { Partner } from '@sesafar/contract';
 import { AuditTrail } from '@/components/admin/AuditTrail';
 import { AllOrders } from '@/components/admin/orders/AllOrders';
 import { Refunds } from '@/components/admin/orders/Refunds';
@@ -5,8 +7,10 @@ import { AdminOverview } from '@/components/admin/overview/AdminOverview';
 import { Partners } from '@/components/admin/partners/Partners';
 import { People } from '@/components/admin/people/People';
 import { WalletControl } from '@/components/admin/people/WalletControl';
+import { useAdminSections } from '@/components/admin/use-admin-sections';
 import { Verification } from '@/components/admin/verification/Verification';
 import { Broadcasts } from '@/components/broadcast/Broadcasts';
+import { ConsoleSections } from '@/components/console/use-console-menu';
 import { AllArticles } from '@/components/content/AllArticles';
 import { AllEmergencyNumbers } from '@/components/content/AllEmergencyNumbers';
 import { AllVideos } from '@/components/content/AllVideos';
@@ -24,6 +28,7 @@ import { IncomingOrders } from '@/components/partner/IncomingOrders';
 import { PartnerOverview } from '@/components/partner/PartnerOverview';
 import { ReviewsReceived } from '@/components/partner/ReviewsReceived';
 import { Sales } from '@/components/partner/Sales';
+import { usePartnerSections } from '@/components/partner/use-partner-sections';
 import { i18n } from '@/lib/i18n';
 import * as en from '@/locales/en/console-only';
 import * as id from '@/locales/id/console-only';
@@ -32,7 +37,7 @@ import * as id from '@/locales/id/console-only';
 for (const [language, namespaces] of Object.entries({ en, id: { ...id } satisfies typeof en }))
   for (const [namespace, words] of Object.entries(namespaces)) i18n.addResourceBundle(language, namespace, words);
 
-export const adminScreens = {
+const adminScreens = {
   AdminOverview,
   AllArticles,
   AllEmergencyNumbers,
@@ -53,7 +58,7 @@ export const adminScreens = {
   WalletControl,
 };
 
-export const partnerScreens = {
+const partnerScreens = {
   EditOffering,
   IncomingOrders,
   MyOfferings,
@@ -63,3 +68,15 @@ export const partnerScreens = {
   ReviewsReceived,
   Sales,
 };
+
+export type AdminScreenName = keyof typeof adminScreens;
+export type PartnerScreenName = keyof typeof partnerScreens;
+
+export function AdminScreen({ name }: { name: AdminScreenName }): ReactElement {
+  return <ConsoleSections value={useAdminSections()}>{createElement(adminScreens[name])}</ConsoleSections>;
+}
+
+export function PartnerScreen({ name, partner }: { name: PartnerScreenName; partner: Partner }): ReactElement {
+  const screen = createElement<{ partner: Partner }>(partnerScreens[name], { partner });
+  return <ConsoleSections value={usePartnerSections()}>{screen}</ConsoleSections>;
+}

@@ -1,7 +1,6 @@
 import { router, usePathname } from 'expo-router';
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdminSections } from '@/components/admin/use-admin-sections';
-import { usePartnerSections } from '@/components/partner/use-partner-sections';
 import type { MenuItem } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 import { consoleOf } from '@/lib/consoles';
@@ -12,13 +11,16 @@ export interface ConsoleSection extends Pick<MenuItem, 'label' | 'icon' | 'count
   href: string;
 }
 
+/** Each console supplies its own. */
+export const ConsoleSections = createContext<ConsoleSection[]>([]);
+
 /** The name and the menu of the user's console. */
 export function useConsoleMenu(): { name: string; items: MenuItem[] } {
   const { t } = useTranslation('consoles');
   const pathname = usePathname();
   const goToTab = useGoToTab();
   const role = consoleOf(useUser()) ?? 'partner';
-  const sections = { admin: useAdminSections(), partner: usePartnerSections() }[role];
+  const sections = use(ConsoleSections);
   const [home] = sections;
   const here = sections.findLast(({ href }) => `${pathname}/`.startsWith(`${href}/`));
 

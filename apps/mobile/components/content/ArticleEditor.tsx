@@ -21,8 +21,8 @@ import {
   useField,
   useWide,
 } from '@/components/ui';
+import { useApiMutation } from '@/hooks/use-api';
 import { type ArticleEditing, useArticleEditor } from '@/hooks/use-article-editor';
-import { useContentChange } from '@/hooks/use-content';
 import { CoverField, EditedCover } from './CoverField';
 import { DeleteButton } from './DeleteButton';
 
@@ -64,7 +64,7 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
   const { t } = useTranslation('content');
   const wide = useWide();
   const [previewing, setPreviewing] = useState(false);
-  const remove = useContentChange('deleteArticle');
+  const remove = useApiMutation('deleteArticle');
   const live = Boolean(article?.publishedAt);
   const { form, cover, setCover, resumed, discard, saving, save } = useArticleEditor(article, ({ publishedAt }) => {
     toast(t(publishedAt && !live ? 'articles.published' : 'saved'));

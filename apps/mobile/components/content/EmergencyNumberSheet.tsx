@@ -2,7 +2,7 @@ import { type EmergencyNumber, emergencyNumberDetails } from '@sesafar/contract'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, SwitchRow, TextField, useField } from '@/components/ui';
-import { useContentChange } from '@/hooks/use-content';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { DeleteButton } from './DeleteButton';
 
@@ -15,9 +15,9 @@ export function EmergencyNumberSheet({
 }): ReactElement {
   const { t } = useTranslation('content');
   const form = useSchemaForm(emergencyNumberDetails, entry ?? { number: '', name: { id: '', en: '' }, urgent: false });
-  const add = useContentChange('addEmergencyNumber');
-  const update = useContentChange('updateEmergencyNumber');
-  const remove = useContentChange('deleteEmergencyNumber');
+  const add = useApiMutation('addEmergencyNumber');
+  const update = useApiMutation('updateEmergencyNumber');
+  const remove = useApiMutation('deleteEmergencyNumber');
   const urgent = useField(form.control, 'urgent');
   return (
     <FormSheet

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RateBanner } from '@/components/tools/RateBanner';
 import { RateSheet } from '@/components/tools/RateSheet';
 import { CardList, EmptyState, ListRow, Loaded, Section } from '@/components/ui';
-import { useContentChange } from '@/hooks/use-content';
+import { useApiMutation } from '@/hooks/use-api';
 import { useExchangeRates } from '@/hooks/use-travel-facts';
 import { formatDate } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
@@ -13,7 +13,7 @@ import { ContentPage } from './ContentPage';
 export function ExchangeRates(): ReactElement {
   const { t } = useTranslation(['content', 'tools']);
   const rates = useExchangeRates();
-  const setRate = useContentChange('setExchangeRate');
+  const setRate = useApiMutation('setExchangeRate');
   const [typing, setTyping] = useState(false);
   const set = { label: t('rates.set'), icon: 'add', onPress: () => setTyping(true) } as const;
   return (

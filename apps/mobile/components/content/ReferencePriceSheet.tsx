@@ -2,7 +2,7 @@ import { operatorSettings, type OperatorSettings } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, MoneyField, useField } from '@/components/ui';
-import { useContentChange } from '@/hooks/use-content';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
 export function ReferencePriceSheet({
@@ -14,7 +14,7 @@ export function ReferencePriceSheet({
 }): ReactElement {
   const { t } = useTranslation('content');
   const form = useSchemaForm(operatorSettings, settings ?? {});
-  const update = useContentChange('updateOperatorSettings');
+  const update = useApiMutation('updateOperatorSettings');
   return (
     <FormSheet
       form={form}

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ChoiceChips, Field, FormSheet, Notice, Segments, TextField, useField } from '@/components/ui';
 import { Player, VIDEO_SHAPE } from '@/components/videos/Player';
-import { useContentChange, useVideoPreview } from '@/hooks/use-content';
+import { useApiMutation } from '@/hooks/use-api';
+import { useVideoPreview } from '@/hooks/use-content';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { toastError } from '@/lib/toast-error';
 import { DeleteButton } from './DeleteButton';
@@ -19,9 +20,9 @@ export function VideoSheet({ video, onClose }: { video?: Video; onClose: () => v
     video ?? { kind: 'guide', title: '', sourceId: '', description: '', scene: 'kaaba' },
   );
   const [add, update, remove] = [
-    useContentChange('addVideo'),
-    useContentChange('updateVideo'),
-    useContentChange('deleteVideo'),
+    useApiMutation('addVideo'),
+    useApiMutation('updateVideo'),
+    useApiMutation('deleteVideo'),
   ];
   const preview = useVideoPreview();
   const [kind, scene, sourceId] = [

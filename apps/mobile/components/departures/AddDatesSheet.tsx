@@ -2,7 +2,8 @@ import { isRefusal, type Parsed, routes } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, SelectField, Text, toast, useField } from '@/components/ui';
-import { useOfferingChange, useOwnOffering } from '@/hooks/use-partner-console';
+import { useApiMutation } from '@/hooks/use-api';
+import { useOwnOffering } from '@/hooks/use-partner-console';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { dotted } from '@/lib/figures';
 import { SeriesFields } from './SeriesFields';
@@ -21,7 +22,7 @@ export function AddDatesSheet({ offerings, offeringId, onClose }: AddDatesSheetP
   const offering = useField(control, 'id');
   const startDate = useField(control, 'startDate');
   const days = useOwnOffering(offering.value).data?.facts.days;
-  const add = useOfferingChange('addOfferingSlots');
+  const add = useApiMutation('addOfferingSlots');
   const tooSoon = isRefusal(add.error, 'invalid_request') && add.variables?.startDate === startDate.value;
 
   async function save(series: Parsed<'addOfferingSlots'>): Promise<void> {

@@ -5,8 +5,8 @@ import { Quote } from '@/components/orders/Quote';
 import { Button, FormSheet, Section, TextField, toast, useField } from '@/components/ui';
 import { useAnnouncements, useSendAnnouncement } from '@/hooks/use-partner-console';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { formatMoment } from '@/lib/order-words';
 import { whenOnline } from '@/lib/when-online';
 
 function AnnounceSheet({ slotId, onClose }: { slotId: string; onClose: () => void }): ReactElement {

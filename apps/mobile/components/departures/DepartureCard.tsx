@@ -27,19 +27,19 @@ export function SeatsBar({ departure }: { departure: Departure }): ReactElement 
   );
 }
 
-export function StandingTag({ departure }: { departure: Departure }): ReactElement {
-  const { t } = useTranslation('departures', { keyPrefix: 'standing' });
+export function SalesTag({ departure }: { departure: Departure }): ReactElement {
+  const { t } = useTranslation('departures', { keyPrefix: 'sales' });
   const today = dayInRiyadh(new Date(useServerNow(MINUTE_MS)));
   const { onSale, booked, startDate, endDate, offeringStatus } = departure;
-  const standings = [
+  const states = [
     [endDate < today, 'over', 'neutral'],
     [!onSale && startDate <= today && booked > 0, 'underWay', 'solid'],
     [offeringStatus !== 'published', 'unlisted', 'neutral'],
     [!onSale, 'closed', 'waiting'],
     [seatsLeft(departure) === 0, 'full', 'solid'],
   ] as const;
-  const [, standing, tone] = standings.find(([applies]) => applies) ?? ([true, 'onSale', 'good'] as const);
-  return <Tag label={t(standing)} tone={tone} />;
+  const [, state, tone] = states.find(([applies]) => applies) ?? ([true, 'onSale', 'good'] as const);
+  return <Tag label={t(state)} tone={tone} />;
 }
 
 interface DepartureCardProps {
@@ -58,7 +58,7 @@ export function DepartureCard({ departure, onPress, chosen, untitled }: Departur
       <Column gap="xxs">
         <Row wrap justify="between">
           <Text variant="label">{formatDateRange(startDate, endDate)}</Text>
-          <StandingTag departure={departure} />
+          <SalesTag departure={departure} />
         </Row>
         {!untitled && <Text variant="small">{title}</Text>}
       </Column>

@@ -14,7 +14,8 @@ import {
   Skeleton,
   SkeletonRows,
 } from '@/components/ui';
-import { useDeparture, useManifest } from '@/hooks/use-partner-console';
+import { useManifest } from '@/hooks/use-orders';
+import { useDeparture } from '@/hooks/use-partner-console';
 import { useSaveFile } from '@/hooks/use-private-files';
 import { formatDate } from '@/lib/dates';
 import { describeQuantity } from '@/lib/order-words';

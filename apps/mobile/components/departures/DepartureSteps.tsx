@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PaneFooter } from '@/components/console/DetailPane';
 import { StatusTag } from '@/components/orders/StatusTag';
 import { Button, CardList, ListRow, Notice, ReasonDialog, Row, Sheet, Text, toast, useWide } from '@/components/ui';
-import { useFulfilment } from '@/hooks/use-partner-console';
+import { useApiMutation } from '@/hooks/use-api';
 import { describeError } from '@/lib/describe-error';
 import { dotted } from '@/lib/figures';
 import { whenOnline } from '@/lib/when-online';
@@ -39,7 +39,7 @@ export function DepartureSteps({
   pinned?: boolean;
 }): ReactElement {
   const { t } = useTranslation(['departures', 'moves']);
-  const move = useFulfilment('moveOrders');
+  const move = useApiMutation('moveOrders');
   // Holds the orders as they were when the partner was asked, so one that arrives meanwhile is not answered unseen.
   const [asked, setAsked] = useState<BulkStep>();
   const [report, setReport] = useState<BulkReport & { done: string }>();

@@ -10,14 +10,14 @@ import { DepartureCard } from './DepartureCard';
 import { DeparturePane } from './DeparturePane';
 
 export function Quota(): ReactElement {
-  const { t } = useTranslation(['departures', 'partner', 'listing']);
+  const { t } = useTranslation(['departures', 'partner', 'ownOfferings']);
   const { offering: offeringId, when } = useLocalSearchParams<{ offering?: string; when?: string }>();
   const past = when === 'past';
   const [adding, setAdding] = useState(false);
   const offerings = useAllOwnOfferings().data;
   const add =
     offerings?.length === 0
-      ? ({ icon: 'add', label: t('listing:new'), onPress: () => router.push('/partner/offerings/new') } as const)
+      ? ({ icon: 'add', label: t('ownOfferings:new'), onPress: () => router.push('/partner/offerings/new') } as const)
       : ({ icon: 'add', label: t('add.action'), onPress: whenOnline(() => setAdding(true)) } as const);
 
   const filters = (

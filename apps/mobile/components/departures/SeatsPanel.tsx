@@ -7,14 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmButton } from '@/components/console/DecisionButtons';
 import { Banner, Button, Card, Column, FormSheet, IconText, Row, Text, toast, useField } from '@/components/ui';
-import { useOfferingChange } from '@/hooks/use-partner-console';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServerNow } from '@/hooks/use-server-now';
-import { formatDateRange } from '@/lib/dates';
+import { formatDateRange, formatMoment } from '@/lib/dates';
 import { formatNumber } from '@/lib/figures';
-import { formatMoment } from '@/lib/order-words';
 import { whenOnline } from '@/lib/when-online';
-import { seatColors, seatKinds, SeatsBar, seatsOf, StandingTag } from './DepartureCard';
+import { seatColors, seatKinds, SeatsBar, seatsOf, SalesTag } from './DepartureCard';
 import { DateFields, QuotaField } from './SeriesFields';
 
 function QuotaSheet({
@@ -27,7 +26,7 @@ function QuotaSheet({
   const { t } = useTranslation('departures', { keyPrefix: 'change' });
   const form = useSchemaForm(newSlot.safeExtend({ quota: count(booked, MAX_QUOTA) }), { startDate, endDate, quota });
   const dates = { startDate: useField(form.control, 'startDate'), endDate: useField(form.control, 'endDate') };
-  const update = useOfferingChange('updateSlot');
+  const update = useApiMutation('updateSlot');
   return (
     <FormSheet
       form={form}
@@ -44,7 +43,7 @@ function QuotaSheet({
 
 function SalesSwitch({ departure: { id, closed } }: { departure: Departure }): ReactElement {
   const { t } = useTranslation('departures');
-  const update = useOfferingChange('updateSlot');
+  const update = useApiMutation('updateSlot');
   return (
     <ConfirmButton
       {...t(closed ? 'reopen' : 'close', { returnObjects: true })}
@@ -81,7 +80,7 @@ export function SeatsPanel({ departure }: { departure: Departure }): ReactElemen
         </Row>
         <SeatsBar departure={departure} />
         <Row wrap justify="between">
-          <StandingTag departure={departure} />
+          <SalesTag departure={departure} />
           {onSale && <IconText icon="time-outline">{t('salesUntil', { when: formatMoment(salesCloseAt) })}</IconText>}
         </Row>
       </Card>

@@ -17,7 +17,8 @@ import {
   Sheet,
   Skeleton,
 } from '@/components/ui';
-import { scanOf, useDocumentChange } from '@/hooks/use-documents';
+import { useApiMutation } from '@/hooks/use-api';
+import { scanOf } from '@/hooks/use-documents';
 import { type PrivateFile, useKeptFile } from '@/hooks/use-private-files';
 import { formatDate } from '@/lib/dates';
 import { whenOnline } from '@/lib/when-online';
@@ -51,7 +52,7 @@ function CorrectionSheet({ document, title, onClose }: Omit<DocumentSheetProps, 
   const form = useDetailsForm(type, document);
   // Filing it again unchanged would only lose its verification.
   const { isDirty } = form.formState;
-  const refile = useDocumentChange('addDocument');
+  const refile = useApiMutation('addDocument');
   return (
     <FormSheet
       form={form}
@@ -70,7 +71,7 @@ function CorrectionSheet({ document, title, onClose }: Omit<DocumentSheetProps, 
 export function DocumentSheet({ document, title, onReplace, onClose }: DocumentSheetProps): ReactElement {
   const { t } = useTranslation(['documents', 'upload']);
   const [view, setView] = useState<'facts' | 'file' | 'correction'>('facts');
-  const remove = useDocumentChange('deleteDocument');
+  const remove = useApiMutation('deleteDocument');
   const scan = scanOf(document, title);
   const { passportNo, issuedDate, expiryDate } = document;
 

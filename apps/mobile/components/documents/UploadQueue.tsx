@@ -1,4 +1,4 @@
-import { isRefusal } from '@sesafar/contract';
+import { isRefusal, topicsChangedBy } from '@sesafar/contract';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
 import { useBackend } from '@/contexts/backend';
 import { useServices } from '@/contexts/services';
-import { changedByADocument } from '@/hooks/use-documents';
 import { usePrivateFolder } from '@/hooks/use-private-files';
 import { documentTitle } from '@/lib/document-standing';
 import { isUndecided } from '@/lib/idempotency';
-import { invalidateRoutes } from '@/lib/query-client';
+import { invalidateTopics } from '@/lib/query-client';
 import { dequeue, sendQueued } from '@/lib/queued-uploads';
 import type { PickedFile } from '@/platform/types/file-picker';
 import { changeUpload, type QueuedUpload, useUploadQueue } from '@/stores/upload-queue';
@@ -26,7 +25,7 @@ function Sender({ upload }: { upload: QueuedUpload }): null {
     try {
       await sendQueued(backend, folder, upload.id, signal);
       if (signal.aborted) return null;
-      await invalidateRoutes(backend.queryClient, changedByADocument);
+      await invalidateTopics(backend.queryClient, topicsChangedBy('addDocument'));
       await dequeue(folder, upload);
       toast(t('arrived', { title }));
     } catch (error) {

@@ -2,7 +2,7 @@ import type { FamilyLink } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/orders/ActionButton';
 import { type ButtonProps, ConfirmDialog } from '@/components/ui';
-import { useLinkChange } from '@/hooks/use-family';
+import { useApiMutation } from '@/hooks/use-api';
 
 interface EndLinkButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
   link: FamilyLink;
@@ -20,7 +20,7 @@ export function EndLinkButton({
   body,
   done,
 }: EndLinkButtonProps): ReactElement {
-  const revoke = useLinkChange('revokeFamilyLink');
+  const revoke = useApiMutation('revokeFamilyLink');
   return (
     <ActionButton small={variant === 'link'} variant={variant} label={label} done={done}>
       {({ dialog, follow }) => (

@@ -2,7 +2,7 @@ import type { FamilyLink } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, CardList, IconDisc, ListRow, Row, Section, SwitchRow, Tag } from '@/components/ui';
-import { useLinkChange } from '@/hooks/use-family';
+import { useApiMutation } from '@/hooks/use-api';
 import { useShare } from '@/hooks/use-share';
 import { formatTarget } from '@/lib/contact-words';
 import { formatDay } from '@/lib/dates';
@@ -14,7 +14,7 @@ import { InviteSheet } from './InviteSheet';
 function Follower({ link }: { link: FamilyLink }): ReactElement {
   const { t } = useTranslation('family');
   const share = useShare();
-  const update = useLinkChange('updateFamilyLink');
+  const update = useApiMutation('updateFamilyLink');
   const target = formatTarget(link.target);
   const name = link.memberName || target;
   const invited = link.state === 'invited';

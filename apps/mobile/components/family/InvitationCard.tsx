@@ -2,13 +2,13 @@ import type { FamilyLink } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Row, toast } from '@/components/ui';
-import { useLinkChange } from '@/hooks/use-family';
+import { useApiMutation } from '@/hooks/use-api';
 import { toastError } from '@/lib/toast-error';
 import { EndLinkButton } from './EndLinkButton';
 
 export function InvitationCard({ link }: { link: FamilyLink }): ReactElement {
   const { t } = useTranslation('family', { keyPrefix: 'invitation' });
-  const accept = useLinkChange('acceptFamilyLink');
+  const accept = useApiMutation('acceptFamilyLink');
   const name = link.pilgrimName;
 
   function join(): void {

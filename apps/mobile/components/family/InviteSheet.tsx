@@ -3,7 +3,7 @@ import { INVITATION_DAYS } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, FormSheet, IconText, SwitchRow, Text, TextField, toast, useField } from '@/components/ui';
-import { useLinkChange } from '@/hooks/use-family';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useUser } from '@/hooks/use-session';
 
@@ -16,7 +16,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   const form = useSchemaForm(invitation, { target: '', canBook: false });
   const target = useField(form.control, 'target');
   const { value, onChange } = useField(form.control, 'canBook');
-  const invite = useLinkChange('inviteFamily');
+  const invite = useApiMutation('inviteFamily');
   const typed = invitation.shape.target.safeParse(target.value).data;
   const isOwn = typed !== undefined && (typed === user?.email || typed === user?.phone);
 

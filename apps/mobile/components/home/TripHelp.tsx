@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { LostButton } from '@/components/emergency/LostButton';
 import { Button, Row, useWide } from '@/components/ui';
 import { useGroups } from '@/hooks/use-groups';
-import { useOrders } from '@/hooks/use-orders';
+import { useOrders } from '@/hooks/use-order-list';
 import { useIsBooker } from '@/hooks/use-session';
 import { useToday } from '@/hooks/use-trips';
 import { awaitsAnswer } from '@/lib/group-words';

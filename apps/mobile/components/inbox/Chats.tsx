@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Chat } from '@/components/chat/Chat';
 import { TranscriptSkeleton } from '@/components/conversation/Transcript';
 import { Loaded } from '@/components/ui';
+import { useApiMutation } from '@/hooks/use-api';
 import { useThread } from '@/hooks/use-chat';
-import { useInboxThreads, useThreadChange } from '@/hooks/use-inbox';
+import { useInboxThreads } from '@/hooks/use-inbox';
 import { previewOf } from '@/lib/chat-words';
 import { toastError } from '@/lib/toast-error';
 import { Inbox, useInboxView } from './Inbox';
@@ -11,7 +12,7 @@ import { InsertAnswer } from './InsertAnswer';
 import { UserBar } from './UserBar';
 
 function OpenChat({ id, onClosed }: { id: string; onClosed: () => void }): ReactElement {
-  const [assigning, closing] = [useThreadChange('assignThread'), useThreadChange('closeThread')];
+  const [assigning, closing] = [useApiMutation('assignThread'), useApiMutation('closeThread')];
   return (
     <Loaded query={useThread(id)} skeleton={<TranscriptSkeleton />}>
       {(thread) => (

@@ -15,7 +15,7 @@ interface ArrangeProps {
 
 /** Moves an item of an ordered list, or removes it. Buttons, unlike dragging, work from a keyboard too. */
 export function Arrange({ item, index, count, across, onSwap, onRemove }: ArrangeProps): ReactElement {
-  const { t } = useTranslation(['listing', 'kit']);
+  const { t } = useTranslation(['ownOfferings', 'kit']);
   return (
     <Row gap="none" justify="between">
       <IconButton

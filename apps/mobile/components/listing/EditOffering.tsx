@@ -7,7 +7,7 @@ import { useOwnOffering } from '@/hooks/use-partner-console';
 import { OfferingEditor } from './OfferingEditor';
 
 export function EditOffering({ partner }: { partner: Partner }): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('ownOfferings');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOwnOffering(id);
   // A form begun from an old copy would save old values over what a colleague has changed since.

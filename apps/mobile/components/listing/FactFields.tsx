@@ -52,7 +52,7 @@ export function factQuestions(): Record<PlainFact, Asking> {
   return {
     days: { label: t('names.days'), kind: 'number', unit: 'days' },
     departureCity: { label: t('names.departureCity'), kind: 'text' },
-    airline: { label: i18n.t('form.airline', { ns: 'listing' }), kind: 'text' },
+    airline: { label: i18n.t('form.airline', { ns: 'ownOfferings' }), kind: 'text' },
     directFlight: { label: t('names.flight'), kind: 'one', options: either('directFlight') },
     visaIncluded: { label: t('names.visa'), kind: 'one', options: either('visaIncluded') },
     roomSharing: {
@@ -101,7 +101,7 @@ export function FactField({
   name,
   asking,
 }: FieldsProps & { name: FieldPath<OfferingValues>; asking: Asking }): ReactElement {
-  const { t } = useTranslation(['listing', 'facts']);
+  const { t } = useTranslation(['ownOfferings', 'facts']);
   // What the value is follows from how it is asked for.
   const field: unknown = useField(control, name);
   const { label } = asking;
@@ -134,7 +134,7 @@ export function FactField({
 }
 
 export function FactFields({ control, category }: FieldsProps & { category: Category }): ReactElement {
-  const { t } = useTranslation('listing', { keyPrefix: 'form' });
+  const { t } = useTranslation('ownOfferings', { keyPrefix: 'form' });
   const questions = factQuestions();
   const facts = Object.keys(categoryFacts[category].shape).filter((name): name is PlainFact => name in questions);
   const fields = (many: boolean): ReactElement[] =>

@@ -17,7 +17,7 @@ import { OfferingPane } from './OfferingPane';
 import { OfferingStatusTag } from './OfferingSummary';
 
 function OwnOfferingCard({ offering, ...choice }: { offering: OwnOffering } & Choosable): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('ownOfferings');
   const { id, title, category, photo, priceIdr, status, openSlots } = offering;
   const unsaved = useOfferingDrafts(({ drafts }) => Boolean(drafts[id]));
   return (
@@ -41,7 +41,7 @@ function OwnOfferingCard({ offering, ...choice }: { offering: OwnOffering } & Ch
 }
 
 export function MyOfferings(): ReactElement {
-  const { t } = useTranslation(['listing', 'partner']);
+  const { t } = useTranslation(['ownOfferings', 'partner']);
   const [status, setStatus] = useLinkedChoice('show', offeringStatuses);
   const unfinished = useOfferingDrafts(({ drafts }) => Boolean(drafts[NEW_OFFERING]));
   const create = { icon: 'add', label: t('new'), onPress: () => router.push('/partner/offerings/new') } as const;

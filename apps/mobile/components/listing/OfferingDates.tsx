@@ -11,7 +11,7 @@ import { whenOnline } from '@/lib/when-online';
 const DATES_SHOWN = 6;
 
 export function OfferingDates({ offering }: { offering: Offering }): ReactElement {
-  const { t } = useTranslation(['listing', 'departures']);
+  const { t } = useTranslation(['ownOfferings', 'departures']);
   const [adding, setAdding] = useState(false);
   const inQuota = `/partner/quota?offering=${offering.id}`;
   return (

@@ -32,7 +32,7 @@ function LivePreview({
   saved,
   onClose,
 }: EditorProps & { control: OfferingControl; onClose?: () => void }): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('ownOfferings');
   const [values] = useDebounce(useWatch({ control }) as OfferingValues, PREVIEW_AFTER_MS);
   const offering = useMemo(() => previewOf(values, partner, saved), [values, partner, saved]);
   const page = useMemo(() => <Preview offering={offering} />, [offering]);
@@ -52,13 +52,13 @@ function LivePreview({
 }
 
 function Problems({ control }: { control: OfferingControl }): ReactElement | null {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('ownOfferings');
   const { errors } = useFormState({ control });
   return Object.keys(errors).length > 0 ? <Notice tone="wrong" body={errors.root?.message ?? t('form.fix')} /> : null;
 }
 
 export function OfferingEditor({ partner, saved }: EditorProps): ReactElement {
-  const { t } = useTranslation(['listing', 'kit']);
+  const { t } = useTranslation(['ownOfferings', 'kit']);
   const wide = useWide();
   const roomy = useWindowDimensions().width >= widths.content;
   const [previewing, setPreviewing] = useState(false);

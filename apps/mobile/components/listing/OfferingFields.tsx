@@ -15,7 +15,7 @@ export interface FieldsProps {
 }
 
 function PositionField({ control }: FieldsProps): ReactElement {
-  const { t } = useTranslation('listing', { keyPrefix: 'form' });
+  const { t } = useTranslation('ownOfferings', { keyPrefix: 'form' });
   const position = useField(control, 'position');
   const metres = metresFromMosque(position.value, useWatch({ control, name: 'city' }));
   return (
@@ -36,7 +36,7 @@ export function BasicFields({
   category,
   saved,
 }: FieldsProps & { category: Category; saved?: Offering }): ReactElement {
-  const { t } = useTranslation(['listing', 'catalog']);
+  const { t } = useTranslation(['ownOfferings', 'catalog']);
   const city = useField(control, 'city');
   const unit = useField(control, 'unit');
   const price = useField(control, 'priceIdr');
@@ -79,7 +79,7 @@ export function BasicFields({
 }
 
 export function FirstDateFields({ control }: FieldsProps): ReactElement {
-  const { t } = useTranslation('listing', { keyPrefix: 'form' });
+  const { t } = useTranslation('ownOfferings', { keyPrefix: 'form' });
   return (
     <Section title={t('firstDate')} hint={t('firstDateHint')}>
       <SeriesFields
@@ -99,7 +99,7 @@ function LinesField({
   name,
   label,
 }: FieldsProps & { name: 'inclusions' | 'exclusions' | 'facts.contents'; label: string }): ReactElement {
-  const { t } = useTranslation('listing', { keyPrefix: 'form' });
+  const { t } = useTranslation('ownOfferings', { keyPrefix: 'form' });
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
@@ -115,7 +115,7 @@ function LinesField({
 }
 
 export function ContentFields({ control, category }: FieldsProps & { category: Category }): ReactElement {
-  const { t } = useTranslation(['listing', 'facts']);
+  const { t } = useTranslation(['ownOfferings', 'facts']);
   return (
     <Section title={t('form.contents')}>
       {category === 'extra' && <LinesField control={control} name="facts.contents" label={t('facts:names.contents')} />}
@@ -126,7 +126,7 @@ export function ContentFields({ control, category }: FieldsProps & { category: C
 }
 
 export function TermFields({ control }: FieldsProps): ReactElement {
-  const { t } = useTranslation(['listing', 'catalog']);
+  const { t } = useTranslation(['ownOfferings', 'catalog']);
   const documents = useField(control, 'requiredDocs');
   return (
     <Section title={t('form.terms')}>

@@ -9,7 +9,8 @@ import { Rating } from '@/components/catalog/Rating';
 import { ConfirmButton } from '@/components/console/DecisionButtons';
 import { DetailPane } from '@/components/console/DetailPane';
 import { Button, FormSheet, Loaded, Notice, Row, Skeleton, TextField, toast, useField } from '@/components/ui';
-import { useOfferingChange, useOwnOffering } from '@/hooks/use-partner-console';
+import { useApiMutation } from '@/hooks/use-api';
+import { useOwnOffering } from '@/hooks/use-partner-console';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { whenOnline } from '@/lib/when-online';
 import { OfferingDates } from './OfferingDates';
@@ -22,8 +23,8 @@ interface CopyProps {
 }
 
 function StatusButton({ id, change }: { id: string; change: 'publish' | 'archive' }): ReactElement {
-  const { t } = useTranslation('listing');
-  const save = useOfferingChange(`${change}Offering`);
+  const { t } = useTranslation('ownOfferings');
+  const save = useApiMutation(`${change}Offering`);
   const look = change === 'archive' && ({ small: true, grow: true, variant: 'outline' } as const);
   return <ConfirmButton {...look} {...t(change, { returnObjects: true })} onConfirm={() => save.mutateAsync({ id })} />;
 }
@@ -33,9 +34,9 @@ function DuplicateSheet({
   onCopied,
   onClose,
 }: CopyProps & { onClose: () => void }): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('ownOfferings');
   const form = useSchemaForm(routes.duplicateOffering.input, { id, title });
-  const duplicate = useOfferingChange('duplicateOffering');
+  const duplicate = useApiMutation('duplicateOffering');
 
   async function save(wish: { id: string; title: string }): Promise<void> {
     onCopied((await duplicate.mutateAsync(wish)).id);
@@ -56,7 +57,7 @@ function DuplicateSheet({
 }
 
 function Summary({ offering, onCopied }: CopyProps): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('ownOfferings');
   const [open, setOpen] = useState<'preview' | 'duplicate'>();
   const { id, status, rating, reviewCount } = offering;
   const close = (): void => setOpen(undefined);
@@ -82,7 +83,7 @@ function Summary({ offering, onCopied }: CopyProps): ReactElement {
 }
 
 export function OfferingPane({ id, onCopied }: { id: string } & Pick<CopyProps, 'onCopied'>): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('ownOfferings');
   const query = useOwnOffering(id);
   const published = query.data?.status === 'published';
   const footer = query.data && (

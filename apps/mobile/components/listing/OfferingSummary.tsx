@@ -14,7 +14,7 @@ interface Standing {
 }
 
 export function OfferingStatusTag({ status, takedownReason }: Standing): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('ownOfferings');
   if (takedownReason) return <Tag tone="wrong" label={t('takenDown.tag')} />;
   return <Tag tone={tones[status]} label={t(`statuses.${status}`)} />;
 }

@@ -32,7 +32,7 @@ function OrderedList({
   max,
   children,
 }: OrderedListProps): ReactElement {
-  const { t } = useTranslation('listing', { keyPrefix: 'form' });
+  const { t } = useTranslation('ownOfferings', { keyPrefix: 'form' });
   const { fields, append, insert, swap, remove } = useFieldArray({ control, name });
   const typed = useWatch({ control, name });
 
@@ -67,7 +67,7 @@ function OrderedList({
 }
 
 export function StayFields({ control }: FieldsProps): ReactElement {
-  const { t } = useTranslation(['listing', 'catalog', 'facts']);
+  const { t } = useTranslation(['ownOfferings', 'catalog', 'facts']);
   return (
     <OrderedList
       control={control}
@@ -115,7 +115,7 @@ export function StayFields({ control }: FieldsProps): ReactElement {
 }
 
 export function ItineraryFields({ control }: FieldsProps): ReactElement {
-  const { t } = useTranslation('listing', { keyPrefix: 'form' });
+  const { t } = useTranslation('ownOfferings', { keyPrefix: 'form' });
   return (
     <OrderedList
       control={control}

@@ -20,7 +20,7 @@ interface PhotoFieldsProps {
 }
 
 export function PhotoFields({ form, upload }: PhotoFieldsProps): ReactElement {
-  const { t } = useTranslation('listing', { keyPrefix: 'form' });
+  const { t } = useTranslation('ownOfferings', { keyPrefix: 'form' });
   const { choosePictures } = useServices().filePicker;
   const { value: photos, onChange, error } = useField(form.control, 'photos');
   const [trouble, setTrouble] = useState<string>();

@@ -36,7 +36,7 @@ export function PreviewPrice({ offering: { facts, unit, priceIdr } }: { offering
 }
 
 export function PreviewSheet({ offering, onClose }: { offering: Offering; onClose: () => void }): ReactElement {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('ownOfferings');
   return (
     <Sheet visible tall title={t('previewHint')} footer={<PreviewPrice offering={offering} />} onClose={onClose}>
       <Card padding="none">

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Grid, Icon, Pulse, Rail, SkeletonRows, useWide } from '@/components/ui';
-import { useOrders } from '@/hooks/use-orders';
+import { useOrders } from '@/hooks/use-order-list';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useIsBooker } from '@/hooks/use-session';
 import { formatDay } from '@/lib/dates';

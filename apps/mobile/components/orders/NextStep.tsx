@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, IconText, Row, useEnlargement } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
-import { formatMoment } from '@/lib/order-words';
+import { formatMoment } from '@/lib/dates';
 import { HoldCountdown } from './HoldCountdown';
 import { PayButton } from './PayButton';
 import { ReviewButton } from './ReviewButton';

@@ -8,7 +8,7 @@ import { ScheduleButton } from '@/components/schedule/ScheduleButton';
 import { TabPage } from '@/components/shell/TabPage';
 import { TrackerPane } from '@/components/tracker/TrackerPane';
 import { Column, EmptyState, PagedList, Segments, SkeletonRows, SplitView, Text, useWide } from '@/components/ui';
-import { useOrders } from '@/hooks/use-orders';
+import { useOrders } from '@/hooks/use-order-list';
 import { byUrgency, isFollowed, ownFirst } from '@/lib/order-sorting';
 import { OrderCard } from './OrderCard';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TravellerRow } from '@/components/departures/ManifestCard';
 import { Quote } from '@/components/orders/Quote';
 import { CardList, Loaded, Section, SkeletonRows } from '@/components/ui';
-import { useManifest } from '@/hooks/use-partner-console';
+import { useManifest } from '@/hooks/use-orders';
 
 /** One order's part of the manifest, for its partner. */
 export function OrderTravellers({ order: { id, slotId, notes } }: { order: Order }): ReactElement {

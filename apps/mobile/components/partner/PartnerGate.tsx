@@ -6,7 +6,6 @@ import { RequireAccount } from '@/components/auth/RequireAccount';
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { EmptyState, Loaded, Page } from '@/components/ui';
 import { useApplication } from '@/hooks/use-partner-application';
-import { useLiveOrders } from '@/hooks/use-partner-console';
 import { useUser } from '@/hooks/use-session';
 import { useSocketEvent } from '@/hooks/use-socket';
 import { APPLICATION_PAGE } from '@/lib/consoles';
@@ -16,11 +15,10 @@ interface PartnerGateProps {
   children: (partner: Partner) => ReactNode;
 }
 
-function Standing({ children }: PartnerGateProps): ReactElement {
+function OnceApproved({ children }: PartnerGateProps): ReactElement {
   const { t } = useTranslation(['application', 'consoles']);
   const application = useApplication();
   const title = t('consoles:partner');
-  useLiveOrders();
   // All that a suspension sends is the end of the socket.
   useSocketEvent('disconnect', () => void application.refetch());
 
@@ -44,6 +42,8 @@ function Standing({ children }: PartnerGateProps): ReactElement {
 export function PartnerGate({ children }: PartnerGateProps): ReactElement {
   const applied = useUser()?.role === 'partner';
   return (
-    <RequireAccount>{applied ? <Standing>{children}</Standing> : <Redirect href={APPLICATION_PAGE} />}</RequireAccount>
+    <RequireAccount>
+      {applied ? <OnceApproved>{children}</OnceApproved> : <Redirect href={APPLICATION_PAGE} />}
+    </RequireAccount>
   );
 }

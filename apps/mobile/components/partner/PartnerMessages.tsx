@@ -4,16 +4,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Quote } from '@/components/orders/Quote';
 import { Button, FormSheet, TextField, toast, useField } from '@/components/ui';
-import { useFulfilment, useOrderAnnouncements } from '@/hooks/use-partner-console';
+import { useApiMutation } from '@/hooks/use-api';
+import { useOrderAnnouncements } from '@/hooks/use-orders';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { formatMoment } from '@/lib/order-words';
 import { whenOnline } from '@/lib/when-online';
 
 function NoteSheet({ order: { id, partnerNote }, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const { t } = useTranslation('partner', { keyPrefix: 'note' });
   const form = useSchemaForm(routes.writePartnerNote.input, { id, partnerNote });
-  const write = useFulfilment('writePartnerNote');
+  const write = useApiMutation('writePartnerNote');
   return (
     <FormSheet
       form={form}

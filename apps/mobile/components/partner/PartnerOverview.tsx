@@ -95,7 +95,7 @@ function Tiles({ overview }: Part): ReactElement {
 function Waiting({
   overview: { waiting, waitingOrders, activeOrders, publishedOfferings, draftOfferings },
 }: Part): ReactElement {
-  const { t } = useTranslation(['partner', 'listing']);
+  const { t } = useTranslation(['partner', 'ownOfferings']);
   // On a phone the tiles must stay in view.
   const shown = useWide() ? waiting : waiting.slice(0, 1);
   if (publishedOfferings + draftOfferings + activeOrders === 0) {
@@ -105,7 +105,7 @@ function Waiting({
           icon="pricetags"
           title={t('overview.begin.title')}
           body={t('overview.begin.body')}
-          action={{ icon: 'add', label: t('listing:new'), onPress: () => router.push('/partner/offerings/new') }}
+          action={{ icon: 'add', label: t('ownOfferings:new'), onPress: () => router.push('/partner/offerings/new') }}
         />
       </Card>
     );

@@ -12,7 +12,7 @@ import { usePayOrder } from '@/hooks/use-orders';
 import { useServerNow } from '@/hooks/use-server-now';
 import { describeError } from '@/lib/describe-error';
 import { paymentOutcome } from '@/lib/order-money';
-import { describeStanding } from '@/lib/order-words';
+import { describeProgress } from '@/lib/order-words';
 import { PayAgain } from './PayAgain';
 import { ResultCard } from './ResultCard';
 
@@ -67,7 +67,7 @@ export function PaymentResult({ order }: { order: Order }): ReactElement {
         ))}
       </CardList>
       <Text variant="small" tone="muted" align="center">
-        {settled ? describeStanding(order, nowMs) : t(`advice.${outcome}`)}
+        {settled ? describeProgress(order, nowMs) : t(`advice.${outcome}`)}
       </Text>
       {order.refunds.map((refund) => (
         <AccountNeeded key={refund.id} refund={refund} />

@@ -3,9 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, CardList, ConfirmDialog, ListRow, Loaded, Section, SkeletonRows, Tag, toast } from '@/components/ui';
 import { useEndSession, useSessions } from '@/hooks/use-account';
-import { formatDate } from '@/lib/dates';
+import { formatDate, formatMoment } from '@/lib/dates';
 import { describeError } from '@/lib/describe-error';
-import { formatMoment } from '@/lib/order-words';
 import { whenOnline } from '@/lib/when-online';
 
 function DeviceRow({ device }: { device: SignedInDevice }): ReactElement {

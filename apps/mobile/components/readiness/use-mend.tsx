@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { UploadSheet } from '@/components/documents/UploadSheet';
 import { paymentLink } from '@/components/orders/PayButton';
 import { TravellerSheet } from '@/components/travellers/TravellerSheet';
-import { useTravellers } from '@/hooks/use-travellers';
+import { useTravellers } from '@/hooks/use-party';
 import { isDocumentType } from '@/lib/document-standing';
 import type { Check } from '@/lib/readiness-words';
 

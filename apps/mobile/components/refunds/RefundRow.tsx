@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Row, type Signal, Tag, Text } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
+import { formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { formatMoment } from '@/lib/order-words';
 import { RefundAccountButton } from './RefundAccountButton';
 
 const tones: Record<RefundState, Signal> = {

@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StatusTag } from '@/components/orders/StatusTag';
 import { Card, Column, IconText, Row, Tag, Text } from '@/components/ui';
-import { type PlannedOrder, useToday } from '@/hooks/use-trips';
+import { useToday } from '@/hooks/use-trips';
 import { formatDate, formatMonthName, formatWeekday } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { formatHijriDate } from '@/lib/hijri-dates';
+import type { PlannedOrder } from '@/lib/planned-order';
 
 const icons = {
   package: 'kaaba',

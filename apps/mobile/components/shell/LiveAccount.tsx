@@ -2,7 +2,7 @@ import { isRefusal } from '@sesafar/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackend } from '@/contexts/backend';
-import { useLiveConsole } from '@/hooks/use-admin';
+import { useLiveAnswers } from '@/hooks/shell/use-live-answers';
 import { useApiQuery } from '@/hooks/use-api';
 import { useNotificationChannel } from '@/hooks/use-notifications';
 import { useOnline } from '@/hooks/use-online';
@@ -39,14 +39,10 @@ export function LiveAccount(): null {
     if (online && language !== useSession.getState().user?.language) updateMe({ language: currentLanguage() });
   }, [language, online, updateMe]);
 
-  // Events sent while the socket was down are gone.
-  useSocketEvent('connect', () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }));
-  useSocketEvent('stale', ({ routes }) => void invalidateRoutes(queryClient, routes));
-  useSocketEvent('order:status', () => void invalidateRoutes(queryClient, ['getOrder', 'listOrders']));
+  useLiveAnswers();
   useEffect(() => keepConnected(backend), [backend]);
   useEffect(() => keepSending(backend), [backend]);
   useNotificationChannel();
-  useLiveConsole();
 
   return null;
 }

@@ -5,7 +5,7 @@ import { DeclineRequestButton } from '@/components/orders/DeclineRequestButton';
 import { PolicyAsBought } from '@/components/orders/PolicyAsBought';
 import { Quote } from '@/components/orders/Quote';
 import { Card, ProgressSteps, Text } from '@/components/ui';
-import { formatMoment } from '@/lib/order-words';
+import { formatMoment } from '@/lib/dates';
 
 export function CancelRequestCard({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation('tracker', { keyPrefix: 'request' });

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { RefundRow } from '@/components/refunds/RefundRow';
 import { CardList, ListRow, Section, type Signal, Tag } from '@/components/ui';
 import { ReceiptRow } from '@/components/vouchers/ReceiptRow';
+import { formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { appliedPayment, describeMethod } from '@/lib/order-money';
-import { formatMoment } from '@/lib/order-words';
 
 const tones: Record<PaymentState, Signal> = { open: 'waiting', failed: 'wrong', expired: 'neutral', succeeded: 'good' };
 

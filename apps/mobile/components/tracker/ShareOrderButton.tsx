@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import { useShare } from '@/hooks/use-share';
 import { formatDateRange } from '@/lib/dates';
-import { standingTitle } from '@/lib/order-words';
+import { progressTitle } from '@/lib/order-words';
 
 export function ShareOrderButton({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('tracker');
@@ -14,7 +14,7 @@ export function ShareOrderButton({ order }: { order: Order }): ReactElement {
     title,
     code,
     dates: formatDateRange(order.startDate, order.endDate),
-    status: standingTitle(order),
+    status: progressTitle(order),
   });
   return <IconButton icon="share-social-outline" label={t('share')} onPress={() => share(summary, `/orders/${id}`)} />;
 }

@@ -7,7 +7,7 @@ import { HoldCountdown } from '@/components/orders/HoldCountdown';
 import { Banner, Card, type IconName, IconText, Row, Text } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
 import { formatDay } from '@/lib/dates';
-import { describeStanding, standingTitle } from '@/lib/order-words';
+import { describeProgress, progressTitle } from '@/lib/order-words';
 
 const icons: Record<OrderStatus, IconName> = {
   draft: 'create-outline',
@@ -29,8 +29,8 @@ export function StatusBanner({ order }: { order: Order }): ReactElement {
   return (
     <Banner
       icon={icons[order.refundInProgress ? 'refunded' : status]}
-      title={standingTitle(order)}
-      body={describeStanding(order, nowMs)}
+      title={progressTitle(order)}
+      body={describeProgress(order, nowMs)}
     >
       {status === 'awaiting_payment' && <HoldCountdown order={order} />}
       {relation === 'family' && <IconText icon="eye-outline">{t('following', { name })}</IconText>}

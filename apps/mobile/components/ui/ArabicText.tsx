@@ -1,22 +1,15 @@
-import scheherazade from '@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf';
-import { fonts, space, typeScale } from '@sesafar/design-tokens';
-import { loadAsync, useFonts } from 'expo-font';
+import { space, typeScale } from '@sesafar/design-tokens';
+import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { arabicFont } from '@/lib/ui/arabic-font';
 import { Text, type TextProps } from './Text';
 import { useEnlargement } from './use-text-scale';
-
-const arabicFont = { [fonts.arabic]: scheherazade };
 
 /** The Quran's longest word, and how far its stacked marks reach out of their line. */
 const LONGEST_WORD_EMS = 5.1;
 const OVERHANG_EMS = 0.2;
 const PAGE_AND_CARD_MARGINS = 4 * space.lg;
-
-/** For a list that must know its rows' true heights before it scrolls to one. */
-export function loadArabicFont(): Promise<void> {
-  return loadAsync(arabicFont);
-}
 
 /** Right-to-left text in Scheherazade New, which loads when first needed. `zoom` is a reader's own size setting. */
 export function ArabicText({ zoom = 1, style, ...rest }: Omit<TextProps, 'variant'> & { zoom?: number }): ReactElement {

@@ -1,29 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { faBookQuran } from '@fortawesome/free-solid-svg-icons/faBookQuran';
-import { faHandsPraying } from '@fortawesome/free-solid-svg-icons/faHandsPraying';
-import { faKaaba } from '@fortawesome/free-solid-svg-icons/faKaaba';
-import { faMosque } from '@fortawesome/free-solid-svg-icons/faMosque';
-import { faPassport } from '@fortawesome/free-solid-svg-icons/faPassport';
-import { faPersonPraying } from '@fortawesome/free-solid-svg-icons/faPersonPraying';
 import { type IconSize, iconSizes } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { pilgrimageIcons, type IconName, type PilgrimageIcon } from '@/lib/ui/icons';
 import { type Tone, toneColors } from './tones';
 import { useEnlargement } from './use-text-scale';
 
-// Ionicons has nothing for the pilgrimage itself. As outlines, these six spare the app 700 kB of Font Awesome's fonts.
-const pilgrimageIcons = {
-  kaaba: faKaaba,
-  mosque: faMosque,
-  'book-quran': faBookQuran,
-  'person-praying': faPersonPraying,
-  'hands-praying': faHandsPraying,
-  passport: faPassport,
-};
-type PilgrimageIcon = keyof typeof pilgrimageIcons;
-
-export type IconName = keyof typeof Ionicons.glyphMap | PilgrimageIcon;
+export type { IconName };
 
 function isPilgrimageIcon(name: IconName): name is PilgrimageIcon {
   return name in pilgrimageIcons;

@@ -2,28 +2,11 @@ import { colors, durationsMs, radii, sizes, space, strokes, widths } from '@sesa
 import { type ReactElement, useEffect, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { create } from 'zustand';
+import { useToasts } from '@/stores/toasts';
 import { Text } from './Text';
 import { useKeyboardHeight } from './use-keyboard-height';
 
-interface ToastOptions {
-  tone?: 'plain' | 'wrong';
-  action?: { label: string; onPress: () => void };
-}
-
-interface Toasts {
-  current?: ToastOptions & { message: string };
-  shownCount: number;
-  /** A sheet covers the app, so each has a host, and the newest host draws. */
-  hostIds: string[];
-}
-
-const useToasts = create<Toasts>(() => ({ shownCount: 0, hostIds: [] }));
-
-/** Says briefly that something happened. It can be called from anywhere. */
-export function toast(message: string, options?: ToastOptions): void {
-  useToasts.setState(({ shownCount }) => ({ current: { message, ...options }, shownCount: shownCount + 1 }));
-}
+export { toast } from '@/stores/toasts';
 
 export function ToastHost(): ReactElement | null {
   const id = useId();

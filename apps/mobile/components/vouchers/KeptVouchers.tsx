@@ -1,7 +1,7 @@
 import type { Order } from '@sesafar/contract';
 import { hasVoucher, isBuyer } from '@sesafar/rules';
 import type { ReactNode } from 'react';
-import { useOrders } from '@/hooks/use-orders';
+import { useOrders } from '@/hooks/use-order-list';
 import { useIsBooker } from '@/hooks/use-session';
 import { useKeptVoucher } from '@/hooks/use-voucher';
 

@@ -5,7 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { usePayment } from '@/hooks/use-wallet';
-import { invalidateRoutes } from '@/lib/query-client';
+import { invalidateTopics } from '@/lib/query-client';
 
 const tones = { open: 'waiting', succeeded: 'good', failed: 'wrong', expired: 'wrong', returned: 'wrong' } as const;
 
@@ -15,7 +15,7 @@ function Result({ paymentId }: { paymentId: string }): ReactElement | null {
   const payment = usePayment(paymentId).data;
   const applied = payment?.applied;
   useEffect(() => {
-    if (applied) void invalidateRoutes(queryClient, ['getWallet', 'listWalletTx']);
+    if (applied) void invalidateTopics(queryClient, ['wallet']);
   }, [applied, queryClient]);
 
   if (!payment) return null;

@@ -5,6 +5,6 @@ export * from './audit';
 export * from './broadcast';
 export * from './content';
 export * from './inbox';
-export * from './listing';
+export * from './own-offerings';
 export * from './moderation';
 export * from './verification';

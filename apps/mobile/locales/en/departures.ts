@@ -7,7 +7,7 @@ export const departures = {
   filled: '{{booked, number}} of {{quota, number}}',
   seats: { paid: 'Paid', held: 'Held', free: 'Available' },
   seatLine: '{{paid, number}} paid · {{held, number}} held · {{free, number}} available',
-  standing: {
+  sales: {
     onSale: 'On sale',
     full: 'Full',
     closed: 'Sales closed',

@@ -47,6 +47,8 @@ export const errors = {
     quota_below_booked: 'The quota cannot be less than what is booked.',
     dates_frozen: 'These dates cannot change once they have been booked.',
     price_changed: 'The price has changed. Check the new total.',
+    terms_changed: 'The partner has just changed this offering. Nothing was booked. Check what is new.',
+    traveller_changed: 'These details have been changed again. Check the new ones.',
     traveller_booked: 'A traveller already has an order for these dates.',
     too_many_holds: 'Pay or cancel an unpaid order first.',
     too_many_rows: 'This has too many rows for one spreadsheet. Download a smaller part.',

@@ -1,4 +1,4 @@
-export const listing = {
+export const ownOfferings = {
   offering: 'Offering',
 
   takenDown: {

@@ -6,7 +6,7 @@ export const tracker = {
   waitToStart: 'You can start this order from {{day}}.',
   waitToComplete: 'You can complete this order from {{day}}.',
   waitForDecision: 'You cannot complete this order until the Sesafar team decides on the request to cancel.',
-  standing: {
+  progress: {
     pay: 'Pay {{total}} by {{time}} to keep this booking.',
     unpaid: 'The booking is held until {{time}}, waiting for its payment.',
     holdOver: 'The time to pay is over, so this order is being cancelled.',

@@ -9,7 +9,7 @@ export const departures: typeof en = {
   filled: '{{booked, number}} dari {{quota, number}}',
   seats: { paid: 'Lunas', held: 'Ditahan', free: 'Tersedia' },
   seatLine: '{{paid, number}} lunas · {{held, number}} ditahan · {{free, number}} tersedia',
-  standing: {
+  sales: {
     onSale: 'Dijual',
     full: 'Penuh',
     closed: 'Penjualan ditutup',

@@ -53,6 +53,8 @@ export const errors: typeof en = {
     quota_below_booked: 'Kuota tidak boleh kurang dari yang sudah dipesan.',
     dates_frozen: 'Tanggal yang sudah dipesan tidak bisa diubah.',
     price_changed: 'Harga telah berubah. Periksa total yang baru.',
+    terms_changed: 'Mitra baru saja mengubah layanan ini. Belum ada yang dipesan. Periksa perubahannya.',
+    traveller_changed: 'Data ini diubah lagi. Periksa data terbarunya.',
     traveller_booked: 'Ada jemaah yang sudah punya pesanan di tanggal ini.',
     too_many_holds: 'Bayar atau batalkan dulu pesanan yang belum dibayar.',
     too_many_rows: 'Barisnya terlalu banyak untuk satu berkas. Unduh sebagian saja.',

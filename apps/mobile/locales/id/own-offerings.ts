@@ -1,6 +1,6 @@
-import type { listing as en } from '../en/listing';
+import type { ownOfferings as en } from '../en/own-offerings';
 
-export const listing: typeof en = {
+export const ownOfferings: typeof en = {
   offering: 'Layanan',
 
   takenDown: {

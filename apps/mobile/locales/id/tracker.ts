@@ -8,7 +8,7 @@ export const tracker: typeof en = {
   waitToStart: 'Pesanan ini bisa dimulai pada {{day}}.',
   waitToComplete: 'Pesanan ini bisa diselesaikan mulai {{day}}.',
   waitForDecision: 'Pesanan ini belum bisa diselesaikan sampai tim Sesafar memutuskan pengajuan pembatalannya.',
-  standing: {
+  progress: {
     pay: 'Bayar {{total}} sebelum pukul {{time}} agar pesanan tidak batal.',
     unpaid: 'Kuota diamankan sampai pukul {{time}} sambil menunggu pembayaran.',
     holdOver: 'Waktu pembayaran habis, jadi pesanan ini sedang dibatalkan.',

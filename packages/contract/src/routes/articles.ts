@@ -39,7 +39,7 @@ export const articlesRoutes = {
     path: '/saved-articles',
     summary: 'Every article that the user has saved, the last saved first',
     access: 'user',
-    reads: ['savedArticles'],
+    reads: ['savedArticles', 'articles'],
     output: pageOf(articleCard),
   },
   saveArticle: {

@@ -23,10 +23,11 @@ import {
   toast,
   useField,
 } from '@/components/ui';
-import { useAdminChange, useAdminRecord } from '@/hooks/use-admin';
+import { useAdminRecord } from '@/hooks/use-admin';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { formatMoment } from '@/lib/order-words';
 import { toastError } from '@/lib/toast-error';
 import { whenOnline } from '@/lib/when-online';
 import { ChatButton, ContactRow } from '../AccountLinks';
@@ -69,7 +70,7 @@ function TransferSheet({
 }: Transfer & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('allOrders', { keyPrefix: 'refunds' });
   const form = useSchemaForm(routes.recordRefundTransfer.input, { id, seenAccount: account, transferRef: '' });
-  const record = useAdminChange('recordRefundTransfer');
+  const record = useApiMutation('recordRefundTransfer');
   return (
     <FormSheet
       form={form}

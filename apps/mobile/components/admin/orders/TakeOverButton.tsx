@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/orders/ActionButton';
 import { BankAccountSheet } from '@/components/refunds/BankAccountSheet';
 import { Button, ConfirmDialog } from '@/components/ui';
-import { useAdminChange } from '@/hooks/use-admin';
+import { useApiMutation } from '@/hooks/use-api';
 import { whenOnline } from '@/lib/when-online';
 
 /** Takes a refund out of the hands of a gateway that does not send it. */
 export function TakeOverButton({ refund: { id } }: { refund: OwedRefund }): ReactElement {
   const { t } = useTranslation('allOrders', { keyPrefix: 'refunds.takeOver' });
-  const takeOver = useAdminChange('takeOverRefund');
+  const takeOver = useApiMutation('takeOverRefund');
   return (
     <ActionButton label={t('action')} done={t('done')}>
       {({ dialog, follow }) => (
@@ -30,7 +30,7 @@ export function TakeOverButton({ refund: { id } }: { refund: OwedRefund }): Reac
 export function EnterAccountButton({ refund: { id, amountIdr, payer } }: { refund: OwedRefund }): ReactElement {
   const { t } = useTranslation('allOrders', { keyPrefix: 'refunds' });
   const [entering, setEntering] = useState(false);
-  const takeOver = useAdminChange('takeOverRefund');
+  const takeOver = useApiMutation('takeOverRefund');
   return (
     <>
       <Button grow label={t('enterAccount')} onPress={whenOnline(() => setEntering(true))} />

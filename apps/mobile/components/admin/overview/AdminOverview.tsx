@@ -30,7 +30,7 @@ import { SalesTrend } from './SalesTrend';
 import { SetUp } from './SetUp';
 
 /** Each queue as it stands, the late ones first. */
-function standingOf(queues: Queues, now: number) {
+function backlogOf(queues: Queues, now: number) {
   return queueNames
     .map((name) => {
       const { count, oldestAt } = queues[name];
@@ -40,7 +40,7 @@ function standingOf(queues: Queues, now: number) {
     .sort((one, other) => Number(other.late) - Number(one.late));
 }
 
-function QueueCard({ name, count, waitedMs, late }: ReturnType<typeof standingOf>[number]): ReactElement {
+function QueueCard({ name, count, waitedMs, late }: ReturnType<typeof backlogOf>[number]): ReactElement {
   const { t } = useTranslation('admin');
   const { href, icon } = queuePlaces[name];
   return (
@@ -66,7 +66,7 @@ function QueueCard({ name, count, waitedMs, late }: ReturnType<typeof standingOf
 function ToDo({ queues }: { queues: Queues }): ReactElement {
   const { t } = useTranslation('admin');
   const now = useServerNow(MINUTE_MS);
-  const all = standingOf(queues, now);
+  const all = backlogOf(queues, now);
   const waiting = all.filter(({ count }) => count > 0);
   const clear = all.filter(({ count }) => count === 0).map(({ name }) => t(`queues.${name}`));
   const total = waiting.reduce((sum, { count }) => sum + count, 0);

@@ -7,10 +7,11 @@ import { ConfirmButton, ReasonButton } from '@/components/console/DecisionButton
 import { DetailPane } from '@/components/console/DetailPane';
 import { Quote } from '@/components/orders/Quote';
 import { Banner, CardList, FactRow, ListRow, Loaded, Notice, Row, type Signal, Tag } from '@/components/ui';
-import { useAdminChange, useAdminRecord } from '@/hooks/use-admin';
+import { useAdminRecord } from '@/hooks/use-admin';
+import { useApiMutation } from '@/hooks/use-api';
 import { formatDate } from '@/lib/dates';
 import { ChatButton, ContactRow } from '../AccountLinks';
-import { StandingButton } from '../people/StandingButton';
+import { SuspendButton } from '../people/SuspendButton';
 
 const tones: Record<PartnerState, Signal> = {
   pending: 'waiting',
@@ -29,7 +30,7 @@ export function PartnerStateTag({ state }: { state: PartnerState }): ReactElemen
 
 function Decisions({ partner: { id, userId, state, companyName: name } }: { partner: PartnerRecord }): ReactElement {
   const { t } = useTranslation('moderation');
-  const [approve, refuse] = [useAdminChange('approvePartner'), useAdminChange('refusePartner')];
+  const [approve, refuse] = [useApiMutation('approvePartner'), useApiMutation('refusePartner')];
   return (
     <Row wrap gap="md">
       {state !== 'suspended' && <ChatButton userId={userId} />}
@@ -45,9 +46,7 @@ function Decisions({ partner: { id, userId, state, companyName: name } }: { part
           />
         </>
       )}
-      {hasSold(state) && (
-        <StandingButton userId={userId} partnerId={id} name={name} suspended={state === 'suspended'} />
-      )}
+      {hasSold(state) && <SuspendButton userId={userId} partnerId={id} name={name} suspended={state === 'suspended'} />}
     </Row>
   );
 }

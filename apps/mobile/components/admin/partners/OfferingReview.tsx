@@ -7,7 +7,8 @@ import { ConfirmButton, ReasonButton } from '@/components/console/DecisionButton
 import { DetailPane } from '@/components/console/DetailPane';
 import { OfferingSummary } from '@/components/listing/OfferingSummary';
 import { CardList, ListRow, Loaded, Notice, Row, Text } from '@/components/ui';
-import { useAdminChange, useAdminRecord } from '@/hooks/use-admin';
+import { useAdminRecord } from '@/hooks/use-admin';
+import { useApiMutation } from '@/hooks/use-api';
 
 function Decisions({
   offering: { id, priceIdr, flagged, takedownReason },
@@ -15,9 +16,9 @@ function Decisions({
   offering: ModeratedOffering;
 }): ReactElement {
   const { t } = useTranslation('moderation');
-  const takeDown = useAdminChange('takeDownOffering');
-  const allow = useAdminChange('allowOffering');
-  const accept = useAdminChange('acceptOfferingPrice');
+  const takeDown = useApiMutation('takeDownOffering');
+  const allow = useApiMutation('allowOffering');
+  const accept = useApiMutation('acceptOfferingPrice');
   return (
     <Row wrap gap="md">
       {takedownReason ? (

@@ -11,12 +11,13 @@ import { useLinkedChoice } from '@/components/console/use-filters';
 import { ViewChips } from '@/components/console/ViewChips';
 import { ReviewCard } from '@/components/offering/Reviews';
 import { CardList, ListRow, Loaded, Notice, Row, Tag, Text } from '@/components/ui';
-import { useAdminChange, useAdminList, useAdminRecord } from '@/hooks/use-admin';
+import { useAdminList, useAdminRecord } from '@/hooks/use-admin';
+import { useApiMutation } from '@/hooks/use-api';
 import { NarrowedTo, openAccount } from '../AccountLinks';
 
 function Decision({ review: { id, hidden } }: { review: ModeratedReview }): ReactElement {
   const { t } = useTranslation(['moderation', 'admin']);
-  const [hide, restore] = [useAdminChange('hideReview'), useAdminChange('restoreReview')];
+  const [hide, restore] = [useApiMutation('hideReview'), useApiMutation('restoreReview')];
   return (
     <Row>
       {hidden ? (

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet, MoneyField, Notice, Text, TextField, toast, useField } from '@/components/ui';
-import { useAdminChange } from '@/hooks/use-admin';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { nameAccount } from '@/lib/admin-words';
 
 export function PayoutSheet({ account, onClose }: { account: AccountRecord; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['accounts', 'allOrders', 'tracker']);
   const { id, name, balanceIdr, walletEnabled } = account;
-  const payOut = useAdminChange('payOutWallet');
+  const payOut = useApiMutation('payOutWallet');
   const form = useSchemaForm(payout.extend({ amountIdr: z.int().min(1).max(balanceIdr) }), {
     amountIdr: balanceIdr,
     bankName: '',

@@ -8,7 +8,7 @@ import { ViewChips } from '@/components/console/ViewChips';
 import { SearchField } from '@/components/ui';
 import { useAdminList } from '@/hooks/use-admin';
 import { describeContact, nameAccount } from '@/lib/admin-words';
-import { PersonPane, StandingTag } from './PersonPane';
+import { PersonPane, AccountTag } from './PersonPane';
 
 export function People(): ReactElement {
   const { t } = useTranslation(['accounts', 'admin', 'inbox']);
@@ -40,7 +40,7 @@ export function People(): ReactElement {
           {...choice}
           title={nameAccount(account)}
           caption={describeContact(account)}
-          trailing={<StandingTag account={account} />}
+          trailing={<AccountTag account={account} />}
         />
       )}
       renderDetail={(id) => <PersonPane id={id} />}

@@ -11,9 +11,9 @@ import { nameAccount } from '@/lib/admin-words';
 import { formatDate } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { ChatButton } from '../AccountLinks';
-import { StandingButton } from './StandingButton';
+import { SuspendButton } from './SuspendButton';
 
-export function StandingTag({ account: { role, status } }: { account: AccountRecord }): ReactElement {
+export function AccountTag({ account: { role, status } }: { account: AccountRecord }): ReactElement {
   const { t } = useTranslation(['accounts', 'inbox']);
   if (status === 'active')
     return <Tag tone={role === 'admin' ? 'solid' : 'neutral'} label={t(`inbox:roles.${role}`)} />;
@@ -37,7 +37,7 @@ function Person({ account }: { account: AccountRecord }): ReactElement {
       >
         {status !== 'active' && (
           <Row>
-            <StandingTag account={account} />
+            <AccountTag account={account} />
           </Row>
         )}
       </Banner>
@@ -65,7 +65,7 @@ export function PersonPane({ id }: { id: string }): ReactElement {
   const footer = account && (
     <Row wrap gap="md">
       {!suspended && account.role !== 'admin' && <ChatButton userId={id} />}
-      <StandingButton userId={id} partnerId={account.partnerId} name={nameAccount(account)} suspended={suspended} />
+      <SuspendButton userId={id} partnerId={account.partnerId} name={nameAccount(account)} suspended={suspended} />
     </Row>
   );
   return (

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton, ReasonButton } from '@/components/console/DecisionButtons';
 import { Loaded, Notice, SkeletonText, Text } from '@/components/ui';
-import { useAdminChange, useAdminRecord } from '@/hooks/use-admin';
+import { useAdminRecord } from '@/hooks/use-admin';
+import { useApiMutation } from '@/hooks/use-api';
 import { formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 
@@ -37,7 +38,7 @@ function TouchedOrders({ partnerId }: { partnerId: string }): ReactElement {
   );
 }
 
-interface StandingButtonProps {
+interface SuspendButtonProps {
   userId: string;
   partnerId: string | null;
   name: string;
@@ -45,9 +46,9 @@ interface StandingButtonProps {
 }
 
 /** Suspends or restores an account, and with it the partner that it runs. */
-export function StandingButton({ userId: id, partnerId, name, suspended }: StandingButtonProps): ReactElement {
+export function SuspendButton({ userId: id, partnerId, name, suspended }: SuspendButtonProps): ReactElement {
   const { t } = useTranslation(['accounts', 'admin']);
-  const update = useAdminChange('updateUser');
+  const update = useApiMutation('updateUser');
   const deed = suspended ? 'restore' : 'suspend';
   const words = {
     action: t(`${deed}.action`),

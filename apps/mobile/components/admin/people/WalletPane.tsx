@@ -4,7 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, CardList, EmptyState, Loaded, PagedList, SwitchRow, toast } from '@/components/ui';
 import { TransactionRow } from '@/components/wallet/TransactionRow';
-import { useAdminChange, useAdminList, useAdminRecord } from '@/hooks/use-admin';
+import { useAdminList, useAdminRecord } from '@/hooks/use-admin';
+import { useApiMutation } from '@/hooks/use-api';
 import { nameAccount } from '@/lib/admin-words';
 import { toastError } from '@/lib/toast-error';
 import { whenOnline } from '@/lib/when-online';
@@ -13,7 +14,7 @@ import { PayoutSheet } from './PayoutSheet';
 
 function Controls({ account }: { account: AccountRecord }): ReactElement {
   const { t } = useTranslation(['accounts', 'wallet']);
-  const update = useAdminChange('updateUser');
+  const update = useApiMutation('updateUser');
   const [payingOut, setPayingOut] = useState(false);
   const { id, balanceIdr } = account;
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { toast } from '@/components/ui';
-import { useAdminChange } from '@/hooks/use-admin';
+import { useApiMutation } from '@/hooks/use-api';
 import { useKeptFiles } from '@/hooks/use-private-files';
 import { toastError } from '@/lib/toast-error';
 import { fileOf } from './queued-file';
@@ -33,7 +33,7 @@ export interface Decision {
 
 export function useDecision(document: QueuedDocument, onDecided: (id: string) => void): Decision {
   const { t } = useTranslation('verification');
-  const [verifying, rejecting] = [useAdminChange('verifyDocument'), useAdminChange('rejectDocument')];
+  const [verifying, rejecting] = [useApiMutation('verifyDocument'), useApiMutation('rejectDocument')];
   const [drafts, setDrafts] = useState<Record<string, Draft>>({});
   const { id, owner } = document;
   const draft = drafts[id] ?? {};
