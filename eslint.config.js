@@ -4,14 +4,33 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-/** A server module imports only from the layers before its own. A module that is not listed stands above them all. */
+/** A server module imports only from the layers before its own. One that is not listed imports none, and none imports it. */
 const moduleLayers = [
-  ['audit', 'notifications', 'people'],
-  ['auth', 'files'],
-  ['catalog', 'documents', 'family', 'wallet'],
-  ['payments'],
+  ['audit', 'health', 'invariants', 'ledger', 'notifications', 'people'],
+  ['auth', 'broadcasts', 'family', 'faq', 'files', 'groups', 'travel-facts', 'videos', 'wallet'],
+  ['articles', 'catalog', 'documents', 'lost-cards', 'payments'],
   ['orders'],
+  ['accounts', 'checkout', 'partner-console', 'schedule', 'support', 'vouchers'],
+  ['admin', 'partners', 'privacy'],
 ];
+
+/** An area of the app imports only those before it, and the files at the top of `hooks` and `lib`, which import no area. */
+const appAreas = [
+  'ui',
+  'account',
+  'browse',
+  'order',
+  'support',
+  'umrah',
+  'trip',
+  'console',
+  'console/partner',
+  'console/admin',
+  'shell',
+];
+
+/** What each of the app's folders never imports. */
+const foldersAbove = { components: 'app', hooks: 'app|components', lib: 'app|components|hooks' };
 
 const tooling = {
   regex: '(^|/)(dev|test|bench)/',
@@ -32,12 +51,37 @@ const restrictImports = (...more) => ({
 });
 
 const layerRules = moduleLayers.map((layer, height) => ({
-  files: layer.map((name) => `apps/server/src/modules/${name}/**`),
+  files: (height === 0 ? ['*'] : layer).map((name) => `apps/server/src/modules/${name}/**`),
   rules: restrictImports({
     regex: `^\\.\\./(?!(${['\\.\\.', ...moduleLayers.slice(0, height).flat()].join('|')})/)`,
     message: 'Server modules import one way: see moduleLayers in eslint.config.js.',
   }),
 }));
+
+const upwards = (folder) => ({
+  regex: `^@/(${foldersAbove[folder]})/`,
+  message: 'Components import hooks, hooks import lib and stores, and never the other way.',
+});
+
+const areaRules = Object.keys(foldersAbove).flatMap((folder) =>
+  ['', ...appAreas].map((area, place) => {
+    const later = appAreas.slice(place);
+    const inside = later.map((name) => (area ? name.replace(`${area}/`, '') : name));
+    return {
+      files: [`apps/mobile/${folder}/${area && `${area}/`}**`],
+      rules: restrictImports(
+        ...(folder === 'components' && area === 'ui' ? [] : [paper, unwrapped]),
+        upwards(folder),
+        { regex: '^\\.\\./', message: 'Import from another folder with @/.' },
+        {
+          regex: `^(@/(components|hooks|lib)/(${later.join('|')})|\\./(${inside.join('|')}))(/|$)`,
+          caseSensitive: true,
+          message: "The app's areas import one way: see appAreas in eslint.config.js.",
+        },
+      ),
+    };
+  }),
+);
 
 const NOT_ON_PHONES = 'A phone does not have this, though Jest or the browser does.';
 const notOnPhones = {
@@ -105,7 +149,9 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  { files: ['apps/mobile/**'], ignores: ['apps/mobile/components/ui/**'], rules: restrictImports(paper, unwrapped) },
+  { files: ['apps/mobile/**'], rules: restrictImports(paper, unwrapped) },
+  { files: ['apps/mobile/{contexts,stores}/**'], rules: restrictImports(paper, unwrapped, upwards('lib')) },
+  areaRules,
   {
     files: ['apps/mobile/**', 'dev/app/**', 'packages/{companion,contract,design-tokens,rules}/src/**'],
     ignores: ['**/*.test.ts', '**/*.web.tsx', 'apps/mobile/platform/browser/**', '**/use-document-title.ts'],

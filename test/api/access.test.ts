@@ -9,7 +9,6 @@ import {
   type RouteName,
 } from '@sesafar/contract';
 import { auditEntries, rateLimits } from '@sesafar/database';
-import { isAudited } from '../../apps/server/src/modules/audit/audit-changes';
 import { callers, type Caller } from '../access/cast';
 import type { Call, Row } from '../access/row';
 import { accessTable } from '../access/rows';

@@ -10,7 +10,7 @@ import {
   MAX_WAITING_TICKETS,
   PASSPORT_VALID_MONTHS,
 } from '@sesafar/rules';
-import { createFaqSearch } from '../../apps/mobile/lib/faq-search';
+import { createFaqSearch } from '../../apps/mobile/lib/support/faq-search';
 import { readSupportQueues } from '../../apps/server/src/modules/support/queues';
 import { outcomeOf, tally, testStack, times } from './test-stack';
 

@@ -10,7 +10,7 @@ import {
   type PermissionResponse,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { UploadSheet } from '@/components/documents/UploadSheet';
+import { UploadSheet } from '@/components/account/documents/UploadSheet';
 import { createAuth } from '@/lib/auth';
 import { phoneServices } from '@/platform/phone';
 import { expireSession } from '@/stores/session';

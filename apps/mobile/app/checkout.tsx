@@ -1,10 +1,10 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireBooker } from '@/components/auth/RequireBooker';
-import { CheckoutForm } from '@/components/checkout/CheckoutForm';
+import { RequireBooker } from '@/components/account/auth/RequireBooker';
+import { CheckoutForm } from '@/components/order/checkout/CheckoutForm';
 import { Loaded, SkeletonRows } from '@/components/ui';
-import { useOffering } from '@/hooks/use-catalog';
+import { useOffering } from '@/hooks/browse/use-catalog';
 
 function Checkout({ offeringId }: { offeringId: string }): ReactElement {
   const { t } = useTranslation('checkout');

@@ -2,10 +2,10 @@ import type { Offering } from '@sesafar/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ComparisonTable } from '@/components/compare/ComparisonTable';
+import { ComparisonTable } from '@/components/browse/compare/ComparisonTable';
 import { EmptyState, Loaded, Page, type PageProps } from '@/components/ui';
-import { useOffering } from '@/hooks/use-catalog';
-import { comparedIds } from '@/lib/comparison';
+import { useOffering } from '@/hooks/browse/use-catalog';
+import { comparedIds } from '@/lib/browse/comparison';
 
 interface GatherProps {
   /** Those still to load. */

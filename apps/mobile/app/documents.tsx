@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireBooker } from '@/components/auth/RequireBooker';
-import { AccountPage } from '@/components/dashboard/AccountPage';
-import { TravellerDocuments } from '@/components/documents/TravellerDocuments';
-import { TravellerSheet } from '@/components/travellers/TravellerSheet';
+import { AccountPage } from '@/components/account/AccountPage';
+import { RequireBooker } from '@/components/account/auth/RequireBooker';
+import { TravellerDocuments } from '@/components/account/documents/TravellerDocuments';
+import { TravellerSheet } from '@/components/account/travellers/TravellerSheet';
 import { ChoiceChips, IconButton, Loaded } from '@/components/ui';
 import { useDocuments, useTravellers } from '@/hooks/use-party';
 import { useDocumentWants } from '@/hooks/use-trips';

@@ -2,11 +2,11 @@ import { cities, MINUTE_MS } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CityPlaces } from '@/components/explore/CityPlaces';
 import { Bundled, ChoiceChips, Page, type PageProps } from '@/components/ui';
+import { CityPlaces } from '@/components/umrah/explore/CityPlaces';
+import { useDeviceLocation } from '@/hooks/umrah/use-place';
+import { useTravelGuide } from '@/hooks/umrah/use-travel-facts';
 import { useOnScreen } from '@/hooks/use-on-screen';
-import { useDeviceLocation } from '@/hooks/use-place';
-import { useTravelGuide } from '@/hooks/use-travel-facts';
 
 export default function ExploreScreen(): ReactElement {
   const { t } = useTranslation(['explore', 'catalog']);

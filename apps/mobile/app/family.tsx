@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireBooker } from '@/components/auth/RequireBooker';
-import { AccountPage } from '@/components/dashboard/AccountPage';
-import { Followed } from '@/components/family/Followed';
-import { Followers } from '@/components/family/Followers';
-import { InCare } from '@/components/family/InCare';
-import { InvitationCard } from '@/components/family/InvitationCard';
+import { AccountPage } from '@/components/account/AccountPage';
+import { RequireBooker } from '@/components/account/auth/RequireBooker';
+import { Followed } from '@/components/account/family/Followed';
+import { Followers } from '@/components/account/family/Followers';
+import { InCare } from '@/components/account/family/InCare';
+import { InvitationCard } from '@/components/account/family/InvitationCard';
+import { PayerReceipts } from '@/components/order/vouchers/PayerReceipts';
 import { Column, Loaded } from '@/components/ui';
-import { PayerReceipts } from '@/components/vouchers/PayerReceipts';
-import { useFamily } from '@/hooks/use-family';
+import { useFamily } from '@/hooks/account/use-family';
+import { useReceipts } from '@/hooks/order/use-refunds';
 import { useTravellers } from '@/hooks/use-party';
-import { useReceipts } from '@/hooks/use-refunds';
 import { useUser } from '@/hooks/use-session';
 import { joinQueries } from '@/lib/join-queries';
 

@@ -1,12 +1,12 @@
 import { lostCardFields } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LostCardFacts, LostPlea } from '@/components/emergency/LostCardFace';
-import { LostCardSheet } from '@/components/emergency/LostCardSheet';
 import { Button, ChoiceChips, IconText, Notice, Page, type PageProps, Row, TwoPanes } from '@/components/ui';
+import { LostCardFacts, LostPlea } from '@/components/umrah/emergency/LostCardFace';
+import { LostCardSheet } from '@/components/umrah/emergency/LostCardSheet';
 import { KeepAwake } from '@/components/umrah/KeepAwake';
-import { useKeepLostCards, useLostCards } from '@/hooks/use-lost-cards';
-import { useSaveFile } from '@/hooks/use-private-files';
+import { useSaveFile } from '@/hooks/account/use-private-files';
+import { useKeepLostCards, useLostCards } from '@/hooks/umrah/use-lost-cards';
 import { useSession } from '@/stores/session';
 
 const waysBack = lostCardFields.filter((field) => /(Hotel|Phone)$/.test(field));

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { NotificationCard } from '@/components/notifications/NotificationCard';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { NotificationCard } from '@/components/account/notifications/NotificationCard';
 import { Button, Column, EmptyState, Page, PagedList, Row, shortCount, Text } from '@/components/ui';
 import {
   useMarkNotificationsRead,
   useNotifications,
   useOpenNotification,
   useUnreadNotifications,
-} from '@/hooks/use-notifications';
+} from '@/hooks/account/use-notifications';
 import { formatPastDay, isSameDay } from '@/lib/elapsed';
 import { toastError } from '@/lib/toast-error';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountPage } from '@/components/dashboard/AccountPage';
-import { DataChoices } from '@/components/profile/DataChoices';
+import { AccountPage } from '@/components/account/AccountPage';
+import { DataChoices } from '@/components/account/profile/DataChoices';
 import { Banner, CardList, Column, type IconName, IconText, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 

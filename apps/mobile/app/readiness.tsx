@@ -2,11 +2,11 @@ import { widths } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireBooker } from '@/components/auth/RequireBooker';
-import { AccountPage } from '@/components/dashboard/AccountPage';
-import { ReadinessBanner } from '@/components/readiness/ReadinessBanner';
-import { TravellerChecklist } from '@/components/readiness/TravellerChecklist';
-import { ScheduleButton } from '@/components/schedule/ScheduleButton';
+import { AccountPage } from '@/components/account/AccountPage';
+import { RequireBooker } from '@/components/account/auth/RequireBooker';
+import { ScheduleButton } from '@/components/order/orders/ScheduleButton';
+import { ReadinessBanner } from '@/components/trip/readiness/ReadinessBanner';
+import { TravellerChecklist } from '@/components/trip/readiness/TravellerChecklist';
 import { EmptyState, Grid, Loaded } from '@/components/ui';
 import { useReadiness } from '@/hooks/use-trips';
 

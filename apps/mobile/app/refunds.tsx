@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { AccountPage } from '@/components/dashboard/AccountPage';
-import { OrderPicture } from '@/components/orders/OrderPicture';
-import { AccountNeeded } from '@/components/refunds/AccountNeeded';
-import { RefundRow } from '@/components/refunds/RefundRow';
+import { AccountPage } from '@/components/account/AccountPage';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { OrderPicture } from '@/components/order/orders/OrderPicture';
+import { AccountNeeded } from '@/components/order/refunds/AccountNeeded';
+import { RefundRow } from '@/components/order/refunds/RefundRow';
+import { PayerReceipt } from '@/components/order/vouchers/PayerReceipts';
 import { CardList, Column, EmptyState, ListRow, PagedList } from '@/components/ui';
-import { PayerReceipt } from '@/components/vouchers/PayerReceipts';
-import { useOrder } from '@/hooks/use-orders';
-import { useReceiptInstead, useRefunds } from '@/hooks/use-refunds';
+import { useOrder } from '@/hooks/order/use-orders';
+import { useReceiptInstead, useRefunds } from '@/hooks/order/use-refunds';
 import { dotted } from '@/lib/figures';
 
 function RefundedOrder({ id }: { id: string }): ReactElement {

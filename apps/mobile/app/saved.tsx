@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { SavedOfferings } from '@/components/compare/SavedOfferings';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { SavedOfferings } from '@/components/browse/compare/SavedOfferings';
 
 export default function SavedScreen(): ReactElement {
   return (

@@ -1,7 +1,7 @@
 import { languages } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountPage } from '@/components/dashboard/AccountPage';
+import { AccountPage } from '@/components/account/AccountPage';
 import { Card, Column, RadioGroup, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 import { currentLanguage } from '@/lib/i18n';

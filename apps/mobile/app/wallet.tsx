@@ -2,14 +2,14 @@ import { walletTxTypes } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireBooker } from '@/components/auth/RequireBooker';
-import { AccountPage } from '@/components/dashboard/AccountPage';
+import { AccountPage } from '@/components/account/AccountPage';
+import { RequireBooker } from '@/components/account/auth/RequireBooker';
+import { BalanceCard } from '@/components/order/wallet/BalanceCard';
+import { TopUpResult } from '@/components/order/wallet/TopUpResult';
+import { TransactionRow } from '@/components/order/wallet/TransactionRow';
 import { ChoiceChips, EmptyState, PagedList } from '@/components/ui';
-import { BalanceCard } from '@/components/wallet/BalanceCard';
-import { TopUpResult } from '@/components/wallet/TopUpResult';
-import { TransactionRow } from '@/components/wallet/TransactionRow';
+import { useWallet, useWalletHistory } from '@/hooks/order/use-wallet';
 import { useUser } from '@/hooks/use-session';
-import { useWallet, useWalletHistory } from '@/hooks/use-wallet';
 
 const filters = ['all', ...walletTxTypes] as const;
 

@@ -1,4 +1,4 @@
-import type { OfferingValues } from '@/lib/offering-form';
+import type { OfferingValues } from '@/lib/console/partner/offering-form';
 import { createAccountStore } from './account-store';
 
 /** Stands for the id of an offering that has never been saved. */

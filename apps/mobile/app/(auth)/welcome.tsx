@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { NewUserForm } from '@/components/auth/NewUserForm';
-import { SignIn } from '@/components/auth/SignIn';
-import { WelcomeFrame } from '@/components/auth/WelcomeFrame';
-import { LostButton } from '@/components/emergency/LostButton';
+import { NewUserForm } from '@/components/account/auth/NewUserForm';
+import { SignIn } from '@/components/account/auth/SignIn';
+import { WelcomeFrame } from '@/components/account/auth/WelcomeFrame';
+import { LostButton } from '@/components/umrah/emergency/LostButton';
 import { useUser } from '@/hooks/use-session';
 import { landingOf } from '@/lib/consoles';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { AccountDashboard } from '@/components/dashboard/AccountDashboard';
-import { GuestDashboard } from '@/components/dashboard/GuestDashboard';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { AccountDashboard } from '@/components/trip/dashboard/AccountDashboard';
+import { GuestDashboard } from '@/components/trip/dashboard/GuestDashboard';
 import { useUser } from '@/hooks/use-session';
 
 export default function DashboardScreen(): ReactElement {

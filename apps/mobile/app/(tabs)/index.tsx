@@ -1,18 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChatShortcut } from '@/components/chat/ChatShortcut';
-import { Invitations } from '@/components/family/Invitations';
-import { CategoryTiles } from '@/components/home/CategoryTiles';
-import { Greeting } from '@/components/home/Greeting';
-import { HomeHero } from '@/components/home/HomeHero';
-import { LatestArticles } from '@/components/home/LatestArticles';
-import { LeavingSoon } from '@/components/home/LeavingSoon';
-import { TripHelp } from '@/components/home/TripHelp';
-import { UmrahShortcut } from '@/components/home/UmrahShortcut';
-import { ActiveOrders } from '@/components/orders/ActiveOrders';
-import { TabPage } from '@/components/shell/TabPage';
-import { useFamily } from '@/hooks/use-family';
+import { Invitations } from '@/components/account/family/Invitations';
+import { TabPage } from '@/components/account/TabPage';
+import { ActiveOrders } from '@/components/order/orders/ActiveOrders';
+import { ChatShortcut } from '@/components/support/chat/ChatShortcut';
+import { CategoryTiles } from '@/components/trip/home/CategoryTiles';
+import { Greeting } from '@/components/trip/home/Greeting';
+import { HomeHero } from '@/components/trip/home/HomeHero';
+import { LatestArticles } from '@/components/trip/home/LatestArticles';
+import { LeavingSoon } from '@/components/trip/home/LeavingSoon';
+import { TripHelp } from '@/components/trip/home/TripHelp';
+import { UmrahShortcut } from '@/components/trip/home/UmrahShortcut';
+import { useFamily } from '@/hooks/account/use-family';
 
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslation('shell');

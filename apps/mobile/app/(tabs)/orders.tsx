@@ -1,9 +1,9 @@
 import { orderTabs } from '@sesafar/rules';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { GuestOrders } from '@/components/orders/GuestOrders';
-import { OrderList } from '@/components/orders/OrderList';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { GuestOrders } from '@/components/order/orders/GuestOrders';
+import { OrderList } from '@/components/order/orders/OrderList';
 import { useUser } from '@/hooks/use-session';
 
 export default function OrdersScreen(): ReactElement {

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CatalogBand } from '@/components/catalog/CatalogBand';
-import { useFoldOnScroll } from '@/components/catalog/Folding';
-import { NoOfferings } from '@/components/catalog/NoOfferings';
-import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/catalog/OfferingCard';
-import { ResultsBar } from '@/components/catalog/ResultsBar';
-import { TabPage } from '@/components/shell/TabPage';
+import { TabPage } from '@/components/account/TabPage';
+import { CatalogBand } from '@/components/browse/catalog/CatalogBand';
+import { useFoldOnScroll } from '@/components/browse/catalog/Folding';
+import { NoOfferings } from '@/components/browse/catalog/NoOfferings';
+import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/browse/catalog/OfferingCard';
+import { ResultsBar } from '@/components/browse/catalog/ResultsBar';
 import { IconButton, PagedList } from '@/components/ui';
-import { useOfferings } from '@/hooks/use-catalog';
-import { useCatalogView } from '@/hooks/use-catalog-view';
-import { toCatalogQuery } from '@/lib/catalog-link';
+import { useOfferings } from '@/hooks/browse/use-catalog';
+import { useCatalogView } from '@/hooks/browse/use-catalog-view';
+import { toCatalogQuery } from '@/lib/browse/catalog-link';
 
 export default function CatalogScreen(): ReactElement {
   const { t } = useTranslation(['catalog', 'saved']);

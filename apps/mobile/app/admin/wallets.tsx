@@ -1,3 +1,3 @@
-import { adminScreen } from '@/components/console/load-screens';
+import { adminScreen } from '@/components/shell/load-console';
 
 export default adminScreen('WalletControl');

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArticleActions } from '@/components/articles/ArticleActions';
-import { ArticleCover, COVER_SHAPE } from '@/components/articles/ArticleCover';
-import { ArticleText } from '@/components/articles/ArticleText';
-import { ReadNext } from '@/components/articles/ReadNext';
+import { ArticleActions } from '@/components/browse/articles/ArticleActions';
+import { ArticleCover, COVER_SHAPE } from '@/components/browse/articles/ArticleCover';
+import { ArticleText } from '@/components/browse/articles/ArticleText';
+import { ReadNext } from '@/components/browse/articles/ReadNext';
 import { Column, Loaded, Page, Skeleton, SkeletonText, useWide } from '@/components/ui';
-import { useArticle } from '@/hooks/use-articles';
+import { useArticle } from '@/hooks/browse/use-articles';
 
 const skeleton = (
   <Column>

@@ -3,9 +3,9 @@ import { articleKinds } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArticleRow, ArticleTile } from '@/components/articles/ArticleCards';
+import { ArticleRow, ArticleTile } from '@/components/browse/articles/ArticleCards';
 import { ChoiceChips, EmptyState, IconButton, Page, PagedList, SkeletonRows, useWide } from '@/components/ui';
-import { useArticles } from '@/hooks/use-articles';
+import { useArticles } from '@/hooks/browse/use-articles';
 
 const shelves = ['all', ...articleKinds] as const;
 

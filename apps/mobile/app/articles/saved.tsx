@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArticleRow } from '@/components/articles/ArticleCards';
-import { RequireAccount } from '@/components/auth/RequireAccount';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { ArticleRow } from '@/components/browse/articles/ArticleCards';
 import { EmptyState, Page, PagedList, SkeletonRows } from '@/components/ui';
-import { useSavedArticles } from '@/hooks/use-articles';
+import { useSavedArticles } from '@/hooks/browse/use-articles';
 
 function SavedArticles(): ReactElement {
   const { t } = useTranslation('articles', { keyPrefix: 'saved' });

@@ -1,14 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { GroupHeading, JoinCodeCard } from '@/components/groups/GroupHeading';
-import { LeaveButton } from '@/components/groups/LeaveButton';
-import { MeetingPoint } from '@/components/groups/MeetingPoint';
-import { Members } from '@/components/groups/Members';
-import { RollCall } from '@/components/groups/RollCall';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
 import { EmptyState, Loaded, Page, TwoPanes } from '@/components/ui';
-import { useGroups } from '@/hooks/use-groups';
+import { GroupHeading, JoinCodeCard } from '@/components/umrah/groups/GroupHeading';
+import { LeaveButton } from '@/components/umrah/groups/LeaveButton';
+import { MeetingPoint } from '@/components/umrah/groups/MeetingPoint';
+import { Members } from '@/components/umrah/groups/Members';
+import { RollCall } from '@/components/umrah/groups/RollCall';
+import { useGroups } from '@/hooks/umrah/use-groups';
 import { accountIdOf, useSession } from '@/stores/session';
 
 function Group(): ReactElement {

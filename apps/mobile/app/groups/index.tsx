@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { categoryArt } from '@/assets/art';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { GroupCard } from '@/components/groups/GroupCard';
-import { CreateGroupSheet, JoinGroupSheet } from '@/components/groups/GroupSheets';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
 import { Button, Card, Column, IconText, Loaded, Page, Picture, Row, SkeletonRows, Text } from '@/components/ui';
-import { useGroups } from '@/hooks/use-groups';
+import { GroupCard } from '@/components/umrah/groups/GroupCard';
+import { CreateGroupSheet, JoinGroupSheet } from '@/components/umrah/groups/GroupSheets';
+import { useGroups } from '@/hooks/umrah/use-groups';
 import { whenOnline } from '@/lib/when-online';
 
 const uses = [

@@ -1,11 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { Chat } from '@/components/chat/Chat';
-import { TranscriptSkeleton } from '@/components/conversation/Transcript';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { Chat } from '@/components/support/chat/Chat';
+import { TranscriptSkeleton } from '@/components/support/conversation/Transcript';
 import { Loaded, Page } from '@/components/ui';
-import { useThreadAbout } from '@/hooks/use-chat';
+import { useThreadAbout } from '@/hooks/support/use-chat';
 import { useUser } from '@/hooks/use-session';
 
 function ChatWithTeam(): ReactElement {

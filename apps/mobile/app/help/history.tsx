@@ -1,11 +1,11 @@
 import type { ChatThread, TicketSummary } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { OwnConversation } from '@/components/help/OwnConversations';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { OwnConversation } from '@/components/support/help/OwnConversations';
 import { EmptyState, Page, PagedList, Segments } from '@/components/ui';
-import { useThreads } from '@/hooks/use-chat';
-import { useTickets } from '@/hooks/use-tickets';
+import { useThreads } from '@/hooks/support/use-chat';
+import { useTickets } from '@/hooks/support/use-tickets';
 
 const kinds = ['chats', 'tickets'] as const;
 

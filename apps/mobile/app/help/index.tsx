@@ -2,13 +2,13 @@ import { widths } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AccountPage } from '@/components/dashboard/AccountPage';
-import { AskTheTeam } from '@/components/help/AskTheTeam';
-import { FaqResults } from '@/components/help/FaqResults';
-import { FaqTopics } from '@/components/help/FaqTopics';
-import { LatestConversations } from '@/components/help/OwnConversations';
+import { AccountPage } from '@/components/account/AccountPage';
+import { AskTheTeam } from '@/components/support/help/AskTheTeam';
+import { FaqResults } from '@/components/support/help/FaqResults';
+import { FaqTopics } from '@/components/support/help/FaqTopics';
+import { LatestConversations } from '@/components/support/help/OwnConversations';
 import { Column, Loaded, SearchField, useWide } from '@/components/ui';
-import { useFaq } from '@/hooks/use-faq';
+import { useFaq } from '@/hooks/support/use-faq';
 import { useUser } from '@/hooks/use-session';
 
 export default function HelpScreen(): ReactElement {

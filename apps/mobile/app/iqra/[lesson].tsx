@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Drills } from '@/components/iqra/Drills';
-import { SelfCheck } from '@/components/iqra/SelfCheck';
 import { Banner, Bundled, Button, Page, Section, Text } from '@/components/ui';
-import { type OpenLesson, useLesson } from '@/hooks/use-iqra';
+import { Drills } from '@/components/umrah/iqra/Drills';
+import { SelfCheck } from '@/components/umrah/iqra/SelfCheck';
+import { type OpenLesson, useLesson } from '@/hooks/umrah/use-iqra';
 import { useLanguage } from '@/hooks/use-language';
 
 function LessonPage({ open }: { open: OpenLesson }): ReactElement {

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LapCounter } from '@/components/manasik/LapCounter';
-import { StepGuide } from '@/components/manasik/StepGuide';
 import { Bundled, goBack } from '@/components/ui';
-import { finishStep, type OpenStep, useStep } from '@/hooks/use-manasik';
+import { LapCounter } from '@/components/umrah/manasik/LapCounter';
+import { StepGuide } from '@/components/umrah/manasik/StepGuide';
+import { finishStep, type OpenStep, useStep } from '@/hooks/umrah/use-manasik';
 
 const HUB = '/umrah/manasik';
 

@@ -2,7 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { art } from '@/assets/art';
-import { ApplicationForm } from '@/components/partner/ApplicationForm';
+import { ApplicationForm } from '@/components/console/partner/ApplicationForm';
 import {
   Banner,
   Button,
@@ -18,7 +18,7 @@ import {
   TwoPanes,
   useWide,
 } from '@/components/ui';
-import { useApplication } from '@/hooks/use-partner-application';
+import { useApplication } from '@/hooks/console/partner/use-partner-application';
 import { useUser } from '@/hooks/use-session';
 import { APPLICATION_PAGE, consoleOf } from '@/lib/consoles';
 

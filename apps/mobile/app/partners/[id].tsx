@@ -3,11 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/catalog/OfferingCard';
-import { PartnerProfile } from '@/components/offering/PartnerProfile';
-import { NoReviews, ReviewCard } from '@/components/offering/Reviews';
+import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/browse/catalog/OfferingCard';
+import { PartnerProfile } from '@/components/browse/offering/PartnerProfile';
+import { NoReviews, ReviewCard } from '@/components/browse/offering/Reviews';
 import { Column, EmptyState, Loaded, Page, PagedList, Segments } from '@/components/ui';
-import { useOfferings, usePartnerPage, usePartnerReviews } from '@/hooks/use-catalog';
+import { useOfferings, usePartnerPage, usePartnerReviews } from '@/hooks/browse/use-catalog';
 
 interface ListProps {
   partnerId: string;

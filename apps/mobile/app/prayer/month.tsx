@@ -3,18 +3,18 @@ import { addDays, addMonths, daysBetween } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePager } from '@/components/prayer/DatePager';
-import { MonthTable } from '@/components/prayer/MonthTable';
 import { ContentWidth, IconText, Page } from '@/components/ui';
 import { LocationNeeded } from '@/components/umrah/LocationNeeded';
-import { useLinkedDate } from '@/hooks/use-linked-date';
+import { DatePager } from '@/components/umrah/prayer/DatePager';
+import { MonthTable } from '@/components/umrah/prayer/MonthTable';
+import { useLinkedDate } from '@/hooks/umrah/use-linked-date';
+import { usePlace } from '@/hooks/umrah/use-place';
+import { useHijriCorrection, usePrayerSettings } from '@/hooks/umrah/use-prayer-times';
 import { useNow } from '@/hooks/use-now';
-import { usePlace } from '@/hooks/use-place';
-import { useHijriCorrection, usePrayerSettings } from '@/hooks/use-prayer-times';
 import { formatMonthInFull } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { formatHijriRange } from '@/lib/hijri-dates';
-import { formatPlace, formatZone } from '@/lib/prayer-words';
+import { formatPlace, formatZone } from '@/lib/umrah/prayer-words';
 
 function Month({ place }: { place: NamedPlace }): ReactElement {
   const { t } = useTranslation('prayer');

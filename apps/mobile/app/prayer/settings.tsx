@@ -16,11 +16,11 @@ import {
 } from '@/components/ui';
 import { CitySheet } from '@/components/umrah/CitySheet';
 import { useServices } from '@/contexts/services';
+import { usePlace } from '@/hooks/umrah/use-place';
+import { useHijriCorrection } from '@/hooks/umrah/use-prayer-times';
 import { useNow } from '@/hooks/use-now';
-import { usePlace } from '@/hooks/use-place';
-import { useHijriCorrection } from '@/hooks/use-prayer-times';
 import { formatHijriDate } from '@/lib/hijri-dates';
-import { formatPlace } from '@/lib/prayer-words';
+import { formatPlace } from '@/lib/umrah/prayer-words';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
 
 /** An hour is what it can take to find a place inside either of the two mosques. */

@@ -2,13 +2,13 @@ import type { Surah, SurahSummary } from '@sesafar/companion';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AyahList } from '@/components/quran/AyahList';
-import { JumpDialog } from '@/components/quran/JumpDialog';
-import { ReadingOptions } from '@/components/quran/ReadingOptions';
 import { Bundled, IconButton, Page } from '@/components/ui';
 import { KeepAwake } from '@/components/umrah/KeepAwake';
+import { AyahList } from '@/components/umrah/quran/AyahList';
+import { JumpDialog } from '@/components/umrah/quran/JumpDialog';
+import { ReadingOptions } from '@/components/umrah/quran/ReadingOptions';
+import { useSurah } from '@/hooks/umrah/use-quran';
 import { useLanguage } from '@/hooks/use-language';
-import { useSurah } from '@/hooks/use-quran';
 
 function Reader({ surah, next }: { surah: Surah; next?: SurahSummary }): ReactElement {
   const { t } = useTranslation('quran');

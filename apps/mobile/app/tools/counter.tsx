@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DhikrCounter } from '@/components/tools/DhikrCounter';
 import type { PageProps } from '@/components/ui';
 import { Bundled } from '@/components/ui';
-import { useTravelGuide } from '@/hooks/use-travel-facts';
+import { DhikrCounter } from '@/components/umrah/tools/DhikrCounter';
+import { useTravelGuide } from '@/hooks/umrah/use-travel-facts';
 
 export default function CounterScreen(): ReactElement {
   const { t } = useTranslation('tools');

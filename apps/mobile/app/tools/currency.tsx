@@ -1,11 +1,11 @@
 import { dayInJakarta, withDollarRate } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Converter, RiyalNotes } from '@/components/tools/Converter';
-import { RateBanner } from '@/components/tools/RateBanner';
-import { RateSheet } from '@/components/tools/RateSheet';
 import { Button, EmptyState, Page, Pulse, Row, SkeletonRows, TwoPanes } from '@/components/ui';
-import { useExchangeRates, useRate } from '@/hooks/use-travel-facts';
+import { Converter, RiyalNotes } from '@/components/umrah/tools/Converter';
+import { RateBanner } from '@/components/umrah/tools/RateBanner';
+import { RateSheet } from '@/components/umrah/tools/RateSheet';
+import { useExchangeRates, useRate } from '@/hooks/umrah/use-travel-facts';
 import { serverNow } from '@/lib/server-clock';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmergencyNumbers } from '@/components/emergency/EmergencyNumbers';
-import { LostShortcut } from '@/components/emergency/LostButton';
-import { AdviceList } from '@/components/health/AdviceList';
-import { SayingText } from '@/components/tools/SayingText';
 import { Bundled, CardList, Page, Section, TwoPanes } from '@/components/ui';
-import { useTravelGuide } from '@/hooks/use-travel-facts';
+import { EmergencyNumbers } from '@/components/umrah/emergency/EmergencyNumbers';
+import { LostShortcut } from '@/components/umrah/emergency/LostButton';
+import { AdviceList } from '@/components/umrah/health/AdviceList';
+import { SayingText } from '@/components/umrah/tools/SayingText';
+import { useTravelGuide } from '@/hooks/umrah/use-travel-facts';
 
 export default function EmergencyScreen(): ReactElement {
   const { t } = useTranslation('emergency');

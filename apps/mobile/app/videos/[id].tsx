@@ -2,10 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, EmptyState, Loaded, Page, Section, Skeleton } from '@/components/ui';
-import { VIDEO_SHAPE } from '@/components/videos/Player';
-import { Theatre } from '@/components/videos/Theatre';
-import { VideoRow } from '@/components/videos/VideoCards';
-import { useVideos } from '@/hooks/use-videos';
+import { VIDEO_SHAPE } from '@/components/umrah/videos/Player';
+import { Theatre } from '@/components/umrah/videos/Theatre';
+import { VideoRow } from '@/components/umrah/videos/VideoCards';
+import { useVideos } from '@/hooks/umrah/use-videos';
 
 const OTHERS_SHOWN = 6;
 

@@ -2,7 +2,8 @@ import { sizes } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { NotificationBell } from '@/components/account/notifications/NotificationBell';
+import { useConsoleSwitch, useGoToTab } from '@/components/account/use-console-switch';
 import {
   Button,
   type HeaderProps,
@@ -19,7 +20,6 @@ import {
 import { useUser } from '@/hooks/use-session';
 import { landingOf } from '@/lib/consoles';
 import { useConsoleMenu } from './use-console-menu';
-import { useConsoleSwitch, useGoToTab } from './use-console-switch';
 
 export interface ConsoleHeadingProps {
   title: string;

@@ -2,12 +2,12 @@ import type { Order } from '@sesafar/contract';
 import { formatRupiah, HOUR_MS, MINUTE_MS } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusTag } from '@/components/orders/StatusTag';
+import { StatusTag } from '@/components/order/orders/StatusTag';
 import { Row, Tag, Text } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
 import { formatDayRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { describeQuantity } from '@/lib/order-words';
+import { describeQuantity } from '@/lib/order/order-words';
 import { type Choosable, ItemCard } from './ItemCard';
 
 const URGENT_HOURS = 6;

@@ -1,14 +1,14 @@
 import type { Order } from '@sesafar/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { OrderChatButton } from '@/components/chat/OrderChatButton';
-import { OrderActions } from '@/components/orders/OrderActions';
-import { OrderPicture } from '@/components/orders/OrderPicture';
-import { Tracker, TrackerSkeleton } from '@/components/tracker/Tracker';
+import { OrderActions } from '@/components/order/orders/OrderActions';
+import { OrderPicture } from '@/components/order/orders/OrderPicture';
+import { OrderChatButton } from '@/components/order/tracker/OrderChatButton';
+import { Tracker, TrackerSkeleton } from '@/components/order/tracker/Tracker';
 import { Column, Loaded, Row, Text } from '@/components/ui';
-import { useOrder } from '@/hooks/use-orders';
+import { useOrder } from '@/hooks/order/use-orders';
 import { formatDateRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { describeQuantity } from '@/lib/order-words';
+import { describeQuantity } from '@/lib/order/order-words';
 import { DetailPane } from './DetailPane';
 
 function Heading({ order }: { order: Order }): ReactElement {

@@ -1,10 +1,10 @@
 import { router, usePathname } from 'expo-router';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGoToTab } from '@/components/account/use-console-switch';
 import type { MenuItem } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 import { consoleOf } from '@/lib/consoles';
-import { useGoToTab } from './use-console-switch';
 
 /** A line of a console's menu. The first is its home. */
 export interface ConsoleSection extends Pick<MenuItem, 'label' | 'icon' | 'count' | 'group'> {

@@ -4,7 +4,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { goBack, useWide } from '@/components/ui';
-import { useShortcuts } from '@/hooks/use-shortcuts';
+import { useShortcuts } from '@/hooks/console/use-shortcuts';
 
 export interface OpenItem {
   id: string | undefined;

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BackendContext } from '@/contexts/backend';
 import { ServicesContext, type AppServices } from '@/contexts/services';
-import { useQueriesRestored, useStoresRestored } from '@/hooks/use-restored';
+import { useQueriesRestored, useStoresRestored } from '@/hooks/shell/use-restored';
 import { createBackend } from '@/lib/backend';
 import { readDevice } from '@/lib/device-storage';
 import { i18n } from '@/lib/i18n';

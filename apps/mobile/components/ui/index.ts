@@ -1,4 +1,5 @@
 export * from './AboveKeyboard';
+export * from './ActionButton';
 export * from './ArabicText';
 export * from './Banner';
 export * from './BarChart';
@@ -11,6 +12,7 @@ export * from './ChipRow';
 export * from './ChoiceRows';
 export * from './ContentWidth';
 export * from './DateField';
+export * from './DecisionButtons';
 export * from './Dialogs';
 export * from './Disc';
 export * from './EmptyState';

@@ -2,9 +2,9 @@ import { loadTowns, type Town } from '@sesafar/companion';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Bundled, Button, CardList, ListRow, SearchField, Sheet, Text } from '@/components/ui';
+import { useDeviceLocation } from '@/hooks/umrah/use-place';
 import { useBundled } from '@/hooks/use-bundled';
-import { useDeviceLocation } from '@/hooks/use-place';
-import { countryName } from '@/lib/countries';
+import { countryName } from '@/lib/account/countries';
 import { setPrefs } from '@/stores/local-prefs';
 
 /** Chooses the place that Umrah Mode reckons for: a bundled town, or wherever the device is. */

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Row, Text } from '@/components/ui';
 import { useServices } from '@/contexts/services';
-import { useDeviceLocation } from '@/hooks/use-place';
+import { useDeviceLocation } from '@/hooks/umrah/use-place';
 import { CitySheet } from './CitySheet';
 
 /** The two ways to a place: the device's location, or a city from the list. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { PdfHandOver } from '@/components/files/PdfHandOver';
+import { PdfHandOver } from '@/components/account/files/PdfHandOver';
 import type { PdfViewProps } from '../types/private-files';
 
 export function PdfView({ uri, title }: PdfViewProps): ReactElement {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { PdfHandOver } from '@/components/files/PdfHandOver';
+import { PdfHandOver } from '@/components/account/files/PdfHandOver';
 import { toast } from '@/components/ui';
 import type { PdfViewProps } from '../types/private-files';
 

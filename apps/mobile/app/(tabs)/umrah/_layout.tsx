@@ -1,7 +1,7 @@
 import { router, Slot, usePathname } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/shell/TabPage';
+import { TabPage } from '@/components/account/TabPage';
 import { ChoiceChips, IconButton } from '@/components/ui';
 
 const tabs = [

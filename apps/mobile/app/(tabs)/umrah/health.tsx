@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { EmergencyNumbers } from '@/components/emergency/EmergencyNumbers';
-import { HeatGuidance } from '@/components/health/HeatGuidance';
-import { Vaccinations } from '@/components/health/Vaccinations';
 import { Scroll, TwoPanes } from '@/components/ui';
+import { EmergencyNumbers } from '@/components/umrah/emergency/EmergencyNumbers';
+import { HeatGuidance } from '@/components/umrah/health/HeatGuidance';
+import { Vaccinations } from '@/components/umrah/health/Vaccinations';
 
 export default function HealthTab(): ReactElement {
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PrayerHero } from '@/components/prayer/PrayerHero';
-import { PrayerTimes } from '@/components/prayer/PrayerTimes';
 import { Scroll, TwoPanes } from '@/components/ui';
 import { LocationNeeded } from '@/components/umrah/LocationNeeded';
-import { useLinkedDate } from '@/hooks/use-linked-date';
-import { usePlace } from '@/hooks/use-place';
+import { PrayerHero } from '@/components/umrah/prayer/PrayerHero';
+import { PrayerTimes } from '@/components/umrah/prayer/PrayerTimes';
+import { useLinkedDate } from '@/hooks/umrah/use-linked-date';
+import { usePlace } from '@/hooks/umrah/use-place';
 
 export default function PrayerTimesTab(): ReactElement {
   const { t } = useTranslation('prayer');

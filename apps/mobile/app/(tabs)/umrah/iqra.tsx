@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Levels } from '@/components/iqra/Levels';
 import { Bundled, Scroll } from '@/components/ui';
-import { useIqra } from '@/hooks/use-iqra';
+import { Levels } from '@/components/umrah/iqra/Levels';
+import { useIqra } from '@/hooks/umrah/use-iqra';
 
 export default function IqraTab(): ReactElement {
   return (

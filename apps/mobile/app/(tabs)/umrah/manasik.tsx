@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Overview } from '@/components/manasik/Overview';
 import { Bundled, Scroll } from '@/components/ui';
-import { useManasik } from '@/hooks/use-manasik';
+import { Overview } from '@/components/umrah/manasik/Overview';
+import { useManasik } from '@/hooks/umrah/use-manasik';
 
 export default function ManasikTab(): ReactElement {
   return (

@@ -3,11 +3,11 @@ import { distanceMetres, KAABA, MINUTE_MS } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { art } from '@/assets/art';
-import { QiblaCompass } from '@/components/qibla/QiblaCompass';
 import { Banner, PageWidthContext, Picture, Scroll } from '@/components/ui';
 import { LocationNeeded } from '@/components/umrah/LocationNeeded';
+import { QiblaCompass } from '@/components/umrah/qibla/QiblaCompass';
+import { useDeviceLocation } from '@/hooks/umrah/use-place';
 import { useOnScreen } from '@/hooks/use-on-screen';
-import { useDeviceLocation } from '@/hooks/use-place';
 import { useLocalPrefs } from '@/stores/local-prefs';
 
 /** Within Makkah the qibla changes from street to street, so the city's name alone gives no bearing. */

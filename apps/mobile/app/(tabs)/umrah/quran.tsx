@@ -2,10 +2,10 @@ import { space } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Contents } from '@/components/quran/Contents';
-import { SearchResults } from '@/components/quran/SearchResults';
 import { Bundled, ContentWidth, SearchField } from '@/components/ui';
-import { useQuran } from '@/hooks/use-quran';
+import { Contents } from '@/components/umrah/quran/Contents';
+import { SearchResults } from '@/components/umrah/quran/SearchResults';
+import { useQuran } from '@/hooks/umrah/use-quran';
 
 const LONGEST_SEARCH = 100;
 

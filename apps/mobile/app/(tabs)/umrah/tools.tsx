@@ -2,11 +2,11 @@ import { formatRupiah } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LostShortcut } from '@/components/emergency/LostButton';
-import { GroupCard } from '@/components/groups/GroupCard';
 import { CardList, Grid, IconText, IconTile, ListRow, Scroll, TwoPanes, useWide } from '@/components/ui';
-import { useGroups } from '@/hooks/use-groups';
-import { useRate } from '@/hooks/use-travel-facts';
+import { LostShortcut } from '@/components/umrah/emergency/LostButton';
+import { GroupCard } from '@/components/umrah/groups/GroupCard';
+import { useGroups } from '@/hooks/umrah/use-groups';
+import { useRate } from '@/hooks/umrah/use-travel-facts';
 import { formatNumber } from '@/lib/figures';
 import { useLocalPrefs } from '@/stores/local-prefs';
 

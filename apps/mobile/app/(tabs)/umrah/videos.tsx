@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Grid, IconText, Loaded, OfflineBanner, Scroll, Section, Skeleton, useWide } from '@/components/ui';
-import { VideoTile } from '@/components/videos/VideoCards';
-import { useVideos } from '@/hooks/use-videos';
+import { VideoTile } from '@/components/umrah/videos/VideoCards';
+import { useVideos } from '@/hooks/umrah/use-videos';
 
 export default function VideosTab(): ReactElement {
   const { t } = useTranslation('videos');

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireAccount } from '@/components/auth/RequireAccount';
-import { TranscriptSkeleton } from '@/components/conversation/Transcript';
-import { TicketNextStep } from '@/components/tickets/TicketNextStep';
-import { TicketReplies } from '@/components/tickets/TicketReplies';
+import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { TranscriptSkeleton } from '@/components/support/conversation/Transcript';
+import { TicketNextStep } from '@/components/support/tickets/TicketNextStep';
+import { TicketReplies } from '@/components/support/tickets/TicketReplies';
 import { Loaded, Page } from '@/components/ui';
-import { useTicket } from '@/hooks/use-tickets';
+import { useTicket } from '@/hooks/support/use-tickets';
 
 function OwnTicket(): ReactElement {
   const { t } = useTranslation('tickets');

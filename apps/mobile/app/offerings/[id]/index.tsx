@@ -3,15 +3,15 @@ import { formatRupiah } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SaveButton } from '@/components/catalog/SaveButton';
-import { BookBar } from '@/components/offering/BookBar';
-import { OfferingBody } from '@/components/offering/OfferingBody';
-import { OfferingSkeleton } from '@/components/offering/OfferingSkeleton';
-import { SimilarOfferings } from '@/components/offering/SimilarOfferings';
+import { SaveButton } from '@/components/browse/catalog/SaveButton';
+import { BookBar } from '@/components/browse/offering/BookBar';
+import { OfferingBody } from '@/components/browse/offering/OfferingBody';
+import { OfferingSkeleton } from '@/components/browse/offering/OfferingSkeleton';
+import { SimilarOfferings } from '@/components/browse/offering/SimilarOfferings';
 import { IconButton, Loaded, Page } from '@/components/ui';
-import { useOffering } from '@/hooks/use-catalog';
+import { useOffering } from '@/hooks/browse/use-catalog';
 import { useShare } from '@/hooks/use-share';
-import { slotToShow } from '@/lib/availability';
+import { slotToShow } from '@/lib/browse/availability';
 
 function ShareAndSave({ offering: { id, title, partner, priceIdr, unit } }: { offering: Offering }): ReactElement {
   const { t } = useTranslation(['offering', 'catalog']);

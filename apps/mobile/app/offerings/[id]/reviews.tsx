@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoReviews, RatingSummary, ReviewCard } from '@/components/offering/Reviews';
+import { NoReviews, RatingSummary, ReviewCard } from '@/components/browse/offering/Reviews';
 import { Page, PagedList, Section } from '@/components/ui';
-import { useOffering, useOfferingReviews } from '@/hooks/use-catalog';
+import { useOffering, useOfferingReviews } from '@/hooks/browse/use-catalog';
 
 export default function ReviewsScreen(): ReactElement {
   const { t } = useTranslation('offering');

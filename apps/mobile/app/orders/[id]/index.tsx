@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OrderScreen } from '@/components/orders/OrderScreen';
-import { ShareOrderButton } from '@/components/tracker/ShareOrderButton';
-import { Tracker, TrackerSkeleton } from '@/components/tracker/Tracker';
-import { TrackerActions } from '@/components/tracker/TrackerActions';
+import { OrderScreen } from '@/components/order/orders/OrderScreen';
+import { ShareOrderButton } from '@/components/order/tracker/ShareOrderButton';
+import { Tracker, TrackerSkeleton } from '@/components/order/tracker/Tracker';
+import { TrackerActions } from '@/components/order/tracker/TrackerActions';
 import { Page, type PageProps } from '@/components/ui';
 
 export default function TrackerScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OrderScreen } from '@/components/orders/OrderScreen';
-import { PaymentResult } from '@/components/payment/PaymentResult';
+import { OrderScreen } from '@/components/order/orders/OrderScreen';
+import { PaymentResult } from '@/components/order/payment/PaymentResult';
 import { Page, type PageProps } from '@/components/ui';
 
 export default function PaymentScreen(): ReactElement {

@@ -1,9 +1,9 @@
 import { hasVoucher } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OrderScreen } from '@/components/orders/OrderScreen';
+import { OrderScreen } from '@/components/order/orders/OrderScreen';
+import { VoucherTicket } from '@/components/order/vouchers/VoucherTicket';
 import { EmptyState, Page, type PageProps } from '@/components/ui';
-import { VoucherTicket } from '@/components/vouchers/VoucherTicket';
 
 export default function VoucherScreen(): ReactElement {
   const { t } = useTranslation('voucher');

@@ -1,3 +1,3 @@
-import { partnerScreen } from '@/components/console/load-screens';
+import { partnerScreen } from '@/components/shell/load-console';
 
 export default partnerScreen('EditOffering');

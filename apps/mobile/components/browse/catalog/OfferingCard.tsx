@@ -1,0 +1,100 @@
+import type { OfferingCard as Listed } from '@sesafar/contract';
+import { space, widths } from '@sesafar/design-tokens';
+import { formatRupiah } from '@sesafar/rules';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Grid, IconText, Row, Skeleton, SkeletonText, Tag, Text, useWide } from '@/components/ui';
+import { describeAvailability } from '@/lib/browse/availability';
+import { describeHighlights } from '@/lib/browse/offering-facts';
+import { formatDay, formatDayRange } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
+import { OfferingPicture } from './OfferingPicture';
+import { Rating } from './Rating';
+
+const PICTURE_RATIO = 1.42;
+
+export function useCardWidth(): number {
+  return useWide() ? widths.card : widths.tile;
+}
+
+export const OfferingCard = memo(function OfferingCard({ offering }: { offering: Listed }): ReactElement {
+  const { t } = useTranslation('catalog');
+  const { id, category, nextSlot, slotCount } = offering;
+  const open = (): void =>
+    router.push({ pathname: '/offerings/[id]', params: { id, ...(nextSlot && { slot: nextSlot.id }) } });
+  return (
+    <Card variant="raised" padding="none" gap="none" fill onPress={open}>
+      <OfferingPicture
+        offeringId={id}
+        category={category}
+        photo={offering.photo}
+        placeholder={offering.placeholder}
+        aspectRatio={PICTURE_RATIO}
+        radius="none"
+      />
+      <Column gap="xs" justify="between" style={styles.words}>
+        <Column gap="xs">
+          <Text variant="label">{offering.title}</Text>
+          <IconText icon={nextSlot ? 'shield-checkmark' : 'business'} iconTone={nextSlot ? 'good' : 'muted'}>
+            {offering.partnerName}
+          </IconText>
+          {describeHighlights(offering).map(([icon, text]) => (
+            <IconText key={icon} icon={icon}>
+              {text}
+            </IconText>
+          ))}
+          {nextSlot && (
+            <IconText icon="calendar-outline">
+              {dotted(
+                category === 'package'
+                  ? formatDay(nextSlot.startDate)
+                  : formatDayRange(nextSlot.startDate, nextSlot.endDate),
+                slotCount > 1 && t('moreDates', { count: slotCount - 1 }),
+              )}
+            </IconText>
+          )}
+          {offering.belowReferenceIdr !== null && (
+            <IconText icon="warning" tone="waiting">
+              {t('belowReference')}
+            </IconText>
+          )}
+        </Column>
+        <Column gap="none">
+          <Text variant="price">{formatRupiah(offering.priceIdr)}</Text>
+          <Row gap="xxs" justify="between" wrap>
+            <Text variant="caption" tone="muted">
+              {t(`perUnit.${offering.unit}`)}
+            </Text>
+            <Rating {...offering} />
+          </Row>
+        </Column>
+      </Column>
+      <Row justify="end" style={styles.corner}>
+        <Tag {...describeAvailability(offering, nextSlot)} />
+      </Row>
+    </Card>
+  );
+});
+
+export function OfferingCardsSkeleton({ count = 8 }: { count?: number }): ReactElement {
+  return (
+    <Grid minItemWidth={useCardWidth()}>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index} variant="raised" padding="none" gap="none">
+          <Skeleton aspectRatio={PICTURE_RATIO} radius="none" />
+          <Column padding="md">
+            <SkeletonText lines={2} />
+            <SkeletonText lines={3} />
+          </Column>
+        </Card>
+      ))}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, padding: space.sm + space.xxs },
+  corner: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Chat } from '@/components/support/chat/Chat';
+import { TranscriptSkeleton } from '@/components/support/conversation/Transcript';
+import { Loaded } from '@/components/ui';
+import { useInboxThreads } from '@/hooks/console/admin/use-inbox';
+import { useThread } from '@/hooks/support/use-chat';
+import { useApiMutation } from '@/hooks/use-api';
+import { previewOf } from '@/lib/support/chat-words';
+import { toastError } from '@/lib/toast-error';
+import { Inbox, useInboxView } from './Inbox';
+import { InsertAnswer } from './InsertAnswer';
+import { UserBar } from './UserBar';
+
+function OpenChat({ id, onClosed }: { id: string; onClosed: () => void }): ReactElement {
+  const [assigning, closing] = [useApiMutation('assignThread'), useApiMutation('closeThread')];
+  return (
+    <Loaded query={useThread(id)} skeleton={<TranscriptSkeleton />}>
+      {(thread) => (
+        <>
+          <UserBar
+            conversation={thread}
+            closing={closing.isPending}
+            onAssign={(assigneeId) => assigning.mutate({ id, assigneeId }, { onError: toastError })}
+            onClose={() =>
+              closing.mutate({ id, lastSeq: thread.lastSeq }, { onSuccess: onClosed, onError: toastError })
+            }
+          />
+          <Chat thread={thread} tools={<InsertAnswer into={thread} />} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+export function Chats(): ReactElement {
+  const [view] = useInboxView();
+  return (
+    <Inbox
+      kind="chats"
+      query={useInboxThreads(view)}
+      previewOf={previewOf}
+      renderDetail={(id, goOn) => <OpenChat key={id} id={id} onClosed={goOn} />}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { Order } from '@sesafar/contract';
+import { formatRupiah } from '@sesafar/rules';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TimeToAnswer } from '@/components/console/OrderItem';
+import { OrderActions } from '@/components/order/orders/OrderActions';
+import { OrderPicture } from '@/components/order/orders/OrderPicture';
+import { Card, Column, IconText, Row, Text, Touchable } from '@/components/ui';
+import { formatDay } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
+import { describeQuantity } from '@/lib/order/order-words';
+
+/** A paid order with all that it takes to answer it on the spot. */
+export function WaitingOrderCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation('partner', { keyPrefix: 'orders' });
+  const lacking = order.documentProblems.length > 0;
+  const ready = order.requiredDocs.length > 0 ? 'documentsReady' : 'noDocuments';
+  return (
+    <Card variant="outlined" gap="md">
+      <Touchable onPress={() => router.push(`/partner/orders?id=${order.id}`)}>
+        <Row gap="md">
+          <OrderPicture order={order} />
+          <Column grow gap="xxs">
+            <Text variant="label">{`${order.title}, ${formatDay(order.startDate)}`}</Text>
+            <Text variant="caption" tone="muted">
+              {dotted(order.pilgrimName, describeQuantity(order))}
+            </Text>
+            <Text variant="price">{formatRupiah(order.totalIdr)}</Text>
+          </Column>
+        </Row>
+      </Touchable>
+      <Row wrap justify="between">
+        <IconText icon={lacking ? 'alert-circle' : 'document-text-outline'} tone={lacking ? 'wrong' : 'muted'}>
+          {t(lacking ? 'documentsLacking' : ready)}
+        </IconText>
+        {order.answerBy ? <TimeToAnswer answerBy={order.answerBy} /> : null}
+      </Row>
+      <OrderActions order={order} />
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Offering } from '@sesafar/contract';
+import { formatRupiah, MINUTE_MS, salesCloseAt } from '@sesafar/rules';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UnpublishedPhotos } from '@/components/browse/catalog/OfferingPicture';
+import { OfferingBody } from '@/components/browse/offering/OfferingBody';
+import { Card, Column, Fact, Sheet } from '@/components/ui';
+import { useServerNow } from '@/hooks/use-server-now';
+import { slotToShow } from '@/lib/browse/availability';
+
+/** The offering's page as it will look once it is published. */
+export function Preview({ offering }: { offering: Offering }): ReactElement {
+  const [slotId, setSlotId] = useState<string>();
+  const nowMs = useServerNow(MINUTE_MS);
+  const slots =
+    offering.status === 'published'
+      ? offering.slots
+      : offering.slots.map((slot) => ({ ...slot, onSale: salesCloseAt(offering.category, slot).getTime() > nowMs }));
+  return (
+    <UnpublishedPhotos value>
+      <Column ground="paper">
+        <OfferingBody
+          narrow
+          offering={{ ...offering, status: 'published', slots: slots.filter(({ onSale }) => onSale) }}
+          slot={slotToShow(slots, slotId)}
+          onChooseSlot={setSlotId}
+        />
+      </Column>
+    </UnpublishedPhotos>
+  );
+}
+
+export function PreviewPrice({ offering: { facts, unit, priceIdr } }: { offering: Offering }): ReactElement {
+  const { t } = useTranslation('offering');
+  return <Fact large label={t(`priceFor.${facts.roomSharing ?? unit}`)} value={formatRupiah(priceIdr)} />;
+}
+
+export function PreviewSheet({ offering, onClose }: { offering: Offering; onClose: () => void }): ReactElement {
+  const { t } = useTranslation('ownOfferings');
+  return (
+    <Sheet visible tall title={t('previewHint')} footer={<PreviewPrice offering={offering} />} onClose={onClose}>
+      <Card padding="none">
+        <Preview offering={offering} />
+      </Card>
+    </Sheet>
+  );
+}

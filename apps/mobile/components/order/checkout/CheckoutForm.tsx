@@ -1,0 +1,59 @@
+import type { Offering } from '@sesafar/contract';
+import { widths } from '@sesafar/design-tokens';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { PaymentMethods } from '@/components/order/payment/PaymentMethods';
+import { Column, Grid, Page, Section, TextField, useField } from '@/components/ui';
+import { checkoutLink, useCheckout } from '@/hooks/order/use-checkout';
+import { ChosenOffering } from './ChosenOffering';
+import { ConfirmBar } from './ConfirmBar';
+import { OpenHold } from './OpenHold';
+import { Terms } from './Terms';
+import { TravellerPicker } from './TravellerPicker';
+
+export function CheckoutForm({ offering }: { offering: Offering }): ReactElement {
+  const { t } = useTranslation(['checkout', 'payment']);
+  const checkout = useCheckout(offering);
+  const { form, values } = checkout;
+  const notes = useField(form.control, 'notes');
+  const page = useRef<ScrollView>(null);
+
+  const unticked = useFormState({ control: form.control, name: 'consents' }).errors.consents;
+
+  // Each scrolls a frame later, when the message that asks for attention has been laid out.
+  const revealTop = (): void => void requestAnimationFrame(() => page.current?.scrollTo({ y: 0 }));
+  useEffect(() => {
+    if (unticked) requestAnimationFrame(() => page.current?.scrollToEnd());
+  }, [unticked]);
+
+  return (
+    <Page
+      title={t('title')}
+      back={`/offerings/${offering.id}`}
+      width="wide"
+      scrollRef={page}
+      footer={<ConfirmBar checkout={checkout} onRefused={revealTop} />}
+    >
+      <Grid minItemWidth={widths.listPane} maxColumns={2} gap="xl">
+        <Column gap="lg">
+          {checkout.openHold && <OpenHold hold={checkout.openHold} checkout={checkout} />}
+          <ChosenOffering checkout={checkout} />
+          {checkout.slotTrouble !== 'offSale' && <TravellerPicker checkout={checkout} />}
+          <Section title={t('payment:payWith')}>
+            <PaymentMethods
+              choice={checkout.payment}
+              onChange={(method) => form.setValue('paymentMethod', method)}
+              returnPath={checkoutLink(values)}
+            />
+          </Section>
+          <TextField multiline label={t('notes')} placeholder={t(`notesExamples.${offering.category}`)} {...notes} />
+        </Column>
+        <Column gap="lg">
+          <Terms checkout={checkout} />
+        </Column>
+      </Grid>
+    </Page>
+  );
+}

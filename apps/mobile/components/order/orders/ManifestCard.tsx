@@ -1,0 +1,106 @@
+import type { ManifestOrder, ManifestState, ManifestTraveller } from '@sesafar/contract';
+import { widths } from '@sesafar/design-tokens';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { CardList, Column, Fact, ListRow, Row, type Signal, Tag, Text, useEnlargement } from '@/components/ui';
+import { countryName } from '@/lib/account/countries';
+import { formatDate } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
+import { StatusTag } from './StatusTag';
+
+const tones: Record<ManifestState, Signal> = {
+  verified: 'good',
+  uploaded: 'waiting',
+  rejected: 'wrong',
+  missing: 'wrong',
+  expires_too_soon: 'wrong',
+};
+
+function DocumentTags({ documents }: Pick<ManifestTraveller, 'documents'>): ReactElement {
+  const { t } = useTranslation(['departures', 'catalog']);
+  const open = documents.filter(({ state }) => state !== 'verified');
+  return (
+    <Row wrap shrink gap="xs">
+      {open.map(({ type, state }) => (
+        <Tag
+          key={type}
+          tone={tones[state]}
+          label={t(`manifest.states.${state}`, { document: t(`catalog:documents.${type}`) })}
+        />
+      ))}
+      {documents.length > 0 && open.length === 0 && <Tag tone="good" label={t('manifest.allVerified')} />}
+    </Row>
+  );
+}
+
+/** With `inColumns`, a whole departure's names, passports and documents can each be read straight down. */
+export function TravellerRow({
+  traveller,
+  inColumns,
+}: {
+  traveller: ManifestTraveller;
+  inColumns?: boolean;
+}): ReactElement {
+  const { t } = useTranslation('departures', { keyPrefix: 'manifest' });
+  const { name, gender, birthDate, nationality, passportNo, passportExpiry, documents } = traveller;
+  const person = dotted(
+    gender && t(gender),
+    birthDate && t('born', { date: formatDate(birthDate) }),
+    countryName(nationality),
+  );
+  const passport = passportExpiry
+    ? {
+        value: t('passport', { number: passportNo ?? '' }).trim(),
+        label: t('expires', { date: formatDate(passportExpiry) }),
+      }
+    : undefined;
+
+  if (inColumns) {
+    return (
+      <Row gap="md" paddingY="sm">
+        <Column grow>
+          <Fact value={name} label={person} />
+        </Column>
+        <Column style={styles.column}>{passport && <Fact {...passport} />}</Column>
+        <Column align="end" style={styles.column}>
+          <DocumentTags documents={documents} />
+        </Column>
+      </Row>
+    );
+  }
+  return (
+    <Column gap="xs" paddingY="md">
+      <Row wrap justify="between" gap="xs">
+        <Text variant="label" selectable>
+          {name}
+        </Text>
+        <DocumentTags documents={documents} />
+      </Row>
+      <Text variant="caption" tone="muted" selectable>
+        {passport ? `${person}\n${dotted(passport.value, passport.label)}` : person}
+      </Text>
+    </Column>
+  );
+}
+
+/** The travellers of one order. */
+export function ManifestCard({ order, quantity }: { order: ManifestOrder; quantity: string }): ReactElement {
+  const inColumns = useWindowDimensions().width >= widths.content * useEnlargement();
+  return (
+    <CardList>
+      <ListRow
+        title={order.code}
+        subtitle={dotted(quantity, order.notes)}
+        trailing={<StatusTag order={order} />}
+        onPress={() => router.push(`/partner/orders?id=${order.id}`)}
+      />
+      {order.travellers.map((traveller) => (
+        <TravellerRow key={traveller.id} traveller={traveller} inColumns={inColumns} />
+      ))}
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({ column: { width: '27%' } });

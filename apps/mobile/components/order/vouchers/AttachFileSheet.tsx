@@ -1,0 +1,51 @@
+import { type Order, orderFileDetails } from '@sesafar/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FileChooser } from '@/components/account/documents/FileChooser';
+import { FilePreview } from '@/components/account/documents/FilePreview';
+import { ChoiceChips, Field, FormSheet, TextField, toast, useField } from '@/components/ui';
+import { useUpload } from '@/hooks/account/use-upload';
+import { useAttachOrderFile } from '@/hooks/order/use-voucher';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import type { PickedFile } from '@/platform/types/file-picker';
+
+const attachment = orderFileDetails.extend({ file: z.custom<PickedFile>(Boolean) });
+
+/** It shows for as long as it is mounted. */
+export function AttachFileSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
+  const { t } = useTranslation('voucher', { keyPrefix: 'attach' });
+  const form = useSchemaForm(attachment, { title: '' });
+  const name = useField(form.control, 'title');
+  const picked = useField(form.control, 'file');
+  const upload = useUpload();
+  const attach = useAttachOrderFile();
+
+  async function send({ file, title }: z.output<typeof attachment>): Promise<void> {
+    await attach.mutateAsync({ id: order.id, title, fileKey: await upload.mutateAsync(file) });
+    toast(t('done'));
+  }
+
+  return (
+    <FormSheet form={form} title={t('title')} submitLabel={t('send')} onSubmit={send} onClose={onClose}>
+      <TextField label={t('name')} {...name} />
+      <ChoiceChips
+        label={t('commonNames')}
+        options={t('names', { returnObjects: true }).map((word) => ({ value: word, label: word }))}
+        value={name.value}
+        onChange={name.onChange}
+      />
+      <Field hideLabel label={t('title')} error={picked.error && t('fileNeeded')}>
+        {picked.value ? (
+          <FilePreview
+            file={picked.value}
+            progress={upload.isPending ? upload.progress : undefined}
+            onChange={() => picked.onChange(undefined)}
+          />
+        ) : (
+          <FileChooser onPicked={picked.onChange} />
+        )}
+      </Field>
+    </FormSheet>
+  );
+}

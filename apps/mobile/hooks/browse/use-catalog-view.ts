@@ -1,0 +1,24 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { type CatalogView, readCatalogLink } from '@/lib/browse/catalog-link';
+
+export interface CatalogControls {
+  view: CatalogView;
+  change: (view: Partial<CatalogView>) => void;
+}
+
+export function useCatalogView(): CatalogControls {
+  // Not the router's setParams: a search that lands after the user has moved on must still change this screen.
+  const navigation = useNavigation<{ setParams: (params: Record<string, string | undefined>) => void }>();
+  return {
+    view: readCatalogLink(useLocalSearchParams()),
+    change: (view) =>
+      navigation.setParams(
+        Object.fromEntries(
+          Object.entries(view).map(([name, value]: [string, CatalogView[keyof CatalogView]]) => [
+            name,
+            value?.toString(),
+          ]),
+        ),
+      ),
+  };
+}

@@ -1,0 +1,69 @@
+import type { Order, OrderFile } from '@sesafar/contract';
+import { useEffect } from 'react';
+import { type PrivateFile, storedName, useKeptFiles, usePrivateFolder } from '@/hooks/account/use-private-files';
+import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { i18n } from '@/lib/i18n';
+
+const PDF = 'application/pdf';
+const prefixOf = ({ id }: Order): string => `order-${id}-`;
+
+export function attachedFile(order: Order, { key, title, mediaType }: OrderFile): PrivateFile {
+  const temporary = order.relation !== 'pilgrim';
+  return {
+    id: prefixOf(order) + key,
+    title,
+    mediaType,
+    temporary,
+    download: (api) => api.getOrderFile({ id: order.id, key }),
+  };
+}
+
+/** It has no id, because a refund changes it. */
+export function receiptPdf({ id, code }: Pick<Order, 'id' | 'code'>): Omit<PrivateFile, 'id'> {
+  return {
+    title: `${i18n.t('receipt', { ns: 'voucher' })} ${code}`,
+    mediaType: PDF,
+    download: (api) => api.getReceiptPdf({ id }),
+  };
+}
+
+export function useVoucherPdf(order: Order): PrivateFile {
+  const edition = useVoucher(order).data?.edition ?? '';
+  return {
+    id: `${prefixOf(order)}voucher-${edition}`,
+    title: `${i18n.t('title', { ns: 'voucher' })} ${order.code}`,
+    mediaType: PDF,
+    download: (api) => api.getVoucherPdf({ id: order.id }),
+  };
+}
+
+export function useVoucher({ id }: Order): ApiQuery<'getVoucher'> {
+  return useApiQuery('getVoucher', { id }, { staleTime: 0 });
+}
+
+/** Keeps a voucher and its files on the device, and deletes those that the partner has taken back. */
+export function useKeptVoucher(order: Order): ReturnType<typeof useKeptFiles> {
+  const folder = usePrivateFolder();
+  const voucher = useVoucher(order).data;
+  const pdf = useVoucherPdf(order);
+  const files = voucher ? [pdf, ...voucher.files.map((file) => attachedFile(order, file))] : [];
+  const keeping = useKeptFiles(files);
+
+  const prefix = prefixOf(order);
+  const kept = keeping === 'saved' && files.map(storedName).join(' ');
+  useEffect(() => {
+    if (!kept) return;
+    const isOutdated = (name: string): boolean => name.startsWith(prefix) && !kept.includes(name);
+    void folder.list().then((names) => Promise.all(names.filter(isOutdated).map(folder.remove)));
+  }, [folder, prefix, kept]);
+
+  return voucher ? keeping : 'notSaved';
+}
+
+export function useAttachOrderFile(): ApiMutation<'attachOrderFile'> {
+  return useApiMutation('attachOrderFile');
+}
+
+export function useRemoveOrderFile(): ApiMutation<'removeOrderFile'> {
+  return useApiMutation('removeOrderFile');
+}

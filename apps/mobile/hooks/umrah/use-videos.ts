@@ -1,0 +1,6 @@
+import { MAX_VIDEOS } from '@sesafar/rules';
+import { type ApiQuery, useApiQuery } from '@/hooks/use-api';
+
+export function useVideos(): ApiQuery<'listVideos'> {
+  return useApiQuery('listVideos', { limit: MAX_VIDEOS });
+}

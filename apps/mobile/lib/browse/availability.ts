@@ -1,0 +1,35 @@
+import type { Offering, Slot } from '@sesafar/contract';
+import { seatsLeft } from '@sesafar/rules';
+import { i18n } from '@/lib/i18n';
+
+const SCARCE_SEATS = 5;
+
+interface Availability {
+  label: string;
+  tone: 'solid' | 'waiting' | 'wrong';
+}
+
+/** "Full", "4 seats left" or "22 seats", in the offering's own unit. */
+export function describeAvailability(
+  { category, unit }: Pick<Offering, 'category' | 'unit'>,
+  slot: Pick<Slot, 'quota' | 'booked'> | null | undefined,
+): Availability {
+  const t = i18n.getFixedT(null, 'catalog');
+  if (!slot) return { label: t('offSale'), tone: 'wrong' };
+  const count = seatsLeft(slot);
+  if (count <= 0) return { label: t('full'), tone: 'wrong' };
+  const quantity = t(`quantity.${category === 'visa' ? category : unit}`, { count });
+  return count <= SCARCE_SEATS
+    ? { label: t('left', { quantity }), tone: 'waiting' }
+    : { label: quantity, tone: 'solid' };
+}
+
+export function isBookable(slot: Slot): boolean {
+  return slot.onSale && seatsLeft(slot) > 0;
+}
+
+/** The slot that was asked for, even if it has filled up, so that Book never switches dates unseen. Else the first with a seat. */
+export function slotToShow(slots: readonly Slot[], wantedId?: string): Slot | undefined {
+  const onSale = slots.filter((slot) => slot.onSale);
+  return onSale.find((slot) => slot.id === wantedId) ?? onSale.find(isBookable) ?? onSale[0];
+}

@@ -1,7 +1,0 @@
-import type { ChatThread } from '@sesafar/contract';
-import { i18n } from './i18n';
-
-/** A thread's last message, for its row in a list. */
-export function previewOf({ lastMessage }: ChatThread): string {
-  return lastMessage?.text || i18n.t(lastMessage ? 'attachment' : 'empty.team.title', { ns: 'chat' });
-}

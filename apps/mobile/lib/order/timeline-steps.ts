@@ -1,0 +1,83 @@
+import type { Order, TimelineEntry } from '@sesafar/contract';
+import { formatRupiah, isActive, type OrderStatus, orderSteps, slotIsWindow } from '@sesafar/rules';
+import { formatDay, formatMoment } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
+import { i18n } from '@/lib/i18n';
+import { currentAccountId } from '@/stores/session';
+import { appliedPayment, describeMethod, orderRefund } from './order-money';
+
+export interface TimelineStep {
+  status: OrderStatus;
+  state: 'done' | 'current' | 'stopped' | 'upcoming';
+  when?: string;
+  detail?: string;
+  note?: { from: string; text: string };
+}
+
+const t = i18n.getFixedT(null, 'tracker', 'timeline');
+
+function actorName(order: Order, { by: actor, byName }: TimelineEntry): string {
+  // Any admin may have acted, so an admin is never "you".
+  if (actor === 'admin' || actor === 'system') return t('actors.team');
+  if (actor === 'booker' ? order.bookerId === currentAccountId() : actor === order.relation) return t('actors.you');
+  if (actor === 'partner') return order.partnerName;
+  return actor === 'pilgrim' ? order.pilgrimName : byName || t('actors.family');
+}
+
+function describeEntry(order: Order, entry: TimelineEntry): string | undefined {
+  const { status, by, at, note } = entry;
+  const actor = actorName(order, entry);
+  if (status === 'awaiting_payment') return t('placedBy', { actor });
+  if (status === 'paid') {
+    const method = describeMethod(appliedPayment(order) ?? { method: order.paymentMethod, channel: null });
+    const eitherMayPay = order.bookerId !== order.userId;
+    return dotted(t('paid', { amount: formatRupiah(order.totalIdr), method }), eitherMayPay && t('by', { actor }));
+  }
+  if (status === 'refunded') {
+    const refund = orderRefund(order);
+    return refund && formatRupiah(refund.amountIdr);
+  }
+  if (by !== 'system')
+    return dotted(status === 'in_progress' && t(`underWay.${order.category}`), !note && t('by', { actor }));
+  if (status === 'rejected') return t('noAnswer');
+  return t(at >= order.expiresAt ? 'holdRanOut' : 'offSale');
+}
+
+function pastStep(order: Order, entry: TimelineEntry): TimelineStep {
+  const { status, at, note } = entry;
+  const reached = status === order.status && isActive(status) ? 'current' : 'done';
+  return {
+    status,
+    state: status === 'cancelled' || status === 'rejected' ? 'stopped' : reached,
+    when: formatMoment(at),
+    detail: describeEntry(order, entry),
+    note: note ? { from: t('noteFrom', { actor: actorName(order, entry) }), text: note } : undefined,
+  };
+}
+
+function upcomingStep(order: Order, status: OrderStatus): TimelineStep {
+  const window = slotIsWindow(order.category);
+  const [start, end] = [formatDay(order.startDate), formatDay(order.endDate)];
+  const expected: Partial<Record<OrderStatus, Partial<TimelineStep>>> = {
+    paid: { when: t('due', { when: formatMoment(order.expiresAt) }) },
+    confirmed: {
+      when: order.answerBy ? t('due', { when: formatMoment(order.answerBy) }) : undefined,
+      detail: t('willAnswer', { partner: order.partnerName }),
+    },
+    in_progress: { when: window ? undefined : t('from', { day: start }), detail: t(`underWay.${order.category}`) },
+    completed: { when: window ? t('due', { when: end }) : end },
+  };
+  return { status, state: 'upcoming', ...expected[status] };
+}
+
+function statusesToCome({ status, refundInProgress }: Order): OrderStatus[] {
+  if (isActive(status)) return orderSteps.slice(orderSteps.indexOf(status) + 1);
+  return refundInProgress ? ['refunded'] : [];
+}
+
+export function timelineSteps(order: Order): { past: TimelineStep[]; upcoming: TimelineStep[] } {
+  return {
+    past: order.timeline.map((entry) => pastStep(order, entry)),
+    upcoming: statusesToCome(order).map((status) => upcomingStep(order, status)),
+  };
+}

@@ -1,0 +1,75 @@
+import { download, routes, type Route, type RouteName } from '@sesafar/contract';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { accountStorage } from '@/lib/account-storage';
+import { SAVED_QUERIES } from '@/lib/device-storage';
+import { PAGES } from '@/lib/query-client';
+import { useSession } from '@/stores/session';
+
+/** Android cannot read back an AsyncStorage value of over 2 MB. */
+const MAX_CHARACTERS = 1_000_000;
+const RELEASE = Constants.expoConfig?.version ?? '';
+
+type SavedQuery = DehydratedState['queries'][number];
+
+const routeOf = (queryKey: QueryKey): Route | undefined => routes[queryKey[1] as RouteName];
+const isPublic = ({ queryKey }: Pick<SavedQuery, 'queryKey'>): boolean => routeOf(queryKey)?.access === 'public';
+const maySave = (route: Route | undefined): boolean => route?.output !== download && !route?.confidential;
+
+/** Keeps what fits: the account's own records before the catalog, and the newer before the older. */
+function serialize(client: PersistedClient): string {
+  let room = MAX_CHARACTERS;
+  const queries = client.clientState.queries
+    .map((query): SavedQuery => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+    }))
+    .sort((a, b) => Number(isPublic(a)) - Number(isPublic(b)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+function hasExpectedShape({ queryKey, state: { data } }: SavedQuery): boolean {
+  const answers = queryKey.at(-1) === PAGES ? (data as InfiniteData<unknown>).pages : [data];
+  return answers.every((answer) => routeOf(queryKey)?.output?.safeParse(answer).success);
+}
+
+/** A store can update the app on the eve of a trip, so another release's answers stay wherever they still fit. */
+function deserialize(saved: string): PersistedClient {
+  const client = JSON.parse(saved) as PersistedClient;
+  if (client.buster === RELEASE) return client;
+  const queries = client.clientState.queries.filter(hasExpectedShape);
+  return { ...client, buster: RELEASE, clientState: { queries, mutations: [] } };
+}
+
+/** Loads one account's saved answers, each marked for refetching, and keeps saving new ones until stopped. */
+export function saveQueries(queryClient: QueryClient, accountId: string): [stop: () => void, restored: Promise<void>] {
+  // What an admin reads is other people's, even where the route is one that pilgrims use.
+  const onlyPublic = useSession.getState().user?.role === 'admin';
+  return persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({
+      storage: accountStorage(accountId),
+      key: SAVED_QUERIES,
+      serialize,
+      deserialize,
+    }),
+    maxAge: Infinity,
+    buster: RELEASE,
+    // A failed refetch leaves the last answer in place, and that answer is just what is wanted offline.
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        queryKey[0] === accountId &&
+        state.data !== undefined &&
+        maySave(routeOf(queryKey)) &&
+        (!onlyPublic || isPublic({ queryKey })),
+    },
+  });
+}
