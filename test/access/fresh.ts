@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import type { Offering } from '@sesafar/contract';
 import { openAccount } from '../../dev/accounts';
 import { bankAccount } from '../support/admin-cases';
@@ -56,6 +57,12 @@ export function freshRecords(stage: Stage, given: Given, cast: Cast, offering: O
       await owner.reviewOrder({ id: (await completed()).id, stars: 4 });
       return (await admin.listModeratedReviews({ partnerId: partner.partnerId })).items[0]!;
     },
+    async travellerChange() {
+      const { id: travellerId } = await owner.addTraveller({ name: 'Sumarni' });
+      await given.document(owner, 'passport', { travellerId });
+      const { id } = await owner.placeOrder(checkoutOf(offering, { id: travellerId }, { paymentMethod: 'wallet' }));
+      return { id, travellerId, seen: await owner.updateTraveller({ id: travellerId, name: 'Sumarni Harjo' }) };
+    },
     async orderFile() {
       const [{ id }, key] = [await confirmed(), await given.file(partner)];
       await partner.attachOrderFile({ id, fileKey: key, title: 'Tiket' });
@@ -72,6 +79,9 @@ export function freshRecords(stage: Stage, given: Given, cast: Cast, offering: O
     async session() {
       await openAccount(stage, owner.email);
       return (await owner.listSessions()).items[0]!;
+    },
+    async adminsPhone() {
+      await db.$client.query('update users set phone = $1 where id = $2', [`+62812${randomInt(1e7, 1e8)}`, admin.id]);
     },
     application: async () => (await given.pilgrim()).applyAsPartner(application),
     async code() {

@@ -155,7 +155,7 @@ test('a disabled wallet is listed while it holds money, and one transfer is paid
 });
 
 test('the audit trail says who did what to whom, also once the document is gone', async () => {
-  const pilgrim = await given.pilgrim();
+  const pilgrim = await given.pilgrim({ toppedUpIdr: 0 });
   const { id, fileKey } = await given.document(pilgrim);
   await admin.getFile({ key: fileKey });
   await admin.verifyDocument({ id, expiryDate: '2034-08-12' });

@@ -1,4 +1,6 @@
 import { expect, test, vi } from 'vitest';
+import { notify } from '../../apps/server/src/modules/notifications/notify';
+import { untilDelivered } from '../../dev/deliveries';
 import { outcomeOf, testStack } from './test-stack';
 
 const { stack, services, db, guest, given } = await testStack({ env: { SMS_DAILY_CAP: '2' } });
@@ -30,4 +32,21 @@ test("an SMS that could not be sent does not count towards the day's cap", async
 
   smsAway.mockRestore();
   expect([await ask(4), await ask(5), await ask(6)]).toEqual(['ok', 'ok', '429 rate_limited']);
+});
+
+test('of a batch of notices, only the one that failed is sent again', async () => {
+  const readers = [await given.pilgrim(), await given.pilgrim(), await given.pilgrim()];
+  const send = vi.spyOn(services.mail, 'send').mockRejectedValueOnce(new Error('To siti@example.test'));
+  const text = () => ({ title: 'Salam', body: 'Kumpul' });
+  await services.transact(async (tx) =>
+    notify(tx, { userIds: readers.map(({ id }) => id), target: '/', urgent: true, text }),
+  );
+  await untilDelivered(db);
+  expect(await query('select last_error from graphile_worker.jobs')).toEqual([
+    { last_error: expect.not.stringContaining('@') },
+  ]);
+
+  await query('select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())');
+  await expect.poll(() => readers.map(({ email }) => stack.inbox.list(email).length)).toEqual([1, 1, 1]);
+  expect(send).toHaveBeenCalledTimes(4);
 });

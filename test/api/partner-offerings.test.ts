@@ -77,6 +77,7 @@ describe('an offering', () => {
     expect(await partner.updateOffering({ id: offering.id })).toEqual(offering);
     expect(await partner.updateOffering({ id: offering.id, title: 'Umrah Rajab' })).toEqual({
       ...offering,
+      slots: offering.slots.map((slot) => ({ ...slot, termsVersion: expect.not.stringMatching(slot.termsVersion) })),
       title: 'Umrah Rajab',
     });
   });

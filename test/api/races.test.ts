@@ -124,6 +124,32 @@ describe('whichever comes first', () => {
   });
 
   test.each([
+    ['book', 'idempotency_keys', { book: 'ok', move: '409 dates_frozen' }],
+    ['move', 'order_events', { move: 'ok', book: '409 terms_changed' }],
+  ])('of book and move the dates: %s', async (_first, stopAt, outcomes) => {
+    const [{ partner, offering, slot }, pilgrim] = [await given.offering(), await given.pilgrim()];
+    const checkout = checkoutOf(offering, pilgrim, { termsVersion: slot.termsVersion });
+    const calls = {
+      book: () => pilgrim.placeOrder(checkout, { idempotencyKey: 'book' }),
+      move: () => partner.updateSlot({ id: slot.id, endDate: given.inDays(90) }),
+    };
+    expect(await race(sql`lock table ${sql.identifier(stopAt)} in exclusive mode`, 'book', calls)).toEqual(outcomes);
+  });
+
+  test.each([
+    ['book', { name: 'Sumarni', change: { now: { name: 'Joko' } } }],
+    ['rename', { name: 'Joko' }],
+  ])('of book and rename the traveller: %s', async (first, traveller) => {
+    const [{ offering }, pilgrim] = [await given.offering(), await given.pilgrim({ toppedUpIdr: 1_000_000 })];
+    const { id } = await pilgrim.addTraveller({ name: 'Sumarni' });
+    await race(row(sql`travellers where id = ${id}`), first, {
+      book: () => pilgrim.placeOrder(checkoutOf(offering, { id }, { paymentMethod: 'wallet' })),
+      rename: () => pilgrim.updateTraveller({ id, name: 'Joko' }),
+    });
+    expect((await pilgrim.listOrders()).items).toMatchObject([{ travellers: [traveller] }]);
+  });
+
+  test.each([
     ['book', { book: 'ok', remove: '409 document_in_use' }],
     ['remove', { remove: 'ok', book: '422 document_missing' }],
   ])('of book and delete the document: %s', async (first, outcomes) => {

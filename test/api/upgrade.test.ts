@@ -3,14 +3,19 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Logger, runMigrations } from 'graphile-worker';
 import { afterAll, expect, test } from 'vitest';
 import { migrateDatabase, openDatabase } from '@sesafar/database';
+import { findLostFiles } from '../../apps/server/src/modules/files/check-files';
 import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import { openAccount } from '../../dev/accounts';
 import { createDatabase, dropDatabase } from '../../dev/database';
 import { filesFolder, inProject } from '../../dev/environment';
 import { startStack } from '../../dev/stack';
+import answers from '../releases/1.0.0/answers.json';
 import facts from '../releases/1.0.0/facts.json';
+import { postCallback } from '../support/callbacks';
+import { sheetsOf } from '../support/spreadsheets';
 
 const RELEASE = inProject('test/releases/1.0.0');
 const ITS_MIGRATIONS = 4;
@@ -25,6 +30,9 @@ async function fillAsReleased(url: string) {
   const db = openDatabase(url, 1);
   await migrate(db, { migrationsFolder });
   await db.$client.query(await readFile(path.join(RELEASE, 'rows.sql'), 'utf8'));
+  await runMigrations({ pgPool: db.$client, logger: new Logger(() => () => undefined) });
+  for (const notice of facts.unsent)
+    await db.$client.query("select graphile_worker.add_job('send_notice', $1)", [notice]);
   // These two lapse by the real clock.
   await db.$client.query('update sessions set used_at = now(); update idempotency_keys set created_at = now()');
   await cp(path.join(RELEASE, 'files'), filesFolder(url), { recursive: true });
@@ -34,8 +42,13 @@ async function fillAsReleased(url: string) {
 const name = `sesafar_test_${randomBytes(4).toString('hex')}`;
 const databaseUrl = await createDatabase(name);
 await fillAsReleased(databaseUrl);
-await migrateDatabase(databaseUrl);
-const stack = await startStack({ databaseUrl });
+const progress: string[] = [];
+await migrateDatabase(databaseUrl, (step) => progress.push(step));
+const stack = await startStack({
+  databaseUrl,
+  env: { LOG_LEVEL: 'error' },
+  handIn: { clock: { now: () => new Date(facts.now) } },
+});
 afterAll(async () => {
   await stack.close();
   await Promise.all([dropDatabase(name), rm(filesFolder(databaseUrl), { recursive: true })]);
@@ -43,8 +56,65 @@ afterAll(async () => {
 const { db } = stack.server.services;
 const mother = await openAccount(stack, facts.mother);
 
-test('what 1.0.0 stored opens whole: the books, an order, a scan and a session', async () => {
+const open = (role: string) => openAccount(stack, facts.accounts[role]);
+
+test('every invariant holds after the migration', async () => {
   expect(await findBreaches(db)).toEqual([]);
+});
+
+test.each(answers)('$name gives the $as what 1.0.0 gave', async ({ as, name, input, answer }) => {
+  const given = await (await open(as))[name](input);
+  expect(JSON.parse(JSON.stringify(given instanceof Blob ? await sheetsOf(given) : given))).toMatchObject(answer);
+});
+
+test('the migration says how far it is', () => {
+  expect([progress[0], progress.at(-1)]).toEqual([
+    expect.stringContaining('1 of 7'),
+    expect.stringContaining('7 of 7'),
+  ]);
+});
+
+test('an order that ended by itself says why, and mail that had not left goes out', async () => {
+  const { items } = await (await open('pilgrim')).listOrders();
+  const reasons = items.flatMap(({ timeline }) => timeline.flatMap(({ reason }) => reason ?? []));
+  expect(reasons).toEqual(['partner_suspended', 'hold_expired', 'no_answer']);
+  await expect
+    .poll(() =>
+      stack.inbox
+        .list(facts.accounts.pilgrim)
+        .map(({ subject }) => subject)
+        .sort(),
+    )
+    .toEqual(['Order confirmed', 'Payment received']);
+});
+
+test('saving an offering unchanged keeps its terms, and changing it does not reach an older order', async () => {
+  const [pilgrim, agency] = [await open('pilgrim'), await open('agency')];
+  const { id, slots } = await agency.getOwnOffering({
+    id: (await pilgrim.getOrder({ id: facts.orders.trip })).offeringId,
+  });
+  expect((await agency.updateOffering({ id })).slots).toEqual(slots);
+  await agency.updateOffering({ id, facts: {} });
+  expect(await pilgrim.getOrderPlan({ id: facts.orders.trip })).toMatchObject({ visaIncluded: true });
+});
+
+test('older orders go on, and only what they take afterwards is held for the partner', async () => {
+  const [pilgrim, partner, admin] = [await open('pilgrim'), await open('partner'), await open('admin')];
+  const { held, paid, owed } = facts.orders;
+  const { id: reference, amountIdr } = (await pilgrim.getOrder({ id: held })).payments.at(-1)!;
+  await postCallback(stack.apiUrl, { reference, amountIdr, state: 'succeeded', channel: 'card' });
+  await partner.rejectOrder({ id: paid });
+  await admin.recordRefundTransfer({ id: (await pilgrim.getOrder({ id: owed })).refunds[0]!.id, transferRef: 'TRF-3' });
+
+  const statuses = await Promise.all([held, paid, owed].map(async (id) => (await pilgrim.getOrder({ id })).status));
+  expect(statuses).toEqual(['paid', 'refunded', 'refunded']);
+  const counted = 'select order_id, kind from ledger where partner_id is not null and not settled_outside';
+  expect((await db.$client.query(counted)).rows).toEqual([{ order_id: held, kind: 'payment' }]);
+  expect(await findBreaches(db)).toEqual([]);
+});
+
+test('what 1.0.0 stored opens whole: an order, its files and a session', async () => {
+  expect(await findLostFiles(stack.server.services, 'all')).toEqual([]);
   expect(await mother.getOrder({ id: facts.orderId })).toMatchObject({
     status: 'confirmed',
     cancelRequest: { state: 'open', reason: 'Sakit' },

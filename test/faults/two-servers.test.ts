@@ -46,6 +46,7 @@ async function unreconciled() {
 async function expectNothingLost(load: BookingLoad) {
   const { offeringId, acknowledged } = await load.stop();
   await expect.poll(unreconciled, inTheEnd).toEqual([]);
+  await expect.poll(() => select('select from outbox'), inTheEnd).toEqual([]);
   await expect.poll(() => select('select attempts, locked_at from graphile_worker.jobs'), inTheEnd).toEqual([]);
   expect(await findBreaches(db)).toEqual([]);
 

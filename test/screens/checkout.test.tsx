@@ -107,11 +107,12 @@ test('offline, Confirm says so and queues nothing, and a price that changed mean
 
   offering.priceIdr = 33_000_000;
   act(() => server.setOnline(true));
-  expect(await screen.findByText('It was Rp 31.900.000 and is now Rp 33.000.000 per person.')).toBeOnTheScreen();
+  expect(await screen.findByText('Before: Rp 31.900.000 per person')).toBeOnTheScreen();
+  expect(screen.getByText('Now: Rp 33.000.000 per person')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm and pay' })).toBeDisabled();
   expect(server.callsTo('placeOrder')).toEqual([]);
 
-  await press('Accept new price');
+  await press('Accept the changes');
   await confirm();
   expect(server.callsTo('placeOrder')).toMatchObject([{ input: { expectedTotalIdr: 33_000_000 } }]);
 });

@@ -51,6 +51,7 @@ async function sampleLinks({ pilgrim, partner, admin }: Record<Login, Account>):
     '/orders/unpaid': `/orders/${unpaid.id}`,
     '/orders/cancelled': `/orders/${await idIn(pilgrim.listOrders({ tab: 'cancelled' }))}`,
     '/orders/[id]/payment': `/orders/${unpaid.id}/payment`,
+    '/orders/[id]/booked': `/orders/${trip.id}/booked`,
     '/orders/[id]/voucher': `/orders/${trip.id}/voucher`,
     '/help/tickets/[id]': `/help/tickets/${await idIn(pilgrim.listTickets())}`,
     '/articles/[id]': `/articles/${article}`,

@@ -9,7 +9,7 @@ import {
   type Move,
 } from '@sesafar/rules';
 import { findById, onePage, ownedBy, type FakeData, type FakeHandlers } from './fake-data';
-import { anOrder, cardOf } from './records';
+import { anOffering, anOrder, cardOf } from './records';
 
 /** Takes one step of the real transition table. */
 export function moveOrder(order: Order, move: Move, by: Actor, note = ''): Order {
@@ -72,6 +72,7 @@ export function orderHandlers(data: FakeData): FakeHandlers {
     }),
     placeOrder(checkout, viewer) {
       const { offering, slot, problems } = quote(viewer, checkout);
+      if (checkout.termsVersion !== slot.termsVersion) throw new Refusal('terms_changed');
       if (seatsLeft(slot) < checkout.quantity) throw new Refusal('quota_full');
       if (problems.length > 0) throw new Refusal('document_missing', { problems });
       const order = anOrder(viewer, offering, checkout);
@@ -86,6 +87,8 @@ export function orderHandlers(data: FakeData): FakeHandlers {
           .map(withActions),
       ),
     getOrder: ({ id }) => withActions(findById(data.orders, id)),
+    getOrderTerms: ({ id }) =>
+      data.offerings.find((each) => each.id === findById(data.orders, id).offeringId) ?? anOffering(),
     cancelOrder({ id, note }) {
       const order = moveOrder(findById(data.orders, id), 'cancel', 'pilgrim', note);
       const slot = data.offerings.flatMap(({ slots }) => slots).find((candidate) => candidate.id === order.slotId);

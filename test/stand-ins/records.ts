@@ -29,7 +29,16 @@ export function aUser(changes: Partial<User> = {}): User {
 }
 
 export function aSlot(changes: Partial<Slot> = {}): Slot {
-  return { id: newId(), startDate: inDays(60), endDate: inDays(68), quota: 45, booked: 0, onSale: true, ...changes };
+  return {
+    id: newId(),
+    startDate: inDays(60),
+    endDate: inDays(68),
+    quota: 45,
+    booked: 0,
+    onSale: true,
+    termsVersion: 'first',
+    ...changes,
+  };
 }
 
 export function anOffering(changes: Partial<Offering> = {}): Offering {

@@ -12,7 +12,7 @@ import { checkoutOf } from './given';
 type World = Awaited<ReturnType<typeof testStack>>;
 type Pick = <Item>(items: readonly Item[]) => Item;
 
-function seededPicker(seed: number, count: number): Pick {
+export function seededPicker(seed: number, count: number): Pick {
   const numbers = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: count });
   let drawn = 0;
   return (items) => items[numbers[drawn++ % count]! % items.length]!;
@@ -173,5 +173,7 @@ export async function runOrderModel(world: World, { seed, length }: { seed: numb
     for (const { report } of callbacks.toReversed()) await postCallback(stack.apiUrl, report);
   await stack.advanceClock(2 * 24 * 60);
   await expectBooksToAgree(world);
-  return (await db.selectDistinct({ status: orderEvents.status }).from(orderEvents)).map(({ status }) => status);
+  return (await db.selectDistinct({ status: orderEvents.status }).from(orderEvents)).flatMap(
+    ({ status }) => status ?? [],
+  );
 }

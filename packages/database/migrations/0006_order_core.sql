@@ -147,6 +147,7 @@ ALTER TABLE "ledger" ADD CONSTRAINT "one_transfer_a_cause" PRIMARY KEY("cause_id
   ADD CONSTRAINT "ledger_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "orders"("id"),
   ADD CONSTRAINT "ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "users"("id");
 CREATE INDEX "ledger_by_order" ON "ledger" USING btree ("order_id") WHERE order_id is not null;
+CREATE INDEX "ledger_by_time" ON "ledger" USING btree ("at","kind","amount_idr","partner_id");
 CREATE INDEX "ledger_by_partner" ON "ledger" USING btree ("partner_id","at","kind","amount_idr") WHERE partner_id is not null;
 CREATE INDEX "ledger_by_wallet" ON "ledger" USING btree ("user_id","seq") WHERE user_id is not null;
 CREATE INDEX "ledger_by_wallet_and_kind" ON "ledger" USING btree ("user_id","kind","seq") WHERE user_id is not null;

@@ -18,7 +18,7 @@ export const accountRows = [
   row('getMe', users),
   row('updateMe', users, () => ({ birthDate: '1970-08-17' })),
   row('changeContact', users, (s) => s.fresh.code(), { alone: true }),
-  row('removePhone', users),
+  row('removePhone', users, (s) => s.fresh.adminsPhone()),
   row('downloadMyData', users),
   row('deleteMe', except(users, ...bookers, 'partner'), undefined, {
     alone: true,

@@ -13,7 +13,10 @@ export const moneyRows = [
   row('setRefundAccount', ['owner'], (s) => ({ id: s.refund.id, ...bankAccount })),
   row('listOwedRefunds', admin),
   row('getOwedRefund', admin, (s) => idOf(s.refund)),
-  row('takeOverRefund', admin, (s) => idOf(s.refund)),
+  row('takeOverRefund', admin, async (s) => ({
+    ...(await idOf(s.fresh.refund())),
+    bankAccount: { ...bankAccount, bankName: 'BRI' },
+  })),
   row('recordRefundTransfer', admin, async (s) => ({ ...(await idOf(s.fresh.refund())), transferRef: randomUUID() })),
   row('listAccountWalletTx', admin, (s) => idOf(s.owner)),
   row('payOutWallet', admin, (s) => ({ id: s.owner.id, ...bankAccount, amountIdr: 1000, transferRef: randomUUID() })),

@@ -14,6 +14,8 @@ export const orderRows = [
   row('getOrder', [...family, ...fulfillers], theOrder),
   row('getOrder', [...family, 'admin'], (s) => idOf(s.fresh.hold()), { of: 'unpaid' }),
   row('getOrderPlan', family, theOrder),
+  row('getOrderTerms', [...family, ...fulfillers], theOrder),
+  row('getOrderTerms', [...family, 'admin'], (s) => idOf(s.fresh.hold()), { of: 'unpaid' }),
   row('listOrderAnnouncements', [...family, ...fulfillers], theOrder),
   row('listOrderAnnouncements', [...family, 'admin'], (s) => idOf(s.fresh.hold()), { of: 'unpaid' }),
   row('getCalendarFile', family, (s) => ({ pilgrimId: s.owner.id })),
@@ -41,6 +43,7 @@ export const orderRows = [
     ...(await idOf(s.owner.requestCancellation(await cancelRequest(s)))),
     note: 'Tiket sudah terbit',
   })),
+  row('acceptTravellerChange', fulfillers, (s) => s.fresh.travellerChange()),
   row('reviewOrder', ['owner'], async (s) => ({ ...(await idOf(s.fresh.completed())), stars: 5 })),
 
   row('getVoucher', ['owner', ...fulfillers], theOrder),

@@ -21,7 +21,7 @@ export const supportRows = [
   row('countUnreadSupport', users),
   row('listInboxThreads', admin),
   row('openThreadWithUser', admin, (s) => ({ userId: s.owner.id, orderId: s.order.id })),
-  row('assignThread', admin, (s) => ({ id: s.thread.id, assigneeId: s.admin.id })),
+  row('assignThread', admin, async (s) => ({ id: s.thread.id, assigneeId: (await s.given.admin()).id })),
   row('closeThread', admin, (s) => idOf(s.thread)),
   row('listTeam', admin),
 
@@ -33,7 +33,7 @@ export const supportRows = [
   row('openTicket', askers, () => question),
   row('openTicket', [...family, 'partner'], (s) => ({ ...question, orderId: s.order.id }), { of: 'about the order' }),
   row('listInboxTickets', admin),
-  row('assignTicket', admin, (s) => ({ id: s.ticket.id, assigneeId: s.admin.id })),
+  row('assignTicket', admin, async (s) => ({ id: s.ticket.id, assigneeId: (await s.given.admin()).id })),
 
   row('sendBroadcast', admin, () => ({ title: 'Kabar', body: 'Cuaca panas', audience: 'travelling' })),
   row('listBroadcasts', admin),

@@ -1,30 +1,29 @@
 import { checkout, type CheckoutTraveller, type Offering, type Order, type Slot } from '@sesafar/contract';
 import { MAX_QUANTITY, orderTotalIdr, seatsLeft } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { type ApiMutation, type ApiQuery, useApiQuery } from '@/hooks/use-api';
 import { useOrders } from '@/hooks/use-order-list';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { slotToShow } from '@/lib/browse/availability';
+import { termChanges, type TermChange } from '@/lib/order/term-changes';
 import { findDraft, saveDraft } from '@/stores/checkout-drafts';
 import { currentAccountId } from '@/stores/session';
 import { useLostCheckouts } from './use-lost-checkouts';
 import { useOrderChange } from './use-orders';
 import { type MethodChoice, usePaymentMethod } from './use-payment-method';
 
-const checkoutForm = checkout.omit({ expectedTotalIdr: true }).extend({
+const checkoutForm = checkout.omit({ expectedTotalIdr: true, termsVersion: true, sharesDetails: true }).extend({
   quantity: z.number(),
   notes: checkout.shape.notes.unwrap(),
   consents: z.boolean(),
-  /** The price that the booker last saw and accepted. */
-  agreedPriceIdr: z.number(),
 });
 type CheckoutValues = z.output<typeof checkoutForm>;
 
 type SlotTrouble = 'offSale' | 'full' | 'tooFew';
-type Obstacle = 'unanswered' | 'held' | 'slot' | 'price' | 'travellers' | 'documents' | 'balance';
+type Obstacle = 'unanswered' | 'held' | 'slot' | 'terms' | 'travellers' | 'documents' | 'balance';
 
 /** The form, and all that follows from it. The server checks every point again. */
 export interface CheckoutState {
@@ -34,6 +33,9 @@ export interface CheckoutState {
   slot: Slot | undefined;
   chooseSlot: (slotId: string) => void;
   slotTrouble: SlotTrouble | undefined;
+  /** What the partner has changed since the booker last saw or accepted the terms. */
+  changes: TermChange[];
+  acceptChanges: () => void;
   people: ApiQuery<'prepareCheckout'>;
   travellers: CheckoutTraveller[];
   quantity: number;
@@ -65,7 +67,6 @@ function startingValues(offering: Offering, slotId: string | undefined): Checkou
     consents: false,
     ...draft,
     slotId: slotId ?? draft?.slotId ?? slotToShow(offering.slots)?.id ?? '',
-    agreedPriceIdr: offering.priceIdr,
   };
 }
 
@@ -100,6 +101,8 @@ export function useCheckout(offering: Offering): CheckoutState {
 
   const { offeringId, slotId, pilgrimId } = values;
   const slot = offering.slots.find(({ id }) => id === slotId);
+  const [agreed, setAgreed] = useState(offering);
+  const changes = useMemo(() => termChanges(agreed, offering, slot), [agreed, offering, slot]);
   const people = useApiQuery(
     'prepareCheckout',
     { offeringId, slotId, pilgrimId },
@@ -120,7 +123,7 @@ export function useCheckout(offering: Offering): CheckoutState {
     ['unanswered', unanswered],
     ['held', openHold !== undefined],
     ['slot', slotTrouble !== undefined],
-    ['price', values.agreedPriceIdr !== offering.priceIdr],
+    ['terms', changes.length > 0],
     [
       'travellers',
       travellers.length === 0 ||
@@ -144,6 +147,8 @@ export function useCheckout(offering: Offering): CheckoutState {
     slot,
     chooseSlot,
     slotTrouble,
+    changes,
+    acceptChanges: () => setAgreed(offering),
     people,
     travellers,
     quantity,

@@ -39,6 +39,10 @@ export function useOrder(id: string): ApiQuery<'getOrder'> {
   );
 }
 
+export function useOrderTerms(id: string): ApiQuery<'getOrderTerms'> {
+  return useApiQuery('getOrderTerms', { id }, { staleTime: Infinity });
+}
+
 export function useOrderAnnouncements(orderId: string, enabled: boolean): ApiList<'listOrderAnnouncements'> {
   return useApiList('listOrderAnnouncements', { id: orderId }, { enabled });
 }

@@ -12,7 +12,7 @@ export interface FactLine {
   lines: string[];
 }
 
-type Described = Pick<Offering, 'category' | 'city' | 'unit' | 'facts' | 'distanceMetres'>;
+export type Described = Pick<Offering, 'category' | 'city' | 'unit' | 'facts' | 'distanceMetres'>;
 type Stated = [FactLine['name'], IconName, string | string[] | undefined];
 
 const t = i18n.getFixedT(null, 'facts');

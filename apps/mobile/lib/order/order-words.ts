@@ -1,7 +1,7 @@
 import type { Order } from '@sesafar/contract';
-import { type CalendarDate, formatRupiah, isBuyer } from '@sesafar/rules';
+import { formatRupiah, isBuyer, type CalendarDate, type Identity } from '@sesafar/rules';
 import dayjs from 'dayjs';
-import { formatDateRange, formatDay, formatMoment, formatTime } from '@/lib/dates';
+import { formatDate, formatDateRange, formatDay, formatMoment, formatTime } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
 import { orderRefund } from './order-money';
@@ -18,6 +18,11 @@ export function describeWait(date: CalendarDate, nowMs: number): string | undefi
 /** "2 travellers" or "3 rooms". */
 export function describeQuantity({ unit, quantity: count }: Pick<Order, 'unit' | 'quantity'>): string {
   return unit === 'person' ? t('travellers', { count }) : i18n.t(`quantity.${unit}`, { ns: 'catalog', count });
+}
+
+/** Siti Aminah · Female · 17 Aug 1960 */
+export function describeIdentity({ name, gender, birthDate }: Identity): string {
+  return dotted(name, gender && i18n.t(`genders.${gender}`, { ns: 'traveller' }), birthDate && formatDate(birthDate));
 }
 
 /** 2 × Rp 31.900.000 */

@@ -16,7 +16,7 @@ export interface TimelineStep {
 
 const t = i18n.getFixedT(null, 'tracker', 'timeline');
 
-function actorName(order: Order, { by: actor, byName }: TimelineEntry): string {
+export function actorName(order: Order, { by: actor, byName }: Pick<TimelineEntry, 'by' | 'byName'>): string {
   // Any admin may have acted, so an admin is never "you".
   if (actor === 'admin' || actor === 'system') return t('actors.team');
   if (actor === 'booker' ? order.bookerId === currentAccountId() : actor === order.relation) return t('actors.you');
@@ -25,7 +25,7 @@ function actorName(order: Order, { by: actor, byName }: TimelineEntry): string {
 }
 
 function describeEntry(order: Order, entry: TimelineEntry): string | undefined {
-  const { status, by, at, note } = entry;
+  const { status, by, reason, note } = entry;
   const actor = actorName(order, entry);
   if (status === 'awaiting_payment') return t('placedBy', { actor });
   if (status === 'paid') {
@@ -37,10 +37,11 @@ function describeEntry(order: Order, entry: TimelineEntry): string | undefined {
     const refund = orderRefund(order);
     return refund && formatRupiah(refund.amountIdr);
   }
-  if (by !== 'system')
-    return dotted(status === 'in_progress' && t(`underWay.${order.category}`), !note && t('by', { actor }));
-  if (status === 'rejected') return t('noAnswer');
-  return t(at >= order.expiresAt ? 'holdRanOut' : 'offSale');
+  if (reason) return t(`reasons.${reason}`);
+  return dotted(
+    status === 'in_progress' && t(`underWay.${order.category}`),
+    !note && by !== 'system' && t('by', { actor }),
+  );
 }
 
 function pastStep(order: Order, entry: TimelineEntry): TimelineStep {

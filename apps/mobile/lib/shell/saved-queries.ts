@@ -7,10 +7,11 @@ import { accountStorage } from '@/lib/account-storage';
 import { SAVED_QUERIES } from '@/lib/device-storage';
 import { PAGES } from '@/lib/query-client';
 import { useSession } from '@/stores/session';
+import { answerUpgrades, upgradeAnswer } from './answer-upgrades';
 
 /** Android cannot read back an AsyncStorage value of over 2 MB. */
 const MAX_CHARACTERS = 1_000_000;
-const RELEASE = Constants.expoConfig?.version ?? '';
+const RELEASE = `${Constants.expoConfig?.version}/${answerUpgrades.length}`;
 
 type SavedQuery = DehydratedState['queries'][number];
 
@@ -36,16 +37,20 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-function hasExpectedShape({ queryKey, state: { data } }: SavedQuery): boolean {
-  const answers = queryKey.at(-1) === PAGES ? (data as InfiniteData<unknown>).pages : [data];
-  return answers.every((answer) => routeOf(queryKey)?.output?.safeParse(answer).success);
+/** Gives nothing for an answer that still does not fit its route, since a screen could not draw it. */
+function upgradeQuery(query: SavedQuery): SavedQuery[] {
+  const { queryKey, state } = query;
+  const list = queryKey.at(-1) === PAGES ? (state.data as InfiniteData<unknown>) : undefined;
+  const answers = (list?.pages ?? [state.data]).map((answer) => upgradeAnswer(queryKey[1] as RouteName, answer));
+  if (!answers.every((answer) => routeOf(queryKey)?.output?.safeParse(answer).success)) return [];
+  return [{ ...query, state: { ...state, data: list ? { ...list, pages: answers } : answers[0] } }];
 }
 
-/** A store can update the app on the eve of a trip, so another release's answers stay wherever they still fit. */
+/** A store can update the app on the eve of a trip, so another release's answers are kept. */
 function deserialize(saved: string): PersistedClient {
   const client = JSON.parse(saved) as PersistedClient;
   if (client.buster === RELEASE) return client;
-  const queries = client.clientState.queries.filter(hasExpectedShape);
+  const queries = client.clientState.queries.flatMap(upgradeQuery);
   return { ...client, buster: RELEASE, clientState: { queries, mutations: [] } };
 }
 

@@ -48,10 +48,25 @@ export const checkout = {
   toGoOn: {
     held: 'To continue, pay the open order or choose to book another.',
     slot: 'To continue, choose a date with enough room.',
-    price: 'To continue, accept the new price.',
+    terms: 'To continue, read and accept what has changed.',
     travellers: 'To continue, check who is travelling.',
     documents: 'To continue, complete the documents.',
     balance: 'To continue, top up or pay another way.',
+  },
+  changed: {
+    title: 'The partner has changed this offering',
+    body: 'Nothing has been booked or paid. This is what differs from what you saw.',
+    before: 'Before: {{text}}',
+    now: 'Now: {{text}}',
+    nothing: 'not stated',
+    removed: 'removed',
+    accept: 'Accept the changes',
+    dates: 'Dates',
+    price: 'Price',
+    name: 'Name',
+    place: 'Location',
+    documents: 'Documents needed',
+    day: 'Day {{day}}',
   },
   blocked: {
     similar: 'See others',
@@ -61,11 +76,6 @@ export const checkout = {
     tooMany: 'One order takes up to {{limit}} travellers.',
     nobody: 'Choose at least one traveller.',
     alreadyBooked: { title: 'Already booked', body: '{{name}} has an order for this date.' },
-    price: {
-      title: 'The price has changed',
-      body: 'It was {{before}} and is now {{now}} {{perUnit}}.',
-      action: 'Accept new price',
-    },
   },
   draft: {
     title: 'Finish your booking',

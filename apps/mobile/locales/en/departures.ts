@@ -67,6 +67,7 @@ export const departures = {
     born: 'Born {{date}}',
     passport: 'Passport {{number}}',
     expires: 'valid until {{date}}',
+    changed: 'Change to accept',
     allVerified: 'Documents verified',
     states: {
       uploaded: '{{document}} being checked',

@@ -9,6 +9,10 @@ export const traveller = {
   commonKinships: 'Common relations',
   kinships: { mother: 'Mother', father: 'Father', wife: 'Wife', husband: 'Husband', child: 'Child' },
   gender: 'Gender',
+  change: {
+    documents: 'Their verified documents will be checked again.',
+    orders: 'Their orders keep the booked details until the partner accepts the change.',
+  },
   genders: { female: 'Female', male: 'Male' },
   birthDate: 'Date of birth',
   nationality: 'Nationality',

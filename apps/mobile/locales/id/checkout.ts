@@ -57,10 +57,25 @@ export const checkout: typeof en = {
   toGoOn: {
     held: 'Bayar pesanan yang sudah ada, atau pilih pesan satu lagi.',
     slot: 'Pilih dulu tanggal yang kuotanya cukup.',
-    price: 'Setujui dulu harga barunya.',
+    terms: 'Baca dan setujui dulu perubahannya.',
     travellers: 'Periksa dulu jemaah yang dipilih.',
     documents: 'Lengkapi dulu dokumen jemaah.',
     balance: 'Isi saldo dulu, atau pilih metode lain.',
+  },
+  changed: {
+    title: 'Mitra mengubah layanan ini',
+    body: 'Belum ada yang dipesan atau dibayar. Ini bedanya dengan yang tadi Anda lihat.',
+    before: 'Semula: {{text}}',
+    now: 'Sekarang: {{text}}',
+    nothing: 'tidak dicantumkan',
+    removed: 'dihapus',
+    accept: 'Setujui perubahan',
+    dates: 'Tanggal',
+    price: 'Harga',
+    name: 'Nama',
+    place: 'Lokasi',
+    documents: 'Dokumen wajib',
+    day: 'Hari ke-{{day}}',
   },
   blocked: {
     similar: 'Layanan lain',
@@ -70,11 +85,6 @@ export const checkout: typeof en = {
     tooMany: 'Satu pesanan maksimal {{limit}} jemaah.',
     nobody: 'Pilih minimal satu jemaah.',
     alreadyBooked: { title: 'Sudah terdaftar', body: '{{name}} sudah punya pesanan di tanggal ini.' },
-    price: {
-      title: 'Harga berubah',
-      body: 'Semula {{before}}, kini {{now}} {{perUnit}}.',
-      action: 'Setujui harga baru',
-    },
   },
   draft: {
     title: 'Lanjutkan pemesanan',

@@ -72,6 +72,7 @@ export const departures: typeof en = {
     born: 'Lahir {{date}}',
     passport: 'Paspor {{number}}',
     expires: 'berlaku sampai {{date}}',
+    changed: 'Ada perubahan data',
     allVerified: 'Dokumen terverifikasi',
     states: {
       uploaded: '{{document}} sedang diperiksa',

@@ -11,6 +11,10 @@ export const traveller: typeof en = {
   commonKinships: 'Pilihan hubungan',
   kinships: { mother: 'Ibu', father: 'Ayah', wife: 'Istri', husband: 'Suami', child: 'Anak' },
   gender: 'Jenis kelamin',
+  change: {
+    documents: 'Dokumen yang sudah terverifikasi akan diperiksa ulang.',
+    orders: 'Pesanannya tetap memakai data saat dipesan sampai mitra menyetujui perubahan ini.',
+  },
   genders: { female: 'Perempuan', male: 'Laki-laki' },
   birthDate: 'Tanggal lahir',
   nationality: 'Kewarganegaraan',

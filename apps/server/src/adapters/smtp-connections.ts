@@ -47,7 +47,8 @@ export function keepSmtpConnections(url: string, options: SMTPConnectionOptions)
   }
 
   async function sendOn(connection: SMTPConnection, { envelope, message }: ComposedMail): Promise<void> {
-    await step(connection, (done) => connection.send(envelope, message, done));
+    // The connection keeps its progress in the envelope that it is given.
+    await step(connection, (done) => connection.send({ ...envelope }, message, done));
     if (closed) connection.close();
     else free.push(connection);
   }

@@ -11,6 +11,11 @@ function columnsFor(lines: Line[], { partnerConsole, documents, orders }: Words)
   const required = documentTypes.filter((type) =>
     lines.some((line) => line.documents.some((document) => document.type === type)),
   );
+  const changes: Column<Line> = {
+    heading: say.changedTo,
+    width: 50,
+    cell: ({ changedTo }) => (changedTo ? orders.person(changedTo) : null),
+  };
   return [
     { heading: say.number, width: 5, cell: (_, index) => index + 1 },
     { heading: say.name, width: 30, cell: ({ name }) => name },
@@ -36,6 +41,7 @@ function columnsFor(lines: Line[], { partnerConsole, documents, orders }: Words)
     // Once for each order, so that the column adds up.
     { heading: say.quantity, width: 10, cell: ({ order, first }) => (first ? order.quantity : null) },
     { heading: say.notes, width: 50, cell: ({ order, first }) => (first ? order.notes : null) },
+    ...(lines.some((line) => line.changedTo) ? [changes] : []),
   ];
 }
 

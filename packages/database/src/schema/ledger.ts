@@ -31,7 +31,8 @@ export const ledger = pgTable(
     index('ledger_by_order')
       .on(t.orderId)
       .where(sql`order_id is not null`),
-    // Holds all that a month of sales is summed from.
+    // These two hold all that sales are summed from.
+    index('ledger_by_time').on(t.at, t.kind, t.amountIdr, t.partnerId),
     index('ledger_by_partner')
       .on(t.partnerId, t.at, t.kind, t.amountIdr)
       .where(sql`partner_id is not null`),

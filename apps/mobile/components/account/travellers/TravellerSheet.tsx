@@ -1,5 +1,5 @@
 import { type Traveller, travellerDetails } from '@sesafar/contract';
-import { genders, isOneWordName } from '@sesafar/rules';
+import { genders, identityChanged, isOneWordName } from '@sesafar/rules';
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +7,9 @@ import type { z } from 'zod';
 import { ChoiceChips, DateField, Field, FormSheet, SelectField, Text, TextField, useField } from '@/components/ui';
 import { useAddTraveller, useUpdateTraveller } from '@/hooks/account/use-travellers';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useUser } from '@/hooks/use-session';
+import { useIsBooker, useUser } from '@/hooks/use-session';
 import { countryOptions, HOME_COUNTRY } from '@/lib/account/countries';
+import { ChangeWarning } from './ChangeWarning';
 
 const commonKinships = [
   ['mother', 'female'],
@@ -37,6 +38,9 @@ export function TravellerSheet({ traveller, onSaved, onClose }: TravellerSheetPr
   const name = useField(form.control, 'name');
   const kinship = useField(form.control, 'kinship');
   const gender = useField(form.control, 'gender');
+  const birthDate = useField(form.control, 'birthDate');
+  const books = useIsBooker();
+  const typed = { name: name.value, gender: gender.value ?? null, birthDate: birthDate.value ?? null };
   const nationality = useField(form.control, 'nationality');
   const add = useAddTraveller();
   const update = useUpdateTraveller();
@@ -90,13 +94,14 @@ export function TravellerSheet({ traveller, onSaved, onClose }: TravellerSheetPr
           onChange={gender.onChange}
         />
       </Field>
-      <DateField label={t('birthDate')} max={dayjs().format('YYYY-MM-DD')} {...useField(form.control, 'birthDate')} />
+      <DateField label={t('birthDate')} max={dayjs().format('YYYY-MM-DD')} {...birthDate} />
       <SelectField
         label={t('nationality')}
         options={countries}
         value={nationality.value}
         onChange={nationality.onChange}
       />
+      {books && traveller && identityChanged(traveller, typed) && <ChangeWarning travellerId={traveller.id} />}
     </FormSheet>
   );
 }

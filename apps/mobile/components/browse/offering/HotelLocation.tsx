@@ -11,7 +11,11 @@ import { formatDistance } from '@/lib/figures';
 import { openInMaps } from '@/lib/open-in-maps';
 import { Locator } from './Locator';
 
-export function HotelLocation({ offering: { title, city, lat, lng } }: { offering: Offering }): ReactElement | null {
+export function HotelLocation({
+  offering: { title, city, lat, lng },
+}: {
+  offering: Pick<Offering, 'title' | 'city' | 'lat' | 'lng'>;
+}): ReactElement | null {
   const { t } = useTranslation('offering', { keyPrefix: 'location' });
   const { HotelMap } = useServices();
   const online = useOnline();

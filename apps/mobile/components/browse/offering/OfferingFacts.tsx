@@ -2,7 +2,7 @@ import type { Offering } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Grid, Icon, type IconName, IconText, Row, Section, Text, type Tone } from '@/components/ui';
-import { describeFacts, type FactLine } from '@/lib/browse/offering-facts';
+import { describeFacts, type Described, type FactLine } from '@/lib/browse/offering-facts';
 
 const isList = ({ name }: FactLine): boolean => name === 'amenities' || name === 'contents';
 
@@ -29,7 +29,11 @@ function TickList({ title, points, icon = 'checkmark-circle', iconTone = 'good' 
 }
 
 /** The category's facts, then what the price does and does not cover. */
-export function OfferingFacts({ offering }: { offering: Offering }): ReactElement {
+export function OfferingFacts({
+  offering,
+}: {
+  offering: Described & Pick<Offering, 'inclusions' | 'exclusions'>;
+}): ReactElement {
   const { t } = useTranslation(['offering', 'facts']);
   const stated = describeFacts(offering).filter(({ lines }) => lines.length > 0);
   const brief = stated.filter((fact) => !isList(fact));

@@ -9,11 +9,12 @@ import type { CheckoutState } from '@/hooks/order/use-checkout';
 import { describeAvailability, isBookable } from '@/lib/browse/availability';
 import { formatDateRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
+import { ChangedTerms } from './ChangedTerms';
 
 /** What is being booked, when and how many, with whatever has changed about it since the booker looked. */
 export function ChosenOffering({ checkout }: { checkout: CheckoutState }): ReactElement {
   const { t } = useTranslation(['checkout', 'catalog']);
-  const { offering, slot, slotTrouble, form, values } = checkout;
+  const { offering, slot, slotTrouble, form } = checkout;
   const { category, unit, priceIdr } = offering;
   const quantity = useField(form.control, 'quantity');
   const [changing, setChanging] = useState(false);
@@ -72,19 +73,7 @@ export function ChosenOffering({ checkout }: { checkout: CheckoutState }): React
       {hasOtherDates && (changing || slotTrouble) && (
         <SlotPicker offering={offering} slot={slot} onChooseSlot={chooseSlot} />
       )}
-      {values.agreedPriceIdr !== priceIdr && (
-        <Notice
-          tone="wrong"
-          icon="pricetag"
-          title={t('blocked.price.title')}
-          body={t('blocked.price.body', {
-            before: formatRupiah(values.agreedPriceIdr),
-            now: formatRupiah(priceIdr),
-            perUnit,
-          })}
-          action={{ label: t('blocked.price.action'), onPress: () => form.setValue('agreedPriceIdr', priceIdr) }}
-        />
-      )}
+      <ChangedTerms checkout={checkout} />
     </Column>
   );
 }

@@ -17,7 +17,7 @@ const shownInTheForm: RefusalCode[] = [
   'quota_full',
   'document_missing',
   'traveller_booked',
-  'price_changed',
+  'terms_changed',
   'insufficient_balance',
 ];
 const isShownInTheForm = (error: unknown): boolean => isRefusal(error) && shownInTheForm.includes(error.code);
@@ -30,7 +30,7 @@ interface ConfirmBarProps {
 
 export function ConfirmBar({ checkout, onRefused }: ConfirmBarProps): ReactElement {
   const { t } = useTranslation('checkout');
-  const { offering, form, travellers, quantity, totalIdr, payment, people, placing, obstacle } = checkout;
+  const { offering, slot, form, travellers, quantity, totalIdr, payment, people, placing, obstacle } = checkout;
   const wide = useWide();
 
   const confirm = form.handleSubmit(({ offeringId, slotId, pilgrimId, notes, consents }) => {
@@ -47,6 +47,8 @@ export function ConfirmBar({ checkout, onRefused }: ConfirmBarProps): ReactEleme
         quantity,
         paymentMethod: payment.method,
         expectedTotalIdr: totalIdr,
+        termsVersion: slot?.termsVersion,
+        sharesDetails: consents,
       },
       {
         onSuccess: (order) => leaveCheckoutFor(order),

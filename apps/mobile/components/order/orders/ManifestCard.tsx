@@ -18,11 +18,12 @@ const tones: Record<ManifestState, Signal> = {
   expires_too_soon: 'wrong',
 };
 
-function DocumentTags({ documents }: Pick<ManifestTraveller, 'documents'>): ReactElement {
+function DocumentTags({ traveller: { documents, changedTo } }: { traveller: ManifestTraveller }): ReactElement {
   const { t } = useTranslation(['departures', 'catalog']);
   const open = documents.filter(({ state }) => state !== 'verified');
   return (
     <Row wrap shrink gap="xs">
+      {changedTo && <Tag tone="wrong" label={t('manifest.changed')} />}
       {open.map(({ type, state }) => (
         <Tag
           key={type}
@@ -44,7 +45,7 @@ export function TravellerRow({
   inColumns?: boolean;
 }): ReactElement {
   const { t } = useTranslation('departures', { keyPrefix: 'manifest' });
-  const { name, gender, birthDate, nationality, passportNo, passportExpiry, documents } = traveller;
+  const { name, gender, birthDate, nationality, passportNo, passportExpiry } = traveller;
   const person = dotted(
     gender && t(gender),
     birthDate && t('born', { date: formatDate(birthDate) }),
@@ -65,7 +66,7 @@ export function TravellerRow({
         </Column>
         <Column style={styles.column}>{passport && <Fact {...passport} />}</Column>
         <Column align="end" style={styles.column}>
-          <DocumentTags documents={documents} />
+          <DocumentTags traveller={traveller} />
         </Column>
       </Row>
     );
@@ -76,7 +77,7 @@ export function TravellerRow({
         <Text variant="label" selectable>
           {name}
         </Text>
-        <DocumentTags documents={documents} />
+        <DocumentTags traveller={traveller} />
       </Row>
       <Text variant="caption" tone="muted" selectable>
         {passport ? `${person}\n${dotted(passport.value, passport.label)}` : person}

@@ -10,6 +10,7 @@ import { Button, CardList, FactRow, LoadedQuery, Notice, Text } from '@/componen
 import { useServices } from '@/contexts/services';
 import { usePayOrder } from '@/hooks/order/use-orders';
 import { useServerNow } from '@/hooks/use-server-now';
+import { formatDateRange } from '@/lib/dates';
 import { describeError } from '@/lib/describe-error';
 import { paymentOutcome } from '@/lib/order/order-money';
 import { describeProgress } from '@/lib/order/order-words';
@@ -36,7 +37,7 @@ function useWaitedLong(paying: boolean): boolean {
 }
 
 export function PaymentResult({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation(['payment', 'orders', 'checkout']);
+  const { t } = useTranslation(['payment', 'orders', 'checkout', 'tracker']);
   const { open } = useLocalSearchParams<{ open?: string }>();
   const { returnTo } = useServices().paymentPage;
   const nowMs = useServerNow(MINUTE_MS);
@@ -61,6 +62,7 @@ export function PaymentResult({ order }: { order: Order }): ReactElement {
       {!settled && <HoldCountdown centred order={order} />}
       <CardList variant="pale">
         <FactRow label={t('orders:order')} value={order.code} />
+        <FactRow label={t('tracker:details.dates')} value={formatDateRange(order.startDate, order.endDate)} />
         {outcome === 'paid' && <FactRow label={t('checkout:travellers')} value={order.travellerIds.length} />}
         {order.refunds.map((refund) => (
           <RefundRow key={refund.id} refund={refund} />

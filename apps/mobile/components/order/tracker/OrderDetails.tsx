@@ -5,15 +5,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderPicture } from '@/components/order/orders/OrderPicture';
 import { Button, CardList, FactRow, ListRow, Text } from '@/components/ui';
-import { formatDateRange } from '@/lib/dates';
+import { useOrderTerms } from '@/hooks/order/use-orders';
+import { formatDateRange, formatMoment } from '@/lib/dates';
 import { describePriceLine } from '@/lib/order/order-words';
+import { actorName } from '@/lib/order/timeline-steps';
 
 /** What was bought, for whom and on what terms, as it stood at checkout. */
 export function OrderDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('tracker', { keyPrefix: 'details' });
+  const { t: booked } = useTranslation('tracker', { keyPrefix: 'booked' });
+  // Fetched now, so that they open at once, and offline.
+  useOrderTerms(order.id);
+  const shared = order.detailsShared;
   const passages = [
     [t('notes'), order.notes],
     [t('policy'), order.policyNote],
+    [t('shared'), shared && t('agreed', { actor: actorName(order, shared), when: formatMoment(shared.at) })],
   ] as const;
   return (
     <CardList>
@@ -21,7 +28,12 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
         leading={<OrderPicture order={order} />}
         title={order.title}
         subtitle={order.travellers.map(({ name }) => name).join(', ')}
-        onPress={() => router.push(`/offerings/${order.offeringId}`)}
+      />
+      <ListRow
+        icon="document-text"
+        title={booked('title')}
+        subtitle={booked('hint')}
+        onPress={() => router.push(`/orders/${order.id}/booked`)}
       />
       <FactRow label={t('dates')} value={formatDateRange(order.startDate, order.endDate)} />
       <FactRow

@@ -18,22 +18,24 @@ const isWorded = (action: string): action is keyof typeof worded => action in wo
 
 const t = i18n.getFixedT(null, ['audit', 'catalog']);
 
-export function describeAct({ action, details: { walletEnabled, status } }: AuditEntry): string {
+export function describeAct({ action, details: { walletEnabled, status, publication } }: AuditEntry): string {
   return (
     dotted(
       status && t(`changes.${status}`),
+      publication && t(`changes.${publication}`),
       walletEnabled !== undefined && t(walletEnabled ? 'changes.walletOn' : 'changes.walletOff'),
     ) || t(`actions.${isWorded(action) ? action : 'personal'}`)
   );
 }
 
 export function describeSubject({ action, about, details }: AuditEntry): string {
-  const { label, documentType, expiryDate, amountIdr, rows } = details;
+  const { label, holderName, documentType, expiryDate, amountIdr, rows } = details;
   const amount = amountIdr !== undefined && formatRupiah(amountIdr);
+  const whose = holderName || (about && nameAccount(about));
   return dotted(
     label,
     documentType && t(`catalog:documents.${documentType}`),
-    about && about.name !== label && nameAccount(about),
+    whose !== label && whose,
     amount && action === 'cancelOrder' ? t('refund', { amount }) : amount,
     expiryDate && t('expiry', { date: formatDate(expiryDate) }),
     rows !== undefined && t('rows', { count: rows }),

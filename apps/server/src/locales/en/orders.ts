@@ -35,6 +35,7 @@ export const orders = {
     refunded: ({ title, code }: Told) => `The refund for ${title} (${code}) has been sent to the one who paid.`,
   },
   toOthers: ({ title, code }: Told, pilgrimName: string) => `${title} (${code}), for ${pilgrimName || 'a pilgrim'}.`,
+  person,
   because: {
     hold_expired: 'It was not paid in time.',
     no_answer: 'The partner did not answer in time.',

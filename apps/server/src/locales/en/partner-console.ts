@@ -17,6 +17,7 @@ export const partnerConsole = {
     gender: 'Gender',
     birthDate: 'Birth date',
     nationality: 'Nationality',
+    changedTo: 'Changed to, not yet accepted',
     passportNo: 'Passport number',
     passportExpiry: 'Passport expiry',
     status: 'Order status',

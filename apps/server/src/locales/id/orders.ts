@@ -30,6 +30,7 @@ export const orders: Words['orders'] = {
     refunded: ({ title, code }) => `Pengembalian dana ${title} (${code}) sudah dikirim kepada pembayarnya.`,
   },
   toOthers: ({ title, code }, pilgrimName) => `${title} (${code}), atas nama ${pilgrimName || 'seorang jemaah'}.`,
+  person,
   because: {
     hold_expired: 'Batas waktu pembayarannya habis.',
     no_answer: 'Mitra tidak menjawab tepat waktu.',

@@ -11,6 +11,7 @@ export const partnerConsole: Words['partnerConsole'] = {
     gender: 'Jenis kelamin',
     birthDate: 'Tanggal lahir',
     nationality: 'Kebangsaan',
+    changedTo: 'Diubah menjadi, belum disetujui',
     passportNo: 'Nomor paspor',
     passportExpiry: 'Masa berlaku paspor',
     status: 'Status pesanan',

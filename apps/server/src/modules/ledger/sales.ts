@@ -14,22 +14,21 @@ export interface Sales {
   netIdr: number;
 }
 
-/** The ledger's payments for a partner's orders, and the refunds of them. */
-export const isSaleOf = (partnerId: string | SQL, { since, before }: Record<keyof Span, Date | SQL>): SQL =>
-  sql`ledger.partner_id = ${partnerId} and at >= ${since} and at < ${before} and kind in ('payment', 'refund')`;
+/** The ledger's payments for orders, and the refunds of them: of one partner, or of all. */
+export const isSale = ({ since, before }: Record<keyof Span, Date | SQL>, partnerId?: string): SQL => sql`
+  ledger.partner_id ${partnerId ? sql`= ${partnerId}` : sql`is not null`}
+  and at >= ${since} and at < ${before} and kind in ('payment', 'refund')`;
 
-/** A JSON list of the spans, each with its `Sales`: of one partner, or of all. */
+/** A JSON list of the spans, each with its `Sales`. */
 export function salesIn<Given extends Span>(spans: Given[], partnerId?: string): SQL<(Given & Sales)[]> {
   const span = { since: sql`(span ->> 'since')::timestamptz`, before: sql`(span ->> 'before')::timestamptz` };
-  // Going partner by partner uses the index of their statements, and spares each payment a second one.
   return sql`(
     select jsonb_agg(span || to_jsonb(sales) || jsonb_build_object('netIdr', "paidIdr" - "refundedIdr") order by place)
     from jsonb_array_elements(${JSON.stringify(spans)}::jsonb) with ordinality as spans(span, place), lateral (
       select count(*) filter (where kind = 'payment') as orders,
         coalesce(sum(amount_idr) filter (where kind = 'payment'), 0) as "paidIdr",
         coalesce(sum(amount_idr) filter (where kind = 'refund'), 0) as "refundedIdr"
-      from partners, lateral (select kind, amount_idr from ${ledger} where ${isSaleOf(sql`partners.id`, span)} order by at) as entries
-      where ${partnerId ? sql`partners.id = ${partnerId}` : sql`true`}
+      from ${ledger} where ${isSale(span, partnerId)}
     ) as sales)`;
 }
 

@@ -5,7 +5,7 @@ import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
 import { countUse } from '../../rate-limit';
 import type { Services } from '../../services';
-import { isSaleOf, salesIn } from '../ledger/sales';
+import { isSale, salesIn } from '../ledger/sales';
 import { partnerIdOf, SPREADSHEETS } from './company';
 import { monthsOf, spanOf } from './sales';
 
@@ -30,7 +30,7 @@ export async function getSalesStatement(
       from (
         select at, seq, kind, amount_idr as "amountIdr", code, title, start_date as "startDate"
         from ledger join orders on orders.id = order_id
-        where ${isSaleOf(partnerId, whole)} limit ${MAX_STATEMENT_ENTRIES + 1}) as entry`);
+        where ${isSale(whole, partnerId)} limit ${MAX_STATEMENT_ENTRIES + 1}) as entry`);
     const { count, entriesJson, months } = onlyRow(rows);
     if (count > MAX_STATEMENT_ENTRIES) throw new Refusal('too_many_rows', { limit: MAX_STATEMENT_ENTRIES });
     return { entriesJson, months, language };

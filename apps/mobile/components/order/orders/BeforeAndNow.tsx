@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Text } from '@/components/ui';
+import type { TermChange } from '@/lib/order/term-changes';
+
+export function BeforeAndNow({ label, before, now }: TermChange): ReactElement {
+  const { t } = useTranslation('checkout', { keyPrefix: 'changed' });
+  return (
+    <Column gap="xxs" paddingY="sm">
+      <Text variant="label">{label}</Text>
+      <Text variant="small" tone="muted">
+        {t('before', { text: before.join('; ') || t('nothing') })}
+      </Text>
+      <Text variant="small" strong>
+        {t('now', { text: now.join('; ') || t('removed') })}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,29 @@
+import type { RouteName } from '@sesafar/contract';
+
+interface AnswerUpgrade {
+  routes: RouteName[];
+  /** It may be given an answer that needs nothing. */
+  upgrade: (answer: never) => object;
+}
+
+/**
+ * Bring what an earlier release saved on the device up to today's schemas. A required field that an answer gains needs
+ * one of these, or a pilgrim who updates abroad would lose that answer. Only add to the list.
+ */
+export const answerUpgrades: AnswerUpgrade[] = [
+  {
+    routes: ['getOffering', 'getOwnOffering'],
+    // No terms have this version, so a checkout from the saved copy is shown today's first.
+    upgrade: (offering: { slots: object[] }) => ({
+      ...offering,
+      slots: offering.slots.map((slot) => ({ termsVersion: '', ...slot })),
+    }),
+  },
+];
+
+export function upgradeAnswer(route: RouteName, saved: unknown): unknown {
+  return answerUpgrades.reduce(
+    (answer, { routes, upgrade }) => (routes.includes(route) ? upgrade(answer as never) : answer),
+    saved,
+  );
+}
