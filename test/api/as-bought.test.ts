@@ -161,9 +161,22 @@ describe('who travels', () => {
     expect([await passport(), await toldPartner()]).toEqual(['uploaded', []]);
   });
 
+  test('is erased, with every earlier name, when a relative who travelled deletes their account', async () => {
+    const pilgrim = await given.pilgrim();
+    const { member } = await given.member(pilgrim, { name: 'Zainab Satu' });
+    const { partner, order } = await given.paidOrder({ pilgrim, checkout: { travellerIds: [member.id] } });
+    for (const name of ['Zainab Dua', 'Zainab Tiga']) await member.updateMe({ name });
+    await partner.rejectOrder({ id: order.id });
+    await member.deleteMe();
+    expect(JSON.stringify([await partner.listNotifications(), await pilgrim.getOrder({ id: order.id })])).not.toContain(
+      'Zainab',
+    );
+  });
+
   test('is kept when the pilgrim renames herself in her profile', async () => {
     const { pilgrim, order } = await given.confirmedOrder();
     await pilgrim.updateMe({ name: joko.name });
+    expect(await pilgrim.getOrder({ id: order.id })).toMatchObject({ pilgrimName: 'Siti Rahmawati' });
     expect((await pilgrim.getOrder({ id: order.id })).travellers).toMatchObject([
       { name: 'Siti Rahmawati', change: { now: { name: joko.name } } },
     ]);

@@ -1,43 +1,18 @@
 import { randomBytes } from 'node:crypto';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Logger, runMigrations } from 'graphile-worker';
+import { rm } from 'node:fs/promises';
 import { afterAll, expect, test } from 'vitest';
-import { migrateDatabase, openDatabase } from '@sesafar/database';
+import { migrateDatabase } from '@sesafar/database';
 import { findLostFiles } from '../../apps/server/src/modules/files/check-files';
 import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
 import { openAccount } from '../../dev/accounts';
 import { createDatabase, dropDatabase } from '../../dev/database';
-import { filesFolder, inProject } from '../../dev/environment';
+import { filesFolder } from '../../dev/environment';
 import { startStack } from '../../dev/stack';
 import answers from '../releases/1.0.0/answers.json';
 import facts from '../releases/1.0.0/facts.json';
 import { postCallback } from '../support/callbacks';
+import { fillAsReleased } from '../support/release';
 import { sheetsOf } from '../support/spreadsheets';
-
-const RELEASE = inProject('test/releases/1.0.0');
-const ITS_MIGRATIONS = 4;
-
-async function fillAsReleased(url: string) {
-  const migrationsFolder = await mkdtemp(path.join(tmpdir(), 'sesafar-migrations-'));
-  await cp(inProject('packages/database/migrations'), migrationsFolder, { recursive: true });
-  const journal = path.join(migrationsFolder, 'meta/_journal.json');
-  const { entries } = JSON.parse(await readFile(journal, 'utf8'));
-  await writeFile(journal, JSON.stringify({ entries: entries.slice(0, ITS_MIGRATIONS) }));
-
-  const db = openDatabase(url, 1);
-  await migrate(db, { migrationsFolder });
-  await db.$client.query(await readFile(path.join(RELEASE, 'rows.sql'), 'utf8'));
-  await runMigrations({ pgPool: db.$client, logger: new Logger(() => () => undefined) });
-  for (const notice of facts.unsent)
-    await db.$client.query("select graphile_worker.add_job('send_notice', $1)", [notice]);
-  // These two lapse by the real clock.
-  await db.$client.query('update sessions set used_at = now(); update idempotency_keys set created_at = now()');
-  await cp(path.join(RELEASE, 'files'), filesFolder(url), { recursive: true });
-  await Promise.all([db.$client.end(), rm(migrationsFolder, { recursive: true })]);
-}
 
 const name = `sesafar_test_${randomBytes(4).toString('hex')}`;
 const databaseUrl = await createDatabase(name);

@@ -18,3 +18,7 @@ export const useToasts = create<Toasts>(() => ({ shownCount: 0, hostIds: [] }));
 export function toast(message: string, options?: ToastOptions): void {
   useToasts.setState(({ shownCount }) => ({ current: { message, ...options }, shownCount: shownCount + 1 }));
 }
+
+export function dismissToast(): void {
+  useToasts.setState({ current: undefined });
+}

@@ -36,7 +36,8 @@ const blame =
 /** Builds from the settings whatever is not handed in, and closes it with the server. */
 export async function startServer(settings: Settings, handedIn: HandedIn = {}): Promise<RunningServer> {
   const adapters = await buildAdapters(settings);
-  const db = openDatabase(settings.databaseUrl, settings.databasePoolSize, databaseTimeouts);
+  // The relay sends on a connection of its own, which counts towards the size.
+  const db = openDatabase(settings.databaseUrl, settings.databasePoolSize - 1, databaseTimeouts);
   const release = (): Promise<void> => {
     adapters.close();
     return db.$client.end();

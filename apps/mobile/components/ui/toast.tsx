@@ -2,7 +2,7 @@ import { colors, durationsMs, radii, sizes, space, strokes, widths } from '@sesa
 import { type ReactElement, useEffect, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useToasts } from '@/stores/toasts';
+import { dismissToast, useToasts } from '@/stores/toasts';
 import { Text } from './Text';
 import { useKeyboardHeight } from './use-keyboard-height';
 
@@ -28,7 +28,7 @@ export function ToastHost(): ReactElement | null {
       visible
       elevation={0}
       duration={durationsMs.toast}
-      onDismiss={() => useToasts.setState({ current: undefined })}
+      onDismiss={dismissToast}
       action={current.action && { ...current.action, textColor: colors.cream }}
       wrapperStyle={[styles.place, { marginBottom: keyboardHeight }]}
       style={[styles.toast, current.tone === 'wrong' && styles.wrong, !current.action && styles.passive]}

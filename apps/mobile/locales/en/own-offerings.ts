@@ -51,6 +51,7 @@ export const ownOfferings = {
     unit: 'Priced',
     price: 'Price {{unit}}',
     roomPriceHint: 'For the whole stay, from the first day to the last.',
+    booked: 'Changes here apply to new orders only. To tell those who have booked, send an announcement from Quota.',
     priceChange: 'Existing orders keep the price that they were booked at. New orders pay {{to}} instead of {{from}}.',
     firstDate: 'First date',
     firstDateHint: 'You can add more dates, and change the quota, later.',

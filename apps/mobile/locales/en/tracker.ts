@@ -95,7 +95,7 @@ export const tracker = {
   booked: {
     title: 'As booked',
     hint: 'What was promised at checkout',
-    intro: 'This is what {{partner}} promised on {{date}}. Later changes to the offering do not affect this order.',
+    intro: 'This order keeps these terms, whatever {{partner}} changes in the offering later.',
     today: 'See the offering as it is today',
   },
   change: {

@@ -53,6 +53,8 @@ export const ownOfferings: typeof en = {
     unit: 'Harga dihitung',
     price: 'Harga {{unit}}',
     roomPriceHint: 'Untuk seluruh masa inap, dari hari pertama sampai terakhir.',
+    booked:
+      'Perubahan di sini hanya berlaku untuk pesanan baru. Untuk mengabari yang sudah memesan, kirim pengumuman dari Kuota.',
     priceChange:
       'Pesanan yang sudah ada tetap memakai harga saat dipesan. Pesanan baru membayar {{to}}, bukan lagi {{from}}.',
     firstDate: 'Jadwal pertama',

@@ -97,8 +97,7 @@ export const tracker: typeof en = {
   booked: {
     title: 'Sesuai pesanan',
     hint: 'Yang dijanjikan saat memesan',
-    intro:
-      'Inilah yang dijanjikan {{partner}} pada {{date}}. Perubahan layanan sesudahnya tidak memengaruhi pesanan ini.',
+    intro: 'Ketentuan ini tetap berlaku untuk pesanan ini, walaupun {{partner}} kelak mengubah layanannya.',
     today: 'Lihat layanan ini sekarang',
   },
   change: {

@@ -9,6 +9,7 @@ import { describeError } from '@/lib/describe-error';
 import { describePriceLine } from '@/lib/order/order-words';
 import { toastError } from '@/lib/toast-error';
 import { whenOnline } from '@/lib/when-online';
+import { dismissToast } from '@/stores/toasts';
 import { leaveCheckoutFor } from './leave-checkout';
 
 /** The form reloads after a refusal, and shows each of these in its own place with the way to mend it. */
@@ -37,6 +38,8 @@ export function ConfirmBar({ checkout, onRefused }: ConfirmBarProps): ReactEleme
     if (offering.requiredDocs.length > 0 && !consents)
       return form.setError('consents', { message: t('consentNeeded') });
     const travellerIds = travellers.map(({ id }) => id);
+    // The last refusal must not linger over the next screen.
+    dismissToast();
     placing.mutate(
       {
         offeringId,

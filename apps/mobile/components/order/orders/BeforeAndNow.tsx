@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Column, Text } from '@/components/ui';
 import type { TermChange } from '@/lib/order/term-changes';
 
-export function BeforeAndNow({ label, before, now }: TermChange): ReactElement {
+export function BeforeAndNow({ label, before, now }: Omit<TermChange, 'label'> & { label?: string }): ReactElement {
   const { t } = useTranslation('checkout', { keyPrefix: 'changed' });
   return (
     <Column gap="xxs" paddingY="sm">
-      <Text variant="label">{label}</Text>
+      {label ? <Text variant="label">{label}</Text> : null}
       <Text variant="small" tone="muted">
         {t('before', { text: before.join('; ') || t('nothing') })}
       </Text>

@@ -9,7 +9,7 @@ import { Policy } from '@/components/browse/offering/Policy';
 import { OrderPicture } from '@/components/order/orders/OrderPicture';
 import { Button, CardList, Column, ListRow, Loaded, Notice, SkeletonText } from '@/components/ui';
 import { useOrderTerms } from '@/hooks/order/use-orders';
-import { formatDate, formatDateRange } from '@/lib/dates';
+import { formatDateRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { describePriceLine } from '@/lib/order/order-words';
 
@@ -25,10 +25,7 @@ export function AsBooked({ order }: { order: Order }): ReactElement {
           subtitle={dotted(formatDateRange(order.startDate, order.endDate), describePriceLine(order))}
         />
       </CardList>
-      <Notice
-        icon="shield-checkmark"
-        body={t('intro', { partner: order.partnerName, date: formatDate(order.createdAt) })}
-      />
+      <Notice icon="shield-checkmark" body={t('intro', { partner: order.partnerName })} />
       <Loaded query={useOrderTerms(order.id)} skeleton={<SkeletonText lines={8} />}>
         {(terms) => (
           <Column gap="xl">

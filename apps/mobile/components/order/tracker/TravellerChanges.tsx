@@ -11,7 +11,7 @@ export function TravellerChanges({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('tracker', { keyPrefix: 'change' });
   const accept = useOrderChange('acceptTravellerChange');
   const decides = order.relation === 'partner' || order.relation === 'admin';
-  return order.travellers.map(({ id: travellerId, name, change }) => {
+  return order.travellers.map(({ id: travellerId, change }) => {
     if (!change) return null;
     const now = describeIdentity(change.now);
     return (
@@ -23,7 +23,7 @@ export function TravellerChanges({ order }: { order: Order }): ReactNode {
           title={t('title')}
           body={t(decides ? 'toAccept' : 'waiting', { partner: order.partnerName })}
         />
-        <BeforeAndNow label={name} before={[describeIdentity(change.booked)]} now={[now]} />
+        <BeforeAndNow before={[describeIdentity(change.booked)]} now={[now]} />
         {decides && (
           <ConfirmButton
             grow={false}

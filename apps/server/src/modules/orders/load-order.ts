@@ -1,6 +1,7 @@
 import { asc, eq, sql, type SQL } from 'drizzle-orm';
 import {
   cancelRequests,
+  idList,
   orderEvents,
   orders,
   orderTravellers,
@@ -32,6 +33,11 @@ export interface LockedOrder extends WholeOrder {
   followerIds: string[];
 }
 
+/** A pilgrim who travels is named as booked. */
+export function pilgrimNameOf({ userId, pilgrim, travellers }: WholeOrder): string {
+  return travellers.find(({ travellerId }) => travellerId === userId)?.name || pilgrim.name;
+}
+
 const wholeOrders = (db: Database, where: SQL) =>
   db.query.orders.findMany({
     where,
@@ -60,7 +66,7 @@ const wholeOrders = (db: Database, where: SQL) =>
 
 const selectOne = statement((db, { id }: Args<{ id: string }>) => wholeOrders(db, eq(orders.id, id)));
 const selectMany = statement((db, { ids }: Args<{ ids: string[] }>) =>
-  wholeOrders(db, sql`${orders.id} = any(${ids})`),
+  wholeOrders(db, sql`${orders.id} = any(${idList(ids)})`),
 );
 
 export async function loadOrder(db: Database, id: string): Promise<WholeOrder> {

@@ -3,7 +3,7 @@ import type { Message, Words } from '../../locales';
 import type { Notice } from '../notifications/notify';
 import { toPayer } from '../payments/refunds';
 import { partnerOf } from './audience';
-import type { LockedOrder } from './load-order';
+import { pilgrimNameOf, type LockedOrder } from './load-order';
 
 type AboutTheOrder = Omit<Notice, 'target'>;
 
@@ -25,7 +25,7 @@ function ofStatus(order: LockedOrder, { by, reason, note }: OrderEvent, status: 
     },
     {
       userIds: [...order.followerIds, ...partnerOf(order)],
-      text: (words) => told(words, words.orders.toOthers(order, order.pilgrim.name), isBuyer(by) ? '' : note),
+      text: (words) => told(words, words.orders.toOthers(order, pilgrimNameOf(order)), isBuyer(by) ? '' : note),
     },
   ];
 }

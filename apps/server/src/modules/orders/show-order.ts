@@ -11,7 +11,7 @@ import {
   type OrderRelation,
 } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import type { WholeOrder } from './load-order';
+import { pilgrimNameOf, type WholeOrder } from './load-order';
 
 export type OrderView = Answer<'getOrder'>;
 
@@ -59,7 +59,7 @@ export function showOrder(order: WholeOrder, viewer: Viewer, relation: OrderRela
   return {
     relation,
     ...order,
-    pilgrimName: order.pilgrim.name,
+    pilgrimName: pilgrimNameOf(order),
     partnerName: order.partner.companyName,
     photo: order.offering.photos[0] ?? null,
     policyNote: order.terms.policyNote,

@@ -95,7 +95,7 @@ export async function getDeparture(
           endDate,
           expiresAt,
           cancelRequested,
-          pilgrimName: users.name,
+          pilgrimName: sql<string>`coalesce((select name from order_travellers where order_id = orders.id and traveller_id = users.id), users.name)`,
         })
         .from(orders)
         .innerJoin(users, eq(users.id, orders.userId))

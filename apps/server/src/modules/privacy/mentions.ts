@@ -10,10 +10,13 @@ const acquaintances = ({ id, targets }: Subject): SQL => sql`
   union select partners.user_id from order_travellers join orders on orders.id = order_id
     join partners on partners.id = partner_id where traveller_id = ${id}`;
 
-/** Other people's notifications about the subject's orders, their invitations, and their documents on someone's order. */
+/**
+ * Other people's notifications about the subject's orders, their invitations, and their documents on someone's order.
+ * That order's partner may also have been told their earlier names.
+ */
 export const noticesNaming = (subject: Subject): SQL => sql`
   user_id in (${acquaintances(subject)}) and (
     target in (select '/orders/' || id from orders where user_id = ${subject.id})
     or target in (select '/orders/' || order_id from order_travellers where traveller_id = ${subject.id})
-      and strpos(body, nullif(${subject.name}, '')) > 0
+      and (strpos(body, nullif(${subject.name}, '')) > 0 or user_id in (select user_id from partners))
     or target = '/family' and body ^@ any(${sql.param([subject.name, ...subject.targets].map((each) => `${each} `))}))`;
