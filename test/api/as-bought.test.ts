@@ -222,3 +222,12 @@ test.each([
   const { timeline } = await (await given.admin()).getOrder({ id: made.order.id });
   expect(timeline.find(({ status }) => status === 'cancelled' || status === 'rejected')!.reason).toBe(reason);
 });
+
+test('someone who follows a pilgrim is not told that she was suspended', async () => {
+  const { pilgrim, order } = await given.order();
+  const { member } = await given.member(pilgrim);
+  await (await given.admin()).updateUser({ id: pilgrim.id, status: 'suspended' });
+  const seen = [await member.getOrder({ id: order.id }), await member.listNotifications()];
+  expect(seen[0]).toMatchObject({ status: 'cancelled' });
+  expect(JSON.stringify(seen)).not.toContain('suspend');
+});

@@ -189,7 +189,7 @@ describe('a wallet', () => {
   });
 });
 
-test('the audit finds a seat and a rupiah that went astray', async () => {
+test('the invariants find a seat and a rupiah that went astray', async () => {
   const { pilgrim, slot } = await given.paidOrder({ by: 'wallet' });
   const tampered = services.transact(async (tx) => {
     await tx.update(slots).set({ booked: 0 }).where(eq(slots.id, slot.id));

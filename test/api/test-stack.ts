@@ -16,7 +16,7 @@ function msToTomorrowMorning() {
 const guestOf = ({ apiUrl }: Stack) =>
   createClient((name, input, options) => sendOverHttp(apiUrl, name, input, options));
 
-/** Starts the real server on a database of its own for this file, and audits that database after every test. */
+/** Starts the real server on a database of its own for this file, and checks its invariants after every test. */
 export async function testStack(options: Omit<StackOptions, 'databaseUrl'> = {}) {
   const database = await createScratchDatabase('test');
   const stack = await startStack({

@@ -147,7 +147,7 @@ async function expectBooksToAgree({ stack, db }: World) {
   expect(owed.filter(({ state }) => state === 'pending')).toEqual([]);
 }
 
-/** Runs random commands, two at a time now and then, and audits after each. Gives the statuses that orders reached. */
+/** Runs random commands, two at a time now and then, and checks the invariants after each. Gives the statuses that orders reached. */
 export async function runOrderModel(world: World, { seed, length }: { seed: number; length: number }) {
   const { stack, db } = world;
   const pick = seededPicker(seed, length * 8);

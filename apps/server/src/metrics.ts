@@ -41,7 +41,7 @@ export async function serveMetrics(
   gauge('sockets', 'Open sockets', openSockets);
   gauge('database_connections_busy', 'Connections in use', () => pool.totalCount - pool.idleCount);
   gauge('database_queries_waiting', 'Queries that wait for a connection', () => pool.waitingCount);
-  gauge('deliveries_waiting', 'Mail, SMS and file removals not yet done', ofDeliveries(db, 'count(*)'));
+  gauge('deliveries_waiting', 'Batches of mail and SMS, and file removals, not yet done', ofDeliveries(db, 'count(*)'));
   gauge(
     'oldest_delivery_seconds',
     'How long the oldest delivery has waited',

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { outbox, sqlStatement } from '@sesafar/database';
 import { SECOND_MS, type Language } from '@sesafar/rules';
-import { delivery } from '../../jobs/job';
+import { delivery, type Delivery } from '../../jobs/job';
 import type { Message } from '../../locales';
 import type { Services } from '../../services';
 import { sendMessage } from './send-message';
@@ -29,15 +29,16 @@ const selectAddressed = sqlStatement<{ batchJson: string }, Addressed>(
     ) as letter`,
 );
 
-export const sendNotices = delivery<Unsent[]>('send_notices', async (services, batch) => {
+export const sendNotices: Delivery<Unsent[]> = delivery<Unsent[]>('send_notices', async (services, batch) => {
   const letters = await selectAddressed(services.db, { batchJson: JSON.stringify(batch) });
   const endsAt = performance.now() + BATCH_MS;
   const inTurn = pLimit(1);
-  return batch.map(({ id }) =>
-    inTurn(() => {
-      if (performance.now() > endsAt) throw new Error('The batch ran out of time');
+  return batch.map((unsent) =>
+    inTurn((): Promise<unknown> | undefined => {
+      // By itself it no longer waits behind the messages that hang.
+      if (performance.now() > endsAt) return sendNotices.enqueue(services.db, [unsent]);
       // Its notification may have been withdrawn, or its account deleted.
-      const letter = letters.find((each) => each.id === id);
+      const letter = letters.find((each) => each.id === unsent.id);
       return letter && sendMessage(services, letter);
     }),
   );

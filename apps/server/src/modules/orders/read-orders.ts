@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { offeringTerms, orders } from '@sesafar/database';
+import { offeringTerms, orders, statement, type Args } from '@sesafar/database';
 import { isBuyer } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
@@ -14,18 +14,21 @@ export async function getOrder({ db, clock }: Services, viewer: Viewer, { id }: 
   return showOrder(order, viewer, await requireReader(db, viewer, order), clock.now());
 }
 
+const selectTerms = statement((db, { id }: Args<{ id: string }>) => {
+  const { userId, bookerId, partnerId, paidAt } = orders;
+  return db
+    .select({ order: { userId, bookerId, partnerId, paidAt }, terms: offeringTerms })
+    .from(orders)
+    .innerJoin(offeringTerms, eq(offeringTerms.id, orders.termsId))
+    .where(eq(orders.id, id));
+});
+
 export async function getOrderTerms(
   { db }: Services,
   viewer: Viewer,
   { id }: { id: string },
 ): Promise<Answer<'getOrderTerms'>> {
-  const { order, terms } = found(
-    await db
-      .select({ order: orders, terms: offeringTerms })
-      .from(orders)
-      .innerJoin(offeringTerms, eq(offeringTerms.id, orders.termsId))
-      .where(eq(orders.id, id)),
-  );
+  const { order, terms } = found(await selectTerms(db, { id }));
   await requireReader(db, viewer, order);
   return terms;
 }

@@ -35,7 +35,8 @@ function showTimeline(order: WholeOrder, viewer: Viewer, relation: OrderRelation
     const { status, at, by, byUserId, reason } = event;
     const note = !isBuyer(by) || readsReason(viewer, relation, byUserId) ? event.note : '';
     const byName = bookerName(order, viewer, relation, event);
-    return status ? { status, at, by, byName, note, reason: reason ?? undefined } : [];
+    const discreet = reason === 'account_suspended' && relation === 'family';
+    return status ? { status, at, by, byName, note, reason: (!discreet && reason) || undefined } : [];
   });
 }
 

@@ -109,6 +109,7 @@ export function OfferingEditor({ partner, saved }: EditorProps): ReactElement {
         <Column grow gap="none">
           <DetailPane footer={footer}>
             <ConsoleHeading {...heading} />
+            {saved?.slots.some(({ booked }) => booked > 0) && <Notice body={t('form.booked')} />}
             {resumed && (
               <Notice
                 tone="waiting"
