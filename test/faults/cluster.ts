@@ -1,4 +1,5 @@
 import { openDatabase } from '@sesafar/database';
+import { nobodyListens } from '../../apps/server/src/realtime/rooms';
 import { readSettings } from '../../apps/server/src/settings';
 import { createTransact } from '../../apps/server/src/transaction';
 import { LOOPBACK } from '../../dev/environment';
@@ -56,7 +57,7 @@ export async function startCluster(size: number, settings: Record<string, string
   const copies: Copy[] = await Promise.all(Array.from({ length: size }, () => startCopy(env, log)));
 
   const apiUrl = copies[0]!.url;
-  const transact = createTransact(db, tools.clock, { emit: () => undefined, disconnect: () => undefined });
+  const transact = createTransact(db, tools.clock, nobodyListens);
   const server = { services: { transact, settings: readSettings(env) } };
   return {
     apiUrl,

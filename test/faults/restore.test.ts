@@ -57,6 +57,7 @@ test('a backup holds the file of a document that is replaced while its dump is b
     const backingUp = backUp();
     await expect.poll(() => count("pg_locks where relation = 'videos'::regclass and not granted")).toBe(1);
     await given.document(pilgrim);
+    await expect.poll(() => count('outbox')).toBe(0);
     await expect.poll(() => count('graphile_worker.jobs where run_at <= now()')).toBe(0);
     return { backingUp };
   });

@@ -52,12 +52,12 @@ async function expectNothingLost(load: BookingLoad) {
 
   const orders = await db.query.orders.findMany({
     where: (order, { eq }) => eq(order.offeringId, offeringId),
-    with: { timeline: true },
+    with: { events: true },
   });
   expect(orders.map(({ id }) => id).sort()).toEqual([...acknowledged.keys()].sort());
   const mail = inbox.list();
-  for (const { id, timeline } of orders) {
-    const steps = timeline.map(({ status }) => status);
+  for (const { id, events } of orders) {
+    const steps = events.map(({ status }) => status);
     expect(steps).toEqual(expect.arrayContaining([...acknowledged.get(id)!]));
     const subjects = mail.filter(({ text }) => text.includes(id)).map(({ subject }) => subject);
     if (steps.includes('paid')) expect(subjects).toContainEqual(expect.stringContaining('Payment received'));
