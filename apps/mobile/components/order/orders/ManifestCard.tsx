@@ -19,19 +19,19 @@ const tones: Record<ManifestState, Signal> = {
 };
 
 function DocumentTags({ traveller: { documents, changedTo } }: { traveller: ManifestTraveller }): ReactElement {
-  const { t } = useTranslation(['departures', 'catalog']);
+  const { t } = useTranslation(['manifest', 'catalog']);
   const open = documents.filter(({ state }) => state !== 'verified');
   return (
     <Row wrap shrink gap="xs">
-      {changedTo && <Tag tone="wrong" label={t('manifest.changed')} />}
+      {changedTo && <Tag tone="wrong" label={t('changed')} />}
       {open.map(({ type, state }) => (
         <Tag
           key={type}
           tone={tones[state]}
-          label={t(`manifest.states.${state}`, { document: t(`catalog:documents.${type}`) })}
+          label={t(`states.${state}`, { document: t(`catalog:documents.${type}`) })}
         />
       ))}
-      {documents.length > 0 && open.length === 0 && <Tag tone="good" label={t('manifest.allVerified')} />}
+      {documents.length > 0 && open.length === 0 && <Tag tone="good" label={t('allVerified')} />}
     </Row>
   );
 }
@@ -44,7 +44,7 @@ export function TravellerRow({
   traveller: ManifestTraveller;
   inColumns?: boolean;
 }): ReactElement {
-  const { t } = useTranslation('departures', { keyPrefix: 'manifest' });
+  const { t } = useTranslation('manifest');
   const { name, gender, birthDate, nationality, passportNo, passportExpiry } = traveller;
   const person = dotted(
     gender && t(gender),

@@ -40,7 +40,7 @@ function ManifestHeading({
 }: {
   departure: DepartureDetail;
 }): ReactElement {
-  const { t } = useTranslation('departures', { keyPrefix: 'manifest' });
+  const { t } = useTranslation('manifest');
   const saving = useSaveFile();
   if (activeOrders === 0) return <Section title={t('title')} />;
   const download = (): void =>
@@ -60,7 +60,7 @@ function ManifestHeading({
 
 /** One departure: its seats, its announcements and its manifest, over the steps that all its orders can take. */
 export function DeparturePane({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation('departures', { keyPrefix: 'manifest' });
+  const { t } = useTranslation('manifest');
   const query = useDeparture(id);
   const manifest = useManifest({ id, limit: MAX_PAGE_SIZE });
   const [narrowed, setNarrowed] = useState(false);
