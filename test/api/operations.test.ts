@@ -8,6 +8,7 @@ import { migrateDatabase } from '@sesafar/database';
 import { createLog } from '../../apps/server/src/log';
 import { readSettings } from '../../apps/server/src/settings';
 import { createDatabase, databaseName, dropDatabase, localDatabaseUrl, withClient } from '../../dev/database';
+import { untilDelivered } from '../../dev/deliveries';
 import { devSecrets, filesFolder, inProject, LOOPBACK } from '../../dev/environment';
 import { startStack } from '../../dev/stack';
 import { openSocket } from '../support/sockets';
@@ -90,6 +91,8 @@ test('metrics count requests by route, and are not on the public port', async ()
 });
 
 test('a stopping server fails its health check, sends its sockets elsewhere and finishes what it began', async () => {
+  // Or the server that is about to stop might take up another test's mail.
+  await untilDelivered(stack.server.services.db);
   const unsent: (() => void)[] = [];
   const mail = { send: () => new Promise<void>((sent) => unsent.push(sent)) };
   const leaving = await startStack({ databaseUrl, env: { SHUTDOWN_DELAY_SECONDS: '2' }, handIn: { mail } });

@@ -12,8 +12,13 @@ export interface Metrics {
   close: () => void;
 }
 
+const waitingDeliveries = sql`
+  select created_at from graphile_worker.jobs where attempts < max_attempts
+  union all
+  select created_at from outbox join notifications on notifications.user_id = outbox.user_id and id = notification_id`;
+
 const ofDeliveries = (db: PooledDatabase, figure: string) => async (): Promise<number> => {
-  const query = sql`select ${sql.raw(figure)} as figure from graphile_worker.jobs where attempts < max_attempts`;
+  const query = sql`select ${sql.raw(figure)} as figure from (${waitingDeliveries}) as waiting`;
   return Number(onlyRow((await db.execute(query)).rows).figure);
 };
 
@@ -41,7 +46,11 @@ export async function serveMetrics(
   gauge('sockets', 'Open sockets', openSockets);
   gauge('database_connections_busy', 'Connections in use', () => pool.totalCount - pool.idleCount);
   gauge('database_queries_waiting', 'Queries that wait for a connection', () => pool.waitingCount);
-  gauge('deliveries_waiting', 'Batches of mail and SMS, and file removals, not yet done', ofDeliveries(db, 'count(*)'));
+  gauge(
+    'deliveries_waiting',
+    'Mail, SMS and file removals not yet done. A batch counts as one',
+    ofDeliveries(db, 'count(*)'),
+  );
   gauge(
     'oldest_delivery_seconds',
     'How long the oldest delivery has waited',
