@@ -1,10 +1,12 @@
 import {
   databaseError,
   inTransaction,
+  writeTogether,
   type Database,
   type Made,
   type PooledDatabase,
   type WithCommit,
+  type Write,
 } from '@sesafar/database';
 import type { Clock } from './outside';
 import type { Realtime } from './realtime/rooms';
@@ -16,6 +18,11 @@ export type Transaction = Database & {
   realtime: Realtime;
   withCommit: WithCommit;
 };
+
+/** As one statement, in the commit's round trip. */
+export function saveWithCommit(tx: Transaction, ...writes: Write[]): void {
+  tx.withCommit(writeTogether(tx, writes));
+}
 
 /** `work` may run more than once, so it changes nothing but through `tx`. */
 export type Transact = <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;

@@ -1,8 +1,9 @@
-import { and, eq, gt, inArray, isNotNull, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import { Refusal, type OpenBusiness } from '@sesafar/contract';
-import { orders, orderTravellers, payments, refunds, wallets } from '@sesafar/database';
+import { orders, orderTravellers, payments, wallets } from '@sesafar/database';
 import { tabStatuses } from '@sesafar/rules';
 import type { Transaction } from '../../transaction';
+import { countUnsentRefunds } from '../ledger/unsent-refunds';
 import { isHeldBy } from '../orders/end-holds';
 import { lockUser } from '../people/users';
 
@@ -28,7 +29,7 @@ export async function refuseIfInUse(tx: Transaction, userId: string): Promise<vo
     // Its order may be cancelled, and its money on the way all the same.
     payment: await tx.$count(payments, and(isOpenAttempt, isNotNull(payments.orderId))),
     topup: await tx.$count(payments, and(isOpenAttempt, isNull(payments.orderId))),
-    refund: await tx.$count(refunds, and(eq(refunds.payerId, userId), ne(refunds.state, 'sent'))),
+    refund: await countUnsentRefunds(tx, userId),
     balance: await tx.$count(wallets, and(eq(wallets.userId, userId), gt(wallets.balanceIdr, 0))),
   };
   const open = (Object.keys(counts) as OpenBusiness[]).filter((kind) => counts[kind] > 0);

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, gte, ne } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
-import { endedTokens, onlyRow, refreshTokens, refunds, sessions } from '@sesafar/database';
+import { endedTokens, onlyRow, refreshTokens, sessions } from '@sesafar/database';
 import { DAY_MS, HOUR_MS, later, type Role } from '@sesafar/rules';
 import type { Answer, Caller, Viewer } from '../../http/handler';
 import { mapPage, selectPage } from '../../http/paging';
@@ -9,6 +9,7 @@ import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
 import type { Transaction } from '../../transaction';
+import { countUnsentRefunds } from '../ledger/unsent-refunds';
 import { readUser } from '../people/users';
 import { refuseIfSuspended } from './authenticate';
 import { deviceOf, rememberDevice, type Device } from './devices';
@@ -25,8 +26,7 @@ const liveSince = (role: Role): Date => later(new Date(), role === 'admin' ? -AD
 
 /** A suspended account keeps a session only while it is owed money, so that it can say where to send it. */
 async function refuseIfShutOut(tx: Transaction, user: Session['user']): Promise<void> {
-  const owed = and(eq(refunds.payerId, user.id), ne(refunds.state, 'sent'));
-  if (user.status === 'suspended' && (await tx.$count(refunds, owed)) === 0) refuseIfSuspended(user);
+  if (user.status === 'suspended' && (await countUnsentRefunds(tx, user.id)) === 0) refuseIfSuspended(user);
 }
 
 export async function openSession(

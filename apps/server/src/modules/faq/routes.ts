@@ -1,10 +1,10 @@
 import type { Handlers } from '../../http/handler';
-import { addFaqEntry, deleteFaqEntry, listFaq, raiseFaqEntry, updateFaqEntry } from './entries';
+import { faqEditor, listFaq, raiseFaqEntry } from './entries';
 
 export const faqHandlers = {
   listFaq,
-  addFaqEntry,
-  updateFaqEntry,
+  addFaqEntry: faqEditor.add,
+  updateFaqEntry: faqEditor.update,
   raiseFaqEntry,
-  deleteFaqEntry,
+  deleteFaqEntry: faqEditor.delete,
 } satisfies Partial<Handlers>;

@@ -1,8 +1,8 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import { givenRows, ledger, newId, writer, writeTogether, type Write } from '@sesafar/database';
+import { givenRows, ledger, newId, writer, type Write } from '@sesafar/database';
 import type { Transfer } from '@sesafar/rules';
 import { markStale } from '../../realtime/rooms';
-import type { Transaction } from '../../transaction';
+import { saveWithCommit, type Transaction } from '../../transaction';
 
 type Entry = Omit<typeof ledger.$inferInsert, 'balanceAfter'> & {
   /** What it adds to its wallet, and what the transfers after it in this statement do. */
@@ -55,5 +55,5 @@ export function transfersWrite(tx: Transaction, transfers: Transfer[]): Write {
 }
 
 export function postTransfers(tx: Transaction, ...transfers: Transfer[]): void {
-  tx.withCommit(writeTogether(tx, [transfersWrite(tx, transfers)]));
+  saveWithCommit(tx, transfersWrite(tx, transfers));
 }

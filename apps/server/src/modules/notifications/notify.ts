@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { writer, writeTogether, type Write } from '@sesafar/database';
+import { writer, type Write } from '@sesafar/database';
 import type { Language } from '@sesafar/rules';
 import { words, type Message, type Words } from '../../locales';
 import { markStale } from '../../realtime/rooms';
-import type { Transaction } from '../../transaction';
+import { saveWithCommit, type Transaction } from '../../transaction';
 
 export interface Notice {
   userIds: string[];
@@ -47,5 +47,5 @@ export function noticesWrite(tx: Transaction, notices: Notice[]): Write {
 
 /** Writes each reader's notification in their own language, as part of the caller's transaction. */
 export function notify(tx: Transaction, ...notices: Notice[]): void {
-  tx.withCommit(writeTogether(tx, [noticesWrite(tx, notices)]));
+  saveWithCommit(tx, noticesWrite(tx, notices));
 }

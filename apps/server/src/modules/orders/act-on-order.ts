@@ -3,11 +3,11 @@ import { keptIdr, type OrderAct, type OrderRelation } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { recordAct } from '../audit/record-act';
+import { recordAct, type Deed } from '../audit/record-act';
 import { addReview } from '../catalog/reviews';
 import { requireRelation } from './audience';
 import { commandOrder } from './command-order';
-import { lockOrder, type LockedOrder } from './load-order';
+import { lockOrder, type LockedOrder, type OrderRow } from './load-order';
 import { getOrder } from './read-orders';
 import { showOrder, type OrderView } from './show-order';
 
@@ -22,6 +22,12 @@ const auditedAs: Partial<Record<OrderAct['kind'], RouteName>> = {
   accept_traveller: 'acceptTravellerChange',
 };
 
+export const deedOnOrder = ({ id, userId, code }: Pick<OrderRow, 'id' | 'userId' | 'code'>): Deed => ({
+  subjectId: id,
+  aboutId: userId,
+  label: code,
+});
+
 export async function actAs(
   tx: Transaction,
   viewer: Viewer,
@@ -33,9 +39,7 @@ export async function actAs(
   const action = auditedAs[act.kind];
   if (action && order !== before) {
     await recordAct(tx, viewer, action, {
-      subjectId: order.id,
-      aboutId: order.userId,
-      label: order.code,
+      ...deedOnOrder(order),
       note: 'note' in act ? act.note : undefined,
       amountIdr: act.kind === 'cancel' && order.paidAt ? keptIdr(before) - keptIdr(order) : undefined,
     });

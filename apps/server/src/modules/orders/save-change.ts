@@ -7,12 +7,11 @@ import {
   orderTravellers,
   replacer,
   sqlStatement,
-  writeTogether,
   type Write,
   type Writer,
 } from '@sesafar/database';
 import type { OrderChange, SlotDates } from '@sesafar/rules';
-import type { Transaction } from '../../transaction';
+import { saveWithCommit, type Transaction } from '../../transaction';
 import { transfersWrite } from '../ledger/transfers';
 import { noticesWrite } from '../notifications/notify';
 import { addPayments, replacePayments } from '../payments/attempts';
@@ -70,13 +69,12 @@ function tellOpenApps(tx: Transaction, before: LockedOrder, { order, events }: O
 export function saveChange(tx: Transaction, before: LockedOrder, change: OrderChange<LockedOrder>): void {
   const { order, events, transfers, seats } = change;
   if (order === before) return;
-  tx.withCommit(
-    writeTogether(tx, [
-      ...orderWrites(before, order),
-      addEvents(events.map((event) => ({ orderId: order.id, ...event }))),
-      transfersWrite(tx, transfers),
-      noticesWrite(tx, noticesOf(order, events)),
-    ]),
+  saveWithCommit(
+    tx,
+    ...orderWrites(before, order),
+    addEvents(events.map((event) => ({ orderId: order.id, ...event }))),
+    transfersWrite(tx, transfers),
+    noticesWrite(tx, noticesOf(order, events)),
   );
   // Last, so that a popular slot's row is locked only until the commit.
   const { slotId, startDate, endDate } = order;

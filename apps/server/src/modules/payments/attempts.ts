@@ -1,12 +1,12 @@
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { Refusal, type ReturnTo } from '@sesafar/contract';
-import { inserter, newId, payments, replacer, statement, writeTogether, type Args } from '@sesafar/database';
+import { inserter, newId, payments, replacer, statement, type Args } from '@sesafar/database';
 import { APP_SCHEME, later, newAttempt, SECOND_MS, type PaymentRecord, type PaymentTerms } from '@sesafar/rules';
 import { found } from '../../http/records';
 import type { Charge } from '../../outside';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
-import type { Transaction } from '../../transaction';
+import { saveWithCommit, type Transaction } from '../../transaction';
 
 const CHECK_EVERY_MS = 30 * SECOND_MS;
 
@@ -27,13 +27,13 @@ export async function lockPayment(tx: Transaction, id: string): Promise<PaymentR
 /** Saves a gateway attempt before the gateway hears of it. */
 export function openAttempt(tx: Transaction, terms: PaymentTerms): PaymentRecord {
   const attempt = { ...newAttempt(newId(), terms, tx.now), checkAt: later(tx.now, CHECK_EVERY_MS) };
-  tx.withCommit(writeTogether(tx, [addPayments([attempt])]));
+  saveWithCommit(tx, addPayments([attempt]));
   return attempt;
 }
 
 /** For an outcome that pays for no order. */
 export function saveOutcome(tx: Transaction, payment: PaymentRecord): void {
-  tx.withCommit(writeTogether(tx, [replacePayments([payment])]));
+  saveWithCommit(tx, replacePayments([payment]));
   markStale(tx, [payment.payerId], 'payments');
 }
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { Refusal, type BankAccount, type PageQuery, type Parsed } from '@sesafar/contract';
-import { inserter, newId, refunds, replacer, writeTogether } from '@sesafar/database';
+import { inserter, newId, refunds, replacer } from '@sesafar/database';
 import {
   later,
   MINUTE_MS,
@@ -17,7 +17,7 @@ import { found, permit } from '../../http/records';
 import { markStale, markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
-import type { Transaction } from '../../transaction';
+import { saveWithCommit, type Transaction } from '../../transaction';
 import { postTransfers } from '../ledger/transfers';
 import { alertOwner } from '../notifications/alert';
 import { notify, type Notice } from '../notifications/notify';
@@ -51,7 +51,7 @@ export function refundStrayMoney(tx: Transaction, payment: PaymentRecord, reason
   const { id, receivedIdr: amountIdr } = payment;
   const refund = newRefund(payment, { id: newId(), amountIdr, reason }, tx.now);
   saveOutcome(tx, payment);
-  tx.withCommit(writeTogether(tx, [addRefunds([refund])]));
+  saveWithCommit(tx, addRefunds([refund]));
   postTransfers(tx, { kind: 'payment', causeId: id, from: 'gateway', to: 'refunds', amountIdr, gatewayRef: id });
   notify(tx, toPayer(refund, 'strayOwed'));
   markRefundStale(tx, refund);
@@ -62,7 +62,7 @@ export async function lockRefund(tx: Transaction, id: string): Promise<RefundRec
 }
 
 export function saveRefund(tx: Transaction, refund: RefundRecord): RefundRecord {
-  tx.withCommit(writeTogether(tx, [replaceRefunds([refund])]));
+  saveWithCommit(tx, replaceRefunds([refund]));
   markRefundStale(tx, refund);
   return refund;
 }

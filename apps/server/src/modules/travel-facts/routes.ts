@@ -1,17 +1,12 @@
 import type { Handlers } from '../../http/handler';
-import {
-  addEmergencyNumber,
-  deleteEmergencyNumber,
-  listEmergencyNumbers,
-  updateEmergencyNumber,
-} from './emergency-numbers';
+import { listEmergencyNumbers, numbersEditor } from './emergency-numbers';
 import { listExchangeRates, setExchangeRate } from './exchange-rates';
 
 export const travelFactsHandlers = {
   listEmergencyNumbers,
-  addEmergencyNumber,
-  updateEmergencyNumber,
-  deleteEmergencyNumber,
+  addEmergencyNumber: numbersEditor.add,
+  updateEmergencyNumber: numbersEditor.update,
+  deleteEmergencyNumber: numbersEditor.delete,
   listExchangeRates,
   setExchangeRate,
 } satisfies Partial<Handlers>;

@@ -1,15 +1,14 @@
 import { eq } from 'drizzle-orm';
-import { Refusal, type Parsed, type Video } from '@sesafar/contract';
-import { onlyRow, videos } from '@sesafar/database';
+import type { Parsed, Video } from '@sesafar/contract';
+import { videos } from '@sesafar/database';
 import { MAX_VIDEOS } from '@sesafar/rules';
 import type { Answer, Caller, Viewer } from '../../http/handler';
 import { mapPage, selectPage } from '../../http/paging';
-import { findById, found } from '../../http/records';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
-import { recorderOf } from '../audit/recorded';
+import { contentEditor } from '../audit/content-editor';
 
-const recorded = recorderOf<typeof videos.$inferSelect>(({ title }) => title);
+const editor = contentEditor(videos, { name: 'Video', limit: MAX_VIDEOS, labelOf: ({ title }) => title });
 
 function withPlayer<Row extends { sourceId: string }>(settings: Settings, row: Row): Row & Pick<Video, 'playerUrl'> {
   return {
@@ -35,29 +34,12 @@ export function previewVideo(
   return withPlayer(settings, source);
 }
 
-export async function addVideo(
-  { db, transactOnce, settings }: Services,
-  admin: Viewer,
-  details: Parsed<'addVideo'>,
-): Promise<Video> {
-  const { id } = await transactOnce(async (tx) => {
-    if ((await tx.$count(videos)) >= MAX_VIDEOS) throw new Refusal('limit_reached', { limit: MAX_VIDEOS });
-    return onlyRow(await recorded(tx, admin, 'addVideo', tx.insert(videos).values(details).returning()));
-  });
-  return withPlayer(settings, await findById(db, videos, id));
+export async function addVideo(services: Services, admin: Viewer, details: Parsed<'addVideo'>): Promise<Video> {
+  return withPlayer(services.settings, await editor.add(services, admin, details));
 }
 
-export function updateVideo(
-  { transact, settings }: Services,
-  admin: Viewer,
-  { id, ...details }: Parsed<'updateVideo'>,
-): Promise<Video> {
-  return transact(async (tx) => {
-    const update = tx.update(videos).set(details).where(eq(videos.id, id));
-    return withPlayer(settings, found(await recorded(tx, admin, 'updateVideo', update.returning())));
-  });
+export async function updateVideo(services: Services, admin: Viewer, details: Parsed<'updateVideo'>): Promise<Video> {
+  return withPlayer(services.settings, await editor.update(services, admin, details));
 }
 
-export function deleteVideo({ transact }: Services, admin: Viewer, { id }: Parsed<'deleteVideo'>): Promise<unknown> {
-  return transact((tx) => recorded(tx, admin, 'deleteVideo', tx.delete(videos).where(eq(videos.id, id)).returning()));
-}
+export const deleteVideo = editor.delete;

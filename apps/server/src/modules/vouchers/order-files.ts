@@ -6,10 +6,11 @@ import type { Download, Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { recordAct, recordRead, type Deed } from '../audit/record-act';
+import { recordAct, recordRead } from '../audit/record-act';
 import { attachFile, discardFiles } from '../files/attach-file';
 import { downloadFile } from '../files/download-file';
 import { notify } from '../notifications/notify';
+import { deedOnOrder } from '../orders/act-on-order';
 import { orderPage } from '../orders/notices';
 import { requireRelation, roomsOf } from '../orders/audience';
 import { lockOrder, type OrderRow } from '../orders/load-order';
@@ -17,12 +18,6 @@ import { getVoucher, readVoucherOrder } from './voucher';
 
 const isOrderFile = ({ id, key }: Parsed<'getOrderFile'>): SQL | undefined =>
   and(eq(orderFiles.orderId, id), eq(orderFiles.key, key));
-
-const deedOn = ({ id, userId, code }: Pick<OrderRow, 'id' | 'userId' | 'code'>): Deed => ({
-  subjectId: id,
-  aboutId: userId,
-  label: code,
-});
 
 async function lockForFiles(tx: Transaction, viewer: Viewer, id: string): Promise<OrderRow> {
   const order = await lockOrder(tx, id);
@@ -49,7 +44,7 @@ export async function attachOrderFile(
       target: orderPage(order),
       text: ({ papers }) => papers.fileAttached(title, order),
     });
-    await recordAct(tx, viewer, 'attachOrderFile', deedOn(order));
+    await recordAct(tx, viewer, 'attachOrderFile', deedOnOrder(order));
   });
   return getVoucher(services, viewer, { id });
 }
@@ -64,7 +59,7 @@ export function removeOrderFile(
     const [removed] = await tx.delete(orderFiles).where(isOrderFile(request)).returning();
     if (!removed) return;
     await discardFiles(tx, [removed.key]);
-    await recordAct(tx, viewer, 'removeOrderFile', deedOn(order));
+    await recordAct(tx, viewer, 'removeOrderFile', deedOnOrder(order));
   });
 }
 
@@ -76,7 +71,8 @@ export async function getOrderFile(
   const order = await readVoucherOrder(services, viewer, request.id);
   permit(seesOrderFiles(order));
   const { key, title } = found(await services.db.select().from(orderFiles).where(isOrderFile(request)));
-  if (viewer.role === 'admin') await recordRead(services, viewer, 'getOrderFile', { ...deedOn(order), subjectId: key });
+  if (viewer.role === 'admin')
+    await recordRead(services, viewer, 'getOrderFile', { ...deedOnOrder(order), subjectId: key });
   const download = await downloadFile(services, key);
   return { ...download, fileName: fileNameOf(title, download.mediaType) };
 }
