@@ -10,8 +10,8 @@ export const traveller = {
   kinships: { mother: 'Mother', father: 'Father', wife: 'Wife', husband: 'Husband', child: 'Child' },
   gender: 'Gender',
   change: {
-    documents: 'Their verified documents will be checked again.',
-    orders: 'Their orders keep the booked details until the partner accepts the change.',
+    documents: 'Any verified documents will be checked again.',
+    orders: 'Paid orders keep the booked details until the partner accepts the change.',
   },
   genders: { female: 'Female', male: 'Male' },
   birthDate: 'Date of birth',
