@@ -3,18 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/account/auth/RequireAccount';
 import { NotificationCard } from '@/components/account/notifications/NotificationCard';
 import { Button, Column, EmptyState, Page, PagedList, Row, shortCount, Text } from '@/components/ui';
-import {
-  useMarkNotificationsRead,
-  useNotifications,
-  useOpenNotification,
-  useUnreadNotifications,
-} from '@/hooks/account/use-notifications';
+import { useNotifications, useOpenNotification, useUnreadNotifications } from '@/hooks/account/use-notifications';
+import { useApiMutation } from '@/hooks/use-api';
 import { formatPastDay, isSameDay } from '@/lib/elapsed';
 import { toastError } from '@/lib/toast-error';
 
 function UnreadBar({ unread }: { unread: number }): ReactElement {
   const { t } = useTranslation('notifications');
-  const marking = useMarkNotificationsRead();
+  const marking = useApiMutation('markNotificationsRead');
   const markAll = (): void => marking.mutate({}, { onError: toastError });
   return (
     <Row justify="between" wrap>

@@ -6,24 +6,16 @@ import { useWholeList } from '@/hooks/use-whole-list';
 import type { QueryState } from '@/lib/query-state';
 import { updateSessionUser } from '@/stores/session';
 
-const contactChange = {
-  onSuccess: updateSessionUser,
-} as const;
-
 export function useChangeContact(): ApiMutation<'changeContact'> {
-  return useApiMutation('changeContact', contactChange);
+  return useApiMutation('changeContact', { onSuccess: updateSessionUser });
 }
 
 export function useRemovePhone(): ApiMutation<'removePhone'> {
-  return useApiMutation('removePhone', contactChange);
+  return useApiMutation('removePhone', { onSuccess: updateSessionUser });
 }
 
 export function useSessions(): QueryState<SignedInDevice[]> {
   return useWholeList(useApiList('listSessions', {}, { staleTime: 0 }));
-}
-
-export function useEndSession(): ApiMutation<'endSession'> {
-  return useApiMutation('endSession');
 }
 
 /** Ends something on the server, and only once that has worked, signs out here and wipes the device. */

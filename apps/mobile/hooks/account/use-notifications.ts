@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackend } from '@/contexts/backend';
 import { useServices } from '@/contexts/services';
-import { type ApiList, type ApiMutation, useApiList, useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { type ApiList, useApiList, useApiMutation, useApiQuery } from '@/hooks/use-api';
 import { useUser } from '@/hooks/use-session';
 import { invalidateTopics } from '@/lib/query-client';
 import { toast } from '@/stores/toasts';
@@ -17,12 +17,8 @@ export function useUnreadNotifications(): number {
   return useApiQuery('countUnreadNotifications', undefined, { enabled: useUser() !== null }).data?.unread ?? 0;
 }
 
-export function useMarkNotificationsRead(): ApiMutation<'markNotificationsRead'> {
-  return useApiMutation('markNotificationsRead');
-}
-
 export function useOpenNotification(): (notification: AppNotification) => void {
-  const { mutate: markRead } = useMarkNotificationsRead();
+  const { mutate: markRead } = useApiMutation('markNotificationsRead');
   return ({ id, read, target }) => {
     if (!read) markRead({ ids: [id] });
     router.navigate(target as Href);

@@ -1,12 +1,8 @@
 import type { Receipt } from '@sesafar/contract';
-import { type ApiList, type ApiMutation, useApiList, useApiMutation } from '@/hooks/use-api';
+import { type ApiList, useApiList } from '@/hooks/use-api';
 import { useWholeList } from '@/hooks/use-whole-list';
 import { isWithdrawn } from '@/lib/query-client';
 import type { QueryState } from '@/lib/query-state';
-
-export function useSetRefundAccount(): ApiMutation<'setRefundAccount'> {
-  return useApiMutation('setRefundAccount');
-}
 
 export function useRefunds(): ApiList<'listRefunds'> {
   return useApiList('listRefunds', {}, { staleTime: 0 });

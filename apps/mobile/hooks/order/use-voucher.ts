@@ -1,7 +1,7 @@
 import type { Order, OrderFile } from '@sesafar/contract';
 import { useEffect } from 'react';
 import { type PrivateFile, storedName, useKeptFiles, usePrivateFolder } from '@/hooks/account/use-private-files';
-import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { type ApiQuery, useApiQuery } from '@/hooks/use-api';
 import { i18n } from '@/lib/i18n';
 
 const PDF = 'application/pdf';
@@ -58,12 +58,4 @@ export function useKeptVoucher(order: Order): ReturnType<typeof useKeptFiles> {
   }, [folder, prefix, kept]);
 
   return voucher ? keeping : 'notSaved';
-}
-
-export function useAttachOrderFile(): ApiMutation<'attachOrderFile'> {
-  return useApiMutation('attachOrderFile');
-}
-
-export function useRemoveOrderFile(): ApiMutation<'removeOrderFile'> {
-  return useApiMutation('removeOrderFile');
 }

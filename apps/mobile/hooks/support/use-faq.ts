@@ -1,11 +1,5 @@
-import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { type ApiQuery, useApiQuery } from '@/hooks/use-api';
 
 export function useFaq(): ApiQuery<'listFaq'> {
   return useApiQuery('listFaq');
-}
-
-export function useFaqChange<Name extends 'addFaqEntry' | 'updateFaqEntry' | 'raiseFaqEntry' | 'deleteFaqEntry'>(
-  name: Name,
-): ApiMutation<Name> {
-  return useApiMutation(name);
 }

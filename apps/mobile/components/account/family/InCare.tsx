@@ -5,14 +5,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TravellerSheet } from '@/components/account/travellers/TravellerSheet';
 import { ActionButton, Avatar, Button, CardList, ConfirmDialog, ListRow, Row, Section } from '@/components/ui';
-import { useRemoveTraveller } from '@/hooks/account/use-travellers';
+import { useApiMutation } from '@/hooks/use-api';
 import { dotted } from '@/lib/figures';
 import { whenOnline } from '@/lib/when-online';
 
 function TravellerCard({ traveller }: { traveller: Traveller }): ReactElement {
   const { t } = useTranslation(['family', 'traveller']);
   const [editing, setEditing] = useState(false);
-  const remove = useRemoveTraveller();
+  const remove = useApiMutation('removeTraveller');
   const { id, name, kinship, gender, birthDate } = traveller;
   const about = dotted(
     kinship || (gender && t(`traveller:genders.${gender}`)),

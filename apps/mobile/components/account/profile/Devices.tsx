@@ -2,7 +2,8 @@ import type { SignedInDevice } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, CardList, ConfirmDialog, ListRow, Loaded, Section, SkeletonRows, Tag, toast } from '@/components/ui';
-import { useEndSession, useSessions } from '@/hooks/account/use-account';
+import { useSessions } from '@/hooks/account/use-account';
+import { useApiMutation } from '@/hooks/use-api';
 import { formatDate, formatMoment } from '@/lib/dates';
 import { describeError } from '@/lib/describe-error';
 import { whenOnline } from '@/lib/when-online';
@@ -10,7 +11,7 @@ import { whenOnline } from '@/lib/when-online';
 function DeviceRow({ device }: { device: SignedInDevice }): ReactElement {
   const { t } = useTranslation('profile', { keyPrefix: 'devices' });
   const [asking, setAsking] = useState(false);
-  const ending = useEndSession();
+  const ending = useApiMutation('endSession');
   const name = device.deviceName || t('unknown');
   const since = t('since', { date: formatDate(device.createdAt) });
 

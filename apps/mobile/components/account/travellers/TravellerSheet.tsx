@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { ChoiceChips, DateField, Field, FormSheet, SelectField, Text, TextField, useField } from '@/components/ui';
-import { useAddTraveller, useUpdateTraveller } from '@/hooks/account/use-travellers';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useIsBooker, useUser } from '@/hooks/use-session';
 import { countryOptions, HOME_COUNTRY } from '@/lib/account/countries';
@@ -42,8 +42,8 @@ export function TravellerSheet({ traveller, onSaved, onClose }: TravellerSheetPr
   const books = useIsBooker();
   const typed = { name: name.value, gender: gender.value ?? null, birthDate: birthDate.value ?? null };
   const nationality = useField(form.control, 'nationality');
-  const add = useAddTraveller();
-  const update = useUpdateTraveller();
+  const add = useApiMutation('addTraveller');
+  const update = useApiMutation('updateTraveller');
   const kinships = commonKinships.map(([key, implied]) => ({ value: t(`kinships.${key}`), implied }));
   function chooseKinship(chosen: string): void {
     kinship.onChange(chosen);

@@ -3,7 +3,7 @@ import { categories } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceChips, Column, Field, IconText, Notice, TextField, useField } from '@/components/ui';
-import { useApplicationChange } from '@/hooks/console/partner/use-partner-application';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { describeError } from '@/lib/describe-error';
 
@@ -15,7 +15,7 @@ export function ApplicationForm({ earlier }: { earlier: Partner | undefined }): 
     earlier ?? { companyName: '', licenseNo: '', about: '' },
   );
   const category = useField(control, 'category');
-  const apply = useApplicationChange('applyAsPartner');
+  const apply = useApiMutation('applyAsPartner');
   const refused = earlier?.state === 'refused';
   return (
     <Column gap="lg">

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { TabPage } from '@/components/account/TabPage';
 import { useConsoleSwitch } from '@/components/account/use-console-switch';
 import { Banner, Button, CardList, Column, ConfirmButton, FactRow, ProgressSteps } from '@/components/ui';
-import { useApplicationChange } from '@/hooks/console/partner/use-partner-application';
+import { useApiMutation } from '@/hooks/use-api';
 import { formatDateTime } from '@/lib/dates';
 
 export function PendingApplication({ partner }: { partner: Partner }): ReactElement {
   const { t } = useTranslation(['application', 'consoles', 'catalog']);
-  const withdraw = useApplicationChange('withdrawApplication');
+  const withdraw = useApiMutation('withdrawApplication');
   const steps = t('pending.steps', { returnObjects: true });
   return (
     <TabPage title={t('consoles:partner')} titleMenu={useConsoleSwitch('console')} width="form">

@@ -2,7 +2,7 @@ import type { BankAccount, Refund } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, toast } from '@/components/ui';
-import { useSetRefundAccount } from '@/hooks/order/use-refunds';
+import { useApiMutation } from '@/hooks/use-api';
 import { whenOnline } from '@/lib/when-online';
 import { BankAccountSheet } from './BankAccountSheet';
 
@@ -10,7 +10,7 @@ import { BankAccountSheet } from './BankAccountSheet';
 export function RefundAccountButton({ refund }: { refund: Refund }): ReactElement {
   const { t } = useTranslation('tracker', { keyPrefix: 'bank' });
   const [open, setOpen] = useState(false);
-  const setAccount = useSetRefundAccount();
+  const setAccount = useApiMutation('setRefundAccount');
   const save = (account: BankAccount): Promise<void> =>
     setAccount.mutateAsync({ id: refund.id, ...account }).then(() => toast(t('saved')));
   return (

@@ -6,7 +6,7 @@ import { FileChooser } from '@/components/account/documents/FileChooser';
 import { FilePreview } from '@/components/account/documents/FilePreview';
 import { ChoiceChips, Field, FormSheet, TextField, toast, useField } from '@/components/ui';
 import { useUpload } from '@/hooks/account/use-upload';
-import { useAttachOrderFile } from '@/hooks/order/use-voucher';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { PickedFile } from '@/platform/types/file-picker';
 
@@ -19,7 +19,7 @@ export function AttachFileSheet({ order, onClose }: { order: Order; onClose: () 
   const name = useField(form.control, 'title');
   const picked = useField(form.control, 'file');
   const upload = useUpload();
-  const attach = useAttachOrderFile();
+  const attach = useApiMutation('attachOrderFile');
 
   async function send({ file, title }: z.output<typeof attachment>): Promise<void> {
     await attach.mutateAsync({ id: order.id, title, fileKey: await upload.mutateAsync(file) });

@@ -4,13 +4,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileViewer } from '@/components/account/files/FileViewer';
 import { ActionButton, CardList, ConfirmDialog, ListRow, Section } from '@/components/ui';
-import { attachedFile, useRemoveOrderFile, useVoucher } from '@/hooks/order/use-voucher';
+import { attachedFile, useVoucher } from '@/hooks/order/use-voucher';
+import { useApiMutation } from '@/hooks/use-api';
 import { whenOnline } from '@/lib/when-online';
 import { AttachFileSheet } from './AttachFileSheet';
 
 function RemoveButton({ order, file: { key, title } }: { order: Order; file: OrderFile }): ReactElement {
   const { t } = useTranslation('voucher', { keyPrefix: 'remove' });
-  const remove = useRemoveOrderFile();
+  const remove = useApiMutation('removeOrderFile');
   return (
     <ActionButton small variant="link" label={t('action')} accessibilityLabel={t('named', { title })} done={t('done')}>
       {({ dialog, follow }) => (

@@ -1,12 +1,5 @@
 import type { BroadcastAudience } from '@sesafar/rules';
-import {
-  type ApiList,
-  type ApiMutation,
-  type ApiQuery,
-  useApiList,
-  useApiMutation,
-  useApiQuery,
-} from '@/hooks/use-api';
+import { type ApiList, type ApiQuery, useApiList, useApiQuery } from '@/hooks/use-api';
 
 export function useBroadcasts(): ApiList<'listBroadcasts'> {
   return useApiList('listBroadcasts', {});
@@ -14,8 +7,4 @@ export function useBroadcasts(): ApiList<'listBroadcasts'> {
 
 export function useAudienceCount(audience: BroadcastAudience | undefined): ApiQuery<'countAudience'> {
   return useApiQuery('countAudience', { audience });
-}
-
-export function useSendBroadcast(): ApiMutation<'sendBroadcast'> {
-  return useApiMutation('sendBroadcast');
 }

@@ -1,12 +1,5 @@
 import type { Input } from '@sesafar/contract';
-import {
-  type ApiList,
-  type ApiMutation,
-  type ApiQuery,
-  useApiList,
-  useApiMutation,
-  useApiQuery,
-} from '@/hooks/use-api';
+import { type ApiList, type ApiQuery, useApiList, useApiQuery } from '@/hooks/use-api';
 
 export function useAllArticles(filters: Input<'listAllArticles'>): ApiList<'listAllArticles'> {
   return useApiList('listAllArticles', filters, { keepPrevious: true });
@@ -15,10 +8,6 @@ export function useAllArticles(filters: Input<'listAllArticles'>): ApiList<'list
 /** Never from the cache, so that an edit does not start from a text that another admin has changed since. */
 export function useArticleToEdit(id: string): ApiQuery<'getAnyArticle'> {
   return useApiQuery('getAnyArticle', { id }, { refetchOnMount: 'always' });
-}
-
-export function useVideoPreview(): ApiMutation<'previewVideo'> {
-  return useApiMutation('previewVideo');
 }
 
 export function useOperatorSettings(): ApiQuery<'getOperatorSettings'> {

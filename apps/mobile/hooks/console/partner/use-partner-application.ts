@@ -1,12 +1,6 @@
-import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { type ApiQuery, useApiQuery } from '@/hooks/use-api';
 
 /** Answers `not_found` for someone who has never applied. */
 export function useApplication(): ApiQuery<'getPartnerApplication'> {
   return useApiQuery('getPartnerApplication');
-}
-
-export function useApplicationChange<Name extends 'applyAsPartner' | 'withdrawApplication'>(
-  name: Name,
-): ApiMutation<Name> {
-  return useApiMutation(name);
 }

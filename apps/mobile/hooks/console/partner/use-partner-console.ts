@@ -1,14 +1,7 @@
 import type { Departure, Input, OwnOffering } from '@sesafar/contract';
 import { MAX_PAGE_SIZE, MINUTE_MS } from '@sesafar/rules';
 import { keepPreviousData } from '@tanstack/react-query';
-import {
-  type ApiList,
-  type ApiMutation,
-  type ApiQuery,
-  useApiList,
-  useApiMutation,
-  useApiQuery,
-} from '@/hooks/use-api';
+import { type ApiList, type ApiQuery, useApiList, useApiQuery } from '@/hooks/use-api';
 import { useUser } from '@/hooks/use-session';
 import { useWholeList } from '@/hooks/use-whole-list';
 import type { QueryState } from '@/lib/query-state';
@@ -46,10 +39,6 @@ export function useDeparture(id = ''): ApiQuery<'getDeparture'> {
 
 export function useAnnouncements(slotId: string): ApiList<'listAnnouncements'> {
   return useApiList('listAnnouncements', { id: slotId });
-}
-
-export function useSendAnnouncement(): ApiMutation<'sendAnnouncement'> {
-  return useApiMutation('sendAnnouncement');
 }
 
 export function useIncomingOrders(filter: Input<'listIncomingOrders'>): ApiList<'listIncomingOrders'> {

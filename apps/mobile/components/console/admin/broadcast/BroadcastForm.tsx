@@ -15,7 +15,8 @@ import {
   toast,
   useField,
 } from '@/components/ui';
-import { useAudienceCount, useSendBroadcast } from '@/hooks/console/admin/use-broadcasts';
+import { useAudienceCount } from '@/hooks/console/admin/use-broadcasts';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { describeError } from '@/lib/describe-error';
 import { serverNow } from '@/lib/server-clock';
@@ -34,7 +35,7 @@ export function BroadcastForm(): ReactElement {
   );
   const audience = useField(form.control, 'audience');
   const counted = useAudienceCount(audience.value);
-  const sending = useSendBroadcast();
+  const sending = useApiMutation('sendBroadcast');
   const [checked, setChecked] = useState<Parsed<'sendBroadcast'>>();
   const count = counted.data?.recipientCount;
   const uncounted = counted.error ? describeError(counted.error) : t('counting');

@@ -2,7 +2,7 @@ import type { FaqEntry } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, IconButton, ListRow, Row, Text } from '@/components/ui';
-import { useFaqChange } from '@/hooks/support/use-faq';
+import { useApiMutation } from '@/hooks/use-api';
 import { useLanguage } from '@/hooks/use-language';
 import { describeError } from '@/lib/describe-error';
 import { toastError } from '@/lib/toast-error';
@@ -19,7 +19,7 @@ export function FaqEntryRow({
   const { t } = useTranslation('faq');
   const language = useLanguage();
   const [asking, setAsking] = useState(false);
-  const [raising, deleting] = [useFaqChange('raiseFaqEntry'), useFaqChange('deleteFaqEntry')];
+  const [raising, deleting] = [useApiMutation('raiseFaqEntry'), useApiMutation('deleteFaqEntry')];
   const { id } = entry;
   const question = entry.question[language];
   return (

@@ -3,7 +3,7 @@ import { faqTopics } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, SelectField, TextField, toast, useField } from '@/components/ui';
-import { useFaqChange } from '@/hooks/support/use-faq';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
 const unwritten = { id: '', en: '' };
@@ -12,7 +12,7 @@ const unwritten = { id: '', en: '' };
 export function FaqEntrySheet({ entry, onClose }: { entry?: FaqEntry; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['faq', 'help']);
   const form = useSchemaForm(faqDetails, entry ?? { topic: 'booking', question: unwritten, answer: unwritten });
-  const [adding, updating] = [useFaqChange('addFaqEntry'), useFaqChange('updateFaqEntry')];
+  const [adding, updating] = [useApiMutation('addFaqEntry'), useApiMutation('updateFaqEntry')];
   return (
     <FormSheet
       form={form}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ChoiceChips, Field, FormSheet, Notice, Segments, TextField, useField } from '@/components/ui';
 import { Player, VIDEO_SHAPE } from '@/components/umrah/videos/Player';
-import { useVideoPreview } from '@/hooks/console/admin/use-content';
 import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { toastError } from '@/lib/toast-error';
@@ -24,7 +23,7 @@ export function VideoSheet({ video, onClose }: { video?: Video; onClose: () => v
     useApiMutation('updateVideo'),
     useApiMutation('deleteVideo'),
   ];
-  const preview = useVideoPreview();
+  const preview = useApiMutation('previewVideo');
   const [kind, scene, sourceId] = [
     useField(form.control, 'kind'),
     useField(form.control, 'scene'),

@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Quote } from '@/components/order/orders/Quote';
 import { Button, FormSheet, Section, TextField, toast, useField } from '@/components/ui';
-import { useAnnouncements, useSendAnnouncement } from '@/hooks/console/partner/use-partner-console';
+import { useAnnouncements } from '@/hooks/console/partner/use-partner-console';
+import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
@@ -12,7 +13,7 @@ import { whenOnline } from '@/lib/when-online';
 function AnnounceSheet({ slotId, onClose }: { slotId: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation('departures', { keyPrefix: 'announce' });
   const form = useSchemaForm(newAnnouncement, { text: '' });
-  const announce = useSendAnnouncement();
+  const announce = useApiMutation('sendAnnouncement');
 
   async function send({ text }: { text: string }): Promise<void> {
     const { recipients } = await announce.mutateAsync({ id: slotId, text });
