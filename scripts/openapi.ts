@@ -6,7 +6,7 @@ import {
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
 import * as contract from '@sesafar/contract';
-import type { Access, Route } from '@sesafar/contract';
+import { takesKey, type Access, type Route } from '@sesafar/contract';
 import project from '../package.json' with { type: 'json' };
 
 const { DEVICE_HEADER, download, refusals, routes, SEARCH_HEADER, sendsQuery, successStatus } = contract;
@@ -73,7 +73,7 @@ function operation(operationId: string, route: Route): ZodOpenApiOperationObject
     description: audiences[route.access],
     tags: route.path.split('/').slice(1, 2),
     ...(route.access === 'public' && { security: [] }),
-    ...(route.creates && { parameters: [{ $ref: '#/components/parameters/idempotencyKey' }] }),
+    ...(takesKey(route) && { parameters: [{ $ref: '#/components/parameters/idempotencyKey' }] }),
     ...(KNOWS_DEVICES.includes(operationId) && { parameters: [{ $ref: '#/components/parameters/deviceKey' }] }),
     ...request(route),
     responses: {

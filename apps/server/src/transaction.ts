@@ -36,7 +36,13 @@ export interface TransactOnce {
 // Deleting an account touches too many rows to lock them in an agreed order. Once one side has given way, the other ends.
 const DEADLOCK = '40P01';
 // Seats and balances are read without a lock. If they have gone by the save, the next try sees that and says why.
-const GUARDS = ['booked_within_quota', 'balance_not_negative', 'one_seat_a_traveller', 'orders_code_unique'];
+const GUARDS = [
+  'booked_within_quota',
+  'day_within_quota',
+  'balance_not_negative',
+  'one_seat_a_traveller',
+  'orders_code_unique',
+];
 // The side that gave way can take its first lock again before the other has woken.
 const MAX_TRIES = 8;
 

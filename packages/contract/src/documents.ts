@@ -29,7 +29,7 @@ export type TravelDocument = z.output<typeof travelDocument>;
 export const documentProblem = z.object({
   travellerId: z.string(),
   travellerName: z.string(),
-  reason: z.enum(['missing', 'rejected', 'expires_too_soon', 'not_ready']),
+  reason: z.enum(['missing', 'rejected', 'expires_too_soon', 'same_number', 'not_ready']),
   type: z.enum(documentTypes).optional(),
   validUntil: z.string().optional(),
 });

@@ -4,6 +4,7 @@ import {
   DEFAULT_PAGE_SIZE,
   looksBlank,
   MAX_PAGE_SIZE,
+  parseClockTime,
   parseRupiah,
   readCalendarDates,
   readPhones,
@@ -29,6 +30,10 @@ export const fieldProblems = {
   country: 'Enter a two-letter country code, such as ID',
   passport_no: 'Enter the letters and digits of the passport number',
   time: 'Enter a time on the 24-hour clock, such as 16:30',
+  account_no: 'Enter the 5 to 34 digits of the account number',
+  flight_no: 'Enter a flight number, such as GA 980',
+  repeated: 'The same one is listed twice',
+  fee_order: 'The fee cannot fall as the start comes nearer',
   join_code: 'Enter the 8 letters and digits of the code',
   required: 'Required',
 } as const;
@@ -130,6 +135,8 @@ function readDate(value: string, context: z.RefinementCtx): string {
 }
 
 export const calendarDate = typed.transform(readDate);
+
+export const clockTime = typed.transform((value, context) => parseClockTime(value) ?? unreadable(context, 'time'));
 
 const isoMoment = z.iso.datetime({ offset: true }).regex(/^(19|2\d)/);
 

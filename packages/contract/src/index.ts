@@ -1,6 +1,7 @@
 export * from './admin';
 export * from './broadcasts';
 export * from './catalog-filters';
+export * from './checkout';
 export * from './client';
 export * from './content';
 export * from './documents';
@@ -22,6 +23,7 @@ export type * from './refusal-details';
 export * from './refusals';
 export * from './route';
 export * from './routes';
+export * from './sale-terms';
 export * from './sessions';
 export * from './support';
 export * from './topics';

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { bareCode, paymentMethods, paymentStates, refundReasons, refundStates, walletTxTypes } from '@sesafar/rules';
+import {
+  bareCode,
+  paymentLinkStates,
+  paymentMethods,
+  paymentStates,
+  refundReasons,
+  refundStates,
+  walletTxTypes,
+} from '@sesafar/rules';
 import { instant, problem, properName } from './fields';
 
 export const bankAccount = z.object({
@@ -8,7 +16,7 @@ export const bankAccount = z.object({
     .string()
     .max(60)
     .overwrite((typed) => bareCode(typed).replace(/\./g, ''))
-    .refine((digits) => /^\d{5,34}$/.test(digits), problem('number')),
+    .refine((digits) => /^\d{5,34}$/.test(digits), problem('account_no')),
   accountName: properName(100),
 });
 
@@ -18,6 +26,10 @@ export type BankAccount = z.output<typeof savedBankAccount>;
 export const payment = z.object({
   id: z.string(),
   payerId: z.string(),
+  /** On an order's payments. */
+  payerName: z.string().optional(),
+  /** The payment link by which it was made. */
+  linkId: z.string().nullish(),
   method: z.enum(paymentMethods),
   /** How the payer paid at the gateway: `card`, `bank_transfer`, `qris` or another of the provider's words. */
   channel: z.string().nullable(),
@@ -48,11 +60,32 @@ export const refund = z.object({
 });
 export type Refund = z.output<typeof refund>;
 
+/** As its sender sees it. */
+export const paymentLink = z.object({
+  id: z.string(),
+  url: z.string(),
+  amountIdr: z.number(),
+  state: z.enum(paymentLinkStates),
+  expiresAt: instant,
+});
+export type PaymentLink = z.output<typeof paymentLink>;
+
+/** All that its holder learns. */
+export const heldLink = paymentLink.omit({ url: true }).extend({
+  title: z.string(),
+  partnerName: z.string(),
+  pilgrimFirstName: z.string(),
+  /** The holder's own latest attempt. */
+  payment: payment.nullable(),
+});
+export type HeldLink = z.output<typeof heldLink>;
+
 /** What a payer still knows of an order once they can no longer open it. */
 export const receipt = z.object({
   /** The payment's. */
   id: z.string(),
   orderId: z.string(),
+  /** Empty for one who paid by link. */
   code: z.string(),
   title: z.string(),
   amountIdr: z.number(),

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { cities, type Category } from '@sesafar/rules';
-import { count, flag, ifStated, line, setOf, text } from './fields';
+import { cities, roomSharings, type Category } from '@sesafar/rules';
+import { count, flag, ifStated, line, numeric, setOf, text } from './fields';
 
-export const roomSharings = ['quad', 'triple', 'double'] as const;
 export const mealPlans = ['none', 'breakfast', 'half_board', 'full_board'] as const;
 export const visaKinds = ['umrah', 'tourist', 'transit'] as const;
 export const amenities = [
@@ -37,6 +36,12 @@ export const tripDays = count(1, MAX_TRIP_DAYS);
 export const stars = count(1, 5);
 export const metresToMosque = count(0, MAX_DISTANCE_METRES);
 
+export const latitude = numeric(z.number().min(-90).max(90));
+export const longitude = numeric(z.number().min(-180).max(180));
+
+/** For a lost pilgrim to show a taxi driver. */
+const whereabouts = { address: ifStated(line(200)), arabicName: ifStated(line(100)) };
+
 /** A package's hotel in one city. */
 export const stay = z.object({
   city: z.enum(cities),
@@ -44,6 +49,9 @@ export const stay = z.object({
   stars: ifStated(stars),
   distanceMetres: ifStated(metresToMosque),
   nights: ifStated(tripDays),
+  ...whereabouts,
+  lat: ifStated(latitude),
+  lng: ifStated(longitude),
 });
 export type Stay = z.output<typeof stay>;
 
@@ -59,6 +67,8 @@ export const categoryFacts = {
     airline: ifStated(line(60)),
     directFlight: ifStated(flag),
     visaIncluded: ifStated(flag),
+    /** Suited to wheelchairs and the elderly. */
+    accessible: ifStated(flag),
     roomSharing: ifStated(z.enum(roomSharings)),
     meals,
     /** In the order of the trip. */
@@ -77,10 +87,13 @@ export const categoryFacts = {
     beds: ifStated(count(1, 12)),
     meals,
     amenities: setOf(amenities).optional(),
+    ...whereabouts,
   }),
   transport: z.object({
     routeFrom: ifStated(line(80)),
     routeTo: ifStated(line(80)),
+    /** The checkout then asks for the flight. */
+    airportPickup: ifStated(flag),
     vehicle: ifStated(z.enum(vehicles)),
     capacity: ifStated(count(1, 500)),
   }),

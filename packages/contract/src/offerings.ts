@@ -3,6 +3,7 @@ import { categories, cities, documentTypes, offeringStatuses, units } from '@ses
 import { instant } from './fields';
 import type { OfferingFacts } from './offering-facts';
 import { partnerSummary } from './partners';
+import { saleTerms } from './sale-terms';
 
 export const pictureSizes = ['card', 'full'] as const;
 export type PictureSize = (typeof pictureSizes)[number];
@@ -15,7 +16,17 @@ const slotSeats = z.object({
   booked: z.number(),
 });
 
+const facts = z.looseObject({}) as z.ZodType<OfferingFacts, OfferingFacts>;
+
 export const slot = slotSeats.extend({
+  /** On top of the offering's price. In a season it counts for each day. */
+  extraIdr: z.number(),
+  /** Of a season: the days from today on that are booked, or have their own quota or extra. Its `booked` is its fullest day's. */
+  days: z.array(z.object({ date: z.string(), quota: z.number(), booked: z.number(), extraIdr: z.number() })).optional(),
+  /** Of a season: what its emptiest day from today on has left. */
+  mostLeft: z.number().optional(),
+  /** The hotels or itinerary that this departure has in place of the offering's. */
+  revision: facts.optional(),
   /** Sales are open, though it may be full. False once they close, and on an offering that has left the catalog. */
   onSale: z.boolean(),
   /** Changes with the slot's dates, the price and all else that an order keeps. A checkout sends it back. */
@@ -36,7 +47,7 @@ const essentials = {
   rating: z.number(),
   reviewCount: z.number(),
   /** Checked against `categoryFacts` when they were saved. */
-  facts: z.looseObject({}) as z.ZodType<OfferingFacts, OfferingFacts>,
+  facts,
   /** In a straight line from the offering's position to `mosqueOf(city)`. */
   distanceMetres: z.number().nullable(),
   /** The operator's reference price, only on a package that costs less than it. */
@@ -74,11 +85,12 @@ export const offering = z.object({
   inclusions: z.array(z.string()),
   exclusions: z.array(z.string()),
   policyNote: z.string(),
+  ...saleTerms.shape,
 });
 export type Offering = z.output<typeof offering>;
 
 /** What an offering promised when an order was placed, beyond what the order itself holds. */
-export const orderTerms = offering.pick({
+const promises = offering.pick({
   city: true,
   facts: true,
   inclusions: true,
@@ -87,6 +99,10 @@ export const orderTerms = offering.pick({
   lat: true,
   lng: true,
   distanceMetres: true,
+});
+export const orderTerms = promises.extend({
+  /** The facts as they were bought, once the partner has changed the departure's hotels or itinerary. */
+  promisedFacts: facts.optional(),
 });
 export type OrderTerms = z.output<typeof orderTerms>;
 

@@ -4,55 +4,20 @@ import {
   cancelRequestStates,
   categories,
   documentTypes,
+  dueMatters,
   endReasons,
-  MAX_PRICE_IDR,
-  MAX_QUANTITY,
   orderActions,
   orderRelations,
   orderStatuses,
   paymentMethods,
+  roomSharings,
   units,
 } from '@sesafar/rules';
 import { documentProblem } from './documents';
-import { count, id, instant, optionalText, rupiah } from './fields';
+import { instant, optionalText } from './fields';
 import { payment, refund } from './money';
 import { identity } from './people';
-
-export const orderAmount = rupiah(0, MAX_PRICE_IDR * MAX_QUANTITY);
-
-export const checkout = z.object({
-  offeringId: id,
-  slotId: id,
-  travellerIds: z
-    .array(id)
-    .min(1)
-    .max(MAX_QUANTITY)
-    .refine((ids) => new Set(ids).size === ids.length, 'Names a traveller twice'),
-  quantity: count(1, MAX_QUANTITY),
-  paymentMethod: z.enum(paymentMethods),
-  notes: optionalText(1000).default(''),
-  /** The pilgrim whom a family member books for. */
-  pilgrimId: id.optional(),
-  /** The total that the booker saw. `price_changed` gives the new one as `details.totalIdr`. */
-  expectedTotalIdr: orderAmount.optional(),
-  /** Of the slot as the booker saw it. If it has changed, nothing is booked. */
-  termsVersion: z.string().trim().max(100).optional(),
-  /** Whether the booker lets the partner have the travellers' passport details. Left out, it is yes where documents are required. */
-  sharesDetails: z.boolean().optional(),
-});
-export type Checkout = z.output<typeof checkout>;
-
-export const checkoutTraveller = z.object({
-  id: z.string(),
-  name: z.string(),
-  kinship: z.string(),
-  /** The booker manages the documents of `self` and `care`, and never those of `family`. */
-  tie: z.enum(['self', 'care', 'family']),
-  problems: z.array(documentProblem),
-  /** They are on another active per-person order for this slot. */
-  alreadyBooked: z.boolean(),
-});
-export type CheckoutTraveller = z.output<typeof checkoutTraveller>;
+import { feeTiers } from './sale-terms';
 
 const timelineEntry = z.object({
   status: z.enum(orderStatuses),
@@ -66,12 +31,48 @@ const timelineEntry = z.object({
 });
 export type TimelineEntry = z.output<typeof timelineEntry>;
 
+export const historyKinds = [
+  'pay_part',
+  'request_cancel',
+  'decline_cancel',
+  'withdraw',
+  'credit',
+  'remind_due',
+  'extend',
+  'reschedule',
+  'revise_terms',
+  'accept_traveller',
+] as const;
+
+const dates = z.object({ startDate: z.string(), endDate: z.string() });
+
+/** Something that happened to an order and changed no status. Each kind has the optional fields that it needs. */
+const historyEntry = timelineEntry.pick({ at: true, by: true, byName: true, note: true }).extend({
+  kind: z.enum(historyKinds),
+  /** Of the travellers whom it concerns. */
+  names: z.array(z.string()),
+  /** What was paid or given back. */
+  amountIdr: z.number().optional(),
+  feeIdr: z.number().optional(),
+  matter: z.enum(dueMatters).optional(),
+  dueDate: z.string().optional(),
+  from: dates.optional(),
+  to: dates.optional(),
+});
+export type HistoryEntry = z.output<typeof historyEntry>;
+
 const cancelRequest = z.object({
   id: z.string(),
   state: z.enum(cancelRequestStates),
   /** This and the answer are empty except for the pilgrim, whoever asked, and admins. */
   reason: z.string(),
   answer: z.string(),
+  /** A doctor's letter came with it. False for anyone who may not read the reason. */
+  hasLetter: z.boolean(),
+  /** Who asks to leave. Null is everyone. */
+  travellerIds: z.array(z.string()).nullable(),
+  /** The fee that asking fixed. Null where there was no figure. */
+  feeIdr: z.number().nullable(),
   createdAt: instant,
   decidedAt: instant.nullable(),
 });
@@ -102,18 +103,52 @@ export const order = z.object({
   startDate: z.string(),
   endDate: z.string(),
   requiredDocs: z.array(z.enum(documentTypes)),
+  laterDocs: z.array(z.enum(documentTypes)),
+  docsDueDate: z.string().nullable(),
   policyNote: z.string(),
+  cancelFees: feeTiers,
+  /** Until then it cancels with no fee, because its departure was moved. */
+  freeCancelUntil: instant.nullable(),
+  room: z.enum(roomSharings).nullable(),
+  /** Its dates are its own, within a season. */
+  daily: z.boolean(),
+  meeting: z
+    .object({ place: z.string(), time: z.string(), phone: z.string(), flightNo: z.string() })
+    .partial()
+    .nullable(),
+  /** This and `travellers` are those who still go. */
   travellerIds: z.array(z.string()),
   travellers: z.array(orderTraveller),
+  withdrawn: z.array(orderTraveller),
+  /** The viewer is one of `travellers`. */
+  travels: z.boolean(),
+  /** From `confirmed` until 14 days after the end, each side has the other's number, where there is one. */
+  partnerPhone: z.string().nullable(),
+  pilgrimPhone: z.string().nullable(),
   /** Who agreed to give the partner the travellers' passport details, and when. */
   detailsShared: timelineEntry.pick({ at: true, by: true, byName: true }).optional(),
+  /** With required documents, and with later ones that are overdue. */
   documentProblems: z.array(documentProblem),
+  /** The later documents that are still to be given by `docsDueDate`. */
+  documentTasks: z.array(documentProblem),
   priceIdr: z.number(),
   quantity: z.number(),
   totalIdr: z.number(),
+  /** For each unit. Null unless it was booked by deposit. */
+  depositIdr: z.number().nullable(),
+  /** Net of refunds. */
+  paidIdr: z.number(),
+  refundedIdr: z.number(),
+  feesIdr: z.number(),
+  /** The part of `refundedIdr` that admins gave back with nothing cancelled. It makes no debt. */
+  creditsIdr: z.number(),
+  balanceIdr: z.number(),
+  balanceDueDate: z.string().nullable(),
   paymentMethod: z.enum(paymentMethods),
   status: z.enum(orderStatuses),
   timeline: z.array(timelineEntry),
+  /** Oldest first. */
+  history: z.array(historyEntry),
   notes: z.string(),
   partnerNote: z.string(),
   /** Oldest first. Those who only follow or fulfil the order get none but their own. */
@@ -128,7 +163,10 @@ export const order = z.object({
   answerBy: instant.nullable(),
   createdAt: instant,
   relation: z.enum(orderRelations),
+  /** Whoever may `pay` may also send a payment link. */
   allowedActions: z.array(z.enum(orderActions)),
+  /** What else the viewer may do: take some travellers off, refund a part, and remind or give more time. */
+  can: z.object({ withdraw: z.boolean(), refund: z.boolean(), chase: z.boolean() }),
 });
 export type Order = z.output<typeof order>;
 

@@ -38,7 +38,8 @@ export const ownOffering = z.object({
 export type OwnOffering = z.output<typeof ownOffering>;
 
 /** A slot as its partner runs it. */
-export const departure = slot.omit({ termsVersion: true }).extend({
+export const departure = slot.omit({ termsVersion: true, days: true, revision: true }).extend({
+  daily: z.boolean(),
   offeringId: z.string(),
   title: z.string(),
   category: z.enum(categories),

@@ -1,4 +1,4 @@
-import type { OrderStatus, PartnerState } from '@sesafar/rules';
+import { type OrderStatus, type PartnerState, type PaymentLinkState } from '@sesafar/rules';
 import type { DocumentProblem } from './documents';
 import type { SupportContact } from './sessions';
 
@@ -17,7 +17,12 @@ export interface DetailsByCode {
   limit_reached: { limit: number; of?: 'bytes' };
   offering_taken_down: { reason: string };
   quota_full: { seatsLeft: number };
-  quota_below_booked: { booked: number };
+  /** `date` is the season's fullest day among those named. */
+  quota_below_booked: { booked: number; date?: string };
+  balance_due: { balanceIdr: number };
+  link_ended: { state: PaymentLinkState };
+  edited_meanwhile: { fields: string[] };
+  payout_too_large: { mostIdr: number };
   price_changed: { priceIdr: number; totalIdr: number };
   /** As they are now. */
   terms_changed: { termsVersion: string; priceIdr: number; startDate: string; endDate: string };
@@ -34,6 +39,6 @@ export interface DetailsByCode {
   document_missing: { problems: DocumentProblem[] };
   insufficient_balance: { shortIdr: number };
   phone_unsupported: { reason: 'country' | 'landline' };
-  rate_limited: { retryAfterSeconds: number; reason?: 'unpaid_holds' };
+  rate_limited: { retryAfterSeconds: number; reason?: 'unpaid_holds' | 'reminded' };
   not_ready: { reason: string };
 }

@@ -21,17 +21,23 @@ export type Topic =
   | 'orders'
   | 'partners'
   | 'payments'
+  | 'payouts'
   | 'rates'
   | 'refunds'
+  | 'reports'
   | 'reviews'
+  | 'roster'
   | 'savedArticles'
   | 'savedOfferings'
   | 'seats'
   | 'sessions'
   | 'settings'
+  | 'sharedDocuments'
+  | 'staff'
   | 'threads'
   | 'tickets'
   | 'travellers'
+  | 'trips'
   | 'videos'
   | 'vouchers'
   | 'wallet';
@@ -53,6 +59,8 @@ export interface Route {
   output?: z.ZodType;
   /** Answers 201 and takes an `Idempotency-Key`. */
   creates?: true;
+  /** Takes an `Idempotency-Key` too, and answers 200. */
+  movesMoney?: true;
   status?: 202;
   /** Its answer holds other people's personal details, so the app never saves it on the device. */
   confidential?: true;
@@ -70,6 +78,10 @@ export function hasAccess(access: Access, { role, status }: { role: Role; status
 
 export function sendsQuery(route: Route): boolean {
   return route.method === 'GET' || route.method === 'DELETE';
+}
+
+export function takesKey({ creates, movesMoney }: Route): boolean {
+  return creates ?? movesMoney ?? false;
 }
 
 export function successStatus(route: Route): number {

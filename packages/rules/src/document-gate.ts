@@ -1,22 +1,24 @@
 import { addMonths, type CalendarDate } from './calendar';
 import { PASSPORT_VALID_MONTHS } from './limits';
+import type { SlotDates } from './sales';
 import type { DocumentState, DocumentType } from './vocabulary';
 
 export interface HeldDocument {
   type: DocumentType;
   state: DocumentState;
   expiryDate: CalendarDate | null;
+  issuedDate?: CalendarDate | null;
+  passportNo?: string | null;
 }
 
-export interface DocumentNeeds {
+export interface DocumentNeeds extends SlotDates {
   requiredDocs: readonly DocumentType[];
-  endDate: CalendarDate;
 }
 
 export interface DocumentFault {
   type: DocumentType;
   reason: 'missing' | 'rejected' | 'expires_too_soon';
-  /** The day that the passport must last until. */
+  /** The day that the document must last until. */
   validUntil?: CalendarDate;
 }
 
@@ -31,14 +33,15 @@ export function passportLasts(expiryDate: CalendarDate | null, endDate: Calendar
 /** Everything that keeps one traveller from a slot. A document that awaits checking passes. */
 export function documentFaults(
   held: readonly HeldDocument[],
-  { requiredDocs, endDate }: DocumentNeeds,
+  { requiredDocs, startDate, endDate }: DocumentNeeds,
 ): DocumentFault[] {
   return requiredDocs.flatMap((type): DocumentFault[] => {
     const ofType = held.filter((document) => document.type === type);
-    const usable = ofType.find((document) => document.state !== 'rejected');
-    if (!usable) return [{ type, reason: ofType.length > 0 ? 'rejected' : 'missing' }];
-    if (type !== 'passport' || passportLasts(usable.expiryDate, endDate)) return [];
-    return [{ type, reason: 'expires_too_soon', validUntil: passportNeededUntil(endDate) }];
+    const usable = ofType.filter((document) => document.state !== 'rejected');
+    if (usable.length === 0) return [{ type, reason: ofType.length > 0 ? 'rejected' : 'missing' }];
+    const validUntil = type === 'passport' ? passportNeededUntil(endDate) : startDate;
+    const lasts = usable.some(({ expiryDate }) => (expiryDate ? expiryDate >= validUntil : type !== 'passport'));
+    return lasts ? [] : [{ type, reason: 'expires_too_soon', validUntil }];
   });
 }
 
@@ -51,7 +54,7 @@ export interface DocumentedTraveller {
 }
 
 export interface TravellerProblem extends Partial<Omit<DocumentFault, 'reason'>> {
-  reason: DocumentFault['reason'] | 'not_ready';
+  reason: DocumentFault['reason'] | 'not_ready' | 'same_number';
   travellerId: string;
   travellerName: string;
 }
@@ -65,4 +68,15 @@ export function documentProblems(
   const faults = documentFaults(traveller.documents, needs);
   const told = inDetail || faults.length === 0 ? faults : [{ reason: 'not_ready' as const }];
   return told.map((fault) => ({ ...fault, travellerId: traveller.id, travellerName: traveller.name }));
+}
+
+const passportNoOf = ({ documents }: DocumentedTraveller): string | null | undefined =>
+  documents.find(({ type }) => type === 'passport')?.passportNo;
+
+/** Names each traveller whose passport has the number of an earlier one's. */
+export function sharedPassports(party: DocumentedTraveller[]): TravellerProblem[] {
+  const numbers = party.map(passportNoOf);
+  return party
+    .filter((_, index) => numbers[index] && numbers.indexOf(numbers[index]) < index)
+    .map(({ id, name }) => ({ type: 'passport', reason: 'same_number', travellerId: id, travellerName: name }));
 }

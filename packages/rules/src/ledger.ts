@@ -2,19 +2,32 @@
 export const ledgerAccounts = ['gateway', 'bank', 'wallet', 'order', 'refunds', 'partner', 'commission'] as const;
 export type LedgerAccount = (typeof ledgerAccounts)[number];
 
-/** The first three are also the types of a wallet's transactions. A `share` is what an ended order leaves its partner. */
-export const transferKinds = ['topup', 'payment', 'refund', 'refund_sent', 'share'] as const;
+/**
+ * The first three are also the types of a wallet's transactions. A `share` is all that an ended order leaves its partner,
+ * and the `commission` then leaves the partner's account. A later refund undoes its part of both.
+ */
+export const transferKinds = [
+  'topup',
+  'payment',
+  'refund',
+  'refund_sent',
+  'share',
+  'commission',
+  'share_back',
+  'commission_back',
+  'payout',
+] as const;
 export type TransferKind = (typeof transferKinds)[number];
 
 /** One movement of money. The ledger takes each kind once for each cause. */
 export interface Transfer {
   kind: TransferKind;
-  /** The id of the payment or the refund. */
+  /** The id of the payment, the refund or the payout. For a commission, the order's. */
   causeId: string;
   from: LedgerAccount;
   to: LedgerAccount;
   amountIdr: number;
-  /** Set where one side is an order's account. */
+  /** Set where one side is an order's account, and on its commission. */
   orderId?: string;
   partnerId?: string;
   /** The order's money dates from before the ledger, so its partner is not owed it. */

@@ -13,6 +13,22 @@ export const ANSWER_HOURS = 48;
 export const MIN_ANSWER_HOURS = 2;
 export const PACKAGE_SALES_CLOSE_DAYS = 2;
 
+export const MAX_STAY_DAYS = 30;
+export const MAX_SEASON_DAYS = 731;
+
+export const DEFAULT_DUE_DAYS = 30;
+export const MAX_DUE_DAYS = 365;
+/** Nothing is made to fall due sooner than this. */
+export const MIN_NOTICE_DAYS = 3;
+export const DUE_REMINDER_DAYS = [7, 1, 0];
+export const MIN_PART_IDR = 100_000;
+export const PAYMENT_LINK_DAYS = 7;
+export const MAX_PAYMENT_LINKS = 200;
+export const MAX_ORDER_PAYMENTS = 1000;
+export const MAX_FEE_TIERS = 10;
+export const FREE_CANCEL_DAYS = 7;
+export const IN_TOUCH_DAYS = 14;
+
 export const MAX_PRICE_IDR = 10_000_000_000;
 export const MIN_TOPUP_IDR = 10_000;
 export const MAX_TOPUP_IDR = 100_000_000;

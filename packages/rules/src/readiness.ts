@@ -110,10 +110,11 @@ function checkDocument<Order extends ReadinessOrder>(
   }
   const found = { step: type, document };
   if (document.state === 'rejected') return { ...found, finding: 'rejected' };
-  const [fault] = endDate ? documentFaults(documents, { requiredDocs: [type], endDate }) : [];
-  if (fault) return { ...found, finding: fault.reason, validUntil: fault.validUntil };
-  if (dates && document.expiryDate && document.expiryDate < dates.startDate)
-    return onItsWay ?? { ...found, finding: 'expires_too_soon', validUntil: dates.startDate };
+  const startDate = dates?.startDate ?? needing[0]?.startDate;
+  const [fault] = startDate
+    ? documentFaults(documents, { requiredDocs: [type], startDate, endDate: endDate ?? startDate })
+    : [];
+  if (fault) return onItsWay ?? { ...found, finding: fault.reason, validUntil: fault.validUntil };
   return { ...found, finding: document.state === 'verified' ? 'fine' : 'uploaded' };
 }
 

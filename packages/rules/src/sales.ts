@@ -27,13 +27,19 @@ export function salesCloseAt(category: Category, slot: SlotDates): Date {
   return startInRiyadh(addDays(slotIsWindow(category) ? slot.endDate : slot.startDate, 1));
 }
 
+/** A season sells until its last day is over. Each stay in it closes as a slot with those dates would. */
+export function slotClosesAt({ category, daily }: { category: Category; daily?: boolean }, slot: SlotDates): Date {
+  return salesCloseAt(category, daily ? { ...slot, startDate: slot.endDate } : slot);
+}
+
 export function answerDeadline(paidAt: Date, salesClose: Date): Date {
   const allowedMs = Math.min(ANSWER_HOURS * HOUR_MS, salesClose.getTime() - paidAt.getTime());
   return new Date(paidAt.getTime() + Math.max(allowedMs, MIN_ANSWER_HOURS * HOUR_MS));
 }
 
-export function seatsLeft(slot: { quota: number; booked: number }): number {
-  return slot.quota - slot.booked;
+/** A season has what its emptiest day has. */
+export function seatsLeft(slot: { quota: number; booked: number; mostLeft?: number }): number {
+  return slot.mostLeft ?? slot.quota - slot.booked;
 }
 
 export function orderTotalIdr(priceIdr: number, quantity: number): number {

@@ -27,6 +27,9 @@ export type PartnerState = (typeof partnerStates)[number];
 export const units = ['person', 'room', 'seat', 'vehicle', 'group', 'item'] as const;
 export type Unit = (typeof units)[number];
 
+export const roomSharings = ['quad', 'triple', 'double'] as const;
+export type RoomSharing = (typeof roomSharings)[number];
+
 export const documentTypes = ['passport', 'photo', 'vaccination', 'visa', 'other'] as const;
 export type DocumentType = (typeof documentTypes)[number];
 
@@ -49,6 +52,17 @@ export type OrderStatus = (typeof orderStatuses)[number];
 export const paymentMethods = ['gateway', 'wallet'] as const;
 export type PaymentMethod = (typeof paymentMethods)[number];
 
+export const paymentPlans = ['full', 'deposit'] as const;
+export type PaymentPlan = (typeof paymentPlans)[number];
+
+/** A `closed` link's order has nothing left to pay. */
+export const paymentLinkStates = ['open', 'paid', 'withdrawn', 'expired', 'closed'] as const;
+export type PaymentLinkState = (typeof paymentLinkStates)[number];
+
+/** What an order may still owe after it is booked. */
+export const dueMatters = ['balance', 'documents'] as const;
+export type DueMatter = (typeof dueMatters)[number];
+
 export const paymentStates = ['open', 'failed', 'expired', 'succeeded'] as const;
 export type PaymentState = (typeof paymentStates)[number];
 
@@ -56,8 +70,10 @@ export type PaymentState = (typeof paymentStates)[number];
 export const refundStates = ['pending', 'needs_account', 'to_transfer', 'sent'] as const;
 export type RefundState = (typeof refundStates)[number];
 
-/** Every reason but `order_ended` is stray money, which never paid for anything. */
-export const refundReasons = ['order_ended', 'late', 'duplicate', 'wrong_amount'] as const;
+/** Stray money never paid for anything. */
+export const strayReasons = ['late', 'duplicate', 'wrong_amount'] as const;
+/** A `credit` is an admin's refund of a part, and `excess` is what a payment brought beyond the balance. */
+export const refundReasons = ['order_ended', 'withdrawal', 'credit', 'excess', ...strayReasons] as const;
 export type RefundReason = (typeof refundReasons)[number];
 
 export const cancelRequestStates = ['open', 'approved', 'declined'] as const;

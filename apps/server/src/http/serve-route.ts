@@ -1,6 +1,15 @@
 import { pipeline } from 'node:stream/promises';
 import { create as attachmentNamed } from 'content-disposition';
-import { download, hasAccess, Refusal, routes, successStatus, type Route, type RouteName } from '@sesafar/contract';
+import {
+  download,
+  hasAccess,
+  Refusal,
+  routes,
+  successStatus,
+  takesKey,
+  type Route,
+  type RouteName,
+} from '@sesafar/contract';
 import { handlers } from '../modules';
 import { authenticate } from '../modules/auth/authenticate';
 import { withOperatorContact } from '../modules/auth/operator-contact';
@@ -29,7 +38,7 @@ async function servicesFor(
   viewer: Viewer,
   input: unknown,
 ): Promise<Services> {
-  const key = 'creates' in routes[name] && headerOf(request, 'Idempotency-Key');
+  const key = takesKey(routes[name]) && headerOf(request, 'Idempotency-Key');
   if (!key) return services;
   return withIdempotencyKey(services, {
     userId: viewer.id,

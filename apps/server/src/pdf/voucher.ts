@@ -1,16 +1,17 @@
 import QRCode from 'qrcode';
 import { space } from '@sesafar/design-tokens';
+import type { OrderView } from '../modules/orders/show-order';
 import { CONTENT_WIDTH, drawPanel, MARGIN, styles, write, writeHeading, writePassage, writeRows } from './paper';
-import { bookingRows, makeOrderPaper, type OrderPaper } from './order-paper';
+import { balanceRows, bookingRows, makeOrderPaper, statedRows, type Issue } from './order-paper';
 import { qrLook } from './qr-look';
 
 const QR_SIDE = 128;
 
-export async function voucherPdf(paper: OrderPaper & { link: string }): Promise<Buffer> {
+export async function voucherPdf(paper: Issue & { order: OrderView; link: string }): Promise<Buffer> {
   const { order, link } = paper;
   const qr = await QRCode.toBuffer(link, { ...qrLook, scale: 8 });
 
-  return makeOrderPaper('voucher', paper, (doc, say) => {
+  return makeOrderPaper('voucher', order.code, paper, (doc, say) => {
     drawPanel(doc, QR_SIDE + 2 * space.lg, (top) => {
       doc.image(qr, MARGIN + space.lg, top + space.lg, { width: QR_SIDE });
       const indent = space.lg + QR_SIDE + space.xl;
@@ -21,7 +22,15 @@ export async function voucherPdf(paper: OrderPaper & { link: string }): Promise<
       write(doc, say.showIt, styles.body, beside);
     });
     write(doc, order.title, styles.title);
-    writeRows(doc, bookingRows(say, order));
+    writeRows(doc, [
+      ...bookingRows(say, order),
+      ...statedRows([[say.partnerPhone, order.partnerPhone]]),
+      ...statedRows(
+        (['place', 'time', 'flightNo', 'phone'] as const).map((fact) => [say.meeting[fact], order.meeting?.[fact]]),
+      ),
+    ]);
+    if (order.balanceIdr > 0) writeHeading(doc, say.payment);
+    writeRows(doc, balanceRows(say, order));
     if (order.travellers.length > 0) writeHeading(doc, say.travellers);
     writeRows(
       doc,

@@ -3,6 +3,7 @@ import { adminRoutes } from './admin';
 import { articlesRoutes } from './articles';
 import { authRoutes } from './auth';
 import { broadcastsRoutes } from './broadcasts';
+import { cancellationsRoutes } from './cancellations';
 import { catalogRoutes } from './catalog';
 import { chatRoutes } from './chat';
 import { documentsRoutes } from './documents';
@@ -16,6 +17,7 @@ import { ordersRoutes } from './orders';
 import { partnerConsoleRoutes } from './partner-console';
 import { partnerOfferingsRoutes } from './partner-offerings';
 import { partnersRoutes } from './partners';
+import { paymentLinksRoutes } from './payment-links';
 import { paymentsRoutes } from './payments';
 import { peopleRoutes } from './people';
 import { privacyRoutes } from './privacy';
@@ -33,6 +35,7 @@ export const routes = {
   ...articlesRoutes,
   ...authRoutes,
   ...broadcastsRoutes,
+  ...cancellationsRoutes,
   ...catalogRoutes,
   ...chatRoutes,
   ...documentsRoutes,
@@ -46,6 +49,7 @@ export const routes = {
   ...partnerConsoleRoutes,
   ...partnerOfferingsRoutes,
   ...partnersRoutes,
+  ...paymentLinksRoutes,
   ...paymentsRoutes,
   ...peopleRoutes,
   ...privacyRoutes,

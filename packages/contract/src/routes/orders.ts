@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { orderTabs, paymentMethods } from '@sesafar/rules';
-import { byId, id, optionalText, pageOf, pageQuery, text } from '../fields';
+import { dueMatters, orderTabs, paymentMethods } from '@sesafar/rules';
+import { checkout, checkoutTraveller, orderAmount, paidAmount, pickedDays } from '../checkout';
+import { byId, calendarDate, id, ifStated, optionalText, pageOf, pageQuery, text } from '../fields';
 import { returnTo } from '../money';
 import { orderTerms } from '../offerings';
-import { checkout, checkoutTraveller, order, orderAmount, orderReview } from '../orders';
+import { order, orderReview } from '../orders';
 import { identity } from '../people';
 import type { RouteTable } from '../route';
 
@@ -23,7 +24,7 @@ export const ordersRoutes = {
     summary: 'Who can be booked on a slot, and whether each is ready',
     access: 'booker',
     reads: ['travellers', 'documents', 'family', 'orders'],
-    input: z.object({ offeringId: id, slotId: id, pilgrimId: id.optional() }),
+    input: z.object({ offeringId: id, slotId: id, pilgrimId: id.optional(), ...pickedDays }),
     output: z.object({
       travellers: z.array(checkoutTraveller),
       /** The pilgrims who let this user book for them. */
@@ -72,7 +73,7 @@ export const ordersRoutes = {
     path: '/orders/:id/terms',
     summary: 'What the offering promised when the order was placed. Editing the offering never changes it',
     access: 'user',
-    reads: [],
+    reads: ['roster'],
     input: byId,
     output: orderTerms,
   },
@@ -82,37 +83,40 @@ export const ordersRoutes = {
     summary: "Pays from the wallet, or opens the gateway's page, which returns to `/orders/<id>/payment`",
     access: 'booker',
     changes: ['orders', 'wallet'],
-    input: byId.extend({ paymentMethod: z.enum(paymentMethods), returnTo }),
-    output: z.object({ order, paymentUrl: z.string().optional() }),
+    input: byId.extend({
+      paymentMethod: z.enum(paymentMethods),
+      returnTo,
+      /** All that is due without it: a hold's deposit, or the whole balance. */
+      amountIdr: ifStated(paidAmount),
+    }),
+    output: z.object({ order, paymentUrl: z.string().optional(), paymentId: z.string().optional() }),
+    movesMoney: true,
   },
   cancelOrder: {
     ...orderStep,
     path: '/orders/:id/cancel',
-    summary: 'Cancels with a full refund. Once confirmed only an admin can, with a note, and may refund less',
-    input: withNote.extend({ refundIdr: orderAmount.optional() }),
+    summary:
+      "Cancels with a full refund. Once confirmed only an admin can, with a note, and the refund starts from the request's quote",
+    input: withNote.extend({ refundIdr: orderAmount.optional(), requestId: id.optional() }),
+    movesMoney: true,
   },
   acceptOrder: { ...orderStep, path: '/orders/:id/accept', summary: 'Confirms a paid order' },
   rejectOrder: { ...orderStep, path: '/orders/:id/reject', summary: 'Rejects a paid order and refunds it' },
   startOrder: { ...orderStep, path: '/orders/:id/start', summary: 'Marks a confirmed order as under way' },
   completeOrder: { ...orderStep, path: '/orders/:id/complete', summary: 'Completes an order' },
-  requestCancellation: {
-    method: 'POST',
-    path: '/orders/:id/cancel-request',
-    summary: 'Asks an admin to cancel a confirmed order',
-    access: 'booker',
+  remindOrder: {
+    ...orderStep,
+    path: '/orders/:id/remind',
+    summary: 'Reminds the pilgrim of the balance and the documents still due, as the partner or an admin, once a day',
     changes: ['orders'],
-    input: byId.extend({ reason: text(1000) }),
-    output: order,
-    creates: true,
+    input: byId,
   },
-  declineCancellation: {
-    method: 'POST',
-    path: '/admin/orders/:id/cancel-request/decline',
-    summary: 'Declines the open request to cancel. Cancelling the order approves it',
-    access: 'admin',
+  extendOrder: {
+    ...orderStep,
+    path: '/orders/:id/extend',
+    summary: 'Gives more time for the balance or the later documents, as the partner or an admin',
     changes: ['orders'],
-    input: byId.extend({ note: text(1000) }),
-    output: order,
+    input: byId.extend({ matter: z.enum(dueMatters), dueDate: calendarDate }),
   },
   acceptTravellerChange: {
     method: 'POST',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { byId, flag, id } from '../fields';
-import { MAX_OFFERING_SLOTS, newSlot, offeringDetails, slotFields } from '../offering-forms';
+import { MAX_OFFERING_SLOTS, newSlot, offeringDetails, seasonDays, slotFields } from '../offering-forms';
 import { offering, slot } from '../offerings';
 import type { RouteTable } from '../route';
 
@@ -23,7 +23,11 @@ export const partnerOfferingsRoutes = {
     summary: 'Replaces the fields that are sent. Orders keep what they were bought with',
     access: 'partner',
     changes: ['offerings'],
-    input: offeringDetails.partial().extend({ id }),
+    input: offeringDetails.partial().extend({
+      id,
+      /** What the editor saw in the fields that are sent. If one now holds a third value, the answer is `edited_meanwhile`. */
+      seen: offeringDetails.partial().optional(),
+    }),
     output: offering,
   },
   publishOffering: {
@@ -46,5 +50,22 @@ export const partnerOfferingsRoutes = {
     changes: ['offerings'],
     input: slotFields.extend({ closed: flag }).partial().extend({ id }),
     output: slot,
+  },
+  setSeasonDays: {
+    method: 'PUT',
+    path: '/partner/slots/:id/days',
+    summary: "Lowers the quota, or sets an extra, for some days of a daily offering's season",
+    access: 'partner',
+    changes: ['offerings'],
+    input: seasonDays.safeExtend({ id }),
+    output: slot,
+  },
+  deleteSlot: {
+    method: 'DELETE',
+    path: '/partner/slots/:id',
+    summary: 'Removes a slot on which nothing is booked',
+    access: 'partner',
+    changes: ['offerings'],
+    input: byId,
   },
 } as const satisfies RouteTable;

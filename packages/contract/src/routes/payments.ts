@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { byId, line, optionalText, pageOf, pageQuery } from '../fields';
-import { bankAccount, payment, receipt, refund } from '../money';
+import { bankAccount, payment, receipt, refund, returnTo } from '../money';
 import type { RouteTable } from '../route';
 
 export const paymentsRoutes = {
@@ -27,9 +27,26 @@ export const paymentsRoutes = {
     path: '/receipts',
     summary: "What the user has paid for other people's orders, newest first",
     access: 'user',
-    reads: ['orders'],
+    reads: ['orders', 'payments'],
     input: pageQuery,
     output: pageOf(receipt),
+  },
+  listTopUps: {
+    method: 'GET',
+    path: '/wallet/topups',
+    summary: "The last day's top-ups that have not reached the wallet, newest first",
+    access: 'booker',
+    reads: ['payments'],
+    output: pageOf(payment),
+  },
+  resumeTopUp: {
+    method: 'POST',
+    path: '/wallet/topups/:id/resume',
+    summary: "Gives the gateway's page of a top-up that is still open",
+    access: 'booker',
+    changes: ['payments'],
+    input: byId.extend({ returnTo }),
+    output: z.object({ paymentId: z.string(), paymentUrl: z.string() }),
   },
   listRefunds: {
     method: 'GET',

@@ -23,7 +23,15 @@ export const vouchersRoutes = {
   getReceiptPdf: {
     method: 'GET',
     path: '/orders/:id/receipt.pdf',
-    summary: 'The receipt of a paid order, with any refund, for its buyer, its payer or an admin',
+    summary: "The receipt of an order's first payment, or of the viewer's own, with any refund",
+    access: 'user',
+    input: byId,
+    output: download,
+  },
+  getPaymentReceiptPdf: {
+    method: 'GET',
+    path: '/payments/:id/receipt.pdf',
+    summary: "The receipt of one payment, with any refund, for its payer, its order's buyer or an admin",
     access: 'user',
     input: byId,
     output: download,

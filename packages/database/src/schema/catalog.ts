@@ -8,12 +8,23 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { OfferingFacts } from '@sesafar/contract';
-import { categories, cities, documentTypes, offeringStatuses, partnerStates, units } from '@sesafar/rules';
+import {
+  categories,
+  cities,
+  DEFAULT_DUE_DAYS,
+  documentTypes,
+  offeringStatuses,
+  partnerStates,
+  units,
+  type FeeTier,
+  type RoomUpgrade,
+} from '@sesafar/rules';
 import { idr, moment, primaryId } from '../columns';
 import { userRef } from './people';
 
@@ -32,6 +43,10 @@ export const partners = pgTable('partners', {
     .notNull()
     .generatedAlwaysAs(sql`state = 'approved'`),
   verifiedAt: moment(),
+  /** The number that pilgrims call. Without one they get the owner's. */
+  phone: text(),
+  /** In place of the operator's, in hundredths of a percent. */
+  commissionBp: integer(),
 });
 
 /** What an offering promises, beyond the title, price and documents that an order holds itself. */
@@ -68,6 +83,13 @@ export const offerings = pgTable(
     /** The copy of them that an order placed now would keep. A new draft has none. */
     termsId: uuid().references(() => offeringTerms.id),
     requiredDocs: text({ enum: documentTypes }).array().notNull(),
+    laterDocs: text({ enum: documentTypes }).array().notNull().default([]),
+    docsDueDays: integer().notNull().default(DEFAULT_DUE_DAYS),
+    roomUpgrades: jsonb().$type<RoomUpgrade[]>().notNull().default([]),
+    daily: boolean().notNull().default(false),
+    depositIdr: idr(),
+    balanceDueDays: integer().notNull().default(DEFAULT_DUE_DAYS),
+    cancelFees: jsonb().$type<FeeTier[]>().notNull().default([]),
     rating: doublePrecision().notNull().default(0),
     reviewCount: integer().notNull().default(0),
     status: text({ enum: offeringStatuses }).notNull().default('draft'),
@@ -102,6 +124,14 @@ export const slots = pgTable(
     salesCloseAt: moment().notNull(),
     /** The partner closed sales early. */
     closed: boolean().notNull().default(false),
+    /** The partner deleted it. It stays, closed, for the ended orders that point to it. */
+    removed: boolean().notNull().default(false),
+    extraIdr: idr().notNull().default(0),
+    /** Null unless it is a season. It counts the changes to its days' prices. */
+    daysVersion: integer(),
+    /** The facts that this departure has in place of its offering's, and the terms that those make. */
+    revision: jsonb().$type<OfferingFacts>(),
+    termsId: uuid().references(() => offeringTerms.id),
   },
   (t) => [
     index('slots_by_offering').on(t.offeringId, t.startDate),
@@ -112,6 +142,23 @@ export const slots = pgTable(
       .where(sql`not closed`),
     check('booked_within_quota', sql`booked between 0 and quota`),
   ],
+);
+
+/** Every day of a season. They change only under their slot's lock. */
+export const slotDays = pgTable(
+  'slot_days',
+  {
+    slotId: uuid()
+      .notNull()
+      .references(() => slots.id),
+    day: date().notNull(),
+    /** What the partner lowered it to. `quota` is the lesser of this and the season's. */
+    ownQuota: integer(),
+    quota: integer().notNull(),
+    booked: integer().notNull().default(0),
+    extraIdr: idr().notNull().default(0),
+  },
+  (t) => [primaryKey({ columns: [t.slotId, t.day] }), check('day_within_quota', sql`booked between 0 and quota`)],
 );
 
 export const savedOfferings = pgTable(
@@ -132,6 +179,8 @@ export const operatorSettings = pgTable(
   {
     single: boolean().primaryKey().default(true),
     referencePriceIdr: idr(),
+    /** In hundredths of a percent. */
+    commissionBp: integer(),
   },
   () => [check('one_row_of_settings', sql`single`)],
 );

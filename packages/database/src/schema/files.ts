@@ -11,7 +11,9 @@ export const files = pgTable(
     mediaType: text().notNull(),
     sizeBytes: integer().notNull(),
     /** Null until the file is attached, and never changed after. */
-    purpose: text({ enum: ['document', 'offering_photo', 'cover', 'voucher', 'chat'] }),
+    purpose: text({
+      enum: ['document', 'offering_photo', 'cover', 'voucher', 'chat', 'letter', 'ticket', 'visa', 'shared_copy'],
+    }),
     /** The ThumbHash of a picture that was also stored in the sizes for public display. */
     placeholder: text(),
     createdAt: moment().notNull(),

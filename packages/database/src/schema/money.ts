@@ -6,6 +6,20 @@ import { idr, moment, primaryId } from '../columns';
 import { orderRef } from './orders';
 import { userRef } from './people';
 
+/** Its id is random, since knowing it is all that a holder needs. */
+export const paymentLinks = pgTable(
+  'payment_links',
+  {
+    id: uuid().primaryKey(),
+    orderId: orderRef().notNull(),
+    amountIdr: idr().notNull(),
+    createdAt: moment().notNull(),
+    expiresAt: moment().notNull(),
+    withdrawnAt: moment(),
+  },
+  (t) => [index('payment_links_by_order').on(t.orderId)],
+);
+
 /** One attempt to pay. Its id is the charge's reference at the gateway. Without an order it is a top-up. */
 export const payments = pgTable(
   'payments',
@@ -14,6 +28,7 @@ export const payments = pgTable(
     orderId: orderRef(),
     payerId: userRef().notNull(),
     method: text({ enum: paymentMethods }).notNull(),
+    linkId: uuid().references(() => paymentLinks.id),
     channel: text(),
     state: text({ enum: paymentStates }).notNull().default('open'),
     amountIdr: idr().notNull(),
@@ -67,7 +82,7 @@ export const refunds = pgTable(
       .where(sql`state in ('needs_account', 'to_transfer')`),
     index('stray_refunds')
       .on(t.id)
-      .where(sql`reason <> 'order_ended'`),
+      .where(sql`reason in ('late', 'duplicate', 'wrong_amount')`),
     check('refund_is_positive', sql`amount_idr > 0`),
   ],
 );

@@ -1,6 +1,6 @@
 import { relations } from 'drizzle-orm';
 import { offerings, offeringTerms, partners } from './catalog';
-import { payments, refunds } from './money';
+import { paymentLinks, payments, refunds } from './money';
 import { cancelRequests, orders, orderTravellers, orderEvents } from './orders';
 import { travellers, users } from './people';
 import { reviews } from './reviews';
@@ -15,6 +15,7 @@ export const orderParts = relations(orders, ({ one, many }) => ({
   events: many(orderEvents),
   payments: many(payments),
   refunds: many(refunds),
+  links: many(paymentLinks),
   cancelRequests: many(cancelRequests),
   review: one(reviews),
 }));
@@ -25,7 +26,13 @@ export const orderTravellerRelations = relations(orderTravellers, ({ one }) => (
 }));
 
 const partOfOrder = <
-  Part extends typeof orderEvents | typeof payments | typeof refunds | typeof cancelRequests | typeof reviews,
+  Part extends
+    | typeof orderEvents
+    | typeof payments
+    | typeof refunds
+    | typeof paymentLinks
+    | typeof cancelRequests
+    | typeof reviews,
 >(
   part: Part,
 ) => relations(part, ({ one }) => ({ order: one(orders, { fields: [part.orderId], references: [orders.id] }) }));
@@ -35,3 +42,5 @@ export const paymentRelations = partOfOrder(payments);
 export const refundRelations = partOfOrder(refunds);
 export const cancelRequestRelations = partOfOrder(cancelRequests);
 export const reviewRelations = partOfOrder(reviews);
+
+export const paymentLinkRelations = partOfOrder(paymentLinks);

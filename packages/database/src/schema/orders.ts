@@ -1,5 +1,18 @@
 import { sql } from 'drizzle-orm';
-import { check, date, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Meeting } from '@sesafar/contract';
 import {
   actors,
   cancelRequestStates,
@@ -10,13 +23,16 @@ import {
   orderEventKinds,
   orderStatuses,
   paymentMethods,
+  roomSharings,
   travellerStates,
   units,
+  type FeeTier,
   type OrderEventData,
   type Transition,
 } from '@sesafar/rules';
 import { idr, moment, primaryId, sequence } from '../columns';
 import { offerings, offeringTerms, partners, slots } from './catalog';
+import { files } from './files';
 import { travellers, userRef } from './people';
 
 export const orders = pgTable(
@@ -47,8 +63,22 @@ export const orders = pgTable(
       .notNull()
       .references(() => offeringTerms.id),
 
+    promisedTermsId: uuid().references(() => offeringTerms.id),
+    room: text({ enum: roomSharings }),
+    daily: boolean().notNull().default(false),
+    laterDocs: text({ enum: documentTypes }).array().notNull().default([]),
+    docsDueDate: date(),
+    depositIdr: idr(),
+    balanceDueDate: date(),
+    cancelFees: jsonb().$type<FeeTier[]>().notNull().default([]),
+    commissionBp: integer().notNull().default(0),
+
     quantity: integer().notNull(),
     totalIdr: idr().notNull(),
+    feesIdr: idr().notNull().default(0),
+    creditsIdr: idr().notNull().default(0),
+    balanceIdr: idr().notNull().default(0),
+    meeting: jsonb().$type<Meeting>(),
     paymentMethod: text({ enum: paymentMethods }).notNull(),
     status: text({ enum: orderStatuses }).notNull(),
     notes: text().notNull(),
@@ -60,6 +90,8 @@ export const orders = pgTable(
     answerBy: moment(),
     /** When whoever must act next is reminded: the pilgrim to pay, or the partner to answer. */
     remindAt: moment(),
+    chaseAt: moment(),
+    freeCancelUntil: moment(),
   },
   (t) => [
     index('orders_by_user').on(t.userId, t.status, t.id),
@@ -90,6 +122,15 @@ export const orders = pgTable(
     index('orders_by_reminder')
       .on(t.remindAt)
       .where(sql`remind_at is not null`),
+    index('orders_to_chase')
+      .on(t.chaseAt)
+      .where(sql`chase_at is not null`),
+    index('orders_owing')
+      .on(t.balanceDueDate, t.id)
+      .where(sql`balance_idr > 0 and paid_at is not null`),
+    index('orders_owing_by_partner')
+      .on(t.partnerId, t.balanceDueDate, t.id)
+      .where(sql`balance_idr > 0 and paid_at is not null`),
     check('total_is_price_by_quantity', sql`total_idr = price_idr * quantity`),
   ],
 );
@@ -150,6 +191,9 @@ export const cancelRequests = pgTable(
     state: text({ enum: cancelRequestStates }).notNull().default('open'),
     /** Null where it was not recorded. */
     askerId: userRef(),
+    travellerIds: uuid().array(),
+    feeIdr: idr(),
+    letterKey: uuid().references(() => files.key),
     reason: text().notNull(),
     answer: text().notNull().default(''),
     createdAt: moment().notNull(),
@@ -157,6 +201,9 @@ export const cancelRequests = pgTable(
   },
   (t) => [
     index('cancel_requests_by_order').on(t.orderId, t.id),
+    index('cancel_requests_by_letter')
+      .on(t.letterKey)
+      .where(sql`letter_key is not null`),
     index('open_cancel_requests')
       .on(t.id)
       .where(sql`state = 'open'`),

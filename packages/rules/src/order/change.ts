@@ -5,7 +5,7 @@ import { answerDeadline, salesCloseAt } from '../sales';
 import { findTransition, type Move } from '../transitions';
 import type { OrderStatus } from '../vocabulary';
 import type { Acting } from './command';
-import type { OrderEvent, OrderEventKind, OrderRecord } from './record';
+import { type OrderEvent, type OrderEventKind, type OrderRecord, type PaymentRecord } from './record';
 
 /** What a command brings about. */
 export interface OrderChange<Order extends OrderRecord = OrderRecord> {
@@ -48,9 +48,11 @@ function deadlinesIn(status: OrderStatus, { order, now }: Deciding): Partial<Ord
 }
 
 /** The next check expires their charges. */
-function endOpenAttempts(change: Deciding): void {
-  const ended = { expiresAt: change.now, checkAt: change.now };
-  const payments = change.order.payments.map((each) => (each.state === 'open' ? { ...each, ...ended } : each));
+export function endOpenAttempts(change: Deciding, which: (attempt: PaymentRecord) => boolean = () => true): void {
+  const { order, now } = change;
+  const ends = (each: PaymentRecord): boolean => each.state === 'open' && each.expiresAt > now && which(each);
+  if (!order.payments.some(ends)) return;
+  const payments = order.payments.map((each) => (ends(each) ? { ...each, expiresAt: now, checkAt: now } : each));
   amend(change, { payments });
 }
 

@@ -1,12 +1,19 @@
-import { findTransition, isActive } from '../transitions';
-import { addEvent, amend, move, type Deciding, type OrderChange } from './change';
+import { isActive } from '../transitions';
+import { balanceOf } from './balance';
+import { declineCancel, requestCancel } from './cancel-request';
+import { addEvent, amend, endOpenAttempts, move, type Deciding, type OrderChange } from './change';
 import { notNow, type OrderAct, type OrderCommand, type OrderRefusal } from './command';
-import { complete, declineCancel, endEarly, requestCancel } from './end';
-import { payFromWallet, receive, sendRefund } from './money';
-import { checkAction, orderActions } from './permission';
+import { reschedule, reviseTerms } from './departure';
+import { chase, extend, nextChase, remindDue } from './dues';
+import { complete, endEarly } from './end';
+import { sendLink, withdrawLink } from './links';
+import { payFromWallet, receive } from './pay';
+import { checkAction, checkPayment, orderActions } from './permission';
 import { place } from './place';
-import type { OrderRecord } from './record';
+import { openRequestOf, type OrderRecord } from './record';
+import { credit, sendRefund } from './refund';
 import { acceptTraveller, changeTraveller } from './travellers';
+import { withdraw } from './withdraw';
 
 function writeNote(change: Deciding, note: string): OrderRefusal | undefined {
   const { order, by } = change;
@@ -31,12 +38,10 @@ function carryOut(change: Deciding, act: OrderAct): OrderRefusal | undefined {
     case 'place':
       return place(change, act.facts, act.agreed);
     case 'pay':
-      return payFromWallet(change, act.walletIdr);
+      return payFromWallet(change, act.walletIdr, act);
     case 'receive':
       // Money that has already left the payer counts for as long as the hold has not been ended.
-      return findTransition(change.order.status, 'pay', change.by)
-        ? receive(change, act.payment)
-        : notNow(change.order);
+      return change.order.balanceIdr > 0 ? receive(change, act.payment) : notNow(change.order);
     case 'accept':
     case 'start':
       return void move(change, act.kind, { note: act.note });
@@ -48,7 +53,25 @@ function carryOut(change: Deciding, act: OrderAct): OrderRefusal | undefined {
     case 'send_refund':
       return sendRefund(change, act.refundId, act.transferRef);
     case 'request_cancel':
-      return requestCancel(change, act.note);
+      return requestCancel(change, act);
+    case 'withdraw':
+      return withdraw(change, act);
+    case 'credit':
+      return credit(change, act.amountIdr, act.note);
+    case 'send_link':
+      return sendLink(change, act.linkId, act.amountIdr);
+    case 'withdraw_link':
+      return withdrawLink(change, act.linkId);
+    case 'chase':
+      return chase(change);
+    case 'remind_due':
+      return remindDue(change);
+    case 'extend':
+      return extend(change, act);
+    case 'reschedule':
+      return reschedule(change, act);
+    case 'revise_terms':
+      return reviseTerms(change, act);
     case 'decline_cancel':
       return declineCancel(change, act.note);
     case 'write_note':
@@ -64,6 +87,24 @@ function carryOut(change: Deciding, act: OrderAct): OrderRefusal | undefined {
   }
 }
 
+function check(order: OrderRecord, command: OrderCommand, now: Date): OrderRefusal | 'done' | undefined {
+  const { kind, by } = command;
+  if (kind === 'pay') return checkPayment(order, command, by, now);
+  const answered = 'requestId' in command && by === 'admin' && command.requestId;
+  if (answered && answered !== openRequestOf(order)?.id) return { code: 'already_decided' };
+  const action = orderActions.find((offered) => offered === kind);
+  return action && checkAction(action, order, by, now);
+}
+
+/** Brings up to date what follows from the rest of a changed order. */
+function settleUp(change: Deciding): void {
+  amend(change, { balanceIdr: balanceOf(change.order) });
+  const { order, now } = change;
+  // A reminder whose time has come is left for `chase` to send.
+  if (!order.chaseAt || order.chaseAt > now) amend(change, { chaseAt: nextChase(order, now) });
+  if (order.balanceIdr === 0) endOpenAttempts(change);
+}
+
 export type Decision<Order extends OrderRecord> = { refusal: OrderRefusal } | OrderChange<Order>;
 
 /** Every rule of what can happen to an order. It reads nothing but its arguments, and changes none of them. */
@@ -73,11 +114,11 @@ export function decide<Order extends OrderRecord>(
   now: Date,
   newId: () => string,
 ): Decision<Order> {
-  const { kind, by, byUserId } = command;
+  const { by, byUserId } = command;
   const change: Deciding & { order: Order } = { order, events: [], seats: 0, transfers: [], by, byUserId, now, newId };
-  const action = orderActions.find((offered) => offered === kind);
-  const outcome = (action && checkAction(action, order, by, now)) ?? carryOut(change, command);
+  const outcome = check(order, command, now) ?? carryOut(change, command);
   if (outcome && outcome !== 'done') return { refusal: outcome };
+  if (change.order !== order) settleUp(change);
   const { events, seats, transfers } = change;
   return { order: change.order, events, seats, transfers };
 }

@@ -1,36 +1,16 @@
 import { isCommitted } from '../transitions';
-import type { EndReason } from '../vocabulary';
-import { addEvent, amend, move, withRecord, type Deciding } from './change';
-import { invalidInput, type OrderRefusal } from './command';
-import { giveBack, keptIdr, passOnKept } from './money';
-import { openRequestOf, type CancelRequestRecord } from './record';
-
-export function requestCancel(change: Deciding, reason: string): undefined {
-  const { order, byUserId: askerId, now: createdAt, newId } = change;
-  const undecided = { state: 'open', answer: '', decidedAt: null } as const;
-  const request = { ...undecided, id: newId(), orderId: order.id, askerId, reason, createdAt };
-  amend(change, { cancelRequests: [...order.cancelRequests, request] });
-  addEvent(change, 'request_cancel', { data: { requestId: request.id } });
-}
-
-function answerRequest(change: Deciding, decision: Partial<CancelRequestRecord>): void {
-  const { order, now: decidedAt } = change;
-  const open = openRequestOf(order);
-  if (open) amend(change, { cancelRequests: withRecord(order.cancelRequests, { ...open, ...decision, decidedAt }) });
-}
-
-export function declineCancel(change: Deciding, answer: string): OrderRefusal | undefined {
-  if (change.by !== 'admin') return { code: 'forbidden' };
-  const open = openRequestOf(change.order);
-  if (!open) return { code: 'already_decided' };
-  answerRequest(change, { state: 'declined', answer });
-  addEvent(change, 'decline_cancel', { data: { requestId: open.id } });
-  return undefined;
-}
+import { keptIdr } from './balance';
+import { cancelQuote, refundAtFee } from './cancel-quote';
+import { amendRequest } from './cancel-request';
+import { amend, move, type Deciding } from './change';
+import { invalidInput, type OrderActOf, type OrderRefusal } from './command';
+import { openRequestOf } from './record';
+import { giveBack, markRefundedOnceSent } from './refund';
+import { passOnKept } from './transfers';
 
 function wrapUp(change: Deciding): undefined {
   const { status, travellers } = change.order;
-  answerRequest(change, { state: status === 'completed' ? 'declined' : 'approved' });
+  amendRequest(change, { state: status === 'completed' ? 'declined' : 'approved', decidedAt: change.now });
   // They can be booked on this slot again.
   amend(change, { travellers: travellers.map((each) => (each.seatSlotId ? { ...each, seatSlotId: null } : each)) });
   passOnKept(change);
@@ -41,25 +21,31 @@ export function complete(change: Deciding, note?: string): undefined {
   wrapUp(change);
 }
 
-interface Ending {
-  kind: 'cancel' | 'reject';
-  note?: string;
-  reason?: EndReason;
-  /** All that was paid, unless an admin says otherwise. */
-  refundIdr?: number;
+type Ending = OrderActOf<'cancel' | 'reject'>;
+
+/** Whatever it still keeps afterwards is its fees. */
+export function endWithRefund(change: Deciding, { kind, note, reason }: Ending, refundIdr: number): undefined {
+  amend(change, { feesIdr: keptIdr(change.order) - refundIdr });
+  move(change, kind, { note, reason, data: { amountIdr: refundIdr } });
+  change.seats -= change.order.quantity;
+  giveBack(change, refundIdr, 'order_ended');
+  markRefundedOnceSent(change);
+  wrapUp(change);
 }
 
-export function endEarly(change: Deciding, { kind, note, reason, ...asked }: Ending): OrderRefusal | undefined {
-  const { status, quantity } = change.order;
+/** A fee is charged only where the buyer asked to cancel. */
+function usualRefundIdr({ order, now }: Deciding): number {
+  const quote = openRequestOf(order)?.travellerIds === null ? cancelQuote(order, order.quantity, now) : undefined;
+  return refundAtFee(order, order.quantity, quote?.feeIdr ?? 0);
+}
+
+export function endEarly(change: Deciding, ending: Ending): OrderRefusal | undefined {
+  const { status } = change.order;
   const paidIdr = keptIdr(change.order);
-  const refundIdr = status === 'awaiting_payment' ? 0 : (asked.refundIdr ?? paidIdr);
+  const refundIdr = status === 'awaiting_payment' ? 0 : (ending.refundIdr ?? usualRefundIdr(change));
   if (status === 'paid' && refundIdr !== paidIdr)
     return invalidInput('refundIdr', 'Before confirmation the refund is in full');
   if (refundIdr > paidIdr) return invalidInput('refundIdr', 'Cannot be more than was paid');
-  if (isCommitted(status) && !note) return invalidInput('note', 'Say why a confirmed order is cancelled');
-
-  move(change, kind, { note, reason });
-  change.seats -= quantity;
-  giveBack(change, refundIdr);
-  return wrapUp(change);
+  if (isCommitted(status) && !ending.note) return invalidInput('note', 'Say why a confirmed order is cancelled');
+  return endWithRefund(change, ending, refundIdr);
 }

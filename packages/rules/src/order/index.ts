@@ -1,7 +1,11 @@
+export { amountProblem, dueNowIdr, isStrayRefund, keptIdr, owesRefund, refundedIdr } from './balance';
+export { cancelQuote, paidForIdr } from './cancel-quote';
 export type { OrderChange } from './change';
-export type { Acting, CheckoutFacts, OrderAct, OrderCommand, OrderRefusal, UnpaidOrder } from './command';
+export type { Acting, CheckoutFacts, OrderAct, OrderCommand, OrderRefusal, PaymentWish, UnpaidOrder } from './command';
 export * from './decide';
-export { keptIdr, owesRefund, paymentTermsOf } from './money';
+export { outstandingDues } from './dues';
+export { linkAmountIdr, linkStateOf } from './link-state';
+export { paymentTermsOf } from './pay';
 export * from './payment-records';
 export * from './permission';
 export * from './record';

@@ -1,13 +1,15 @@
 import type { Transfer } from '../ledger';
 import type { RefundReason } from '../vocabulary';
+import { isLinkUsed } from './link-state';
 import type { OrderRecord, PaymentRecord, RefundRecord } from './record';
 
-export type PaymentTerms = Pick<PaymentRecord, 'orderId' | 'payerId' | 'amountIdr' | 'expiresAt'>;
+export type PaymentTerms = Pick<PaymentRecord, 'orderId' | 'payerId' | 'amountIdr' | 'expiresAt'> & { linkId?: string };
 
 export function newAttempt(id: string, terms: PaymentTerms, now: Date): PaymentRecord {
   return {
     id,
     ...terms,
+    linkId: terms.linkId ?? null,
     method: 'gateway',
     channel: null,
     state: 'open',
@@ -28,7 +30,10 @@ export function succeeded(attempt: PaymentRecord, receivedIdr: number, now: Date
 export function whyStray(attempt: PaymentRecord, receivedIdr: number, order?: OrderRecord): RefundReason | undefined {
   if (receivedIdr !== attempt.amountIdr) return 'wrong_amount';
   if (!order) return attempt.state === 'open' ? undefined : 'late';
-  if (order.status === 'awaiting_payment') return undefined;
+  const link = order.links.find(({ id }) => id === attempt.linkId);
+  if (link?.withdrawnAt) return 'late';
+  if (link && isLinkUsed(order, link.id)) return 'duplicate';
+  if (order.balanceIdr > 0) return undefined;
   return order.paidAt ? 'duplicate' : 'late';
 }
 

@@ -1,8 +1,16 @@
 import { dayInRiyadh } from '../calendar';
 import { slotIsWindow, type SlotDates } from '../sales';
-import { findTransition, isCommitted, transitions, type Actor, type Move, type OrderRelation } from '../transitions';
+import {
+  findTransition,
+  isActive,
+  isCommitted,
+  transitions,
+  type Actor,
+  type Move,
+  type OrderRelation,
+} from '../transitions';
 import type { Category, OrderStatus } from '../vocabulary';
-import { notNow, type OrderRefusal } from './command';
+import { notNow, type OrderRefusal, type PaymentWish } from './command';
 import { openRequestOf, type OrderRecord } from './record';
 
 const offeredMoves = ['pay', 'cancel', 'accept', 'reject', 'start', 'complete'] as const satisfies readonly Move[];
@@ -16,14 +24,15 @@ export interface OrderState extends SlotDates {
   status: OrderStatus;
   category: Category;
   expiresAt: Date;
+  balanceIdr: number;
   cancelRequested?: boolean;
   reviewed?: boolean;
 }
 
 export function stateOf(order: OrderRecord): OrderState {
-  const { status, category, startDate, endDate, expiresAt, review } = order;
+  const { status, category, startDate, endDate, expiresAt, balanceIdr, review } = order;
   const cancelRequested = openRequestOf(order) !== undefined;
-  return { status, category, startDate, endDate, expiresAt, cancelRequested, reviewed: review !== null };
+  return { status, category, startDate, endDate, expiresAt, balanceIdr, cancelRequested, reviewed: review !== null };
 }
 
 export function isBuyer(relation: Actor): boolean {
@@ -41,7 +50,24 @@ function whyNotMove(move: OfferedMove, order: OrderState, by: Actor, now: Date):
   if (!transitions.some((row) => row.action === move && row.by.includes(by))) return { code: 'forbidden' };
   // Completing would end the request to cancel, which only an admin may do.
   if (move === 'complete' && by === 'partner' && order.cancelRequested) return { code: 'cancel_requested' };
-  return findTransition(order.status, move, by) && isTimely(move, order, by, now) ? undefined : notNow(order);
+  const { status, balanceIdr } = order;
+  // Paying a part changes no status.
+  if (move === 'pay' && status !== 'awaiting_payment' && balanceIdr > 0) return undefined;
+  if (!findTransition(status, move, by)) return notNow(order);
+  if (move === 'start' && balanceIdr > 0) return { code: 'balance_due', details: { balanceIdr } };
+  return isTimely(move, order, by, now) ? undefined : notNow(order);
+}
+
+/** Whoever could cancel a paid order can take some of its travellers off it. */
+export function whyNotWithdraw(order: Pick<OrderState, 'status'>, by: Actor): OrderRefusal | undefined {
+  if (!isBuyer(by) && by !== 'admin') return { code: 'forbidden' };
+  return order.status !== 'awaiting_payment' && findTransition(order.status, 'cancel', by) ? undefined : notNow(order);
+}
+
+/** For what the partner, or an admin in its place, does while an order is active. */
+export function whyNotRun(order: OrderRecord, by: Actor): OrderRefusal | undefined {
+  if (by !== 'admin' && !(by === 'partner' && order.paidAt)) return { code: 'forbidden' };
+  return isActive(order.status) ? undefined : notNow(order);
 }
 
 /** The first thing that `decide` asks of an action, and all that `allowedActions` does. */
@@ -68,7 +94,20 @@ export function checkAction(
   now: Date,
 ): OrderRefusal | 'done' | undefined {
   const refusal = whyNot(action, stateOf(order), by, now);
-  if (action === 'request_cancel') return refusal?.code === 'already_decided' ? 'done' : refusal;
+  // `requestCancel` tells a repeat from another request.
+  if (action === 'request_cancel') return refusal?.code === 'already_decided' ? undefined : refusal;
   const repeated = refusal?.code === 'invalid_transition' && order.events.some(({ kind }) => kind === action);
   return repeated ? 'done' : refusal;
+}
+
+/** One that names an amount or a link must never seem to have gone through when nothing was taken. */
+export function checkPayment(
+  order: OrderRecord,
+  { amountIdr, linkId }: PaymentWish,
+  by: Actor,
+  now: Date,
+): OrderRefusal | 'done' | undefined {
+  // The link's own state says why it cannot be paid.
+  if (linkId) return undefined;
+  return amountIdr === undefined ? checkAction('pay', order, by, now) : whyNot('pay', stateOf(order), by, now);
 }

@@ -1,4 +1,4 @@
-import { documentProblems } from '../document-gate';
+import { documentProblems, sharedPassports } from '../document-gate';
 import { DAY_MS, MAX_UNPAID_HOLDS, MAX_UNPAID_HOLDS_A_DAY, MAX_UNPAID_SEATS, SECOND_MS } from '../limits';
 import { addEvent, move, type Deciding } from './change';
 import {
@@ -9,7 +9,7 @@ import {
   type OrderRefusal,
   type UnpaidOrder,
 } from './command';
-import { payFromWallet } from './money';
+import { payFromWallet } from './pay';
 import { isBuyer } from './permission';
 
 /** A hold costs nothing, so these keep one account from taking a departure off sale. */
@@ -32,6 +32,10 @@ function whyNotPlace({ order, now }: Deciding, facts: CheckoutFacts, agreed: Agr
   if (!facts.onSale) return { code: 'offering_unavailable' };
   if ((agreed.termsVersion ?? termsVersion) !== termsVersion)
     return { code: 'terms_changed', details: { termsVersion, priceIdr, startDate, endDate } };
+  if (facts.misfit) return invalidInput(facts.misfit.field, facts.misfit.why);
+  if (agreed.plan === 'deposit' && !order.depositIdr) return { code: 'deposit_unavailable' };
+  if (order.unit === 'seat' && quantity < travellers.length)
+    return invalidInput('quantity', 'Each traveller needs a seat');
   if (order.unit === 'person' && quantity !== travellers.length)
     return invalidInput('quantity', 'Must equal the number of travellers');
   if (seatsLeft < quantity) return { code: 'quota_full', details: { seatsLeft } };
@@ -39,6 +43,7 @@ function whyNotPlace({ order, now }: Deciding, facts: CheckoutFacts, agreed: Agr
   const problems = travellers.flatMap(({ person }) =>
     documentProblems(person, order, person.userId === order.bookerId),
   );
+  if (problems.length === 0) problems.push(...sharedPassports(travellers.map(({ person }) => person)));
   if (problems.length > 0) return { code: 'document_missing', details: { problems } };
   if ((agreed.expectedTotalIdr ?? totalIdr) !== totalIdr)
     return { code: 'price_changed', details: { priceIdr, totalIdr } };
@@ -50,12 +55,12 @@ function whyNotPlace({ order, now }: Deciding, facts: CheckoutFacts, agreed: Agr
 
 /** Makes a hold of a draft. With the wallet it also pays. */
 export function place(change: Deciding, facts: CheckoutFacts, agreed: Agreement): OrderRefusal | undefined {
-  const { status, requiredDocs, quantity, paymentMethod } = change.order;
+  const { status, requiredDocs, laterDocs, quantity, paymentMethod } = change.order;
   if (!isBuyer(change.by)) return { code: 'forbidden' };
   const refusal = status === 'draft' ? whyNotPlace(change, facts, agreed) : notNow({ status });
   if (refusal) return refusal;
 
-  if (requiredDocs.length > 0 && agreed.sharesDetails !== false)
+  if (requiredDocs.length + laterDocs.length > 0 && agreed.sharesDetails !== false)
     addEvent(change, 'share_details', { data: { implied: !agreed.sharesDetails } });
   move(change, 'place');
   change.seats += quantity;

@@ -1,19 +1,21 @@
+import type { CalendarDate } from '../calendar';
 import type { DocumentedTraveller } from '../document-gate';
 import type { Identity } from '../identity';
+import type { DocumentTerms, FeeTier } from '../sale-terms';
 import type { SlotDates } from '../sales';
 import { moves, type Actor, type Transition } from '../transitions';
-import type {
-  CancelRequestState,
-  Category,
-  DocumentType,
-  EndReason,
-  OrderStatus,
-  PaymentMethod,
-  PaymentState,
-  RefundReason,
-  RefundState,
-  TravellerState,
-  Unit,
+import {
+  type CancelRequestState,
+  type Category,
+  type DueMatter,
+  type EndReason,
+  type OrderStatus,
+  type PaymentMethod,
+  type PaymentState,
+  type RefundReason,
+  type RefundState,
+  type TravellerState,
+  type Unit,
 } from '../vocabulary';
 
 export const orderEventKinds = [
@@ -28,6 +30,16 @@ export const orderEventKinds = [
   'change_traveller',
   'accept_traveller',
   'review',
+  'pay_part',
+  'send_link',
+  'withdraw_link',
+  'withdraw',
+  'credit',
+  'remind_due',
+  'overdue',
+  'extend',
+  'reschedule',
+  'revise_terms',
 ] as const;
 export type OrderEventKind = (typeof orderEventKinds)[number];
 
@@ -37,6 +49,16 @@ export interface OrderEventData {
   refundId?: string;
   requestId?: string;
   travellerId?: string;
+  travellerIds?: string[];
+  linkId?: string;
+  /** What was paid, asked for or given back. */
+  amountIdr?: number;
+  feeIdr?: number;
+  matter?: DueMatter;
+  dueDate?: CalendarDate;
+  /** The dates before and after a move. */
+  from?: SlotDates;
+  to?: SlotDates;
   /** The checkout did not say that the booker agreed: ordering what needs documents stood for it. */
   implied?: boolean;
 }
@@ -71,6 +93,7 @@ export interface PaymentRecord {
   /** Without an order it is a top-up. */
   orderId: string | null;
   payerId: string;
+  linkId: string | null;
   method: PaymentMethod;
   channel: string | null;
   state: PaymentState;
@@ -100,11 +123,26 @@ export interface RefundRecord {
   sentAt: Date | null;
 }
 
+export interface PaymentLinkRecord {
+  id: string;
+  orderId: string;
+  amountIdr: number;
+  createdAt: Date;
+  expiresAt: Date;
+  withdrawnAt: Date | null;
+}
+
 export interface CancelRequestRecord {
   id: string;
   orderId: string;
   state: CancelRequestState;
   askerId: string | null;
+  /** Who asks to leave. Null is everyone. */
+  travellerIds: string[] | null;
+  /** As quoted when it was made. Null where there was no figure. */
+  feeIdr: number | null;
+  /** The file of a doctor's letter. */
+  letterKey: string | null;
   reason: string;
   answer: string;
   createdAt: Date;
@@ -112,7 +150,7 @@ export interface CancelRequestRecord {
 }
 
 /** All that `decide` knows of an order. Each list is oldest first. */
-export interface OrderRecord extends SlotDates {
+export interface OrderRecord extends SlotDates, DocumentTerms {
   id: string;
   userId: string;
   bookerId: string;
@@ -121,10 +159,25 @@ export interface OrderRecord extends SlotDates {
   category: Category;
   unit: Unit;
   title: string;
-  requiredDocs: DocumentType[];
+  termsId: string;
+  /** The terms as bought, once the partner has revised them. */
+  promisedTermsId: string | null;
   priceIdr: number;
   quantity: number;
   totalIdr: number;
+  /** For each unit. This and the due date are null on an order that is paid in full at once. */
+  depositIdr: number | null;
+  balanceDueDate: CalendarDate | null;
+  feesIdr: number;
+  /** What admins have refunded without anything being cancelled. */
+  creditsIdr: number;
+  /** Always what `balanceOf` gives. */
+  balanceIdr: number;
+  cancelFees: FeeTier[];
+  /** Set by a move of its departure. */
+  freeCancelUntil: Date | null;
+  /** The commission at which it was bought, in hundredths of a percent. */
+  commissionBp: number;
   paymentMethod: PaymentMethod;
   status: OrderStatus;
   partnerNote: string;
@@ -132,14 +185,23 @@ export interface OrderRecord extends SlotDates {
   paidAt: Date | null;
   answerBy: Date | null;
   remindAt: Date | null;
+  /** When its balance or its later documents next call for a reminder. */
+  chaseAt: Date | null;
   travellers: OrderTraveller[];
   events: OrderEvent[];
   payments: PaymentRecord[];
   refunds: RefundRecord[];
+  links: PaymentLinkRecord[];
   cancelRequests: CancelRequestRecord[];
   review: { stars: number; text: string } | null;
 }
 
 export function openRequestOf({ cancelRequests }: OrderRecord): CancelRequestRecord | undefined {
   return cancelRequests.find(({ state }) => state === 'open');
+}
+
+export function stillGoing<Traveller extends Pick<OrderTraveller, 'state'>>(order: {
+  travellers: Traveller[];
+}): Traveller[] {
+  return order.travellers.filter(({ state }) => state === 'going');
 }

@@ -1,8 +1,9 @@
 import { identityChanged, identityOf, sameIdentity, withBlanksFilled, type Identity } from '../identity';
 import { isActive } from '../transitions';
 import { addEvent, amend, withRecord, type Deciding } from './change';
-import { notNow, type OrderRefusal } from './command';
-import type { OrderTraveller } from './record';
+import { type OrderRefusal } from './command';
+import { whyNotRun } from './permission';
+import { stillGoing, type OrderTraveller } from './record';
 
 /** Who the traveller has become since booking, until the partner or an admin accepts it. */
 export function unacceptedIdentity(booked: Identity & { person: Identity }): Identity | undefined {
@@ -10,7 +11,7 @@ export function unacceptedIdentity(booked: Identity & { person: Identity }): Ide
 }
 
 const findTraveller = ({ order }: Deciding, id: string): OrderTraveller | undefined =>
-  order.travellers.find(({ travellerId }) => travellerId === id);
+  stillGoing(order).find(({ travellerId }) => travellerId === id);
 
 function rebook(change: Deciding, booked: OrderTraveller, as: Identity): undefined {
   if (sameIdentity(booked, as)) return;
@@ -31,9 +32,8 @@ export function changeTraveller(change: Deciding, travellerId: string, before: I
 }
 
 export function acceptTraveller(change: Deciding, travellerId: string, seen: Identity): OrderRefusal | undefined {
-  const { order, by } = change;
-  if (by !== 'admin' && !(by === 'partner' && order.paidAt)) return { code: 'forbidden' };
-  if (!isActive(order.status)) return notNow(order);
+  const refusal = whyNotRun(change.order, change.by);
+  if (refusal) return refusal;
   const booked = findTraveller(change, travellerId);
   if (!booked) return { code: 'not_found' };
   if (!sameIdentity(seen, booked.person)) return { code: 'traveller_changed' };

@@ -1,6 +1,7 @@
 export * from './admin';
 export * from './alerts';
 export * from './documents';
+export * from './dues';
 export * from './family';
 export * from './groups';
 export * from './mail';

@@ -15,6 +15,14 @@ export const money = {
     title: 'An order that you paid for has ended',
     body: `We are sending ${formatRupiah(amountIdr)} back to you.`,
   }),
+  partOwed: (amountIdr: number): Message => ({
+    title: 'A refund is on its way',
+    body: `We are sending ${formatRupiah(amountIdr)} of what you paid for an order back to you.`,
+  }),
+  excessOwed: (amountIdr: number): Message => ({
+    title: 'You paid more than was left',
+    body: `The balance fell just before your payment arrived, so we are sending ${formatRupiah(amountIdr)} back to you.`,
+  }),
   refundSent: (amountIdr: number): Message => ({
     title: 'Refund sent',
     body: `${formatRupiah(amountIdr)} has been sent back to you.`,

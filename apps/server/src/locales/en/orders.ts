@@ -1,5 +1,6 @@
-import { formatRupiah, HOLD_MINUTES, type Identity } from '@sesafar/rules';
+import { formatRupiah, HOLD_MINUTES, type Identity, type SlotDates } from '@sesafar/rules';
 import type { Message } from '..';
+import { describeDays } from '../describe-days';
 import { describeIdentity } from '../describe-identity';
 
 interface Told {
@@ -7,6 +8,13 @@ interface Told {
   code: string;
   totalIdr: number;
 }
+
+/** `amountIdr` is what the step paid or gave back. */
+type Stepped = Told & { amountIdr: number; balanceIdr: number; balanceDueDate: string | null };
+
+const { day, days } = describeDays('en-GB');
+const owing = ({ balanceIdr, balanceDueDate }: Stepped): string =>
+  balanceIdr > 0 && balanceDueDate ? ` ${formatRupiah(balanceIdr)} is left to pay by ${day(balanceDueDate)}.` : '';
 
 const person = (identity: Identity): string => describeIdentity(identity, 'en-GB', { female: 'female', male: 'male' });
 
@@ -21,17 +29,18 @@ export const orders = {
     rejected: 'Order rejected',
     refunded: 'Refund sent',
   },
+  depositPaid: 'Deposit paid',
   toPilgrim: {
     awaiting_payment: ({ title, code, totalIdr }: Told) =>
       `${title} (${code}) is held for ${HOLD_MINUTES} minutes. The total is ${formatRupiah(totalIdr)}.`,
-    paid: ({ title, code, totalIdr }: Told) =>
-      `We received ${formatRupiah(totalIdr)} for ${title} (${code}). The partner answers next.`,
-    confirmed: ({ title, code }: Told) => `${title} (${code}) is confirmed. Your voucher is ready.`,
+    paid: (order: Stepped) =>
+      `We received ${formatRupiah(order.amountIdr)} for ${order.title} (${order.code}).${owing(order)} The partner answers next.`,
+    confirmed: (order: Stepped) => `${order.title} (${order.code}) is confirmed. Your voucher is ready.${owing(order)}`,
     in_progress: ({ title, code }: Told) => `${title} (${code}) has begun.`,
     completed: ({ title, code }: Told) => `${title} (${code}) is complete. Your review helps other pilgrims choose.`,
     cancelled: ({ title, code }: Told) => `${title} (${code}) is cancelled. Any refund shows on the order.`,
-    rejected: ({ title, code, totalIdr }: Told) =>
-      `${title} (${code}) could not be confirmed. You get all ${formatRupiah(totalIdr)} back.`,
+    rejected: ({ title, code, amountIdr }: Stepped) =>
+      `${title} (${code}) could not be confirmed. You get all ${formatRupiah(amountIdr)} back.`,
     refunded: ({ title, code }: Told) => `The refund for ${title} (${code}) has been sent to the one who paid.`,
   },
   toOthers: ({ title, code }: Told, pilgrimName: string) => `${title} (${code}), for ${pilgrimName || 'a pilgrim'}.`,
@@ -53,6 +62,14 @@ export const orders = {
   travellerAccepted: ({ title, code }: Told, name: string): Message => ({
     title: "A traveller's new details were accepted",
     body: `${title} (${code}) now has the new details of ${name}.`,
+  }),
+  moved: (order: Told & SlotDates, from: SlotDates, note: string): Message => ({
+    title: 'Your dates have moved',
+    body: `${order.title} (${order.code}) is now on ${days(order)}, not ${days(from)}. Reason: ${note}`,
+  }),
+  revised: ({ title, code }: Told, note: string): Message => ({
+    title: 'Your hotel or itinerary has changed',
+    body: `${title} (${code}) has changed. The order shows what was promised and what now stands. Reason: ${note}`,
   }),
   note: (note: string) => `Note: ${note}`,
   paySoon: ({ title, code }: Told, minutes: number): Message => ({

@@ -15,6 +15,14 @@ export const money: Words['money'] = {
     title: 'Pesanan yang Anda bayar tidak dilanjutkan',
     body: `Dana ${formatRupiah(amountIdr)} sedang kami kembalikan kepada Anda.`,
   }),
+  partOwed: (amountIdr) => ({
+    title: 'Dana sedang dikembalikan',
+    body: `${formatRupiah(amountIdr)} dari pembayaran Anda untuk sebuah pesanan sedang kami kembalikan.`,
+  }),
+  excessOwed: (amountIdr) => ({
+    title: 'Pembayaran Anda melebihi sisa tagihan',
+    body: `Sisa tagihan berkurang tepat sebelum pembayaran Anda masuk, jadi ${formatRupiah(amountIdr)} kami kembalikan.`,
+  }),
   refundSent: (amountIdr) => ({
     title: 'Dana dikembalikan',
     body: `${formatRupiah(amountIdr)} sudah dikirim kembali kepada Anda.`,

@@ -1,6 +1,13 @@
 import { formatRupiah, HOLD_MINUTES, type Identity } from '@sesafar/rules';
 import type { Words } from '..';
+import { describeDays } from '../describe-days';
 import { describeIdentity } from '../describe-identity';
+
+const { day, days } = describeDays('id');
+const owing = ({ balanceIdr, balanceDueDate }: { balanceIdr: number; balanceDueDate: string | null }): string =>
+  balanceIdr > 0 && balanceDueDate
+    ? ` Sisa ${formatRupiah(balanceIdr)} dilunasi paling lambat ${day(balanceDueDate)}.`
+    : '';
 
 const person = (identity: Identity): string =>
   describeIdentity(identity, 'id', { female: 'perempuan', male: 'laki-laki' });
@@ -16,17 +23,18 @@ export const orders: Words['orders'] = {
     rejected: 'Pesanan ditolak',
     refunded: 'Dana dikembalikan',
   },
+  depositPaid: 'DP diterima',
   toPilgrim: {
     awaiting_payment: ({ title, code, totalIdr }) =>
       `Kuota ${title} (${code}) kami amankan selama ${HOLD_MINUTES} menit. Totalnya ${formatRupiah(totalIdr)}.`,
-    paid: ({ title, code, totalIdr }) =>
-      `Pembayaran ${formatRupiah(totalIdr)} untuk ${title} (${code}) sudah kami terima. Tinggal menunggu jawaban mitra.`,
-    confirmed: ({ title, code }) => `${title} (${code}) sudah dikonfirmasi. Voucher Anda siap.`,
+    paid: (order) =>
+      `Pembayaran ${formatRupiah(order.amountIdr)} untuk ${order.title} (${order.code}) sudah kami terima.${owing(order)} Tinggal menunggu jawaban mitra.`,
+    confirmed: (order) => `${order.title} (${order.code}) sudah dikonfirmasi. Voucher Anda siap.${owing(order)}`,
     in_progress: ({ title, code }) => `${title} (${code}) sudah dimulai.`,
     completed: ({ title, code }) => `${title} (${code}) telah selesai. Ulasan Anda membantu jemaah lain memilih.`,
     cancelled: ({ title, code }) => `${title} (${code}) dibatalkan. Pengembalian dana, jika ada, tertera di pesanan.`,
-    rejected: ({ title, code, totalIdr }) =>
-      `${title} (${code}) tidak dapat dikonfirmasi. Dana ${formatRupiah(totalIdr)} kembali seluruhnya.`,
+    rejected: ({ title, code, amountIdr }) =>
+      `${title} (${code}) tidak dapat dikonfirmasi. Dana ${formatRupiah(amountIdr)} kembali seluruhnya.`,
     refunded: ({ title, code }) => `Pengembalian dana ${title} (${code}) sudah dikirim kepada pembayarnya.`,
   },
   toOthers: ({ title, code }, pilgrimName) => `${title} (${code}), atas nama ${pilgrimName || 'seorang jemaah'}.`,
@@ -48,6 +56,14 @@ export const orders: Words['orders'] = {
   travellerAccepted: ({ title, code }, name) => ({
     title: 'Perubahan data jemaah disetujui',
     body: `${title} (${code}) kini memakai data terbaru ${name}.`,
+  }),
+  moved: (order, from, note) => ({
+    title: 'Tanggal Anda berubah',
+    body: `${order.title} (${order.code}) kini pada ${days(order)}, bukan ${days(from)}. Alasan: ${note}`,
+  }),
+  revised: ({ title, code }, note) => ({
+    title: 'Hotel atau acara perjalanan berubah',
+    body: `Ada perubahan pada ${title} (${code}). Yang dijanjikan dan yang kini berlaku tertera di pesanan. Alasan: ${note}`,
   }),
   note: (note) => `Catatan: ${note}`,
   paySoon: ({ title, code }, minutes) => ({

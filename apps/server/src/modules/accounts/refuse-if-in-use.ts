@@ -21,7 +21,10 @@ export async function refuseIfInUse(tx: Transaction, userId: string): Promise<vo
         .where(or(eq(orders.userId, userId), isHeldBy(userId))),
     )
     .union(
-      tx.select({ id: orderTravellers.orderId }).from(orderTravellers).where(eq(orderTravellers.travellerId, userId)),
+      tx
+        .select({ id: orderTravellers.orderId })
+        .from(orderTravellers)
+        .where(and(eq(orderTravellers.travellerId, userId), eq(orderTravellers.state, 'going'))),
     );
   const isOpenAttempt = and(eq(payments.payerId, userId), eq(payments.state, 'open'));
   const counts: Record<OpenBusiness, number> = {

@@ -17,9 +17,9 @@ const placeKey = z.tuple([z.iso.date().startsWith('2').nullable(), recordId]);
 /** The traveller's packages, and their other orders that ask for this document. */
 const fromItsOrders = (now: Date): SQL => sql`
   from order_travellers join orders on orders.id = order_id
-  where order_travellers.traveller_id = documents.traveller_id
+  where order_travellers.traveller_id = documents.traveller_id and order_travellers.state = 'going'
     and orders.status in ${tabStatuses.active} and end_date >= ${dayInRiyadh(now)}
-    and (category = 'package' or documents.type = any(required_docs))`;
+    and (category = 'package' or documents.type = any(required_docs || later_docs))`;
 
 export async function listQueuedDocuments(
   { db, clock }: Services,

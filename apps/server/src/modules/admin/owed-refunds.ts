@@ -1,14 +1,14 @@
-import { and, eq, getTableColumns, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import type { Parsed } from '@sesafar/contract';
 import { orders, refunds, users, type Database } from '@sesafar/database';
-import { DAY_MS, later } from '@sesafar/rules';
+import { DAY_MS, later, strayReasons } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
 import { contactOf } from './contact';
 
-export const isStray = ne(refunds.reason, 'order_ended');
+export const isStray = inArray(refunds.reason, strayReasons);
 export const isStuck = (now: Date): SQL | undefined =>
   and(eq(refunds.state, 'pending'), lte(refunds.createdAt, later(now, -DAY_MS)));
 

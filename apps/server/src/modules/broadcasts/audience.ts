@@ -10,7 +10,7 @@ function travellingOn(day: string): SQL {
   return sql`${users.id} in (
     select unnest(array[orders.user_id, travellers.user_id])
     from orders
-      join order_travellers on order_travellers.order_id = orders.id
+      join order_travellers on order_travellers.order_id = orders.id and order_travellers.state = 'going'
       join travellers on travellers.id = order_travellers.traveller_id
     where orders.status in ${committedStatuses} and orders.category in ${tripCategories}
       and orders.start_date <= ${day} and orders.end_date >= ${day})`;

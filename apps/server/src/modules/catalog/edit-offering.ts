@@ -1,15 +1,18 @@
 import { eq } from 'drizzle-orm';
-import { Refusal, type Parsed } from '@sesafar/contract';
+import { isDeepStrictEqual } from 'node:util';
+import { plainSaleTerms, Refusal, type OfferingDetails, type Parsed } from '@sesafar/contract';
 import { offerings, onlyRow, partners } from '@sesafar/database';
 import { categoryUnits } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
+import { findById, permit } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { addSlots } from './edit-slots';
+import { addSlots, recastSlots } from './edit-slots';
 import { lockOwnOffering } from './lock-offering';
 import { arrangePhotos, distanceToMosque, refuseIfOfAnotherCategory } from './offering-columns';
 import { readOwnOffering, type OfferingView } from './read-offering';
 import { relist, type OfferingRow } from './relist';
+import { fitSaleTerms } from './sale-terms';
 import { copyTerms } from './terms';
 
 export async function createOffering(
@@ -18,12 +21,12 @@ export async function createOffering(
   { slots, ...details }: Parsed<'createOffering'>,
 ): Promise<OfferingView> {
   const { id } = await transactOnce(async (tx) => {
-    const { id: partnerId, category } = onlyRow(
-      await tx.select().from(partners).where(eq(partners.userId, partner.id)),
-    );
+    permit(partner.partnerId);
+    const { id: partnerId, category } = await findById(tx, partners, partner.partnerId);
     refuseIfOfAnotherCategory(category, details);
     const draft = {
       ...details,
+      ...fitSaleTerms({ ...plainSaleTerms, facts: {}, ...details, category }),
       ...(await arrangePhotos(tx, partner, { photos: [], placeholders: [] }, details.photos)),
       partnerId,
       category,
@@ -50,19 +53,35 @@ export async function changeOffering(
   return readOwnOffering(tx, id);
 }
 
+/** As stored: JSON has no `undefined`, and an unset position is null. */
+const stored = (value: unknown): unknown => JSON.parse(JSON.stringify(value ?? null));
+
+/** Refuses to overwrite a field that someone else has changed since the editor saw it. */
+function refuseIfEdited(now: OfferingRow, wanted: Partial<OfferingDetails>, seen: Partial<OfferingDetails> = {}): void {
+  const fields = (Object.keys(seen) as (keyof OfferingDetails)[]).filter(
+    (field) => field in wanted && ![seen, wanted].some((each) => isDeepStrictEqual(stored(each[field]), now[field])),
+  );
+  if (fields.length > 0) throw new Refusal('edited_meanwhile', { fields });
+}
+
 export function updateOffering(
   { transact }: Services,
   partner: Viewer,
-  { id, ...details }: Parsed<'updateOffering'>,
+  { id, seen, ...details }: Parsed<'updateOffering'>,
 ): Promise<OfferingView> {
   return transact(async (tx) => {
     const before = await lockOwnOffering(tx, partner, id);
     refuseIfOfAnotherCategory(before.category, details);
+    refuseIfEdited(before, details, seen);
+    const after = { ...before, ...details };
+    const fitted = fitSaleTerms(after);
+    if (after.daily !== before.daily) await recastSlots(tx, after);
     const gallery = await arrangePhotos(tx, partner, before, details.photos);
     return changeOffering(tx, id, {
       ...details,
       ...gallery,
-      distanceMetres: distanceToMosque({ ...before, ...details }),
+      ...fitted,
+      distanceMetres: distanceToMosque(after),
     });
   });
 }

@@ -8,6 +8,7 @@ import type { Transaction } from '../../transaction';
 import { downloadPicture } from '../files/download-file';
 import { isOnSale, salesAreOpen } from './on-sale';
 import { belowReferenceIdr } from './operator-settings';
+import { mostLeft, notableDays, todayInRiyadh } from './season-days';
 import { termsVersion } from './terms';
 
 export type OfferingView = Answer<'getOffering'>;
@@ -26,9 +27,10 @@ function selectOffering(db: Database, now: SQL, slotCondition: SQL) {
       belowReferenceIdr,
       partner: { id, companyName, licenseNo, verified, verifiedAt },
       slots: sql<Slot[]>`(
-        select coalesce(json_agg(slot order by "startDate", id), '[]') from (
+        select coalesce(json_strip_nulls(json_agg(slot order by "startDate", id)), '[]') from (
           select id, start_date as "startDate", end_date as "endDate", quota, booked, ${isOnSale(now)} as "onSale",
-            ${termsVersion} as "termsVersion"
+            ${termsVersion} as "termsVersion", extra_idr as "extraIdr", revision,
+            ${notableDays(sql`day >= ${todayInRiyadh(now)}`)} as days, ${mostLeft(now)} as "mostLeft"
           from ${slots} where ${slots.offeringId} = ${offerings.id} and ${slotCondition}
         ) slot
       )`,
@@ -40,7 +42,9 @@ function selectOffering(db: Database, now: SQL, slotCondition: SQL) {
 const selectForAnyone = statement((db, { id, now }: Opened) =>
   selectOffering(db, now, salesAreOpen(now)).where(wasPublished(id)),
 );
-const selectForPartner = statement((db, { id, now }: Opened) => selectOffering(db, now, sql`true`).where(hasId(id)));
+const selectForPartner = statement((db, { id, now }: Opened) =>
+  selectOffering(db, now, sql`not removed`).where(hasId(id)),
+);
 
 export async function getOffering({ db, clock }: Services, id: string): Promise<OfferingView> {
   return found(await selectForAnyone(db, { id, now: clock.now() }));

@@ -1,6 +1,6 @@
 import type { Handlers } from '../../http/handler';
 import { archiveOffering, createOffering, publishOffering, updateOffering } from './edit-offering';
-import { updateSlot } from './edit-slots';
+import { deleteSlot, setSeasonDays, updateSlot } from './edit-slots';
 import { listDepartureCities, listOfferings, listSimilarOfferings } from './list-offerings';
 import { readOperatorSettings, updateOperatorSettings } from './operator-settings';
 import { getOffering, getOfferingPhoto } from './read-offering';
@@ -22,6 +22,8 @@ export const catalogHandlers = {
   publishOffering,
   archiveOffering,
   updateSlot,
+  setSeasonDays,
+  deleteSlot,
   getOperatorSettings: ({ db }) => readOperatorSettings(db),
   updateOperatorSettings,
 } satisfies Partial<Handlers>;

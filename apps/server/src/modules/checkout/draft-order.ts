@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { eq, sql, type SQL } from 'drizzle-orm';
 import { hasAccess, Refusal, type Checkout } from '@sesafar/contract';
-import { idList, newId, offerings, partners, slots, sqlStatement, statement, type Args } from '@sesafar/database';
+import { newId } from '@sesafar/database';
 import {
+  dayInRiyadh,
+  depositOffer,
+  documentsAtCheckout,
   formatOrderCode,
   HOLD_MINUTES,
   identityOf,
@@ -10,72 +12,18 @@ import {
   MINUTE_MS,
   ORDER_CODE_LENGTH,
   orderTotalIdr,
-  seatsLeft,
+  quotePrice,
+  salesCloseAt,
   SPOKEN_ALPHABET,
   type CheckoutFacts,
-  type UnpaidOrder,
+  type OrderTraveller,
+  type Quote,
 } from '@sesafar/rules';
 import { permit } from '../../http/records';
 import type { Transaction } from '../../transaction';
-import { isOnSale } from '../catalog/on-sale';
-import { termsVersion } from '../catalog/terms';
-import { followersOf } from '../family/ties';
-import { balanceOf } from '../ledger/wallets';
 import type { LockedOrder } from '../orders/load-order';
-import { changeUser, type UserRow } from '../people/users';
-import { candidates, isChosenSlot, type Choice } from './party';
-
-interface Wanted extends Choice {
-  travellerIds: string[];
-  now: Date;
-}
-
-type Account = Pick<UserRow, 'name' | 'role' | 'status'>;
-
-/**
- * Keeps both accounts from closing or turning partner, and the travellers' documents from going between the gate and the
- * commit. Spouses may book for each other at once, hence the sort.
- */
-const lockParty = sqlStatement<Wanted>(
-  ({ bookerId, pilgrimId, travellerIds }) => sql`
-    select array(select 1 from users where id in (${bookerId}, ${pilgrimId}) order by id for no key update)
-      || array(select 1 from travellers where id = any(${idList(travellerIds)}) order by id for share) is null`,
-);
-
-const accountOf = (id: SQL): SQL<Account | null> =>
-  sql`(select json_build_object('name', name, 'role', role, 'status', status) from users where id = ${id} and deleted_at is null)`;
-
-const unpaidOrders = ({ bookerId, now }: Args<Wanted>): SQL<UnpaidOrder[]> => sql`(
-  select coalesce(json_agg(unpaid), '[]') from (
-    select status, quantity, extract(epoch from created_at) * 1000 as "createdAtMs", extract(epoch from expires_at) * 1000 as "expiresAtMs"
-    from orders where booker_id = ${bookerId} and paid_at is null and created_at > ${now}::timestamptz - interval '1 day' order by created_at
-  ) as unpaid)`;
-
-const selectOffer = statement((db, wanted: Args<Wanted>) => {
-  const { partnerId, category, unit, title, priceIdr, requiredDocs, termsId, policyNote, photos } = offerings;
-  const { startDate, endDate, quota, booked } = slots;
-  return db
-    .select({
-      bought: { partnerId, category, unit, title, priceIdr, requiredDocs, startDate, endDate },
-      termsId,
-      policyNote,
-      photos,
-      partner: { userId: partners.userId, companyName: partners.companyName },
-      slot: { quota, booked },
-      onSale: isOnSale(wanted.now),
-      termsVersion,
-      booker: accountOf(wanted.bookerId),
-      pilgrim: accountOf(wanted.pilgrimId),
-      followerIds: sql<string[]>`array(${followersOf(wanted.pilgrimId)})::text[]`,
-      party: candidates(wanted, idList(wanted.travellerIds)),
-      unpaid: unpaidOrders(wanted),
-      walletIdr: balanceOf(wanted.bookerId),
-    })
-    .from(slots)
-    .innerJoin(offerings, eq(offerings.id, slots.offeringId))
-    .innerJoin(partners, eq(partners.id, offerings.partnerId))
-    .where(isChosenSlot(wanted));
-});
+import { changeUser } from '../people/users';
+import { readOffer, type Offer } from './read-offer';
 
 function newOrderCode(): string {
   return formatOrderCode(
@@ -83,40 +31,74 @@ function newOrderCode(): string {
   );
 }
 
-/** The order that a checkout asks for, and what `decide` checks it against, in one round trip. */
-export async function draftOrder(
-  tx: Transaction,
-  bookerId: string,
-  { offeringId, slotId, travellerIds, quantity, paymentMethod, notes, pilgrimId = bookerId }: Checkout,
-): Promise<{ draft: LockedOrder; facts: CheckoutFacts }> {
-  const wanted = { bookerId, pilgrimId, offeringId, slotId, travellerIds, now: tx.now };
-  const [, [offer]] = await Promise.all([lockParty(tx, wanted), selectOffer(tx, wanted)]);
-  if (!offer?.termsId) throw new Refusal('offering_unavailable');
-  const { bought, termsId, booker, pilgrim, partner, followerIds, party, onSale, unpaid, walletIdr } = offer;
-  if (!booker) throw new Refusal('not_found');
-  permit(pilgrim && [booker, pilgrim].every((user) => hasAccess('booker', user) && user.status === 'active'));
-
-  const orderId = newId();
-  const travellers = travellerIds.map((travellerId, index) => {
+function seatParty({ bought, party }: Offer, orderId: string, { travellerIds, slotId }: Checkout): OrderTraveller[] {
+  const seatSlotId = bought.unit === 'person' ? slotId : null;
+  return travellerIds.map((travellerId, index) => {
     const person = party.find(({ id }) => id === travellerId);
     permit(person);
-    const seatSlotId = bought.unit === 'person' ? slotId : null;
     return {
       id: newId(),
       orderId,
       position: index + 1,
-      state: 'going' as const,
+      state: 'going',
       seatSlotId,
       travellerId,
       person,
       ...identityOf(person),
     };
   });
+}
+
+/** What does not fit is priced as the plain slot, so that `decide` can refuse in its own order. */
+function priceCheckout(
+  { bought, sold, roomSharing, slot, days }: Offer,
+  checkout: Checkout,
+): Quote & Pick<CheckoutFacts, 'misfit'> {
+  const quote = quotePrice(
+    { ...bought, ...sold, facts: { roomSharing } },
+    { ...slot, days: days ?? undefined },
+    checkout,
+  );
+  return 'why' in quote
+    ? { ...slot, room: null, priceIdr: sold.priceIdr + slot.extraIdr, seatsLeft: 0, misfit: quote }
+    : quote;
+}
+
+/** The order that a checkout asks for, and what `decide` checks it against. */
+export async function draftOrder(
+  tx: Transaction,
+  bookerId: string,
+  checkout: Checkout,
+): Promise<{ draft: LockedOrder; facts: CheckoutFacts }> {
+  const { offeringId, slotId, travellerIds, quantity, paymentMethod, notes, meeting, pilgrimId = bookerId } = checkout;
+  const offer = await readOffer(tx, {
+    bookerId,
+    pilgrimId,
+    offeringId,
+    slotId,
+    travellerIds,
+    startDate: checkout.startDate,
+    now: tx.now,
+  });
+  if (!offer?.termsId) throw new Refusal('offering_unavailable');
+  const { bought, sold, termsId, termsVersion, booker, pilgrim, partner, followerIds, party, unpaid, walletIdr } =
+    offer;
+  if (!booker) throw new Refusal('not_found');
+  permit(pilgrim && [booker, pilgrim].every((user) => hasAccess('booker', user) && user.status === 'active'));
+
+  const orderId = newId();
+  const travellers = seatParty(offer, orderId, checkout);
   if (pilgrim.role === 'family') await changeUser(tx, pilgrimId, { role: 'pilgrim' });
 
+  const today = dayInRiyadh(tx.now);
+  const quote = priceCheckout(offer, checkout);
+  const { startDate, endDate, room, priceIdr, seatsLeft, misfit } = quote;
+  const deposit = checkout.plan === 'deposit' ? depositOffer(sold, quote, today) : undefined;
+  const totalIdr = orderTotalIdr(priceIdr, quantity);
   const draft: LockedOrder = {
     id: orderId,
     ...bought,
+    ...documentsAtCheckout(sold, startDate, today),
     code: newOrderCode(),
     status: 'draft',
     userId: pilgrimId,
@@ -124,8 +106,20 @@ export async function draftOrder(
     offeringId,
     slotId,
     termsId,
+    promisedTermsId: null,
+    startDate,
+    endDate,
+    room,
+    priceIdr,
     quantity,
-    totalIdr: orderTotalIdr(bought.priceIdr, quantity),
+    totalIdr,
+    depositIdr: deposit?.depositIdr ?? null,
+    balanceDueDate: deposit?.balanceDueDate ?? null,
+    feesIdr: 0,
+    creditsIdr: 0,
+    balanceIdr: totalIdr,
+    commissionBp: offer.commissionBp,
+    meeting: meeting && Object.values(meeting).some(Boolean) ? meeting : null,
     paymentMethod,
     notes,
     partnerNote: '',
@@ -134,10 +128,13 @@ export async function draftOrder(
     paidAt: null,
     answerBy: null,
     remindAt: null,
+    chaseAt: null,
+    freeCancelUntil: null,
     travellers,
     events: [],
     payments: [],
     refunds: [],
+    links: [],
     cancelRequests: [],
     review: null,
     pilgrim,
@@ -148,8 +145,7 @@ export async function draftOrder(
     terms: { policyNote: offer.policyNote },
   };
   const seatedIds = party.filter(({ alreadyBooked }) => alreadyBooked).map(({ id }) => id);
-  return {
-    draft,
-    facts: { onSale, termsVersion: offer.termsVersion, seatsLeft: seatsLeft(offer.slot), seatedIds, unpaid, walletIdr },
-  };
+  const onSale =
+    offer.onSale && (misfit !== undefined || !bought.daily || salesCloseAt(bought.category, quote) > tx.now);
+  return { draft, facts: { onSale, termsVersion, misfit, seatsLeft, seatedIds, unpaid, walletIdr } };
 }

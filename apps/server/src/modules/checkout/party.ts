@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { CheckoutTraveller, Parsed } from '@sesafar/contract';
 import { offerings, slots, statement, users, type Args } from '@sesafar/database';
-import { documentProblems, type OrderTraveller } from '@sesafar/rules';
+import { dayInRiyadh, documentProblems, documentsAtCheckout, type OrderTraveller } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
@@ -27,7 +27,8 @@ export function candidates({ bookerId, pilgrimId, slotId }: Args<Choice>, among:
   return sql`(
     select coalesce(json_agg(candidate order by id), '[]') from (
       select id, user_id as "userId", name, gender, birth_date as "birthDate", kinship,
-        (select coalesce(json_agg(json_build_object('type', type, 'state', state, 'expiryDate', expiry_date)), '[]')
+        (select coalesce(json_agg(json_build_object('type', type, 'state', state, 'expiryDate', expiry_date,
+            'issuedDate', issued_date, 'passportNo', passport_no)), '[]')
           from documents where traveller_id = travellers.id) as documents,
         (select count(*) > 0 from order_travellers where traveller_id = travellers.id and seat_slot_id = ${slotId}) as "alreadyBooked"
       from travellers where id = any(${among}) and removed_at is null and case
@@ -39,8 +40,10 @@ export function candidates({ bookerId, pilgrimId, slotId }: Args<Choice>, among:
 const selectParty = statement((db, choice: Args<Choice>) => {
   const { pilgrimId } = choice;
   const known = sql`array(select id from travellers where user_id = ${pilgrimId} union all ${membersOf(pilgrimId)})`;
+  const { daily, requiredDocs, laterDocs, docsDueDays } = offerings;
+  const slot = { startDate: slots.startDate, endDate: slots.endDate };
   return db
-    .select({ requiredDocs: offerings.requiredDocs, endDate: slots.endDate, party: candidates(choice, known) })
+    .select({ sold: { daily, requiredDocs, laterDocs, docsDueDays }, slot, party: candidates(choice, known) })
     .from(slots)
     .innerJoin(offerings, eq(offerings.id, slots.offeringId))
     .where(isChosenSlot(choice));
@@ -52,13 +55,15 @@ function tieOf(booker: Viewer, traveller: Candidate): CheckoutTraveller['tie'] {
 }
 
 export async function prepareCheckout(
-  { db }: Services,
+  { db, clock }: Services,
   booker: Viewer,
-  { pilgrimId = booker.id, ...chosen }: Parsed<'prepareCheckout'>,
+  { pilgrimId = booker.id, startDate, endDate = startDate, ...chosen }: Parsed<'prepareCheckout'>,
 ): Promise<Answer<'prepareCheckout'>> {
   const { booksFor } = await readTies(db, booker.id);
   permit(pilgrimId === booker.id || booksFor.includes(pilgrimId));
-  const { party, ...needs } = found(await selectParty(db, { ...chosen, pilgrimId, bookerId: booker.id }));
+  const { party, sold, slot } = found(await selectParty(db, { ...chosen, pilgrimId, bookerId: booker.id }));
+  const dates = sold.daily && startDate && endDate ? { startDate, endDate } : slot;
+  const needs = { ...dates, ...documentsAtCheckout(sold, dates.startDate, dayInRiyadh(clock.now())) };
   return {
     travellers: party.map((traveller) => ({
       ...traveller,

@@ -2,24 +2,19 @@ import { isRefusal, type Checkout, type Parsed } from '@sesafar/contract';
 import type { Answer, Viewer } from '../../http/handler';
 import { closeKey } from '../../http/idempotency';
 import type { Services } from '../../services';
+import { changeOrderOnce } from '../orders/act-on-order';
 import { asBuyer, commandOrder } from '../orders/command-order';
 import { expireHolds, hasOverdueHolds } from '../orders/end-holds';
-import { getOrder } from '../orders/read-orders';
-import { showOrder, type OrderView } from '../orders/show-order';
+import { type OrderView } from '../orders/show-order';
 import { requireWallet } from '../wallet/read-wallet';
 import { draftOrder } from './draft-order';
 
-async function tryPlacing(services: Services, booker: Viewer, checkout: Checkout): Promise<OrderView> {
-  let placed: OrderView | undefined;
-  const { id } = await services.transactOnce(async (tx) => {
+function tryPlacing(services: Services, booker: Viewer, checkout: Checkout): Promise<OrderView> {
+  return changeOrderOnce(services, booker, async (tx) => {
     const { draft, facts } = await draftOrder(tx, booker.id, checkout);
     const buyer = asBuyer(draft, booker.id);
-    const order = commandOrder(tx, draft, { kind: 'place', facts, agreed: checkout, ...buyer });
-    placed = showOrder(order, booker, buyer.by, tx.now);
-    return placed;
+    return { order: commandOrder(tx, draft, { kind: 'place', facts, agreed: checkout, ...buyer }), by: buyer.by };
   });
-  // A repeat of the request gets the order that the first one made.
-  return placed?.id === id ? placed : getOrder(services, booker, { id });
 }
 
 export async function placeOrder(services: Services, booker: Viewer, checkout: Checkout): Promise<OrderView> {

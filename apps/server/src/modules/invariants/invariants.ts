@@ -1,8 +1,21 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { orderSteps, tabStatuses, transitions } from '@sesafar/rules';
+import { orderSteps, strayReasons, tabStatuses, transitions } from '@sesafar/rules';
 
 const legalSteps = transitions.map(({ from, to }) => `${from}>${to}`);
-const addedTo = (account: string): SQL => sql`case to_account when ${account} then amount_idr else -amount_idr end`;
+const addedTo = (account: string): SQL =>
+  sql`case ${account} when to_account then amount_idr when from_account then -amount_idr else 0 end`;
+
+/** Each order with what it keeps: what was paid for it, less its refunds. */
+const ordersKeeping = sql`(
+  select orders.*, coalesce(kept_idr, 0) as kept_idr from orders left join (
+    select order_id as id, sum(amount_idr) as kept_idr from (
+      select order_id, received_idr from payments where applied
+      union all select order_id, -amount_idr from refunds where reason not in ${strayReasons}
+    ) as moved(order_id, amount_idr) group by 1
+  ) as kept using (id))`;
+
+/** Who takes how many seats of which slot. */
+const seatsTaken = sql`select slot_id, quantity from orders where status in ${orderSteps}`;
 
 /** The transfers that the payments and refunds on record call for. */
 const transfersDue = sql`
@@ -13,21 +26,34 @@ const transfersDue = sql`
   union all
   select id, 'refund', 'order', case method when 'wallet' then 'wallet' else 'refunds' end, amount_idr,
     order_id, case method when 'wallet' then payer_id end
-  from refunds where reason = 'order_ended'
+  from refunds where reason not in ${strayReasons}
   union all
   select id, 'refund_sent', 'refunds', case when transfer_ref is null then 'gateway' else 'bank' end, amount_idr, null, null
   from refunds where state = 'sent' and method = 'gateway'`;
 
-/** A partner's share and a wallet's payout have no record but the ledger. */
+/** A wallet's payout has no record but the ledger. */
 const transfersMade = sql`
   select cause_id, kind, from_account, to_account, amount_idr, order_id, user_id from ledger
-  where kind <> 'share' and (from_account, to_account) <> ('wallet', 'bank')`;
+  where 'partner' not in (from_account, to_account) and (from_account, to_account) <> ('wallet', 'bank')`;
 
 /** Each query finds the records that break its invariant. Being one statement, it is right on a database in use. */
 export const invariants: Record<string, SQL> = {
   "A slot's booked is what its active and completed orders hold, within its quota": sql`
-    select slots.id from slots left join orders on slot_id = slots.id and status in ${orderSteps}
-    group by slots.id having booked <> coalesce(sum(quantity), 0) or booked not between 0 and quota`,
+    select id from slots left join (${seatsTaken}) as taken on slot_id = id where days_version is null
+    group by id having booked <> coalesce(sum(quantity), 0) or booked not between 0 and quota`,
+
+  "Each day's booked is what its active and completed orders hold, within its quota": sql`
+    select slot_id as id from slot_days full join (
+      select slot_id, start_date + step as day, sum(quantity) as seats
+      from orders, generate_series(0, end_date - start_date - (category = 'hotel')::int) as step
+      where daily and status in ${orderSteps} group by 1, 2
+    ) as taken using (slot_id, day)
+    where booked is distinct from coalesce(seats, 0) or booked not between 0 and quota`,
+
+  'A season has each of its days, and its booked is its fullest': sql`
+    select id from slots left join slot_days on slot_id = id where days_version is not null and not removed group by id
+    having slots.booked is distinct from max(slot_days.booked) or max(slot_days.quota) > slots.quota
+      or (count(day), min(day), max(day)) <> (end_date - start_date + 1, start_date, end_date)`,
 
   'Every payment and refund is in the ledger once, and nothing else is': sql`
     select id from (
@@ -44,23 +70,38 @@ export const invariants: Record<string, SQL> = {
       from ledger where user_id is not null
     ) as entry where balance_after <> running or running < 0`,
 
-  'An active order holds its total from paid on and nothing before, and an ended one has passed on all that came in': sql`
-    select orders.id from orders left join ledger on order_id = orders.id group by orders.id
-    having coalesce(sum(${addedTo('order')}), 0)
-      <> case when status in ${tabStatuses.active} and status <> 'awaiting_payment' then total_idr else 0 end`,
+  'An order keeps between 0 and its total plus its fees, and its balance is the rest less its credits': sql`
+    select id from ${ordersKeeping} as orders
+    where kept_idr not between 0 and total_idr + fees_idr or balance_idr <> case when status in ${tabStatuses.active}
+      then greatest(0, total_idr + fees_idr - credits_idr - kept_idr) else 0 end`,
 
-  'An order that reached paid took exactly its total, and any other took nothing': sql`
+  "An active order holds what it keeps. An ended one has passed it on, as the partner's share and the commission": sql`
+    select id from ${ordersKeeping} as orders left join (
+      select order_id as id, sum(${addedTo('order')}) as held, sum(${addedTo('partner')}) as shared, sum(${addedTo('commission')}) as earned
+      from ledger where order_id is not null group by 1
+    ) as accounts using (id), lateral (select div(kept_idr * commission_bp, 10000) as commission) as due
+    where array[coalesce(held, 0), coalesce(shared, 0), coalesce(earned, 0)]
+      <> case when status in ${tabStatuses.active} then array[kept_idr, 0, 0] else array[0, kept_idr - commission, commission] end`,
+
+  'An order took at least its deposit or its total if it reached paid, and otherwise nothing. None starts with a balance': sql`
     select orders.id from orders left join payments on order_id = orders.id and applied group by orders.id
-    having coalesce(sum(received_idr), 0) <> case when paid_at is null then 0 else total_idr end
-      or (paid_at is not null) <> exists (select from order_events where order_id = orders.id and order_events.status = 'paid')`,
+    having case when paid_at is null then count(received_idr) > 0
+        else coalesce(sum(received_idr), 0) < coalesce(deposit_idr, price_idr) * quantity end
+      or (paid_at is not null) <> exists (select from order_events where order_id = orders.id and order_events.status = 'paid')
+      or (status = 'in_progress' and balance_idr > 0)`,
+
+  'A payment link pays once': sql`
+    select link_id as id from payments where applied and link_id is not null group by 1 having count(*) > 1`,
 
   'An order that ended before confirmation leaves its partner nothing': sql`
     select order_id as id from ledger
     where kind = 'share' and not exists (select from order_events where order_id = ledger.order_id and status = 'confirmed')`,
 
-  'An order is refunded exactly when all its refunds are sent, and a live or completed one has none': sql`
-    select orders.id from orders left join refunds on order_id = orders.id and reason = 'order_ended' group by orders.id
-    having (status = 'refunded') <> coalesce(bool_and(state = 'sent'), false) or (status in ${orderSteps} and count(state) > 0)`,
+  'An order is refunded once all its refunds are sent, if it gave any back for ending': sql`
+    select orders.id from orders left join refunds on order_id = orders.id and reason not in ${strayReasons} group by orders.id
+    having case
+      when status = 'refunded' then bool_and(state = 'sent') filter (where reason = 'order_ended') is not true
+      else bool_or(reason = 'order_ended') and (status in ${orderSteps} or bool_and(state = 'sent')) end`,
 
   'Refunds go to their payer, the way that they paid, and never exceed the payment. Stray money goes back in full': sql`
     select payments.id from payments left join refunds on payment_id = payments.id group by payments.id

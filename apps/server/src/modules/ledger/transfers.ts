@@ -23,7 +23,8 @@ const addEntries = writer<Entry>(
         settled_outside, user_id, label, gateway_ref, balance_after)
       select id, kind, "causeId", at, "fromAccount", "toAccount", "amountIdr", "orderId", "partnerId",
         "settledOutside", "userId", label, "gatewayRef", (select balance_idr from balances where user_id = "userId") - "laterIdr"
-      from entries
+      -- The wallets are locked first, so that each entry's seq is drawn in the order of its wallet's balances.
+      from entries where (select count(*) from balances) >= 0
     )`,
 );
 

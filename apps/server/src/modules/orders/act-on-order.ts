@@ -18,9 +18,15 @@ const auditedAs: Partial<Record<OrderAct['kind'], RouteName>> = {
   start: 'startOrder',
   complete: 'completeOrder',
   cancel: 'cancelOrder',
+  withdraw: 'withdrawTravellers',
+  credit: 'refundOrder',
+  remind_due: 'remindOrder',
+  extend: 'extendOrder',
   decline_cancel: 'declineCancellation',
   accept_traveller: 'acceptTravellerChange',
 };
+
+const GIVE_BACK = new Set<OrderAct['kind']>(['cancel', 'withdraw', 'credit']);
 
 export const deedOnOrder = ({ id, userId, code }: Pick<OrderRow, 'id' | 'userId' | 'code'>): Deed => ({
   subjectId: id,
@@ -41,28 +47,29 @@ export async function actAs(
     await recordAct(tx, viewer, action, {
       ...deedOnOrder(order),
       note: 'note' in act ? act.note : undefined,
-      amountIdr: act.kind === 'cancel' && order.paidAt ? keptIdr(before) - keptIdr(order) : undefined,
+      amountIdr: GIVE_BACK.has(act.kind) && order.paidAt ? keptIdr(before) - keptIdr(order) : undefined,
     });
   }
   return { order, by };
 }
 
-export function actOnOrder({ transact }: Services, viewer: Viewer, id: string, act: OrderAct): Promise<OrderView> {
-  return transact(async (tx) => {
-    const { order, by } = await actAs(tx, viewer, await lockOrder(tx, id), act);
-    return showOrder(order, viewer, by, tx.now);
-  });
-}
-
-export async function requestCancellation(
+/** Answers from memory. A repeat of a request with an `Idempotency-Key` gets the order as it now stands. */
+export async function changeOrderOnce(
   services: Services,
   viewer: Viewer,
-  { id, reason }: Parsed<'requestCancellation'>,
+  work: (tx: Transaction) => Promise<{ order: LockedOrder; by: OrderRelation }>,
 ): Promise<OrderView> {
-  await services.transactOnce(async (tx) => {
-    await actAs(tx, viewer, await lockOrder(tx, id), { kind: 'request_cancel', note: reason });
+  let shown: OrderView | undefined;
+  const made = await services.transactOnce(async (tx) => {
+    const { order, by } = await work(tx);
+    shown = showOrder(order, viewer, by, tx.now);
+    return shown;
   });
-  return getOrder(services, viewer, { id });
+  return shown && made === shown ? shown : getOrder(services, viewer, made);
+}
+
+export function actOnOrder(services: Services, viewer: Viewer, id: string, act: OrderAct): Promise<OrderView> {
+  return changeOrderOnce(services, viewer, async (tx) => actAs(tx, viewer, await lockOrder(tx, id), act));
 }
 
 export async function reviewOrder(

@@ -8,7 +8,7 @@ import type { Transaction } from '../../transaction';
 import { claimDueAttempts, lockPayment, readPayment, saveOutcome } from '../payments/attempts';
 import { refundStrayMoney } from '../payments/refunds';
 import { creditTopUp } from '../payments/top-up';
-import { asBuyer, commandOrder } from './command-order';
+import { asPayer, commandOrder } from './command-order';
 import { lockOrder, type LockedOrder } from './load-order';
 
 export type ChargeNews = Omit<Charge, 'paymentUrl'>;
@@ -25,7 +25,7 @@ async function takeMoney(
   const payment = { ...succeeded(attempt, amountIdr, tx.now), channel };
   const stray = whyStray(attempt, amountIdr, order);
   if (stray) refundStrayMoney(tx, payment, stray);
-  else if (order) commandOrder(tx, order, { kind: 'receive', payment, ...asBuyer(order, payment.payerId) });
+  else if (order) commandOrder(tx, order, { kind: 'receive', payment, ...asPayer(order, payment) });
   else await creditTopUp(tx, payment);
 }
 

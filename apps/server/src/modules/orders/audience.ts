@@ -9,6 +9,12 @@ import type { LockedOrder, OrderRow } from './load-order';
 /** The partner's account, or nobody while the order has never been paid. */
 export const partnerOf = ({ paidAt, partner }: LockedOrder): string[] => (paidAt ? [partner.userId] : []);
 
+/** The pilgrim, and those of these members who still follow them. */
+export const pilgrimAnd = ({ userId, followerIds }: LockedOrder, ...memberIds: (string | null)[]): string[] => [
+  userId,
+  ...followerIds.filter((id) => memberIds.includes(id)),
+];
+
 /** The sockets of everyone who can see an order. */
 export const roomsOf = (order: LockedOrder): string[] => [
   ADMINS_ROOM,

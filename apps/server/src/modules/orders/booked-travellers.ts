@@ -1,4 +1,4 @@
-import { and, arrayContains, asc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, arrayContains, asc, eq, getTableColumns, inArray, or } from 'drizzle-orm';
 import { orders, orderTravellers, type Database } from '@sesafar/database';
 import { tabStatuses, type DocumentType } from '@sesafar/rules';
 import type { OrderRow } from './load-order';
@@ -13,7 +13,8 @@ export function activeOrdersOf(db: Database, traveller: { id: string }, needing?
       and(
         eq(orderTravellers.travellerId, traveller.id),
         inArray(orders.status, tabStatuses.active),
-        needing && arrayContains(orders.requiredDocs, [needing]),
+        eq(orderTravellers.state, 'going'),
+        needing && or(arrayContains(orders.requiredDocs, [needing]), arrayContains(orders.laterDocs, [needing])),
       ),
     )
     .orderBy(asc(orders.id));

@@ -1,6 +1,13 @@
 import { invalidField, Refusal } from '@sesafar/contract';
 import { newId } from '@sesafar/database';
-import { decide, type Acting, type OrderCommand, type OrderRefusal, type TravellerProblem } from '@sesafar/rules';
+import {
+  decide,
+  type Acting,
+  type OrderCommand,
+  type OrderRefusal,
+  type PaymentRecord,
+  type TravellerProblem,
+} from '@sesafar/rules';
 import { words } from '../../locales';
 import type { Transaction } from '../../transaction';
 import type { LockedOrder } from './load-order';
@@ -14,10 +21,16 @@ export const asBuyer = (order: { userId: string }, byUserId: string): Acting & {
   byUserId,
 });
 
+export const asPayer = (
+  order: { userId: string },
+  { payerId, linkId }: Pick<PaymentRecord, 'payerId' | 'linkId'>,
+): Acting => (linkId && payerId !== order.userId ? { by: 'payer', byUserId: payerId } : asBuyer(order, payerId));
+
 function describeProblem({ reason, type = 'other', validUntil }: TravellerProblem): string {
   if (reason === 'not_ready') return "A traveller's documents are not ready";
-  if (reason === 'expires_too_soon') return `Passport must be valid until ${validUntil}`;
-  return `${words.en.documents.names[type]} required`;
+  if (reason === 'same_number') return 'Two travellers have one passport number';
+  const name = words.en.documents.names[type];
+  return reason === 'expires_too_soon' ? `${name} must be valid until ${validUntil}` : `${name} required`;
 }
 
 export function toError(refusal: OrderRefusal): Refusal {

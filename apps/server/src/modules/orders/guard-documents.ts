@@ -1,18 +1,21 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
-import { documentFlags, documents } from '@sesafar/database';
-import { documentFaults, passportLasts, passportNeededUntil, type DocumentType } from '@sesafar/rules';
+import { documents } from '@sesafar/database';
+import { passportLasts, passportNeededUntil, type DocumentType } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
+import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { recordAct } from '../audit/record-act';
 import { decideDocument, type Decision } from '../documents/decide-document';
 import { fileDocument, lockDocument, removeDocument, versionToReplace, type DocumentRow } from '../documents/documents';
+import { readTies } from '../family/ties';
 import { notify } from '../notifications/notify';
 import { lockTraveller, type TravellerRow } from '../people/travellers';
 import { activeOrdersOf } from './booked-travellers';
-import { orderPage } from './notices';
+import { flagDocuments } from './flag-documents';
+import { orderPage } from './pages';
 import { partnerOf, roomsOf } from './audience';
 import { lockOrder, type OrderRow } from './load-order';
 
@@ -22,19 +25,13 @@ function neededBy({ id: orderId, code, title }: OrderRow, validUntil?: string): 
 
 /** Shows a change of document on the orders that need it, and flags those that it now fails. Nothing is cancelled. */
 async function revisitOrders(tx: Transaction, traveller: TravellerRow, type: DocumentType): Promise<void> {
-  const held = await tx.select().from(documents).where(eq(documents.travellerId, traveller.id));
-  const ofThisDocument = and(eq(documentFlags.travellerId, traveller.id), eq(documentFlags.type, type));
+  // A relative may be in a checkout that waits for it, or looking at this traveller's readiness.
+  const { followers, followed } = await readTies(tx, traveller.userId);
+  markStale(tx, [...followers, ...followed], 'documents');
   for (const { id } of await activeOrdersOf(tx, traveller, type)) {
     const order = await lockOrder(tx, id);
     tx.realtime.stale(roomsOf(order), ['orders']);
-    if (documentFaults(held, { requiredDocs: [type], endDate: order.endDate }).length === 0) {
-      await tx.delete(documentFlags).where(and(eq(documentFlags.orderId, order.id), ofThisDocument));
-      continue;
-    }
-    await tx
-      .insert(documentFlags)
-      .values({ orderId: order.id, travellerId: traveller.id, type, since: tx.now })
-      .onConflictDoNothing();
+    if (!flagDocuments(tx, order).some((flag) => flag.travellerId === traveller.id && flag.type === type)) continue;
     notify(tx, {
       userIds: [order.userId, ...partnerOf(order)],
       target: orderPage(order),

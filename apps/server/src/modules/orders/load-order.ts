@@ -5,6 +5,7 @@ import {
   orderEvents,
   orders,
   orderTravellers,
+  paymentLinks,
   payments,
   refunds,
   sqlStatement,
@@ -12,7 +13,7 @@ import {
   type Args,
   type Database,
 } from '@sesafar/database';
-import type { OrderRecord } from '@sesafar/rules';
+import { type OrderRecord, type PaymentRecord } from '@sesafar/rules';
 import { found } from '../../http/records';
 import type { Transaction } from '../../transaction';
 import { followersOf } from '../family/ties';
@@ -21,9 +22,11 @@ export type OrderRow = typeof orders.$inferSelect;
 
 /** All that an order is decided on and shown from. */
 export interface WholeOrder extends OrderRecord, Omit<OrderRow, keyof OrderRecord> {
-  pilgrim: { name: string };
+  /** A draft has no phone numbers, and a payment that this transaction made has no payer's name. */
+  payments: (PaymentRecord & { payerName?: string })[];
+  pilgrim: { name: string; phone?: string | null };
   booker: { name: string };
-  partner: { userId: string; companyName: string };
+  partner: { userId: string; companyName: string; reachedOn?: string | null };
   offering: { photos: string[] };
   terms: { policyNote: string };
 }
@@ -38,13 +41,23 @@ export function pilgrimNameOf({ userId, pilgrim, travellers }: WholeOrder): stri
   return travellers.find(({ travellerId }) => travellerId === userId)?.name || pilgrim.name;
 }
 
+/** All that a link's holder is told of who travels. */
+export const pilgrimFirstNameOf = (order: WholeOrder): string => pilgrimNameOf(order).split(' ', 1).join();
+
 const wholeOrders = (db: Database, where: SQL) =>
   db.query.orders.findMany({
     where,
     with: {
-      pilgrim: { columns: { name: true } },
+      pilgrim: { columns: { name: true, phone: true } },
       booker: { columns: { name: true } },
-      partner: { columns: { userId: true, companyName: true } },
+      partner: {
+        columns: { userId: true, companyName: true },
+        extras: ({ phone, userId }) => ({
+          reachedOn: sql<string | null>`coalesce(${phone}, (select phone from users where id = ${userId}))`.as(
+            'reached_on',
+          ),
+        }),
+      },
       offering: { columns: { photos: true } },
       terms: { columns: { policyNote: true } },
       travellers: {
@@ -52,12 +65,18 @@ const wholeOrders = (db: Database, where: SQL) =>
         with: {
           person: {
             columns: { id: true, userId: true, name: true, gender: true, birthDate: true },
-            with: { documents: { columns: { type: true, state: true, expiryDate: true } } },
+            with: {
+              documents: { columns: { type: true, state: true, expiryDate: true, issuedDate: true, passportNo: true } },
+            },
           },
         },
       },
       events: { columns: { orderId: false, seq: false }, orderBy: asc(orderEvents.seq) },
-      payments: { orderBy: asc(payments.id) },
+      payments: {
+        orderBy: asc(payments.id),
+        extras: { payerName: sql<string>`(select name from users where id = payer_id)`.as('payer_name') },
+      },
+      links: { orderBy: asc(paymentLinks.createdAt) },
       refunds: { orderBy: asc(refunds.id) },
       cancelRequests: { orderBy: asc(cancelRequests.id) },
       review: { columns: { stars: true, text: true } },

@@ -1,27 +1,33 @@
-import { HOUR_MS, isBuyer, MINUTE_MS, unacceptedIdentity, type OrderEvent, type Transition } from '@sesafar/rules';
+import {
+  HOUR_MS,
+  isBuyer,
+  MINUTE_MS,
+  stillGoing,
+  unacceptedIdentity,
+  type OrderEvent,
+  type Transition,
+} from '@sesafar/rules';
 import type { Message, Words } from '../../locales';
 import type { Notice } from '../notifications/notify';
-import { toPayer } from '../payments/refunds';
-import { partnerOf } from './audience';
+import { partnerOf, pilgrimAnd } from './audience';
+import { documentTrouble } from './flag-documents';
 import { pilgrimNameOf, type LockedOrder } from './load-order';
-
-type AboutTheOrder = Omit<Notice, 'target'>;
+import { ofCredit, ofDue, ofPart, ofRefund, ofWithdrawal, toLinkPayer, type OrderNotice } from './money-notices';
+import { orderPage } from './pages';
 
 const URGENT = new Set<Transition['to']>(['paid', 'confirmed', 'rejected', 'cancelled', 'refunded']);
 
-export const orderPage = (order: { id: string }): string => `/orders/${order.id}`;
-
 /** Goes to the pilgrim, their family and the partner. A buyer's own reason goes to the pilgrim alone. */
-function ofStatus(order: LockedOrder, { by, reason, note }: OrderEvent, status: Transition['to']): AboutTheOrder[] {
+function ofStatus(order: LockedOrder, { by, reason, note, data }: OrderEvent, status: Transition['to']): OrderNotice[] {
   const told = ({ orders }: Words, body: string, shown: string): Message => ({
-    title: orders.headline[status],
+    title: status === 'paid' && order.balanceIdr > 0 ? orders.depositPaid : orders.headline[status],
     body: [body, reason && orders.because[reason], shown && orders.note(shown)].filter(Boolean).join(' '),
   });
   return [
     {
       userIds: [order.userId],
       urgent: URGENT.has(status),
-      text: (words) => told(words, words.orders.toPilgrim[status](order), note),
+      text: (words) => told(words, words.orders.toPilgrim[status]({ ...order, amountIdr: data?.amountIdr ?? 0 }), note),
     },
     {
       userIds: [...order.followerIds, ...partnerOf(order)],
@@ -30,12 +36,23 @@ function ofStatus(order: LockedOrder, { by, reason, note }: OrderEvent, status: 
   ];
 }
 
-const pilgrimAnd = ({ userId, followerIds }: LockedOrder, memberId?: string | null): string[] => [
-  userId,
-  ...followerIds.filter((id) => id === memberId),
-];
+function ofDeparture(order: LockedOrder, { at, note, data }: OrderEvent): OrderNotice[] {
+  const { from } = data ?? {};
+  const failing = new Set(from && documentTrouble(order, at).map(({ travellerName }) => travellerName));
+  const travelling = pilgrimAnd(order, order.bookerId, ...stillGoing(order).map(({ travellerId }) => travellerId));
+  const text = ({ orders }: Words): Message => (from ? orders.moved(order, from, note) : orders.revised(order, note));
+  return [
+    { userIds: travelling, urgent: true, text },
+    { userIds: order.followerIds.filter((id) => !travelling.includes(id)), text },
+    {
+      userIds: failing.size > 0 ? [order.userId] : [],
+      urgent: true,
+      text: ({ orders }) => orders.documentTrouble(order, [...failing].join(', ')),
+    },
+  ];
+}
 
-function reminder(order: LockedOrder, now: Date): AboutTheOrder {
+function reminder(order: LockedOrder, now: Date): OrderNotice {
   const leftMs = (order.answerBy ?? order.expiresAt).getTime() - now.getTime();
   const text = ({ orders }: Words): Message =>
     order.paidAt
@@ -44,7 +61,7 @@ function reminder(order: LockedOrder, now: Date): AboutTheOrder {
   return { userIds: order.paidAt ? partnerOf(order) : pilgrimAnd(order, order.bookerId), urgent: true, text };
 }
 
-function ofTraveller(order: LockedOrder, { kind, data }: OrderEvent): AboutTheOrder[] {
+function ofTraveller(order: LockedOrder, { kind, data }: OrderEvent): OrderNotice[] {
   const booked = order.travellers.find(({ travellerId }) => travellerId === data?.travellerId);
   if (!booked) return [];
   if (kind === 'accept_traveller') {
@@ -57,7 +74,7 @@ function ofTraveller(order: LockedOrder, { kind, data }: OrderEvent): AboutTheOr
   return [{ userIds: partnerOf(order), urgent: true, text }];
 }
 
-function ofEvent(order: LockedOrder, event: OrderEvent): (AboutTheOrder | Notice)[] {
+function ofEvent(order: LockedOrder, event: OrderEvent): OrderNotice[] {
   const { kind, status, note, data } = event;
   switch (kind) {
     case 'remind':
@@ -77,10 +94,22 @@ function ofEvent(order: LockedOrder, event: OrderEvent): (AboutTheOrder | Notice
         }));
     case 'owe_refund':
     case 'send_refund':
-      // The pilgrim hears of it with the order. Any other payer may no longer follow that.
-      return order.refunds
-        .filter(({ id, payerId }) => id === data?.refundId && payerId !== order.userId)
-        .map((refund) => toPayer(refund, kind === 'owe_refund' ? 'refundOwed' : 'refundSent'));
+      return ofRefund(order, event);
+    case 'pay':
+      return [...ofStatus(order, event, 'paid'), ...toLinkPayer(order, event)];
+    case 'pay_part':
+      return ofPart(order, event);
+    case 'withdraw':
+      return ofWithdrawal(order, event);
+    case 'credit':
+      return ofCredit(order, event);
+    case 'remind_due':
+    case 'overdue':
+    case 'extend':
+      return ofDue(order, kind, event);
+    case 'reschedule':
+    case 'revise_terms':
+      return ofDeparture(order, event);
     case 'change_traveller':
     case 'accept_traveller':
       return ofTraveller(order, event);

@@ -1,11 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import type { OfferingFacts } from '@sesafar/contract';
 import { offeringTerms, orders, statement, type Args } from '@sesafar/database';
-import { isBuyer } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { found, permit } from '../../http/records';
+import { found } from '../../http/records';
 import type { Services } from '../../services';
 import { readTies } from '../family/ties';
-import { relationOf, requireReader, requireRelation } from './audience';
+import { relationOf, requireReader } from './audience';
 import { loadOrder, loadOrders } from './load-order';
 import { showOrder, type OrderView } from './show-order';
 
@@ -16,8 +16,9 @@ export async function getOrder({ db, clock }: Services, viewer: Viewer, { id }: 
 
 const selectTerms = statement((db, { id }: Args<{ id: string }>) => {
   const { userId, bookerId, partnerId, paidAt } = orders;
+  const promisedFacts = sql<OfferingFacts | null>`(select facts from offering_terms promised where promised.id = promised_terms_id)`;
   return db
-    .select({ order: { userId, bookerId, partnerId, paidAt }, terms: offeringTerms })
+    .select({ order: { userId, bookerId, partnerId, paidAt }, terms: offeringTerms, promisedFacts })
     .from(orders)
     .innerJoin(offeringTerms, eq(offeringTerms.id, orders.termsId))
     .where(eq(orders.id, id));
@@ -28,18 +29,9 @@ export async function getOrderTerms(
   viewer: Viewer,
   { id }: { id: string },
 ): Promise<Answer<'getOrderTerms'>> {
-  const { order, terms } = found(await selectTerms(db, { id }));
+  const { order, terms, promisedFacts } = found(await selectTerms(db, { id }));
   await requireReader(db, viewer, order);
-  return terms;
-}
-
-/** For a receipt alone, which stays its payer's whatever becomes of a family link. */
-export async function getOrderAsPayer({ db, clock }: Services, viewer: Viewer, id: string): Promise<OrderView> {
-  const order = await loadOrder(db, id);
-  const paid = order.payments.some(({ applied, payerId }) => applied && payerId === viewer.id);
-  const relation = paid ? relationOf(viewer, order, []) : await requireRelation(db, viewer, order);
-  permit(paid || isBuyer(relation) || relation === 'admin');
-  return showOrder(order, viewer, relation, clock.now());
+  return { ...terms, promisedFacts: promisedFacts ?? undefined };
 }
 
 /** The orders with these ids, in that order. The caller has made sure that the viewer may see them. */

@@ -1,38 +1,35 @@
-import { sql } from 'drizzle-orm';
 import {
   cancelRequests,
   inserter,
   orderEvents,
   orders,
   orderTravellers,
+  paymentLinks,
   replacer,
-  sqlStatement,
   type Write,
   type Writer,
 } from '@sesafar/database';
-import type { OrderChange, SlotDates } from '@sesafar/rules';
+import { type OrderChange, type OrderEventKind } from '@sesafar/rules';
+import { markStale } from '../../realtime/rooms';
 import { saveWithCommit, type Transaction } from '../../transaction';
 import { transfersWrite } from '../ledger/transfers';
 import { noticesWrite } from '../notifications/notify';
 import { addPayments, replacePayments } from '../payments/attempts';
 import { addRefunds, markRefundStale, replaceRefunds } from '../payments/refunds';
 import { roomsOf } from './audience';
+import { changeSeats } from './change-seats';
+import { flagDocuments } from './flag-documents';
 import type { LockedOrder } from './load-order';
 import { noticesOf } from './notices';
 
 const [addOrders, replaceOrders] = [inserter(orders), replacer(orders)];
 const [addTravellers, replaceTravellers] = [inserter(orderTravellers), replacer(orderTravellers)];
 const [addRequests, replaceRequests] = [inserter(cancelRequests), replacer(cancelRequests)];
+const [addLinks, replaceLinks] = [inserter(paymentLinks), replacer(paymentLinks)];
 const addEvents = inserter(orderEvents);
 
-// A slot that was closed or moved since it was read gets -1, which PostgreSQL refuses just as it does overselling.
-const changeSeats = sqlStatement<SlotDates & { slotId: string; seats: number }>(
-  ({ slotId, seats, startDate, endDate }) => sql`
-    update slots set booked = case
-      when ${seats} < 0 or (not closed and start_date = ${startDate} and end_date = ${endDate}) then booked + ${seats}
-      else -1 end
-    where id = ${slotId}`,
-);
+/** After these, other documents are needed, or for other dates. */
+const CHANGE_NEEDS = new Set<OrderEventKind>(['overdue', 'extend', 'withdraw', 'reschedule']);
 
 function changedRows<Row extends { id: string }>(
   before: Row[],
@@ -54,6 +51,7 @@ function orderWrites(before: LockedOrder, order: LockedOrder): Write[] {
     ...changedRows(isNew ? [] : before.travellers, seated, addTravellers, replaceTravellers),
     ...changedRows(before.payments, order.payments, addPayments, replacePayments),
     ...changedRows(before.refunds, order.refunds, addRefunds, replaceRefunds),
+    ...changedRows(before.links, order.links, addLinks, replaceLinks),
     ...changedRows(before.cancelRequests, order.cancelRequests, addRequests, replaceRequests),
   ];
 }
@@ -62,6 +60,8 @@ function tellOpenApps(tx: Transaction, before: LockedOrder, { order, events }: O
   const rooms = roomsOf(order);
   for (const { status } of events) if (status) tx.realtime.emit(rooms, 'order:status', { orderId: order.id, status });
   if (order.status === before.status) tx.realtime.stale(rooms, ['orders', 'vouchers']);
+  const linkPayers = order.payments.flatMap(({ linkId, payerId }) => (linkId ? payerId : []));
+  if (linkPayers.length > 0) markStale(tx, linkPayers, 'payments');
   for (const refund of order.refunds) if (!before.refunds.includes(refund)) markRefundStale(tx, refund);
 }
 
@@ -76,8 +76,8 @@ export function saveChange(tx: Transaction, before: LockedOrder, change: OrderCh
     transfersWrite(tx, transfers),
     noticesWrite(tx, noticesOf(order, events)),
   );
+  if (events.some(({ kind }) => CHANGE_NEEDS.has(kind))) flagDocuments(tx, order);
   // Last, so that a popular slot's row is locked only until the commit.
-  const { slotId, startDate, endDate } = order;
-  if (seats !== 0) tx.withCommit(changeSeats(tx, { slotId, startDate, endDate, seats }));
+  if (seats !== 0) changeSeats(tx, order, seats);
   tellOpenApps(tx, before, change);
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal, type Parsed } from '@sesafar/contract';
 import { refunds } from '@sesafar/database';
-import type { Acting, RefundRecord } from '@sesafar/rules';
+import { isStrayRefund, type Acting, type RefundRecord } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { findById, found } from '../../http/records';
 import { forEachDue } from '../../jobs/job';
@@ -22,13 +22,13 @@ import { lockOrder, type LockedOrder } from './load-order';
 
 interface Owed {
   refund: RefundRecord;
-  /** The order that becomes `refunded`. Stray money moves no order. */
+  /** The order whose money it is. Stray money moves no order. */
   order?: LockedOrder;
 }
 
 async function lockOwed(tx: Transaction, id: string): Promise<Owed> {
   const { orderId, reason } = await findById(tx, refunds, id);
-  const order = orderId && reason === 'order_ended' ? await lockOrder(tx, orderId) : undefined;
+  const order = orderId && !isStrayRefund({ reason }) ? await lockOrder(tx, orderId) : undefined;
   return { order, refund: await lockRefund(tx, id) };
 }
 

@@ -1,4 +1,5 @@
 import { and, eq, lte, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { orders } from '@sesafar/database';
 import type { EndReason, OrderCommand } from '@sesafar/rules';
 import { forEachDue } from '../../jobs/job';
@@ -38,8 +39,13 @@ export function rejectUnanswered(services: Services): Promise<void> {
   return rejectPaidOrders(services, lte(orders.answerBy, services.clock.now()), 'no_answer');
 }
 
-export async function sendReminders(services: Services): Promise<void> {
-  await forEachDue(services, await findIds(services, lte(orders.remindAt, services.clock.now())), (id) =>
-    services.transact(async (tx) => commandOrder(tx, await lockOrder(tx, id), { kind: 'remind', ...BY_SYSTEM })),
+async function commandDue(services: Services, dueAt: PgColumn, kind: 'remind' | 'chase'): Promise<void> {
+  await forEachDue(services, await findIds(services, lte(dueAt, services.clock.now())), (id) =>
+    services.transact(async (tx) => commandOrder(tx, await lockOrder(tx, id), { kind, ...BY_SYSTEM })),
   );
+}
+
+export async function sendReminders(services: Services): Promise<void> {
+  await commandDue(services, orders.remindAt, 'remind');
+  await commandDue(services, orders.chaseAt, 'chase');
 }

@@ -10,7 +10,7 @@ import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { followersOf } from '../family/ties';
 import { notify, type Notice } from '../notifications/notify';
-import { orderPage } from '../orders/notices';
+import { orderPage } from '../orders/pages';
 import { requireReader } from '../orders/audience';
 import { companyNameOf } from './company';
 import { findOwnDeparture, isOnDeparture, isUnderWay } from './departures';

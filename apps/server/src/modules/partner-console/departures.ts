@@ -7,6 +7,7 @@ import { selectPage } from '../../http/paging';
 import { found, permit } from '../../http/records';
 import type { Services } from '../../services';
 import { isOnSale } from '../catalog/on-sale';
+import { mostLeft } from '../catalog/season-days';
 import { partnerIdOf } from './company';
 import { stepsFor } from './move-orders';
 
@@ -20,6 +21,8 @@ function selectDepartures({ db, clock }: Services) {
       title: offerings.title,
       category: offerings.category,
       unit: offerings.unit,
+      daily: offerings.daily,
+      mostLeft: sql<number>`coalesce(${mostLeft(clock.now())}, ${slots.quota} - ${slots.booked})`,
       offeringStatus: offerings.status,
       onSale: isOnSale(clock.now()),
       held: sql<number>`(
@@ -33,7 +36,7 @@ function selectDepartures({ db, clock }: Services) {
 }
 
 export async function findOwnDeparture(services: Services, partner: Viewer, id: string): Promise<DepartureRow> {
-  const departure = found(await selectDepartures(services).where(eq(slots.id, id)));
+  const departure = found(await selectDepartures(services).where(and(eq(slots.id, id), eq(slots.removed, false))));
   permit(departure.partnerId === partner.partnerId);
   return departure;
 }
@@ -67,6 +70,7 @@ export function listDepartures(
   const partnerId = partnerIdOf(partner);
   const where = and(
     eq(offerings.partnerId, partnerId),
+    eq(slots.removed, false),
     (past ? notInArray : inArray)(slots.id, currentSlots(services, partnerId)),
     offeringId ? eq(offerings.id, offeringId) : sql`(${offerings.status} <> 'archived' or ${slots.booked} > 0)`,
   );
@@ -79,11 +83,11 @@ export async function getDeparture(
   { id }: Parsed<'getDeparture'>,
 ): Promise<Answer<'getDeparture'>> {
   const departure = await findOwnDeparture(services, partner, id);
-  const { status, category, startDate, endDate, expiresAt } = orders;
+  const { status, category, startDate, endDate, expiresAt, balanceIdr } = orders;
   const isItsOpenRequest = and(eq(cancelRequests.orderId, orders.id), eq(cancelRequests.state, 'open'));
   const cancelRequested = exists(services.db.select().from(cancelRequests).where(isItsOpenRequest)).mapWith(Boolean);
   const first = [];
-  // A slot's orders share its dates, so the first few in each status are all that a step can name.
+  // The first few in each status are all that a step can name.
   for (const wanted of underWay) {
     first.push(
       await services.db
@@ -94,13 +98,14 @@ export async function getDeparture(
           startDate,
           endDate,
           expiresAt,
+          balanceIdr,
           cancelRequested,
           pilgrimName: sql<string>`coalesce((select name from order_travellers where order_id = orders.id and traveller_id = users.id), users.name)`,
         })
         .from(orders)
         .innerJoin(users, eq(users.id, orders.userId))
         .where(and(eq(orders.slotId, id), eq(status, wanted)))
-        .orderBy(asc(orders.id))
+        .orderBy(...(departure.daily ? [asc(startDate)] : []), asc(orders.id))
         .limit(MAX_BULK_ORDERS),
     );
   }

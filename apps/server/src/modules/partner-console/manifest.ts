@@ -1,7 +1,7 @@
 import { and, asc, eq } from 'drizzle-orm';
 import type { ManifestOrder, ManifestTraveller, Parsed } from '@sesafar/contract';
 import { orderEvents, orders, orderTravellers, type Database, type documents } from '@sesafar/database';
-import { documentFaults, identityOf, unacceptedIdentity, type DocumentNeeds } from '@sesafar/rules';
+import { documentFaults, identityOf, stillGoing, unacceptedIdentity, type DocumentNeeds } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { readPage, type PageWindow } from '../../http/paging';
 import type { Services } from '../../services';
@@ -35,10 +35,14 @@ async function readManifest(db: Database, window: PageWindow): Promise<ManifestO
   });
   return booked.map((order) => ({
     ...order,
-    travellers: order.travellers.map((traveller) => ({
+    travellers: stillGoing(order).map((traveller) => ({
       ...traveller.person,
       ...identityOf(traveller),
-      ...papersOf(traveller.person.documents, order, order.events.length > 0),
+      ...papersOf(
+        traveller.person.documents,
+        { ...order, requiredDocs: [...order.requiredDocs, ...order.laterDocs] },
+        order.events.length > 0,
+      ),
       changedTo: unacceptedIdentity(traveller),
     })),
   }));

@@ -14,7 +14,8 @@ import { actOnOrder } from '../orders/act-on-order';
 import { getOrder } from '../orders/read-orders';
 
 function isBehind(order: OrderState, step: FulfilmentStep, now: Date): boolean {
-  if (whyNot(step, order, 'partner', now)?.code === 'cancel_requested') return true;
+  const obstacle = whyNot(step, order, 'partner', now)?.code;
+  if (obstacle === 'cancel_requested' || obstacle === 'balance_due') return true;
   return transitions.some(
     ({ action, from }) => action === step && orderSteps.indexOf(order.status) < orderSteps.indexOf(from),
   );

@@ -8,13 +8,13 @@ import {
   type Parsed,
 } from '@sesafar/contract';
 import { offerings, slots } from '@sesafar/database';
-import { salesCloseAt, weeklySlots } from '@sesafar/rules';
+import { slotClosesAt, weeklySlots } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { permit } from '../../http/records';
 import type { Services } from '../../services';
 import { createOffering, refuseIfTakenDown } from '../catalog/edit-offering';
-import { addSlots } from '../catalog/edit-slots';
+import { addSlots, sameDates } from '../catalog/edit-slots';
 import { lockOwnOffering } from '../catalog/lock-offering';
 import { salesAreOpen } from '../catalog/on-sale';
 import { readOwnOffering, type OfferingView } from '../catalog/read-offering';
@@ -85,16 +85,14 @@ export async function addOfferingSlots(
 ): Promise<Answer<'addOfferingSlots'>> {
   const { count = 0 } = await transactOnce(async (tx) => {
     const offering = await lockOwnOffering(tx, partner, id);
-    if (salesCloseAt(offering.category, series) <= tx.now)
+    if (slotClosesAt(offering, series) <= tx.now)
       throw invalidField('startDate', 'Sales for these dates would already have closed');
 
     const existing = await tx
       .select()
       .from(slots)
-      .where(and(eq(slots.offeringId, id), gt(slots.salesCloseAt, tx.now)));
-    const added = weeklySlots(series).filter(
-      (slot) => !existing.some(({ startDate, endDate }) => startDate === slot.startDate && endDate === slot.endDate),
-    );
+      .where(and(eq(slots.offeringId, id), eq(slots.removed, false), gt(slots.salesCloseAt, tx.now)));
+    const added = weeklySlots(series).filter((slot) => !existing.some((other) => sameDates(slot, other)));
     if (added.some(({ endDate }) => !calendarDate.safeParse(endDate).success))
       throw invalidField('weeks', 'The last of these is too far ahead');
     if (existing.length + added.length > MAX_OFFERING_SLOTS)

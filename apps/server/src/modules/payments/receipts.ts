@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { PageQuery } from '@sesafar/contract';
 import { orders, payments } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
@@ -11,7 +11,7 @@ export function listReceipts({ db }: Services, viewer: Viewer, page: PageQuery):
       id: payments.id,
       amountIdr: payments.receivedIdr,
       orderId: orders.id,
-      code: orders.code,
+      code: sql<string>`case when ${payments.linkId} is null then ${orders.code} else '' end`,
       title: orders.title,
     })
     .from(payments)

@@ -31,7 +31,7 @@ export const replaceRefunds = replacer(refunds);
 
 export function toPayer(
   refund: RefundRecord,
-  news: 'strayOwed' | 'refundOwed' | 'refundSent' | 'needsAccount',
+  news: 'strayOwed' | 'refundOwed' | 'partOwed' | 'excessOwed' | 'refundSent' | 'needsAccount',
 ): Notice {
   return {
     userIds: [refund.payerId],

@@ -3,7 +3,7 @@ import { permit } from '../../http/records';
 import { readPayment } from './attempts';
 import { listReceipts } from './receipts';
 import { listRefunds, setRefundAccount } from './refunds';
-import { topUpWallet } from './top-up';
+import { listTopUps, resumeTopUp, topUpWallet } from './top-up';
 
 export const paymentsHandlers = {
   async getPayment(services, viewer, { id }) {
@@ -12,6 +12,8 @@ export const paymentsHandlers = {
     return payment;
   },
   topUpWallet,
+  listTopUps,
+  resumeTopUp,
   listReceipts,
   listRefunds,
   setRefundAccount,

@@ -58,7 +58,8 @@ export const personalData: Holding[] = [
   holding(db.ticketReplies, { rows: under(db.ticketReplies.ticketId, db.tickets.userId), erase: 'delete' }),
   holding(db.tickets, { rows: ownedBy(db.tickets.userId), erase: 'delete' }),
 
-  holding(db.orders, { rows: ownedBy(db.orders.userId), erase: { notes: '', partnerNote: '' } }),
+  holding(db.orders, { rows: ownedBy(db.orders.userId), erase: { notes: '', partnerNote: '', meeting: null } }),
+  holding(db.paymentLinks, { rows: ofTheirOrders(db.paymentLinks.orderId), erase: 'keep' }),
   // On whoever's order: a relative who travels on one of theirs is that relative's to download and to erase.
   holding(db.orderTravellers, {
     rows: under(db.orderTravellers.travellerId, db.travellers.userId),
@@ -72,7 +73,8 @@ export const personalData: Holding[] = [
   holding(db.documentFlags, { rows: ofTheirOrders(db.documentFlags.orderId), erase: 'delete' }),
   holding(db.cancelRequests, {
     rows: (subject) => or(ofTheirOrders(db.cancelRequests.orderId)(subject), eq(db.cancelRequests.askerId, subject.id)),
-    erase: { reason: '', answer: '' },
+    erase: { reason: '', answer: '', letterKey: null },
+    file: db.cancelRequests.letterKey,
   }),
   holding(db.orderFiles, { rows: ofTheirOrders(db.orderFiles.orderId), erase: 'delete', file: db.orderFiles.key }),
 
@@ -136,4 +138,11 @@ export const personalData: Holding[] = [
 ];
 
 /** These lead to a user, but hold only what was published in a company's or the operator's name. */
-export const impersonalTables: PgTable[] = [db.announcements, db.broadcasts, db.offerings, db.slots, db.listings];
+export const impersonalTables: PgTable[] = [
+  db.announcements,
+  db.broadcasts,
+  db.offerings,
+  db.slots,
+  db.slotDays,
+  db.listings,
+];

@@ -11,7 +11,7 @@ import { attachFile, discardFiles } from '../files/attach-file';
 import { downloadFile } from '../files/download-file';
 import { notify } from '../notifications/notify';
 import { deedOnOrder } from '../orders/act-on-order';
-import { orderPage } from '../orders/notices';
+import { orderPage } from '../orders/pages';
 import { requireRelation, roomsOf } from '../orders/audience';
 import { lockOrder, type OrderRow } from '../orders/load-order';
 import { getVoucher, readVoucherOrder } from './voucher';

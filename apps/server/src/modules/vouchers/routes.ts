@@ -1,12 +1,13 @@
 import type { Handlers } from '../../http/handler';
 import { attachOrderFile, getOrderFile, removeOrderFile } from './order-files';
-import { getReceiptPdf, getVoucherPdf } from './print-papers';
+import { getPaymentReceiptPdf, getReceiptPdf, getVoucherPdf } from './print-papers';
 import { getVoucher } from './voucher';
 
 export const vouchersHandlers = {
   getVoucher,
   getVoucherPdf,
   getReceiptPdf,
+  getPaymentReceiptPdf,
   attachOrderFile,
   removeOrderFile,
   getOrderFile,

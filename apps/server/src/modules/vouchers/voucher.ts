@@ -8,7 +8,7 @@ import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import { qrLook } from '../../pdf/qr-look';
 import type { Services } from '../../services';
-import { orderPage } from '../orders/notices';
+import { orderPage } from '../orders/pages';
 import { getOrder } from '../orders/read-orders';
 import type { OrderView } from '../orders/show-order';
 
@@ -18,7 +18,7 @@ export function voucherLink({ settings }: Services, order: { id: string }): stri
 
 export async function readVoucherOrder(services: Services, viewer: Viewer, id: string): Promise<OrderView> {
   const order = await getOrder(services, viewer, { id });
-  permit(order.relation !== 'family');
+  permit(order.relation !== 'family' || order.travels);
   if (!hasVoucher(order))
     throw new Refusal('not_found', { status: order.status }, 'Only a confirmed order has a voucher');
   return order;
@@ -45,6 +45,9 @@ export async function getVoucher(services: Services, viewer: Viewer, { id }: Par
         order.partnerName,
         order.travellers.map(({ name }) => name),
         order.partnerNote,
+        order.partnerPhone,
+        [order.startDate, order.endDate],
+        [order.paidIdr, order.balanceIdr, order.balanceDueDate],
       ]),
     ),
     files: seesOrderFiles(order) ? await attached : [],

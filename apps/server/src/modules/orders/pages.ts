@@ -1,0 +1,2 @@
+export const orderPage = (order: { id: string }): string => `/orders/${order.id}`;
+export const linkPage = (linkId: string): string => `/pay/${linkId}`;
