@@ -16,6 +16,8 @@ export function moveOrder(order: Order, move: Move, by: Actor, note = ''): Order
   const transition = findTransition(order.status, move, by);
   if (!transition) throw new Refusal('invalid_transition');
   order.status = transition.to;
+  order.balanceIdr = 0;
+  if (move === 'pay') order.paidIdr = order.totalIdr;
   order.timeline.push({ status: transition.to, at: new Date().toISOString(), by, note });
   return order;
 }
@@ -36,7 +38,7 @@ export function orderHandlers(data: FakeData): FakeHandlers {
     const slot = findById(offering.slots, choice.slotId);
     const faults = documentFaults(ownedBy(viewer, data.documents), {
       requiredDocs: offering.requiredDocs,
-      endDate: slot.endDate,
+      ...slot,
     });
     return {
       offering,

@@ -1,4 +1,12 @@
-import type { Offering, OfferingCard, Order, Slot, TravelDocument, User } from '@sesafar/contract';
+import {
+  plainSaleTerms,
+  type Offering,
+  type OfferingCard,
+  type Order,
+  type Slot,
+  type TravelDocument,
+  type User,
+} from '@sesafar/contract';
 import { addDays, dayInRiyadh, HOLD_MINUTES, later, MINUTE_MS, orderTotalIdr } from '@sesafar/rules';
 
 let lastId = 0;
@@ -35,6 +43,7 @@ export function aSlot(changes: Partial<Slot> = {}): Slot {
     endDate: inDays(68),
     quota: 45,
     booked: 0,
+    extraIdr: 0,
     onSale: true,
     termsVersion: 'first',
     ...changes,
@@ -74,6 +83,7 @@ export function anOffering(changes: Partial<Offering> = {}): Offering {
     inclusions: [],
     exclusions: [],
     policyNote: '',
+    ...plainSaleTerms,
     ...changes,
   };
 }
@@ -113,6 +123,8 @@ export function anOrder(pilgrim: User, offering: Offering, changes: Partial<Orde
   const { partnerId, category, unit, title, requiredDocs, policyNote, priceIdr, slots } = offering;
   const { id: slotId, startDate, endDate } = slots.find(({ id }) => id === changes.slotId) ?? slots[0] ?? aSlot();
   const { quantity = 1, status = 'awaiting_payment' } = changes;
+  const totalIdr = orderTotalIdr(priceIdr, quantity);
+  const paidIdr = status === 'awaiting_payment' ? 0 : totalIdr;
   return {
     ...{ partnerId, category, unit, title, requiredDocs, policyNote, priceIdr },
     ...{ slotId, startDate, endDate, quantity, status },
@@ -126,8 +138,29 @@ export function anOrder(pilgrim: User, offering: Offering, changes: Partial<Orde
     photo: null,
     travellerIds: [pilgrim.id],
     travellers: [{ id: pilgrim.id, name: pilgrim.name }],
+    withdrawn: [],
+    travels: true,
+    laterDocs: [],
+    docsDueDate: null,
     documentProblems: [],
-    totalIdr: orderTotalIdr(priceIdr, quantity),
+    documentTasks: [],
+    cancelFees: [],
+    freeCancelUntil: null,
+    room: null,
+    daily: false,
+    meeting: null,
+    partnerPhone: null,
+    pilgrimPhone: null,
+    totalIdr,
+    depositIdr: null,
+    paidIdr,
+    refundedIdr: 0,
+    feesIdr: 0,
+    creditsIdr: 0,
+    balanceIdr: totalIdr - paidIdr,
+    balanceDueDate: null,
+    history: [],
+    can: { withdraw: false, refund: false, chase: false },
     paymentMethod: 'gateway',
     timeline: [{ status, at: now(), by: 'pilgrim', note: '' }],
     notes: '',

@@ -1,4 +1,4 @@
-import { createClient, routes, type ApiClient } from '@sesafar/contract';
+import { createClient, routes, takesKey, type ApiClient } from '@sesafar/contract';
 import { onlineManager } from '@tanstack/react-query';
 import type { ServerLink } from '@/platform/types/server-link';
 import type { Auth } from './auth';
@@ -18,7 +18,7 @@ export function createApi(serverLink: ServerLink, auth: Auth): ApiClient {
         serverLink.request(name, input, { ...options, ...fromThisDevice(), token, idempotencyKey }),
       );
 
-    const needsKey = 'creates' in routes[name] && !options?.idempotencyKey;
+    const needsKey = takesKey(routes[name]) && !options?.idempotencyKey;
     return needsKey ? withIdempotencyKey([name, input], send) : send(options?.idempotencyKey);
   });
 }

@@ -15,11 +15,13 @@ import { useLostCheckouts } from './use-lost-checkouts';
 import { useOrderChange } from './use-orders';
 import { type MethodChoice, usePaymentMethod } from './use-payment-method';
 
-const checkoutForm = checkout.omit({ expectedTotalIdr: true, termsVersion: true, sharesDetails: true }).extend({
-  quantity: z.number(),
-  notes: checkout.shape.notes.unwrap(),
-  consents: z.boolean(),
-});
+const checkoutForm = checkout
+  .pick({ offeringId: true, slotId: true, travellerIds: true, paymentMethod: true, pilgrimId: true })
+  .extend({
+    quantity: z.number(),
+    notes: checkout.shape.notes.unwrap(),
+    consents: z.boolean(),
+  });
 type CheckoutValues = z.output<typeof checkoutForm>;
 
 type SlotTrouble = 'offSale' | 'full' | 'tooFew';

@@ -1,10 +1,17 @@
-import type { RouteName } from '@sesafar/contract';
+import { plainSaleTerms, type Order, type RouteName } from '@sesafar/contract';
+import { upgradeOrder } from './upgrade-order';
 
 interface AnswerUpgrade {
   routes: RouteName[];
   /** It may be given an answer that needs nothing. */
   upgrade: (answer: never) => object;
 }
+
+const eachItem =
+  <Item>(upgrade: (item: Item) => object) =>
+  (page: { items: Item[] }): object => ({ ...page, items: page.items.map(upgrade) });
+
+const upgradeDeparture = (departure: object): object => ({ daily: false, extraIdr: 0, ...departure });
 
 /**
  * Bring what an earlier release saved on the device up to today's schemas. A required field that an answer gains needs
@@ -19,6 +26,18 @@ export const answerUpgrades: AnswerUpgrade[] = [
       slots: offering.slots.map((slot) => ({ termsVersion: '', ...slot })),
     }),
   },
+  {
+    routes: ['getOffering', 'getOwnOffering'],
+    upgrade: (offering: { slots: object[] }) => ({
+      ...plainSaleTerms,
+      ...offering,
+      slots: offering.slots.map((slot) => ({ extraIdr: 0, ...slot })),
+    }),
+  },
+  { routes: ['getDeparture'], upgrade: upgradeDeparture },
+  { routes: ['listDepartures'], upgrade: eachItem(upgradeDeparture) },
+  { routes: ['getOrder'], upgrade: upgradeOrder },
+  { routes: ['listOrders', 'listIncomingOrders'], upgrade: eachItem<Order>(upgradeOrder) },
 ];
 
 export function upgradeAnswer(route: RouteName, saved: unknown): unknown {

@@ -1,6 +1,12 @@
 export const facts = {
   notStated: 'Not stated',
+  accessible: { true: 'Suited', false: 'Not suited' },
+  airportPickup: { true: 'Meets your flight', false: 'Not from an airport' },
   names: {
+    accessible: 'Wheelchairs and the elderly',
+    address: 'Address',
+    arabicName: 'Name in Arabic',
+    airportPickup: 'Airport pickup',
     days: 'Length',
     departureCity: 'Leaves from',
     flight: 'Flight',

@@ -118,6 +118,9 @@ export const tracker = {
       sent: 'Sent',
     },
     reasons: {
+      withdrawal: 'A traveller withdrew.',
+      credit: 'The Sesafar team refunded a part.',
+      excess: 'This was more than was left to pay.',
       late: 'This money came after the time to pay had ended.',
       duplicate: 'This was paid twice.',
       wrong_amount: 'The amount paid did not match the total.',

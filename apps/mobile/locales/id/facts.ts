@@ -2,7 +2,13 @@ import type { facts as en } from '../en/facts';
 
 export const facts: typeof en = {
   notStated: 'Tidak dicantumkan',
+  accessible: { true: 'Cocok', false: 'Kurang cocok' },
+  airportPickup: { true: 'Menjemput penerbangan Anda', false: 'Bukan dari bandara' },
   names: {
+    accessible: 'Kursi roda dan lansia',
+    address: 'Alamat',
+    arabicName: 'Nama dalam bahasa Arab',
+    airportPickup: 'Jemput bandara',
     days: 'Lama perjalanan',
     departureCity: 'Berangkat dari',
     flight: 'Penerbangan',

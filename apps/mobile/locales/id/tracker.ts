@@ -120,6 +120,9 @@ export const tracker: typeof en = {
       sent: 'Terkirim',
     },
     reasons: {
+      withdrawal: 'Ada jemaah yang batal berangkat.',
+      credit: 'Tim Sesafar mengembalikan sebagian dana.',
+      excess: 'Jumlah ini melebihi sisa tagihan.',
       late: 'Dana ini masuk setelah waktu pembayaran berakhir.',
       duplicate: 'Pembayaran masuk dua kali.',
       wrong_amount: 'Jumlah yang dibayar tidak sama dengan tagihan.',

@@ -18,10 +18,14 @@ function ProblemRow({ problem, onMend }: { problem: DocumentProblem; onMend?: ()
   const words = {
     missing: { title: t(`missing.${type}`) },
     rejected: { title: t('rejected', { document }) },
-    expires_too_soon: {
-      title: t('expires'),
-      subtitle: t('expiresBody', { date: formatDate(validUntil), months: PASSPORT_VALID_MONTHS }),
-    },
+    expires_too_soon:
+      type === 'passport'
+        ? {
+            title: t('expires'),
+            subtitle: t('expiresBody', { date: formatDate(validUntil), months: PASSPORT_VALID_MONTHS }),
+          }
+        : { title: t('lapses', { document }), subtitle: t('lapsesBody', { date: formatDate(validUntil) }) },
+    same_number: { title: t('sameNumber'), subtitle: t('sameNumberBody') },
   };
   const label = t(reason === 'missing' ? 'upload' : 'replace');
   return (

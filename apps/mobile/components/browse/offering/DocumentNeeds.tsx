@@ -22,7 +22,7 @@ export function DocumentNeeds({
   const [uploading, setUploading] = useState<DocumentType>();
   if (requiredDocs.length === 0) return null;
 
-  const faults = held && slot && documentFaults(held, { requiredDocs, endDate: slot.endDate });
+  const faults = held && slot && documentFaults(held, { ...slot, requiredDocs });
   const next = faults?.[0]?.type;
   const upload = next && {
     icon: 'add' as const,

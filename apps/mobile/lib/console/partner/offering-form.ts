@@ -1,11 +1,12 @@
 import {
   itineraryDay,
-  type Offering,
   offeringDetails,
   offeringFacts,
-  type Partner,
+  plainSaleTerms,
   slotSeries,
   stay,
+  type Offering,
+  type Partner,
 } from '@sesafar/contract';
 import {
   type Category,
@@ -146,9 +147,11 @@ export function previewOf(values: OfferingValues, partner: Partner, saved: Offer
       ...slot,
       id: slot.startDate,
       booked: 0,
+      extraIdr: slot.extraIdr ?? 0,
       onSale: true,
       termsVersion: '',
     })),
+    ...plainSaleTerms,
     ...saved,
     ...values,
     priceIdr: values.priceIdr || 0,

@@ -5,12 +5,11 @@ import {
   handovers,
   mealPlans,
   type OfferingFacts,
-  roomSharings,
   vehicles,
   visaKinds,
 } from '@sesafar/contract';
 import { widths } from '@sesafar/design-tokens';
-import type { Category } from '@sesafar/rules';
+import { roomSharings, type Category } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -47,8 +46,9 @@ export function factQuestions(): Record<PlainFact, Asking> {
   const t = i18n.getFixedT(null, 'facts');
   const among = <Value extends Choice>(values: readonly Value[], name: (value: Value) => string): Option<Choice>[] =>
     values.map((value) => ({ value, label: name(value) }));
-  const either = (fact: 'directFlight' | 'visaIncluded' | 'multipleEntry'): Option<Choice>[] =>
-    among([true, false], (value) => t(`${fact}.${value}`));
+  const either = (
+    fact: 'directFlight' | 'visaIncluded' | 'multipleEntry' | 'accessible' | 'airportPickup',
+  ): Option<Choice>[] => among([true, false], (value) => t(`${fact}.${value}`));
   return {
     days: { label: t('names.days'), kind: 'number', unit: 'days' },
     departureCity: { label: t('names.departureCity'), kind: 'text' },
@@ -60,6 +60,10 @@ export function factQuestions(): Record<PlainFact, Asking> {
       kind: 'one',
       options: among(roomSharings, (value) => t(`roomSharings.${value}`)),
     },
+    accessible: { label: t('names.accessible'), kind: 'one', options: either('accessible') },
+    address: { label: t('names.address'), kind: 'text' },
+    arabicName: { label: t('names.arabicName'), kind: 'text' },
+    airportPickup: { label: t('names.airportPickup'), kind: 'one', options: either('airportPickup') },
     meals: { label: t('names.meals'), kind: 'one', options: among(mealPlans, (value) => t(`mealPlans.${value}`)) },
     visaKind: {
       label: t('names.visaKind'),
