@@ -10,7 +10,9 @@ const moduleLayers = [
   ['auth', 'broadcasts', 'family', 'faq', 'files', 'groups', 'travel-facts', 'videos', 'wallet'],
   ['articles', 'catalog', 'documents', 'lost-cards', 'payments'],
   ['orders'],
-  ['accounts', 'checkout', 'partner-console', 'schedule', 'support', 'vouchers'],
+  ['accounts', 'checkout', 'partner-console', 'schedule', 'shared-documents', 'support', 'vouchers'],
+  ['departures', 'finance', 'payouts', 'reports', 'staff'],
+  ['trips'],
   ['admin', 'partners', 'privacy'],
 ];
 

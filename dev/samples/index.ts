@@ -1,43 +1,12 @@
 import { DAY_MS } from '@sesafar/rules';
 import { untilDelivered } from '../deliveries';
 import { startStack } from '../stack';
-import { adminQueues } from './admin-queues';
-import { busySlots } from './busy-slots';
 import { addOfferings } from './catalog';
-import { companionGroup } from './companion-group';
-import { content } from './content';
-import { documents } from './documents';
-import { notifications } from './notifications';
-import { orderFiles } from './order-files';
-import { partnerConsole } from './partner-console';
-import { invitations } from './invitations';
-import { addPartners, pendingPartner } from './partners';
-import { pastTrips } from './past-trips';
-import { addPeople, familyLink } from './people';
-import { pilgrimOrders } from './pilgrim-orders';
-import { support } from './support';
+import { addPartners } from './partners';
+import { addPeople } from './people';
+import { stories } from './stories';
 import { createTimeline } from './timeline';
-import { wallet } from './wallet';
-import type { Listed, Story } from './world';
-
-/** A feature adds its samples as one more file in this list. The order here does not matter. */
-const stories: Story[] = [
-  adminQueues,
-  busySlots,
-  companionGroup,
-  content,
-  documents,
-  familyLink,
-  invitations,
-  notifications,
-  orderFiles,
-  partnerConsole,
-  pastTrips,
-  pendingPartner,
-  pilgrimOrders,
-  support,
-  wallet,
-];
+import type { Listed } from './world';
 
 /** People, partners and offerings date from then, so a story can start on any later day. */
 const FOUNDED_DAYS_AGO = 180;

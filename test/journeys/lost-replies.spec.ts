@@ -26,7 +26,7 @@ async function loseFirstReply<Result>(page: Page, name: RouteName, first: () => 
 
 for (const name of routeNames.filter((each) => 'creates' in routes[each])) {
   test(`${name} makes one, though its first reply after a cold start is lost`, async ({ page, given, open, stack }) => {
-    expect(creations, 'Say in support/creations.ts how a person makes this').toHaveProperty(name);
+    expect(creations, 'Say in support/creations how a person makes this').toHaveProperty(name);
     const [table, approach, shows] = creations[name]!;
     const count = async () => (await stack.server.services.db.$client.query(`select from ${table}`)).rowCount!;
     const untilLost = await loseFirstReply(page, name, count);

@@ -3,7 +3,8 @@ import { openAccount, type Account } from '../../dev/accounts';
 import { testLogins } from '../../dev/logins';
 import { addSamples } from '../../dev/samples';
 import { createScratchDatabase, startStack, type Stack, type StackOptions } from '../../dev/stack';
-import { listVisits, type Login, type Visit } from '../screenshots/visits';
+import type { Login } from '../screenshots/sample-links';
+import { listVisits, type Visit } from '../screenshots/visits';
 
 export interface SampleTour {
   stack: Stack;

@@ -11,13 +11,13 @@ import { travellerRows } from './travellers';
 
 export const accessTable = {
   accounts: accountRows,
-  travellers: travellerRows,
+  admin: adminRows,
   catalog: catalogRows,
-  orders: orderRows,
+  content: contentRows,
+  groups: groupRows,
   money: moneyRows,
+  orders: orderRows,
   partners: partnerRows,
   support: supportRows,
-  groups: groupRows,
-  content: contentRows,
-  admin: adminRows,
+  travellers: travellerRows,
 };

@@ -1,0 +1,34 @@
+import { adminQueues } from './admin-queues';
+import { busySlots } from './busy-slots';
+import { companionGroup } from './companion-group';
+import { content } from './content';
+import { documents } from './documents';
+import { invitations } from './invitations';
+import { notifications } from './notifications';
+import { orderFiles } from './order-files';
+import { partnerConsole } from './partner-console';
+import { pendingPartner } from './partners';
+import { pastTrips } from './past-trips';
+import { familyLink } from './people';
+import { pilgrimOrders } from './pilgrim-orders';
+import { support } from './support';
+import { wallet } from './wallet';
+import type { Story } from './world';
+
+export const stories: Story[] = [
+  adminQueues,
+  busySlots,
+  companionGroup,
+  content,
+  documents,
+  invitations,
+  notifications,
+  orderFiles,
+  partnerConsole,
+  pendingPartner,
+  pastTrips,
+  familyLink,
+  pilgrimOrders,
+  support,
+  wallet,
+];

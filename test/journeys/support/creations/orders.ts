@@ -1,0 +1,47 @@
+import { also, asAdmin, asPilgrim, atOrder, form, tap, type Creations } from '../approaches';
+import { choose, chooseScan, press } from '../controls';
+
+export const ordersCreations: Creations = {
+  placeOrder: [
+    'orders',
+    async ({ page, given, open }) => {
+      const { offering } = await given.offering({ category: 'hotel' });
+      await open(`/checkout?offeringId=${offering.id}`, await given.pilgrim({ toppedUpIdr: 5_000_000 }));
+      await page.getByRole('radio', { name: /^Wallet/ }).click();
+      return tap(page, 'Confirm and pay');
+    },
+    'Alhamdulillah, payment received',
+  ],
+  topUpWallet: ['payments', form(asPilgrim('/wallet'), 'Top up', { Amount: '250.000' }, 'Continue to payment')],
+  requestCancellation: [
+    'cancel_requests',
+    form(atOrder('confirmedOrder', 'pilgrim'), 'Ask to cancel', { Reason: 'I am ill' }, 'Send request'),
+    'Cancellation request',
+  ],
+  reviewOrder: [
+    'reviews',
+    also(form(atOrder('completedOrder', 'pilgrim'), 'Rate and review', {}, 'Send review'), ({ page }) =>
+      choose(page, '5 stars'),
+    ),
+    'Book again',
+  ],
+  attachOrderFile: [
+    'order_files',
+    also(
+      form(atOrder('confirmedOrder', 'partner', '/voucher'), 'Attach', { 'What is it?': 'Visa' }, 'Attach file'),
+      ({ page }) => chooseScan(page),
+    ),
+  ],
+
+  sendBroadcast: [
+    'broadcasts',
+    also(
+      form(asAdmin('/admin/broadcast'), '', { Title: 'New payout day', Message: 'Fridays' }, 'Send now'),
+      async ({ page, given }) => {
+        await given.partner();
+        await choose(page, 'Partners');
+        await press(page, 'Review and send');
+      },
+    ),
+  ],
+};

@@ -1,0 +1,7 @@
+import { adminLinks } from './admin';
+import { browseLinks } from './browse';
+import { ordersLinks } from './orders';
+import { supportLinks } from './support';
+import { umrahLinks } from './umrah';
+
+export const sampleLinks = [adminLinks, browseLinks, ordersLinks, supportLinks, umrahLinks];

@@ -1,0 +1,16 @@
+import { first, idIn, tripUnderWay, type SampleLinks } from '../sample-links';
+
+export const ordersLinks: SampleLinks = async ({ pilgrim, partner }) => {
+  const trip = await tripUnderWay(pilgrim);
+  const unpaid = await first(pilgrim.listOrders(), ({ status }) => status === 'awaiting_payment');
+  return {
+    '/checkout': `/checkout?offeringId=${await idIn(pilgrim.listOfferings({ category: 'package', sort: 'rating', seats: 2 }))}`,
+    '/orders/[id]': `/orders/${trip.id}`,
+    '/orders/unpaid': `/orders/${unpaid.id}`,
+    '/orders/cancelled': `/orders/${await idIn(pilgrim.listOrders({ tab: 'cancelled' }))}`,
+    '/orders/[id]/payment': `/orders/${unpaid.id}/payment`,
+    '/orders/[id]/booked': `/orders/${trip.id}/booked`,
+    '/orders/[id]/voucher': `/orders/${trip.id}/voucher`,
+    '/partner/orders/chosen': `/partner/orders?id=${await idIn(partner.listOrders({ tab: 'active' }))}`,
+  };
+};
