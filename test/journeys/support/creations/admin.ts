@@ -1,5 +1,5 @@
 import { aboutSomeone, also, asAdmin, asPilgrim, form, type Creations } from '../approaches';
-import { choose } from '../controls';
+import { choose, press } from '../controls';
 
 export const adminCreations: Creations = {
   applyAsPartner: [
@@ -16,15 +16,6 @@ export const adminCreations: Creations = {
     'Withdraw application',
   ],
 
-  createOffering: [
-    'offerings',
-    form(
-      async (given) => ['/partner', await given.partner()],
-      'New offering',
-      { Name: 'Umrah Rajab', 'Price per person': '31.900.000' },
-      'Publish',
-    ),
-  ],
   createArticle: [
     'articles',
     form(asAdmin('/admin/content/articles'), 'New article', { Title: 'Packing', Text: 'Light' }, 'Save draft'),
@@ -63,6 +54,17 @@ export const adminCreations: Creations = {
       'Pay out',
       { Amount: '250.000', Bank: 'BSI', 'Account number': '7001234567', 'Transfer reference': 'TRX-1' },
       'Record the payout',
+    ),
+  ],
+  sendBroadcast: [
+    'broadcasts',
+    also(
+      form(asAdmin('/admin/broadcast'), '', { Title: 'New payout day', Message: 'Fridays' }, 'Send now'),
+      async ({ page, given }) => {
+        await given.partner();
+        await choose(page, 'Partners');
+        await press(page, 'Review and send');
+      },
     ),
   ],
 };

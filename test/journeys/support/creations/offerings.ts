@@ -9,4 +9,13 @@ export const offeringsCreations: Creations = {
       fillIn(page, { 'First day': given.inDays(90), 'Last day': given.inDays(98) }),
     ),
   ],
+  createOffering: [
+    'offerings',
+    form(
+      async (given) => ['/partner', await given.partner()],
+      'New offering',
+      { Name: 'Umrah Rajab', 'Price per person': '31.900.000' },
+      'Publish',
+    ),
+  ],
 };

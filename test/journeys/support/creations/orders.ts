@@ -1,5 +1,5 @@
-import { also, asAdmin, asPilgrim, atOrder, form, tap, type Creations } from '../approaches';
-import { choose, chooseScan, press } from '../controls';
+import { also, asPilgrim, atOrder, form, tap, type Creations } from '../approaches';
+import { choose, chooseScan } from '../controls';
 
 export const ordersCreations: Creations = {
   placeOrder: [
@@ -30,18 +30,6 @@ export const ordersCreations: Creations = {
     also(
       form(atOrder('confirmedOrder', 'partner', '/voucher'), 'Attach', { 'What is it?': 'Visa' }, 'Attach file'),
       ({ page }) => chooseScan(page),
-    ),
-  ],
-
-  sendBroadcast: [
-    'broadcasts',
-    also(
-      form(asAdmin('/admin/broadcast'), '', { Title: 'New payout day', Message: 'Fridays' }, 'Send now'),
-      async ({ page, given }) => {
-        await given.partner();
-        await choose(page, 'Partners');
-        await press(page, 'Review and send');
-      },
     ),
   ],
 };
