@@ -29,13 +29,11 @@ import { ReviewsReceived } from '@/components/console/partner/ReviewsReceived';
 import { Sales } from '@/components/console/partner/Sales';
 import { usePartnerSections } from '@/components/console/partner/use-partner-sections';
 import { ConsoleSections } from '@/components/console/use-console-menu';
-import { i18n } from '@/lib/i18n';
+import { addWords } from '@/lib/i18n';
 import * as en from '@/locales/en/console-only';
 import * as id from '@/locales/id/console-only';
 
-// The words that only these screens use come with them, which spares a pilgrim's first load.
-for (const [language, namespaces] of Object.entries({ en, id: { ...id } satisfies typeof en }))
-  for (const [namespace, words] of Object.entries(namespaces)) i18n.addResourceBundle(language, namespace, words);
+addWords({ en, id });
 
 const adminScreens = {
   AdminOverview,
