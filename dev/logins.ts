@@ -20,6 +20,18 @@ export const testLogins = {
     name: 'Budi Santoso',
     about: 'A pilgrim with no orders or documents',
   },
+  payingPilgrim: {
+    role: 'pilgrim',
+    email: 'paying@sesafar.test',
+    name: 'Dewi Lestari',
+    about: 'Pays for her parents’ umrah in parts',
+  },
+  overduePilgrim: {
+    role: 'pilgrim',
+    email: 'overdue@sesafar.test',
+    name: 'Agus Salim',
+    about: 'Is late with a balance and a passport',
+  },
   family: {
     role: 'family',
     email: 'family@sesafar.test',

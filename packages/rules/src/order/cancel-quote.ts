@@ -9,16 +9,21 @@ export interface CancelQuote {
   refundIdr: number;
 }
 
+/** An order as the app has it, which does not list everyone's payments. */
+type Shown = Pick<OrderRecord, 'status' | 'priceIdr' | 'quantity' | 'feesIdr' | 'creditsIdr'> & { paidIdr: number };
+
+const paidOf = (order: OrderRecord | Shown): number => ('paidIdr' in order ? order.paidIdr : keptIdr(order));
+
 /** The leavers' share of what has been paid, less earlier fees. No fee is larger. */
-export function paidForIdr(order: OrderRecord, leaving: number): number {
-  return Math.floor((Math.max(0, keptIdr(order) - order.feesIdr) * leaving) / order.quantity);
+export function paidForIdr(order: OrderRecord | Shown, leaving: number): number {
+  return Math.floor((Math.max(0, paidOf(order) - order.feesIdr) * leaving) / order.quantity);
 }
 
 /** What comes back when `leaving` units go at this fee. */
-export function refundAtFee(order: OrderRecord, leaving: number, feeIdr: number): number {
+export function refundAtFee(order: OrderRecord | Shown, leaving: number, feeIdr: number): number {
   const { status, priceIdr, quantity, feesIdr, creditsIdr } = order;
   const stillOwedIdr = Math.max(0, priceIdr * (quantity - leaving) - creditsIdr);
-  const beyondIdr = Math.max(0, keptIdr(order) - stillOwedIdr - feesIdr - feeIdr);
+  const beyondIdr = Math.max(0, paidOf(order) - stillOwedIdr - feesIdr - feeIdr);
   return isCommitted(status) ? beyondIdr : Math.max(beyondIdr, paidForIdr(order, leaving));
 }
 

@@ -1,5 +1,5 @@
 export { amountProblem, dueNowIdr, isStrayRefund, keptIdr, owesRefund, refundedIdr } from './balance';
-export { cancelQuote, paidForIdr } from './cancel-quote';
+export { cancelQuote, paidForIdr, refundAtFee } from './cancel-quote';
 export type { OrderChange } from './change';
 export type { Acting, CheckoutFacts, OrderAct, OrderCommand, OrderRefusal, PaymentWish, UnpaidOrder } from './command';
 export * from './decide';
