@@ -32,9 +32,19 @@ export function formatMonthInFull(when: When): string {
   return show(when, 'MMMM YYYY');
 }
 
+/** January to December */
+export function monthNames(): string[] {
+  return Array.from({ length: 12 }, (_, month) => show(new Date(2024, month).getTime(), 'MMMM'));
+}
+
 /** Monday */
 export function formatWeekday(when: When): string {
   return show(when, 'dddd');
+}
+
+/** Mon */
+export function formatShortWeekday(when: When): string {
+  return show(when, 'ddd');
 }
 
 /** Mar 2027 */

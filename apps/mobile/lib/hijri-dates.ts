@@ -2,10 +2,14 @@ import { toHijri } from '@sesafar/companion';
 import type { CalendarDate } from '@sesafar/rules';
 import { i18n } from './i18n';
 
+/** Rajab */
+export function formatHijriMonth(date: CalendarDate): string {
+  return i18n.t('months', { ns: 'hijri', returnObjects: true })[toHijri(date).month - 1] ?? '';
+}
+
 /** 29 Rajab */
 export function formatHijriDay(date: CalendarDate): string {
-  const { day, month } = toHijri(date);
-  return [day, i18n.t('months', { ns: 'hijri', returnObjects: true })[month - 1]].join(' ');
+  return `${toHijri(date).day} ${formatHijriMonth(date)}`;
 }
 
 /** 29 Rajab 1448 */

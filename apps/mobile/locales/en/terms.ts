@@ -1,0 +1,32 @@
+export const terms = {
+  room: {
+    title: 'Room',
+    names: { quad: 'Quad', triple: 'Triple', double: 'Double' },
+    sleeps: { quad: '4 to a room', triple: '3 to a room', double: '2 to a room' },
+    hint: 'Prices are per person. Beds that your party leaves free go to pilgrims of the same sex.',
+  },
+  daysBefore_one: '{{count}} day before the start',
+  daysBefore_other: '{{count}} days before the start',
+  firstDay: 'the first day',
+  deposit: {
+    tag: 'Deposit {{amount}}',
+    title: 'Deposit {{amount}} {{unit}}',
+    rest: 'Pay the rest in any parts, by {{due}}.',
+    inFull: 'Paid in full when you book',
+    tooNear: 'This date is too near for a deposit.',
+  },
+  laterDocuments: '{{documents}}: can follow after you book, by {{due}}. We will remind you.',
+  fees: {
+    title: 'If you cancel',
+    free: 'Free',
+    until: 'Until {{date}}',
+    from: 'From {{date}}',
+    fromNow: 'From now on',
+    earlier_one: 'Over {{count}} day before',
+    earlier_other: 'Over {{count}} days before',
+    earlier_zero: 'Before the first day',
+    fromDays_one: 'From {{count}} day before',
+    fromDays_other: 'From {{count}} days before',
+    fromFirstDay: 'From the first day',
+  },
+};
