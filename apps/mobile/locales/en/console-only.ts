@@ -8,4 +8,5 @@ export * from './departures';
 export * from './inbox';
 export * from './moderation';
 export * from './own-offerings';
+export * from './table';
 export * from './verification';
