@@ -25,6 +25,7 @@ export * from './route';
 export * from './routes';
 export * from './sale-terms';
 export * from './sessions';
+export * from './shared-documents';
 export * from './support';
 export * from './topics';
 export * from './vouchers';

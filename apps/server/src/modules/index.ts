@@ -28,6 +28,7 @@ import { paymentsHandlers } from './payments/routes';
 import { peopleHandlers } from './people/routes';
 import { privacyHandlers } from './privacy/routes';
 import { scheduleHandlers } from './schedule/routes';
+import { sharedDocumentsHandlers } from './shared-documents/routes';
 import { supportJobs } from './support/jobs';
 import { supportHandlers } from './support/routes';
 import { travelFactsHandlers } from './travel-facts/routes';
@@ -58,6 +59,7 @@ export const handlers: Handlers = {
   ...peopleHandlers,
   ...privacyHandlers,
   ...scheduleHandlers,
+  ...sharedDocumentsHandlers,
   ...supportHandlers,
   ...travelFactsHandlers,
   ...videosHandlers,

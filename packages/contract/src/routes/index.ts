@@ -22,6 +22,7 @@ import { paymentsRoutes } from './payments';
 import { peopleRoutes } from './people';
 import { privacyRoutes } from './privacy';
 import { scheduleRoutes } from './schedule';
+import { sharedDocumentsRoutes } from './shared-documents';
 import { supportRoutes } from './support';
 import { ticketsRoutes } from './tickets';
 import { travelFactsRoutes } from './travel-facts';
@@ -54,6 +55,7 @@ export const routes = {
   ...peopleRoutes,
   ...privacyRoutes,
   ...scheduleRoutes,
+  ...sharedDocumentsRoutes,
   ...supportRoutes,
   ...ticketsRoutes,
   ...travelFactsRoutes,

@@ -18,4 +18,5 @@ export * from './people';
 export * from './requests';
 export * from './reviews';
 export * from './sessions';
+export * from './shared-documents';
 export * from './support';

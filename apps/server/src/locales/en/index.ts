@@ -1,5 +1,6 @@
 export * from './admin';
 export * from './alerts';
+export * from './copies';
 export * from './documents';
 export * from './dues';
 export * from './family';
