@@ -95,6 +95,8 @@ export function cardOf(offering: Offering): OfferingCard {
     partnerName: partner.companyName,
     photo: photos[0] ?? null,
     placeholder: null,
+    dayPriceIdr: offering.daily ? offering.priceIdr : null,
+    stay: null,
     nextSlot: slots[0] ?? null,
     slotCount: slots.length,
   };

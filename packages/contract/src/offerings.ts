@@ -54,7 +54,10 @@ const essentials = {
   belowReferenceIdr: z.number().nullable(),
 };
 
-/** An offering in a list. Its `facts` leave out the itinerary. */
+/**
+ * An offering in a list. Its `facts` leave out the itinerary. Its `priceIdr` is that of `stay`, or else of `nextSlot`: in
+ * a season, its cheapest free day's.
+ */
 export const offeringCard = z.object({
   ...essentials,
   partnerName: z.string(),
@@ -62,8 +65,23 @@ export const offeringCard = z.object({
   photo: z.string().nullable(),
   /** That photo's ThumbHash, in base64. */
   placeholder: z.string().nullable(),
-  /** Of the slots that pass the filters, the first with a seat, or else the first. Null only on a saved offering that is no longer on sale. */
-  nextSlot: slotSeats.nullable(),
+  ...saleTerms.pick({ roomUpgrades: true, daily: true }).shape,
+  /** What one night or day comes to. Only of a daily offering, and of a hotel's fixed block. */
+  dayPriceIdr: z.number().nullable(),
+  /** Only while a deposit can still be had for that slot or stay. */
+  depositIdr: z.number().nullable(),
+  /** The stay that `checkIn` asked for. */
+  stay: slotSeats.pick({ startDate: true, endDate: true }).nullable(),
+  /**
+   * Of the slots that pass the filters, the first with a seat, or else the first. Sorted by `cheapest`, the cheapest
+   * comes first. Null only on a saved offering that is no longer on sale.
+   */
+  nextSlot: slotSeats
+    .extend({
+      /** Of a season: how many can take the whole `stay`, or else what its emptiest day has left. */
+      mostLeft: z.number().optional(),
+    })
+    .nullable(),
   /** How many slots pass the filters, `nextSlot` included. */
   slotCount: z.number(),
 });

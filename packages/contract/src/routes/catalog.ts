@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { categories } from '@sesafar/rules';
 import { operatorSettings } from '../admin';
 import { catalogFilters, catalogSorts } from '../catalog-filters';
 import { byId, id, pageOf, pageQuery, problem } from '../fields';
 import { offering, offeringCard, pictureSizes, review } from '../offerings';
 import { download, type RouteTable } from '../route';
+
+const inOrder = (from?: string, to?: string): boolean => !from || !to || from <= to;
 
 export const catalogRoutes = {
   listOfferings: {
@@ -13,9 +16,22 @@ export const catalogRoutes = {
     access: 'public',
     reads: ['offerings', 'seats'],
     input: catalogFilters
-      .extend({ ...pageQuery.shape, sort: z.enum(catalogSorts).default('soonest') })
-      .refine(({ date, dateTo }) => !date || !dateTo || date <= dateTo, problem('date_order', 'dateTo')),
-    output: pageOf(offeringCard).extend({ total: z.number() }),
+      .extend({
+        ...pageQuery.shape,
+        /** Without it, a search lists its best matches first, and anything else is `soonest`. */
+        sort: z.enum(catalogSorts).optional(),
+      })
+      .refine(({ date, dateTo }) => inOrder(date, dateTo), problem('date_order', 'dateTo'))
+      .refine(({ departFrom, departTo }) => inOrder(departFrom, departTo), problem('date_order', 'departTo'))
+      .refine(({ checkIn, checkOut }) => inOrder(checkIn, checkOut), problem('date_order', 'checkOut'))
+      .refine(({ checkIn, checkOut }) => checkIn ?? !checkOut, problem('required', 'checkIn')),
+    output: pageOf(offeringCard).extend({
+      total: z.number(),
+      /** Nothing matches every word of `q`, and these match the most of them. */
+      nearest: z.boolean(),
+      /** On the first page of a search in one category: the others in which `q` alone finds something, the best first. */
+      elsewhere: z.array(z.object({ category: z.enum(categories), total: z.number() })),
+    }),
   },
   listDepartureCities: {
     method: 'GET',

@@ -16,7 +16,7 @@ const slotFilters = {
   seats: (seats) => sql`${slots.quota} - ${slots.booked} >= ${seats}`,
 } satisfies Partial<Record<Filter, Condition>>;
 
-const listingFilters: Record<Exclude<Filter, keyof typeof slotFilters>, Condition> = {
+const listingFilters: Partial<Record<Filter, Condition>> = {
   q: (q) => sql`${listings.words} @@ ${q}::tsquery`,
   category: (category) => eq(listings.category, category),
   city: (city) => sql`${city} = any(${listings.cities})`,

@@ -15,7 +15,7 @@ import { sorts } from './sorts';
 
 export async function listOfferings(
   { db, clock }: Services,
-  { sort, cursor, limit, ...asked }: Parsed<'listOfferings'>,
+  { sort = 'soonest', cursor, limit, ...asked }: Parsed<'listOfferings'>,
 ): Promise<Answer<'listOfferings'>> {
   const filters = { ...asked, dateTo: asked.dateTo ?? asked.date };
   const shape = { filters: filtersSetIn(filters), sort, hasCursor: cursor !== undefined };
@@ -25,7 +25,7 @@ export async function listOfferings(
   const asTyped = await find(asked.q && searchAsTyped(asked.q));
   // Only when nothing is found, or "Medan" would bring up every sedan.
   const { cards, total } = asked.q && asTyped.total === 0 ? await find(await searchForgivingly(db, asked.q)) : asTyped;
-  return { ...toPage(cards, limit, sorts[sort].cursorOf), total };
+  return { ...toPage(cards, limit, sorts[sort].cursorOf), total, nearest: false, elsewhere: [] };
 }
 
 const SIMILAR_SHOWN = 8;
