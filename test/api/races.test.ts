@@ -1,37 +1,13 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { payInSandbox } from '../../dev/tools/gateway/pay';
 import { checkoutOf } from '../support/given';
-import { outcomeOf, testStack } from './test-stack';
+import { orderRow, racing, row } from './race';
+import { testStack } from './test-stack';
 
 const { stack, services, db, given, guest } = await testStack();
 
-const waitingForLocks = async () =>
-  (await db.execute(sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`))
-    .rowCount;
-
-/**
- * Holds a lock while the calls start, `first` before the other, and lets go once each is waiting or done. A call that
- * waits has read whatever it reads without the lock, which is the moment at which a race does harm.
- */
-async function race(lock: SQL, first: string, calls: Record<string, () => Promise<unknown>>) {
-  const outcomes: Record<string, string> = {};
-  const started: Promise<unknown>[] = [];
-  await services.transact(async (tx) => {
-    await tx.execute(lock);
-    for (const name of new Set([first, ...Object.keys(calls)])) {
-      started.push(outcomeOf(calls[name]!()).then((outcome) => (outcomes[name] = outcome)));
-      await expect
-        .poll(async () => Object.keys(outcomes).length + (await waitingForLocks())!, { interval: 10 })
-        .toBeGreaterThanOrEqual(started.length);
-    }
-  });
-  await Promise.all(started);
-  return outcomes;
-}
-
-const row = (which: SQL) => sql`select from ${which} for no key update`;
-const orderRow = ({ id }: { id: string }) => row(sql`orders where id = ${id}`);
+const race = racing(services);
 
 describe('whichever comes first', () => {
   test.each([

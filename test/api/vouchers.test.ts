@@ -1,15 +1,10 @@
-import { extractText } from 'unpdf';
 import { describe, expect, test } from 'vitest';
 import { MAX_ORDER_FILES } from '@sesafar/rules';
 import { checkoutOf } from '../support/given';
+import { readPdf } from '../support/pdf-text';
 import { outcomeOf, tally, testStack, times } from './test-stack';
 
 const { services, given, guest } = await testStack();
-
-async function readPdf(pdf: Blob) {
-  const { text, totalPages } = await extractText(new Uint8Array(await pdf.arrayBuffer()), { mergePages: true });
-  return { text: text.replace(/\s+/g, ' '), totalPages };
-}
 
 describe('the voucher', () => {
   test('stands from confirmation until the order is cancelled', async () => {

@@ -11,10 +11,19 @@ import type { Cluster } from './cluster';
 const BUYERS = 8;
 const RETRY_MS = 50;
 const PAUSE_MS = 100;
+// A traveller has one seat on a slot, and a long load needs more of them than an account may add.
+const NEW_PARTY =
+  "insert into travellers (id, user_id, name) select gen_random_uuid(), $1, 'Sumarni' from generate_series(1, 2) returning id";
 
-/** Books, pays, accepts, rejects and cancels on one slot until it is stopped, and remembers all that was acknowledged. */
+/** Books, pays whole or in parts, withdraws, refunds, accepts, rejects and cancels on one slot until it is stopped, and remembers all that was acknowledged. */
 export async function startBookingLoad({ given, copies, db }: Cluster) {
-  const { partner, offering } = await given.offering({ category: 'extra', priceIdr: 10_000, quota: 1_000_000 });
+  const { partner, offering } = await given.offering({
+    category: 'visa',
+    priceIdr: 120_000,
+    depositIdr: 10_000,
+    quota: 1_000_000,
+  });
+  const admin = await given.admin();
   const buyers = await Promise.all(Array.from({ length: BUYERS }, () => given.pilgrim({ toppedUpIdr: MAX_TOPUP_IDR })));
   const acknowledged = new Map<string, Set<OrderStatus>>();
   let calls = 0;
@@ -39,10 +48,27 @@ export async function startBookingLoad({ given, copies, db }: Cluster) {
     return { id };
   }
 
+  /** Whatever is repeated on the way, each of these moves its money once. */
+  async function payInParts(person: Person, { id }: { id: string }, leaverId: string) {
+    const [buyer, uncle] = [insisting(person), insisting(buyers.find((other) => other !== person)!)];
+    await buyer.payOrder({ id, paymentMethod: 'wallet', amountIdr: 100_000 });
+    await uncle.payByLink({
+      id: (await buyer.sendPaymentLink({ id, amountIdr: 100_000 })).id,
+      paymentMethod: 'wallet',
+    });
+    await buyer.withdrawTravellers({ id, travellerIds: [leaverId] });
+    const order = await insisting(admin).refundOrder({ id, amountIdr: 1000, note: 'Load' });
+    expect(order).toMatchObject({ paidIdr: 109_000, refundedIdr: 111_000, balanceIdr: 10_000 });
+  }
+
   async function book(person: Person, turn: number) {
     const [buyer, seller] = [insisting(person), insisting(partner)];
     const paymentMethod = turn % 2 ? 'wallet' : 'gateway';
-    const order = note(await buyer.placeOrder(checkoutOf(offering, person, { paymentMethod })));
+    const plan = turn % 4 === 1 ? 'deposit' : 'full';
+    const { rows } = await db.$client.query(NEW_PARTY, [person.id]);
+    const travellerIds = rows.map(({ id }) => id);
+    const order = note(await buyer.placeOrder(checkoutOf(offering, person, { paymentMethod, plan, travellerIds })));
+    if (plan === 'deposit') await payInParts(person, order, travellerIds[0]);
     try {
       if (paymentMethod === 'gateway')
         await payInSandbox((await buyer.payOrder({ ...order, paymentMethod })).paymentUrl);

@@ -19,3 +19,12 @@ export async function addressOf(server: Server) {
 }
 
 export const serve = async (answer: http.RequestListener) => `http://${await addressOf(http.createServer(answer))}`;
+
+/** For a program that must be told its port. */
+export async function unusedPort() {
+  const server = http.createServer().listen(0, LOOPBACK);
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}

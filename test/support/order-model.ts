@@ -36,9 +36,11 @@ async function createCommands({ stack, given }: World, pick: Pick) {
   const pilgrims = await Promise.all([1, 2, 3].map(() => given.pilgrim({ toppedUpIdr: 6_000_000 })));
   const { member } = await given.member(pilgrims[0]!, { canBook: true, toppedUpIdr: 6_000_000 });
   const buyers = [...pilgrims, member];
-  const slots = [{ startDate: given.inDays(1), endDate: given.inDays(900), quota: 6 }];
-  const sales = [await given.offering({ category: 'extra', slots }), await given.offering({ category: 'visa', slots })];
-  /** Callbacks that the gateway has made and not yet delivered. */
+  const slots = [{ startDate: given.inDays(600), endDate: given.inDays(900), quota: 6 }];
+  const terms = { slots, depositIdr: 300_000, cancelFees: [{ daysBefore: 365, percent: 33 }] };
+  const sales = [await given.offering({ category: 'extra', ...terms }), await given.offering({ category: 'visa', ...terms })];
+  const parents = await Promise.all(pilgrims.map((pilgrim) => pilgrim.addTraveller({ name: 'Sumarni' })));
+  const links: string[] = []; the gateway has made and not yet delivered. */
   const delayed: ChargeReport[] = [];
 
   type Act = (order: Awaited<ReturnType<typeof admin.getOrder>>) => Promise<unknown>;
@@ -49,24 +51,44 @@ async function createCommands({ stack, given }: World, pick: Pick) {
     return order && act(order);
   };
 
+  const method = () => pick(['gateway', 'gateway', 'wallet'] as const);
+  const someOf = ({ paidIdr }: { paidIdr: number }) => (paidIdr > 0 ? pick([undefined, undefined, 150_001, 400_000]) : undefined);
+
   function book() {
     const [buyer, { offering }] = [pick(buyers), pick(sales)];
     const pilgrim = buyer === member ? pilgrims[0]! : buyer;
-    const quantity = offering.category === 'extra' ? pick([1, 2, 3]) : 1;
+    const travellerIds = [pilgrim.id, parents[pilgrims.indexOf(pilgrim)]!.id];
+    const quantity = offering.category === 'extra' ? pick([1, 2, 3]) : 2;
     return buyer.placeOrder(
       checkoutOf(offering, pilgrim, {
         pilgrimId: pilgrim.id,
+        travellerIds,
         quantity,
+        plan: pick(['full', 'deposit'] as const),
         paymentMethod: pick(['gateway', 'gateway', 'wallet'] as const),
       }),
     );
   }
   function pay() {
     const buyer = pick(buyers);
-    return onAnOrderOf(buyer, ({ id }) =>
-      buyer.payOrder({ id, paymentMethod: pick(['gateway', 'gateway', 'gateway', 'wallet'] as const) }),
-    );
+    return onAnOrderOf(buyer, (order) => buyer.payOrder({ id: order.id, amountIdr: someOf(order), paymentMethod: method() }));
   }
+  function sendLink() {
+    const buyer = pick(buyers);
+    return onAnOrderOf(buyer, async (order) =>
+      links.push((await buyer.sendPaymentLink({ id: order.id, amountIdr: someOf(order) ?? order.balanceIdr })).id));
+  }
+  async function useLink() {
+    const [id, holder] = [pick(links.slice(-3)), pick(buyers)];
+    if (id) await (pick([0, 0, 0, 1]) ? holder.withdrawPaymentLink({ id }) : holder.payByLink({ id, paymentMethod: method() }));
+  }
+  function withdraw() {
+    const actor = pick([...buyers, admin, admin]);
+    return onAnOrderOf(actor, ({ id, travellerIds }) =>
+      actor.withdrawTravellers({ id, travellerIds: [pick(travellerIds)], feeIdr: pick([undefined, undefined, 123_457]) }));
+  }
+  const refundPart = () =>
+    onAnOrderOf(admin, ({ id, paidIdr }) => admin.refundOrder({ id, amountIdr: pick([77_777, 450_000, paidIdr]), note: 'Owed' }));
   function advance() {
     const { partner } = pick(sales);
     return onAnOrderOf(partner, ({ id, allowedActions }) =>
@@ -120,6 +142,11 @@ async function createCommands({ stack, given }: World, pick: Pick) {
     advance,
     advance,
     cancel,
+    sendLink,
+    useLink,
+    withdraw,
+    refundPart,
+    usePaymentPage,
     usePaymentPage,
     usePaymentPage,
     deliverCallback,
@@ -140,14 +167,14 @@ async function expectBooksToAgree({ stack, db }: World) {
     const ours = owed.filter(
       (refund) => refund.paymentId === reference && refund.state === 'sent' && !refund.transferRef,
     );
-    expect(ours.map((refund) => refund.amountIdr)).toEqual(
-      asked.filter((refund) => refund.state === 'sent').map((refund) => refund.amountIdr),
+    expect(ours.map((refund) => refund.amountIdr).sort()).toEqual(
+      asked.filter((refund) => refund.state === 'sent').map((refund) => refund.amountIdr).sort(),
     );
   }
   expect(owed.filter(({ state }) => state === 'pending')).toEqual([]);
 }
 
-/** Runs random commands, two at a time now and then, and checks the invariants after each. Gives the statuses that orders reached. */
+/** Runs random commands, two at a time now and then, and checks the invariants after each. Gives the statuses and other events that it met. */
 export async function runOrderModel(world: World, { seed, length }: { seed: number; length: number }) {
   const { stack, db } = world;
   const pick = seededPicker(seed, length * 8);
@@ -173,7 +200,6 @@ export async function runOrderModel(world: World, { seed, length }: { seed: numb
     for (const { report } of callbacks.toReversed()) await postCallback(stack.apiUrl, report);
   await stack.advanceClock(2 * 24 * 60);
   await expectBooksToAgree(world);
-  return (await db.selectDistinct({ status: orderEvents.status }).from(orderEvents)).flatMap(
-    ({ status }) => status ?? [],
-  );
+  const met = await db.selectDistinct({ status: orderEvents.status, kind: orderEvents.kind }).from(orderEvents);
+  return met.map(({ status, kind }) => status ?? kind);
 }

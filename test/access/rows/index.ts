@@ -6,6 +6,7 @@ import { groupRows } from './groups';
 import { moneyRows } from './money';
 import { orderRows } from './orders';
 import { partnerRows } from './partners';
+import { partsRows } from './parts';
 import { supportRows } from './support';
 import { travellerRows } from './travellers';
 
@@ -18,6 +19,7 @@ export const accessTable = {
   money: moneyRows,
   orders: orderRows,
   partners: partnerRows,
+  parts: partsRows,
   support: supportRows,
   travellers: travellerRows,
 };

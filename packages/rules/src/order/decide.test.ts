@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   allowedActions,
+  cancelQuote,
   decide,
   keptIdr,
   newAttempt,
@@ -28,6 +29,20 @@ const draft: OrderRecord = {
   startDate: '2027-03-17',
   endDate: '2027-03-25',
   requiredDocs: [],
+  laterDocs: [],
+  docsDueDate: null,
+  termsId: 'terms',
+  promisedTermsId: null,
+  depositIdr: null,
+  balanceDueDate: null,
+  feesIdr: 0,
+  creditsIdr: 0,
+  balanceIdr: 10_000_000,
+  cancelFees: [],
+  freeCancelUntil: null,
+  commissionBp: 0,
+  chaseAt: null,
+  links: [],
   priceIdr: 5_000_000,
   quantity: 2,
   totalIdr: 10_000_000,
@@ -130,3 +145,34 @@ test('refunds go to the newest payments first, each to its payer by its method, 
     transfers: [{ from: 'refunds', to: 'bank', amountIdr: 4_000_000, label: 'TRF' }],
   });
 });
+
+test('a later refund takes back the commission on it, so that it stays that of what is kept, rounded down', () => {
+  const started = run({ ...confirmed, commissionBp: 333 }, command('start', 'admin')).order;
+  const ended = run(started, command('complete', 'admin'));
+  expect(ended.transfers).toMatchObject([
+    { kind: 'share', amountIdr: 10_000_000 },
+    { kind: 'commission', amountIdr: 333_000 },
+  ]);
+  expect(run(ended.order, command('credit', 'admin', { amountIdr: 1001 })).transfers).toMatchObject([
+    { kind: 'share_back', amountIdr: 1001 },
+    { kind: 'refund', amountIdr: 1001 },
+    { kind: 'commission_back', amountIdr: 34 },
+  ]);
+});
+
+test.each([
+  ['2027-03-27', '2027-02-25', '2027-01-17T03:00:00Z'],
+  ['2027-01-30', '2027-01-13', '2027-01-17T03:00:00Z'],
+  ['2027-01-12', '2027-01-12', '2027-01-11T21:00:00Z'],
+])(
+  'an order that is moved to %s falls due on %s, and cancels with no fee until %s',
+  (startDate, balanceDueDate, until) => {
+    const owing = { ...confirmed, balanceDueDate: '2027-02-15' };
+    const { order } = run(owing, command('reschedule', 'partner', { to: { startDate, endDate: '2027-04-04' } }));
+    expect(order).toMatchObject({ startDate, balanceDueDate, freeCancelUntil: new Date(until) });
+    expect([now, new Date(until)].map((at) => cancelQuote(order, 2, at))).toEqual([
+      { feeIdr: 0, refundIdr: 10_000_000 },
+      undefined,
+    ]);
+  },
+);
