@@ -12,6 +12,7 @@ export const refusals = {
   not_found: [404, 'Not found'],
   unknown_join_code: [404, 'No group has this code'],
   roll_call_ended: [409, 'This roll call has ended'],
+  chat_unavailable: [409, 'The chat with the partner is open from payment until 14 days after the order ends'],
   key_reused: [409, 'This Idempotency-Key was used with another body'],
   already_decided: [409, 'This has already been dealt with'],
   limit_reached: [409, 'No more of these can be added'],

@@ -40,6 +40,7 @@ export const errors = {
     not_found: 'We could not find this. It may have been removed.',
     unknown_join_code: 'No group has this code. Check it with your group leader.',
     roll_call_ended: 'This roll call has ended.',
+    chat_unavailable: 'This chat is open from payment until 14 days after the order ends.',
     key_reused: 'This was already sent with other details. Try again.',
     already_decided: 'This has already been dealt with.',
     offering_taken_down: 'The Sesafar team took this offering down, and must allow it first.',

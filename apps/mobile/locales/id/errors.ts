@@ -42,6 +42,7 @@ export const errors: typeof en = {
     not_found: 'Data tidak ditemukan. Mungkin sudah dihapus.',
     unknown_join_code: 'Tidak ada rombongan dengan kode ini. Tanyakan lagi kepada ketua rombongan.',
     roll_call_ended: 'Absen ini sudah ditutup.',
+    chat_unavailable: 'Chat ini terbuka sejak pembayaran hingga 14 hari setelah pesanan berakhir.',
     key_reused: 'Permintaan ini sudah terkirim dengan isian lain. Silakan coba lagi.',
     already_decided: 'Sudah ditangani sebelumnya.',
     offering_taken_down: 'Layanan ini diturunkan tim Sesafar dan belum boleh tayang lagi.',
