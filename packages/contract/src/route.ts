@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Role, UserStatus } from '@sesafar/rules';
 
-/** Who may call a route. A `booker` is a pilgrim or a family member; a `partner` is an approved one. */
+/** Who may call a route. A `booker` is a pilgrim or a family member; a `partner` is an approved one. Its staff are both. */
 export type Access = 'public' | 'user' | 'booker' | 'partner' | 'admin';
 
 /** The kinds of record that an answer can be made from. `seats` is how full a slot is. */
@@ -70,9 +70,12 @@ export interface Route {
 
 export type RouteTable = Record<string, Route>;
 
-export function hasAccess(access: Access, { role, status }: { role: Role; status: UserStatus }): boolean {
+export function hasAccess(
+  access: Access,
+  { role, status, staff = false }: { role: Role; status: UserStatus; staff?: boolean },
+): boolean {
   if (access === 'public' || access === 'user') return true;
-  if (access === 'booker') return role === 'pilgrim' || role === 'family';
+  if (access === 'booker') return role === 'pilgrim' || role === 'family' || staff;
   return role === access && status === 'active';
 }
 

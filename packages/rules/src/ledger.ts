@@ -32,6 +32,8 @@ export interface Transfer {
   partnerId?: string;
   /** The order's money dates from before the ledger, so its partner is not owed it. */
   settledOutside?: boolean;
+  /** A payment of an order that had taken one before. */
+  laterPart?: boolean;
   /** Set where one side is a wallet. */
   userId?: string;
   /** The order's title, a top-up's channel or the bank's reference. */

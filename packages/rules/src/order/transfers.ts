@@ -14,6 +14,7 @@ export function addTransfer({ order, transfers }: Deciding, movement: Movement, 
     partnerId: order.partnerId,
     settledOutside: payment?.settledOutside,
     ...movement,
+    ...(movement.kind === 'payment' && order.paidAt && { laterPart: true }),
     ...((from === 'wallet' || to === 'wallet') && { userId: payment?.payerId, label: order.title }),
     ...(from === 'gateway' && { gatewayRef: payment?.id }),
   });
