@@ -34,6 +34,18 @@ export const answerUpgrades: AnswerUpgrade[] = [
       slots: offering.slots.map((slot) => ({ extraIdr: 0, ...slot })),
     }),
   },
+  {
+    routes: ['listOfferings', 'listSimilarOfferings', 'listSavedOfferings'],
+    upgrade: eachItem((card: object) => ({
+      roomUpgrades: [],
+      daily: false,
+      dayPriceIdr: null,
+      depositIdr: null,
+      stay: null,
+      ...card,
+    })),
+  },
+  { routes: ['listOfferings'], upgrade: (page: object) => ({ nearest: false, elsewhere: [], ...page }) },
   { routes: ['getDeparture'], upgrade: upgradeDeparture },
   { routes: ['listDepartures'], upgrade: eachItem(upgradeDeparture) },
   { routes: ['getOrder'], upgrade: upgradeOrder },
