@@ -38,9 +38,13 @@ async function createCommands({ stack, given }: World, pick: Pick) {
   const buyers = [...pilgrims, member];
   const slots = [{ startDate: given.inDays(600), endDate: given.inDays(900), quota: 6 }];
   const terms = { slots, depositIdr: 300_000, cancelFees: [{ daysBefore: 365, percent: 33 }] };
-  const sales = [await given.offering({ category: 'extra', ...terms }), await given.offering({ category: 'visa', ...terms })];
+  const sales = [
+    await given.offering({ category: 'extra', ...terms }),
+    await given.offering({ category: 'visa', ...terms }),
+  ];
   const parents = await Promise.all(pilgrims.map((pilgrim) => pilgrim.addTraveller({ name: 'Sumarni' })));
-  const links: string[] = []; the gateway has made and not yet delivered. */
+  const links: string[] = [];
+  /** Callbacks that the gateway has made and not yet delivered. */
   const delayed: ChargeReport[] = [];
 
   type Act = (order: Awaited<ReturnType<typeof admin.getOrder>>) => Promise<unknown>;
@@ -52,7 +56,8 @@ async function createCommands({ stack, given }: World, pick: Pick) {
   };
 
   const method = () => pick(['gateway', 'gateway', 'wallet'] as const);
-  const someOf = ({ paidIdr }: { paidIdr: number }) => (paidIdr > 0 ? pick([undefined, undefined, 150_001, 400_000]) : undefined);
+  const someOf = ({ paidIdr }: { paidIdr: number }) =>
+    paidIdr > 0 ? pick([undefined, undefined, 150_001, 400_000]) : undefined;
 
   function book() {
     const [buyer, { offering }] = [pick(buyers), pick(sales)];
@@ -71,24 +76,37 @@ async function createCommands({ stack, given }: World, pick: Pick) {
   }
   function pay() {
     const buyer = pick(buyers);
-    return onAnOrderOf(buyer, (order) => buyer.payOrder({ id: order.id, amountIdr: someOf(order), paymentMethod: method() }));
+    return onAnOrderOf(buyer, (order) =>
+      buyer.payOrder({ id: order.id, amountIdr: someOf(order), paymentMethod: method() }),
+    );
   }
   function sendLink() {
     const buyer = pick(buyers);
     return onAnOrderOf(buyer, async (order) =>
-      links.push((await buyer.sendPaymentLink({ id: order.id, amountIdr: someOf(order) ?? order.balanceIdr })).id));
+      links.push((await buyer.sendPaymentLink({ id: order.id, amountIdr: someOf(order) ?? order.balanceIdr })).id),
+    );
   }
   async function useLink() {
     const [id, holder] = [pick(links.slice(-3)), pick(buyers)];
-    if (id) await (pick([0, 0, 0, 1]) ? holder.withdrawPaymentLink({ id }) : holder.payByLink({ id, paymentMethod: method() }));
+    if (id)
+      await (pick([0, 0, 0, 1])
+        ? holder.withdrawPaymentLink({ id })
+        : holder.payByLink({ id, paymentMethod: method() }));
   }
   function withdraw() {
     const actor = pick([...buyers, admin, admin]);
     return onAnOrderOf(actor, ({ id, travellerIds }) =>
-      actor.withdrawTravellers({ id, travellerIds: [pick(travellerIds)], feeIdr: pick([undefined, undefined, 123_457]) }));
+      actor.withdrawTravellers({
+        id,
+        travellerIds: [pick(travellerIds)],
+        feeIdr: pick([undefined, undefined, 123_457]),
+      }),
+    );
   }
   const refundPart = () =>
-    onAnOrderOf(admin, ({ id, paidIdr }) => admin.refundOrder({ id, amountIdr: pick([77_777, 450_000, paidIdr]), note: 'Owed' }));
+    onAnOrderOf(admin, ({ id, paidIdr }) =>
+      admin.refundOrder({ id, amountIdr: pick([77_777, 450_000, paidIdr]), note: 'Owed' }),
+    );
   function advance() {
     const { partner } = pick(sales);
     return onAnOrderOf(partner, ({ id, allowedActions }) =>
@@ -168,7 +186,10 @@ async function expectBooksToAgree({ stack, db }: World) {
       (refund) => refund.paymentId === reference && refund.state === 'sent' && !refund.transferRef,
     );
     expect(ours.map((refund) => refund.amountIdr).sort()).toEqual(
-      asked.filter((refund) => refund.state === 'sent').map((refund) => refund.amountIdr).sort(),
+      asked
+        .filter((refund) => refund.state === 'sent')
+        .map((refund) => refund.amountIdr)
+        .sort(),
     );
   }
   expect(owed.filter(({ state }) => state === 'pending')).toEqual([]);
