@@ -15,8 +15,8 @@ export const MAX_COUNTED_ORDERS = 1000;
 export const fulfilmentSteps = ['reject', 'accept', 'start', 'complete'] as const;
 export type FulfilmentStep = (typeof fulfilmentSteps)[number];
 
-/** `cancelled` takes in rejected and refunded orders too. */
-export const incomingStates = ['paid', 'confirmed', 'in_progress', 'completed', 'cancelled'] as const;
+/** `owing` is any order with a balance. `cancelled` takes in rejected and refunded orders too. */
+export const incomingStates = ['paid', 'owing', 'confirmed', 'in_progress', 'completed', 'cancelled'] as const;
 export type IncomingState = (typeof incomingStates)[number];
 
 export const slotSeries = slotFields
