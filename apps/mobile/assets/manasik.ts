@@ -1,5 +1,5 @@
 import type { Step } from '@sesafar/companion';
-import type { manasik } from '@/locales/en/manasik';
+import type { manasik } from '@/locales/en/umrah/manasik';
 import { art, categoryArt } from './art';
 import quba from './art/quba-day.webp';
 import ihram from './manasik/ihram.svg';

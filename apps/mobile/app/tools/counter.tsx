@@ -1,16 +1,3 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { PageProps } from '@/components/ui';
-import { Bundled } from '@/components/ui';
-import { DhikrCounter } from '@/components/umrah/tools/DhikrCounter';
-import { useTravelGuide } from '@/hooks/umrah/use-travel-facts';
+import { umrahScreen } from '@/components/shell/load-umrah';
 
-export default function CounterScreen(): ReactElement {
-  const { t } = useTranslation('tools');
-  const page: PageProps = { title: t('counter.title'), back: '/umrah/tools', worksOffline: true };
-  return (
-    <Bundled query={useTravelGuide()} page={page}>
-      {({ commonDhikr }) => <DhikrCounter sayings={commonDhikr} page={page} />}
-    </Bundled>
-  );
-}
+export default umrahScreen('CounterScreen');

@@ -1,12 +1,3 @@
-import type { ReactElement } from 'react';
-import { Bundled, Scroll } from '@/components/ui';
-import { Overview } from '@/components/umrah/manasik/Overview';
-import { useManasik } from '@/hooks/umrah/use-manasik';
+import { umrahTab } from '@/components/shell/load-umrah';
 
-export default function ManasikTab(): ReactElement {
-  return (
-    <Scroll>
-      <Bundled query={useManasik()}>{({ steps }) => <Overview steps={steps} />}</Bundled>
-    </Scroll>
-  );
-}
+export default umrahTab('ManasikTab');

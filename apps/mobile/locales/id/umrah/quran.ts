@@ -1,4 +1,4 @@
-import type { quran as en } from '../en/quran';
+import type { quran as en } from '../../en/umrah/quran';
 
 export const quran: typeof en = {
   title: 'Al-Qur’an',

@@ -12,4 +12,5 @@ export const umrah = {
     tools: 'Tools',
     videos: 'Videos',
   },
+  shortTabs: { prayer: 'Prayer', tools: 'Tools' },
 };

@@ -1,4 +1,4 @@
-import type { umrah as en } from '../en/umrah';
+import type { umrah as en } from '../en/umrah-mode';
 
 export const umrah: typeof en = {
   title: 'Mode Umrah',
@@ -14,4 +14,5 @@ export const umrah: typeof en = {
     tools: 'Alat Bantu',
     videos: 'Video',
   },
+  shortTabs: { prayer: 'Salat', tools: 'Alat' },
 };

@@ -1,4 +1,4 @@
-import type { qibla as en } from '../en/qibla';
+import type { qibla as en } from '../../en/umrah/qibla';
 
 export const qibla: typeof en = {
   needed: { title: 'Lokasi diperlukan', body: 'Arah kiblat bergantung pada tempat Anda berdiri.' },

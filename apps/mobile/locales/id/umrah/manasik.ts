@@ -1,4 +1,4 @@
-import type { manasik as en } from '../en/manasik';
+import type { manasik as en } from '../../en/umrah/manasik';
 
 export const manasik: typeof en = {
   title: 'Manasik',

@@ -1,4 +1,4 @@
-import type { explore as en } from '../en/explore';
+import type { explore as en } from '../../en/umrah/explore';
 
 export const explore: typeof en = {
   title: 'Jelajah',

@@ -1,4 +1,4 @@
-import type { iqra as en } from '../en/iqra';
+import type { iqra as en } from '../../en/umrah/iqra';
 
 export const iqra: typeof en = {
   title: 'Iqra',

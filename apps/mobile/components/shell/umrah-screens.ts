@@ -1,0 +1,45 @@
+import { ExploreScreen } from '@/components/umrah/explore/ExploreScreen';
+import { HealthTab } from '@/components/umrah/health/HealthTab';
+import { IqraTab } from '@/components/umrah/iqra/IqraTab';
+import { LessonScreen } from '@/components/umrah/iqra/LessonScreen';
+import { ManasikStepScreen } from '@/components/umrah/manasik/ManasikStepScreen';
+import { ManasikTab } from '@/components/umrah/manasik/ManasikTab';
+import { MonthTimetableScreen } from '@/components/umrah/prayer/MonthTimetableScreen';
+import { PrayerSettingsScreen } from '@/components/umrah/prayer/PrayerSettingsScreen';
+import { PrayerTimesTab } from '@/components/umrah/prayer/PrayerTimesTab';
+import { QiblaTab } from '@/components/umrah/qibla/QiblaTab';
+import { QuranTab } from '@/components/umrah/quran/QuranTab';
+import { SurahScreen } from '@/components/umrah/quran/SurahScreen';
+import { CounterScreen } from '@/components/umrah/tools/CounterScreen';
+import { CurrencyScreen } from '@/components/umrah/tools/CurrencyScreen';
+import { EmergencyScreen } from '@/components/umrah/tools/EmergencyScreen';
+import { ToolsTab } from '@/components/umrah/tools/ToolsTab';
+import { VideoScreen } from '@/components/umrah/videos/VideoScreen';
+import { VideosTab } from '@/components/umrah/videos/VideosTab';
+import { i18n } from '@/lib/i18n';
+import * as en from '@/locales/en/umrah';
+import * as id from '@/locales/id/umrah';
+
+for (const [language, namespaces] of Object.entries({ en, id: { ...id } satisfies typeof en }))
+  for (const [namespace, words] of Object.entries(namespaces)) i18n.addResourceBundle(language, namespace, words);
+
+export const screens = {
+  CounterScreen,
+  CurrencyScreen,
+  EmergencyScreen,
+  ExploreScreen,
+  HealthTab,
+  IqraTab,
+  LessonScreen,
+  ManasikStepScreen,
+  ManasikTab,
+  MonthTimetableScreen,
+  PrayerSettingsScreen,
+  PrayerTimesTab,
+  QiblaTab,
+  QuranTab,
+  SurahScreen,
+  ToolsTab,
+  VideoScreen,
+  VideosTab,
+};

@@ -1,0 +1,5 @@
+export * from './explore';
+export * from './iqra';
+export * from './manasik';
+export * from './qibla';
+export * from './quran';
