@@ -1,4 +1,4 @@
-import type { ClientEventName, EventInput, Input, RouteName } from '@sesafar/contract';
+import { routes, type ClientEventName, type EventInput, type Input, type RouteName } from '@sesafar/contract';
 import type { Person } from '../support/given';
 import { callers, type Caller } from './cast';
 import type { Scene } from './scene';
@@ -40,11 +40,28 @@ export function row<Name extends Call>(
   };
 }
 
+/**
+ * What a caller must get. Unless a row names them, staff get what the partner gets, and on a pilgrim's route what any
+ * unrelated pilgrim gets. So do removed staff, on every route.
+ */
+export function expectedOf(row: Row, caller: Caller): string {
+  const { name, allowed, but, others } = row;
+  const stated = allowed.includes(caller) ? 'ok' : but?.[caller];
+  if (stated) return stated;
+  if (caller === 'staff' && routes[name as RouteName]?.access !== 'booker') return expectedOf(row, 'partner');
+  if (caller === 'staff' || caller === 'removedStaff')
+    return expectedOf(row, allowed.includes('stranger') ? 'revokedMember' : 'stranger');
+  return others ?? (caller === 'guest' ? '401' : '403');
+}
+
+/** For what only a company's owner may do. */
+export const notStaff: Remarks = { but: { staff: '403' } };
+
 export const except = (group: Caller[], ...left: Caller[]): Caller[] => group.filter((each) => !left.includes(each));
 
 export const all = (group: Caller[], outcome: string) => Object.fromEntries(group.map((each) => [each, outcome]));
 
-export const anyone: Caller[] = [...callers];
+export const anyone = except([...callers], 'staff', 'removedStaff');
 export const users = except(anyone, 'guest', 'suspended');
 export const family: Caller[] = ['owner', 'member', 'bookingMember'];
 export const bookers: Caller[] = [...family, 'revokedMember', 'stranger'];

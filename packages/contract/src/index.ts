@@ -26,6 +26,7 @@ export * from './routes';
 export * from './sale-terms';
 export * from './sessions';
 export * from './shared-documents';
+export * from './staff';
 export * from './support';
 export * from './topics';
 export * from './vouchers';

@@ -38,6 +38,8 @@ const person = { id: z.string(), ...identity.shape, nationality: z.string() };
 export const user = z.object({
   ...person,
   role: z.enum(roles),
+  /** Works for a partner and does not own it. */
+  staff: z.boolean().optional(),
   status: z.enum(userStatuses),
   phone: z.string().nullable(),
   email: z.string().nullable(),

@@ -25,6 +25,7 @@ export * from './sale-terms';
 export * from './sales';
 export * from './schedule';
 export * from './seasons';
+export * from './staff';
 export * from './support';
 export * from './transitions';
 export * from './trip';

@@ -1,5 +1,5 @@
 import { application } from '../cast';
-import { all, bookers, idOf, partners, row } from '../row';
+import { all, bookers, idOf, notStaff, partners, row } from '../row';
 import type { Scene } from '../scene';
 
 const theSlot = (s: Scene) => idOf(s.slot);
@@ -51,6 +51,6 @@ export const partnerRows = [
   row('listIncomingOrders', partners, (s) => ({ slotId: s.slot.id })),
   row('moveOrders', partners, (s) => ({ step: 'complete', orderIds: [s.order.id] })),
   row('writePartnerNote', ['partner'], (s) => ({ id: s.order.id, partnerNote: 'Lobi hotel' })),
-  row('getSales', partners),
-  row('getSalesStatement', partners),
+  row('getSales', partners, undefined, notStaff),
+  row('getSalesStatement', partners, undefined, notStaff),
 ];

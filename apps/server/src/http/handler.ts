@@ -24,7 +24,12 @@ export interface Viewer {
   phone: string | null;
   language: Language;
   walletEnabled: boolean;
+  /** The company that they own or work for. */
   partnerId: string | null;
+  /** They work for it and do not own it. */
+  staff: boolean;
+  /** Of staff: the company's orders that are theirs, or that they paid, follow or travel on. They cannot act for it on these. */
+  ownOrderIds?: string[];
 }
 
 export interface Download {

@@ -13,6 +13,7 @@ import {
 import { handlers } from '../modules';
 import { authenticate } from '../modules/auth/authenticate';
 import { withOperatorContact } from '../modules/auth/operator-contact';
+import { actingForCompany } from '../modules/staff/company-acts';
 import { markStale } from '../realtime/rooms';
 import { inScratchFolder } from '../scratch-folder';
 import type { Services } from '../services';
@@ -30,7 +31,7 @@ async function admit(services: Services, route: Route, request: Request): Promis
   return viewer;
 }
 
-/** The services for one request, whose transaction also saves its Idempotency-Key. */
+/** The services for one request, whose transaction also saves its Idempotency-Key, and who acted for a company. */
 async function servicesFor(
   services: Services,
   name: RouteName,
@@ -38,14 +39,12 @@ async function servicesFor(
   viewer: Viewer,
   input: unknown,
 ): Promise<Services> {
-  const key = takesKey(routes[name]) && headerOf(request, 'Idempotency-Key');
-  if (!key) return services;
-  return withIdempotencyKey(services, {
-    userId: viewer.id,
-    route: name,
-    key,
-    inputHash: await hashInput(request, input),
-  });
+  const route: Route = routes[name];
+  const key = takesKey(route) && headerOf(request, 'Idempotency-Key');
+  const keyed = key
+    ? withIdempotencyKey(services, { userId: viewer.id, route: name, key, inputHash: await hashInput(request, input) })
+    : services;
+  return route.access === 'partner' && route.method !== 'GET' ? actingForCompany(keyed, viewer, name, input) : keyed;
 }
 
 function unlessCallerLeft(error: NodeJS.ErrnoException): void {

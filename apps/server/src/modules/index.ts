@@ -29,6 +29,7 @@ import { peopleHandlers } from './people/routes';
 import { privacyHandlers } from './privacy/routes';
 import { scheduleHandlers } from './schedule/routes';
 import { sharedDocumentsHandlers } from './shared-documents/routes';
+import { staffHandlers } from './staff/routes';
 import { supportJobs } from './support/jobs';
 import { supportHandlers } from './support/routes';
 import { travelFactsHandlers } from './travel-facts/routes';
@@ -60,6 +61,7 @@ export const handlers: Handlers = {
   ...privacyHandlers,
   ...scheduleHandlers,
   ...sharedDocumentsHandlers,
+  ...staffHandlers,
   ...supportHandlers,
   ...travelFactsHandlers,
   ...videosHandlers,

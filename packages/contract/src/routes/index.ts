@@ -23,6 +23,7 @@ import { peopleRoutes } from './people';
 import { privacyRoutes } from './privacy';
 import { scheduleRoutes } from './schedule';
 import { sharedDocumentsRoutes } from './shared-documents';
+import { staffRoutes } from './staff';
 import { supportRoutes } from './support';
 import { ticketsRoutes } from './tickets';
 import { travelFactsRoutes } from './travel-facts';
@@ -56,6 +57,7 @@ export const routes = {
   ...privacyRoutes,
   ...scheduleRoutes,
   ...sharedDocumentsRoutes,
+  ...staffRoutes,
   ...supportRoutes,
   ...ticketsRoutes,
   ...travelFactsRoutes,

@@ -19,4 +19,5 @@ export * from './requests';
 export * from './reviews';
 export * from './sessions';
 export * from './shared-documents';
+export * from './staff';
 export * from './support';

@@ -11,4 +11,5 @@ export * from './orders';
 export * from './papers';
 export * from './partner-console';
 export * from './partners';
+export * from './staff';
 export * from './support';

@@ -4,6 +4,7 @@ import { auditEntries, sessions } from '@sesafar/database';
 import { languages } from '@sesafar/rules';
 import type { Transaction } from '../../transaction';
 import { endSessions } from '../auth/end-sessions';
+import { leaveEmployer } from '../people/company-accounts';
 import { changeUser, ensureUser, lockUser } from '../people/users';
 import { refuseIfInUse } from './refuse-if-in-use';
 
@@ -18,6 +19,7 @@ export async function makeAdmin(tx: Transaction, target: string): Promise<void> 
       : error;
   });
 
+  await leaveEmployer(tx, id);
   await changeUser(tx, id, { role: 'admin', status: 'active' });
   // A pilgrim's session lasts far longer than an admin's may.
   await endSessions(tx, eq(sessions.userId, id));

@@ -1,4 +1,4 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
 import { partners, users } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
@@ -7,6 +7,7 @@ import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { recordAct } from '../audit/record-act';
 import { endSuspendedPartnersOrders, releaseHoldsOf } from '../orders/end-holds';
+import { staffIdsOf } from '../people/company-accounts';
 import { changeUser, isActiveAdmin, lockUser, readUser } from '../people/users';
 
 /** Locks every admin, so that two cannot remove each other at once. Call it before locking any one account. */
@@ -31,10 +32,13 @@ export async function setSuspended(
   const before = await lockUser(tx, userId);
   if (suspended === (before.status === 'suspended')) return false;
   const [from, to] = suspended ? (['approved', 'suspended'] as const) : (['suspended', 'approved'] as const);
-  await tx
+  const [company] = await tx
     .update(partners)
     .set({ state: to, note })
-    .where(and(eq(partners.userId, userId), eq(partners.state, from)));
+    .where(and(eq(partners.userId, userId), eq(partners.state, from)))
+    .returning({ staffIds: staffIdsOf(sql`partners.id`) });
+  // Its staff lose or regain the console. Their apps connect again, and find that out.
+  for (const id of company?.staffIds ?? []) tx.realtime.disconnect(userRoom(id));
   const applying = await tx.$count(partners, and(eq(partners.userId, userId), eq(partners.state, 'pending')));
   await changeUser(tx, userId, { status: suspended ? 'suspended' : applying ? 'pending' : 'active' });
   if (suspended) tx.realtime.disconnect(userRoom(userId));
@@ -55,6 +59,8 @@ export async function updateUser(
     return readUser(tx, id);
   });
   if (status === 'suspended')
-    await (user.role === 'partner' ? endSuspendedPartnersOrders(services) : releaseHoldsOf(services, id));
+    await (user.role === 'partner' && !user.staff
+      ? endSuspendedPartnersOrders(services)
+      : releaseHoldsOf(services, id));
   return user;
 }

@@ -11,6 +11,7 @@ import { changeOffering } from '../catalog/edit-offering';
 import { lockOffering } from '../catalog/lock-offering';
 import { belowReferenceIdr, referencePriceIdr } from '../catalog/operator-settings';
 import { notify } from '../notifications/notify';
+import { accountsOfCompany } from '../people/company-accounts';
 
 type Moderated = Answer<'getModeratedOffering'> & { userId: string };
 
@@ -85,13 +86,14 @@ export function setTakedown(
     if (Boolean(before.takedownReason) === Boolean(reason)) return before;
 
     await changeOffering(tx, id, { status: 'archived', takedownReason: reason });
+    const userIds = await accountsOfCompany(tx, before.partnerId);
     notify(tx, {
-      userIds: [before.userId],
+      userIds,
       target: `/partner/offerings?id=${id}`,
       urgent: true,
       text: ({ admin }) => (reason ? admin.takenDown(before.title, reason) : admin.allowed(before.title)),
     });
-    markStale(tx, [before.userId], 'offerings');
+    markStale(tx, userIds, 'offerings');
     await recordAct(tx, admin, reason ? 'takeDownOffering' : 'allowOffering', {
       ...deedOn(before),
       note: reason ?? '',

@@ -13,5 +13,10 @@ export function partnerIdOf({ partnerId }: Viewer): string {
 }
 
 export async function companyNameOf(db: Database, partner: Viewer): Promise<string> {
-  return onlyRow(await db.select().from(partners).where(eq(partners.userId, partner.id))).companyName;
+  return onlyRow(
+    await db
+      .select()
+      .from(partners)
+      .where(eq(partners.id, partnerIdOf(partner))),
+  ).companyName;
 }

@@ -6,7 +6,8 @@ import { words } from '../../locales';
 import { countUse } from '../../rate-limit';
 import type { Services } from '../../services';
 import { isSale, salesIn } from '../ledger/sales';
-import { partnerIdOf, SPREADSHEETS } from './company';
+import { ownedCompanyOf } from '../people/company-accounts';
+import { SPREADSHEETS } from './company';
 import { monthsOf, spanOf } from './sales';
 
 const MAX_STATEMENT_ENTRIES = 20_000;
@@ -19,7 +20,11 @@ export async function getSalesStatement(
   await countUse(db, SPREADSHEETS, partner.id);
   const { language } = partner;
   const { first, last, all } = monthsOf(period, clock.now());
-  const [partnerId, whole, say] = [partnerIdOf(partner), spanOf(first, last), words[language].partnerConsole.statement];
+  const [partnerId, whole, say] = [
+    ownedCompanyOf(partner),
+    spanOf(first, last),
+    words[language].partnerConsole.statement,
+  ];
   const name = [say.title, ...new Set([first, last])].join(' ');
   return workshop.tabulate('statementSheet', name, async () => {
     // Entries have no key to read them in batches by, so they come as one text that this thread need not parse.

@@ -5,7 +5,7 @@ import { dayInJakarta, monthOf, monthsLater, startInJakarta } from '@sesafar/rul
 import type { Answer, Viewer } from '../../http/handler';
 import type { Services } from '../../services';
 import { sumSales, type Span } from '../ledger/sales';
-import { partnerIdOf } from './company';
+import { ownedCompanyOf } from '../people/company-accounts';
 
 const monthAt = (moment: Date): string => monthOf(dayInJakarta(moment));
 
@@ -28,7 +28,7 @@ export async function getSales(
   partner: Viewer,
   period: SalesPeriod,
 ): Promise<Answer<'getSales'>> {
-  const partnerId = partnerIdOf(partner);
+  const partnerId = ownedCompanyOf(partner);
   const months = await sumSales(db, monthsOf(period, clock.now()).all, partnerId);
   const { firstAt } = onlyRow(
     await db

@@ -1,13 +1,13 @@
-import { eq } from 'drizzle-orm';
 import { Refusal, type PartnerApplication } from '@sesafar/contract';
 import { onlyRow, partners } from '@sesafar/database';
 import type { Viewer } from '../../http/handler';
-import { found, permit } from '../../http/records';
+import { findById, permit } from '../../http/records';
 import { markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import { refuseIfInUse } from '../accounts/refuse-if-in-use';
 import { refuseIfSuspended } from '../auth/authenticate';
-import { changeUser, lockUser } from '../people/users';
+import { leaveEmployer } from '../people/company-accounts';
+import { changeUser, lockUser, readUser } from '../people/users';
 import { endApplication, type PartnerRow } from './decisions';
 
 export async function applyAsPartner(
@@ -15,12 +15,14 @@ export async function applyAsPartner(
   viewer: Viewer,
   application: PartnerApplication,
 ): Promise<PartnerRow> {
-  await services.transactOnce(async (tx) => {
+  const { id } = await services.transactOnce(async (tx) => {
     const user = await lockUser(tx, viewer.id);
     refuseIfSuspended(user);
     permit(user.role !== 'admin');
-    if (user.role === 'partner') throw new Refusal('already_decided', undefined, 'This account has already applied');
+    if ((await readUser(tx, user.id)).role === 'partner')
+      throw new Refusal('already_decided', undefined, 'This account has already applied, or works for a partner');
     await refuseIfInUse(tx, user.id);
+    await leaveEmployer(tx, user.id);
     await changeUser(tx, user.id, { role: 'partner', status: 'pending' });
     // Someone who was refused, or withdrew, applies again on the same row.
     const pending = { ...application, userId: user.id, state: 'pending' as const, note: '', appliedAt: tx.now };
@@ -33,11 +35,12 @@ export async function applyAsPartner(
         .returning(),
     );
   });
-  return getPartnerApplication(services, viewer);
+  return findById(services.db, partners, id);
 }
 
 export async function getPartnerApplication({ db }: Services, viewer: Viewer): Promise<PartnerRow> {
-  return found(await db.select().from(partners).where(eq(partners.userId, viewer.id)));
+  if (!viewer.partnerId) throw new Refusal('not_found');
+  return findById(db, partners, viewer.partnerId);
 }
 
 export async function withdrawApplication(services: Services, viewer: Viewer): Promise<PartnerRow> {

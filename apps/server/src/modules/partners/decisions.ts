@@ -46,8 +46,7 @@ export function approvePartner(
       return readPartner(tx, id);
     }
     if (partner.state !== 'pending') throw new Refusal('already_decided', { state: partner.state });
-    if (user.status === 'suspended')
-      throw new Refusal('already_decided', undefined, 'The account is suspended. Restore it first');
+    if (user.status === 'suspended') throw new Refusal('applicant_suspended');
 
     await changeUser(tx, user.id, { status: 'active' });
     await recordAct(tx, admin, 'approvePartner', deedOn(partner, note));

@@ -6,6 +6,7 @@ import type { Answer } from '../../http/handler';
 import { found } from '../../http/records';
 import { markStale } from '../../realtime/rooms';
 import type { Transaction } from '../../transaction';
+import { employerId, roleAtWork } from './company-accounts';
 
 export type UserRow = typeof users.$inferSelect;
 
@@ -13,13 +14,14 @@ export const isActiveAdmin = and(eq(users.role, 'admin'), eq(users.status, 'acti
 
 export async function readUser(db: Database, id: string): Promise<Answer<'getMe'>> {
   const { birthDate, gender, nationality } = travellers;
-  return found(
+  const user = found(
     await db
-      .select({ ...getTableColumns(users), birthDate, gender, nationality })
+      .select({ ...getTableColumns(users), birthDate, gender, nationality, employerId })
       .from(users)
       .innerJoin(travellers, eq(travellers.id, users.id))
       .where(eq(users.id, id)),
   );
+  return { ...user, ...roleAtWork(user) };
 }
 
 /** Makes one account's checkouts, its counted additions and its closing take turns. */
