@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { bareCode, documentStates, documentTypes } from '@sesafar/rules';
-import { instant, problem } from './fields';
+import { instant, line, problem } from './fields';
+
+export const documentLabel = line(60);
 
 export const passportNo = z
   .string()
@@ -13,6 +15,8 @@ export const travelDocument = z.object({
   userId: z.string(),
   travellerId: z.string(),
   type: z.enum(documentTypes),
+  /** What an `other` document is, in its owner's words: KTP, family card, marriage book. */
+  label: z.string().nullish(),
   fileKey: z.string(),
   mediaType: z.string(),
   expiryDate: z.string().nullable(),

@@ -11,6 +11,8 @@ export interface ServerEvents {
   'order:status': (event: { orderId: string; status: OrderStatus }) => void;
   /** To the sockets that have joined its thread. */
   'message:new': (message: ChatMessage) => void;
+  /** A notification that cannot wait has come. It is the newest one with this target. */
+  'notice:urgent': (event: { target: string }) => void;
   /** What these routes last answered to this user has changed. */
   stale: (event: { routes: RouteName[] }) => void;
 }

@@ -3,6 +3,9 @@ import { PASSPORT_VALID_MONTHS } from './limits';
 import type { SlotDates } from './sales';
 import type { DocumentState, DocumentType } from './vocabulary';
 
+/** A polysaccharide meningitis vaccine is accepted for 3 years, and a conjugate one for 5. */
+export const SHOT_YEARS = { sure: 3, most: 5 };
+
 export interface HeldDocument {
   type: DocumentType;
   state: DocumentState;
@@ -30,18 +33,58 @@ export function passportLasts(expiryDate: CalendarDate | null, endDate: Calendar
   return expiryDate !== null && expiryDate >= passportNeededUntil(endDate);
 }
 
+/** The day that a document of this type must last until. */
+export function neededUntil(type: DocumentType, { startDate, endDate }: SlotDates): CalendarDate {
+  return type === 'passport' ? passportNeededUntil(endDate) : startDate;
+}
+
+function shotLastsUntil({ type, issuedDate }: HeldDocument, years: number): CalendarDate | undefined {
+  return type === 'vaccination' && issuedDate ? addMonths(issuedDate, 12 * years) : undefined;
+}
+
+/** Its expiry, or the day that its shot lapses if that comes first. */
+export function lastValidDay(document: HeldDocument): CalendarDate | undefined {
+  return [document.expiryDate ?? undefined, shotLastsUntil(document, SHOT_YEARS.most)].sort()[0];
+}
+
+/** `depends_on_vaccine` blocks no checkout: the shot may be good, and the certificate's own expiry settles it. */
+export type DocumentStanding = DocumentState | 'expires_too_soon' | 'depends_on_vaccine';
+
+/** The one rule for a document on these dates. With no trip, give today for both. */
+export function documentStanding(document: HeldDocument, dates: SlotDates): DocumentStanding {
+  const { type, state, expiryDate } = document;
+  if (state === 'rejected') return state;
+  const lastDay = lastValidDay(document);
+  if (lastDay ? lastDay < neededUntil(type, dates) : type === 'passport') return 'expires_too_soon';
+  const sureUntil = expiryDate ?? shotLastsUntil(document, SHOT_YEARS.sure);
+  return sureUntil && sureUntil < dates.startDate ? 'depends_on_vaccine' : state;
+}
+
+export interface Shortfall {
+  reason: 'expires_too_soon' | 'depends_on_vaccine';
+  /** The day that the document must last until, to serve for all of them. */
+  validUntil: CalendarDate;
+}
+
+/** How a document's dates fall short of any of several orders or trips. */
+export function documentShortfall(document: HeldDocument, occasions: readonly SlotDates[]): Shortfall | undefined {
+  const standings = occasions.map((dates) => documentStanding(document, dates));
+  const reason = (['expires_too_soon', 'depends_on_vaccine'] as const).find((each) => standings.includes(each));
+  const validUntil = occasions
+    .map((dates) => neededUntil(document.type, dates))
+    .sort()
+    .at(-1);
+  return reason && validUntil ? { reason, validUntil } : undefined;
+}
+
 /** Everything that keeps one traveller from a slot. A document that awaits checking passes. */
-export function documentFaults(
-  held: readonly HeldDocument[],
-  { requiredDocs, startDate, endDate }: DocumentNeeds,
-): DocumentFault[] {
-  return requiredDocs.flatMap((type): DocumentFault[] => {
-    const ofType = held.filter((document) => document.type === type);
-    const usable = ofType.filter((document) => document.state !== 'rejected');
-    if (usable.length === 0) return [{ type, reason: ofType.length > 0 ? 'rejected' : 'missing' }];
-    const validUntil = type === 'passport' ? passportNeededUntil(endDate) : startDate;
-    const lasts = usable.some(({ expiryDate }) => (expiryDate ? expiryDate >= validUntil : type !== 'passport'));
-    return lasts ? [] : [{ type, reason: 'expires_too_soon', validUntil }];
+export function documentFaults(held: readonly HeldDocument[], needs: DocumentNeeds): DocumentFault[] {
+  return needs.requiredDocs.flatMap((type): DocumentFault[] => {
+    const standings = held.filter((document) => document.type === type).map((each) => documentStanding(each, needs));
+    const usable = standings.filter((standing) => standing !== 'rejected');
+    if (usable.length === 0) return [{ type, reason: standings.length > 0 ? 'rejected' : 'missing' }];
+    const lasts = usable.some((standing) => standing !== 'expires_too_soon');
+    return lasts ? [] : [{ type, reason: 'expires_too_soon', validUntil: neededUntil(type, needs) }];
   });
 }
 

@@ -33,6 +33,7 @@ import { staffHandlers } from './staff/routes';
 import { supportJobs } from './support/jobs';
 import { supportHandlers } from './support/routes';
 import { travelFactsHandlers } from './travel-facts/routes';
+import { tripsHandlers } from './trips/routes';
 import { videosHandlers } from './videos/routes';
 import { vouchersHandlers } from './vouchers/routes';
 import { walletHandlers } from './wallet/routes';
@@ -64,6 +65,7 @@ export const handlers: Handlers = {
   ...staffHandlers,
   ...supportHandlers,
   ...travelFactsHandlers,
+  ...tripsHandlers,
   ...videosHandlers,
   ...vouchersHandlers,
   ...walletHandlers,

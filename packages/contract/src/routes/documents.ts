@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { documentStates, documentTypes } from '@sesafar/rules';
-import { passportNo, travelDocument } from '../documents';
-import { byId, calendarDate, id, pageOf, pageQuery, problem, text } from '../fields';
+import { documentLabel, passportNo, travelDocument } from '../documents';
+import { byId, calendarDate, id, ifStated, pageOf, pageQuery, problem, text } from '../fields';
 import type { RouteTable } from '../route';
 
 /** With `seenState`, a decision that another admin made meanwhile is not overturned. */
@@ -20,7 +20,8 @@ export const documentsRoutes = {
   addDocument: {
     method: 'POST',
     path: '/documents',
-    summary: 'Files a document. Any type but `other` replaces the one before',
+    summary:
+      'Files a document. Any type but `other` replaces the one before. With `replaces`, that must be the one named (or none, for null), or else `edited_meanwhile`',
     access: 'booker',
     changes: ['documents', 'orders'],
     input: z
@@ -28,6 +29,8 @@ export const documentsRoutes = {
         type: z.enum(documentTypes),
         fileKey: id,
         travellerId: id.optional(),
+        replaces: id.nullish(),
+        label: ifStated(documentLabel),
         expiryDate: calendarDate.nullish(),
         passportNo: passportNo.nullish(),
         issuedDate: calendarDate.nullish(),
@@ -60,6 +63,15 @@ export const documentsRoutes = {
     access: 'admin',
     changes: ['documents', 'orders'],
     input: decision.extend({ rejectReason: text(500) }),
+    output: travelDocument,
+  },
+  reopenDocument: {
+    method: 'POST',
+    path: '/admin/documents/:id/reopen',
+    summary: 'Takes a decision back, which returns the document to the verification queue',
+    access: 'admin',
+    changes: ['documents', 'orders'],
+    input: decision,
     output: travelDocument,
   },
 } as const satisfies RouteTable;

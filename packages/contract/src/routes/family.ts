@@ -16,7 +16,8 @@ export const familyRoutes = {
   inviteFamily: {
     method: 'POST',
     path: '/family/links',
-    summary: "Invites an e-mail address or a phone to follow the user's orders",
+    summary:
+      "Invites an e-mail address or a phone to follow the user's orders. For someone who already does, it gives their link",
     access: 'booker',
     changes: ['family'],
     input: z.object({ target, canBook: z.boolean().default(false) }),

@@ -17,7 +17,7 @@ export const notificationsRoutes = {
   countUnreadNotifications: {
     method: 'GET',
     path: '/notifications/unread',
-    summary: 'How many are unread, counted up to 100',
+    summary: 'How many are unread',
     access: 'user',
     reads: ['notifications'],
     output: z.object({ unread: z.number() }),

@@ -15,6 +15,7 @@ export const documents = pgTable(
       .notNull()
       .references(() => travellers.id),
     type: text({ enum: documentTypes }).notNull(),
+    label: text(),
     fileKey: uuid()
       .notNull()
       .unique('one_document_a_file')

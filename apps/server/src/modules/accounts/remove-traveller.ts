@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { invalidField, Refusal, type Parsed } from '@sesafar/contract';
-import { documents, travellers } from '@sesafar/database';
+import { documents, notifications, travellers } from '@sesafar/database';
 import type { Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import type { Services } from '../../services';
-import { removeDocument } from '../documents/documents';
+import { documentsPage, removeDocument } from '../documents/documents';
+import { withdrawNotifications } from '../notifications/inbox';
 import { activeOrdersOf, keepOnlyBookedName } from '../orders/booked-travellers';
 import { lockTraveller } from '../people/travellers';
 
@@ -28,5 +29,6 @@ export function removeTraveller(
       .set({ name: '', birthDate: null, gender: null, kinship: '', removedAt: tx.now })
       .where(eq(travellers.id, id));
     await keepOnlyBookedName(tx, id);
+    await withdrawNotifications(tx, viewer.id, eq(notifications.target, documentsPage(traveller)));
   });
 }

@@ -1,7 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
-import { documents, onlyRow } from '@sesafar/database';
-import { MAX_OTHER_DOCUMENTS, type DocumentType } from '@sesafar/rules';
+import { documents, onlyRow, travellers } from '@sesafar/database';
+import { MAX_OTHER_DOCUMENTS } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { markStale, markStaleForAdmins } from '../../realtime/rooms';
@@ -26,6 +26,8 @@ export function listDocuments(
   return selectPage(db.select().from(documents), { by: [documents.id], where }, page);
 }
 
+export const documentsPage = (traveller: { id: string }): string => `/documents?traveller=${traveller.id}`;
+
 export function markDocumentsStale(tx: Transaction, userId: string): void {
   markStale(tx, [userId], 'documents');
   markStaleForAdmins(tx, 'documents');
@@ -48,18 +50,48 @@ export async function lockDocument(tx: Transaction, id: string): Promise<LockedD
   return document && { document, traveller };
 }
 
-/** The version that a new document of this type replaces. An `other` replaces nothing, and is refused past its limit. */
+/** The version that a new document replaces. An `other` replaces only the one that it names, or whose file it is. */
 export async function versionToReplace(
   tx: Transaction,
   traveller: TravellerRow,
-  type: DocumentType,
+  { type, replaces, fileKey }: Parsed<'addDocument'>,
 ): Promise<DocumentRow | undefined> {
   const held = await tx
     .select()
     .from(documents)
     .where(and(eq(documents.travellerId, traveller.id), eq(documents.type, type)));
-  if (held.length >= MAX_OTHER_DOCUMENTS) throw new Refusal('limit_reached', { limit: MAX_OTHER_DOCUMENTS });
-  return type === 'other' ? undefined : held[0];
+  if (type === 'other') {
+    const named = held.find((each) => each.id === replaces || each.fileKey === fileKey);
+    if (!named && held.length >= MAX_OTHER_DOCUMENTS)
+      throw new Refusal('limit_reached', { limit: MAX_OTHER_DOCUMENTS });
+    return named;
+  }
+  const [current] = held;
+  // A file can wait in a device's queue for days, while another device files a newer one.
+  if (current && replaces !== undefined && replaces !== current.id && current.state !== 'rejected')
+    throw new Refusal('edited_meanwhile', { fields: [type] });
+  return current;
+}
+
+/** The caller holds the account's lock. */
+export async function refuseSharedPassport(
+  tx: Transaction,
+  { id, userId }: TravellerRow,
+  passportNo: string,
+): Promise<void> {
+  const [holder] = await tx
+    .select({ travellerName: travellers.name })
+    .from(documents)
+    .innerJoin(travellers, eq(travellers.id, documents.travellerId))
+    .where(
+      and(
+        eq(documents.userId, userId),
+        eq(documents.type, 'passport'),
+        eq(documents.passportNo, passportNo),
+        ne(documents.travellerId, id),
+      ),
+    );
+  if (holder) throw new Refusal('invalid_request', { field: 'passportNo' });
 }
 
 export async function removeDocument(tx: Transaction, document: DocumentRow): Promise<void> {
@@ -86,6 +118,7 @@ export async function fileDocument(
   const row = {
     ...sent,
     passportNo: sent.passportNo || null,
+    label: sent.type === 'other' ? (sent.label ?? replaced?.label) : null,
     userId,
     travellerId: traveller.id,
     mediaType,

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { invalidField, Refusal, type Parsed } from '@sesafar/contract';
 import { familyLinks, onlyRow } from '@sesafar/database';
 import { DAY_MS, INVITATION_DAYS, later, MAX_FAMILY_LINKS, shortName } from '@sesafar/rules';
@@ -27,6 +27,20 @@ export async function inviteFamily(
   requireReachable(services, target);
   const { id } = await services.transactOnce(async (tx) => {
     await lockUser(tx, pilgrim.id);
+    const invitedIds = await accountsAt(tx, target);
+    const [linked] = await tx
+      .select()
+      .from(familyLinks)
+      .where(
+        and(
+          eq(familyLinks.pilgrimId, pilgrim.id),
+          eq(familyLinks.state, 'accepted'),
+          inArray(familyLinks.memberId, invitedIds),
+        ),
+      )
+      .for('update');
+    if (linked) return changeLink(tx, linked, { canBook });
+
     await countUse(tx, INVITATIONS, pilgrim.id);
     const live = await tx.$count(familyLinks, and(eq(familyLinks.pilgrimId, pilgrim.id), isLive(tx.now)));
     if (live >= MAX_FAMILY_LINKS) throw new Refusal('limit_reached', { limit: MAX_FAMILY_LINKS });
@@ -49,7 +63,7 @@ export async function inviteFamily(
 
     const { language, name } = pilgrim;
     notify(tx, {
-      userIds: await accountsAt(tx, target),
+      userIds: invitedIds,
       target: FAMILY_PAGE,
       text: ({ family }) => family.invited(name, INVITATION_DAYS),
     });

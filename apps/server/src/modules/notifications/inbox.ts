@@ -7,9 +7,6 @@ import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 
-// The bell shows "99+", so counting further would be wasted.
-const MAX_UNREAD_COUNT = 100;
-
 export async function listNotifications(
   { db }: Services,
   viewer: Viewer,
@@ -21,12 +18,7 @@ export async function listNotifications(
 }
 
 export async function countUnreadNotifications({ db }: Services, viewer: Viewer): Promise<{ unread: number }> {
-  const rows = await db
-    .select({ userId: notifications.userId })
-    .from(notifications)
-    .where(and(eq(notifications.userId, viewer.id), not(notifications.read)))
-    .limit(MAX_UNREAD_COUNT);
-  return { unread: rows.length };
+  return { unread: await db.$count(notifications, and(eq(notifications.userId, viewer.id), not(notifications.read))) };
 }
 
 async function markRead(tx: Transaction, userId: string, which: SQL | undefined): Promise<void> {

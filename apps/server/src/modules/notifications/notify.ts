@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { writer, type Write } from '@sesafar/database';
 import type { Language } from '@sesafar/rules';
 import { words, type Message, type Words } from '../../locales';
-import { markStale } from '../../realtime/rooms';
+import { markStale, userRoom } from '../../realtime/rooms';
 import { saveWithCommit, type Transaction } from '../../transaction';
 
 export interface Notice {
@@ -12,6 +12,8 @@ export interface Notice {
   text: (words: Words) => Message;
   /** Also goes by e-mail, or by SMS where there is no address, because a closed app gets no push. */
   urgent?: boolean;
+  /** An open app shows it over whichever screen is there. An urgent one does so unless this says not. */
+  banner?: boolean;
 }
 
 interface Worded extends Omit<Notice, 'text'> {
@@ -40,6 +42,8 @@ export function noticesWrite(tx: Transaction, notices: Notice[]): Write {
     wanted.flatMap(({ userIds }) => userIds),
     'notifications',
   );
+  for (const { userIds, target, urgent, banner = urgent } of wanted)
+    if (banner) tx.realtime.emit(userIds.map(userRoom), 'notice:urgent', { target });
   return addNotifications(
     wanted.map(({ text, ...notice }) => ({ at: tx.now, texts: { id: text(words.id), en: text(words.en) }, ...notice })),
   );

@@ -2,17 +2,25 @@ import { eq } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
 import { documents } from '@sesafar/database';
 import { passportLasts, passportNeededUntil, type DocumentType } from '@sesafar/rules';
-import type { Viewer } from '../../http/handler';
+import type { Handlers, Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import { markStale } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { recordAct } from '../audit/record-act';
 import { decideDocument, type Decision } from '../documents/decide-document';
-import { fileDocument, lockDocument, removeDocument, versionToReplace, type DocumentRow } from '../documents/documents';
+import {
+  fileDocument,
+  lockDocument,
+  refuseSharedPassport,
+  removeDocument,
+  versionToReplace,
+  type DocumentRow,
+} from '../documents/documents';
 import { readTies } from '../family/ties';
 import { notify } from '../notifications/notify';
 import { lockTraveller, type TravellerRow } from '../people/travellers';
+import { lockUser } from '../people/users';
 import { activeOrdersOf } from './booked-travellers';
 import { flagDocuments } from './flag-documents';
 import { orderPage } from './pages';
@@ -46,10 +54,14 @@ export async function addDocument(
   sent: Parsed<'addDocument'>,
 ): Promise<DocumentRow> {
   const { id } = await transactOnce(async (tx) => {
+    const passportNo = sent.type === 'passport' && sent.passportNo;
+    if (passportNo) await lockUser(tx, viewer.id);
     const traveller = await lockTraveller(tx, sent.travellerId ?? viewer.id);
     permit(traveller.userId === viewer.id);
-    const replaced = await versionToReplace(tx, traveller, sent.type);
-    if (replaced?.type === 'passport') {
+    if (passportNo) await refuseSharedPassport(tx, traveller, passportNo);
+    const replaced = await versionToReplace(tx, traveller, sent);
+    // With the same file it is a correction, and the true date is taken even if it fails an order.
+    if (replaced?.type === 'passport' && replaced.fileKey !== sent.fileKey) {
       const needing = await activeOrdersOf(tx, traveller, 'passport');
       const spoilt = needing.find(
         ({ endDate }) =>
@@ -83,12 +95,14 @@ export function deleteDocument(
   });
 }
 
+const decidingRoutes = { verified: 'verifyDocument', rejected: 'rejectDocument', uploaded: 'reopenDocument' } as const;
+
 export function reviewDocument({ transact }: Services, admin: Viewer, decision: Decision): Promise<DocumentRow> {
   return transact(async (tx) => {
     const { document, traveller, changed } = await decideDocument(tx, decision);
     if (!changed) return document;
     await revisitOrders(tx, traveller, document.type);
-    await recordAct(tx, admin, decision.state === 'verified' ? 'verifyDocument' : 'rejectDocument', {
+    await recordAct(tx, admin, decidingRoutes[decision.state], {
       subjectId: document.id,
       aboutId: document.userId,
       holderName: traveller.name,
@@ -99,3 +113,13 @@ export function reviewDocument({ transact }: Services, admin: Viewer, decision: 
     return document;
   });
 }
+
+export const documentChanges = {
+  addDocument,
+  deleteDocument,
+  verifyDocument: (services, admin, request) =>
+    reviewDocument(services, admin, { ...request, state: 'verified', rejectReason: null }),
+  rejectDocument: (services, admin, request) => reviewDocument(services, admin, { ...request, state: 'rejected' }),
+  reopenDocument: (services, admin, request) =>
+    reviewDocument(services, admin, { ...request, state: 'uploaded', rejectReason: null }),
+} satisfies Partial<Handlers>;
