@@ -4,10 +4,13 @@ import type { Role } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { found, permit } from '../../http/records';
 
-/** Of a row of `users`. While a company is suspended, its staff work for nobody. */
-export const employerId = sql<string | null>`(
-  select partner_id from partner_staff where member_id = users.id and partner_staff.state = 'active'
-    and (select verified from partners employer where employer.id = partner_id))`;
+/** While a company is suspended, its staff work for nobody. */
+const fromWorkingStaff = sql`
+  from partner_staff where partner_staff.state = 'active'
+    and (select verified from partners employer where employer.id = partner_staff.partner_id)`;
+
+/** Of a row of `users`. */
+export const employerId = sql<string | null>`(select partner_id ${fromWorkingStaff} and member_id = users.id)`;
 
 /** Staff keep the role that is stored, so there is nothing to put back when they leave. */
 export function roleAtWork(user: { role: Role; employerId: string | null }): { role: Role; staff: boolean } {
@@ -15,17 +18,17 @@ export function roleAtWork(user: { role: Role; employerId: string | null }): { r
 }
 
 export const staffIdsOf = (partnerId: Column | SQL): SQL<string[]> =>
-  sql`array(select member_id from partner_staff where partner_id = ${partnerId} and partner_staff.state = 'active')::text[]`;
+  sql`array(select member_id ${fromWorkingStaff} and partner_id = ${partnerId})::text[]`;
 
 /** The ids of a company's accounts: its owner's, then its staff's. */
 export async function accountsOfCompany(db: Database, partnerId: string): Promise<string[]> {
-  const { ownerId, staffIds, verified } = found(
+  const { ownerId, staffIds } = found(
     await db
-      .select({ ownerId: partners.userId, staffIds: staffIdsOf(sql`partners.id`), verified: partners.verified })
+      .select({ ownerId: partners.userId, staffIds: staffIdsOf(sql`partners.id`) })
       .from(partners)
       .where(eq(partners.id, partnerId)),
   );
-  return verified ? [ownerId, ...staffIds] : [ownerId];
+  return [ownerId, ...staffIds];
 }
 
 /** The id of the viewer's company, or 403 unless they own it. */
