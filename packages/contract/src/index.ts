@@ -1,4 +1,5 @@
 export * from './admin';
+export * from './arrangements';
 export * from './broadcasts';
 export * from './catalog-filters';
 export * from './checkout';

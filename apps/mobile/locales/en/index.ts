@@ -1,5 +1,6 @@
 export * from './about';
 export * from './application';
+export * from './arrangements';
 export * from './articles';
 export * from './auth';
 export * from './catalog';

@@ -10,6 +10,7 @@ import { broadcastsJobs } from './broadcasts/jobs';
 import { broadcastsHandlers } from './broadcasts/routes';
 import { catalogHandlers } from './catalog/routes';
 import { checkoutHandlers } from './checkout/routes';
+import { departuresHandlers } from './departures/routes';
 import { documentsHandlers } from './documents/routes';
 import { familyHandlers } from './family/routes';
 import { faqHandlers } from './faq/routes';
@@ -46,6 +47,7 @@ export const handlers: Handlers = {
   ...broadcastsHandlers,
   ...catalogHandlers,
   ...checkoutHandlers,
+  ...departuresHandlers,
   ...documentsHandlers,
   ...familyHandlers,
   ...faqHandlers,

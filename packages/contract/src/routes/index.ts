@@ -1,5 +1,6 @@
 import { accountsRoutes } from './accounts';
 import { adminRoutes } from './admin';
+import { arrangementsRoutes } from './arrangements';
 import { articlesRoutes } from './articles';
 import { authRoutes } from './auth';
 import { broadcastsRoutes } from './broadcasts';
@@ -34,6 +35,7 @@ import { walletRoutes } from './wallet';
 export const routes = {
   ...accountsRoutes,
   ...adminRoutes,
+  ...arrangementsRoutes,
   ...articlesRoutes,
   ...authRoutes,
   ...broadcastsRoutes,

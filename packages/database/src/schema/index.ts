@@ -17,6 +17,7 @@ export * from './partner-console';
 export * from './people';
 export * from './requests';
 export * from './reviews';
+export * from './roster';
 export * from './sessions';
 export * from './shared-documents';
 export * from './staff';

@@ -1,0 +1,33 @@
+export const arrangements = {
+  title: 'Visa, room and bus',
+  visa: 'Visa',
+  visaIs: 'Visa {{state}}',
+  visaStates: { not_started: 'Not started', applied: 'Applied', issued: 'Issued', refused: 'Refused' },
+  openVisa: 'Open visa',
+  room: 'Room {{number}}',
+  sharing: 'With {{names}}',
+  alone: 'No room-mates yet',
+  bus: 'Bus {{bus}}',
+  fields: {
+    nik: 'NIK',
+    birthPlace: 'Place of birth',
+    fatherName: 'Father’s name',
+    passportIssuedOn: 'Passport’s date of issue',
+    passportIssuePlace: 'Passport’s place of issue',
+  },
+  nikHint: 'The 16 digits on the KTP or the family card',
+  issuePlaceHint: 'The issuing office, on the photo page',
+  task: {
+    title: 'Details for the visa',
+    why: 'The agency needs these to register each pilgrim with the ministry.',
+    missing_one: '{{count}} detail to give',
+    missing_other: '{{count}} details to give',
+    fill: 'Fill in',
+    fillFor: 'Fill in for {{name}}',
+    correct: 'Correct visa details',
+    privacy:
+      'Only you and this agency see these. They are erased after the trip. You can send some now and the rest later.',
+    send: 'Send to the agency',
+    done: 'Details sent',
+  },
+};
