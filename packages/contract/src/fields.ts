@@ -35,6 +35,7 @@ export const fieldProblems = {
   repeated: 'The same one is listed twice',
   fee_order: 'The fee cannot fall as the start comes nearer',
   join_code: 'Enter the 8 letters and digits of the code',
+  nik: 'Enter the 16 digits of the NIK',
   required: 'Required',
 } as const;
 export type FieldProblem = keyof typeof fieldProblems;

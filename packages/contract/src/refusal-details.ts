@@ -28,6 +28,7 @@ export interface DetailsByCode {
   terms_changed: { termsVersion: string; priceIdr: number; startDate: string; endDate: string };
   too_many_holds: { limit: number; of: 'holds' | 'seats' };
   too_many_rows: { limit: number };
+  sheet_unreadable: { reason: 'save_as_xlsx' | 'damaged' | 'unpacks_too_large' | 'no_header' | 'no_rows' };
   too_many_tickets: { limit: number };
   invalid_transition: { status: OrderStatus };
   document_in_use: { orderId: string; code: string; title: string; validUntil?: string };

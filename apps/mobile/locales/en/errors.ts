@@ -68,6 +68,10 @@ export const errors = {
     applicant_suspended: 'This applicant’s account is suspended. Restore it under People first.',
     already_employed: 'This account already belongs to a company.',
     no_bank_account: 'The partner has not named a bank account yet.',
+    already_listed: 'This person, NIK or passport number is already on the roster.',
+    room_full: 'That room has no bed left for this room type.',
+    room_mixed: 'A room holds one sex, unless everyone in it is on one order or marked as one family.',
+    sheet_unreadable: 'This spreadsheet cannot be read.',
     payout_too_large: 'This is more than the partner can be paid now.',
     document_in_use: 'An active order needs this document.',
     document_replaced: 'This document has been replaced or deleted.',
@@ -114,6 +118,7 @@ export const errors = {
     repeated: 'The same one is listed twice',
     fee_order: 'The fee cannot fall as the start comes nearer',
     join_code: 'Enter the 8 letters and digits of the code',
+    nik: 'Enter the 16 digits of the NIK',
     required: 'Fill this in',
   } satisfies Record<FieldProblem, string>,
   field: {

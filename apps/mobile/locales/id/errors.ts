@@ -70,6 +70,10 @@ export const errors: typeof en = {
     applicant_suspended: 'Akun pendaftar ini sedang ditangguhkan. Pulihkan dahulu di menu Pengguna.',
     already_employed: 'Akun ini sudah tergabung di sebuah perusahaan.',
     no_bank_account: 'Mitra belum mengisi rekening bank.',
+    already_listed: 'Orang, NIK, atau nomor paspor ini sudah ada di daftar jemaah.',
+    room_full: 'Kamar itu sudah penuh untuk tipe kamar ini.',
+    room_mixed: 'Satu kamar hanya untuk satu jenis kelamin, kecuali semuanya satu pesanan atau ditandai satu keluarga.',
+    sheet_unreadable: 'Berkas ini tidak bisa dibaca.',
     payout_too_large: 'Jumlah ini melebihi yang bisa dibayarkan kepada mitra saat ini.',
     document_in_use: 'Dokumen ini masih diperlukan untuk pesanan aktif.',
     document_replaced: 'Dokumen ini sudah diganti atau dihapus.',
@@ -115,6 +119,7 @@ export const errors: typeof en = {
     repeated: 'Ada isian yang sama dua kali',
     fee_order: 'Biaya tidak boleh turun saat keberangkatan makin dekat',
     join_code: 'Masukkan 8 huruf dan angka pada kode',
+    nik: 'Masukkan 16 angka NIK',
     required: 'Wajib diisi',
   },
   field: {
