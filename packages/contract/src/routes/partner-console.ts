@@ -39,7 +39,8 @@ export const partnerConsoleRoutes = {
       draftOfferings: z.number(),
       waiting: z.array(order),
       departures: z.array(departure),
-      sales: salesMonth,
+      /** Null for staff. */
+      sales: salesMonth.nullable(),
     }),
   },
   listOwnOfferings: {
