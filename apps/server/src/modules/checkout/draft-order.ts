@@ -86,6 +86,8 @@ export async function draftOrder(
   if (!booker) throw new Refusal('not_found');
   permit(pilgrim && [booker, pilgrim].every((user) => hasAccess('booker', user) && user.status === 'active'));
 
+  if (partner.staffIds.some((id) => id === bookerId || id === pilgrimId)) throw new Refusal('own_employer');
+
   const orderId = newId();
   const travellers = seatParty(offer, orderId, checkout);
   if (pilgrim.role === 'family') await changeUser(tx, pilgrimId, { role: 'pilgrim' });

@@ -7,6 +7,7 @@ import { notableDays } from '../catalog/season-days';
 import { slotTermsId, termsVersion } from '../catalog/terms';
 import { followersOf } from '../family/ties';
 import { balanceOf } from '../ledger/wallets';
+import { staffIdsOf } from '../people/company-accounts';
 import type { UserRow } from '../people/users';
 import { candidates, isChosenSlot, type Choice } from './party';
 
@@ -49,7 +50,7 @@ const selectOffer = statement((db, wanted: Args<Wanted>) => {
       termsId: slotTermsId,
       policyNote,
       photos,
-      partner: { userId: partners.userId, companyName: partners.companyName },
+      partner: { userId: partners.userId, staffIds: staffIdsOf(partners.id), companyName: partners.companyName },
       commissionBp: sql<number>`coalesce(${partners.commissionBp}, (select settings.commission_bp from operator_settings settings), 0)`,
       slot: { startDate, endDate, quota, booked, extraIdr },
       days: notableDays(

@@ -6,8 +6,9 @@ import { ADMINS_ROOM, userRoom } from '../../realtime/rooms';
 import { readTies } from '../family/ties';
 import type { LockedOrder, OrderRow } from './load-order';
 
-/** The partner's account, or nobody while the order has never been paid. */
-export const partnerOf = ({ paidAt, partner }: LockedOrder): string[] => (paidAt ? [partner.userId] : []);
+/** The partner's owner and those staff who do not hear of it as family, or nobody while the order has never been paid. */
+export const partnerOf = ({ paidAt, partner, userId, followerIds }: LockedOrder): string[] =>
+  paidAt ? [partner.userId, ...partner.staffIds.filter((id) => id !== userId && !followerIds.includes(id))] : [];
 
 /** The pilgrim, and those of these members who still follow them. */
 export const pilgrimAnd = ({ userId, followerIds }: LockedOrder, ...memberIds: (string | null)[]): string[] => [
@@ -21,13 +22,17 @@ export const roomsOf = (order: LockedOrder): string[] => [
   ...[order.userId, ...order.followerIds, ...partnerOf(order)].map(userRoom),
 ];
 
-type Parties = Pick<OrderRow, 'userId' | 'bookerId' | 'partnerId'>;
+type Parties = Pick<OrderRow, 'id' | 'userId' | 'bookerId' | 'partnerId'>;
+
+/** Staff do not act for their employer on an order that they placed, paid, follow or travel on. */
+const isStaffsOwn = (viewer: Viewer, { id, bookerId }: Parties): boolean =>
+  viewer.ownOrderIds !== undefined && (viewer.id === bookerId || viewer.ownOrderIds.includes(id));
 
 /** How a viewer who may see the order stands to it. `booksFor` is the pilgrims who let them book. */
 export function relationOf(viewer: Viewer, order: Parties, booksFor: string[]): OrderRelation {
   if (viewer.role === 'admin') return 'admin';
   if (viewer.id === order.userId) return 'pilgrim';
-  if (viewer.partnerId === order.partnerId) return 'partner';
+  if (viewer.partnerId === order.partnerId && !isStaffsOwn(viewer, order)) return 'partner';
   return viewer.id === order.bookerId && booksFor.includes(order.userId) ? 'booker' : 'family';
 }
 

@@ -33,7 +33,8 @@ export function newestOrders(
 async function visibleOrders(db: Database, viewer: Viewer, selection: Selection): Promise<{ id: string }[]> {
   const { statuses, where, limit } = selection;
   if (viewer.role === 'admin') return newestWithin(db, { where: and(inArray(orders.status, statuses), where), limit });
-  if (viewer.partnerId && hasAccess('partner', viewer)) {
+  // Staff are pilgrims too, and find the company's orders in its console.
+  if (viewer.partnerId && hasAccess('partner', viewer) && !viewer.staff) {
     return newestOrders(db, orders.partnerId, [viewer.partnerId], {
       ...selection,
       where: and(isNotNull(orders.paidAt), where),

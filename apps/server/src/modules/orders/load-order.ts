@@ -13,10 +13,11 @@ import {
   type Args,
   type Database,
 } from '@sesafar/database';
-import { type OrderRecord, type PaymentRecord } from '@sesafar/rules';
+import { type OrderEvent, type OrderRecord, type PaymentRecord } from '@sesafar/rules';
 import { found } from '../../http/records';
 import type { Transaction } from '../../transaction';
 import { followersOf } from '../family/ties';
+import { staffIdsOf } from '../people/company-accounts';
 
 export type OrderRow = typeof orders.$inferSelect;
 
@@ -24,9 +25,11 @@ export type OrderRow = typeof orders.$inferSelect;
 export interface WholeOrder extends OrderRecord, Omit<OrderRow, keyof OrderRecord> {
   /** A draft has no phone numbers, and a payment that this transaction made has no payer's name. */
   payments: (PaymentRecord & { payerName?: string })[];
+  /** `clerkName` is who acted for the partner. An event that this transaction made has none. */
+  events: (OrderEvent & { clerkName?: string | null })[];
   pilgrim: { name: string; phone?: string | null };
   booker: { name: string };
-  partner: { userId: string; companyName: string; reachedOn?: string | null };
+  partner: { userId: string; staffIds: string[]; companyName: string; reachedOn?: string | null };
   offering: { photos: string[] };
   terms: { policyNote: string };
 }
@@ -52,7 +55,8 @@ const wholeOrders = (db: Database, where: SQL) =>
       booker: { columns: { name: true } },
       partner: {
         columns: { userId: true, companyName: true },
-        extras: ({ phone, userId }) => ({
+        extras: ({ id, phone, userId }) => ({
+          staffIds: staffIdsOf(id).as('staff_ids'),
           reachedOn: sql<string | null>`coalesce(${phone}, (select phone from users where id = ${userId}))`.as(
             'reached_on',
           ),
@@ -71,7 +75,15 @@ const wholeOrders = (db: Database, where: SQL) =>
           },
         },
       },
-      events: { columns: { orderId: false, seq: false }, orderBy: asc(orderEvents.seq) },
+      events: {
+        columns: { orderId: false, seq: false },
+        orderBy: asc(orderEvents.seq),
+        extras: {
+          clerkName: sql<string | null>`(select name from users where "by" = 'partner' and id = by_user_id)`.as(
+            'clerk_name',
+          ),
+        },
+      },
       payments: {
         orderBy: asc(payments.id),
         extras: { payerName: sql<string>`(select name from users where id = payer_id)`.as('payer_name') },

@@ -18,7 +18,7 @@ const selectTerms = statement((db, { id }: Args<{ id: string }>) => {
   const { userId, bookerId, partnerId, paidAt } = orders;
   const promisedFacts = sql<OfferingFacts | null>`(select facts from offering_terms promised where promised.id = promised_terms_id)`;
   return db
-    .select({ order: { userId, bookerId, partnerId, paidAt }, terms: offeringTerms, promisedFacts })
+    .select({ order: { id: orders.id, userId, bookerId, partnerId, paidAt }, terms: offeringTerms, promisedFacts })
     .from(orders)
     .innerJoin(offeringTerms, eq(offeringTerms.id, orders.termsId))
     .where(eq(orders.id, id));

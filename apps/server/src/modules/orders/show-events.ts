@@ -1,5 +1,5 @@
 import { historyKinds } from '@sesafar/contract';
-import { isBuyer, type OrderEvent, type OrderRelation } from '@sesafar/rules';
+import { isBuyer, type OrderRelation } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import type { WholeOrder } from './load-order';
 
@@ -19,7 +19,13 @@ export function seesPayer({ viewer, relation }: Reader, payerId: string | null):
   return isBuyer(relation) || relation === 'admin' || payerId === viewer.id;
 }
 
-export function actorName(order: WholeOrder, reader: Reader, { by, byUserId, data }: OrderEvent): string | undefined {
+export function actorName(
+  order: WholeOrder,
+  reader: Reader,
+  { by, byUserId, data, clerkName }: WholeOrder['events'][number],
+): string | undefined {
+  if (by === 'partner' && (reader.relation === 'partner' || reader.relation === 'admin'))
+    return (byUserId === reader.viewer.id ? reader.viewer.name : clerkName) || undefined;
   if (reader.relation === 'partner' || (by !== 'booker' && by !== 'payer')) return undefined;
   const payment = order.payments.find(({ id }) => id === data?.paymentId);
   if (!payment) return order.booker.name;

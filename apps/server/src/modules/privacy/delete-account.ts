@@ -44,7 +44,7 @@ export function deleteMe({ transact }: Services, viewer: Viewer): Promise<void> 
     // This waits for a relative's checkout that has one of these travellers, so the check below sees its order.
     await tx.update(travellers).set({ removedAt: tx.now }).where(eq(travellers.userId, viewer.id));
     await refuseIfInUse(tx, viewer.id);
-    if (viewer.partnerId) await refuseIfSelling(tx, viewer.partnerId);
+    if (viewer.partnerId && !viewer.staff) await refuseIfSelling(tx, viewer.partnerId);
 
     const { followers, followed } = await readTies(tx, viewer.id);
     markStale(tx, [...followers, ...followed], 'family', 'notifications');

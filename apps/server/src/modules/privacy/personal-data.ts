@@ -98,6 +98,7 @@ export const personalData: Holding[] = [
     rows: ownedBy(db.partners.userId),
     erase: {
       about: '',
+      phone: null,
       note: '',
       state: sql`case state when 'approved' then 'suspended' when 'pending' then 'withdrawn' else state end`,
     },
@@ -111,6 +112,16 @@ export const personalData: Holding[] = [
       ),
     erase: 'delete',
   }),
+  holding(db.partnerStaff, {
+    rows: ({ id, targets }) =>
+      or(
+        eq(db.partnerStaff.memberId, id),
+        and(isNull(db.partnerStaff.memberId), inArray(db.partnerStaff.target, targets)),
+      ),
+    erase: 'delete',
+  }),
+  holding(db.companyActs, { rows: ownedBy(db.companyActs.actorId), erase: 'keep' }),
+  holding(db.companyChanges, { rows: under(db.companyChanges.partnerId, db.partners.userId), erase: 'delete' }),
   holding(db.signInCodes, {
     rows: ({ targets }) => inArray(db.signInCodes.target, targets),
     withheld: 'all',
