@@ -21,6 +21,7 @@ const inDetail: { [Code in keyof DetailsByCode]?: (details: DetailsByCode[Code])
   limit_reached: ({ of }) => of === 'bytes' && t('storageFull'),
   file_type: ({ reason, found }) => (reason ? t(`badFile.${reason}`) : found && t('otherFileType', { found })),
   file_too_large: ({ maxMegapixels }) => t('tooManyPixels', { megapixels: maxMegapixels }),
+  passport_taken: ({ travellerName: name }) => t('passportTaken', { name }),
   document_in_use: ({ title, validUntil }) =>
     validUntil ? t('passportNeeded', { title, date: formatDate(validUntil) }) : t('documentNeeded', { title }),
 };

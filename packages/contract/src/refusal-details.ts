@@ -32,6 +32,7 @@ export interface DetailsByCode {
   too_many_tickets: { limit: number };
   invalid_transition: { status: OrderStatus };
   document_in_use: { orderId: string; code: string; title: string; validUntil?: string };
+  passport_taken: { travellerName: string };
   account_in_use: { open: OpenBusiness[] };
   traveller_in_use: { orderId: string };
   file_too_large: { reason: 'pixels'; maxMegapixels: number };

@@ -45,6 +45,7 @@ export const refusals = {
   edited_meanwhile: [409, 'Someone has changed this since it was opened'],
   payout_too_large: [409, 'This is more than the partner can be paid'],
   document_in_use: [409, 'An active order needs this document'],
+  passport_taken: [409, 'Another traveller of this account has this passport number'],
   document_replaced: [409, 'This document has been replaced or deleted'],
   invitation_ended: [409, 'This invitation has expired or was withdrawn'],
   account_in_use: [409, 'An order, a payment, a refund or a balance is still open'],

@@ -12,6 +12,7 @@ export const errors = {
   retryInMinutes_one: 'Try again in a minute.',
   retryInMinutes_other: 'Try again in {{count}} minutes.',
   retryInHours: 'Try again in {{hours}} hours.',
+  passportTaken: 'This passport number is already on file for {{name}}. Check the number, and whose passport this is.',
   documentNeeded:
     'Your order “{{title}}” needs this verified document. You can replace it now, or delete it once the order ends.',
   passportNeeded: 'Your order “{{title}}” needs a passport that is valid until {{date}}. Check the expiry date.',
@@ -74,6 +75,8 @@ export const errors = {
     sheet_unreadable: 'This spreadsheet cannot be read.',
     payout_too_large: 'This is more than the partner can be paid now.',
     document_in_use: 'An active order needs this document.',
+    passport_taken:
+      'Another of your travellers has this passport number. Check the number, and whose passport this is.',
     document_replaced: 'This document has been replaced or deleted.',
     invitation_ended: 'This invitation has expired or was withdrawn.',
     account_in_use: 'An order, a payment, a refund or a balance is still open.',

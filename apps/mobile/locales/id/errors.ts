@@ -12,6 +12,7 @@ export const errors: typeof en = {
   retryInMinutes_one: 'Coba lagi dalam 1 menit.',
   retryInMinutes_other: 'Coba lagi dalam {{count}} menit.',
   retryInHours: 'Coba lagi dalam {{hours}} jam.',
+  passportTaken: 'Nomor paspor ini sudah tercatat atas nama {{name}}. Periksa lagi nomor dan pemiliknya.',
   documentNeeded:
     'Dokumen terverifikasi ini masih diperlukan untuk pesanan “{{title}}”. Anda bisa menggantinya sekarang, atau menghapusnya setelah pesanan berakhir.',
   passportNeeded:
@@ -76,6 +77,7 @@ export const errors: typeof en = {
     sheet_unreadable: 'Berkas ini tidak bisa dibaca.',
     payout_too_large: 'Jumlah ini melebihi yang bisa dibayarkan kepada mitra saat ini.',
     document_in_use: 'Dokumen ini masih diperlukan untuk pesanan aktif.',
+    passport_taken: 'Nomor paspor ini sudah dipakai jemaah Anda yang lain. Periksa lagi nomor dan pemiliknya.',
     document_replaced: 'Dokumen ini sudah diganti atau dihapus.',
     invitation_ended: 'Undangan ini sudah kedaluwarsa atau dibatalkan.',
     account_in_use: 'Masih ada pesanan, pembayaran, pengembalian dana, atau saldo yang belum selesai.',

@@ -2,7 +2,7 @@ import type { Handlers } from '../../http/handler';
 import { actOnOrder, reviewOrder } from './act-on-order';
 import { gatewayCallback } from './apply-charge';
 import { getCancelLetter, getCancelQuote, requestCancellation } from './cancel-requests';
-import { addDocument, deleteDocument, reviewDocument } from './guard-documents';
+import { documentChanges } from './guard-documents';
 import { listOrders } from './list-orders';
 import { payOrder } from './pay-order';
 import { getPaymentLink, listPaymentLinks, payByLink, sendPaymentLink, withdrawPaymentLink } from './payment-links';
@@ -42,9 +42,5 @@ export const ordersHandlers = {
   gatewayCallback,
   takeOverRefund,
   recordRefundTransfer,
-  addDocument,
-  deleteDocument,
-  verifyDocument: (services, admin, request) =>
-    reviewDocument(services, admin, { ...request, state: 'verified', rejectReason: null }),
-  rejectDocument: (services, admin, request) => reviewDocument(services, admin, { ...request, state: 'rejected' }),
+  ...documentChanges,
 } satisfies Partial<Handlers>;
