@@ -15,7 +15,9 @@ const ordersKeeping = sql`(
   ) as kept using (id))`;
 
 /** Who takes how many seats of which slot. */
-const seatsTaken = sql`select slot_id, quantity from orders where status in ${orderSteps}`;
+const seatsTaken = sql`
+  select slot_id, quantity from orders where status in ${orderSteps}
+  union all select slot_id, 1 from roster_entries where order_id is null`;
 
 /** The transfers that the payments and refunds on record call for. */
 const transfersDue = sql`

@@ -65,6 +65,13 @@ export const personalData: Holding[] = [
     rows: under(db.orderTravellers.travellerId, db.travellers.userId),
     erase: { name: '', gender: null, birthDate: null },
   }),
+  holding(db.rosterEntries, {
+    rows: ({ id }) => sql`${db.rosterEntries.id} in (
+      select booked.id from order_travellers booked join travellers on travellers.id = traveller_id where user_id = ${id})`,
+    erase: 'delete',
+    file: db.rosterEntries.visaKey,
+  }),
+  holding(db.departureActs, { rows: ownedBy(db.departureActs.actorId), erase: 'keep' }),
   holding(db.orderEvents, {
     rows: ofTheirOrders(db.orderEvents.orderId),
     withheld: [db.orderEvents.byUserId],
