@@ -21,7 +21,7 @@ export interface PageProps extends HeaderProps, ScrollProps {
   /** Turn it off around anything that scrolls by itself, which then fills the page. */
   scroll?: boolean;
   width?: PageWidth;
-  ground?: 'paper' | 'cream' | 'white';
+  ground?: 'paper' | 'cream' | 'white' | 'black';
   /** What pulling refreshes, and the offline banner dates. By default, that of the `Loaded` around the page. */
   query?: QueryState;
   /** For a screen that needs no network, and so no offline banner. */
