@@ -1,6 +1,7 @@
 import type { Order } from '@sesafar/contract';
 import { openAccount } from '../accounts';
 import { payInSandbox } from '../tools/gateway/pay';
+import { pickDates } from './booking';
 import { fileDocuments } from './documents';
 import { addHousehold, sampleEmail, type Members } from './people';
 import { HOUR } from './timeline';
@@ -10,8 +11,13 @@ const signUp = ({ stack }: World, ...members: Members): Promise<Household> =>
   addHousehold(stack, sampleEmail(members[0][0]), members);
 
 /** By bank transfer, which the gateway cannot send back. */
-async function buy(buyer: Household, { id: offeringId, slots }: Listed, slot: number): Promise<Pick<Order, 'id'>> {
-  const checkout = { offeringId, slotId: cycle(slots, slot).id, travellerIds: buyer.travellerIds, quantity: 1 };
+async function buy(world: World, buyer: Household, offering: Listed, slot: number): Promise<Pick<Order, 'id'>> {
+  const checkout = {
+    offeringId: offering.id,
+    ...pickDates(world, { offering, slot }),
+    travellerIds: buyer.travellerIds,
+    quantity: 1,
+  };
   const { id } = await buyer.placeOrder({ ...checkout, paymentMethod: 'gateway' });
   await payInSandbox((await buyer.payOrder({ id, paymentMethod: 'gateway' })).paymentUrl, 'success', 'bank_transfer');
   return { id };
@@ -24,14 +30,14 @@ const changeOfPlans: Story = (world) => {
     const buyer = await signUp(world, ['Hendra Gunawan', 'male', '1974-03-09']);
     fileDocuments(world, { owner: buyer, types: ['passport'], on: -6 + HOUR });
     at(-4, async () => {
-      const booked = await buy(buyer, trip, 2);
+      const booked = await buy(world, buyer, trip, 2);
       await trip.seller.acceptOrder(booked);
       at(-5 * HOUR, async () => {
         await buyer.requestCancellation({
           ...booked,
           reason: 'Istri saya dirawat di rumah sakit, jadi saya belum bisa berangkat.',
         });
-        const { refunds } = await buyer.cancelOrder(await buy(buyer, guide, 8));
+        const { refunds } = await buyer.cancelOrder(await buy(world, buyer, guide, 8));
         await stack.server.runDeadlines();
         await buyer.setRefundAccount({
           id: cycle(refunds, 0).id,
@@ -48,7 +54,7 @@ const stuckRefund: Story = (world) => {
   const guide = world.offering('Mutawif Pribadi');
   world.at(-2, async () => {
     const buyer = await signUp(world, ['Ratna Dewi', 'female', '1969-05-21']);
-    const { id, payments } = await buyer.getOrder(await buy(buyer, guide, 8));
+    const { id, payments } = await buyer.getOrder(await buy(world, buyer, guide, 8));
     await world.stack.charges.edit(cycle(payments, 0).id, (charge) => (charge.stuck = true));
     await buyer.cancelOrder({ id });
   });
@@ -62,7 +68,7 @@ const blurredPassport: Story = (world) => {
     const rejectReason = 'Fotonya buram. Mohon foto ulang di tempat terang, tanpa lampu kilat.';
     fileDocuments(world, { owner: buyer, types: ['passport'], on: -2, rejectReason });
     fileDocuments(world, { owner: buyer, types: ['photo', 'vaccination'], on: -2 * HOUR });
-    at(-2 + HOUR, async () => trip.seller.acceptOrder(await buy(buyer, trip, 1)));
+    at(-2 + HOUR, async () => trip.seller.acceptOrder(await buy(world, buyer, trip, 1)));
   });
 };
 
@@ -80,8 +86,8 @@ const closedWallet: Story = (world) => {
 const cheapPackage: Story = ({ at, date, offering }) => {
   const { id: modelId, seller } = offering('Umrah Hemat 9 Hari dari Palembang');
   at(-1, async () => {
-    const { id } = await seller.duplicateOffering({ id: modelId, title: 'Umrah Promo Akhir Musim 9 Hari' });
-    await seller.updateOffering({ id, priceIdr: 19_900_000 });
+    const { id, photos } = await seller.duplicateOffering({ id: modelId, title: 'Umrah Promo Akhir Musim 9 Hari' });
+    await seller.updateOffering({ id, photos: photos.toReversed(), priceIdr: 19_900_000 });
     await seller.addOfferingSlots({ id, startDate: date(101), endDate: date(109), quota: 45 });
     await seller.publishOffering({ id });
   });
@@ -111,7 +117,7 @@ const suspendedPartner: Story = (world) => {
     });
     const ride = { ...(await seller.publishOffering({ id: draft.id })), seller };
     const buyer = await signUp(world, ['Agus Salim', 'male', '1977-10-08']);
-    for (const slot of ride.slots.keys()) await seller.acceptOrder(await buy(buyer, ride, slot));
+    for (const slot of ride.slots.keys()) await seller.acceptOrder(await buy(world, buyer, ride, slot));
     at(-2, () =>
       admin.suspendPartner({ id, note: 'Sopir tidak datang menjemput, dan kantornya tidak bisa dihubungi.' }),
     );

@@ -32,6 +32,7 @@ export const busySlots: Story = (world) => {
     offering: world.offering('Umrah Ramah Lansia'),
     slot: 2,
     on: -9 * HOUR,
+    room: 'double',
     notes: 'Istri saya menjalani diet rendah garam.',
     endsAs: 'paid',
   });

@@ -42,8 +42,11 @@ export const partnerConsole: Story = (world) => {
   const { id: modelId, seller } = world.offering('Umrah Hemat 9 Hari dari Jakarta');
 
   at(-160, async () => {
-    const { id } = await seller.duplicateOffering({ id: modelId, title: 'Umrah Bersama Majelis Taklim 9 Hari' });
-    await seller.updateOffering({ id, priceIdr: 29_500_000, requiredDocs: ['passport'] });
+    const { id, photos } = await seller.duplicateOffering({
+      id: modelId,
+      title: 'Umrah Bersama Majelis Taklim 9 Hari',
+    });
+    await seller.updateOffering({ id, photos: photos.toReversed(), priceIdr: 29_500_000, requiredDocs: ['passport'] });
     await seller.addOfferingSlots({
       id,
       startDate: date(LEAVES_IN_DAYS),

@@ -10,9 +10,15 @@ const orders: Record<string, Omit<Booking, 'by' | 'offering'>> = {
     on: -41,
     notes: 'Ibu saya perlu kursi roda di bandara. Mohon kamar dekat lift.',
   },
-  'Kereta Cepat Madinah ke Makkah': { slot: 2, on: -16, endsAs: 'cancelled' },
-  'Minibus Sehari ke Thaif': { slot: 1, on: -12, paymentMethod: 'wallet', endsAs: 'refunded' },
-  'Pendamping Umrah Lansia': { slot: 1, on: -6, paymentMethod: 'wallet' },
+  'Kereta Cepat Madinah ke Makkah': { slot: 1, days: { from: 9, to: 9 }, on: -16, endsAs: 'cancelled' },
+  'Minibus Sehari ke Thaif': {
+    slot: 1,
+    days: { from: 3, to: 3 },
+    on: -12,
+    paymentMethod: 'wallet',
+    endsAs: 'refunded',
+  },
+  'Pendamping Umrah Lansia': { slot: 1, days: { from: 2, to: 2 }, on: -6, paymentMethod: 'wallet' },
   'Kurma Ajwa Madinah': {
     slot: 1,
     on: -2 * HOUR,

@@ -10,7 +10,7 @@ const items: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
       handover: 'home',
       contents: ['Dua helai kain ihram', 'Sabuk berkantong', 'Sandal', 'Sabun tanpa pewangi'],
     },
-    art: ['luggage'],
+    art: ['ihram'],
   },
   {
     title: 'Perlengkapan Umrah Wanita',
@@ -21,7 +21,7 @@ const items: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
       handover: 'home',
       contents: ['Mukena perjalanan', 'Dua kerudung', 'Manset dan kaus kaki tawaf', 'Tas sandal'],
     },
-    art: ['luggage'],
+    art: ['mukena'],
   },
   {
     title: 'Koper Umrah 24 Inci dan Tas Paspor',
@@ -37,7 +37,7 @@ const items: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
     city: 'jeddah',
     priceIdr: 295_000,
     facts: { handover: 'digital', contents: ['Kuota 20 GB untuk 15 hari', 'Panduan pemasangan'] },
-    art: ['flight-dusk'],
+    art: ['esim'],
   },
   {
     title: 'Sewa Kursi Roda Lipat',
@@ -45,7 +45,7 @@ const items: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
     city: 'madinah',
     priceIdr: 450_000,
     facts: { handover: 'hotel', contents: ['Kursi roda lipat hingga 14 hari', 'Bantal duduk'] },
-    art: ['hotel-day'],
+    art: ['wheelchair'],
   },
   {
     title: 'Kurma Ajwa Madinah 3 kg',
@@ -61,7 +61,7 @@ const items: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
     city: 'makkah',
     priceIdr: 1_375_000,
     facts: { handover: 'home', contents: ['25 kotak kurma, kismis dan kacang arab', '25 tasbih', 'Kartu ucapan'] },
-    art: ['dates'],
+    art: ['gifts'],
   },
   {
     title: 'Pendampingan di Bandara Jeddah',

@@ -1,3 +1,4 @@
+import { soldDaily } from './sample-dates';
 import { every, slotsOn, type SampleOffering } from './sample-offering';
 
 const tours: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
@@ -38,6 +39,7 @@ const tours: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
     description: 'Mendaki Jabal Nur selagi sejuk. Perlu lutut yang sehat dan sepatu yang nyaman.',
     city: 'makkah',
     priceIdr: 1_100_000,
+    daily: false,
     facts: { languages: ['indonesian', 'madurese'], groupSize: 12, hours: 4 },
     art: ['mountain-night'],
   },
@@ -65,7 +67,9 @@ export const guides = tours.map((tour, index): SampleOffering => ({
   requiredDocs: [],
   inclusions: ['Satu pembimbing untuk rombongan Anda', 'Dijemput di lobi hotel', 'Buku saku doa'],
   exclusions: ['Transportasi', 'Makan dan minum'],
-  policyNote:
-    'Jam mulai dapat diubah hingga sehari sebelumnya. Pembatalan hingga 48 jam sebelumnya dikembalikan penuh.',
-  slots: slotsOn(every(7, { from: 1 + index, times: 8 }), 1, 12),
+  cancelFees: [{ daysBefore: 2, percent: 50 }],
+  policyNote: 'Jam mulai dapat diubah hingga sehari sebelumnya.',
+  ...(tour.daily === false
+    ? { slots: slotsOn(every(7, { from: 5, times: 8 }), 1, 12) }
+    : soldDaily(index, 12, 150_000)),
 }));

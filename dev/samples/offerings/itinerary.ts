@@ -59,10 +59,10 @@ const wayHome = [
 ];
 
 /** One day for each night of the stays, and two for the way home. */
-export function itineraryOf(stays: Stay[]): ItineraryDay[] {
+export function itineraryOf(stays: Stay[], sideTrip: ItineraryDay[] = []): ItineraryDay[] {
   const inCities = stays.flatMap(({ city, nights = 1 }, place) => {
     const { arrival, transfer, days, free } = programmes[city];
     return [place === 0 ? arrival : transfer, ...Array.from({ length: nights - 1 }, (_, index) => days[index] ?? free)];
   });
-  return [...inCities, ...wayHome];
+  return [...inCities, ...sideTrip, ...wayHome];
 }

@@ -1,11 +1,17 @@
 import type { Input } from '@sesafar/contract';
 import type { Seller } from '../partners';
 
-/** A slot, in days from today. */
-export interface SampleSlot {
+/** In days from today, both included. */
+export interface SampleDays {
   from: number;
   to: number;
+}
+
+export interface SampleSlot extends SampleDays {
   quota: number;
+  extraIdr?: number;
+  /** Of a season: the days with their own quota or price. */
+  days?: (SampleDays & { quota?: number; extraIdr?: number })[];
 }
 
 export interface SampleOffering extends Omit<Input<'createOffering'>, 'photos' | 'slots'> {

@@ -1,3 +1,4 @@
+import { soldDaily } from './sample-dates';
 import { every, slotsOn, type SampleOffering } from './sample-offering';
 
 const rides: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
@@ -25,7 +26,13 @@ const rides: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
     city: 'jeddah',
     priceIdr: 225_000,
     unit: 'seat',
-    facts: { routeFrom: 'Bandara Jeddah', routeTo: 'Hotel di Makkah', vehicle: 'coach', capacity: 45 },
+    facts: {
+      routeFrom: 'Bandara Jeddah',
+      routeTo: 'Hotel di Makkah',
+      airportPickup: true,
+      vehicle: 'coach',
+      capacity: 45,
+    },
     art: ['coach-day'],
   },
   {
@@ -33,6 +40,7 @@ const rides: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
     description: 'Berangkat seusai Isya dan tiba menjelang Subuh, dengan satu kali istirahat.',
     city: 'makkah',
     priceIdr: 340_000,
+    daily: false,
     unit: 'seat',
     facts: { routeFrom: 'Hotel di Makkah', routeTo: 'Hotel di Madinah', vehicle: 'coach', capacity: 45 },
     art: ['coach-night'],
@@ -43,7 +51,13 @@ const rides: Omit<SampleOffering, 'seller' | 'slots' | 'requiredDocs'>[] = [
     city: 'jeddah',
     priceIdr: 1_100_000,
     unit: 'vehicle',
-    facts: { routeFrom: 'Bandara Jeddah', routeTo: 'Hotel di Makkah', vehicle: 'car', capacity: 3 },
+    facts: {
+      routeFrom: 'Bandara Jeddah',
+      routeTo: 'Hotel di Makkah',
+      airportPickup: true,
+      vehicle: 'car',
+      capacity: 3,
+    },
     art: ['car-day'],
   },
   {
@@ -94,7 +108,10 @@ export const transport = rides.map((ride, index): SampleOffering => {
       ? ['Satu kursi sekali jalan', 'Satu koper dan satu tas kabin']
       : ['Sopir berbahasa Indonesia', 'Bahan bakar dan parkir', 'Air minum'],
     exclusions: ['Jasa angkut koper'],
-    policyNote: 'Pembatalan hingga 48 jam sebelum berangkat dikembalikan penuh. Sesudah itu dikembalikan 50%.',
-    slots: slotsOn(every(7, { from: 1 + (index % 5), times: 8 }), 1, shared ? 45 : 10),
+    cancelFees: [{ daysBefore: 2, percent: 50 }],
+    policyNote: 'Bila pesawat atau rombongan terlambat, kabari kami dan jamnya kami geser tanpa biaya.',
+    ...(ride.daily === false
+      ? { slots: slotsOn(every(7, { from: 4, times: 8 }), 1, 45) }
+      : soldDaily(index, shared ? 45 : 10, shared ? 50_000 : 200_000)),
   };
 });

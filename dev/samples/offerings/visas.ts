@@ -35,7 +35,7 @@ const kinds: Omit<SampleOffering, 'seller' | 'slots'>[] = [
     priceIdr: 4_400_000,
     requiredDocs: ['passport', 'photo'],
     facts: { visaKind: 'tourist', processingDays: 10, validityDays: 365, multipleEntry: true },
-    art: ['visa-olive'],
+    art: ['flight-dusk'],
   },
   {
     title: 'Visa Transit 96 Jam',
