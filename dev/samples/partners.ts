@@ -5,7 +5,7 @@ import { sampleEmail } from './people';
 import type { People, Story } from './world';
 
 /** Every company and licence number here is invented. */
-const companies = {
+export const companies = {
   lentera: {
     category: 'package',
     companyName: 'Lentera Safar Wisata',

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, sql } from 'drizzle-orm';
 import {
   calendarDate,
   invalidField,
@@ -61,7 +61,8 @@ export async function getOwnPhoto(
   { key, size }: Parsed<'getOwnPhoto'>,
 ): Promise<Download> {
   const { ownerId, placeholder } = await findFile(services, key);
-  permit(ownerId === partner.id);
+  const isOnTheirOffering = and(eq(offerings.partnerId, partnerIdOf(partner)), arrayContains(offerings.photos, [key]));
+  permit(ownerId === partner.id || (await services.db.$count(offerings, isOnTheirOffering)));
   if (!placeholder) throw new Refusal('not_found');
   return { ...(await downloadPicture(services, key, size)), immutable: false };
 }
@@ -74,7 +75,7 @@ export async function duplicateOffering(
   const original = await getOwnOffering(services, partner, { id });
   refuseIfTakenDown(original.takedownReason);
   const photos = [];
-  for (const key of original.photos) photos.push(await copyPicture(services, key));
+  for (const key of original.photos) photos.push(await copyPicture(services, key, partner.id));
   return createOffering(services, partner, { ...offeringDetails.parse(original), title, photos, slots: [] });
 }
 
