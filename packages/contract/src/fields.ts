@@ -21,6 +21,8 @@ export const fieldProblems = {
   date: 'Enter a real date, such as 2027-03-15',
   ambiguous_date: 'Day and month could be either way round: write it like 2027-03-15 or 15 Mar 2027',
   date_order: 'The end cannot come before the start',
+  no_night: 'Check-out must be after check-in',
+  too_many_days: 'This can last 90 days at most',
   future_date: 'This date cannot be in the future',
   email: 'Enter an e-mail address, such as nama@example.com',
   phone: 'Enter a phone number, such as 0812-3456-7890',

@@ -107,6 +107,8 @@ export const errors = {
     date: 'Enter a real date, such as 15 Mar 2027',
     ambiguous_date: 'Write the month as a word, such as 15 Mar 2027',
     date_order: 'The end cannot come before the start',
+    no_night: 'Check-out must be after check-in',
+    too_many_days: 'This can last 90 days at most',
     future_date: 'This date cannot be in the future',
     email: 'Enter an e-mail address, such as name@example.com',
     phone: 'Enter a phone number, such as 0812-3456-7890',

@@ -107,6 +107,8 @@ export const errors: typeof en = {
     date: 'Isi tanggal yang benar, misalnya 15 Mar 2027',
     ambiguous_date: 'Tulis nama bulannya, misalnya 15 Mar 2027',
     date_order: 'Tanggal selesai tidak boleh sebelum tanggal mulai',
+    no_night: 'Check-out harus setelah check-in',
+    too_many_days: 'Paling lama 90 hari',
     future_date: 'Tanggal tidak boleh melewati hari ini',
     email: 'Isi alamat email, misalnya nama@example.com',
     phone: 'Isi nomor HP, misalnya 0812-3456-7890',
