@@ -17,6 +17,7 @@ import {
 export const fieldProblems = {
   characters: 'Holds characters that cannot be stored',
   number: 'Enter a number',
+  two_decimals: 'Enter at most two decimals, such as 2.75',
   amount: 'Enter whole rupiah, such as 1.250.000',
   date: 'Enter a real date, such as 2027-03-15',
   ambiguous_date: 'Day and month could be either way round: write it like 2027-03-15 or 15 Mar 2027',

@@ -105,6 +105,7 @@ export const errors = {
     number: 'Enter a number',
     amount: 'Enter whole rupiah, such as 1.250.000',
     date: 'Enter a real date, such as 15 Mar 2027',
+    two_decimals: 'Enter at most two decimals, such as 2.75',
     ambiguous_date: 'Write the month as a word, such as 15 Mar 2027',
     date_order: 'The end cannot come before the start',
     no_night: 'Check-out must be after check-in',

@@ -105,6 +105,7 @@ export const errors: typeof en = {
     number: 'Isi dengan angka',
     amount: 'Isi rupiah tanpa sen, misalnya 1.250.000',
     date: 'Isi tanggal yang benar, misalnya 15 Mar 2027',
+    two_decimals: 'Isi paling banyak dua angka di belakang koma, misalnya 2,75',
     ambiguous_date: 'Tulis nama bulannya, misalnya 15 Mar 2027',
     date_order: 'Tanggal selesai tidak boleh sebelum tanggal mulai',
     no_night: 'Check-out harus setelah check-in',
