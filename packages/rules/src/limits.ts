@@ -43,6 +43,7 @@ export const MAX_FAMILY_LINKS = 30;
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
+export const TRIES_PER_CODE = 5;
 export const CODE_RESEND_SECONDS = 60;
 
 export const DEFAULT_PAGE_SIZE = 20;

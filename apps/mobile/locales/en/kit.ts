@@ -30,6 +30,7 @@ export const kit = {
   missing: { title: 'This is not here any more', body: 'It may have been removed, or the link may be wrong.' },
   notSaved: 'This browser has not saved it yet. Connect once and reload the page, and from then on it opens offline.',
   moreFailed: 'The rest could not be loaded.',
+  moreWhenOnline: 'Only these {{count, number}} are saved on this device. The rest will load once you are online.',
   offline: {
     title: "You're offline",
     body: 'This has not been saved on your device yet. It will open as soon as you are connected.',

@@ -28,6 +28,7 @@ export const kit: typeof en = {
   notSaved:
     'Bagian ini belum tersimpan di peramban. Sambungkan internet sekali dan muat ulang halaman; setelah itu bisa dibuka tanpa internet.',
   moreFailed: 'Data berikutnya gagal dimuat.',
+  moreWhenOnline: 'Baru {{count, number}} ini yang tersimpan di perangkat. Sisanya dimuat begitu Anda kembali online.',
   offline: {
     title: 'Anda sedang offline',
     body: 'Halaman ini belum tersimpan di perangkat Anda. Isinya akan muncul begitu Anda tersambung.',
