@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/id';
+import { DAY_MS } from '@sesafar/rules';
 import { i18n } from './i18n';
+import { serverNow } from './server-clock';
 
 /**
  * A calendar date (`2027-03-15`), which dayjs reads as local midnight so that it shows the same in every
@@ -17,9 +19,19 @@ export function formatDate(when: When): string {
   return show(when, 'D MMM YYYY');
 }
 
-/** 15 Mar */
-export function formatDay(when: When): string {
+/** Under half a year, so that two dates a year apart can never both be near. */
+const NEAR_MS = 180 * DAY_MS;
+
+const isNear = (when: When): boolean => Math.abs(dayjs(when).valueOf() - serverNow()) <= NEAR_MS;
+
+/** 15 Mar, where something else already says the year */
+export function formatDayAndMonth(when: When): string {
   return show(when, 'D MMM');
+}
+
+/** 15 Mar, with its year unless it is near */
+export function formatDay(when: When): string {
+  return isNear(when) ? formatDayAndMonth(when) : formatDate(when);
 }
 
 /** 15 March */
@@ -67,16 +79,20 @@ export function formatDateTime(when: When): string {
   return `${formatDate(when)}, ${formatTime(when)}`;
 }
 
-/** 15–23 Mar, or 28 Mar – 5 Apr */
+function showDays(start: When, end: When): string {
+  if (dayjs(start).isSame(end, 'day')) return formatDayAndMonth(end);
+  if (dayjs(start).isSame(end, 'month')) return `${show(start, 'D')}–${formatDayAndMonth(end)}`;
+  return `${formatDayAndMonth(start)} – ${formatDayAndMonth(end)}`;
+}
+
+/** 15–23 Mar, or 28 Mar – 5 Apr, with the year unless both are near */
 export function formatDayRange(start: When, end: When): string {
-  if (dayjs(start).isSame(end, 'day')) return formatDay(end);
-  if (dayjs(start).isSame(end, 'month')) return `${show(start, 'D')}–${formatDay(end)}`;
-  return `${formatDay(start)} – ${formatDay(end)}`;
+  return isNear(start) && isNear(end) ? showDays(start, end) : formatDateRange(start, end);
 }
 
 /** 15–23 Mar 2027, or 28 Dec 2027 – 5 Jan 2028 */
 export function formatDateRange(start: When, end: When): string {
-  if (dayjs(start).isSame(end, 'year')) return `${formatDayRange(start, end)} ${show(end, 'YYYY')}`;
+  if (dayjs(start).isSame(end, 'year')) return `${showDays(start, end)} ${show(end, 'YYYY')}`;
   return `${formatDate(start)} – ${formatDate(end)}`;
 }
 

@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { OfferingCard as Listed } from '@sesafar/contract';
 import { TabPage } from '@/components/account/TabPage';
 import { CatalogBand } from '@/components/browse/catalog/CatalogBand';
 import { useFoldOnScroll } from '@/components/browse/catalog/Folding';
 import { NoOfferings } from '@/components/browse/catalog/NoOfferings';
 import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/browse/catalog/OfferingCard';
 import { ResultsBar } from '@/components/browse/catalog/ResultsBar';
+import { SearchNotes } from '@/components/browse/catalog/SearchNotes';
+import { StaySearch } from '@/components/browse/catalog/StaySearch';
 import { IconButton, PagedList } from '@/components/ui';
 import { useOfferings } from '@/hooks/browse/use-catalog';
 import { useCatalogView } from '@/hooks/browse/use-catalog-view';
@@ -19,6 +22,18 @@ export default function CatalogScreen(): ReactElement {
   // Another search or filter is another list, which starts at its top.
   const listKey = JSON.stringify(controls.view);
   const { folded, onScroll } = useFoldOnScroll(listKey);
+  const { category, q, date, dateTo } = controls.view;
+  const renderCard = useCallback(
+    (offering: Listed) => <OfferingCard offering={offering} date={date} dateTo={dateTo} />,
+    [date, dateTo],
+  );
+  const header = (
+    <>
+      {category === 'hotel' && <StaySearch {...controls} />}
+      <ResultsBar {...controls} total={offerings.data?.total} />
+      {q && offerings.data ? <SearchNotes {...controls} found={offerings.data} /> : null}
+    </>
+  );
   return (
     <TabPage
       title={t('title')}
@@ -32,10 +47,10 @@ export default function CatalogScreen(): ReactElement {
         query={offerings}
         minItemWidth={useCardWidth()}
         onScroll={onScroll}
-        header={<ResultsBar {...controls} total={offerings.data?.total} />}
+        header={header}
         skeleton={<OfferingCardsSkeleton />}
         empty={<NoOfferings {...controls} />}
-        renderItem={(offering) => <OfferingCard offering={offering} />}
+        renderItem={renderCard}
       />
     </TabPage>
   );

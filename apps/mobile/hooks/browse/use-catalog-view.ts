@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { type CatalogView, readCatalogLink } from '@/lib/browse/catalog-link';
+import { readCatalogLink, toLinkParams, type CatalogView } from '@/lib/browse/catalog-link';
 
 export interface CatalogControls {
   view: CatalogView;
@@ -11,14 +11,6 @@ export function useCatalogView(): CatalogControls {
   const navigation = useNavigation<{ setParams: (params: Record<string, string | undefined>) => void }>();
   return {
     view: readCatalogLink(useLocalSearchParams()),
-    change: (view) =>
-      navigation.setParams(
-        Object.fromEntries(
-          Object.entries(view).map(([name, value]: [string, CatalogView[keyof CatalogView]]) => [
-            name,
-            value?.toString(),
-          ]),
-        ),
-      ),
+    change: (view) => navigation.setParams(toLinkParams(view)),
   };
 }

@@ -1,5 +1,8 @@
-import type { Input } from '@sesafar/contract';
+import { keepPreviousData } from '@tanstack/react-query';
+import { type Input, type OfferingCard } from '@sesafar/contract';
+import { MINUTE_MS } from '@sesafar/rules';
 import { type ApiList, type ApiQuery, useApiList, useApiQuery } from '@/hooks/use-api';
+import { useSeenOfferings } from '@/stores/seen-offerings';
 
 export function useOfferings(filters: Input<'listOfferings'>): ApiList<'listOfferings'> {
   return useApiList('listOfferings', filters);
@@ -12,6 +15,17 @@ export function useFirstOfferings(
   enabled = true,
 ): ApiQuery<'listOfferings'> {
   return useApiQuery('listOfferings', { ...filters, limit }, { enabled });
+}
+
+/** Those still on sale, at today's prices, the latest seen first. */
+export function useSeenLately(): OfferingCard[] {
+  const ids = useSeenOfferings((seen) => seen.ids);
+  const { data } = useApiQuery(
+    'listOfferings',
+    { ids: [...ids].sort() },
+    { enabled: ids.length > 0, placeholderData: keepPreviousData, gcTime: MINUTE_MS },
+  );
+  return ids.flatMap((id) => data?.items.find((card) => card.id === id) ?? []);
 }
 
 export function useDepartureCities(): ApiQuery<'listDepartureCities'> {

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { restoreDevice } from '@/lib/device-storage';
-import { saveQueries } from '@/lib/shell/saved-queries';
+import { leaveQueries, saveQueries } from '@/lib/shell/saved-queries';
 import { accountIdOf, useSession } from '@/stores/session';
 
 /** No saved store may be used until this is true. */
@@ -21,7 +21,7 @@ export function useQueriesRestored(queryClient: QueryClient): boolean {
     void Promise.allSettled([reading]).then(() => setRestored(true));
     return () => {
       stop();
-      queryClient.removeQueries({ queryKey: [accountId] });
+      leaveQueries(queryClient, accountId);
     };
   }, [queryClient, accountId]);
 

@@ -9,19 +9,17 @@ interface Availability {
   tone: 'solid' | 'waiting' | 'wrong';
 }
 
-/** "Full", "4 seats left" or "22 seats", in the offering's own unit. */
+/** "Full" or "4 seats left", in the offering's own unit. */
 export function describeAvailability(
   { category, unit }: Pick<Offering, 'category' | 'unit'>,
-  slot: Pick<Slot, 'quota' | 'booked'> | null | undefined,
+  slot: Pick<Slot, 'quota' | 'booked' | 'mostLeft'> | null | undefined,
 ): Availability {
   const t = i18n.getFixedT(null, 'catalog');
   if (!slot) return { label: t('offSale'), tone: 'wrong' };
   const count = seatsLeft(slot);
   if (count <= 0) return { label: t('full'), tone: 'wrong' };
   const quantity = t(`quantity.${category === 'visa' ? category : unit}`, { count });
-  return count <= SCARCE_SEATS
-    ? { label: t('left', { quantity }), tone: 'waiting' }
-    : { label: quantity, tone: 'solid' };
+  return { label: t('left', { quantity }), tone: count <= SCARCE_SEATS ? 'waiting' : 'solid' };
 }
 
 export function isBookable(slot: Slot): boolean {

@@ -1,7 +1,7 @@
 import { comingRamadan } from '@sesafar/companion';
-import { addDays, addMonths, type CalendarDate, formatRupiah } from '@sesafar/rules';
-import { formatDate, formatDateRange, formatMonth, formatMonthName } from '@/lib/dates';
-import { formatDistance, formatNumber } from '@/lib/figures';
+import { addDays, addMonths, daysBetween, formatRupiah, type CalendarDate } from '@sesafar/rules';
+import { formatDate, formatDateRange, formatDayRange, formatMonth, formatMonthName } from '@/lib/dates';
+import { dotted, formatDistance, formatNumber } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
 import type { CatalogView, FilterName, Narrowing } from './catalog-link';
 
@@ -35,8 +35,17 @@ function describeDates({ date, dateTo }: Narrowing): string | undefined {
   return named?.label ?? formatDateRange(date, dateTo);
 }
 
-function describePrices({ minPrice, price }: Narrowing): string | undefined {
-  const [least, most] = [minPrice, price].map((amount) => (amount === undefined ? undefined : formatRupiah(amount)));
+/** 10–14 Feb · 4 nights */
+export function describeNights({ checkIn, checkOut }: Narrowing): string | undefined {
+  if (!checkIn || !checkOut) return undefined;
+  return dotted(
+    formatDayRange(checkIn, checkOut),
+    i18n.t('nights', { ns: 'facts', count: daysBetween(checkIn, checkOut) }),
+  );
+}
+
+export function describePrices({ minPrice, price }: Narrowing, format = formatRupiah): string | undefined {
+  const [least, most] = [minPrice, price].map((amount) => (amount === undefined ? undefined : format(amount)));
   if (!least) return most && t('upToValue', { value: most });
   return most ? `${least} – ${most}` : t('fromValue', { value: least });
 }
@@ -60,6 +69,7 @@ export function activeFilters(view: CatalogView): ActiveFilter[] {
   const { category, city, rating, seats, departureCity, directFlight, stars, maxDistanceMetres } = view;
   const labels: [FilterName[], string | false | undefined][] = [
     [['date', 'dateTo'], describeDates(view)],
+    [['checkIn', 'checkOut'], describeNights(view)],
     [['city'], city && i18n.t(`cities.${city}`, { ns: 'catalog' })],
     [['minPrice', 'price'], describePrices(view)],
     [['rating'], rating !== undefined && t('ratedFrom', { rating: formatNumber(rating) })],
@@ -72,6 +82,8 @@ export function activeFilters(view: CatalogView): ActiveFilter[] {
       ['maxDistanceMetres'],
       maxDistanceMetres !== undefined && t('within', { distance: formatDistance(maxDistanceMetres) }),
     ],
+    [['accessible'], view.accessible && t('accessibleChip')],
+    [['deposit'], view.deposit && t('deposit')],
   ];
   return labels.flatMap(([names, label]) => (label ? [{ names, label }] : []));
 }

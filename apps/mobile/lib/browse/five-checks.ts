@@ -13,10 +13,12 @@ interface Check {
 }
 
 /** The ministry's "5 Pasti" for a package, from nothing but what is on record. */
-export function fiveChecks({ partner, facts, priceIdr, inclusions }: Offering, slot: Slot | undefined): Check[] {
+export function fiveChecks({ partner, facts, priceIdr, inclusions, slots }: Offering, slot: Slot | undefined): Check[] {
   const t = i18n.getFixedT(null, 'trust');
   const notStated = i18n.t('notStated', { ns: 'facts' });
   const checkedAt = partner.verified ? partner.verifiedAt : null;
+  const count = slots.filter(({ onSale }) => onSale).length;
+  const unchosen = count > 0 ? i18n.t('dates.count', { ns: 'offering', count }) : t('fiveChecks.datesNotStated');
   const stays = facts.stays ?? [];
   const hotels = stays.map(
     ({ city, hotelName = notStated }) => `${i18n.t(`cities.${city}`, { ns: 'catalog' })}: ${hotelName}`,
@@ -31,11 +33,11 @@ export function fiveChecks({ partner, facts, priceIdr, inclusions }: Offering, s
     },
     {
       name: 'flight',
-      sure: Boolean(facts.airline && slot),
+      sure: Boolean(facts.airline) && count > 0,
       detail: dotted(
         facts.airline ?? t('fiveChecks.airlineNotStated'),
         describeFlag('directFlight', facts.directFlight),
-        slot ? formatDateRange(slot.startDate, slot.endDate) : t('fiveChecks.datesNotStated'),
+        slot ? formatDateRange(slot.startDate, slot.endDate) : unchosen,
       ),
     },
     {

@@ -25,7 +25,7 @@ function counted(
 }
 
 export function describeFlag(
-  name: 'directFlight' | 'visaIncluded' | 'multipleEntry',
+  name: 'directFlight' | 'visaIncluded' | 'multipleEntry' | 'accessible' | 'airportPickup',
   flag: boolean | undefined,
 ): string | undefined {
   return flag === undefined ? undefined : t(`${name}.${flag ? 'true' : 'false'}`);
@@ -49,6 +49,7 @@ const factsOf: Record<Category, (offering: Described) => Stated[]> = {
     ]),
     ['roomSharing', 'people', facts.roomSharing && t(`roomSharings.${facts.roomSharing}`)],
     ['meals', 'restaurant', facts.meals && t(`mealPlans.${facts.meals}`)],
+    ['accessible', 'accessibility', describeFlag('accessible', facts.accessible)],
   ],
   visa: ({ facts }) => [
     ['visaKind', 'document-text', facts.visaKind && t(`visaKinds.${facts.visaKind}`)],
@@ -66,6 +67,7 @@ const factsOf: Record<Category, (offering: Described) => Stated[]> = {
   transport: ({ facts }) => [
     ['routeFrom', 'navigate', facts.routeFrom],
     ['routeTo', 'location', facts.routeTo],
+    ['airportPickup', 'airplane', describeFlag('airportPickup', facts.airportPickup)],
     ['vehicle', facts.vehicle === 'train' ? 'train' : 'bus', facts.vehicle && t(`vehicles.${facts.vehicle}`)],
     ['capacity', 'people', counted('people', facts.capacity)],
   ],

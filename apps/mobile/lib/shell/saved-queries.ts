@@ -1,12 +1,20 @@
 import { download, routes, type Route, type RouteName } from '@sesafar/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import {
+  dehydrate,
+  hashKey,
+  hydrate,
+  type DehydratedState,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { accountStorage } from '@/lib/account-storage';
 import { SAVED_QUERIES } from '@/lib/device-storage';
 import { PAGES } from '@/lib/query-client';
-import { useSession } from '@/stores/session';
+import { currentAccountId, GUEST_ID, useSession } from '@/stores/session';
 import { answerUpgrades, upgradeAnswer } from './answer-upgrades';
 
 /** Android cannot read back an AsyncStorage value of over 2 MB. */
@@ -19,14 +27,19 @@ const routeOf = (queryKey: QueryKey): Route | undefined => routes[queryKey[1] as
 const isPublic = ({ queryKey }: Pick<SavedQuery, 'queryKey'>): boolean => routeOf(queryKey)?.access === 'public';
 const maySave = (route: Route | undefined): boolean => route?.output !== download && !route?.confidential;
 
+const asSaved = (state: SavedQuery['state']): SavedQuery['state'] => ({
+  ...state,
+  status: 'success',
+  error: null,
+  fetchFailureReason: null,
+  isInvalidated: true,
+});
+
 /** Keeps what fits: the account's own records before the catalog, and the newer before the older. */
 function serialize(client: PersistedClient): string {
   let room = MAX_CHARACTERS;
   const queries = client.clientState.queries
-    .map((query): SavedQuery => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
-    }))
+    .map((query): SavedQuery => ({ ...query, state: asSaved(query.state) }))
     .sort((a, b) => Number(isPublic(a)) - Number(isPublic(b)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
       const size = JSON.stringify(query).length;
@@ -77,4 +90,20 @@ export function saveQueries(queryClient: QueryClient, accountId: string): [stop:
         (!onlyPublic || isPublic({ queryKey })),
     },
   });
+}
+
+/** Drops an account's answers from memory. What a guest saw passes to the account that they signed in to. */
+export function leaveQueries(queryClient: QueryClient, accountId: string): void {
+  if (accountId === GUEST_ID) {
+    const { queries } = dehydrate(queryClient, {
+      shouldDehydrateQuery: (query) =>
+        query.queryKey[0] === GUEST_ID && query.state.data !== undefined && isPublic(query),
+    });
+    const passed = queries.map((query) => {
+      const queryKey = [currentAccountId(), ...query.queryKey.slice(1)];
+      return { ...query, queryKey, queryHash: hashKey(queryKey), state: asSaved(query.state) };
+    });
+    hydrate(queryClient, { queries: passed });
+  }
+  queryClient.removeQueries({ queryKey: [accountId] });
 }

@@ -18,6 +18,10 @@ export const saved = {
   differs: 'Differs',
   onlyDifferences: 'Show only the differences',
   noDocuments: 'None',
-  rows: { price: 'Price', city: 'City', nextDate: 'Next date' },
+  compareWith: 'Compare with',
+  compareWithHint: 'Choose one or two to set beside {{title}}.',
+  nearestDate: 'Its nearest date',
+  notOnThoseDates: 'Not to be had on your dates',
+  rows: { price: 'Price', city: 'City', date: 'Date', nextDate: 'Next date', payment: 'Payment' },
   cannotCompare: { title: 'Nothing to compare', body: 'Choose two or three offerings of one category.' },
 };

@@ -4,6 +4,7 @@ export const catalog: typeof en = {
   title: 'Layanan',
   category: 'Kategori',
   categories: {
+    all: 'Semua',
     package: 'Paket',
     visa: 'Visa',
     hotel: 'Hotel',
@@ -20,6 +21,8 @@ export const catalog: typeof en = {
     group: 'per rombongan',
     item: 'per barang',
   },
+  perNight: 'per malam',
+  aNight: '{{price}}/malam',
   documents: {
     passport: 'Paspor',
     photo: 'Pasfoto',
@@ -27,7 +30,19 @@ export const catalog: typeof en = {
     visa: 'Visa',
     other: 'Dokumen lain',
   },
+  rails: {
+    ramadan: 'Umrah Ramadan',
+    soon: 'Segera berangkat',
+    best: 'Paling disukai jemaah',
+    seen: 'Terakhir dilihat',
+    seeAll: 'Lihat semua',
+  },
+  searchNow: 'Cari',
+  nearest: { title: 'Tidak ada yang persis “{{words}}”', body: 'Ini yang paling mendekati.' },
+  alsoIn: 'Ada juga di',
+  foundIn: 'Coba lihat di',
   search: {
+    all: 'Paket, hotel, kota, atau travel',
     package: 'Cari paket umrah',
     visa: 'Cari visa',
     hotel: 'Cari hotel',
@@ -39,6 +54,7 @@ export const catalog: typeof en = {
   count_other: '{{count, number}} layanan',
   sortBy: 'Urutkan',
   sorts: {
+    match: 'Paling sesuai',
     soonest: 'Jadwal terdekat',
     cheapest: 'Harga terendah',
     dearest: 'Harga tertinggi',
@@ -65,6 +81,7 @@ export const catalog: typeof en = {
   offSale: 'Tidak dijual',
   moreDates_one: '+{{count}} jadwal',
   moreDates_other: '+{{count}} jadwal',
+  anyDates: 'Bebas pilih tanggal',
   unrated: 'Baru',
   rated: '{{rating}} dari 5',
   belowReference: 'Di bawah harga referensi',

@@ -4,7 +4,9 @@ export const offering: typeof en = {
   title: 'Layanan',
   book: 'Pesan',
   onlyPilgrimsBook: 'Hanya jemaah yang bisa memesan',
+  priceFrom: 'mulai',
   priceFor: {
+    night: 'Per kamar, per malam',
     person: 'Per orang',
     room: 'Per kamar, selama menginap',
     seat: 'Per kursi',
@@ -27,6 +29,17 @@ export const offering: typeof en = {
   dates: {
     title: 'Pilih jadwal',
     showAll: 'Lihat semua {{count}} jadwal',
+    count_one: '{{count}} jadwal keberangkatan',
+    count_other: '{{count}} jadwal keberangkatan',
+    dateFirst: 'Pilih tanggalnya dulu, lalu pesan',
+    checkOutFirst: 'Pilih juga tanggal check-out, lalu pesan',
+    thatDate: 'tersebut',
+    lost: { closed: 'Tanggal {{dates}} sudah tidak dijual', full: 'Tanggal {{dates}} sudah penuh' },
+    chooseAnother: 'Silakan pilih tanggal lain di bawah.',
+    revised: {
+      title: 'Hotel atau rencana perjalanan jadwal ini berbeda',
+      body: 'Halaman ini sudah menampilkan yang berlaku untuk jadwal pilihan Anda.',
+    },
     offSale: {
       title: 'Sedang tidak dijual',
       body: 'Tidak ada jadwal yang bisa dipesan. Pesanan yang sudah dibuat tetap berjalan.',
@@ -49,6 +62,7 @@ export const offering: typeof en = {
     rejected: '{{document}} ditolak',
     expires_too_soon: '{{document}} perlu diperpanjang',
     eachTraveller: 'Wajib diunggah untuk setiap jemaah saat memesan.',
+    atCheckout: '{{documents}}: wajib untuk setiap jemaah saat memesan.',
     passportUntil: 'Paspor harus berlaku sampai {{date}}.',
     upload: 'Unggah',
     uploadOne: 'Unggah: {{document}}',

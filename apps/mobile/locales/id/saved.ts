@@ -20,6 +20,10 @@ export const saved: typeof en = {
   differs: 'Berbeda',
   onlyDifferences: 'Tampilkan yang berbeda saja',
   noDocuments: 'Tidak ada',
-  rows: { price: 'Harga', city: 'Kota', nextDate: 'Jadwal terdekat' },
+  compareWith: 'Bandingkan dengan',
+  compareWithHint: 'Pilih satu atau dua untuk disandingkan dengan {{title}}.',
+  nearestDate: 'Jadwal yang paling mendekati',
+  notOnThoseDates: 'Tidak tersedia di tanggal Anda',
+  rows: { price: 'Harga', city: 'Kota', date: 'Jadwal', nextDate: 'Jadwal terdekat', payment: 'Pembayaran' },
   cannotCompare: { title: 'Belum ada yang dibandingkan', body: 'Pilih dua atau tiga layanan dari kategori yang sama.' },
 };

@@ -4,8 +4,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Field, Notice, RadioCard, Text, TextField, useField } from '@/components/ui';
+import { useBackend } from '@/contexts/backend';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useSignOut, useUpdateMe } from '@/hooks/use-session';
+import { useUpdateMe } from '@/hooks/use-session';
 import { APPLICATION_PAGE } from '@/lib/consoles';
 import { describeError } from '@/lib/describe-error';
 
@@ -21,7 +22,8 @@ export function NewUserForm(): ReactElement {
   const applying = next === APPLICATION_PAGE;
   const [nextAsPilgrim] = useState(applying ? undefined : next);
   const update = useUpdateMe();
-  const signOut = useSignOut();
+  // Not `useSignOut`, which starts afresh: the other account is on its way to the same place.
+  const { signOut } = useBackend().auth;
   const submit = (): void => void form.handleSubmit((details) => update.mutate(details))();
 
   return (

@@ -1,9 +1,10 @@
 import type { Output } from '@sesafar/contract';
-import { type Href, router } from 'expo-router';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Notice, Row, Text } from '@/components/ui';
+import { guestLinkOf } from '@/lib/account/guest-link';
 import { APPLICATION_PAGE } from '@/lib/consoles';
 import { lookAround, useSession } from '@/stores/session';
 import { CodeForm } from './CodeForm';
@@ -14,10 +15,13 @@ function continueAsGuest(to: Href): void {
   router.dismissTo(to);
 }
 
-/** A guest who was sent here from an offering goes back to it. */
-function keepLooking(): void {
-  if (useSession.getState().lookingAround && router.canGoBack()) router.back();
-  else continueAsGuest('/');
+/** A guest goes back to what sent them here, even if a shared link to it was their first visit. */
+function keepLooking(next: unknown): void {
+  const origin = typeof next === 'string' ? guestLinkOf(next) : undefined;
+  const cameFromAPage = (origin !== undefined || useSession.getState().lookingAround) && router.canGoBack();
+  if (!cameFromAPage) return continueAsGuest(origin ?? '/');
+  lookAround();
+  router.back();
 }
 
 /** `whileExpired` is for someone whose session ran out, and who may need what the device still holds. */
@@ -25,6 +29,7 @@ export function SignIn({ whileExpired }: { whileExpired: ReactElement }): ReactE
   const { t } = useTranslation(['auth', 'shell', 'application', 'umrah']);
   const expired = useSession((session) => session.expiredUserId !== null);
   const endedElsewhere = useSession((session) => session.endedElsewhere);
+  const { next } = useLocalSearchParams();
   const [sent, setSent] = useState<Output<'requestCode'>>();
   return (
     <>
@@ -44,7 +49,7 @@ export function SignIn({ whileExpired }: { whileExpired: ReactElement }): ReactE
         <TargetForm onSent={(answer) => setSent(answer)} />
         <Button variant="outline" icon="kaaba" label={t('umrah:open')} onPress={() => continueAsGuest('/umrah')} />
         <Row wrap gap="lg" justify="center">
-          <Button variant="link" label={t('lookAround')} onPress={keepLooking} />
+          <Button variant="link" label={t('lookAround')} onPress={() => keepLooking(next)} />
           <Button variant="link" label={t('application:title')} onPress={() => router.push(APPLICATION_PAGE)} />
         </Row>
       </Column>

@@ -82,7 +82,8 @@ function Day({ date }: { date?: DateData }): ReactElement | null {
   const offered = shown.min <= dateString && dateString <= shown.max;
   return (
     <DayCell
-      {...(offered ? shown.describeDay(dateString) : { disabled: true })}
+      {...(offered ? shown.describeDay?.(dateString) : { disabled: true })}
+      noted={Boolean(shown.describeDay)}
       date={dateString}
       number={day}
       picked={shown.value}

@@ -15,6 +15,8 @@ interface DayCellProps extends CalendarDay {
   date: CalendarDate;
   number: number;
   picked: Stay;
+  /** Keeps a line for the note, so that a week's numbers stand level. */
+  noted: boolean;
   onPress: () => void;
 }
 
@@ -49,9 +51,11 @@ export function DayCell(props: DayCellProps): ReactElement {
         >
           {number}
         </Text>
-        <Text variant="caption" align="center" tone={atEnd ? 'cream' : noteTone} maxScale={LARGEST_CALENDAR_SCALE}>
-          {note ?? '\u00a0'}
-        </Text>
+        {props.noted && (
+          <Text variant="caption" align="center" tone={atEnd ? 'cream' : noteTone} maxScale={LARGEST_CALENDAR_SCALE}>
+            {note ?? '\u00a0'}
+          </Text>
+        )}
       </Touchable>
     </View>
   );

@@ -20,7 +20,7 @@ export interface MonthCalendarProps {
   /** Its ends are filled, and the days between them tinted. The calendar opens at its start. */
   value: Stay;
   onPick: (date: CalendarDate) => void;
-  describeDay: (date: CalendarDate) => CalendarDay;
+  describeDay?: (date: CalendarDate) => CalendarDay;
   /** Says what the notes are, after the Hijri months. */
   legend?: string;
 }

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { Card, ChoiceChips, Column, Icon, Row, SearchField, Tag, Text, useWide } from '@/components/ui';
 import type { CatalogControls } from '@/hooks/browse/use-catalog-view';
-import { type CatalogView, switchCategory } from '@/lib/browse/catalog-link';
+import { switchCategory, type Narrowing } from '@/lib/browse/catalog-link';
 import { activeFilters } from '@/lib/browse/filter-labels';
 import { FilterDrawer } from './FilterDrawer';
 import { Folding } from './Folding';
@@ -51,7 +51,7 @@ function FilterButton({ view, change }: CatalogControls): ReactElement {
   const wide = useWide();
   const [open, setOpen] = useState(false);
   const count = activeFilters(view).length;
-  const apply = (chosen: CatalogView): void => {
+  const apply = (chosen: Narrowing): void => {
     setOpen(false);
     change(chosen);
   };
@@ -89,11 +89,12 @@ export function CatalogBand({ folded, ...controls }: CatalogControls & { folded:
       <FilterButton {...controls} />
     </Row>
   );
+  const shelves = view.q || view.category === 'all' ? (['all', ...categories] as const) : categories;
   const chips = (
     <ChoiceChips
       label={t('category')}
       scroll={!wide}
-      options={categories.map((value) => ({ value, label: t(`categories.${value}`) }))}
+      options={shelves.map((value) => ({ value, label: t(`categories.${value}`) }))}
       value={view.category}
       onChange={(category) => category !== view.category && change(switchCategory(view, category))}
     />

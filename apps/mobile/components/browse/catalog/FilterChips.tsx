@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips, Field } from '@/components/ui';
-import { type FilterName, type Narrowing, unset } from '@/lib/browse/catalog-link';
+import { unset, type CatalogView, type FilterName, type Narrowing } from '@/lib/browse/catalog-link';
 
 export interface DraftProps {
-  draft: Narrowing;
+  draft: CatalogView;
   change: (filters: Narrowing) => void;
 }
 

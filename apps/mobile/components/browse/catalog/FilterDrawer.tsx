@@ -1,108 +1,50 @@
-import { widths } from '@sesafar/design-tokens';
-import { cities, dayInRiyadh, MAX_QUANTITY, MINUTE_MS } from '@sesafar/rules';
-import { type ReactElement, useState } from 'react';
+import { type ComponentType, Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
-import { Button, DateField, Divider, Drawer, Field, Grid, MoneyField, Row, Stepper } from '@/components/ui';
-import { useFirstOfferings } from '@/hooks/browse/use-catalog';
-import { useServerNow } from '@/hooks/use-server-now';
-import { type CatalogView, datesReversed, type Narrowing, noFilters, toCatalogQuery } from '@/lib/browse/catalog-link';
-import { dateShortcuts } from '@/lib/browse/filter-labels';
-import { formatNumber } from '@/lib/figures';
-import { HotelFilters, PackageFilters } from './CategoryFilters';
-import { FilterChips } from './FilterChips';
+import { Divider, Drawer } from '@/components/ui';
+import { type CatalogView, type Narrowing, noFilters, type Shelf } from '@/lib/browse/catalog-link';
+import { ApplyFilters } from './ApplyFilters';
+import { CityFilter, PriceFilter, RatingFilter, SeatsFilter, SwitchFilters } from './CommonFilters';
+import { DatesFilter, NightsFilter } from './DateFilters';
+import { DepartureCityFilter, HotelFilters, LengthFilter } from './FactFilters';
+import type { DraftProps } from './FilterChips';
 
-const COUNT_AFTER_MS = 200;
-const leastRatings = [3, 4, 4.5];
+const usualFilters = [DatesFilter, CityFilter, PriceFilter, RatingFilter, SeatsFilter, SwitchFilters];
 
-interface FilterDrawerProps {
+/** In the order in which a family asks. */
+const filtersOf: Partial<Record<Shelf, ComponentType<DraftProps>[]>> = {
+  package: [
+    DepartureCityFilter,
+    DatesFilter,
+    PriceFilter,
+    LengthFilter,
+    HotelFilters,
+    SwitchFilters,
+    SeatsFilter,
+    CityFilter,
+    RatingFilter,
+  ],
+  hotel: [CityFilter, NightsFilter, SeatsFilter, PriceFilter, HotelFilters, SwitchFilters, RatingFilter],
+};
+
+export interface FilterEditorProps {
   view: CatalogView;
-  onApply: (view: CatalogView) => void;
+  onApply: (filters: Narrowing) => void;
   onClose: () => void;
 }
 
-/** Edits a copy of the filters, and counts what they would show before they are applied. */
-export function FilterDrawer({ view, onApply, onClose }: FilterDrawerProps): ReactElement {
-  const { t } = useTranslation(['filters', 'catalog']);
-  const today = dayInRiyadh(new Date(useServerNow(MINUTE_MS)));
+export function FilterDrawer({ view, onApply, onClose }: FilterEditorProps): ReactElement {
+  const { t } = useTranslation('filters');
   const [draft, setDraft] = useState(view);
   const change = (filters: Narrowing): void => setDraft((before) => ({ ...before, ...filters }));
-  const editing = { draft, change };
-
-  const { minPrice = 0, price = Infinity } = draft;
-  // An amount that could not be read is NaN, which fails this too.
-  const valid = minPrice <= price && !datesReversed(draft);
-  const [settled] = useDebounce(draft, COUNT_AFTER_MS, { leading: true });
-  const count = useFirstOfferings(toCatalogQuery(draft), 1, valid && settled === draft).data?.total;
-
-  const footer = (
-    <Row wrap>
-      <Button grow variant="outline" label={t('clear')} onPress={() => change(noFilters)} />
-      <Button
-        grow
-        disabled={!valid}
-        label={count === undefined ? t('show') : t('showCount', { count })}
-        onPress={() => onApply(draft)}
-      />
-    </Row>
-  );
-
+  const footer = <ApplyFilters draft={draft} onClear={() => change(noFilters)} onApply={onApply} />;
   return (
     <Drawer visible title={t('title')} onClose={onClose} footer={footer}>
-      <FilterChips {...editing} label={t('date')} names={['date', 'dateTo']} presets={dateShortcuts(today)} />
-      <Field label={t('date')} hideLabel error={datesReversed(draft) ? t('datesReversed') : undefined}>
-        <Grid minItemWidth={widths.tile} gap="sm">
-          <DateField label={t('from')} value={draft.date} onChange={(date) => change({ date })} />
-          <DateField
-            label={t('until')}
-            value={draft.dateTo}
-            min={draft.date}
-            onChange={(dateTo) => change({ dateTo })}
-          />
-        </Grid>
-      </Field>
-      <Divider />
-      <FilterChips
-        {...editing}
-        label={t('city')}
-        names={['city']}
-        presets={cities.map((city) => ({ city, label: t(`catalog:cities.${city}`) }))}
-      />
-      <Divider />
-      <Field label={t('price')} error={price < minPrice ? t('pricesReversed') : undefined}>
-        <Grid minItemWidth={widths.tile} gap="sm">
-          <MoneyField
-            hideLabel
-            label={t('lowestPrice')}
-            placeholder={t('min')}
-            value={draft.minPrice}
-            onChange={(amount) => change({ minPrice: amount })}
-          />
-          <MoneyField
-            hideLabel
-            label={t('highestPrice')}
-            placeholder={t('max')}
-            value={draft.price}
-            onChange={(amount) => change({ price: amount })}
-          />
-        </Grid>
-      </Field>
-      <Divider />
-      <FilterChips
-        {...editing}
-        label={t('rating')}
-        names={['rating']}
-        presets={leastRatings.map((rating) => ({ rating, label: `${formatNumber(rating)}+` }))}
-      />
-      <Divider />
-      <Stepper
-        label={t(`needed.${view.category}`)}
-        value={draft.seats ?? 1}
-        max={MAX_QUANTITY}
-        onChange={(seats) => change({ seats: seats > 1 ? seats : undefined })}
-      />
-      {view.category === 'package' && <PackageFilters {...editing} />}
-      {view.category === 'hotel' && <HotelFilters {...editing} />}
+      {(filtersOf[view.category] ?? usualFilters).map((Filter, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          <Filter draft={draft} change={change} />
+        </Fragment>
+      ))}
     </Drawer>
   );
 }

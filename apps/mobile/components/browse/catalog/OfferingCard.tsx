@@ -7,9 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Grid, IconText, Row, Skeleton, SkeletonText, Tag, Text, useWide } from '@/components/ui';
 import { describeAvailability } from '@/lib/browse/availability';
+import type { Narrowing } from '@/lib/browse/catalog-link';
+import { wishOfCard } from '@/lib/browse/choice';
 import { describeHighlights } from '@/lib/browse/offering-facts';
+import { describeNightPrice, describePriceBasis } from '@/lib/browse/price-words';
 import { formatDay, formatDayRange } from '@/lib/dates';
-import { dotted } from '@/lib/figures';
+import { dotted, formatShortRupiah } from '@/lib/figures';
 import { OfferingPicture } from './OfferingPicture';
 import { Rating } from './Rating';
 
@@ -19,11 +22,17 @@ export function useCardWidth(): number {
   return useWide() ? widths.card : widths.tile;
 }
 
-export const OfferingCard = memo(function OfferingCard({ offering }: { offering: Listed }): ReactElement {
-  const { t } = useTranslation('catalog');
-  const { id, category, nextSlot, slotCount } = offering;
+/** With the dates that the list was filtered by. */
+type OfferingCardProps = { offering: Listed } & Pick<Narrowing, 'date' | 'dateTo'>;
+
+export const OfferingCard = memo(function OfferingCard({ offering, ...filtered }: OfferingCardProps): ReactElement {
+  const { t } = useTranslation(['catalog', 'terms']);
+  const { id, category, daily, stay, nextSlot, slotCount, depositIdr } = offering;
+  const dates = daily ? stay : nextSlot;
+  const availability = describeAvailability(offering, nextSlot);
+  const nightPrice = describeNightPrice(offering, dates);
   const open = (): void =>
-    router.push({ pathname: '/offerings/[id]', params: { id, ...(nextSlot && { slot: nextSlot.id }) } });
+    router.push({ pathname: '/offerings/[id]', params: { id, ...wishOfCard(offering, filtered) } });
   return (
     <Card variant="raised" padding="none" gap="none" fill onPress={open}>
       <OfferingPicture
@@ -47,12 +56,14 @@ export const OfferingCard = memo(function OfferingCard({ offering }: { offering:
           ))}
           {nextSlot && (
             <IconText icon="calendar-outline">
-              {dotted(
-                category === 'package'
-                  ? formatDay(nextSlot.startDate)
-                  : formatDayRange(nextSlot.startDate, nextSlot.endDate),
-                slotCount > 1 && t('moreDates', { count: slotCount - 1 }),
-              )}
+              {dates
+                ? dotted(
+                    category === 'package'
+                      ? formatDay(dates.startDate)
+                      : formatDayRange(dates.startDate, dates.endDate),
+                    !daily && slotCount > 1 && t('moreDates', { count: slotCount - 1 }),
+                  )
+                : t('anyDates')}
             </IconText>
           )}
           {offering.belowReferenceIdr !== null && (
@@ -65,15 +76,16 @@ export const OfferingCard = memo(function OfferingCard({ offering }: { offering:
           <Text variant="price">{formatRupiah(offering.priceIdr)}</Text>
           <Row gap="xxs" justify="between" wrap>
             <Text variant="caption" tone="muted">
-              {t(`perUnit.${offering.unit}`)}
+              {[describePriceBasis(offering, dates), nightPrice].filter(Boolean).join('\n')}
             </Text>
             <Rating {...offering} />
           </Row>
         </Column>
       </Column>
-      <Row justify="end" style={styles.corner}>
-        <Tag {...describeAvailability(offering, nextSlot)} />
-      </Row>
+      <Column gap="xs" align="end" style={styles.corner}>
+        {(dates !== null || availability.tone === 'wrong') && <Tag {...availability} />}
+        {depositIdr !== null && <Tag label={t('terms:deposit.tag', { amount: formatShortRupiah(depositIdr) })} />}
+      </Column>
     </Card>
   );
 });

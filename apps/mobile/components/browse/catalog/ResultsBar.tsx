@@ -6,12 +6,15 @@ import { Button, ChipRow, ChoiceSheet, RemovableChip, Row, Text } from '@/compon
 import type { CatalogControls } from '@/hooks/browse/use-catalog-view';
 import { unset } from '@/lib/browse/catalog-link';
 import { activeFilters } from '@/lib/browse/filter-labels';
+import { stayFilters } from './StaySearch';
 
 /** The filters in force, how many offerings pass them, and their order. */
 export function ResultsBar({ view, change, total }: CatalogControls & { total: number | undefined }): ReactElement {
   const { t } = useTranslation('catalog');
   const [sorting, setSorting] = useState(false);
-  const filters = activeFilters(view);
+  const shownAbove = view.category === 'hotel' ? stayFilters : [];
+  const filters = activeFilters({ ...view, ...unset(shownAbove) });
+  const sorts = view.q ? (['match', ...catalogSorts] as const) : catalogSorts;
   const sortName = t(`sorts.${view.sort}`);
   return (
     <ChipRow>
@@ -34,7 +37,7 @@ export function ResultsBar({ view, change, total }: CatalogControls & { total: n
         visible={sorting}
         onClose={() => setSorting(false)}
         label={t('sortBy')}
-        options={catalogSorts.map((value) => ({ value, label: t(`sorts.${value}`) }))}
+        options={sorts.map((value) => ({ value, label: t(`sorts.${value}`) }))}
         value={view.sort}
         onChange={(sort) => change({ sort })}
       />

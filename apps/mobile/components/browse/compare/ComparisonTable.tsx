@@ -18,10 +18,13 @@ import {
   useLargeText,
   useWide,
 } from '@/components/ui';
-import { compare, type ComparedRow } from '@/lib/browse/comparison';
+import { useLinkedWish } from '@/hooks/browse/use-choice';
+import { useSaleDay } from '@/hooks/browse/use-sale-day';
+import { compare, wishFor, type ComparedRow } from '@/lib/browse/comparison';
+import { withQuery } from '@/lib/with-query';
 
 function FactRows({ row: { label, cells, differs }, dense }: { row: ComparedRow; dense: boolean }): ReactElement {
-  const { t } = useTranslation(['saved', 'facts']);
+  const { t } = useTranslation(['saved', 'facts', 'catalog']);
   const variant = dense ? 'caption' : 'small';
   return (
     <Column gap="none" role="group" aria-label={label} ground="white">
@@ -51,7 +54,12 @@ function FactRows({ row: { label, cells, differs }, dense }: { row: ComparedRow;
                 </Text>
               )}
               {lines.map((line, index) => (
-                <Text key={index} variant={variant} strong={differs && cells.some((other) => !other.includes(line))}>
+                <Text
+                  key={index}
+                  variant={variant}
+                  tone={line === t('catalog:belowReference') ? 'waiting' : 'plain'}
+                  strong={differs && cells.some((other) => !other.includes(line))}
+                >
                   {line}
                 </Text>
               ))}
@@ -72,7 +80,8 @@ export function ComparisonTable({ offerings }: { offerings: readonly Offering[] 
   const largeText = useLargeText();
   const leastWidth = offerings.length * (widths.smallTile * useEnlargement() + space.sm) + 2 * space.lg;
   const { width } = useWindowDimensions();
-  const rows = compare(offerings).filter((row) => row.differs || !onlyDifferences);
+  const { wish } = useLinkedWish();
+  const rows = compare(offerings, wish, useSaleDay()).filter((row) => row.differs || !onlyDifferences);
   const dense = !wide && offerings.length > 2;
 
   return (
@@ -99,12 +108,14 @@ export function ComparisonTable({ offerings }: { offerings: readonly Offering[] 
         <Column gap="none" ground="paper">
           <ContentWidth gap="none">
             <Row align="stretch" paddingX="lg">
-              {offerings.map(({ id, title }) => (
-                <Column key={id} grow>
-                  <Touchable onPress={() => router.push(`/offerings/${id}`)}>
+              {offerings.map((offering) => (
+                <Column key={offering.id} grow>
+                  <Touchable
+                    onPress={() => router.push(withQuery(`/offerings/${offering.id}`, { ...wishFor(offering, wish) }))}
+                  >
                     <Column paddingY="md">
                       <Text variant={dense ? 'caption' : 'label'} strong underline>
-                        {title}
+                        {offering.title}
                       </Text>
                     </Column>
                   </Touchable>

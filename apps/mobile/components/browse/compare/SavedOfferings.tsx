@@ -1,4 +1,3 @@
-import type { OfferingCard as Listed } from '@sesafar/contract';
 import { space, widths } from '@sesafar/design-tokens';
 import { categories, type Category } from '@sesafar/rules';
 import { router } from 'expo-router';
@@ -8,7 +7,8 @@ import { StyleSheet } from 'react-native';
 import { AccountPage } from '@/components/account/AccountPage';
 import { OfferingCard, OfferingCardsSkeleton, useCardWidth } from '@/components/browse/catalog/OfferingCard';
 import { SaveButton } from '@/components/browse/catalog/SaveButton';
-import { Button, CheckboxRow, ChoiceChips, Column, EmptyState, PagedList, Text, toast } from '@/components/ui';
+import { Button, CheckboxRow, ChoiceChips, Column, EmptyState, PagedList, Text } from '@/components/ui';
+import { useCompared } from '@/hooks/browse/use-compared';
 import { useSavedOfferings } from '@/hooks/browse/use-saved-offerings';
 import { comparisonLink, MOST_COMPARED } from '@/lib/browse/comparison';
 
@@ -18,19 +18,12 @@ export function SavedOfferings(): ReactElement {
   const query = useSavedOfferings();
   const cardWidth = useCardWidth();
   const [wanted, setWanted] = useState<Category>();
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
 
   const saved = query.data?.items ?? [];
   const present = categories.filter((kind) => saved.some((offering) => offering.category === kind));
   const category = present.find((kind) => kind === wanted) ?? present[0];
   const items = saved.filter((offering) => offering.category === category);
-  const ticked = items.map(({ id }) => id).filter((id) => tickedIds.includes(id));
-
-  function tick({ id }: Listed): void {
-    if (ticked.includes(id)) setTickedIds(ticked.filter((other) => other !== id));
-    else if (ticked.length < MOST_COMPARED) setTickedIds([...ticked, id]);
-    else toast(t('compareLimit'));
-  }
+  const { ticked, toggle } = useCompared(items, MOST_COMPARED);
 
   const band = present.length > 1 && (
     <ChoiceChips
@@ -84,7 +77,11 @@ export function SavedOfferings(): ReactElement {
               <SaveButton key={offering.id} onPicture offeringId={offering.id} />
             </Column>
             {items.length > 1 && (
-              <CheckboxRow label={t('compare')} value={ticked.includes(offering.id)} onChange={() => tick(offering)} />
+              <CheckboxRow
+                label={t('compare')}
+                value={ticked.includes(offering.id)}
+                onChange={() => toggle(offering.id)}
+              />
             )}
           </Column>
         )}

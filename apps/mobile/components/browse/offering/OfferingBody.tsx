@@ -1,8 +1,13 @@
 import { widths } from '@sesafar/design-tokens';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { DepositTerms } from '@/components/browse/terms/SaleTerms';
 import { BelowTheFold, Column, Row, Section, Text, useWide } from '@/components/ui';
+import type { Choosing } from '@/hooks/browse/use-choice';
+import { useSaleDay } from '@/hooks/browse/use-sale-day';
+import { asChosen, choose } from '@/lib/browse/choice';
+import { DateChoice } from './DateChoice';
 import { DocumentNeeds } from './DocumentNeeds';
 import { FiveChecks } from './FiveChecks';
 import { Gallery } from './Gallery';
@@ -12,9 +17,12 @@ import { OfferingFacts } from './OfferingFacts';
 import { OfferingHeading } from './OfferingHeading';
 import { Policy } from './Policy';
 import { Reviews } from './Reviews';
-import { type SlotChoice, SlotPicker } from './SlotPicker';
+import { RoomPicker } from './RoomPicker';
 
-interface OfferingBodyProps extends SlotChoice {
+interface OfferingBodyProps extends Choosing {
+  datesRef?: Ref<View>;
+  /** Book was pressed before there was a date. */
+  prompted?: boolean;
   /** Keeps a phone's single column on a desk. */
   narrow?: boolean;
   /** Follows everything else, at full width. */
@@ -22,16 +30,27 @@ interface OfferingBodyProps extends SlotChoice {
 }
 
 /** An offering as a pilgrim reads it. It pads itself, so its page takes `padded={false}`. */
-export function OfferingBody({ narrow, children, ...choice }: OfferingBodyProps): ReactElement {
+export function OfferingBody({ narrow, datesRef, children, ...props }: OfferingBodyProps): ReactElement {
   const { t } = useTranslation('offering');
   const wide = useWide() && !narrow;
-  const { offering, slot } = choice;
+  const choice = choose(props.offering, props.wish, useSaleDay());
+  const { slot, quote, room } = choice;
+  const offering = asChosen(props.offering, choice);
 
   const gallery = <Gallery offering={offering} wide={wide} />;
   const choosing = (
     <Column gap="lg">
       <OfferingHeading offering={offering} />
-      <SlotPicker {...choice} />
+      <View ref={datesRef}>
+        <DateChoice {...props} choice={choice} />
+      </View>
+      <RoomPicker
+        offering={props.offering}
+        slot={slot}
+        value={room}
+        onChange={(next) => props.onWish({ room: next })}
+      />
+      <DepositTerms terms={offering} startDate={quote?.startDate} />
     </Column>
   );
   const contents = (
@@ -48,9 +67,9 @@ export function OfferingBody({ narrow, children, ...choice }: OfferingBodyProps)
   const assurance = (
     <>
       {offering.category === 'hotel' && <HotelLocation offering={offering} />}
-      <DocumentNeeds offering={offering} slot={slot} />
+      <DocumentNeeds offering={offering} dates={quote} />
       {offering.category === 'package' && <FiveChecks offering={offering} slot={slot} />}
-      <Policy note={offering.policyNote} />
+      <Policy note={offering.policyNote} tiers={offering.cancelFees} startDate={quote?.startDate} />
     </>
   );
 

@@ -1,19 +1,26 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { Offering } from '@sesafar/contract';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfferingRail } from '@/components/browse/catalog/OfferingRail';
+import { CompareSheet } from '@/components/browse/compare/CompareSheet';
 import { Section } from '@/components/ui';
 import { useSimilarOfferings } from '@/hooks/browse/use-catalog';
-import { comparisonLink } from '@/lib/browse/comparison';
+import type { Choice } from '@/lib/browse/choice';
 
-export function SimilarOfferings({ id }: { id: string }): ReactElement | null {
+export function SimilarOfferings({ offering, choice }: { offering: Offering; choice: Choice }): ReactElement | null {
   const { t } = useTranslation(['offering', 'saved']);
-  const similar = useSimilarOfferings(id).data?.items ?? [];
+  const [comparing, setComparing] = useState(false);
+  const similar = useSimilarOfferings(offering.id).data?.items ?? [];
   if (similar.length === 0) return null;
-  const compare = (): void => router.push(comparisonLink([id, ...similar.map((offering) => offering.id)]));
   return (
-    <Section title={t('similar')} action={{ icon: 'git-compare-outline', label: t('saved:compare'), onPress: compare }}>
+    <Section
+      title={t('similar')}
+      action={{ icon: 'git-compare-outline', label: t('saved:compare'), onPress: () => setComparing(true) }}
+    >
       <OfferingRail offerings={similar} />
+      {comparing && (
+        <CompareSheet offering={offering} choice={choice} similar={similar} onClose={() => setComparing(false)} />
+      )}
     </Section>
   );
 }

@@ -1,115 +1,92 @@
 import type { Offering, Slot } from '@sesafar/contract';
-import { colors, widths } from '@sesafar/design-tokens';
-import { daysBetween } from '@sesafar/rules';
-import dayjs from 'dayjs';
-import { type ReactElement, useState } from 'react';
+import { widths } from '@sesafar/design-tokens';
+import { daysBetween, type RoomSharing, roomsOf } from '@sesafar/rules';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Card, Grid, IconText, Notice, Section, Text } from '@/components/ui';
+import { Button, Grid, IconText, Notice, Section } from '@/components/ui';
 import { describeAvailability, isBookable } from '@/lib/browse/availability';
+import { describeNightPrice } from '@/lib/browse/price-words';
 import { formatDateRange, formatDayRange } from '@/lib/dates';
-import { dotted } from '@/lib/figures';
+import { dotted, formatShortRupiah } from '@/lib/figures';
 import { formatHijriDay, formatHijriRange } from '@/lib/hijri-dates';
+import { OptionCard } from './OptionCard';
 
 const DATES_SHOWN_AT_FIRST = 6;
+/** A range that names two months, or a year, needs a wider card. */
+const LONGEST_NARROW_RANGE = '15–23 Mar'.length;
 
-export interface SlotChoice {
+export function OffSale(): ReactElement {
+  const { t } = useTranslation('offering', { keyPrefix: 'dates.offSale' });
+  return <Notice tone="waiting" title={t('title')} body={t('body')} />;
+}
+
+interface SlotPickerProps {
   offering: Offering;
   slot: Slot | undefined;
+  /** The dates' prices are for this room. */
+  room?: RoomSharing | null;
   onChooseSlot: (id: string) => void;
+  /** Stands between the heading and the dates. */
+  children?: ReactNode;
 }
 
-function SlotCard({
-  offering,
-  slot,
-  chosen,
-  onPress,
-}: {
-  offering: Offering;
-  slot: Slot;
-  chosen: boolean;
-  onPress: () => void;
-}): ReactElement {
-  const open = isBookable(slot);
-  const lit = chosen && open;
-  const { label, tone } = describeAvailability(offering, slot);
-  const inks = lit
-    ? ({ date: 'inverse', hijri: 'inverse', seats: 'cream' } as const)
-    : ({ date: open ? 'plain' : 'muted', hijri: 'muted', seats: tone === 'solid' ? 'muted' : tone } as const);
-  return (
-    <Card
-      variant="outlined"
-      padding="sm"
-      gap="none"
-      fill
-      role="radio"
-      aria-checked={lit}
-      disabled={!open}
-      onPress={onPress}
-      style={[styles.slot, lit && styles.chosen, !open && styles.full]}
-    >
-      <Text variant="label" align="center" tone={inks.date}>
-        {formatDayRange(slot.startDate, slot.endDate)}
-      </Text>
-      <Text variant="caption" align="center" tone={inks.hijri}>
-        {formatHijriDay(slot.startDate)}
-      </Text>
-      <Text variant="caption" align="center" strong tone={inks.seats}>
-        {label}
-      </Text>
-    </Card>
-  );
-}
-
-export function SlotPicker({ offering, slot: chosen, onChooseSlot }: SlotChoice): ReactElement {
-  const { t } = useTranslation('offering', { keyPrefix: 'dates' });
-  const { t: facts } = useTranslation('facts');
+export function SlotPicker({ offering, slot: chosen, room, onChooseSlot, children }: SlotPickerProps): ReactElement {
+  const { t } = useTranslation(['offering', 'facts']);
   const slots = offering.slots.filter((slot) => slot.onSale);
-  const [expanded, setExpanded] = useState(chosen !== undefined && slots.indexOf(chosen) >= DATES_SHOWN_AT_FIRST);
-  if (slots.length === 0) return <Notice tone="waiting" title={t('offSale.title')} body={t('offSale.body')} />;
-  const shown = expanded ? slots : slots.slice(0, DATES_SHOWN_AT_FIRST);
+  const [expanded, setExpanded] = useState(false);
+  const [first] = useState(() => Math.max(0, (chosen ? slots.indexOf(chosen) : 0) + 1 - DATES_SHOWN_AT_FIRST));
+  if (slots.length === 0) return <OffSale />;
+
+  const shown = expanded ? slots : slots.slice(0, first + DATES_SHOWN_AT_FIRST).slice(-DATES_SHOWN_AT_FIRST);
   const nights = chosen && offering.category === 'hotel' ? daysBetween(chosen.startDate, chosen.endDate) : 0;
-  // A range that names two months needs a wider card.
-  const roomy = shown.some(({ startDate, endDate }) => !dayjs(startDate).isSame(endDate, 'month'));
+  const roomy = shown.some(
+    ({ startDate, endDate }) => formatDayRange(startDate, endDate).length > LONGEST_NARROW_RANGE,
+  );
+  const pricesDiffer = new Set(slots.map(({ extraIdr }) => extraIdr)).size > 1;
+  const baseIdr = offering.priceIdr + (roomsOf(offering).find((upgrade) => upgrade.room === room)?.extraIdr ?? 0);
   return (
-    <Section title={t('title')}>
+    <Section title={t('dates.title')}>
+      {children}
       <Grid
         role="radiogroup"
-        aria-label={t('title')}
+        aria-label={t('dates.title')}
         minItemWidth={widths.smallTile}
         maxColumns={roomy ? 2 : 3}
         gap="sm"
       >
-        {shown.map((slot) => (
-          <SlotCard
-            key={slot.id}
-            offering={offering}
-            slot={slot}
-            chosen={slot === chosen}
-            onPress={() => onChooseSlot(slot.id)}
-          />
-        ))}
+        {shown.map((slot) => {
+          const { label, tone } = describeAvailability(offering, slot);
+          return (
+            <OptionCard
+              key={slot.id}
+              title={formatDayRange(slot.startDate, slot.endDate)}
+              lines={[
+                { text: formatHijriDay(slot.startDate) },
+                pricesDiffer && { text: formatShortRupiah(baseIdr + slot.extraIdr), tone: 'plain', strong: true },
+                tone === 'solid' ? { text: label } : { text: label, tone, strong: true },
+              ]}
+              chosen={slot === chosen}
+              disabled={!isBookable(slot)}
+              onPress={() => onChooseSlot(slot.id)}
+            />
+          );
+        })}
       </Grid>
       {shown.length < slots.length && (
-        <Button variant="link" label={t('showAll', { count: slots.length })} onPress={() => setExpanded(true)} />
+        <Button variant="link" label={t('dates.showAll', { count: slots.length })} onPress={() => setExpanded(true)} />
       )}
-      {chosen && (
+      {(chosen ?? !slots.some(isBookable)) && (
         <IconText icon="calendar-outline" variant="small">
-          {slots.some(isBookable)
+          {chosen && slots.some(isBookable)
             ? dotted(
                 formatDateRange(chosen.startDate, chosen.endDate),
-                nights > 0 && facts('nights', { count: nights }),
+                nights > 0 && t('facts:nights', { count: nights }),
+                describeNightPrice({ ...offering, priceIdr: baseIdr + chosen.extraIdr }, chosen),
                 formatHijriRange(chosen.startDate, chosen.endDate),
               )
-            : t('allFull')}
+            : t('dates.allFull')}
         </IconText>
       )}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  slot: { justifyContent: 'center' },
-  chosen: { backgroundColor: colors.olive },
-  full: { borderColor: colors.rule, backgroundColor: colors.paper },
-});

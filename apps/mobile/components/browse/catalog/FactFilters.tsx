@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, SwitchRow } from '@/components/ui';
 import { useDepartureCities } from '@/hooks/browse/use-catalog';
 import { describeLength, describeStars } from '@/lib/browse/filter-labels';
 import { formatDistance } from '@/lib/figures';
@@ -10,51 +9,28 @@ const lengths = [{ maxDays: 9 }, { minDays: 10, maxDays: 12 }, { minDays: 13 }];
 const leastStars = [3, 4, 5];
 const distancesMetres = [300, 500, 1000, 2000];
 
-export function PackageFilters(props: DraftProps): ReactElement {
+export function DepartureCityFilter(props: DraftProps): ReactElement {
   const { t } = useTranslation('filters');
-  const departures = useDepartureCities().data?.items ?? [];
-  return (
-    <>
-      <Divider />
-      <SwitchRow
-        label={t('directOnly')}
-        value={props.draft.directFlight}
-        onChange={(on) => props.change({ directFlight: on || undefined })}
-      />
-      <Divider />
-      <FilterChips
-        {...props}
-        label={t('length')}
-        names={['minDays', 'maxDays']}
-        presets={lengths.map((length) => ({ ...length, label: describeLength(length) ?? '' }))}
-      />
-      {departures.length > 0 && (
-        <>
-          <Divider />
-          <FilterChips
-            {...props}
-            label={t('departureCity')}
-            names={['departureCity']}
-            presets={departures.map(({ name }) => ({ departureCity: name, label: name }))}
-          />
-        </>
-      )}
-    </>
-  );
+  const presets = (useDepartureCities().data?.items ?? []).map(({ name }) => ({ departureCity: name, label: name }));
+  return <FilterChips {...props} label={t('departureCity')} names={['departureCity']} presets={presets} />;
+}
+
+export function LengthFilter(props: DraftProps): ReactElement {
+  const { t } = useTranslation('filters');
+  const presets = lengths.map((length) => ({ ...length, label: describeLength(length) ?? '' }));
+  return <FilterChips {...props} label={t('length')} names={['minDays', 'maxDays']} presets={presets} />;
 }
 
 export function HotelFilters(props: DraftProps): ReactElement {
   const { t } = useTranslation('filters');
   return (
     <>
-      <Divider />
       <FilterChips
         {...props}
         label={t('stars')}
         names={['stars']}
         presets={leastStars.map((stars) => ({ stars, label: describeStars(stars) }))}
       />
-      <Divider />
       <FilterChips
         {...props}
         label={t('distance')}
