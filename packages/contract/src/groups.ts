@@ -1,13 +1,17 @@
 import { z } from 'zod';
-import { medicalConditions, parseClockTime, parseJoinCode } from '@sesafar/rules';
+import { cities, medicalConditions, parseClockTime, parseJoinCode } from '@sesafar/rules';
 import {
   calendarDate,
+  id,
   instant,
   line,
   optionalText,
+  phone,
   phoneOrNone,
   problem,
   properName,
+  target,
+  typedMoment,
   type FieldProblem,
 } from './fields';
 
@@ -33,6 +37,24 @@ export const meetingPlan = z.object({
   note: optionalText(300).default(''),
 });
 
+export const leaderWanted = z.object({ name: line(60), target });
+/** A departure's pilgrims carry this number on their lost cards, so its leader must give one. */
+export const leaderPhone = z.object({ phone });
+
+/** So many fit in one request. */
+export const MAX_MARKS_AT_ONCE = 500;
+
+/** A roll call as the leader's phone has it. */
+export const rollSheet = z.object({
+  rollCallId: id,
+  startedAt: typedMoment,
+  ended: z.boolean().default(false),
+  marks: z
+    .array(z.object({ personId: id, present: z.boolean(), at: typedMoment }))
+    .max(MAX_MARKS_AT_ONCE)
+    .default([]),
+});
+
 const groupMember = z.object({
   id: z.string(),
   name: z.string(),
@@ -42,6 +64,26 @@ const groupMember = z.object({
 });
 export type GroupMember = z.output<typeof groupMember>;
 
+/** Someone to be counted, with an account or without. A member's own entry has the member's id. */
+const rollEntry = groupMember.omit({ phone: true }).extend({
+  /** The member who answers for them: themselves, or whoever has them in their care. Null where only the leader can. */
+  memberId: z.string().nullable(),
+  rooms: z.array(z.object({ city: z.enum(cities), room: z.string() })),
+  bus: z.number().nullable(),
+});
+export type RollEntry = z.output<typeof rollEntry>;
+
+const meeting = z
+  .object({ place: z.string(), date: z.string(), time: z.string(), note: z.string(), sentAt: instant })
+  .nullable();
+const groupDeparture = z.object({
+  slotId: z.string(),
+  partnerName: z.string(),
+  startDate: z.string(),
+  endDate: z.string(),
+});
+const leader = groupMember.pick({ name: true, phone: true });
+
 export const companionGroup = z.object({
   id: z.string(),
   name: z.string(),
@@ -50,13 +92,43 @@ export const companionGroup = z.object({
   memberIds: z.array(z.string()),
   /** In the order of joining. */
   members: z.array(groupMember),
+  roll: z.array(rollEntry),
+  /** Null for a pilgrim's own group. In a departure's, only the leader gets everyone and the code: others, their own party. */
+  departure: groupDeparture.nullable(),
   joinCode: z.string(),
-  meeting: z
-    .object({ place: z.string(), date: z.string(), time: z.string(), note: z.string(), sentAt: instant })
-    .nullable(),
+  meeting,
   rollCall: z.object({ id: z.string(), startedAt: instant }).nullable(),
 });
 export type CompanionGroup = z.output<typeof companionGroup>;
+
+/** A departure's group as those see it who can see an order on it. It has that order's id. */
+export const orderGroup = z.object({
+  id: z.string(),
+  groupId: z.string(),
+  name: z.string(),
+  leader,
+  meeting,
+  /** The viewer travels on the order, and so can open the group. */
+  member: z.boolean(),
+  /** When each of the order's travellers was last marked present. */
+  presence: z.array(z.object({ travellerId: z.string(), name: z.string(), presentAt: instant.nullable() })),
+});
+export type OrderGroup = z.output<typeof orderGroup>;
+
+/** The same as its partner sees it. */
+export const slotGroup = z.object({
+  name: z.string(),
+  leader: leader.nullable(),
+  invitation: z.object({ target: z.string(), expiresAt: instant }).nullable(),
+  meeting,
+  /** The latest, whether or not it has ended. */
+  rollCall: z.object({ startedAt: instant, present: z.number(), total: z.number() }).nullable(),
+});
+export type SlotGroup = z.output<typeof slotGroup>;
+
+/** With the id of its group. */
+export const leaderInvitation = z.object({ id: z.string(), name: z.string(), departure: groupDeparture });
+export type LeaderInvitation = z.output<typeof leaderInvitation>;
 
 const cardLine = optionalText(200).default('');
 

@@ -22,6 +22,7 @@ export * from './partners';
 export * from './people';
 export type * from './refusal-details';
 export * from './refusals';
+export * from './reports';
 export * from './route';
 export * from './routes';
 export * from './sale-terms';

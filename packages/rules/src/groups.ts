@@ -1,8 +1,12 @@
+import { addDays, startInRiyadh, type CalendarDate } from './calendar';
+import { HOUR_MS, MINUTE_MS } from './limits';
 import { SPOKEN_ALPHABET } from './order-code';
 import { asciiDigits, bareCode } from './typed-text';
 
 export const MAX_GROUP_MEMBERS = 100;
 export const MAX_GROUPS_A_USER = 10;
+/** Of all its members together. */
+export const MAX_GROUP_WARDS = 100;
 export const JOIN_CODE_LENGTH = 8;
 
 const JOIN_CODE = new RegExp(`^[${SPOKEN_ALPHABET}]{${JOIN_CODE_LENGTH}}$`);
@@ -23,4 +27,30 @@ export function parseClockTime(typed: string): string | undefined {
   if (hours === undefined || Number(hours) > (half ? 12 : 23)) return undefined;
   const hour = half ? (Number(hours) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hours);
   return `${String(hour).padStart(2, '0')}:${minutes}`;
+}
+
+export interface MeetingTime {
+  date: CalendarDate;
+  time: string;
+}
+
+/** "Meet at 16.30", sent at 16.35, means now. */
+const JUST_PAST_MS = 15 * MINUTE_MS;
+/** People say "2.00" for the afternoon, yet pilgrims also meet at two for the night prayer. */
+const SMALL_HOUR = /^[1-5]([.:, ]?\d\d)?$/;
+
+/**
+ * What a leader may have meant, where that is in doubt: the time has passed in Saudi Arabia, or is a small hour typed
+ * with no leading zero. Otherwise nothing.
+ */
+export function doubtsAboutMeeting({ date, time: typed }: MeetingTime, now: Date): MeetingTime[] {
+  const time = parseClockTime(typed);
+  if (!time) return [];
+  const [hour = 0, minute = 0] = time.split(':').map(Number);
+  const isToCome = (at: number): boolean =>
+    startInRiyadh(date).getTime() + at * HOUR_MS + minute * MINUTE_MS > now.getTime() - JUST_PAST_MS;
+  if (isToCome(hour) && !SMALL_HOUR.test(asciiDigits(typed).trim())) return [];
+  const afternoon =
+    hour >= 1 && hour < 12 && isToCome(hour + 12) ? [{ date, time: `${hour + 12}${time.slice(2)}` }] : [];
+  return isToCome(hour) ? [{ date, time }, ...afternoon] : [...afternoon, { date: addDays(date, 1), time }];
 }

@@ -21,6 +21,7 @@ export * from './phone-app';
 export * from './position';
 export * from './pricing';
 export * from './readiness';
+export * from './reports';
 export * from './roster';
 export * from './rupiah';
 export * from './sale-terms';

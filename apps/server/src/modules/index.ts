@@ -16,6 +16,7 @@ import { familyHandlers } from './family/routes';
 import { faqHandlers } from './faq/routes';
 import { filesJobs } from './files/jobs';
 import { filesHandlers } from './files/routes';
+import { groupsJobs } from './groups/jobs';
 import { groupsHandlers } from './groups/routes';
 import { healthHandlers } from './health/routes';
 import { lostCardsHandlers } from './lost-cards/routes';
@@ -28,6 +29,7 @@ import { partnersHandlers } from './partners/routes';
 import { paymentsHandlers } from './payments/routes';
 import { peopleHandlers } from './people/routes';
 import { privacyHandlers } from './privacy/routes';
+import { reportsHandlers } from './reports/routes';
 import { scheduleHandlers } from './schedule/routes';
 import { sharedDocumentsHandlers } from './shared-documents/routes';
 import { staffHandlers } from './staff/routes';
@@ -62,6 +64,7 @@ export const handlers: Handlers = {
   ...paymentsHandlers,
   ...peopleHandlers,
   ...privacyHandlers,
+  ...reportsHandlers,
   ...scheduleHandlers,
   ...sharedDocumentsHandlers,
   ...staffHandlers,
@@ -78,6 +81,7 @@ export const jobs: Job[] = [
   ...authJobs,
   ...broadcastsJobs,
   ...filesJobs,
+  ...groupsJobs,
   ...ordersJobs,
   ...supportJobs,
   // Last, so that a run of all the deadlines also posts the mail that they cause.

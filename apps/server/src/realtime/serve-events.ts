@@ -13,18 +13,18 @@ import { SECOND_MS } from '@sesafar/rules';
 import { found, permit } from '../http/records';
 import { parseInput } from '../http/read-input';
 import { authenticate } from '../modules/auth/authenticate';
-import { supportEvents } from '../modules/support/events';
-import { countUse, tooSoon } from '../rate-limit';
+import { countEvent, supportEvents } from '../modules/support/events';
+import { tooSoon } from '../rate-limit';
 import type { Services } from '../services';
 
 const MAX_WAITING_EVENTS = 300;
 
 async function handle(services: Services, socket: Socket, name: ClientEventName, input: object): Promise<object> {
-  const { access, limit, output }: ClientEvent = clientEvents[name];
+  const { access, output }: ClientEvent = clientEvents[name];
   // The handshake only admitted the socket. Word of a sign-out or a suspension may still be on its way to this server.
   const viewer = await authenticate(services, socket.handshake.auth.token);
   permit(hasAccess(access, viewer));
-  await countUse(services.db, { name, ...limit }, viewer.id);
+  await countEvent(services, name, viewer);
   const sender = { ...viewer, join: (room: string) => socket.join(room) };
   return output.parse(await supportEvents[name](services, sender, input as never));
 }

@@ -1,6 +1,16 @@
 import { z } from 'zod';
+import { MAX_GROUP_WARDS } from '@sesafar/rules';
 import { byId, id, pageOf } from '../fields';
-import { companionGroup, groupToJoin, lostCard, lostCardDetails, meetingPlan, memberPhone, newGroup } from '../groups';
+import {
+  companionGroup,
+  groupToJoin,
+  lostCard,
+  lostCardDetails,
+  meetingPlan,
+  memberPhone,
+  newGroup,
+  rollSheet,
+} from '../groups';
 import { download, type RouteTable } from '../route';
 
 export const groupsRoutes = {
@@ -9,7 +19,7 @@ export const groupsRoutes = {
     path: '/groups',
     summary: 'Every travel companion group that the user is in',
     access: 'user',
-    reads: ['groups'],
+    reads: ['groups', 'orders', 'roster', 'travellers'],
     output: pageOf(companionGroup),
   },
   createGroup: {
@@ -38,6 +48,15 @@ export const groupsRoutes = {
     access: 'user',
     changes: ['groups'],
     input: memberPhone.extend({ id }),
+    output: companionGroup,
+  },
+  setGroupWards: {
+    method: 'PUT',
+    path: '/groups/:id/wards',
+    summary: "Chooses which travellers in the user's care are on the roll. Not in a departure's group",
+    access: 'user',
+    changes: ['groups'],
+    input: byId.extend({ travellerIds: z.array(id).max(MAX_GROUP_WARDS) }),
     output: companionGroup,
   },
   handOverGroup: {
@@ -87,16 +106,26 @@ export const groupsRoutes = {
   answerRollCall: {
     method: 'POST',
     path: '/groups/:id/roll-call/answer',
-    summary: 'Answers a roll call for the user or, as the leader, for any member',
+    summary: 'Answers a roll call for the user, for someone in their care or, as the leader, for anyone',
     access: 'user',
     changes: ['groups'],
     input: byId.extend({ rollCallId: id, memberId: id.optional(), present: z.boolean().default(true) }),
     output: companionGroup,
   },
+  saveRollCall: {
+    method: 'PUT',
+    path: '/groups/:id/roll-calls/:rollCallId',
+    summary:
+      'Starts, marks or ends a roll call that the leader may have held with no signal. The later of two marks stands',
+    access: 'user',
+    changes: ['groups'],
+    input: rollSheet.extend({ id }),
+    output: companionGroup,
+  },
   endRollCall: {
     method: 'DELETE',
     path: '/groups/:id/roll-call',
-    summary: 'Ends the roll call and forgets its answers',
+    summary: "Ends the roll call. A pilgrim's own group forgets its answers",
     access: 'user',
     changes: ['groups'],
     input: byId,

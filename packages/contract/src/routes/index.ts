@@ -7,6 +7,7 @@ import { broadcastsRoutes } from './broadcasts';
 import { cancellationsRoutes } from './cancellations';
 import { catalogRoutes } from './catalog';
 import { chatRoutes } from './chat';
+import { departureGroupsRoutes } from './departure-groups';
 import { documentsRoutes } from './documents';
 import { familyRoutes } from './family';
 import { faqRoutes } from './faq';
@@ -22,6 +23,7 @@ import { paymentLinksRoutes } from './payment-links';
 import { paymentsRoutes } from './payments';
 import { peopleRoutes } from './people';
 import { privacyRoutes } from './privacy';
+import { reportsRoutes } from './reports';
 import { scheduleRoutes } from './schedule';
 import { sharedDocumentsRoutes } from './shared-documents';
 import { staffRoutes } from './staff';
@@ -42,6 +44,7 @@ export const routes = {
   ...cancellationsRoutes,
   ...catalogRoutes,
   ...chatRoutes,
+  ...departureGroupsRoutes,
   ...documentsRoutes,
   ...familyRoutes,
   ...faqRoutes,
@@ -57,6 +60,7 @@ export const routes = {
   ...paymentsRoutes,
   ...peopleRoutes,
   ...privacyRoutes,
+  ...reportsRoutes,
   ...scheduleRoutes,
   ...sharedDocumentsRoutes,
   ...staffRoutes,

@@ -6,7 +6,7 @@ export const supportRoutes = {
   countUnreadSupport: {
     method: 'GET',
     path: '/support/unread',
-    summary: "How many of the team's replies the user has not read",
+    summary: 'How many replies, from the team or a partner, the user has not read',
     access: 'user',
     reads: ['threads', 'tickets'],
     output: z.object({ chats: z.number(), tickets: z.number() }),

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { inboxViews, MAX_MESSAGE_LENGTH } from '@sesafar/rules';
-import { byId, id, pageOf, pageQuery, text } from '../fields';
-import type { RouteTable } from '../route';
-import { ticket, ticketDetails, ticketSummary } from '../support';
+import { inboxViews } from '@sesafar/rules';
+import { searchWords } from '../admin';
+import { byId, id, pageOf, pageQuery } from '../fields';
+import { download, type RouteTable } from '../route';
+import { newReply, ticket, ticketDetails, ticketSummary } from '../support';
 
 export const ticketsRoutes = {
   openTicket: {
@@ -33,13 +34,21 @@ export const ticketsRoutes = {
     input: byId,
     output: ticket,
   },
+  getTicketAttachment: {
+    method: 'GET',
+    path: '/tickets/:id/attachments/:key',
+    summary: 'A file sent with a ticket or a reply, for its user or an admin',
+    access: 'user',
+    input: byId.extend({ key: id }),
+    output: download,
+  },
   replyToTicket: {
     method: 'POST',
     path: '/tickets/:id/replies',
     summary: "Adds a reply. The user's makes the ticket open, and an admin's answered",
     access: 'user',
     changes: ['tickets'],
-    input: byId.extend({ text: text(MAX_MESSAGE_LENGTH) }),
+    input: newReply,
     output: ticket,
     creates: true,
   },
@@ -63,10 +72,10 @@ export const ticketsRoutes = {
   listInboxTickets: {
     method: 'GET',
     path: '/admin/tickets',
-    summary: "The team's tickets. Open ones come longest wait first",
+    summary: "The team's tickets. Open ones come from abroad first, then longest wait first. `q` searches them all",
     access: 'admin',
     reads: ['tickets'],
-    input: pageQuery.extend({ view: z.enum(inboxViews).default('open') }),
+    input: pageQuery.extend({ view: z.enum(inboxViews).default('open'), q: searchWords }),
     output: pageOf(ticketSummary),
   },
   assignTicket: {

@@ -15,6 +15,7 @@ export * from './order-relations';
 export * from './orders';
 export * from './partner-console';
 export * from './people';
+export * from './reports';
 export * from './requests';
 export * from './reviews';
 export * from './roster';

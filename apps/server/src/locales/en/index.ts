@@ -11,5 +11,6 @@ export * from './orders';
 export * from './papers';
 export * from './partner-console';
 export * from './partners';
+export * from './reports';
 export * from './staff';
 export * from './support';

@@ -6,6 +6,18 @@ export const support = {
     title: 'A message from the Sesafar team',
     body: 'The team has written to you. Open the chat to read it.',
   },
+  fromPartner: (partner: string): Message => ({
+    title: `A message from ${partner}`,
+    body: 'They have written to you about your order. Open the chat to read it.',
+  }),
+  fromPilgrim: (code: string): Message => ({
+    title: `A message about order ${code}`,
+    body: 'The pilgrim has written to you. Open the chat to read it.',
+  }),
+  messageRemoved: (reason: string): Message => ({
+    title: 'The Sesafar team removed a message of yours',
+    body: `Reason: ${reason}`,
+  }),
   ticketReply: (number: number): Message => ({
     title: 'Your ticket has an answer',
     body: `The team has replied to ticket #${number}.`,

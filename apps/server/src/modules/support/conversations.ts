@@ -1,25 +1,29 @@
-import { and, eq, sql } from 'drizzle-orm';
-import type { chatThreads, tickets } from '@sesafar/database';
-import type { InboxView, ThreadState } from '@sesafar/rules';
+import { orders, type chatThreads, type Database, type tickets } from '@sesafar/database';
+import { sideOf, type ThreadState } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
-import type { List } from '../../http/paging';
-import { found, permit } from '../../http/records';
+import { findById, found, permit } from '../../http/records';
 import { ADMINS_ROOM, userRoom } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { attachFile } from '../files/attach-file';
+import { requireRelation } from '../orders/audience';
 import { getOrder } from '../orders/read-orders';
+import { accountsOfCompany } from '../people/company-accounts';
 
-/** Chats and tickets are both conversations between one user and the team. */
-type ConversationTable = typeof chatThreads | typeof tickets;
+/** Chats and tickets are both conversations between one user and whoever answers them. */
+export type ConversationTable = typeof chatThreads | typeof tickets;
 
 interface Conversation {
   id: string;
   userId: string;
+  orderId: string | null;
   assigneeId: string | null;
   state: ThreadState;
   since: Date;
   userUnread: number;
   teamUnread: number;
+  lane: number;
+  partnerId?: string | null;
 }
 
 export const userAndOrder = {
@@ -33,41 +37,63 @@ export async function permitAsking(services: Services, viewer: Viewer, orderId?:
   if (orderId) await getOrder(services, viewer, { id: orderId });
 }
 
-/** The row of a look-up, if the viewer is its user or an admin. */
-export function partyTo<Row extends { userId: string }>(viewer: Viewer, rows: Row[]): Row {
+/** The row of a look-up, if the viewer is its user, an admin, or acts for the partner that it is with. */
+export async function partyTo<Row extends Pick<Conversation, 'userId' | 'orderId' | 'partnerId'>>(
+  db: Database,
+  viewer: Viewer,
+  rows: Row[],
+): Promise<Row> {
   const row = found(rows);
-  permit(row.userId === viewer.id || viewer.role === 'admin');
+  if (row.userId === viewer.id || viewer.role === 'admin') return row;
+  permit(row.orderId && row.partnerId && row.partnerId === viewer.partnerId);
+  permit((await requireRelation(db, viewer, await findById(db, orders, row.orderId))) === 'partner');
   return row;
 }
 
-export const speaksForTeam = (party: Viewer, { userId }: { userId: string }): boolean => party.id !== userId;
+export const answers = (party: Viewer, row: Pick<Conversation, 'userId' | 'partnerId'>): boolean =>
+  sideOf(party, row) === 'answerer';
 
-export function withUnread<Row extends Conversation>(viewer: Viewer, row: Row): Row & { unread: number } {
-  return { ...row, unread: speaksForTeam(viewer, row) ? row.teamUnread : row.userUnread };
+export function asSeenBy<Row extends Conversation>(
+  viewer: Viewer,
+  row: Row,
+): Row & { unread: number; abroad: boolean } {
+  const unread = { asker: row.userUnread, answerer: row.teamUnread, onlooker: 0 }[sideOf(viewer, row)];
+  return { ...row, unread, abroad: row.state === 'open' && row.lane === 0 };
 }
 
-/** A user who writes again keeps their place in the queue, and the first admin to answer takes the conversation. */
+/**
+ * A user who writes again keeps their place in the team's queue, and the first admin to answer takes the conversation.
+ * A partner has no queue: its chats go by their last message.
+ */
 export function afterWriting(
   row: Conversation,
   writer: Viewer,
   now: Date,
-): Partial<Conversation> & { state: 'open' | 'answered' } {
-  return speaksForTeam(writer, row)
-    ? { state: 'answered', since: now, userUnread: row.userUnread + 1, assigneeId: row.assigneeId ?? writer.id }
-    : { state: 'open', since: row.state === 'open' ? row.since : now, teamUnread: row.teamUnread + 1 };
+): Partial<Omit<Conversation, 'partnerId'>> & { state: 'open' | 'answered' } {
+  const withTeam = !row.partnerId;
+  const assigneeId = withTeam ? (row.assigneeId ?? writer.id) : null;
+  return answers(writer, row)
+    ? { state: 'answered', since: now, userUnread: row.userUnread + 1, assigneeId }
+    : { state: 'open', since: withTeam && row.state === 'open' ? row.since : now, teamUnread: row.teamUnread + 1 };
 }
 
-export function markBothSidesStale(
+export async function markAllSidesStale(
   tx: Transaction,
-  { userId }: { userId: string },
+  { userId, partnerId }: Conversation,
   topic: 'threads' | 'tickets',
-): void {
-  tx.realtime.stale([userRoom(userId), ADMINS_ROOM], [topic]);
+): Promise<void> {
+  const company = partnerId ? await accountsOfCompany(tx, partnerId) : [];
+  tx.realtime.stale([ADMINS_ROOM, ...[userId, ...company].map(userRoom)], [topic]);
 }
 
-export type Selection = Omit<List, 'by'>;
-
-export function inInbox(table: ConversationTable, admin: Viewer, view: InboxView): Selection {
-  if (view === 'mine') return { where: and(eq(table.assigneeId, admin.id), sql`${table.state} <> 'closed'`) };
-  return { where: eq(table.state, view), oldestFirst: view === 'open' };
+/** Claims the sender's file, if they name one, and gives the columns that keep it. */
+export async function takeAttachment(
+  tx: Transaction,
+  sender: Viewer,
+  purpose: 'chat' | 'ticket',
+  key: string | null | undefined,
+): Promise<{ attachmentKey?: string; attachmentType?: string }> {
+  if (!key) return {};
+  const file = await attachFile(tx, { key, ownerId: sender.id, purpose, field: 'attachmentKey' });
+  return { attachmentKey: key, attachmentType: file.mediaType };
 }

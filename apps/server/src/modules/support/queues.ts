@@ -2,6 +2,7 @@ import { count, eq, min, sum } from 'drizzle-orm';
 import { chatThreads, onlyRow, tickets, type Database } from '@sesafar/database';
 import type { Viewer } from '../../http/handler';
 import type { Services } from '../../services';
+import { waitsForTeam } from './inboxes';
 
 type ForBoth<Figure> = Record<'chats' | 'tickets', Figure>;
 
@@ -18,7 +19,7 @@ export function readSupportQueues(db: Database): Promise<ForBoth<{ count: number
       await db
         .select({ count: count(), oldestAt: min(table.since) })
         .from(table)
-        .where(eq(table.state, 'open')),
+        .where(waitsForTeam(table)),
     ),
   );
 }

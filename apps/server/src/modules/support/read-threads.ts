@@ -1,61 +1,126 @@
-import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { PageQuery, Parsed } from '@sesafar/contract';
-import { chatThreads } from '@sesafar/database';
+import { chatThreads, orderEvents, orders, type chatMessages, type Database } from '@sesafar/database';
+import { inTouchSince, type ChatParty } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { mapPage, readPage } from '../../http/paging';
+import { mapPage, readPage, type PageWindow } from '../../http/paging';
+import { findById, permit } from '../../http/records';
 import type { Services } from '../../services';
-import { inInbox, partyTo, userAndOrder, withUnread, type Selection } from './conversations';
+import { requireRelation } from '../orders/audience';
+import { asSeenBy, partyTo, userAndOrder } from './conversations';
+import { inInbox, isFoundBy, latestFirst, type Selection } from './inboxes';
 
 export type ThreadRow = typeof chatThreads.$inferSelect;
+export type MessageRow = typeof chatMessages.$inferSelect;
+type Thread = Answer<'getThread'>;
+type Threads = Answer<'listThreads'>;
 
-const details = { ...userAndOrder, lastMessage: true } as const;
+const timeline = {
+  columns: { status: true, at: true },
+  where: isNotNull(orderEvents.status),
+  orderBy: orderEvents.seq,
+} as const;
 
-function present<Row extends ThreadRow>(viewer: Viewer, thread: Row): Row & { unread: number; open: boolean } {
-  return { ...withUnread(viewer, thread), open: thread.state !== 'closed' };
+const findThreads = (db: Database, which: Partial<PageWindow>) =>
+  db.query.chatThreads.findMany({
+    ...which,
+    with: {
+      user: userAndOrder.user,
+      order: { ...userAndOrder.order, with: { events: timeline } },
+      partner: { columns: { companyName: true } },
+      lastMessage: true,
+    },
+  });
+
+/** What is left of a message that was removed. */
+export const blanked = <Row extends MessageRow>(message: Row): Row =>
+  message.removed ? { ...message, text: '', attachmentKey: null, attachmentType: null } : message;
+
+function present(viewer: Viewer, now: Date, row: Awaited<ReturnType<typeof findThreads>>[number]): Thread {
+  const { user, order, partner, lastMessage } = row;
+  const state = partner && order && !inTouchSince('paid', order.events, now) ? 'closed' : row.state;
+  const isPartner = viewer.role !== 'admin' && viewer.id !== user.id;
+  return {
+    ...asSeenBy(viewer, row),
+    with: partner ? 'partner' : 'team',
+    partnerName: partner?.companyName ?? null,
+    // A partner has the phone number from the order, once it has confirmed that.
+    user: isPartner ? { ...user, email: null, phone: null } : user,
+    state,
+    open: state !== 'closed',
+    lastMessage: lastMessage && blanked(lastMessage),
+  };
 }
 
-export async function getThread(
-  { db }: Services,
-  viewer: Viewer,
-  { id }: { id: string },
-): Promise<Answer<'getThread'>> {
-  return present(
-    viewer,
-    partyTo(viewer, await db.query.chatThreads.findMany({ where: eq(chatThreads.id, id), with: details })),
-  );
+export async function getThread({ db, clock }: Services, viewer: Viewer, { id }: { id: string }): Promise<Thread> {
+  const row = await partyTo(db, viewer, await findThreads(db, { where: eq(chatThreads.id, id) }));
+  return present(viewer, clock.now(), row);
 }
 
 async function readThreads(
-  { db }: Services,
+  { db, clock }: Services,
   viewer: Viewer,
   selection: Selection,
   page: PageQuery,
-): Promise<Answer<'listThreads'>> {
-  const threads = await readPage(
-    (window) => db.query.chatThreads.findMany({ ...window, with: details }),
-    { ...selection, by: [chatThreads.since, chatThreads.id] },
-    page,
-  );
-  return mapPage(threads, (row) => present(viewer, row));
+): Promise<Threads> {
+  const threads = await readPage((window) => findThreads(db, window), selection, page);
+  return mapPage(threads, (row) => present(viewer, clock.now(), row));
 }
 
-function isAbout(about: string): SQL {
-  return about === 'general' ? isNull(chatThreads.orderId) : eq(chatThreads.orderId, about);
+const holdsMessage = gt(chatThreads.lastSeq, 0);
+const isWith = (party: ChatParty): SQL => (party === 'team' ? isNull : isNotNull)(chatThreads.partnerId);
+const isAbout = (about: string): SQL =>
+  about === 'general' ? isNull(chatThreads.orderId) : eq(chatThreads.orderId, about);
+
+/** Whose chat with an order's partner the viewer would be looking for. */
+async function pilgrimFor(db: Database, viewer: Viewer, orderId: string): Promise<string> {
+  const order = await findById(db, orders, orderId);
+  const relation = await requireRelation(db, viewer, order);
+  return relation === 'partner' || relation === 'admin' ? order.userId : viewer.id;
 }
 
-export function listThreads(
+export async function listThreads(
   services: Services,
   viewer: Viewer,
-  { about, ...page }: Parsed<'listThreads'>,
-): Promise<Answer<'listThreads'>> {
-  const where = and(eq(chatThreads.userId, viewer.id), about ? isAbout(about) : gt(chatThreads.lastSeq, 0));
-  return readThreads(services, viewer, { where }, page);
+  { about, with: party = about ? 'team' : undefined, ...page }: Parsed<'listThreads'>,
+): Promise<Threads> {
+  const onOrder = party === 'partner' && about && about !== 'general';
+  const theirs = eq(chatThreads.userId, onOrder ? await pilgrimFor(services.db, viewer, about) : viewer.id);
+  const selection = latestFirst(chatThreads, theirs, about ? isAbout(about) : holdsMessage, party && isWith(party));
+  return readThreads(services, viewer, selection, page);
 }
 
 export function listInboxThreads(
   services: Services,
   admin: Viewer,
-  { view, ...page }: Parsed<'listInboxThreads'>,
-): Promise<Answer<'listInboxThreads'>> {
-  return readThreads(services, admin, inInbox(chatThreads, admin, view), page);
+  { view, q, ...page }: Parsed<'listInboxThreads'>,
+): Promise<Threads> {
+  if (q)
+    return readThreads(services, admin, latestFirst(chatThreads, holdsMessage, isFoundBy(chatThreads, admin, q)), page);
+  const selection =
+    view === 'partners' ? latestFirst(chatThreads, holdsMessage, isWith('partner')) : inInbox(chatThreads, admin, view);
+  return readThreads(services, admin, selection, page);
+}
+
+function isAnsweredBy({ partnerId, ownOrderIds = [] }: Viewer): SQL | undefined {
+  permit(partnerId);
+  return and(eq(chatThreads.partnerId, partnerId), notInArray(chatThreads.orderId, ownOrderIds));
+}
+
+export function listPartnerThreads(
+  services: Services,
+  partner: Viewer,
+  { waiting, q, ...page }: Parsed<'listPartnerThreads'>,
+): Promise<Threads> {
+  const selection = latestFirst(
+    chatThreads,
+    isAnsweredBy(partner),
+    waiting ? eq(chatThreads.state, 'open') : holdsMessage,
+    q ? isFoundBy(chatThreads, partner, q) : undefined,
+  );
+  return readThreads(services, partner, selection, page);
+}
+
+export async function countUnreadPartnerThreads({ db }: Services, partner: Viewer): Promise<{ unread: number }> {
+  return { unread: await db.$count(chatThreads, and(isAnsweredBy(partner), sql`team_unread > 0`)) };
 }

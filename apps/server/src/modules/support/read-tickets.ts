@@ -1,10 +1,14 @@
 import { asc, eq } from 'drizzle-orm';
 import type { PageQuery, Parsed } from '@sesafar/contract';
 import { ticketReplies, tickets } from '@sesafar/database';
-import type { Answer, Viewer } from '../../http/handler';
+import { type Answer, type Download, type Viewer } from '../../http/handler';
 import { mapPage, readPage } from '../../http/paging';
+import { found } from '../../http/records';
 import type { Services } from '../../services';
-import { inInbox, partyTo, userAndOrder, withUnread, type Selection } from './conversations';
+import { recordRead } from '../audit/record-act';
+import { downloadFile } from '../files/download-file';
+import { answers, asSeenBy, partyTo, userAndOrder } from './conversations';
+import { inInbox, isFoundBy, latestFirst, type Selection } from './inboxes';
 
 export async function getTicket(
   { db }: Services,
@@ -15,7 +19,20 @@ export async function getTicket(
     where: eq(tickets.id, id),
     with: { ...userAndOrder, replies: { orderBy: asc(ticketReplies.seq) } },
   });
-  return withUnread(viewer, partyTo(viewer, rows));
+  return asSeenBy(viewer, await partyTo(db, viewer, rows));
+}
+
+export async function getTicketAttachment(
+  services: Services,
+  viewer: Viewer,
+  { id, key }: Parsed<'getTicketAttachment'>,
+): Promise<Download> {
+  const ticket = await getTicket(services, viewer, { id });
+  const written = [{ ...ticket, fromTeam: false }, ...ticket.replies];
+  const { fromTeam } = found(written.filter(({ attachmentKey }) => attachmentKey === key));
+  if (answers(viewer, ticket) && !fromTeam)
+    await recordRead(services, viewer, 'getTicketAttachment', { subjectId: key, aboutId: ticket.userId });
+  return downloadFile(services, key);
 }
 
 async function readTickets(
@@ -26,20 +43,21 @@ async function readTickets(
 ): Promise<Answer<'listTickets'>> {
   const listed = await readPage(
     (window) => db.query.tickets.findMany({ ...window, with: userAndOrder }),
-    { ...selection, by: [tickets.since, tickets.id] },
+    selection,
     page,
   );
-  return mapPage(listed, (row) => withUnread(viewer, row));
+  return mapPage(listed, (row) => asSeenBy(viewer, row));
 }
 
 export function listTickets(services: Services, viewer: Viewer, page: PageQuery): Promise<Answer<'listTickets'>> {
-  return readTickets(services, viewer, { where: eq(tickets.userId, viewer.id) }, page);
+  return readTickets(services, viewer, latestFirst(tickets, eq(tickets.userId, viewer.id)), page);
 }
 
 export function listInboxTickets(
   services: Services,
   admin: Viewer,
-  { view, ...page }: Parsed<'listInboxTickets'>,
+  { view, q, ...page }: Parsed<'listInboxTickets'>,
 ): Promise<Answer<'listInboxTickets'>> {
-  return readTickets(services, admin, inInbox(tickets, admin, view), page);
+  const selection = q ? latestFirst(tickets, isFoundBy(tickets, admin, q)) : inInbox(tickets, admin, view);
+  return readTickets(services, admin, selection, page);
 }

@@ -1,12 +1,14 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { invalidField, Refusal, type Parsed } from '@sesafar/contract';
-import { chatThreads, onlyRow, orders, users } from '@sesafar/database';
+import { chatThreads, onlyRow, orderEvents, orders, users, type Database } from '@sesafar/database';
+import { inTouchSince, sideOf } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { found } from '../../http/records';
+import { findById, found, permit } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { recordAct, type Deed } from '../audit/record-act';
-import { markBothSidesStale, partyTo, permitAsking } from './conversations';
+import { requireReader } from '../orders/audience';
+import { markAllSidesStale, partyTo, permitAsking } from './conversations';
 import { getThread, type ThreadRow } from './read-threads';
 import { checkAssignee } from './team';
 
@@ -14,8 +16,18 @@ type Thread = Answer<'getThread'>;
 
 const deedOn = ({ id, userId }: Pick<ThreadRow, 'id' | 'userId'>): Deed => ({ subjectId: id, aboutId: userId });
 
+/** For a change, which someone who only looks on cannot make. */
 export async function lockThread(tx: Transaction, viewer: Viewer, id: string): Promise<ThreadRow> {
-  return partyTo(viewer, await tx.select().from(chatThreads).where(eq(chatThreads.id, id)).for('no key update'));
+  const rows = await tx.select().from(chatThreads).where(eq(chatThreads.id, id)).for('no key update');
+  const thread = await partyTo(tx, viewer, rows);
+  permit(sideOf(viewer, thread) !== 'onlooker');
+  return thread;
+}
+
+export async function requireInTouch(db: Database, orderId: string, now: Date): Promise<void> {
+  const { status, at, seq } = orderEvents;
+  const events = await db.select({ status, at }).from(orderEvents).where(eq(orderEvents.orderId, orderId)).orderBy(seq);
+  if (!inTouchSince('paid', events, now)) throw new Refusal('chat_unavailable');
 }
 
 export async function changeThread(
@@ -24,7 +36,7 @@ export async function changeThread(
   changes: Partial<ThreadRow>,
 ): Promise<ThreadRow> {
   await tx.update(chatThreads).set(changes).where(eq(chatThreads.id, thread.id));
-  markBothSidesStale(tx, thread, 'threads');
+  await markAllSidesStale(tx, thread, 'threads');
   return { ...thread, ...changes };
 }
 
@@ -32,7 +44,7 @@ export async function changeThread(
 async function ensureThread(
   services: Services,
   viewer: Viewer,
-  subject: Parsed<'openThreadWithUser'>,
+  subject: Parsed<'openThreadWithUser'> & { partnerId?: string },
 ): Promise<Thread> {
   const thread = await services.transactOnce(async (tx) => {
     const opened = onlyRow(
@@ -40,7 +52,7 @@ async function ensureThread(
         .insert(chatThreads)
         .values({ ...subject, since: tx.now })
         .onConflictDoUpdate({
-          target: [chatThreads.userId, chatThreads.orderId],
+          target: [chatThreads.userId, chatThreads.orderId, chatThreads.partnerId],
           set: { state: sql`case ${chatThreads.state} when 'closed' then 'answered' else ${chatThreads.state} end` },
         })
         .returning({ id: chatThreads.id, userId: chatThreads.userId }),
@@ -51,11 +63,23 @@ async function ensureThread(
   return getThread(services, viewer, thread);
 }
 
+/** Either side may open it, and both get the same one. */
+async function openPartnerThread(services: Services, viewer: Viewer, orderId?: string | null): Promise<Thread> {
+  if (!orderId) throw invalidField('orderId', 'Name the order whose partner the chat is with');
+  const { db, clock } = services;
+  const order = await findById(db, orders, orderId);
+  const relation = await requireReader(db, viewer, order);
+  permit(relation === 'pilgrim' || relation === 'partner');
+  await requireInTouch(db, orderId, clock.now());
+  return ensureThread(services, viewer, { userId: order.userId, orderId, partnerId: order.partnerId });
+}
+
 export async function openThread(
   services: Services,
   viewer: Viewer,
-  { orderId }: Parsed<'openThread'>,
+  { orderId, with: party }: Parsed<'openThread'>,
 ): Promise<Thread> {
+  if (party === 'partner') return openPartnerThread(services, viewer, orderId);
   await permitAsking(services, viewer, orderId);
   return ensureThread(services, viewer, { userId: viewer.id, orderId });
 }

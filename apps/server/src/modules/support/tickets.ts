@@ -10,7 +10,8 @@ import { recordAct, type Deed } from '../audit/record-act';
 import { markTargetSeen } from '../notifications/inbox';
 import { notify, type Notice } from '../notifications/notify';
 import { lockUser } from '../people/users';
-import { afterWriting, markBothSidesStale, partyTo, permitAsking, speaksForTeam } from './conversations';
+import { afterWriting, answers, markAllSidesStale, partyTo, permitAsking, takeAttachment } from './conversations';
+import { assignLanes } from './lanes';
 import { getTicket } from './read-tickets';
 import { checkAssignee } from './team';
 
@@ -26,7 +27,7 @@ const toItsUser = ({ id, userId }: TicketRow): Omit<Notice, 'text'> => ({
 });
 
 async function lockTicket(tx: Transaction, viewer: Viewer, id: string): Promise<TicketRow> {
-  return partyTo(viewer, await tx.select().from(tickets).where(eq(tickets.id, id)).for('no key update'));
+  return partyTo(tx, viewer, await tx.select().from(tickets).where(eq(tickets.id, id)).for('no key update'));
 }
 
 async function changeTicket(
@@ -35,7 +36,7 @@ async function changeTicket(
   changes: Partial<Omit<TicketRow, 'number'>>,
 ): Promise<void> {
   await tx.update(tickets).set(changes).where(eq(tickets.id, ticket.id));
-  markBothSidesStale(tx, ticket, 'tickets');
+  await markAllSidesStale(tx, ticket, 'tickets');
 }
 
 export async function openTicket(services: Services, viewer: Viewer, details: Parsed<'openTicket'>): Promise<Ticket> {
@@ -47,13 +48,15 @@ export async function openTicket(services: Services, viewer: Viewer, details: Pa
       (await tx.$count(tickets, and(eq(tickets.userId, viewer.id), eq(tickets.state, 'open')))) >= MAX_WAITING_TICKETS
     )
       throw new Refusal('too_many_tickets', { limit: MAX_WAITING_TICKETS });
+    const attachment = await takeAttachment(tx, viewer, 'ticket', details.attachmentKey);
     const ticket = onlyRow(
       await tx
         .insert(tickets)
-        .values({ ...details, userId: viewer.id, teamUnread: 1, since: tx.now, createdAt: tx.now })
+        .values({ ...details, ...attachment, userId: viewer.id, teamUnread: 1, since: tx.now, createdAt: tx.now })
         .returning(),
     );
-    markBothSidesStale(tx, ticket, 'tickets');
+    await assignLanes(tx, tickets, eq(tickets.id, ticket.id));
+    await markAllSidesStale(tx, ticket, 'tickets');
     return ticket;
   });
   return getTicket(services, viewer, { id });
@@ -62,14 +65,18 @@ export async function openTicket(services: Services, viewer: Viewer, details: Pa
 export async function replyToTicket(
   services: Services,
   sender: Viewer,
-  { id, text }: Parsed<'replyToTicket'>,
+  { id, text, attachmentKey }: Parsed<'replyToTicket'>,
 ): Promise<Ticket> {
   await services.transactOnce(async (tx) => {
     const ticket = await lockTicket(tx, sender, id);
     if (ticket.replyCount >= MAX_TICKET_REPLIES) throw new Refusal('limit_reached', { limit: MAX_TICKET_REPLIES });
-    const [seq, fromTeam] = [ticket.replyCount + 1, speaksForTeam(sender, ticket)];
-    await tx.insert(ticketReplies).values({ ticketId: id, seq, fromTeam, text, senderId: sender.id, sentAt: tx.now });
+    const [seq, fromTeam] = [ticket.replyCount + 1, answers(sender, ticket)];
+    const attachment = await takeAttachment(tx, sender, 'ticket', attachmentKey);
+    await tx
+      .insert(ticketReplies)
+      .values({ ticketId: id, seq, fromTeam, text, ...attachment, senderId: sender.id, sentAt: tx.now });
     await changeTicket(tx, ticket, { ...afterWriting(ticket, sender, tx.now), replyCount: seq });
+    await assignLanes(tx, tickets, eq(tickets.id, id));
     if (fromTeam && ticket.userUnread === 0)
       notify(tx, {
         ...toItsUser(ticket),
@@ -88,7 +95,7 @@ export function markTicketRead(
 ): Promise<void> {
   return transact(async (tx) => {
     const ticket = await lockTicket(tx, reader, id);
-    const side = speaksForTeam(reader, ticket) ? 'teamUnread' : 'userUnread';
+    const side = answers(reader, ticket) ? 'teamUnread' : 'userUnread';
     if (ticket[side] > 0) await changeTicket(tx, ticket, { [side]: 0 });
     await markTargetSeen(tx, reader.id, toItsUser(ticket).target);
   });
@@ -104,7 +111,7 @@ export async function closeTicket(
     if (ticket.state === 'closed') return;
     if (ticket.replyCount > replyCount) throw new Refusal('unseen_message');
     await changeTicket(tx, ticket, { state: 'closed', since: tx.now });
-    if (speaksForTeam(viewer, ticket))
+    if (answers(viewer, ticket))
       notify(tx, { ...toItsUser(ticket), text: ({ support }) => support.ticketClosed(ticket.number) });
     await recordAct(tx, viewer, 'closeTicket', deedOn(ticket));
   });
