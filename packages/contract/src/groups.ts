@@ -132,7 +132,20 @@ export type LeaderInvitation = z.output<typeof leaderInvitation>;
 
 const cardLine = optionalText(200).default('');
 
+export const MAX_CARD_STAYS = 12;
+
+const cardStay = z.object({
+  name: line(200),
+  city: z.enum(cities).nullish(),
+  startDate: z.iso.date(),
+  endDate: z.iso.date(),
+  address: optionalText(200).optional(),
+  arabicName: optionalText(100).optional(),
+  room: optionalText(40).optional(),
+});
+
 export const lostCardDetails = z.object({
+  stays: z.array(cardStay).max(MAX_CARD_STAYS).optional(),
   name: properName(100),
   leaderPhone: phoneOrNone,
   leaderName: cardLine,
@@ -148,6 +161,17 @@ export type LostCardDetails = z.output<typeof lostCardDetails>;
 
 /** With the id of its traveller. */
 export const lostCard = lostCardDetails.extend({
+  /** Of every trip that has not ended, so that a device with no network can tell which is tonight's. */
+  stays: z
+    .array(
+      cardStay.extend({
+        lat: z.number().optional(),
+        lng: z.number().optional(),
+        inPackage: z.boolean(),
+        tripEndDate: z.string(),
+      }),
+    )
+    .optional(),
   id: z.string(),
   name: z.string(),
   leaderPhone: cardLine,
