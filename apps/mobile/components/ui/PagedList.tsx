@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
 import { Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useOnline } from '@/hooks/use-online';
 import { useContentWidth } from './ContentWidth';
 import { Column } from './Layout';
 import { NotLoaded } from './Loaded';
@@ -68,6 +69,7 @@ export function PagedList<Item extends { id: string | number }>({
   const half = space[gap] / 2;
   const cell = { padding: half };
   const onEndReached = useNextPage(query);
+  const online = useOnline();
   // A browser gives a covered screen no size. Left running, the list would measure its rows as empty and lose its place.
   const covered = !useIsFocused() && Platform.OS === 'web';
 
@@ -88,7 +90,13 @@ export function PagedList<Item extends { id: string | number }>({
           ListFooterComponent={
             <Column style={cell}>
               {query.isFetchingNextPage && <Spinner size="lg" />}
-              {query.isFetchNextPageError && !query.isFetchingNextPage && (
+              {query.hasNextPage && !online && (
+                <Notice
+                  icon="cloud-offline-outline"
+                  body={t('moreWhenOnline', { count: query.data?.items.length ?? 0 })}
+                />
+              )}
+              {online && query.isFetchNextPageError && !query.isFetchingNextPage && (
                 <Notice
                   tone="waiting"
                   body={t('moreFailed')}

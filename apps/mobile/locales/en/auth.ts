@@ -29,6 +29,7 @@ export const auth = {
     hint: 'It works for {{minutes}} minutes. Never share it, even with our team.',
     delayed: 'SMS is slow right now, so the code may take a few minutes. If it does not come, use e-mail.',
     signIn: 'Sign in',
+    usedUp: 'After {{tries}} wrong tries this code no longer works. Ask for a new one below.',
     resend: 'Send a new code',
     resendIn: 'New code in {{time}}',
     resent: 'A new code is on its way',

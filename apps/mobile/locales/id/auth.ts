@@ -31,6 +31,7 @@ export const auth: typeof en = {
     hint: 'Berlaku {{minutes}} menit. Jangan berikan kepada siapa pun, termasuk tim kami.',
     delayed: 'SMS sedang lambat, jadi kode mungkin baru tiba beberapa menit lagi. Jika tidak datang, gunakan email.',
     signIn: 'Masuk',
+    usedUp: 'Setelah {{tries}} kali salah, kode ini tidak berlaku lagi. Minta kode baru di bawah.',
     resend: 'Kirim ulang kode',
     resendIn: 'Kirim ulang dalam {{time}}',
     resent: 'Kode baru sedang dikirim',

@@ -1,7 +1,7 @@
 import { isRefusal, type Output, signInCode } from '@sesafar/contract';
-import { CODE_MINUTES, targetKind } from '@sesafar/rules';
+import { CODE_MINUTES, targetKind, TRIES_PER_CODE } from '@sesafar/rules';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Notice, Row, TextField, useField } from '@/components/ui';
@@ -24,7 +24,11 @@ export function CodeEntry({ sent, label, submitLabel, onSubmit, onChangeTarget }
   const { t } = useTranslation('auth', { keyPrefix: 'code' });
   const form = useSchemaForm(schema, { code: '' });
   const field = useField(form.control, 'code');
-  const attempt = useMutation({ mutationFn: (code: string) => onSubmit({ target: sent.target, code }) });
+  const [wrongTries, setWrongTries] = useState(0);
+  const attempt = useMutation({
+    mutationFn: (code: string) => onSubmit({ target: sent.target, code }),
+    onError: (error) => isRefusal(error, 'invalid_code') && setWrongTries((tries) => tries + 1),
+  });
   const failure = attempt.error ? describeError(attempt.error) : undefined;
   const wrongCode = isRefusal(attempt.error, 'invalid_code');
 
@@ -36,6 +40,11 @@ export function CodeEntry({ sent, label, submitLabel, onSubmit, onChangeTarget }
     field.onChange(text);
     if (attempt.isError) attempt.reset();
     if (signInCode.safeParse(text).success) submit();
+  }
+
+  function startAgain(): void {
+    setWrongTries(0);
+    type('');
   }
 
   return (
@@ -54,10 +63,11 @@ export function CodeEntry({ sent, label, submitLabel, onSubmit, onChangeTarget }
         error={wrongCode ? failure : field.error}
       />
       {failure && !wrongCode ? <Notice tone="wrong" body={failure} /> : null}
+      {wrongTries >= TRIES_PER_CODE && <Notice tone="wrong" body={t('usedUp', { tries: TRIES_PER_CODE })} />}
       <Button label={submitLabel} busy={attempt.isPending} onPress={submit} />
       <Row wrap gap="none" justify="between">
         <Button variant="link" label={t(`change.${targetKind(sent.target)}`)} onPress={onChangeTarget} />
-        <ResendButton sent={sent} onResent={() => type('')} />
+        <ResendButton sent={sent} onResent={startAgain} />
       </Row>
     </>
   );
