@@ -55,7 +55,7 @@ export function orderHandlers(data: FakeData): FakeHandlers {
         .filter(({ slots }) =>
           slots.some((slot) => (!date || slot.endDate >= date) && (!dateTo || slot.startDate <= dateTo)),
         );
-      return onePage(matches.map(cardOf));
+      return { ...onePage(matches.map(cardOf)), nearest: false, elsewhere: [] };
     },
     getOffering: ({ id }) => findById(data.offerings, id),
 
@@ -89,6 +89,7 @@ export function orderHandlers(data: FakeData): FakeHandlers {
           .map(withActions),
       ),
     getOrder: ({ id }) => withActions(findById(data.orders, id)),
+    listPaymentLinks: () => onePage([]),
     getOrderTerms: ({ id }) =>
       data.offerings.find((each) => each.id === findById(data.orders, id).offeringId) ?? anOffering(),
     cancelOrder({ id, note }) {

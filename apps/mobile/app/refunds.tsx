@@ -9,14 +9,16 @@ import { RefundRow } from '@/components/order/refunds/RefundRow';
 import { PayerReceipt } from '@/components/order/vouchers/PayerReceipts';
 import { CardList, Column, EmptyState, ListRow, PagedList } from '@/components/ui';
 import { useOrder } from '@/hooks/order/use-orders';
-import { useReceiptInstead, useRefunds } from '@/hooks/order/use-refunds';
+import { useReceiptsInstead, useRefunds } from '@/hooks/order/use-refunds';
 import { dotted } from '@/lib/figures';
+import { isWithdrawn } from '@/lib/query-client';
 
-function RefundedOrder({ id }: { id: string }): ReactElement {
+function RefundedOrder({ id, paymentId }: { id: string; paymentId: string }): ReactElement {
   const { t } = useTranslation('orders');
   const { data: order, error } = useOrder(id);
-  const receipt = useReceiptInstead(id, error);
+  const receipt = useReceiptsInstead(id, error).find((each) => each.id === paymentId);
   if (receipt) return <PayerReceipt receipt={receipt} />;
+  if (isWithdrawn(error)) return <ListRow icon="link" title={t('someoneElses')} />;
   return (
     <ListRow
       leading={order && <OrderPicture order={order} />}
@@ -38,7 +40,7 @@ function Refunds(): ReactElement {
         renderItem={(refund) => (
           <Column key={refund.id} gap="sm">
             <CardList>
-              {refund.orderId ? <RefundedOrder id={refund.orderId} /> : null}
+              {refund.orderId ? <RefundedOrder id={refund.orderId} paymentId={refund.paymentId} /> : null}
               <RefundRow refund={refund} />
             </CardList>
             <AccountNeeded refund={refund} />

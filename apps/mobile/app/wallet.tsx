@@ -7,6 +7,7 @@ import { RequireBooker } from '@/components/account/auth/RequireBooker';
 import { BalanceCard } from '@/components/order/wallet/BalanceCard';
 import { TopUpResult } from '@/components/order/wallet/TopUpResult';
 import { TransactionRow } from '@/components/order/wallet/TransactionRow';
+import { UnfinishedTopUps } from '@/components/order/wallet/UnfinishedTopUps';
 import { ChoiceChips, EmptyState, PagedList } from '@/components/ui';
 import { useWallet, useWalletHistory } from '@/hooks/order/use-wallet';
 import { useUser } from '@/hooks/use-session';
@@ -30,6 +31,7 @@ function Wallet(): ReactElement {
           <>
             <TopUpResult />
             <BalanceCard balanceIdr={wallet.data?.balanceIdr} />
+            <UnfinishedTopUps />
             <ChoiceChips
               scroll
               label={t('show')}

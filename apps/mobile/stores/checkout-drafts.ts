@@ -1,10 +1,11 @@
-import type { Checkout } from '@sesafar/contract';
+import { type Checkout, type Input } from '@sesafar/contract';
 import { createAccountStore } from './account-store';
 
 /** People compare a few offerings before they settle on one. */
 const DRAFTS_KEPT = 5;
 
-export type CheckoutDraft = Omit<Checkout, 'expectedTotalIdr'> & { title: string };
+export type CheckoutDraft = Omit<Checkout, 'expectedTotalIdr' | 'travellerIds' | 'meeting'> &
+  Pick<Input<'placeOrder'>, 'meeting'> & { title: string; travellerIds?: string[] };
 
 /** Unsent checkout forms, one for each offering, the latest first. */
 export const useCheckoutDrafts = createAccountStore<{ drafts: CheckoutDraft[] }>('checkout-drafts', 1, { drafts: [] });

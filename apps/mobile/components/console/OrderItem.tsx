@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StatusTag } from '@/components/order/orders/StatusTag';
 import { Row, Tag, Text } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
-import { formatDayRange } from '@/lib/dates';
+import { formatDay, formatDayRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
+import { isOverdue, owesBalance } from '@/lib/order/order-money';
 import { describeQuantity } from '@/lib/order/order-words';
 import { type Choosable, ItemCard } from './ItemCard';
 
@@ -19,6 +20,14 @@ export function TimeToAnswer({ answerBy }: { answerBy: string }): ReactElement {
   const hours = Math.floor(leftMs / HOUR_MS);
   const label = hours > 0 ? t('hoursLeft', { hours }) : t('minutesLeft', { minutes: Math.floor(leftMs / MINUTE_MS) });
   return <Tag icon="time-outline" label={label} tone={hours < URGENT_HOURS ? 'wrong' : 'waiting'} />;
+}
+
+export function OwedTag({ order }: { order: Order }): ReactElement | null {
+  const { t } = useTranslation('orders', { keyPrefix: 'next' });
+  const overdue = isOverdue(order.balanceDueDate, useServerNow(MINUTE_MS));
+  if (!owesBalance(order)) return null;
+  const owed = { amount: formatRupiah(order.balanceIdr), day: formatDay(order.balanceDueDate ?? order.startDate) };
+  return <Tag tone={overdue ? 'wrong' : 'waiting'} label={t(overdue ? 'overdue' : 'balance', owed)} />;
 }
 
 export function OrderItem({ order, ...choice }: { order: Order } & Choosable): ReactElement {
@@ -35,6 +44,7 @@ export function OrderItem({ order, ...choice }: { order: Order } & Choosable): R
         </Row>
         <Text variant="label">{formatRupiah(order.totalIdr)}</Text>
       </Row>
+      <OwedTag order={order} />
     </ItemCard>
   );
 }

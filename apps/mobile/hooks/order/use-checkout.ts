@@ -1,49 +1,50 @@
-import { checkout, type CheckoutTraveller, type Offering, type Order, type Slot } from '@sesafar/contract';
-import { MAX_QUANTITY, orderTotalIdr, seatsLeft } from '@sesafar/rules';
+import type { Offering, Order } from '@sesafar/contract';
+import { type DepositOffer, depositOffer, MAX_QUANTITY, orderTotalIdr, type PaymentPlan } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { type ApiMutation, type ApiQuery, useApiQuery } from '@/hooks/use-api';
+import { useSaleDay } from '@/hooks/browse/use-sale-day';
 import { useOrders } from '@/hooks/use-order-list';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { slotToShow } from '@/lib/browse/availability';
+import {
+  checkoutForm,
+  type CheckoutValues,
+  type Picks,
+  type SentValues,
+  startingValues,
+} from '@/lib/order/checkout-form';
+import { countsTravellers, type Sale, saleOf, type SlotTrouble, troubleWith } from '@/lib/order/checkout-sale';
 import { termChanges, type TermChange } from '@/lib/order/term-changes';
-import { findDraft, saveDraft } from '@/stores/checkout-drafts';
+import { saveDraft } from '@/stores/checkout-drafts';
 import { currentAccountId } from '@/stores/session';
+import { type CheckoutParty, useCheckoutParty } from './use-checkout-party';
 import { useLostCheckouts } from './use-lost-checkouts';
-import { useOrderChange } from './use-orders';
 import { type MethodChoice, usePaymentMethod } from './use-payment-method';
+import { type Placing, usePlaceOrder } from './use-place-order';
 
-const checkoutForm = checkout
-  .pick({ offeringId: true, slotId: true, travellerIds: true, paymentMethod: true, pilgrimId: true })
-  .extend({
-    quantity: z.number(),
-    notes: checkout.shape.notes.unwrap(),
-    consents: z.boolean(),
-  });
-type CheckoutValues = z.output<typeof checkoutForm>;
-
-type SlotTrouble = 'offSale' | 'full' | 'tooFew';
-type Obstacle = 'unanswered' | 'held' | 'slot' | 'terms' | 'travellers' | 'documents' | 'balance';
+type Obstacle =
+  'unanswered' | 'held' | 'undated' | 'slot' | 'terms' | 'nobody' | 'travellers' | 'documents' | 'balance';
 
 /** The form, and all that follows from it. The server checks every point again. */
-export interface CheckoutState {
+export interface CheckoutState extends Sale, CheckoutParty {
   offering: Offering;
-  form: UseFormReturn<CheckoutValues>;
+  form: UseFormReturn<CheckoutValues, unknown, SentValues>;
   values: CheckoutValues;
-  slot: Slot | undefined;
-  chooseSlot: (slotId: string) => void;
+  pick: (picks: Partial<Picks>) => void;
   slotTrouble: SlotTrouble | undefined;
   /** What the partner has changed since the booker last saw or accepted the terms. */
   changes: TermChange[];
   acceptChanges: () => void;
-  people: ApiQuery<'prepareCheckout'>;
-  travellers: CheckoutTraveller[];
   quantity: number;
+  priceIdr: number;
   totalIdr: number;
+  /** Where this date can be booked with one. */
+  deposit: DepositOffer | undefined;
+  plan: PaymentPlan;
+  /** What is paid today. */
+  dueIdr: number;
   payment: MethodChoice;
-  placing: ApiMutation<'placeOrder'>;
+  placing: Placing;
   /** An unpaid order for this date, until the booker says that they want another. */
   openHold: Order | undefined;
   bookAnother: () => void;
@@ -51,46 +52,23 @@ export interface CheckoutState {
   obstacle: Obstacle | undefined;
 }
 
-export function checkoutLink({
-  offeringId,
-  slotId,
-}: Pick<CheckoutValues, 'offeringId' | 'slotId'>): `/checkout?${string}` {
-  return `/checkout?offeringId=${offeringId}&slotId=${slotId}`;
-}
-
-function startingValues(offering: Offering, slotId: string | undefined): CheckoutValues {
-  const draft = findDraft(offering.id);
-  return {
-    offeringId: offering.id,
-    travellerIds: [currentAccountId()],
-    quantity: 1,
-    paymentMethod: 'gateway',
-    notes: '',
-    consents: false,
-    ...draft,
-    slotId: slotId ?? draft?.slotId ?? slotToShow(offering.slots)?.id ?? '',
-  };
-}
-
-function troubleWith(slot: Slot | undefined, quantity: number): SlotTrouble | undefined {
-  if (!slot?.onSale) return 'offSale';
-  if (seatsLeft(slot) <= 0) return 'full';
-  return seatsLeft(slot) < quantity ? 'tooFew' : undefined;
-}
-
-function useOpenHold({ slotId, pilgrimId = currentAccountId() }: CheckoutValues): [Order | undefined, () => void] {
-  const [wantsAnotherOn, setWantsAnotherOn] = useState<string>();
+function useOpenHold({ slot, quote }: Sale, pilgrimId = currentAccountId()): [Order | undefined, () => void] {
+  const [passedOverId, setPassedOverId] = useState<string>();
   const hold = useOrders('active').data?.items.find(
-    (order) => order.slotId === slotId && order.userId === pilgrimId && order.allowedActions.includes('pay'),
+    ({ slotId, startDate, userId, status, allowedActions }) =>
+      slotId === slot?.id &&
+      startDate === quote?.startDate &&
+      userId === pilgrimId &&
+      status === 'awaiting_payment' &&
+      allowedActions.includes('pay'),
   );
-  return [wantsAnotherOn === slotId ? undefined : hold, () => setWantsAnotherOn(slotId)];
+  return [passedOverId === hold?.id ? undefined : hold, () => setPassedOverId(hold?.id)];
 }
 
-export function useCheckout(offering: Offering): CheckoutState {
-  const link = useLocalSearchParams<{ slotId?: string }>();
-  const [start] = useState(() => startingValues(offering, link.slotId));
-  const form = useSchemaForm(checkoutForm, start);
-  const values = useWatch({ control: form.control, compute: (all: CheckoutValues) => all });
+function useDraftedForm(offering: Offering): CheckoutState['form'] {
+  const link = useLocalSearchParams<Partial<Record<keyof Picks, string>>>();
+  const [start] = useState(() => startingValues(offering, link));
+  const form = useSchemaForm(checkoutForm(offering), start);
   const { title } = offering;
   useEffect(
     () =>
@@ -100,65 +78,58 @@ export function useCheckout(offering: Offering): CheckoutState {
       }),
     [form, title],
   );
+  return form;
+}
 
-  const { offeringId, slotId, pilgrimId } = values;
-  const slot = offering.slots.find(({ id }) => id === slotId);
+export function useCheckout(offering: Offering): CheckoutState {
+  const form = useDraftedForm(offering);
+  const values = useWatch({ control: form.control, compute: (all: CheckoutValues) => all });
+  const today = useSaleDay();
+  const sale = saleOf(offering, values);
   const [agreed, setAgreed] = useState(offering);
-  const changes = useMemo(() => termChanges(agreed, offering, slot), [agreed, offering, slot]);
-  const people = useApiQuery(
-    'prepareCheckout',
-    { offeringId, slotId, pilgrimId },
-    { staleTime: 0, enabled: slot?.onSale === true },
-  );
-  const travellers = people.data?.travellers.filter(({ id }) => values.travellerIds.includes(id)) ?? [];
-  const quantity =
-    offering.unit === 'person' ? (people.data ? travellers : values.travellerIds).length : values.quantity;
-  const totalIdr = orderTotalIdr(offering.priceIdr, quantity);
-  const payment = usePaymentMethod(values.paymentMethod, totalIdr);
-  const slotTrouble = troubleWith(slot, quantity);
-  const placing = useOrderChange('placeOrder');
-  const unanswered = useLostCheckouts().some((lost) => lost.offeringId === offeringId);
-  const [hold, bookAnother] = useOpenHold(values);
+  const changes = termChanges(agreed, offering, values);
+  const party = useCheckoutParty(offering, values, sale);
+  const { people, travellers, problems } = party;
+
+  const ticked = people.data ? travellers : (values.travellerIds ?? []);
+  const quantity = countsTravellers(offering.unit) ? ticked.length : values.quantity;
+  const { priceIdr } = sale.quote ?? offering;
+  const totalIdr = orderTotalIdr(priceIdr, quantity);
+  const deposit = sale.quote && depositOffer(offering, sale.quote, today);
+  const byDeposit = values.plan === 'full' ? undefined : deposit;
+  const dueIdr = byDeposit ? orderTotalIdr(byDeposit.depositIdr, quantity) : totalIdr;
+  const payment = usePaymentMethod(values.paymentMethod, dueIdr);
+
+  const slotTrouble = troubleWith(offering, sale, quantity, today);
+  const placing = usePlaceOrder(offering);
+  const unanswered = useLostCheckouts().some(({ offeringId }) => offeringId === offering.id);
+  const [hold, bookAnother] = useOpenHold(sale, values.pilgrimId);
   // The hold that this very checkout has just made is not an earlier one.
   const openHold = placing.isPending || placing.isSuccess || unanswered ? undefined : hold;
   const obstacles: [Obstacle, boolean][] = [
     ['unanswered', unanswered],
     ['held', openHold !== undefined],
+    ['undated', slotTrouble === 'undated'],
     ['slot', slotTrouble !== undefined],
     ['terms', changes.length > 0],
-    [
-      'travellers',
-      travellers.length === 0 ||
-        travellers.length > MAX_QUANTITY ||
-        travellers.some(({ alreadyBooked }) => alreadyBooked),
-    ],
-    ['documents', travellers.some(({ problems }) => problems.length > 0)],
+    ['nobody', travellers.length === 0],
+    ['travellers', travellers.length > MAX_QUANTITY || travellers.some(({ alreadyBooked }) => alreadyBooked)],
+    ['documents', problems.length > 0],
     ['balance', !payment.covered],
   ];
 
-  function chooseSlot(chosen: string): void {
-    form.setValue('slotId', chosen);
-    router.setParams({ slotId: chosen });
+  function pick(picks: Partial<Picks>): void {
+    for (const [name, value] of Object.entries(picks)) form.setValue(name as keyof Picks, value);
+    router.setParams(picks);
   }
 
-  const obstacle = obstacles.find(([, applies]) => applies)?.[0];
   return {
-    offering,
-    form,
-    values,
-    slot,
-    chooseSlot,
-    slotTrouble,
-    changes,
+    ...sale,
+    ...party,
+    ...{ offering, form, values, pick, slotTrouble, changes, placing, openHold, bookAnother },
+    ...{ quantity, priceIdr, totalIdr, deposit, dueIdr, payment },
+    plan: byDeposit ? 'deposit' : 'full',
     acceptChanges: () => setAgreed(offering),
-    people,
-    travellers,
-    quantity,
-    totalIdr,
-    payment,
-    placing,
-    openHold,
-    bookAnother,
-    obstacle,
+    obstacle: obstacles.find(([, applies]) => applies)?.[0],
   };
 }

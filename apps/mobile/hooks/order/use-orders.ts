@@ -1,5 +1,6 @@
 import type { Input, Order } from '@sesafar/contract';
 import { useQueryClient } from '@tanstack/react-query';
+import { isActive } from '@sesafar/rules';
 import { useServices } from '@/contexts/services';
 import {
   type ApiList,
@@ -10,11 +11,16 @@ import {
   useApiQuery,
 } from '@/hooks/use-api';
 import { keepOrder } from '@/hooks/use-order-list';
+import { useSocketConnected } from '@/hooks/use-socket';
 import { queryKeyOf } from '@/lib/query-client';
 import { accountIdOf, useSession } from '@/stores/session';
 
 /** A hotel's Wi-Fi may block the socket, and nobody should be left wondering whether their money arrived. */
 export const PAYMENT_POLL_MS = 5000;
+
+const awaitsMoney = ({ status, payments }: Order): boolean =>
+  status === 'awaiting_payment' || payments.some(({ state }) => state === 'open');
+const mayMoveOn = ({ status, refundInProgress }: Order): boolean => isActive(status) || refundInProgress;
 
 type OrderChange =
   | 'placeOrder'
@@ -25,22 +31,27 @@ type OrderChange =
   | 'completeOrder'
   | 'requestCancellation'
   | 'declineCancellation'
+  | 'withdrawTravellers'
+  | 'refundOrder'
+  | 'remindOrder'
+  | 'extendOrder'
   | 'acceptTravellerChange'
   | 'reviewOrder';
 
 export function useOrder(id: string): ApiQuery<'getOrder'> {
+  const isWatched = useSocketConnected() ? awaitsMoney : mayMoveOn;
   return useApiQuery(
     'getOrder',
     { id },
     {
       staleTime: 0,
-      refetchInterval: ({ state }) => (state.data?.status === 'awaiting_payment' ? PAYMENT_POLL_MS : false),
+      refetchInterval: ({ state }) => (state.data && isWatched(state.data) ? PAYMENT_POLL_MS : false),
     },
   );
 }
 
 export function useOrderTerms(id: string): ApiQuery<'getOrderTerms'> {
-  return useApiQuery('getOrderTerms', { id }, { staleTime: Infinity });
+  return useApiQuery('getOrderTerms', { id });
 }
 
 export function useOrderAnnouncements(orderId: string, enabled: boolean): ApiList<'listOrderAnnouncements'> {

@@ -14,7 +14,7 @@ export function useReceipts(enabled = true): QueryState<Receipt[]> {
 }
 
 /** What is left to its payer of an order that failed to open with this error. */
-export function useReceiptInstead(orderId: string, error: unknown): Receipt | undefined {
+export function useReceiptsInstead(orderId: string, error: unknown): Receipt[] {
   const withdrawn = isWithdrawn(error);
-  return useReceipts(withdrawn).data?.find((receipt) => withdrawn && receipt.orderId === orderId);
+  return useReceipts(withdrawn).data?.filter((receipt) => withdrawn && receipt.orderId === orderId) ?? [];
 }

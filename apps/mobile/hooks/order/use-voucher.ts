@@ -19,11 +19,11 @@ export function attachedFile(order: Order, { key, title, mediaType }: OrderFile)
 }
 
 /** It has no id, because a refund changes it. */
-export function receiptPdf({ id, code }: Pick<Order, 'id' | 'code'>): Omit<PrivateFile, 'id'> {
+export function receiptPdf(paymentId: string, name: string): Omit<PrivateFile, 'id'> {
   return {
-    title: `${i18n.t('receipt', { ns: 'voucher' })} ${code}`,
+    title: `${i18n.t('receipt', { ns: 'voucher' })} ${name}`,
     mediaType: PDF,
-    download: (api) => api.getReceiptPdf({ id }),
+    download: (api) => api.getPaymentReceiptPdf({ id: paymentId }),
   };
 }
 

@@ -1,3 +1,4 @@
+import type { Output } from '@sesafar/contract';
 import type { WalletTxType } from '@sesafar/rules';
 import { useServices } from '@/contexts/services';
 import { router } from 'expo-router';
@@ -22,10 +23,11 @@ export function useWalletHistory(type: WalletTxType | undefined): ApiList<'listW
 }
 
 /** Opens the gateway's page, and leaves the attempt's id in the screen's link as `payment`, for `TopUpResult`. */
-export function useTopUp(): ApiMutation<'topUpWallet'> {
+export function useTopUp<Name extends 'topUpWallet' | 'resumeTopUp'>(name: Name): ApiMutation<Name> {
   const { paymentPage } = useServices();
-  return useApiMutation('topUpWallet', {
-    async onSuccess({ paymentId, paymentUrl }) {
+  return useApiMutation(name, {
+    async onSuccess(page) {
+      const { paymentId, paymentUrl } = page as Output<'topUpWallet'>;
       await paymentPage.open(paymentUrl);
       // A browser is on its way out, and the link that brings it back holds the id.
       if (paymentPage.returnTo === 'app') router.setParams({ payment: paymentId });

@@ -1,10 +1,10 @@
 import type { Order } from '@sesafar/contract';
-import { formatRupiah, isBuyer, type CalendarDate, type Identity } from '@sesafar/rules';
+import { countDaysTaken, dueNowIdr, formatRupiah, isBuyer, type CalendarDate, type Identity } from '@sesafar/rules';
 import dayjs from 'dayjs';
 import { formatDate, formatDateRange, formatDay, formatMoment, formatTime } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
-import { orderRefund } from './order-money';
+import { endingRefunds, owesBalance } from './order-money';
 
 const t = i18n.getFixedT(null, 'orders');
 const progress = i18n.getFixedT(null, 'tracker', 'progress');
@@ -30,21 +30,45 @@ export function describePriceLine({ quantity, priceIdr }: Pick<Order, 'quantity'
   return `${quantity} × ${formatRupiah(priceIdr)}`;
 }
 
-export function progressTitle({ status, category, refundInProgress }: Order): string {
+/** "Double room" or "3 nights", where the buyer had that to choose. */
+export function describeChoice(order: Pick<Order, 'category' | 'room' | 'daily' | 'startDate' | 'endDate'>): string {
+  const { category, room, daily } = order;
+  const count = countDaysTaken(category, order);
+  return dotted(
+    room && t(`rooms.${room}`),
+    category === 'hotel'
+      ? count > 0 && i18n.t('nights', { ns: 'facts', count })
+      : daily && count > 1 && i18n.t('days', { ns: 'facts', count }),
+  );
+}
+
+export function statusName(order: Parameters<typeof owesBalance>[0]): string {
+  return order.status === 'paid' && owesBalance(order) ? t('depositPaid') : t(`status.${order.status}`);
+}
+
+export function progressTitle(order: Order): string {
+  const { status, category, refundInProgress } = order;
   if (status === 'in_progress') return i18n.t(`underWay.${category}`, { ns: 'tracker' });
-  return refundInProgress ? t('next.refund') : t(`status.${status}`);
+  return refundInProgress && (status === 'cancelled' || status === 'rejected') ? t('next.refund') : statusName(order);
+}
+
+function whereTheRefundIs(order: Order): string {
+  const refunds = endingRefunds(order);
+  const amount = formatRupiah(order.refundedIdr);
+  if (order.status === 'refunded') {
+    const [way, other] = new Set(refunds.map(({ transferRef, method }) => (transferRef ? 'bank' : method)));
+    const isWhole = refunds.reduce((sum, { amountIdr }) => sum + amountIdr, 0) === order.refundedIdr;
+    return progress(way && !other && isWhole ? `refundedTo.${way}` : 'refunded', { amount });
+  }
+  const waiting = refunds.find(({ state }) => state === 'needs_account');
+  if (waiting) return progress('refundWaits', { amount: formatRupiah(waiting.amountIdr) });
+  if (order.refundInProgress) return progress('refunding', { amount });
+  return progress(order.timeline.some((entry) => entry.status === 'paid') ? 'nothingOwed' : 'nothingPaid');
 }
 
 function whereTheMoneyIs(order: Order): string {
-  const refund = orderRefund(order);
-  const amount = formatRupiah(refund?.amountIdr ?? 0);
-  if (order.status === 'refunded')
-    return refund
-      ? progress(`refundedTo.${refund.transferRef ? 'bank' : refund.method}`, { amount })
-      : progress('refunded');
-  if (refund?.state === 'needs_account') return progress('refundWaits', { amount });
-  if (order.refundInProgress) return refund ? progress('refundingAmount', { amount }) : progress('refunding');
-  return progress(order.timeline.some((entry) => entry.status === 'paid') ? 'nothingOwed' : 'nothingPaid');
+  const kept = order.paidIdr > 0 ? ` ${progress('feeKept', { amount: formatRupiah(order.paidIdr) })}` : '';
+  return whereTheRefundIs(order) + kept;
 }
 
 /** What happens next, who must act and by when, or where the money is, in words for this viewer. */
@@ -54,8 +78,9 @@ export function describeProgress(order: Order, nowMs: number): string {
   switch (status) {
     case 'awaiting_payment':
       if (nowMs >= Date.parse(order.expiresAt)) return progress('holdOver');
-      return progress(isBuyer(relation) ? 'pay' : 'unpaid', {
-        total: formatRupiah(order.totalIdr),
+      if (!isBuyer(relation)) return progress('unpaid', { time: formatTime(order.expiresAt) });
+      return progress(order.depositIdr ? 'payDeposit' : 'pay', {
+        total: formatRupiah(dueNowIdr(order)),
         time: formatTime(order.expiresAt),
       });
     case 'paid': {

@@ -5,6 +5,7 @@ export * from './audit';
 export * from './broadcast';
 export * from './content';
 export * from './departures';
+export * from './dues';
 export * from './inbox';
 export * from './moderation';
 export * from './own-offerings';

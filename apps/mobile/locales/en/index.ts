@@ -3,6 +3,7 @@ export * from './application';
 export * from './arrangements';
 export * from './articles';
 export * from './auth';
+export * from './balance';
 export * from './catalog';
 export * from './chat';
 export * from './checkout';

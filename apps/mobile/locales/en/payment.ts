@@ -1,7 +1,8 @@
 export const payment = {
   title: 'Payment',
   payWith: 'Pay with',
-  methods: { gateway: 'Payment gateway', wallet: 'Wallet' },
+  payOnline: 'Pay online',
+  methods: { gateway: 'Online payment', wallet: 'Wallet' },
   channels: { card: 'Card', bank_transfer: 'Bank transfer', qris: 'QRIS' },
   gatewayHint: 'Bank transfer, card and more',
   short: '{{amount}} short',
@@ -10,6 +11,7 @@ export const payment = {
     paid: 'Alhamdulillah, payment received',
     unpaid: 'Your booking is held',
     waiting: 'Waiting for your payment',
+    stillWaiting: 'Still waiting for your payment',
     failed: 'The payment failed',
     wrongAmount: 'The amount did not match',
     timedOut: 'The payment timed out',
@@ -18,11 +20,22 @@ export const payment = {
   advice: {
     unpaid: 'Pay before the time runs out to keep it.',
     waiting: 'If you have paid, there is nothing more to do: this page updates by itself.',
+    stillWaiting:
+      'A transfer can take some minutes, and your booking is still held. If you have not paid yet, try again.',
     failed: 'No money was taken, and your booking is still held.',
     wrongAmount: 'We are sending that money back. Your booking is still held, so pay the exact total.',
     timedOut:
       'We have not heard from the payment service. Your booking is still held. If you were charged, the money will pay for it or be refunded.',
   },
+  partAdvice: {
+    waiting: 'If you have paid, there is nothing more to do: this page updates by itself.',
+    stillWaiting: 'A transfer can take some minutes. If you have not paid yet, try again.',
+    failed: 'No money was taken.',
+    wrongAmount: 'We are sending that money back. Try again with the exact amount.',
+    timedOut: 'We have not heard from the payment service. If you were charged, the money will count or be refunded.',
+  },
+  depositReceived: 'Alhamdulillah, deposit paid',
+  paidInFull: 'Alhamdulillah, paid in full',
   retry: 'Retry payment',
   payFromWallet: 'Pay from wallet',
   track: 'Track this order',

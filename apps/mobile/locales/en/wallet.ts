@@ -5,6 +5,13 @@ export const wallet = {
   filters: { all: 'All', topup: 'Top-ups', payment: 'Payments', refund: 'Refunds' },
   types: { topup: 'Top-up', payment: 'Payment', refund: 'Refund', payout: 'Paid out to your bank' },
   balanceAfter: 'balance {{amount}}',
+  unfinished: {
+    title: 'Unfinished top-ups',
+    notPaid: 'Not paid yet',
+    nothingTaken: 'Nothing was taken',
+    resume: 'Continue',
+    resumeOf: 'Continue the top-up of {{amount}}',
+  },
   empty: {
     all: {
       title: 'No transactions yet',

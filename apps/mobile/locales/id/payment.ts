@@ -3,6 +3,7 @@ import type { payment as en } from '../en/payment';
 export const payment: typeof en = {
   title: 'Pembayaran',
   payWith: 'Metode pembayaran',
+  payOnline: 'Bayar online',
   methods: { gateway: 'Pembayaran online', wallet: 'Dompet' },
   channels: { card: 'Kartu', bank_transfer: 'Transfer bank', qris: 'QRIS' },
   gatewayHint: 'Transfer bank, kartu, dan lainnya',
@@ -12,6 +13,7 @@ export const payment: typeof en = {
     paid: 'Alhamdulillah, pembayaran diterima',
     unpaid: 'Selesaikan pembayaran',
     waiting: 'Menunggu pembayaran Anda',
+    stillWaiting: 'Masih menunggu pembayaran Anda',
     failed: 'Pembayaran gagal',
     wrongAmount: 'Jumlahnya tidak sesuai',
     timedOut: 'Pembayaran belum kami terima',
@@ -20,11 +22,22 @@ export const payment: typeof en = {
   advice: {
     unpaid: 'Kuota Anda aman sampai waktu ini habis.',
     waiting: 'Sudah membayar? Tunggu sebentar, halaman ini akan diperbarui otomatis.',
+    stillWaiting: 'Transfer bisa perlu beberapa menit, dan kuota Anda masih aman. Jika belum membayar, silakan ulangi.',
     failed: 'Dana Anda tidak terpotong, dan kuota masih aman.',
     wrongAmount: 'Dana tersebut sedang kami kembalikan. Kuota masih aman, silakan bayar sesuai total.',
     timedOut:
       'Belum ada kabar dari sistem pembayaran. Kuota masih aman. Jika dana sudah terpotong, kami akan mencatatnya atau mengembalikannya.',
   },
+  partAdvice: {
+    waiting: 'Sudah membayar? Tunggu sebentar, halaman ini akan diperbarui otomatis.',
+    stillWaiting: 'Transfer bisa perlu beberapa menit. Jika belum membayar, silakan ulangi.',
+    failed: 'Dana Anda tidak terpotong.',
+    wrongAmount: 'Dana tersebut sedang kami kembalikan. Silakan ulangi dengan jumlah yang tepat.',
+    timedOut:
+      'Belum ada kabar dari sistem pembayaran. Jika dana sudah terpotong, kami akan mencatatnya atau mengembalikannya.',
+  },
+  depositReceived: 'Alhamdulillah, DP diterima',
+  paidInFull: 'Alhamdulillah, sudah lunas',
   retry: 'Ulangi pembayaran',
   payFromWallet: 'Bayar dengan dompet',
   track: 'Lacak pesanan',

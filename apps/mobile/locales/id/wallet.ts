@@ -7,6 +7,13 @@ export const wallet: typeof en = {
   filters: { all: 'Semua', topup: 'Isi saldo', payment: 'Pembayaran', refund: 'Pengembalian' },
   types: { topup: 'Isi saldo', payment: 'Pembayaran', refund: 'Pengembalian', payout: 'Dicairkan ke rekening' },
   balanceAfter: 'saldo {{amount}}',
+  unfinished: {
+    title: 'Isi saldo belum selesai',
+    notPaid: 'Belum dibayar',
+    nothingTaken: 'Dana tidak terpotong',
+    resume: 'Lanjutkan',
+    resumeOf: 'Lanjutkan isi saldo {{amount}}',
+  },
   empty: {
     all: {
       title: 'Belum ada transaksi',

@@ -1,4 +1,4 @@
-import { incomingStates } from '@sesafar/contract';
+import { incomingStates, type IncomingState } from '@sesafar/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { SearchField } from '@/components/ui';
 import { useIncomingOrders } from '@/hooks/console/partner/use-partner-console';
 
 export function IncomingOrders(): ReactElement {
-  const { t } = useTranslation(['partner', 'orders']);
+  const { t } = useTranslation(['partner', 'orders', 'dues']);
   const { slot: slotId } = useLocalSearchParams<{ slot?: string }>();
   const [state, setState] = useLinkedChoice('show', incomingStates);
   const [q, search] = useSearch();
@@ -22,16 +22,15 @@ export function IncomingOrders(): ReactElement {
     onPress: () => router.setParams({ show: undefined, slot: undefined }),
   } as const;
 
+  function nameOf(view: IncomingState): string {
+    if (view === 'owing') return t('dues:owing');
+    return view === 'paid' ? t('orders.waiting') : t(`orders:status.${view}`);
+  }
+
   const filters = (
     <>
       <SearchField label={t('orders.search')} {...search} />
-      <ViewChips
-        withAll
-        views={incomingStates}
-        labelOf={(name) => (name === 'paid' ? t('orders.waiting') : t(`orders:status.${name}`))}
-        value={state}
-        onChange={setState}
-      />
+      <ViewChips withAll views={incomingStates} labelOf={nameOf} value={state} onChange={setState} />
       <DepartureFilter slotId={slotId} onChange={(slot) => router.setParams({ slot, id: undefined })} />
     </>
   );

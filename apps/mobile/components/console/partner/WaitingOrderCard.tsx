@@ -3,7 +3,7 @@ import { formatRupiah } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TimeToAnswer } from '@/components/console/OrderItem';
+import { OwedTag, TimeToAnswer } from '@/components/console/OrderItem';
 import { OrderActions } from '@/components/order/orders/OrderActions';
 import { OrderPicture } from '@/components/order/orders/OrderPicture';
 import { Card, Column, IconText, Row, Text, Touchable } from '@/components/ui';
@@ -30,6 +30,7 @@ export function WaitingOrderCard({ order }: { order: Order }): ReactElement {
           </Column>
         </Row>
       </Touchable>
+      <OwedTag order={order} />
       <Row wrap justify="between">
         <IconText icon={lacking ? 'alert-circle' : 'document-text-outline'} tone={lacking ? 'wrong' : 'muted'}>
           {t(lacking ? 'documentsLacking' : ready)}

@@ -4,19 +4,23 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { RoomPicker } from '@/components/browse/offering/RoomPicker';
 import { PaymentMethods } from '@/components/order/payment/PaymentMethods';
 import { Column, Grid, Page, Section, TextField, useField } from '@/components/ui';
-import { checkoutLink, useCheckout } from '@/hooks/order/use-checkout';
+import { useCheckout } from '@/hooks/order/use-checkout';
+import { checkoutLink, meetingNeeds } from '@/lib/order/checkout-form';
 import { ChosenOffering } from './ChosenOffering';
 import { ConfirmBar } from './ConfirmBar';
+import { MeetingFields } from './MeetingFields';
 import { OpenHold } from './OpenHold';
+import { PlanPicker } from './PlanPicker';
 import { Terms } from './Terms';
 import { TravellerPicker } from './TravellerPicker';
 
 export function CheckoutForm({ offering }: { offering: Offering }): ReactElement {
   const { t } = useTranslation(['checkout', 'payment']);
   const checkout = useCheckout(offering);
-  const { form, values } = checkout;
+  const { form, values, slot, quote } = checkout;
   const notes = useField(form.control, 'notes');
   const page = useRef<ScrollView>(null);
 
@@ -40,7 +44,15 @@ export function CheckoutForm({ offering }: { offering: Offering }): ReactElement
         <Column gap="lg">
           {checkout.openHold && <OpenHold hold={checkout.openHold} checkout={checkout} />}
           <ChosenOffering checkout={checkout} />
-          {checkout.slotTrouble !== 'offSale' && <TravellerPicker checkout={checkout} />}
+          {slot?.onSale && <TravellerPicker checkout={checkout} />}
+          <RoomPicker
+            offering={offering}
+            slot={slot}
+            value={quote?.room ?? values.room}
+            onChange={(room) => checkout.pick({ room })}
+          />
+          {meetingNeeds(offering).length > 0 && <MeetingFields checkout={checkout} />}
+          <PlanPicker checkout={checkout} />
           <Section title={t('payment:payWith')}>
             <PaymentMethods
               choice={checkout.payment}

@@ -1,41 +1,39 @@
-import { formatRupiah, MAX_QUANTITY, seatsLeft } from '@sesafar/rules';
-import { router } from 'expo-router';
+import { formatRupiah, MAX_QUANTITY } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SlotPicker } from '@/components/browse/offering/SlotPicker';
 import { OrderPicture } from '@/components/order/orders/OrderPicture';
-import { Button, CardList, Column, ListRow, Notice, Stepper, useField } from '@/components/ui';
+import { Button, CardList, Column, ListRow, Stepper, useField } from '@/components/ui';
 import type { CheckoutState } from '@/hooks/order/use-checkout';
-import { describeAvailability, isBookable } from '@/lib/browse/availability';
 import { formatDateRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
+import { countsTravellers } from '@/lib/order/checkout-sale';
+import { describeChoice } from '@/lib/order/order-words';
 import { ChangedTerms } from './ChangedTerms';
+import { DateChoice, describeRoomLeft, hasOtherDates } from './DateChoice';
 
 /** What is being booked, when and how many, with whatever has changed about it since the booker looked. */
 export function ChosenOffering({ checkout }: { checkout: CheckoutState }): ReactElement {
   const { t } = useTranslation(['checkout', 'catalog']);
-  const { offering, slot, slotTrouble, form } = checkout;
-  const { category, unit, priceIdr } = offering;
+  const { offering, quote, slotTrouble, form } = checkout;
+  const { category, unit } = offering;
   const quantity = useField(form.control, 'quantity');
   const [changing, setChanging] = useState(false);
-  const availability = describeAvailability(offering, slot?.onSale ? slot : undefined).label;
-  const hasOtherDates = offering.slots.some((other) => other !== slot && isBookable(other));
-  const perUnit = t(`catalog:perUnit.${unit}`);
-
-  function chooseSlot(slotId: string): void {
-    checkout.chooseSlot(slotId);
-    setChanging(false);
-  }
-
+  const chosen =
+    quote &&
+    dotted(
+      formatDateRange(quote.startDate, quote.endDate),
+      describeChoice({ ...offering, ...quote, room: null }),
+      !slotTrouble && describeRoomLeft(checkout),
+    );
   return (
     <Column>
       <CardList>
         <ListRow
           leading={<OrderPicture order={{ offeringId: offering.id, category, photo: offering.photos[0] ?? null }} />}
           title={offering.title}
-          subtitle={dotted(slot && formatDateRange(slot.startDate, slot.endDate), !slotTrouble && availability)}
+          subtitle={chosen ?? offering.partner.companyName}
           action={
-            hasOtherDates &&
+            hasOtherDates(checkout) &&
             !slotTrouble && (
               <Button
                 variant="link"
@@ -46,33 +44,19 @@ export function ChosenOffering({ checkout }: { checkout: CheckoutState }): React
             )
           }
         />
-        {unit !== 'person' && slot && (
+        {!countsTravellers(unit) && quote && (
           <Column paddingY="xs">
             <Stepper
               label={t(`quantity.${unit}`)}
-              hint={`${formatRupiah(priceIdr)} ${perUnit}`}
+              hint={`${formatRupiah(quote.priceIdr)} ${t(`catalog:perUnit.${unit}`)}`}
               value={quantity.value}
               onChange={quantity.onChange}
-              max={Math.min(MAX_QUANTITY, seatsLeft(slot))}
+              max={Math.min(MAX_QUANTITY, quote.seatsLeft)}
             />
           </Column>
         )}
       </CardList>
-      {slotTrouble && (
-        <Notice
-          tone="wrong"
-          title={availability}
-          body={t(`blocked.${slotTrouble}`)}
-          action={
-            hasOtherDates
-              ? undefined
-              : { label: t('blocked.similar'), onPress: () => router.dismissTo(`/services?category=${category}`) }
-          }
-        />
-      )}
-      {hasOtherDates && (changing || slotTrouble) && (
-        <SlotPicker offering={offering} slot={slot} onChooseSlot={chooseSlot} />
-      )}
+      {(changing || slotTrouble) && <DateChoice checkout={checkout} onChosen={() => setChanging(false)} />}
       <ChangedTerms checkout={checkout} />
     </Column>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, IconButton, ListRow } from '@/components/ui';
-import { checkoutLink } from '@/hooks/order/use-checkout';
+import { checkoutLink } from '@/lib/order/checkout-form';
 import { useLostCheckouts } from '@/hooks/order/use-lost-checkouts';
 import { discardDraft, useCheckoutDrafts } from '@/stores/checkout-drafts';
 

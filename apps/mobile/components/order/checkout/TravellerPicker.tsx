@@ -9,10 +9,19 @@ import { CardList, CheckboxRow, ChoiceChips, Field, Loaded, Notice, Section, Ske
 import type { CheckoutState } from '@/hooks/order/use-checkout';
 import { whenOnline } from '@/lib/when-online';
 import { accountIdOf, useSession } from '@/stores/session';
+import { Crowding } from './Crowding';
 
-function ReadinessTag({ traveller, chosen }: { traveller: CheckoutTraveller; chosen: boolean }): ReactElement {
+function ReadinessTag({
+  traveller,
+  checkout,
+}: {
+  traveller: CheckoutTraveller;
+  checkout: CheckoutState;
+}): ReactElement {
   const { t } = useTranslation('checkout');
-  const { problems, alreadyBooked } = traveller;
+  const { id, alreadyBooked } = traveller;
+  const chosen = checkout.travellers.includes(traveller);
+  const problems = chosen ? checkout.problems.filter(({ travellerId }) => travellerId === id) : traveller.problems;
   const tone = chosen ? 'wrong' : 'neutral';
   if (alreadyBooked) return <Tag label={t('booked')} tone="waiting" />;
   if (problems.length === 0) return <Tag label={t('ready')} tone="good" />;
@@ -51,37 +60,40 @@ export function TravellerPicker({ checkout }: { checkout: CheckoutState }): Reac
   const { t } = useTranslation('checkout');
   const { form, values, people, travellers } = checkout;
   const [adding, setAdding] = useState(false);
+  const tickedIds = (): string[] => form.getValues('travellerIds') ?? travellers.map(({ id }) => id);
+  const hasChoice = people.data && people.data.travellers.length + people.data.pilgrims.length > 1;
 
   function setChosen(id: string, chosen: boolean): void {
-    const others = form.getValues('travellerIds').filter((other) => other !== id);
+    const others = tickedIds().filter((other) => other !== id);
     form.setValue('travellerIds', chosen ? [...others, id] : others);
+  }
+
+  function add(): void {
+    // Someone who was ticked for being alone stays ticked once they have company.
+    form.setValue('travellerIds', tickedIds());
+    setAdding(true);
   }
 
   return (
     <Section
-      title={t('travellers')}
-      action={
-        values.pilgrimId ? undefined : { icon: 'add', label: t('add'), onPress: whenOnline(() => setAdding(true)) }
-      }
+      title={t(hasChoice ? 'whoGoes' : 'travellers')}
+      action={values.pilgrimId ? undefined : { icon: 'add', label: t('add'), onPress: whenOnline(add) }}
     >
       <BookingFor checkout={checkout} />
       <Loaded query={people} skeleton={<SkeletonRows count={2} />}>
         {({ travellers: everyone }) => (
-          <>
-            <CardList role="group" aria-label={t('travellers')}>
-              {everyone.map((traveller) => (
-                <CheckboxRow
-                  key={traveller.id}
-                  label={traveller.name}
-                  hint={(traveller.tie === 'care' && traveller.kinship) || t(`ties.${traveller.tie}`)}
-                  trailing={<ReadinessTag traveller={traveller} chosen={travellers.includes(traveller)} />}
-                  value={travellers.includes(traveller)}
-                  onChange={(chosen) => setChosen(traveller.id, chosen)}
-                />
-              ))}
-            </CardList>
-            {travellers.length === 0 && <Notice tone="waiting" icon="person-add" body={t('blocked.nobody')} />}
-          </>
+          <CardList role="group" aria-label={t('travellers')}>
+            {everyone.map((traveller) => (
+              <CheckboxRow
+                key={traveller.id}
+                label={traveller.name}
+                hint={(traveller.tie === 'care' && traveller.kinship) || t(`ties.${traveller.tie}`)}
+                trailing={<ReadinessTag traveller={traveller} checkout={checkout} />}
+                value={travellers.includes(traveller)}
+                onChange={(chosen) => setChosen(traveller.id, chosen)}
+              />
+            ))}
+          </CardList>
         )}
       </Loaded>
       {travellers.length > MAX_QUANTITY && <Notice tone="wrong" body={t('blocked.tooMany', { limit: MAX_QUANTITY })} />}
@@ -96,7 +108,8 @@ export function TravellerPicker({ checkout }: { checkout: CheckoutState }): Reac
             action={{ label: t('seeOrders'), onPress: () => router.dismissTo('/orders') }}
           />
         ))}
-      <DocumentProblems problems={travellers.flatMap(({ problems }) => problems)} />
+      <Crowding checkout={checkout} />
+      <DocumentProblems problems={checkout.problems} />
       {adding && <TravellerSheet onSaved={({ id }) => setChosen(id, true)} onClose={() => setAdding(false)} />}
     </Section>
   );

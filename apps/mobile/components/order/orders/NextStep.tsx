@@ -1,39 +1,51 @@
 import type { Order } from '@sesafar/contract';
 import { space, widths } from '@sesafar/design-tokens';
-import { isBuyer, isCommitted } from '@sesafar/rules';
+import { formatRupiah, isCommitted, MINUTE_MS } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, IconText, Row, useEnlargement } from '@/components/ui';
+import { useServerNow } from '@/hooks/use-server-now';
 import { useUser } from '@/hooks/use-session';
-import { formatMoment } from '@/lib/dates';
+import { formatDay, formatMoment } from '@/lib/dates';
+import { holdsVoucher } from '@/lib/order/kept-vouchers';
+import { owesBalance, isOverdue } from '@/lib/order/order-money';
 import { HoldCountdown } from './HoldCountdown';
 import { PayButton } from './PayButton';
 import { ReviewButton } from './ReviewButton';
 
-const holdsVoucher = (order: Order): boolean => isCommitted(order.status) && isBuyer(order.relation);
+const offersVoucher = (order: Order): boolean =>
+  isCommitted(order.status) && holdsVoucher(order) && !order.allowedActions.includes('pay');
 
 function useHint(order: Order): ReactElement | undefined {
   const { t } = useTranslation('orders', { keyPrefix: 'next' });
   const userId = useUser()?.id;
+  const nowMs = useServerNow(MINUTE_MS);
   if (order.status === 'awaiting_payment') return <HoldCountdown order={order} />;
 
   const needsAccount = order.refunds.some(({ state, payerId }) => state === 'needs_account' && payerId === userId);
   const hints = [
     [needsAccount, 'bankAccount', 'alert-circle', 'wrong'],
+    [owesBalance(order) && isOverdue(order.balanceDueDate, nowMs), 'overdue', 'alert-circle', 'wrong'],
     [order.documentProblems.length > 0, 'documents', 'alert-circle', 'wrong'],
     [order.cancelRequest?.state === 'open', 'cancelRequest', 'hourglass-outline', 'waiting'],
     [order.refundInProgress, 'refund', 'arrow-undo', 'waiting'],
+    [owesBalance(order), 'balance', 'wallet-outline', 'waiting'],
+    [order.documentTasks.length > 0, 'documentsDue', 'document-text-outline', 'waiting'],
     [order.status === 'paid' && order.answerBy !== null, 'answer', 'time-outline', 'muted'],
     [order.allowedActions.includes('review'), 'review', 'star-outline', 'muted'],
-    [holdsVoucher(order), 'voucher', 'ticket-outline', 'muted'],
+    [offersVoucher(order), 'voucher', 'ticket-outline', 'muted'],
   ] as const;
   const [, key, icon, tone] = hints.find(([applies]) => applies) ?? [];
   if (!key || !icon) return undefined;
   return (
     <IconText icon={icon} tone={tone} variant={tone === 'muted' ? 'caption' : 'label'}>
-      {t(key, { when: order.answerBy ? formatMoment(order.answerBy) : '' })}
+      {t(key, {
+        when: order.answerBy ? formatMoment(order.answerBy) : '',
+        amount: formatRupiah(order.balanceIdr),
+        day: formatDay((key === 'documentsDue' ? order.docsDueDate : order.balanceDueDate) ?? order.startDate),
+      })}
     </IconText>
   );
 }
@@ -49,7 +61,7 @@ export function NextStep({ order }: { order: Order }): ReactElement | null {
       <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{hint}</Column>
       {order.allowedActions.includes('pay') && <PayButton small order={order} />}
       {order.allowedActions.includes('review') && <ReviewButton key={order.id} small order={order} />}
-      {holdsVoucher(order) && (
+      {offersVoucher(order) && (
         <Button
           small
           variant="outline"

@@ -1,10 +1,8 @@
 import type { Order } from '@sesafar/contract';
-import { isCommitted, type OrderAction } from '@sesafar/rules';
+import { type OrderAction } from '@sesafar/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { Row } from '@/components/ui';
-import { AdminCancelButton } from './AdminCancelButton';
-import { AskToCancelButton } from './AskToCancelButton';
-import { CancelButton } from './CancelButton';
+import { CancelButton } from '@/components/order/cancelling/CancelButton';
 import { PayButton } from './PayButton';
 import { ReviewButton } from './ReviewButton';
 import { StepButton } from './StepButton';
@@ -14,12 +12,11 @@ const steps = ['reject', 'accept', 'start', 'complete'] as const;
 /** A button for each action that the server allows this viewer, with the one that moves the order on last. */
 export function OrderActions({ order, children }: { order: Order; children?: ReactNode }): ReactElement {
   const allows = (action: OrderAction): boolean => order.allowedActions.includes(action);
-  const Cancel = isCommitted(order.status) ? AdminCancelButton : CancelButton;
+
   return (
     // The key keeps a note typed for one order out of the next.
     <Row key={order.id} wrap gap="md">
-      {allows('cancel') && <Cancel order={order} />}
-      {allows('request_cancel') && <AskToCancelButton order={order} />}
+      <CancelButton order={order} />
       {children}
       {steps.filter(allows).map((step) => (
         <StepButton key={step} order={order} step={step} />

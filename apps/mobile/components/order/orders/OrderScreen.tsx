@@ -1,12 +1,12 @@
 import type { Order } from '@sesafar/contract';
-import { sizes } from '@sesafar/design-tokens';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { ResultSkeleton } from '@/components/order/payment/ResultCard';
 import { PayerReceipts } from '@/components/order/vouchers/PayerReceipts';
-import { Card, Loaded, Page, type PageProps, Skeleton, SkeletonText } from '@/components/ui';
+import { Loaded, Page, type PageProps } from '@/components/ui';
 import { useOrder } from '@/hooks/order/use-orders';
-import { useReceiptInstead } from '@/hooks/order/use-refunds';
+import { useReceiptsInstead } from '@/hooks/order/use-refunds';
 
 interface OrderScreenProps {
   /** Shown until the order has loaded. */
@@ -15,21 +15,14 @@ interface OrderScreenProps {
   children: (order: Order) => ReactNode;
 }
 
-const framedCard = (
-  <Card padding="lg" gap="lg">
-    <Skeleton height={sizes.hero} />
-    <SkeletonText lines={6} />
-  </Card>
-);
-
-function LinkedOrder({ skeleton = framedCard, ...rest }: OrderScreenProps): ReactElement {
+function LinkedOrder({ skeleton = <ResultSkeleton />, ...rest }: OrderScreenProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOrder(id);
-  const receipt = useReceiptInstead(id, query.error);
-  if (receipt)
+  const receipts = useReceiptsInstead(id, query.error);
+  if (receipts.length > 0)
     return (
       <Page {...rest.page} width="reading" worksOffline>
-        <PayerReceipts receipts={[receipt]} />
+        <PayerReceipts receipts={receipts} />
       </Page>
     );
   return <Loaded query={query} skeleton={skeleton} {...rest} />;

@@ -3,6 +3,7 @@ import type { OrderStatus } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Signal, Tag } from '@/components/ui';
+import { statusName } from '@/lib/order/order-words';
 
 const tones: Record<OrderStatus, Signal> = {
   draft: 'neutral',
@@ -16,7 +17,8 @@ const tones: Record<OrderStatus, Signal> = {
   refunded: 'neutral',
 };
 
-export function StatusTag({ order: { status } }: { order: Pick<Order, 'status'> }): ReactElement {
-  const { t } = useTranslation('orders');
-  return <Tag label={t(`status.${status}`)} tone={tones[status]} />;
+export function StatusTag({ order }: { order: Pick<Order, 'status'> & { balanceIdr?: number } }): ReactElement {
+  // Draws it again when the language changes.
+  useTranslation();
+  return <Tag label={statusName(order)} tone={tones[order.status]} />;
 }

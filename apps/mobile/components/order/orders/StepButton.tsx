@@ -27,7 +27,7 @@ export function StepButton({ order, step, small }: StepButtonProps): ReactElemen
         <ReasonDialog
           {...dialog}
           title={t(`${step}.title`)}
-          body={t(`${step}.body`, { total: formatRupiah(order.totalIdr) })}
+          body={t(`${step}.body`, { total: formatRupiah(order.paidIdr) })}
           label={t(rejects ? 'reason' : 'note')}
           suggestions={rejects ? t('rejectReasons', { returnObjects: true }) : undefined}
           optional={!rejects}

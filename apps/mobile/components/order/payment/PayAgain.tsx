@@ -1,4 +1,3 @@
-import type { Order } from '@sesafar/contract';
 import type { PaymentMethod } from '@sesafar/rules';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -9,23 +8,25 @@ import { whenOnline } from '@/lib/when-online';
 import { PaymentMethods } from './PaymentMethods';
 
 interface PayAgainProps {
-  order: Order;
+  amountIdr: number;
+  /** An earlier attempt has been made. */
+  tried: boolean;
+  /** This screen's link, to which a top-up comes back. */
+  returnPath: string;
   busy: boolean;
   onPay: (method: PaymentMethod) => void;
 }
 
 /** The retry, with a change of method where there is another. */
-export function PayAgain({ order, busy, onPay }: PayAgainProps): ReactElement {
+export function PayAgain({ amountIdr, tried, returnPath, busy, onPay }: PayAgainProps): ReactElement {
   const { t } = useTranslation(['payment', 'moves']);
   const toppedUp = 'payment' in useLocalSearchParams();
   const [chosen, setChosen] = useState<PaymentMethod>(toppedUp ? 'wallet' : 'gateway');
-  const choice = usePaymentMethod(chosen, order.totalIdr);
-  const gatewayLabel = t(order.payments.length > 0 && !busy ? 'retry' : 'moves:pay');
+  const choice = usePaymentMethod(chosen, amountIdr);
+  const gatewayLabel = t(tried && !busy ? 'retry' : 'moves:pay');
   return (
     <>
-      {choice.walletEnabled && (
-        <PaymentMethods choice={choice} onChange={setChosen} returnPath={`/orders/${order.id}/payment`} />
-      )}
+      {choice.walletEnabled && <PaymentMethods choice={choice} onChange={setChosen} returnPath={returnPath} />}
       <Button
         label={choice.method === 'wallet' ? t('payFromWallet') : gatewayLabel}
         busy={busy}

@@ -30,7 +30,7 @@ export function PaymentMethods({ choice, onChange, returnPath }: PaymentMethodsP
     <Column>
       <Column role="radiogroup" aria-label={t('payWith')}>
         <RadioCard
-          label={t('methods.gateway')}
+          label={t('payOnline')}
           hint={t('gatewayHint')}
           selected={method === 'gateway'}
           onPress={() => onChange('gateway')}

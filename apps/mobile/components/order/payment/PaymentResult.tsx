@@ -1,49 +1,35 @@
-import type { Order } from '@sesafar/contract';
-import { MINUTE_MS, type PaymentMethod, SECOND_MS } from '@sesafar/rules';
+import type { Order, Payment } from '@sesafar/contract';
+import { dueNowIdr, MINUTE_MS, orderSteps, type PaymentMethod } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, use, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, use, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HoldCountdown } from '@/components/order/orders/HoldCountdown';
-import { AccountNeeded } from '@/components/order/refunds/AccountNeeded';
-import { RefundRow } from '@/components/order/refunds/RefundRow';
-import { Button, CardList, FactRow, LoadedQuery, Notice, Text } from '@/components/ui';
+import { Button, LoadedQuery, NotLoaded, Notice } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { usePayOrder } from '@/hooks/order/use-orders';
+import { useWaitedLong } from '@/hooks/order/use-payment-wait';
 import { useServerNow } from '@/hooks/use-server-now';
-import { formatDateRange } from '@/lib/dates';
 import { describeError } from '@/lib/describe-error';
-import { paymentOutcome } from '@/lib/order/order-money';
+import { firstPayment, owesBalance } from '@/lib/order/order-money';
 import { describeProgress } from '@/lib/order/order-words';
+import { attemptOutcome, holdOutcome } from '@/lib/order/payment-outcome';
+import { OrderResult } from './OrderResult';
 import { PayAgain } from './PayAgain';
-import { ResultCard } from './ResultCard';
-
-/** The server asks the gateway about an open attempt every half minute, so by now a lost callback has been made up for. */
-const PATIENCE_MS = 45 * SECOND_MS;
+import { ResultSkeleton } from './ResultCard';
 
 /** A browser comes back from the gateway by launching the app anew, and draws its saved copy of the order first. */
 const launchedAtMs = Date.now();
 
-function useWaitedLong(paying: boolean): boolean {
-  const [waitedLong, setWaitedLong] = useState(false);
-  useEffect(() => {
-    if (paying) return;
-    const timer = setTimeout(() => setWaitedLong(true), PATIENCE_MS);
-    return () => {
-      clearTimeout(timer);
-      setWaitedLong(false);
-    };
-  }, [paying]);
-  return waitedLong;
-}
-
-export function PaymentResult({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation(['payment', 'orders', 'checkout', 'tracker']);
+function HoldResult({ order, outdated }: { order: Order; outdated: boolean }): ReactElement {
+  const { t } = useTranslation('payment');
   const { open } = useLocalSearchParams<{ open?: string }>();
   const { returnTo } = useServices().paymentPage;
   const nowMs = useServerNow(MINUTE_MS);
-  const paying = usePayOrder();
-  const pay = (paymentMethod: PaymentMethod): void => paying.mutate({ id: order.id, paymentMethod, returnTo });
-  const canPay = order.allowedActions.includes('pay');
+  const { mutate, error, isPending } = usePayOrder();
+  const held = order.status === 'awaiting_payment';
+  const amountIdr = held ? dueNowIdr(order) : (firstPayment(order)?.amountIdr ?? (order.paidIdr || order.totalIdr));
+  // Without its amount, a tap just after someone else paid the deposit would pay the whole balance.
+  const pay = (paymentMethod: PaymentMethod): void => mutate({ id: order.id, paymentMethod, returnTo, amountIdr });
+  const canPay = held && order.allowedActions.includes('pay');
 
   const openGateway = useEffectEvent(() => {
     // Out of the link first, or Back from the gateway's page would open it again.
@@ -54,34 +40,63 @@ export function PaymentResult({ order }: { order: Order }): ReactElement {
     if (open) openGateway();
   }, [open]);
 
-  const outdated = (use(LoadedQuery)?.dataUpdatedAt ?? 0) < launchedAtMs;
-  const outcome = paymentOutcome(order, { error: paying.error, outdated, waitedLong: useWaitedLong(paying.isPending) });
-  const settled = outcome === 'paid' || outcome === 'ended';
+  const outcome = holdOutcome(order, { error, outdated, waitedLong: useWaitedLong(isPending) });
   return (
-    <ResultCard order={order} outcome={outcome}>
-      {!settled && <HoldCountdown centred order={order} />}
-      <CardList variant="pale">
-        <FactRow label={t('orders:order')} value={order.code} />
-        <FactRow label={t('tracker:details.dates')} value={formatDateRange(order.startDate, order.endDate)} />
-        {outcome === 'paid' && <FactRow label={t('checkout:travellers')} value={order.travellerIds.length} />}
-        {order.refunds.map((refund) => (
-          <RefundRow key={refund.id} refund={refund} />
-        ))}
-      </CardList>
-      <Text variant="small" tone="muted" align="center">
-        {settled ? describeProgress(order, nowMs) : t(`advice.${outcome}`)}
-      </Text>
-      {order.refunds.map((refund) => (
-        <AccountNeeded key={refund.id} refund={refund} />
-      ))}
-      {paying.error && !settled && outcome !== 'timedOut' && <Notice tone="wrong" body={describeError(paying.error)} />}
-      {canPay && <PayAgain order={order} busy={paying.isPending} onPay={pay} />}
-      <Button
-        variant={canPay ? 'outline' : 'primary'}
-        label={t('track')}
-        onPress={() => router.dismissTo(`/orders/${order.id}`)}
-      />
-      {settled && <Button variant="outline" label={t('home')} onPress={() => router.dismissTo('/')} />}
-    </ResultCard>
+    <OrderResult
+      {...{ order, outcome, amountIdr }}
+      heading={owesBalance(order) ? t('depositReceived') : undefined}
+      advice={outcome === 'paid' || outcome === 'ended' ? describeProgress(order, nowMs) : t(`advice.${outcome}`)}
+      retry={
+        canPay && (
+          <>
+            {error && outcome !== 'timedOut' && <Notice tone="wrong" body={describeError(error)} />}
+            <PayAgain
+              amountIdr={amountIdr}
+              tried={order.payments.length > 0}
+              returnPath={`/orders/${order.id}/payment`}
+              busy={isPending}
+              onPay={pay}
+            />
+          </>
+        )
+      }
+    />
   );
+}
+
+function PartResult({ order, part }: { order: Order; part: Payment }): ReactElement {
+  const { t } = useTranslation('payment');
+  const nowMs = useServerNow(MINUTE_MS);
+  const own = attemptOutcome(part, { waitedLong: useWaitedLong() });
+  const outcome = orderSteps.includes(order.status) ? own : 'ended';
+  const { amountIdr } = part;
+  const told = outcome === 'paid' || outcome === 'ended' || outcome === 'unpaid';
+  return (
+    <OrderResult
+      {...{ order, part, outcome, amountIdr }}
+      heading={outcome === 'paid' && !owesBalance(order) ? t('paidInFull') : undefined}
+      advice={told ? describeProgress(order, nowMs) : t(`partAdvice.${outcome}`)}
+      retry={
+        !told &&
+        order.allowedActions.includes('pay') && (
+          <Button
+            label={t('retry')}
+            onPress={() => router.replace(`/orders/${order.id}/balance?amount=${amountIdr}`)}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** Of the part that the link names as `payment`, or else of the hold. A top-up on the way to either leaves its own id there. */
+export function PaymentResult({ order }: { order: Order }): ReactElement {
+  const { payment: paymentId } = useLocalSearchParams<{ payment?: string }>();
+  const query = use(LoadedQuery);
+  const outdated = (query?.dataUpdatedAt ?? 0) < launchedAtMs;
+  const mayBePart = paymentId !== undefined && order.status !== 'awaiting_payment';
+  const part = order.payments.find(({ id }) => mayBePart && id === paymentId);
+  if (part) return <PartResult order={order} part={part} />;
+  if (query && mayBePart && outdated) return <NotLoaded query={query} skeleton={<ResultSkeleton />} />;
+  return <HoldResult order={order} outdated={outdated} />;
 }

@@ -1,35 +1,55 @@
-import type { Order } from '@sesafar/contract';
 import { colors, sizes } from '@sesafar/design-tokens';
-import { formatRupiah } from '@sesafar/rules';
+import { formatRupiah, type Category } from '@sesafar/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { art, categoryArt } from '@/assets/art';
-import { Card, Column, IconDisc, type IconName, Picture, Text, type Tone } from '@/components/ui';
-import type { PaymentOutcome } from '@/lib/order/order-money';
+import {
+  Card,
+  Column,
+  IconDisc,
+  Picture,
+  Skeleton,
+  SkeletonText,
+  Text,
+  type IconName,
+  type Tone,
+} from '@/components/ui';
+import type { PaymentOutcome } from '@/lib/order/payment-outcome';
 
 const marks: Record<PaymentOutcome, { icon: IconName; tone: Tone }> = {
   paid: { icon: 'checkmark', tone: 'good' },
   unpaid: { icon: 'card-outline', tone: 'olive' },
   waiting: { icon: 'hourglass-outline', tone: 'waiting' },
+  stillWaiting: { icon: 'hourglass-outline', tone: 'waiting' },
   failed: { icon: 'close', tone: 'wrong' },
   wrongAmount: { icon: 'alert', tone: 'wrong' },
   timedOut: { icon: 'timer-outline', tone: 'waiting' },
   ended: { icon: 'close', tone: 'muted' },
 };
 
-/** The framed card of the payment screen. Only good news gets a picture. */
-export function ResultCard({
-  order,
-  outcome,
-  children,
-}: {
-  order: Order;
+interface ResultCardProps {
   outcome: PaymentOutcome;
+  /** In place of the outcome's own. */
+  heading?: string;
+  amountIdr: number;
+  /** What it pays for. */
+  subject: string;
+  category?: Category;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** The framed card of the payment screens. Only good news gets a picture. */
+export function ResultCard({
+  outcome,
+  heading,
+  amountIdr,
+  subject,
+  category = 'package',
+  children,
+}: ResultCardProps): ReactElement {
   const { t } = useTranslation('payment');
-  const picture = order.category === 'package' ? art.flightDusk : categoryArt[order.category];
+  const picture = category === 'package' ? art.flightDusk : categoryArt[category];
   return (
     <Card variant="outlined" padding="none" gap="none">
       {outcome === 'paid' ? (
@@ -43,17 +63,26 @@ export function ResultCard({
       <Column padding="lg">
         <Column gap="xs" aria-live="polite">
           <Text variant="title" level={2} align="center">
-            {t(`outcomes.${outcome}`)}
+            {heading ?? t(`outcomes.${outcome}`)}
           </Text>
           <Text variant="total" align="center" maxScale={1.2}>
-            {formatRupiah(order.totalIdr)}
+            {formatRupiah(amountIdr)}
           </Text>
           <Text variant="small" tone="muted" align="center">
-            {order.title}
+            {subject}
           </Text>
         </Column>
         {children}
       </Column>
+    </Card>
+  );
+}
+
+export function ResultSkeleton(): ReactElement {
+  return (
+    <Card padding="lg" gap="lg">
+      <Skeleton height={sizes.hero} />
+      <SkeletonText lines={6} />
     </Card>
   );
 }

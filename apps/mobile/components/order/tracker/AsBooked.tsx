@@ -1,17 +1,36 @@
-import type { Order } from '@sesafar/contract';
+import { type Order, type OrderTerms } from '@sesafar/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isActive } from '@sesafar/rules';
 import { HotelLocation } from '@/components/browse/offering/HotelLocation';
 import { Itinerary } from '@/components/browse/offering/Itinerary';
 import { OfferingFacts } from '@/components/browse/offering/OfferingFacts';
 import { Policy } from '@/components/browse/offering/Policy';
+import { FeeTiers } from '@/components/browse/terms/SaleTerms';
+import { BeforeAndNow } from '@/components/order/orders/BeforeAndNow';
 import { OrderPicture } from '@/components/order/orders/OrderPicture';
-import { Button, CardList, Column, ListRow, Loaded, Notice, SkeletonText } from '@/components/ui';
+import { Button, Card, CardList, Column, ListRow, Loaded, Notice, Section, SkeletonText } from '@/components/ui';
 import { useOrderTerms } from '@/hooks/order/use-orders';
 import { formatDateRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { describePriceLine } from '@/lib/order/order-words';
+import { describeChoice, describePriceLine } from '@/lib/order/order-words';
+import { factChanges } from '@/lib/order/term-changes';
+
+function Revisions({ order, terms }: { order: Order; terms: OrderTerms }): ReactElement | null {
+  const { t } = useTranslation('tracker', { keyPrefix: 'booked' });
+  const changes = terms.promisedFacts ? factChanges({ ...order, ...terms }, terms.promisedFacts) : [];
+  if (changes.length === 0) return null;
+  return (
+    <Section title={t('revised')} hint={order.history.filter(({ kind }) => kind === 'revise_terms').at(-1)?.note}>
+      <Card variant="outlined" gap="none">
+        {changes.map((change) => (
+          <BeforeAndNow key={change.label} promised {...change} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
 
 /** The order's own copy of its offering. */
 export function AsBooked({ order }: { order: Order }): ReactElement {
@@ -22,17 +41,29 @@ export function AsBooked({ order }: { order: Order }): ReactElement {
         <ListRow
           leading={<OrderPicture order={order} />}
           title={order.title}
-          subtitle={dotted(formatDateRange(order.startDate, order.endDate), describePriceLine(order))}
+          subtitle={dotted(
+            formatDateRange(order.startDate, order.endDate),
+            describeChoice(order),
+            describePriceLine(order),
+          )}
         />
       </CardList>
       <Notice icon="shield-checkmark" body={t('intro', { partner: order.partnerName })} />
       <Loaded query={useOrderTerms(order.id)} skeleton={<SkeletonText lines={8} />}>
         {(terms) => (
           <Column gap="xl">
-            <OfferingFacts offering={{ ...order, ...terms }} />
+            <Revisions order={order} terms={terms} />
+            <OfferingFacts
+              offering={{
+                ...order,
+                ...terms,
+                facts: { ...terms.facts, roomSharing: order.room ?? terms.facts.roomSharing },
+              }}
+            />
             <Itinerary days={terms.facts.itinerary ?? []} />
             {order.category === 'hotel' && <HotelLocation offering={{ ...order, ...terms }} />}
             <Policy note={terms.policyNote} />
+            <FeeTiers tiers={order.cancelFees} startDate={isActive(order.status) ? order.startDate : undefined} />
           </Column>
         )}
       </Loaded>

@@ -1,43 +1,37 @@
 import type { Order, Payment } from '@sesafar/contract';
-import { formatRupiah, type PaymentState } from '@sesafar/rules';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PaymentLinks } from '@/components/order/balance/PaymentLinks';
 import { RefundRow } from '@/components/order/refunds/RefundRow';
-import { ReceiptRow } from '@/components/order/vouchers/ReceiptRow';
-import { CardList, ListRow, Section, type Signal, Tag } from '@/components/ui';
-import { formatMoment } from '@/lib/dates';
-import { dotted } from '@/lib/figures';
-import { appliedPayment, describeMethod } from '@/lib/order/order-money';
+import { CardList, Section } from '@/components/ui';
+import { PaymentRow } from './PaymentRow';
 
-const tones: Record<PaymentState, Signal> = { open: 'waiting', failed: 'wrong', expired: 'neutral', succeeded: 'good' };
+const SHOWN_AT_FIRST = 6;
 
-function PaymentRow({ payment }: { payment: Payment }): ReactElement {
-  const { t } = useTranslation('tracker', { keyPrefix: 'money' });
-  const { state, method } = payment;
-  return (
-    <ListRow
-      icon={method === 'wallet' ? 'wallet' : 'card'}
-      title={formatRupiah(state === 'succeeded' ? payment.receivedIdr : payment.amountIdr)}
-      subtitle={dotted(describeMethod(payment), formatMoment(payment.settledAt ?? payment.createdAt))}
-      trailing={<Tag label={t(`paymentStates.${state}`)} tone={tones[state]} />}
-    />
-  );
-}
+const cameToNothing = ({ state }: Payment): boolean => state === 'failed' || state === 'expired';
 
-/** Every attempt to pay and every refund, so that each rupiah can be followed. */
+/** Every attempt to pay, every link that is out and every refund, so that each rupiah can be followed. */
 export function MoneyList({ order }: { order: Order }): ReactElement | null {
-  const { t } = useTranslation('tracker', { keyPrefix: 'money' });
-  if (order.payments.length === 0) return null;
+  const { t } = useTranslation('tracker');
+  const [expanded, setExpanded] = useState(false);
+  const { payments, refunds } = order;
+  const payable = order.allowedActions.includes('pay');
+  if (payments.length === 0 && !payable) return null;
+  const whole = expanded || payments.length <= SHOWN_AT_FIRST;
+  const shown = whole ? payments : payments.filter((each) => !cameToNothing(each)).slice(-SHOWN_AT_FIRST);
   return (
-    <Section title={t('title')}>
+    <Section
+      title={t('money.title')}
+      action={whole ? undefined : { label: t('showAll', { count: payments.length }), onPress: () => setExpanded(true) }}
+    >
       <CardList>
-        {order.payments.map((payment) => (
-          <PaymentRow key={payment.id} payment={payment} />
+        {shown.map((payment) => (
+          <PaymentRow key={payment.id} order={order} payment={payment} />
         ))}
-        {order.refunds.map((refund) => (
+        {refunds.map((refund) => (
           <RefundRow key={refund.id} refund={refund} />
         ))}
-        {appliedPayment(order) && <ReceiptRow order={order} />}
+        {payable && <PaymentLinks order={order} />}
       </CardList>
     </Section>
   );

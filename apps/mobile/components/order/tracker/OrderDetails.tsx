@@ -1,13 +1,14 @@
 import type { Order } from '@sesafar/contract';
-import { formatRupiah } from '@sesafar/rules';
+import { formatRupiah, orderSteps } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderPicture } from '@/components/order/orders/OrderPicture';
-import { Button, CardList, FactRow, ListRow, Text } from '@/components/ui';
+import { CardList, FactRow, ListRow, Text } from '@/components/ui';
 import { useOrderTerms } from '@/hooks/order/use-orders';
 import { formatDateRange, formatMoment } from '@/lib/dates';
-import { describePriceLine } from '@/lib/order/order-words';
+import { dotted } from '@/lib/figures';
+import { describeChoice, describePriceLine, describeQuantity } from '@/lib/order/order-words';
 import { actorName } from '@/lib/order/timeline-steps';
 
 /** What was bought, for whom and on what terms, as it stood at checkout. */
@@ -22,12 +23,14 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
     [t('policy'), order.policyNote],
     [t('shared'), shared && t('agreed', { actor: actorName(order, shared), when: formatMoment(shared.at) })],
   ] as const;
+  // What explains why an order that goes on has paid more or less than its total.
+  const stands = orderSteps.includes(order.status);
   return (
     <CardList>
       <ListRow
         leading={<OrderPicture order={order} />}
         title={order.title}
-        subtitle={order.travellers.map(({ name }) => name).join(', ')}
+        subtitle={dotted(describeQuantity(order), describeChoice(order))}
       />
       <ListRow
         icon="document-text"
@@ -36,17 +39,13 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
         onPress={() => router.push(`/orders/${order.id}/booked`)}
       />
       <FactRow label={t('dates')} value={formatDateRange(order.startDate, order.endDate)} />
-      <FactRow
-        label={t('partner')}
-        value={
-          <Button
-            variant="link"
-            label={order.partnerName}
-            onPress={() => router.push(`/partners/${order.partnerId}`)}
-          />
-        }
-      />
       <FactRow label={describePriceLine(order)} value={formatRupiah(order.totalIdr)} />
+      {stands && order.feesIdr > 0 && <FactRow label={t('fees')} value={formatRupiah(order.feesIdr)} />}
+      {stands && order.creditsIdr > 0 && <FactRow label={t('credits')} value={formatRupiah(-order.creditsIdr)} />}
+      {!stands && order.refundedIdr > 0 && <FactRow label={t('refunded')} value={formatRupiah(order.refundedIdr)} />}
+      {order.paidIdr > 0 && order.paidIdr !== order.totalIdr && (
+        <FactRow label={t(stands ? 'paid' : 'fees')} value={formatRupiah(order.paidIdr)} />
+      )}
       {passages
         .filter(([, words]) => words)
         .map(([title, words]) => (

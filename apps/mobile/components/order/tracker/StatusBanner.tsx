@@ -1,12 +1,14 @@
 import type { Order } from '@sesafar/contract';
-import { type OrderStatus, SECOND_MS } from '@sesafar/rules';
+import { isActive, orderSteps, SECOND_MS, type OrderStatus } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stars } from '@/components/browse/catalog/Rating';
+import { BalanceProgress } from '@/components/order/balance/BalanceProgress';
 import { HoldCountdown } from '@/components/order/orders/HoldCountdown';
 import { Banner, Card, type IconName, IconText, Row, Text } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
 import { formatDay } from '@/lib/dates';
+import { owesBalance } from '@/lib/order/order-money';
 import { describeProgress, progressTitle } from '@/lib/order/order-words';
 
 const icons: Record<OrderStatus, IconName> = {
@@ -28,15 +30,25 @@ export function StatusBanner({ order }: { order: Order }): ReactElement {
   const partnerWaits = relation === 'partner' && order.allowedActions.length === 0;
   return (
     <Banner
-      icon={icons[order.refundInProgress ? 'refunded' : status]}
+      icon={icons[order.refundInProgress && !orderSteps.includes(status) ? 'refunded' : status]}
       title={progressTitle(order)}
       body={describeProgress(order, nowMs)}
     >
       {status === 'awaiting_payment' && <HoldCountdown order={order} />}
-      {relation === 'family' && <IconText icon="eye-outline">{t('following', { name })}</IconText>}
+      {owesBalance(order) && <BalanceProgress order={order} />}
+      {order.depositIdr !== null && order.balanceIdr === 0 && isActive(status) && (
+        <IconText icon="checkmark-circle" variant="label" tone="good">
+          {t('paidInFull')}
+        </IconText>
+      )}
+      {relation === 'family' && (
+        <IconText icon="eye-outline">{t(order.travels ? 'travelling' : 'following', { name })}</IconText>
+      )}
       {relation === 'booker' && <IconText icon="person-outline">{t('youBooked', { name })}</IconText>}
       {partnerWaits && status === 'confirmed' && (
-        <IconText icon="time-outline">{t('waitToStart', { day: formatDay(order.startDate) })}</IconText>
+        <IconText icon="time-outline">
+          {t(owesBalance(order) ? 'waitForBalance' : 'waitToStart', { day: formatDay(order.startDate) })}
+        </IconText>
       )}
       {partnerWaits && status === 'in_progress' && (
         <IconText icon="time-outline">

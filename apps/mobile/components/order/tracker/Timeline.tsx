@@ -18,7 +18,6 @@ function Mark({ state }: Pick<TimelineStep, 'state'>): ReactElement {
 }
 
 function Step({ step, next }: { step: TimelineStep; next: TimelineStep | undefined }): ReactElement {
-  const { t } = useTranslation(['orders', 'tracker']);
   return (
     <Row role="listitem" aria-current={step.state === 'current' ? 'step' : undefined} gap="md" align="stretch">
       <Column gap="none" align="center">
@@ -29,7 +28,7 @@ function Step({ step, next }: { step: TimelineStep; next: TimelineStep | undefin
         <Column gap="none">
           <Row wrap justify="between" gap="xs">
             <Text variant="label" tone={step.state === 'upcoming' ? 'muted' : 'plain'}>
-              {step.status === 'awaiting_payment' ? t('tracker:timeline.awaitingPayment') : t(`status.${step.status}`)}
+              {step.name}
             </Text>
             <Text variant="caption" tone="muted">
               {step.when}

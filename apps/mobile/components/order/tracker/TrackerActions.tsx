@@ -11,7 +11,8 @@ import { OrderChatButton } from './OrderChatButton';
 
 export function TrackerActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('moves');
-  const canBookAgain = isBuyer(order.relation) && !isActive(order.status);
+  const partnerIsGone = order.timeline.some(({ reason }) => reason === 'partner_suspended');
+  const canBookAgain = isBuyer(order.relation) && !isActive(order.status) && !partnerIsGone;
   return (
     <View style={styles.actions}>
       <OrderActions order={order}>

@@ -6,10 +6,10 @@ import { CardList, Section } from '@/components/ui';
 import { dotted } from '@/lib/figures';
 import { ReceiptRow } from './ReceiptRow';
 
-export function PayerReceipt({ receipt: { orderId, code, title, amountIdr } }: { receipt: Receipt }): ReactElement {
+export function PayerReceipt({ receipt: { id, code, title, amountIdr } }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation('voucher');
-  const subtitle = dotted(`${t('receipt')} ${code}`, formatRupiah(amountIdr));
-  return <ReceiptRow order={{ id: orderId, code }} title={title} subtitle={subtitle} />;
+  const subtitle = dotted(`${t('receipt')} ${code}`.trim(), formatRupiah(amountIdr));
+  return <ReceiptRow paymentId={id} name={code || title} title={title} subtitle={subtitle} />;
 }
 
 /** They stay the payer's when the orders themselves no longer open. */

@@ -1,15 +1,19 @@
 import type { Order } from '@sesafar/contract';
 import { sizes } from '@sesafar/design-tokens';
-import { isBuyer, seesOrderFiles } from '@sesafar/rules';
+import { seesOrderFiles } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BalanceProgress } from '@/components/order/balance/BalanceProgress';
 import { StatusTag } from '@/components/order/orders/StatusTag';
+import { MeetingCard } from '@/components/order/tracker/MeetingCard';
 import { Button, Card, CardList, Column, Divider, FactRow, Text } from '@/components/ui';
 import { useSaveFile } from '@/hooks/account/use-private-files';
 import { useVoucherPdf } from '@/hooks/order/use-voucher';
 import { formatDateRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { describeQuantity } from '@/lib/order/order-words';
+import { holdsVoucher } from '@/lib/order/kept-vouchers';
+import { owesBalance } from '@/lib/order/order-money';
+import { describeChoice, describeQuantity } from '@/lib/order/order-words';
 import { KeptNote } from './KeptNote';
 import { OrderFiles } from './OrderFiles';
 import { VoucherQr } from './VoucherQr';
@@ -27,7 +31,7 @@ export function VoucherTicket({ order }: { order: Order }): ReactElement {
             {order.title}
           </Text>
           <Text variant="small" align="center">
-            {dotted(formatDateRange(order.startDate, order.endDate), describeQuantity(order))}
+            {dotted(formatDateRange(order.startDate, order.endDate), describeQuantity(order), describeChoice(order))}
           </Text>
           <StatusTag order={order} />
         </Column>
@@ -54,7 +58,9 @@ export function VoucherTicket({ order }: { order: Order }): ReactElement {
               />
             </CardList>
           )}
-          {isBuyer(order.relation) && <KeptNote centred order={order} />}
+          <MeetingCard order={order} />
+          {owesBalance(order) && <BalanceProgress order={order} />}
+          {holdsVoucher(order) && <KeptNote centred order={order} />}
         </Column>
       </Card>
       <Button

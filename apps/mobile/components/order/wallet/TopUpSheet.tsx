@@ -28,7 +28,7 @@ export function TopUpSheet({ shortfallIdr, returnPath, onClose }: TopUpSheetProp
     : usualAmountsIdr;
   const form = useSchemaForm(topUpForm, { amountIdr: neededIdr });
   const amount = useField(form.control, 'amountIdr');
-  const topUp = useTopUp();
+  const topUp = useTopUp('topUpWallet');
   return (
     <FormSheet
       form={form}

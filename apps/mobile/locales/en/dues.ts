@@ -1,0 +1,31 @@
+export const dues = {
+  owing: 'Balance due',
+  matters: { balance: 'Balance, due {{day}}', documents: 'Documents, due {{day}}' },
+  reminded: 'Last reminded {{when}}',
+  notReminded: 'Not reminded yet',
+  remind: {
+    action: 'Remind',
+    title: 'Send a reminder?',
+    body: 'The pilgrim is told what is still due, and by when. You can send one a day.',
+    confirm: 'Send reminder',
+    done: 'Reminder sent',
+  },
+  extend: {
+    action: 'More time',
+    titles: { balance: 'More time for the balance', documents: 'More time for the documents' },
+    date: 'New due date',
+    range: 'Choose a day from {{from}} to {{to}}, when it starts.',
+    usual: 'Suggested dates',
+    save: 'Save the new date',
+    done: 'The pilgrim has been told the new date',
+  },
+  refund: {
+    action: 'Refund a part',
+    body: 'It comes out of the newest payments and goes to whoever made them. The order stays as it is, and the pilgrim owes nothing more for it. This cannot be undone.',
+    amount: 'Amount',
+    most: 'Up to {{amount}}, which the order keeps',
+    note: 'Note for the pilgrim',
+    confirm: 'Refund {{amount}}',
+    done: 'The refund is on its way',
+  },
+};
