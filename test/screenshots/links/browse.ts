@@ -1,4 +1,4 @@
-import { categories } from '@sesafar/rules';
+import { addDays, categories, dayInRiyadh } from '@sesafar/rules';
 import { idIn, tripUnderWay, type SampleLinks } from '../sample-links';
 
 export const browseLinks: SampleLinks = async ({ pilgrim, partner }) => {
@@ -12,8 +12,13 @@ export const browseLinks: SampleLinks = async ({ pilgrim, partner }) => {
         `/offerings/${await idIn(pilgrim.listOfferings({ category }))}`,
       ]),
   );
+  const [checkIn, checkOut] = [40, 43].map((days) => addDays(dayInRiyadh(new Date()), days));
+  const hotel = await idIn(pilgrim.listOfferings({ category: 'hotel', checkIn, checkOut }));
   return {
     ...Object.fromEntries(offerings),
+    '/services/nights': `/services?category=hotel&city=makkah&checkIn=${checkIn}&checkOut=${checkOut}`,
+    '/services/search': '/services?q=madinah',
+    '/offerings/nights': `/offerings/${hotel}?startDate=${checkIn}&endDate=${checkOut}`,
     '/offerings/[id]': `/offerings/${packages[0]}`,
     '/offerings/[id]/reviews': `/offerings/${packages[0]}/reviews`,
     '/partners/[id]': `/partners/${(await tripUnderWay(pilgrim)).partnerId}`,

@@ -1,6 +1,7 @@
 import type { Offering, Slot } from '@sesafar/contract';
 import { seatsLeft } from '@sesafar/rules';
 import { i18n } from '@/lib/i18n';
+import { isBookable } from './choice';
 
 const SCARCE_SEATS = 5;
 
@@ -22,9 +23,7 @@ export function describeAvailability(
   return { label: t('left', { quantity }), tone: count <= SCARCE_SEATS ? 'waiting' : 'solid' };
 }
 
-export function isBookable(slot: Slot): boolean {
-  return slot.onSale && seatsLeft(slot) > 0;
-}
+export { isBookable };
 
 /** The slot that was asked for, even if it has filled up, so that Book never switches dates unseen. Else the first with a seat. */
 export function slotToShow(slots: readonly Slot[], wantedId?: string): Slot | undefined {

@@ -29,8 +29,36 @@ test('switching category keeps the dates and city, and drops the price', () => {
   });
 });
 
+test('a month means leaving in it', () => {
+  expect(toCatalogQuery(readCatalogLink({ date: '2027-04-01', dateTo: '2027-04-30', sort: 'cheapest' }))).toEqual({
+    category: 'package',
+    departFrom: '2027-04-01',
+    departTo: '2027-04-30',
+    sort: 'cheapest',
+  });
+});
+
+test("a hotel's dates mean that very stay, and carry over to a ride", () => {
+  const hotels = readCatalogLink({ category: 'hotel', date: '2027-02-10', dateTo: '2027-02-14' });
+  expect(toCatalogQuery(hotels)).toEqual({
+    category: 'hotel',
+    checkIn: '2027-02-10',
+    checkOut: '2027-02-14',
+    sort: 'soonest',
+  });
+  expect(switchCategory(hotels, 'transport')).toEqual({
+    category: 'transport',
+    date: '2027-02-10',
+    dateTo: '2027-02-14',
+  });
+});
+
+test('a search of everything lists the best matches first', () => {
+  expect(toCatalogQuery(readCatalogLink({ category: 'all', q: 'hotel mekah' }))).toEqual({ q: 'hotel mekah' });
+});
+
 test('a start date alone means from then on', () => {
-  const { dateTo = '' } = toCatalogQuery(readCatalogLink({ date: '2027-03-01' }));
+  const { dateTo = '' } = toCatalogQuery(readCatalogLink({ category: 'guide', date: '2027-03-01' }));
   expect(dateTo > '2100-01-01').toBe(true);
 });
 
@@ -38,10 +66,11 @@ test('no link makes a request that the server would refuse', () => {
   const name = fc.constantFrom('q', 'category', 'sort', ...Object.keys(noFilters));
   const value = fc.oneof(
     fc.string({ unit: 'binary' }),
-    fc.constantFrom('hotel', '2027-03-01', '2026-01-31', '4', '-1', 'true', 'NaN'),
+    fc.constantFrom('hotel', 'all', '2027-03-01', '2026-01-31', '4', '-1', 'true', 'NaN'),
   );
   fc.assert(
-    fc.property(fc.dictionary(name, value), (link) => {
+    fc.property(fc.constantFrom('package', 'hotel', 'all'), fc.dictionary(name, value), (category, filters) => {
+      const link = { category, ...filters };
       expect(routes.listOfferings.input.safeParse(toCatalogQuery(readCatalogLink(link))).error).toBeUndefined();
     }),
     { seed: 1448, numRuns: 500 },

@@ -9,7 +9,7 @@ import {
   roomsOf,
   seatsLeft,
 } from '@sesafar/rules';
-import { isBookable } from './availability';
+
 import type { Narrowing } from './catalog-link';
 import { quoteDays, type Stay } from './stay';
 
@@ -33,6 +33,10 @@ export interface Choice {
   priceIdr: number;
   /** What was wished for cannot be had. */
   lost?: 'closed' | 'full';
+}
+
+export function isBookable(slot: Slot): boolean {
+  return slot.onSale && seatsLeft(slot) > 0;
 }
 
 export function readWish(params: Record<string, unknown>): Wish {
