@@ -19,6 +19,11 @@ export interface HttpOptions extends CallOptions {
   onServerTime?: (epochMs: number) => void;
 }
 
+function withQuery(path: string, fields: [string, unknown][]): string {
+  const query = fields.map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`).join('&');
+  return query ? `${path}?${query}` : path;
+}
+
 /** Puts an input into the route's path and query, and gives back what is left for the body or the search header. */
 export function placeInput(
   route: Route,
@@ -30,11 +35,14 @@ export function placeInput(
     fields.delete(name);
     return encodeURIComponent(value);
   });
+  if (route.body === 'file') {
+    const { file, ...rest } = Object.fromEntries(fields);
+    return { path: withQuery(path, Object.entries(rest)), body: { file } };
+  }
   if (!sendsQuery(route)) return { path, body: Object.fromEntries(fields) };
   const search = route.access !== 'public' && fields.has('q') ? encodeURIComponent(String(fields.get('q'))) : undefined;
   if (search) fields.delete('q');
-  const query = [...fields].map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`).join('&');
-  return { path: query ? `${path}?${query}` : path, headers: search ? { [SEARCH_HEADER]: search } : undefined };
+  return { path: withQuery(path, [...fields]), headers: search ? { [SEARCH_HEADER]: search } : undefined };
 }
 
 /** The path and query of a call, for a picture or a download that is fetched by its address. */

@@ -23,6 +23,8 @@ export * from './people';
 export type * from './refusal-details';
 export * from './refusals';
 export * from './reports';
+export * from './roster';
+export * from './roster-import';
 export * from './route';
 export * from './routes';
 export * from './sale-terms';

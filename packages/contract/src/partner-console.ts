@@ -1,8 +1,17 @@
 import { z } from 'zod';
-import { categories, documentStates, documentTypes, offeringStatuses, orderStatuses, units } from '@sesafar/rules';
+import {
+  categories,
+  documentStates,
+  documentTypes,
+  offeringStatuses,
+  orderStatuses,
+  roomSharings,
+  units,
+} from '@sesafar/rules';
 import { count, instant, problem, text } from './fields';
 import { MAX_QUOTA, slotFields } from './offering-forms';
 import { slot } from './offerings';
+import { order } from './orders';
 import { identity } from './people';
 import { refusals, type RefusalCode } from './refusals';
 
@@ -66,11 +75,12 @@ const manifestStates = [...documentStates, 'missing', 'expires_too_soon'] as con
 export type ManifestState = (typeof manifestStates)[number];
 
 /** With the name, sex and birth date that were booked. */
-const manifestTraveller = identity.extend({
+export const manifestTraveller = identity.extend({
   id: z.string(),
   /** What they have been changed to since, until that is accepted. */
   changedTo: identity.optional(),
   nationality: z.string(),
+  nik: z.string().nullable(),
   passportNo: z.string().nullable(),
   passportExpiry: z.string().nullable(),
   /** One for each document that the order requires. */
@@ -84,6 +94,14 @@ export const manifestOrder = z.object({
   status: z.enum(orderStatuses),
   quantity: z.number(),
   notes: z.string(),
+  room: z.enum(roomSharings).nullable(),
+  balanceIdr: z.number(),
+  balanceDueDate: z.string().nullable(),
+  /** In a season, each order has days of its own. */
+  daily: z.boolean(),
+  startDate: z.string(),
+  endDate: z.string(),
+  meeting: order.shape.meeting,
   travellers: z.array(manifestTraveller),
 });
 export type ManifestOrder = z.output<typeof manifestOrder>;

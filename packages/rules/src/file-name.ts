@@ -1,6 +1,8 @@
 export const PDF = 'application/pdf';
 export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
+export const ZIP = 'application/zip';
+
 const extensions: Record<string, string> = {
   'image/jpeg': '.jpg',
   'image/png': '.png',
@@ -8,6 +10,7 @@ const extensions: Record<string, string> = {
   'application/json': '.json',
   'text/calendar': '.ics',
   [XLSX]: '.xlsx',
+  [ZIP]: '.zip',
 };
 
 /** A name that any file system takes, whatever was typed, ending in the extension of what the file really is. */

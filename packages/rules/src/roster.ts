@@ -1,27 +1,12 @@
 import { addDays, daysBetween, type CalendarDate } from './calendar';
 import type { SlotDates } from './sales';
-import type { Category, City, Gender, RoomSharing } from './vocabulary';
+import { isCommitted } from './transitions';
+import { type Category, type City, type Gender, type OrderStatus, type RoomSharing } from './vocabulary';
 
 export const visaStates = ['not_started', 'applied', 'issued', 'refused'] as const;
 export type VisaState = (typeof visaStates)[number];
 
-export const departureActKinds = [
-  'add',
-  'import',
-  'edit',
-  'remove',
-  'visa_state',
-  'visa_file',
-  'family',
-  'rooms',
-  'buses',
-  'remind',
-  'announce',
-  'download',
-  'move',
-  'revise',
-] as const;
-export type DepartureActKind = (typeof departureActKinds)[number];
+export const departureActKinds = ['move', 'revise'] as const;
 
 export const MAX_OFFICE_PILGRIMS = 2000;
 export const MAX_ROSTER_PEOPLE = 5000;
@@ -33,7 +18,25 @@ export const SHORT_NOTICE_DAYS = 7;
 export const ministryFields = ['nik', 'birthPlace', 'fatherName', 'passportIssuedOn', 'passportIssuePlace'] as const;
 export type MinistryField = (typeof ministryFields)[number];
 
+/** Airlines count a passenger as a child until this birthday. */
+const ADULT_AGE = 12;
+
+export function ageOn(day: CalendarDate, birthDate: CalendarDate): number {
+  return parseInt(day) - parseInt(birthDate) - Number(day.slice(5) < birthDate.slice(5));
+}
+
+export const isChildOn = (day: CalendarDate, birthDate: CalendarDate | null): boolean =>
+  birthDate !== null && ageOn(day, birthDate) < ADULT_AGE;
+
 export const hasVisaDesk = (category: Category): boolean => category === 'package' || category === 'visa';
+
+/** A visa order is completed before the trip, and its visa is needed after that. */
+export function showsArrangements({ category, status }: { category: Category; status: OrderStatus }): boolean {
+  return (
+    hasVisaDesk(category) &&
+    (status === 'paid' || isCommitted(status) || (status === 'completed' && category === 'visa'))
+  );
+}
 
 /** Only Indonesians have a NIK. */
 export function missingMinistryFields(

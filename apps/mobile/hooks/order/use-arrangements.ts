@@ -1,14 +1,14 @@
 import type { Arrangement, Order } from '@sesafar/contract';
-import { hasVisaDesk, isActive } from '@sesafar/rules';
+import { showsArrangements } from '@sesafar/rules';
 import type { PrivateFile } from '@/hooks/account/use-private-files';
 import { useApiQuery } from '@/hooks/use-api';
 import { useIsBooker } from '@/hooks/use-session';
 
 export type ArrangedOrder = Pick<Order, 'id' | 'category' | 'status'>;
 
-/** Each traveller's visa, rooms and bus. There are none until a package or a visa is paid for, or once it has ended. */
+/** Each traveller's visa, rooms and bus. Only a package or a visa that is paid for has any. */
 export function useArrangements({ id, category, status }: ArrangedOrder): Arrangement[] {
-  const enabled = useIsBooker() && hasVisaDesk(category) && isActive(status) && status !== 'awaiting_payment';
+  const enabled = useIsBooker() && showsArrangements({ category, status });
   const { data } = useApiQuery('getArrangements', { id }, { enabled });
   return (enabled ? data?.travellers : undefined) ?? [];
 }

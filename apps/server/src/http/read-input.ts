@@ -31,7 +31,7 @@ async function readFile(request: Request, response: Response, folder: string): P
       : invalidField('file', 'Send one file as multipart form data');
   });
   if (request.file && request.file.size > MAX_FILE_BYTES) throw new Refusal('file_too_large');
-  return { file: request.file };
+  return { ...readQuery(request), file: request.file };
 }
 
 /** In `?cursor&tab=`, neither is set. */

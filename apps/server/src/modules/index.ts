@@ -10,6 +10,7 @@ import { broadcastsJobs } from './broadcasts/jobs';
 import { broadcastsHandlers } from './broadcasts/routes';
 import { catalogHandlers } from './catalog/routes';
 import { checkoutHandlers } from './checkout/routes';
+import { departuresJobs } from './departures/jobs';
 import { departuresHandlers } from './departures/routes';
 import { documentsHandlers } from './documents/routes';
 import { familyHandlers } from './family/routes';
@@ -80,6 +81,7 @@ export const jobs: Job[] = [
   ...adminJobs,
   ...authJobs,
   ...broadcastsJobs,
+  ...departuresJobs,
   ...filesJobs,
   ...groupsJobs,
   ...ordersJobs,

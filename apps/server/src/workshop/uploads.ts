@@ -1,1 +1,3 @@
 export { findPdfFault } from '../pdf/inspect';
+
+export { readRosterFile } from '../sheets/reading/read-roster-file';

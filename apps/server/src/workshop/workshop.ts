@@ -1,6 +1,9 @@
+import { toRefusal, type RefusalBody } from '@sesafar/contract';
 import { fileNameOf, SECOND_MS, XLSX } from '@sesafar/rules';
 import type { Download } from '../http/handler';
 import type { PdfFault } from '../pdf/inspect';
+import { unreadableSheet } from '../sheets/reading/import-problem';
+import type { FileReading, RosterFile } from '../sheets/reading/read-roster-file';
 import type * as papers from './papers';
 import type * as sheets from './sheets';
 import { openThread } from './thread';
@@ -18,6 +21,7 @@ export interface Workshop {
     read: () => Promise<Parameters<Sheets[Name]>[0]>,
   ) => Promise<Download>;
   findPdfFault: (path: string) => Promise<PdfFault | undefined>;
+  readRosterFile: (file: RosterFile) => Promise<FileReading>;
   close: () => Promise<unknown>;
 }
 
@@ -42,21 +46,34 @@ export function openWorkshop(): Workshop {
     sheets: openThread('sheets', MAX_WAITING_SHEETS),
     uploads: openThread('uploads', MAX_WAITING_PDFS),
   };
+
+  function openUpload<Result>(task: string, input: unknown, pastLimits: Result): Promise<Result> {
+    return threads.uploads.inTurn((run) =>
+      withinOpeningLimits((signal) =>
+        run<Result>(task, input, signal).catch((error: unknown) => {
+          if (signal.aborted) return pastLimits;
+          throw error;
+        }),
+      ),
+    );
+  }
+
   return {
     print: async (paper, input) => Buffer.from(await threads.papers.inTurn((run) => run<Uint8Array>(paper, input))),
     async tabulate(sheet, title, read) {
       const bytes = await threads.sheets.inTurn(async (run) => run<Uint8Array>(sheet, await read()));
       return { mediaType: XLSX, fileName: fileNameOf(title, XLSX), body: Buffer.from(bytes) };
     },
-    findPdfFault: (path) =>
-      threads.uploads.inTurn((run) =>
-        withinOpeningLimits((signal) =>
-          run<PdfFault | undefined>('findPdfFault', path, signal).catch((error: unknown): PdfFault => {
-            if (signal.aborted) return 'damaged_pdf';
-            throw error;
-          }),
-        ),
-      ),
+    findPdfFault: (path) => openUpload<PdfFault | undefined>('findPdfFault', path, 'damaged_pdf'),
+    async readRosterFile(file) {
+      const read = await openUpload<FileReading | RefusalBody>(
+        'readRosterFile',
+        file,
+        unreadableSheet('unpacks_too_large'),
+      );
+      if ('code' in read) throw toRefusal(read);
+      return read;
+    },
     close: () => Promise.all(Object.values(threads).map(({ close }) => close())),
   };
 }

@@ -8,6 +8,7 @@ import { cancellationsRoutes } from './cancellations';
 import { catalogRoutes } from './catalog';
 import { chatRoutes } from './chat';
 import { departureGroupsRoutes } from './departure-groups';
+import { departuresRoutes } from './departures';
 import { documentsRoutes } from './documents';
 import { familyRoutes } from './family';
 import { faqRoutes } from './faq';
@@ -45,6 +46,7 @@ export const routes = {
   ...catalogRoutes,
   ...chatRoutes,
   ...departureGroupsRoutes,
+  ...departuresRoutes,
   ...documentsRoutes,
   ...familyRoutes,
   ...faqRoutes,

@@ -12,5 +12,6 @@ export * from './papers';
 export * from './partner-console';
 export * from './partners';
 export * from './reports';
+export * from './roster';
 export * from './staff';
 export * from './support';

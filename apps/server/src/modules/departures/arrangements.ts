@@ -11,7 +11,7 @@ import {
   travellers,
   type Database,
 } from '@sesafar/database';
-import { fileNameOf, hasVisaDesk, hotelsOf, isActive, missingMinistryFields } from '@sesafar/rules';
+import { fileNameOf, hotelsOf, missingMinistryFields, showsArrangements } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
 import { findById, found, permit } from '../../http/records';
 import type { Services } from '../../services';
@@ -24,7 +24,7 @@ const takesDetails = ({ status }: OrderRow): boolean => status === 'paid' || sta
 
 async function readParty(db: Database, viewer: Viewer, order: OrderRow) {
   await requireReader(db, viewer, order);
-  if (!hasVisaDesk(order.category) || !order.paidAt || !isActive(order.status)) return [];
+  if (!showsArrangements(order)) return [];
   const { id, name, travellerId } = orderTravellers;
   const party = await db
     .select({

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
 import {
   containing,
   hasWords,
@@ -8,7 +8,7 @@ import {
   travellers,
   type Database,
 } from '@sesafar/database';
-import { bareCode, parseOrderCode, tabStatuses } from '@sesafar/rules';
+import { bareCode, ORDER_CODE_LENGTH, orderCodesStarting, parseOrderCode, tabStatuses } from '@sesafar/rules';
 
 interface Within {
   where: SQL | undefined;
@@ -17,6 +17,13 @@ interface Within {
 
 /** No name holds a digit or starts like a code. */
 export const looksLikeCode = (typed: string): boolean => /\d|^sf\b/i.test(typed);
+
+/** Half a code, as it is read out over the phone. Its four letters could as well be a name. */
+export function waysToMatchHalfCode(typed: string): SQL[] {
+  const half = bareCode(typed);
+  const range = half.length === ORDER_CODE_LENGTH / 2 && orderCodesStarting(`SF${half}`);
+  return range ? [between(orders.code, ...range), eq(sql`right(${orders.code}, 4)`, half)] : [];
+}
 
 function waysToMatch(db: Database, typed: string): (SQL | undefined)[] {
   const code = parseOrderCode(typed);
@@ -39,7 +46,7 @@ function waysToMatch(db: Database, typed: string): (SQL | undefined)[] {
     inArray(orders.userId, named),
     // A partner knows who travels only until the order ends.
     ...[carrying, renamedSince].map((ids) => and(inArray(orders.id, ids), inArray(orders.status, tabStatuses.active))),
-    ...(code ? [eq(orders.code, code)] : []),
+    ...(code ? [eq(orders.code, code)] : waysToMatchHalfCode(typed)),
   ];
 }
 

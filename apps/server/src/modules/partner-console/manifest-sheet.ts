@@ -1,5 +1,6 @@
+import { and, asc, eq, isNull } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
-import { orders } from '@sesafar/database';
+import { orders, rosterEntries } from '@sesafar/database';
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
@@ -33,6 +34,12 @@ export async function getManifest(
       batches.push(pack(page.items));
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
-    return { batches, language };
+    const { slotId, orderId, erasedAt } = rosterEntries;
+    const office = await db
+      .select()
+      .from(rosterEntries)
+      .where(and(eq(slotId, id), isNull(orderId), isNull(erasedAt)))
+      .orderBy(asc(rosterEntries.id));
+    return { batches, office: pack(office), language };
   });
 }

@@ -1,7 +1,14 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 import type { ManifestOrder, ManifestTraveller, Parsed } from '@sesafar/contract';
 import { orderEvents, orders, orderTravellers, type Database, type documents } from '@sesafar/database';
-import { documentFaults, identityOf, stillGoing, unacceptedIdentity, type DocumentNeeds } from '@sesafar/rules';
+import {
+  documentFaults,
+  identityOf,
+  stillGoing,
+  unacceptedIdentity,
+  type DocumentNeeds,
+  type RoomSharing,
+} from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { readPage, type PageWindow } from '../../http/paging';
 import type { Services } from '../../services';
@@ -25,18 +32,50 @@ function papersOf(held: (typeof documents.$inferSelect)[], needs: DocumentNeeds,
   };
 }
 
-async function readManifest(db: Database, window: PageWindow): Promise<ManifestOrder[]> {
+export interface BookedTraveller extends ManifestTraveller {
+  /** Their id on the order and on its roster. */
+  bookedId: string;
+  /** The account that keeps them. */
+  userId: string;
+  held: (typeof documents.$inferSelect)[];
+}
+
+export interface BookedOrder extends ManifestOrder {
+  userId: string;
+  termsId: string;
+  pilgrim: { phone: string | null };
+  travellers: BookedTraveller[];
+}
+
+export async function readManifest(db: Database, window: PageWindow): Promise<BookedOrder[]> {
   const booked = await db.query.orders.findMany({
     ...window,
+    extras: {
+      standardRoom:
+        sql<RoomSharing | null>`(select facts ->> 'roomSharing' from offering_terms where id = terms_id)`.as(
+          'standard_room',
+        ),
+    },
     with: {
-      travellers: { orderBy: asc(orderTravellers.position), with: { person: { with: { documents: true } } } },
+      pilgrim: { columns: { phone: true } },
+      travellers: {
+        orderBy: asc(orderTravellers.position),
+        extras: ({ id }) => ({
+          nik: sql<string | null>`(select nik from roster_entries entry where entry.id = ${id})`.as('nik'),
+        }),
+        with: { person: { with: { documents: true } } },
+      },
       events: { columns: { kind: true }, where: eq(orderEvents.kind, 'share_details') },
     },
   });
   return booked.map((order) => ({
     ...order,
+    room: order.room ?? order.standardRoom,
     travellers: stillGoing(order).map((traveller) => ({
       ...traveller.person,
+      bookedId: traveller.id,
+      nik: traveller.nik,
+      held: traveller.person.documents,
       ...identityOf(traveller),
       ...papersOf(
         traveller.person.documents,
