@@ -2,17 +2,17 @@ import type { Arrangement } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileViewer } from '@/components/account/files/FileViewer';
-import { Button, CardList, Column, Fact, Row, Section, Text } from '@/components/ui';
+import { Button, Column, Fact, Row, Text } from '@/components/ui';
 import { useKeptFiles } from '@/hooks/account/use-private-files';
-import { type ArrangedOrder, useArrangements, visaOf } from '@/hooks/order/use-arrangements';
+import { type ArrangedOrder, visaOf } from '@/hooks/order/use-arrangements';
 import { dotted } from '@/lib/figures';
 import { whenOnline } from '@/lib/when-online';
 import { MinistrySheet } from './MinistrySheet';
-import { VisaTag } from './VisaTag';
 
-function Arranged({ order, traveller }: { order: ArrangedOrder; traveller: Arrangement }): ReactElement {
+/** Goes under a traveller's name in the tracker: their rooms and bus, their visa's file, and the way to correct their details. */
+export function Arrangements({ order, traveller }: { order: ArrangedOrder; traveller: Arrangement }): ReactElement {
   const { t } = useTranslation(['arrangements', 'catalog']);
-  const { name, visaState, rooms, bus, ministry } = traveller;
+  const { name, rooms, bus, ministry } = traveller;
   const [open, setOpen] = useState<'visa' | 'details'>();
   const close = (): void => setOpen(undefined);
   const visa = visaOf(order, traveller);
@@ -20,11 +20,7 @@ function Arranged({ order, traveller }: { order: ArrangedOrder; traveller: Arran
   // It is asked for at the border, where there may be no signal.
   useKeptFiles(visa ? [visa] : []);
   return (
-    <Column gap="sm" paddingY="md">
-      <Row wrap justify="between">
-        <Text variant="label">{dotted(name, bus !== null && t('bus', { bus }))}</Text>
-        <VisaTag state={visaState} />
-      </Row>
+    <Column gap="sm">
       {rooms.map(({ key, city, hotelName, number, mates }) => (
         <Fact
           key={key}
@@ -32,6 +28,7 @@ function Arranged({ order, traveller }: { order: ArrangedOrder; traveller: Arran
           label={mates.length > 0 ? t('sharing', { names: mates.join(', ') }) : t('alone')}
         />
       ))}
+      {bus !== null && <Text variant="label">{t('bus', { bus })}</Text>}
       {(visa ?? isGiven) && (
         <Row wrap gap="lg">
           {visa && (
@@ -60,21 +57,5 @@ function Arranged({ order, traveller }: { order: ArrangedOrder; traveller: Arran
   );
 }
 
-const hasNews = ({ visaState, rooms, bus, ministry }: Arrangement): boolean =>
-  visaState !== 'not_started' || rooms.length > 0 || bus !== null || ministry?.missing.length === 0;
-
-/** Each traveller's visa, rooms and bus. It shows once there is something to say. */
-export function Arrangements({ order }: { order: ArrangedOrder }): ReactElement | null {
-  const { t } = useTranslation('arrangements');
-  const party = useArrangements(order);
-  if (!party.some(hasNews)) return null;
-  return (
-    <Section title={t(order.category === 'package' ? 'title' : 'visa')}>
-      <CardList>
-        {party.map((traveller) => (
-          <Arranged key={traveller.travellerId} order={order} traveller={traveller} />
-        ))}
-      </CardList>
-    </Section>
-  );
-}
+export const hasArrangements = ({ visaFile, rooms, bus, ministry }: Arrangement): boolean =>
+  visaFile !== null || rooms.length > 0 || bus !== null || ministry?.missing.length === 0;
