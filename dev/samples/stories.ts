@@ -9,6 +9,8 @@ import { orderFiles } from './order-files';
 import { partnerConsole } from './partner-console';
 import { pendingPartner } from './partners';
 import { pastTrips } from './past-trips';
+import { payouts } from './payouts';
+import { staff } from './payouts';
 import { familyLink } from './people';
 import { pilgrimOrders } from './pilgrim-orders';
 import { support } from './support';
@@ -27,6 +29,8 @@ export const stories: Story[] = [
   partnerConsole,
   pendingPartner,
   pastTrips,
+  payouts,
+  staff,
   familyLink,
   pilgrimOrders,
   support,

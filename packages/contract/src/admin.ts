@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { asciiDigits, documentTypes, genders, languages, MAX_PRICE_IDR, roles } from '@sesafar/rules';
 import { travelDocument } from './documents';
-import { calendarDate, id, instant, line, problem, rupiah } from './fields';
+import { calendarDate, id, instant, line, rupiah } from './fields';
 import { bankAccount, refund } from './money';
 import { offering, review } from './offerings';
 import { order } from './orders';
 import { partner } from './partners';
+import { commissionPercent } from './payouts';
 import { user } from './people';
+import { ownCompany } from './staff';
+import { daysInOrder } from './table-query';
 
 /** Counting stops here, so that a backlog cannot slow the console down. */
 export const MAX_COUNTED_WAITING = 500;
@@ -15,7 +18,13 @@ export const LONGEST_SEARCH = 100;
 
 export const searchWords = line(LONGEST_SEARCH).overwrite(asciiDigits).optional();
 
-export const orderViews = ['cancel_requests', 'document_trouble', 'overdue', 'suspended_partner'] as const;
+export const orderViews = [
+  'cancel_requests',
+  'balance_overdue',
+  'document_trouble',
+  'overdue',
+  'suspended_partner',
+] as const;
 export type OrderView = (typeof orderViews)[number];
 
 /** A `stuck` refund has waited for the gateway for over a day. */
@@ -42,13 +51,19 @@ export const queueNames = [
   'needs_account',
   ...orderViews,
   'applications',
+  'company_changes',
+  'payouts',
   'stray',
   'flagged',
   'stranded',
 ] as const;
 export type QueueName = (typeof queueNames)[number];
 
-export const queues = z.record(z.enum(queueNames), z.object({ count: z.number(), oldestAt: instant.nullable() }));
+// An answer that an earlier release saved on a device lacks the queues that came later.
+export const queues = z.record(
+  z.enum(queueNames),
+  z.object({ count: z.number(), oldestAt: instant.nullable() }).default({ count: 0, oldestAt: null }),
+);
 export type Queues = z.output<typeof queues>;
 
 /** `active` and `cancelled` are the pilgrim's tabs of those names. */
@@ -63,7 +78,7 @@ export const statusFilters = [
 ] as const;
 
 export const orderFilters = z.object({
-  /** A code or its start, a name, or a phone or an e-mail address or part of one. */
+  /** A code or its start, a name, a passport number, or a phone or an e-mail address or part of one. */
   q: searchWords,
   status: z.enum(statusFilters).optional(),
   partnerId: id.optional(),
@@ -72,9 +87,7 @@ export const orderFilters = z.object({
 export type OrderFilters = z.output<typeof orderFilters>;
 
 /** The days on which the orders were placed, in Jakarta. */
-export const orderExport = orderFilters
-  .extend({ from: calendarDate, to: calendarDate })
-  .refine(({ from, to }) => from <= to, problem('date_order', 'to'));
+export const orderExport = orderFilters.extend({ from: calendarDate, to: calendarDate }).check(daysInOrder);
 
 export const payout = bankAccount.extend({ amountIdr: rupiah(1, Number.MAX_SAFE_INTEGER), transferRef: line(100) });
 
@@ -111,7 +124,11 @@ const orderBatch = z.object({
   first: z.array(order.pick({ id: true, code: true, pilgrimName: true, startDate: true })),
 });
 
-export const partnerRecord = partner.extend({ owner: contact });
+export const partnerRecord = ownCompany.extend({
+  owner: contact,
+  /** The other partners and applicants that have its licence number, or the one that it asks for. */
+  sameLicence: z.array(partner.pick({ id: true, companyName: true, state: true })),
+});
 export type PartnerRecord = z.output<typeof partnerRecord>;
 
 export const suspensionEffects = z.object({ cancelled: orderBatch, refunded: orderBatch, takenOver: orderBatch });
@@ -153,6 +170,8 @@ export const auditDetails = z
     walletEnabled: z.boolean(),
     status: z.enum(['active', 'suspended']),
     amountIdr: z.number(),
+    commissionPercent: z.number(),
+    month: z.string(),
     rows: z.number(),
   })
   .partial();
@@ -175,5 +194,7 @@ export type AuditEntry = z.output<typeof auditEntry>;
 export const operatorSettings = z.object({
   /** A package that costs less carries a caution. */
   referencePriceIdr: rupiah(0, MAX_PRICE_IDR),
+  /** Of new orders, unless their partner has its own. */
+  commissionPercent,
 });
 export type OperatorSettings = z.output<typeof operatorSettings>;

@@ -1,4 +1,4 @@
-import { addMonths, type CalendarDate } from './calendar';
+import { addMonths, dayInJakarta, type CalendarDate } from './calendar';
 
 /** A month as `YYYY-MM`. */
 export type CalendarMonth = string;
@@ -10,3 +10,6 @@ export function monthOf(date: CalendarDate): CalendarMonth {
 export function monthsLater(month: CalendarMonth, months: number): CalendarMonth {
   return monthOf(addMonths(`${month}-01`, months));
 }
+
+/** The month that money moved at this moment is accounted in. */
+export const monthInJakarta = (moment: Date): CalendarMonth => monthOf(dayInJakarta(moment));

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { admin, idOf, row } from '../row';
 import type { Scene } from '../scene';
 
@@ -16,6 +17,12 @@ export const adminRows = [
   row('listAccounts', admin, () => ({ q: 'siti' })),
   row('getAccount', admin, (s) => idOf(s.owner)),
   row('updateUser', admin, async (s) => ({ ...(await idOf(s.given.pilgrim())), walletEnabled: true })),
+
+  row('replacePhone', admin, async (s) => ({
+    ...(await noted(s.given.pilgrim())),
+    phone: `+62812${randomInt(1e7, 1e8)}`,
+  })),
+  row('listBookedDepartures', admin),
 
   row('listPartners', admin),
   row('getPartnerRecord', admin, thePartner),

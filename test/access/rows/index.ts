@@ -7,6 +7,7 @@ import { moneyRows } from './money';
 import { orderRows } from './orders';
 import { partnerRows } from './partners';
 import { partsRows } from './parts';
+import { payoutRows } from './payouts';
 import { staffRows } from './staff';
 import { supportRows } from './support';
 import { travellerRows } from './travellers';
@@ -21,6 +22,7 @@ export const accessTable = {
   orders: orderRows,
   partners: partnerRows,
   parts: partsRows,
+  payouts: payoutRows,
   staff: staffRows,
   support: supportRows,
   travellers: travellerRows,

@@ -28,6 +28,7 @@ export function toPage<Row>(rows: Row[], limit: number, sortKey: (row: Row) => u
 /** What a cursor may hold for a column of each type. PostgreSQL has no year 0. */
 const cursorValues = {
   PgUUID: id,
+  PgText: z.string().refine((text) => !text.includes('\0')),
   PgInteger: z.int32(),
   PgBigInt53: z.int(),
   PgDateString: calendarDate,

@@ -17,6 +17,8 @@ import { familyHandlers } from './family/routes';
 import { faqHandlers } from './faq/routes';
 import { filesJobs } from './files/jobs';
 import { filesHandlers } from './files/routes';
+import { financeJobs } from './finance/jobs';
+import { financeHandlers } from './finance/routes';
 import { groupsJobs } from './groups/jobs';
 import { groupsHandlers } from './groups/routes';
 import { healthHandlers } from './health/routes';
@@ -28,6 +30,7 @@ import { ordersHandlers } from './orders/routes';
 import { partnerConsoleHandlers } from './partner-console/routes';
 import { partnersHandlers } from './partners/routes';
 import { paymentsHandlers } from './payments/routes';
+import { payoutsHandlers } from './payouts/routes';
 import { peopleHandlers } from './people/routes';
 import { privacyHandlers } from './privacy/routes';
 import { reportsHandlers } from './reports/routes';
@@ -55,6 +58,7 @@ export const handlers: Handlers = {
   ...familyHandlers,
   ...faqHandlers,
   ...filesHandlers,
+  ...financeHandlers,
   ...groupsHandlers,
   ...healthHandlers,
   ...lostCardsHandlers,
@@ -63,6 +67,7 @@ export const handlers: Handlers = {
   ...partnerConsoleHandlers,
   ...partnersHandlers,
   ...paymentsHandlers,
+  ...payoutsHandlers,
   ...peopleHandlers,
   ...privacyHandlers,
   ...reportsHandlers,
@@ -83,6 +88,7 @@ export const jobs: Job[] = [
   ...broadcastsJobs,
   ...departuresJobs,
   ...filesJobs,
+  ...financeJobs,
   ...groupsJobs,
   ...ordersJobs,
   ...supportJobs,

@@ -29,10 +29,21 @@ export function ordersSheet({
       { heading: say.startDate, width: 14, cell: (row) => ({ date: row.startDate }) },
       { heading: say.endDate, width: 14, cell: (row) => ({ date: row.endDate }) },
       { heading: papers.quantity, width: 10, cell: (row) => row.quantity },
-      { heading: papers.method, width: 20, cell: (row) => papers.methods[row.paymentMethod] },
+      {
+        heading: papers.method,
+        width: 20,
+        cell: ({ money, paymentMethod }) =>
+          (money.methods ?? [paymentMethod]).map((method) => papers.methods[method]).join(', '),
+      },
       { heading: say.total, width: 18, cell: (row) => ({ idr: row.totalIdr }) },
-      { heading: say.paid, width: 18, cell: (row) => ({ idr: row.paidIdr }) },
-      { heading: say.refunded, width: 18, cell: (row) => ({ idr: row.refundedIdr }) },
+      { heading: say.paid, width: 18, cell: (row) => ({ idr: row.money.paidIdr }) },
+      { heading: say.refunded, width: 18, cell: (row) => ({ idr: row.money.refundedIdr }) },
+      { heading: say.payments, width: 12, cell: (row) => row.money.payments },
+      { heading: say.fees, width: 22, cell: (row) => ({ idr: row.feesIdr }) },
+      { heading: say.credits, width: 18, cell: (row) => ({ idr: row.creditsIdr }) },
+      { heading: say.balance, width: 18, cell: (row) => ({ idr: row.balanceIdr }) },
+      { heading: say.balanceDue, width: 16, cell: (row) => ({ date: row.balanceIdr > 0 ? row.balanceDueDate : null }) },
+      { heading: say.commission, width: 22, cell: (row) => ({ idr: row.money.commissionIdr }) },
     ]),
   );
 }

@@ -1,11 +1,12 @@
 import { type SalesMonth } from '@sesafar/contract';
 import { dayInJakarta, type Language } from '@sesafar/rules';
-import { words } from '../locales';
+import { words, type Words } from '../locales';
 import { spreadsheet, table } from './spreadsheet';
 
 interface Entry {
   at: string;
   kind: 'payment' | 'refund';
+  purpose: keyof Words['finance']['purposes'];
   amountIdr: number;
   code: string;
   title: string;
@@ -21,7 +22,8 @@ interface Statement {
 }
 
 export function statementSheet({ entriesJson, months, language }: Statement): Promise<Buffer> {
-  const { statement: say, order } = words[language].partnerConsole;
+  const { finance, partnerConsole } = words[language];
+  const { statement: say, order } = partnerConsole;
   const lines = (JSON.parse(entriesJson) as Entry[]).map((entry) => ({
     ...entry,
     date: dayInJakarta(new Date(entry.at)),
@@ -39,6 +41,7 @@ export function statementSheet({ entriesJson, months, language }: Statement): Pr
       { heading: order, width: 16, cell: (line) => line.code },
       { heading: say.offering, width: 46, cell: (line) => line.title },
       { heading: say.startDate, width: 14, cell: (line) => ({ date: line.startDate }) },
+      { heading: finance.purpose, width: 30, cell: (line) => finance.purposes[line.purpose] },
       { heading: say.paid, width: 20, cell: (line) => (line.kind === 'payment' ? { idr: line.amountIdr } : null) },
       { heading: say.refunded, width: 20, cell: (line) => (line.kind === 'refund' ? { idr: line.amountIdr } : null) },
     ]),

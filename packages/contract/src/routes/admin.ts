@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_PRICE_IDR, partnerStates } from '@sesafar/rules';
+import { documentStates, MAX_PRICE_IDR, partnerStates } from '@sesafar/rules';
 import {
   account,
   auditEntry,
@@ -20,10 +20,11 @@ import {
   searchWords,
   suspensionEffects,
 } from '../admin';
-import { byId, id, pageOf, pageQuery, rupiah, text } from '../fields';
+import { byId, flag, id, pageOf, pageQuery, phone, rupiah, text } from '../fields';
 import { walletTx } from '../money';
 import { order } from '../orders';
 import { download, type RouteTable } from '../route';
+import { daysInOrder, tableQuery } from '../table-query';
 
 const read = { method: 'GET', access: 'admin' } as const;
 const readPersonal = { ...read, confidential: true } as const;
@@ -35,7 +36,18 @@ export const adminRoutes = {
     ...read,
     path: '/admin/queues',
     summary: 'How much waits in each queue, and since when',
-    reads: ['documents', 'threads', 'tickets', 'refunds', 'orders', 'partners', 'offerings', 'account', 'wallet'],
+    reads: [
+      'documents',
+      'threads',
+      'tickets',
+      'refunds',
+      'orders',
+      'partners',
+      'offerings',
+      'account',
+      'wallet',
+      'payouts',
+    ],
     output: queues,
   },
   getSalesTrend: {
@@ -59,18 +71,26 @@ export const adminRoutes = {
   listQueuedDocuments: {
     ...readPersonal,
     path: '/admin/documents',
-    summary: 'Documents that await checking, nearest departure first',
+    summary:
+      'Documents that await checking, nearest departure first, or decided ones, newest first. `q` is a name, a contact or a passport number',
     reads: ['documents', 'orders'],
-    input: pageQuery,
+    input: pageQuery.extend({ state: z.enum(documentStates).default('uploaded'), q: searchWords }),
     output: pageOf(queuedDocument),
   },
 
   findOrders: {
     ...readPersonal,
     path: '/admin/orders',
-    summary: 'The orders that pass the filters, newest first. A `view` takes the place of the filters',
+    summary:
+      'The orders that pass the filters and were placed on these days, newest first unless sorted. A `view` takes the place of the filters',
     reads: ['orders'],
-    input: pageQuery.extend({ ...orderFilters.shape, view: z.enum(orderViews).optional() }),
+    input: tableQuery
+      .extend({
+        ...orderFilters.shape,
+        view: z.enum(orderViews).optional(),
+        sort: z.enum(['date', 'code', 'startDate', 'totalIdr', 'balanceIdr']).optional(),
+      })
+      .check(daysInOrder),
     output: pageOf(order),
   },
   exportOrders: {
@@ -84,9 +104,14 @@ export const adminRoutes = {
     ...readPersonal,
     path: '/admin/refunds',
     summary:
-      'Refunds that the gateway refused or has not sent in a day, oldest first, or those of stray payments, newest first',
+      'Refunds that the gateway refused or has not sent in a day, oldest first, or those of stray payments or all, newest first',
     reads: ['refunds'],
-    input: pageQuery.extend({ view: z.enum(refundViews).default('to_transfer') }),
+    input: tableQuery
+      .extend({
+        view: z.enum([...refundViews, 'all']).default('to_transfer'),
+        sort: z.enum(['date', 'name', 'amountIdr', 'state']).optional(),
+      })
+      .check(daysInOrder),
     output: pageOf(owedRefund),
   },
   getOwedRefund: {
@@ -101,9 +126,17 @@ export const adminRoutes = {
   listPartners: {
     ...readPersonal,
     path: '/admin/partners',
-    summary: 'Partners and applicants, newest first. Pending ones come oldest first',
+    summary:
+      'Partners and applicants, newest first. Pending ones come oldest first. `changing` ones ask for a new name or licence number',
     reads: ['partners'],
-    input: pageQuery.extend({ state: z.enum(partnerStates).optional(), q: searchWords }),
+    input: tableQuery
+      .extend({
+        state: z.enum(partnerStates).optional(),
+        changing: flag.optional(),
+        q: searchWords,
+        sort: z.enum(['date', 'companyName', 'category', 'state']).optional(),
+      })
+      .check(daysInOrder),
     output: pageOf(partnerRecord),
   },
   getPartnerRecord: {
@@ -203,9 +236,11 @@ export const adminRoutes = {
   listAccounts: {
     ...readPersonal,
     path: '/admin/users',
-    summary: 'Accounts, newest first. `q` is a name, a phone or an e-mail address, or part of one',
+    summary: 'Accounts, newest first. `q` is a passport number, or a name, a phone or an e-mail address or part of one',
     reads: ['account', 'wallet'],
-    input: pageQuery.extend({ view: peopleView.optional(), q: searchWords }),
+    input: tableQuery
+      .extend({ view: peopleView.optional(), q: searchWords, sort: z.enum(['date', 'name', 'role']).optional() })
+      .check(daysInOrder),
     output: pageOf(account),
   },
   getAccount: {
@@ -214,6 +249,15 @@ export const adminRoutes = {
     summary: "An account with its wallet's balance",
     reads: ['account', 'wallet'],
     input: byId,
+    output: account,
+  },
+  replacePhone: {
+    ...change,
+    path: '/admin/users/:id/phone',
+    summary:
+      "Replaces a lost phone number, tells the earlier contacts and ends every session. Not for an admin's account",
+    changes: ['account'],
+    input: withReason.extend({ phone }),
     output: account,
   },
   listAccountWalletTx: {
@@ -239,7 +283,9 @@ export const adminRoutes = {
     path: '/admin/audit',
     summary: 'What admins changed and which files they read, newest first',
     reads: ['auditTrail'],
-    input: pageQuery.extend({ actorId: id.optional(), aboutId: id.optional() }),
+    input: tableQuery
+      .extend({ actorId: id.optional(), aboutId: id.optional(), sort: z.enum(['date', 'name', 'action']).optional() })
+      .check(daysInOrder),
     output: pageOf(auditEntry),
   },
 } as const satisfies RouteTable;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { broadcast, broadcastDetails } from '../broadcasts';
+import { searchWords } from '../admin';
+import { bookedDeparture, broadcast, broadcastDetails } from '../broadcasts';
 import { pageOf, pageQuery } from '../fields';
 import type { RouteTable } from '../route';
 
@@ -29,7 +30,16 @@ export const broadcastsRoutes = {
     summary: 'How many people a broadcast would reach now',
     access: 'admin',
     reads: ['account'],
-    input: broadcastDetails.pick({ audience: true }),
+    input: broadcastDetails.pick({ audience: true, slotId: true }),
     output: z.object({ recipientCount: z.number() }),
+  },
+  listBookedDepartures: {
+    method: 'GET',
+    path: '/admin/departures',
+    summary: 'The departures that have seats taken and have not ended, soonest first. `q` is a title or a partner',
+    access: 'admin',
+    reads: ['orders'],
+    input: pageQuery.extend({ q: searchWords }),
+    output: pageOf(bookedDeparture),
   },
 } as const satisfies RouteTable;

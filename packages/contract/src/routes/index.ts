@@ -22,6 +22,7 @@ import { partnerOfferingsRoutes } from './partner-offerings';
 import { partnersRoutes } from './partners';
 import { paymentLinksRoutes } from './payment-links';
 import { paymentsRoutes } from './payments';
+import { payoutsRoutes } from './payouts';
 import { peopleRoutes } from './people';
 import { privacyRoutes } from './privacy';
 import { reportsRoutes } from './reports';
@@ -60,6 +61,7 @@ export const routes = {
   ...partnersRoutes,
   ...paymentLinksRoutes,
   ...paymentsRoutes,
+  ...payoutsRoutes,
   ...peopleRoutes,
   ...privacyRoutes,
   ...reportsRoutes,

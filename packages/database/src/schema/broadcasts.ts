@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { broadcastAudiences, broadcastTargets } from '@sesafar/rules';
 import { moment, primaryId } from '../columns';
+import { slots } from './catalog';
 import { userRef } from './people';
 
 export const broadcasts = pgTable(
@@ -10,6 +11,7 @@ export const broadcasts = pgTable(
     id: primaryId(),
     authorId: userRef().notNull(),
     audience: text({ enum: broadcastAudiences }).notNull(),
+    slotId: uuid().references(() => slots.id),
     title: text().notNull(),
     body: text().notNull(),
     target: text({ enum: broadcastTargets }).notNull(),

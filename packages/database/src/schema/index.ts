@@ -1,4 +1,5 @@
 export * from './audit';
+export * from './books';
 export * from './broadcasts';
 export * from './catalog';
 export * from './content';
@@ -14,6 +15,7 @@ export * from './order-files';
 export * from './order-relations';
 export * from './orders';
 export * from './partner-console';
+export * from './payouts';
 export * from './people';
 export * from './reports';
 export * from './requests';

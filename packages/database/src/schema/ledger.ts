@@ -20,6 +20,7 @@ export const ledger = pgTable(
     orderId: orderRef(),
     partnerId: uuid(),
     settledOutside: boolean().notNull().default(false),
+    laterPart: boolean().notNull().default(false),
     userId: userRef(),
     /** Of that user's wallet. */
     balanceAfter: idr(),
@@ -31,6 +32,14 @@ export const ledger = pgTable(
     index('ledger_by_order')
       .on(t.orderId)
       .where(sql`order_id is not null`),
+    index('ledger_in_order').on(t.seq),
+    // Checkout writes to neither of these two.
+    index('ledger_of_partner_accounts')
+      .on(t.partnerId, t.seq)
+      .where(sql`(from_account = 'partner' or to_account = 'partner') and not settled_outside`),
+    index('later_parts')
+      .on(t.at, t.partnerId)
+      .where(sql`later_part`),
     // These two hold all that sales are summed from.
     index('ledger_by_time').on(t.at, t.kind, t.amountIdr, t.partnerId),
     index('ledger_by_partner')

@@ -29,5 +29,11 @@ export const admin = {
     total: 'Total (Rp)',
     paid: 'Paid (Rp)',
     refunded: 'Refunded (Rp)',
+    payments: 'Payments',
+    fees: 'Cancellation fees (Rp)',
+    credits: 'Credits (Rp)',
+    balance: 'Balance (Rp)',
+    balanceDue: 'Balance due',
+    commission: 'Commission taken (Rp)',
   },
 };

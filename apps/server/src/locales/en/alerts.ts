@@ -1,3 +1,4 @@
+import type { BankAccount } from '@sesafar/contract';
 import { formatRupiah } from '@sesafar/rules';
 import type { Message } from '..';
 
@@ -20,6 +21,14 @@ export const alerts = {
   refundAccount: (amountIdr: number, lastDigits: string): Message => ({
     title: 'A bank account was named for your refund',
     body: `Your refund of ${formatRupiah(amountIdr)} goes to the bank account ending in ${lastDigits}.`,
+  }),
+  payoutAccount: (companyName: string, { bankName, accountNo, accountName }: BankAccount): Message => ({
+    title: 'A bank account was named for your payouts',
+    body: `Payouts to ${companyName} now go to the ${bankName} account ending in ${accountNo.slice(-4)}, in the name of ${accountName}.`,
+  }),
+  phoneReplaced: (lastDigits: string): Message => ({
+    title: 'Your phone number was replaced',
+    body: `Someone asked the Sesafar team to move your account to the number ending in ${lastDigits}. We did, and signed out all its devices.`,
   }),
   notYou: (supportEmail: string): string => `If this was not you, write to ${supportEmail} at once.`,
 };

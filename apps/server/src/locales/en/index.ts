@@ -4,6 +4,7 @@ export * from './copies';
 export * from './documents';
 export * from './dues';
 export * from './family';
+export * from './finance';
 export * from './groups';
 export * from './mail';
 export * from './money';

@@ -26,5 +26,11 @@ export const admin: Words['admin'] = {
     total: 'Total (Rp)',
     paid: 'Dibayar (Rp)',
     refunded: 'Dikembalikan (Rp)',
+    payments: 'Banyak pembayaran',
+    fees: 'Biaya pembatalan (Rp)',
+    credits: 'Potongan (Rp)',
+    balance: 'Sisa tagihan (Rp)',
+    balanceDue: 'Batas pelunasan',
+    commission: 'Komisi dipungut (Rp)',
   },
 };

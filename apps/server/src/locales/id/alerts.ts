@@ -20,5 +20,13 @@ export const alerts: Words['alerts'] = {
     title: 'Rekening pengembalian dana telah diisi',
     body: `Pengembalian dana ${formatRupiah(amountIdr)} ditujukan ke rekening berakhiran ${lastDigits}.`,
   }),
+  payoutAccount: (companyName, { bankName, accountNo, accountName }) => ({
+    title: 'Rekening pencairan dana diperbarui',
+    body: `Pencairan dana ${companyName} kini ditujukan ke rekening ${bankName} berakhiran ${accountNo.slice(-4)} atas nama ${accountName}.`,
+  }),
+  phoneReplaced: (lastDigits) => ({
+    title: 'Nomor HP Anda diganti',
+    body: `Atas permintaan, tim Sesafar memindahkan akun Anda ke nomor berakhiran ${lastDigits} dan mengeluarkan semua perangkatnya.`,
+  }),
   notYou: (supportEmail) => `Jika ini bukan Anda, segera hubungi ${supportEmail}.`,
 };

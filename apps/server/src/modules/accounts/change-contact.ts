@@ -4,6 +4,7 @@ import { targetKind } from '@sesafar/rules';
 import type { Answer, Caller, Viewer } from '../../http/handler';
 import type { Message, Words } from '../../locales';
 import type { Services } from '../../services';
+import type { Transaction } from '../../transaction';
 import { recordAct } from '../audit/record-act';
 import { redeemCode } from '../auth/codes';
 import { endOtherSessions } from '../auth/end-sessions';
@@ -12,6 +13,17 @@ import { notify } from '../notifications/notify';
 import { changeUser, lockUser, readUser } from '../people/users';
 
 type User = Answer<'getMe'>;
+
+export function saveContact(
+  tx: Transaction,
+  userId: string,
+  kind: 'email' | 'phone',
+  target: string | null,
+): Promise<void> {
+  return changeUser(tx, userId, { [kind]: target }).catch((error: unknown) => {
+    throw violates(error, `users_${kind}_unique`) ? new Refusal('contact_taken') : error;
+  });
+}
 
 function setContact(
   { transact, settings }: Services,
@@ -23,9 +35,7 @@ function setContact(
     const before = await lockUser(tx, viewer.id);
     if (before[kind] === target) return readUser(tx, viewer.id);
     if (!target && !before.email) throw new Refusal('last_contact');
-    await changeUser(tx, viewer.id, { [kind]: target }).catch((error: unknown) => {
-      throw violates(error, `users_${kind}_unique`) ? new Refusal('contact_taken') : error;
-    });
+    await saveContact(tx, viewer.id, kind, target);
     // Whoever has the earlier address or number now may have signed in with it.
     if (before[kind]) await endOtherSessions(tx, viewer);
 

@@ -2,12 +2,12 @@ import { and, asc, eq, sql } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
 import { partners, users } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
-import { userRoom } from '../../realtime/rooms';
+import { markStale, userRoom } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { recordAct } from '../audit/record-act';
 import { endSuspendedPartnersOrders, releaseHoldsOf } from '../orders/end-holds';
-import { staffIdsOf } from '../people/company-accounts';
+import { accountsOfCompany, staffIdsOf } from '../people/company-accounts';
 import { changeUser, isActiveAdmin, lockUser, readUser } from '../people/users';
 
 /** Locks every admin, so that two cannot remove each other at once. Call it before locking any one account. */
@@ -36,9 +36,10 @@ export async function setSuspended(
     .update(partners)
     .set({ state: to, note })
     .where(and(eq(partners.userId, userId), eq(partners.state, from)))
-    .returning({ staffIds: staffIdsOf(sql`partners.id`) });
-  // Its staff lose or regain the console. Their apps connect again, and find that out.
-  for (const id of company?.staffIds ?? []) tx.realtime.disconnect(userRoom(id));
+    .returning({ id: partners.id, staffIdsBefore: staffIdsOf(sql`partners.id`) });
+  // Its staff lose the console with it, and regain it with it.
+  for (const id of company?.staffIdsBefore ?? []) tx.realtime.disconnect(userRoom(id));
+  if (company) markStale(tx, await accountsOfCompany(tx, company.id), 'account');
   const applying = await tx.$count(partners, and(eq(partners.userId, userId), eq(partners.state, 'pending')));
   await changeUser(tx, userId, { status: suspended ? 'suspended' : applying ? 'pending' : 'active' });
   if (suspended) tx.realtime.disconnect(userRoom(userId));

@@ -4,6 +4,7 @@ import type { Parsed } from '@sesafar/contract';
 import { auditEntries, users } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
+import { onDays, sortedAs } from '../../http/table-query';
 import type { Services } from '../../services';
 import { contactOf } from './contact';
 
@@ -15,13 +16,20 @@ export function listAuditEntries(
   { actorId, aboutId, ...page }: Parsed<'listAuditEntries'>,
 ): Promise<Answer<'listAuditEntries'>> {
   const entries = db
-    .select({ ...getTableColumns(auditEntries), actor: contactOf(users), about: contactOf(concerned) })
+    .select({
+      ...getTableColumns(auditEntries),
+      name: users.name,
+      actor: contactOf(users),
+      about: contactOf(concerned),
+    })
     .from(auditEntries)
     .innerJoin(users, eq(users.id, auditEntries.actorId))
     .leftJoin(concerned, eq(concerned.id, auditEntries.aboutId));
   const where = and(
     actorId ? eq(auditEntries.actorId, actorId) : undefined,
     aboutId ? eq(auditEntries.aboutId, aboutId) : undefined,
+    onDays(auditEntries.at, page),
   );
-  return selectPage(entries, { by: [auditEntries.id], where }, page);
+  const order = sortedAs(page, auditEntries.id, { name: users.name, action: auditEntries.action });
+  return selectPage(entries, { ...order, where }, page);
 }

@@ -1,12 +1,13 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { id as recordId, type PageQuery, type QueuedDocument } from '@sesafar/contract';
-import { documents, travellers, users } from '@sesafar/database';
+import { id as recordId, type Parsed, type QueuedDocument } from '@sesafar/contract';
+import { documents, hasWords, travellers, users, type Database } from '@sesafar/database';
 import { dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readCursor, toPage } from '../../http/paging';
+import { readCursor, selectPage, toPage } from '../../http/paging';
 import { markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
+import { matchAccounts, passportHolders } from './accounts';
 import { contactOf } from './contact';
 
 export const awaitsChecking = eq(documents.state, 'uploaded');
@@ -21,13 +22,22 @@ const fromItsOrders = (now: Date): SQL => sql`
     and orders.status in ${tabStatuses.active} and end_date >= ${dayInRiyadh(now)}
     and (category = 'package' or documents.type = any(required_docs || later_docs))`;
 
+/** Of the traveller with this name or passport number, or of anyone on the account that matches. */
+async function matchDocuments(db: Database, typed: string): Promise<SQL> {
+  const holderIds = (await passportHolders(db, typed)).map(({ travellerId }) => travellerId);
+  if (holderIds.length > 0) return inArray(documents.travellerId, holderIds);
+  return sql`${documents.travellerId} in (
+    select id from ${travellers} where ${hasWords(travellers.name, typed)}
+    union select id from ${travellers} where user_id in (select id from ${users} where ${await matchAccounts(db, typed)}))`;
+}
+
 export async function listQueuedDocuments(
   { db, clock }: Services,
   _admin: Viewer,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, state, q }: Parsed<'listQueuedDocuments'>,
 ): Promise<Answer<'listQueuedDocuments'>> {
-  const last = readCursor(cursor, placeKey);
-  const rows = await db
+  const where = and(eq(documents.state, state), q ? await matchDocuments(db, q) : undefined);
+  const selection = db
     .select({
       ...getTableColumns(documents),
       owner: { ...contactOf(users), language: users.language },
@@ -38,8 +48,12 @@ export async function listQueuedDocuments(
     })
     .from(documents)
     .innerJoin(travellers, eq(travellers.id, documents.travellerId))
-    .innerJoin(users, eq(users.id, documents.userId))
-    .where(and(awaitsChecking, last && sql`(${place}, ${documents.id}) > (${last[0] ?? 'infinity'}, ${last[1]})`))
+    .innerJoin(users, eq(users.id, documents.userId));
+  if (state !== 'uploaded') return selectPage(selection, { by: [documents.id], where }, { cursor, limit });
+
+  const last = readCursor(cursor, placeKey);
+  const rows = await selection
+    .where(and(where, last && sql`(${place}, ${documents.id}) > (${last[0] ?? 'infinity'}, ${last[1]})`))
     .orderBy(place, documents.id)
     .limit(limit + 1);
   return toPage(rows, limit, ({ departsOn, id }) => [departsOn, id]);

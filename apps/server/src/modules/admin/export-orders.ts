@@ -1,22 +1,32 @@
-import { and, asc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { asc, eq, sql } from 'drizzle-orm';
 import { MAX_EXPORTED_ORDERS, Refusal, type Parsed } from '@sesafar/contract';
 import { ledger, orders, partners, users, type Database } from '@sesafar/database';
-import { addDays, HOUR_MS, startInJakarta } from '@sesafar/rules';
+import { HOUR_MS, type PaymentMethod } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
+import { onDays } from '../../http/table-query';
 import { words } from '../../locales';
 import { countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
 import { pack, ROWS_AT_ONCE } from '../../sheets/batches';
 import { recordRead } from '../audit/record-act';
+import { addedTo } from '../ledger/sums';
 import { contactOf } from './contact';
 import { filterOrders } from './find-orders';
 
 const EXPORTS: RateLimit = { name: 'order_exports', times: 60, perMs: HOUR_MS };
 
-const moved = (kind: 'payment' | 'refund'): SQL<number> =>
-  sql`(select coalesce(sum(amount_idr), 0) from ${ledger} where order_id = orders.id and kind = ${kind})`.mapWith(
-    Number,
-  );
+type Money = Record<'payments' | 'paidIdr' | 'refundedIdr' | 'commissionIdr', number> & {
+  methods: PaymentMethod[] | null;
+};
+
+const money = sql<Money>`(
+  select json_build_object(
+    'payments', count(*) filter (where kind = 'payment'),
+    'methods', array_agg(distinct from_account) filter (where kind = 'payment'),
+    'paidIdr', coalesce(sum(amount_idr) filter (where kind = 'payment'), 0),
+    'refundedIdr', coalesce(sum(amount_idr) filter (where kind = 'refund'), 0),
+    'commissionIdr', coalesce(sum(${addedTo('commission')}), 0))
+  from ${ledger} where order_id = orders.id)`;
 
 function readRows(db: Database, ids: string[]) {
   const { code, createdAt, status, title, startDate, endDate, quantity, totalIdr, paymentMethod } = orders;
@@ -33,8 +43,11 @@ function readRows(db: Database, ids: string[]) {
       paymentMethod,
       pilgrim: contactOf(users),
       partnerName: partners.companyName,
-      paidIdr: moved('payment'),
-      refundedIdr: moved('refund'),
+      feesIdr: orders.feesIdr,
+      creditsIdr: orders.creditsIdr,
+      balanceIdr: orders.balanceIdr,
+      balanceDueDate: orders.balanceDueDate,
+      money,
     })
     .from(orders)
     .innerJoin(users, eq(users.id, orders.userId))
@@ -53,7 +66,7 @@ export async function exportOrders(
   const { db, workshop } = services;
   const { language } = admin;
   await countUse(db, EXPORTS, admin.id);
-  const where = and(gte(orders.createdAt, startInJakarta(from)), lt(orders.createdAt, startInJakarta(addDays(to, 1))));
+  const where = onDays(orders.createdAt, { from, to });
   return workshop.tabulate('ordersSheet', `${words[language].admin.orderSheet.title} ${from} ${to}`, async () => {
     const ids = (await filterOrders(db, filters, { where, limit: MAX_EXPORTED_ORDERS + 1 })).map(({ id }) => id);
     if (ids.length > MAX_EXPORTED_ORDERS) throw new Refusal('too_many_rows', { limit: MAX_EXPORTED_ORDERS });

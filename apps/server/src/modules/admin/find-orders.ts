@@ -1,17 +1,23 @@
 import { and, between, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { OrderFilters, Paged, Parsed } from '@sesafar/contract';
-import { orders, users, type Database } from '@sesafar/database';
+import { orders, orderTravellers, users, type Database } from '@sesafar/database';
 import { orderCodesStarting, orderStatuses, parseOrderCode, tabStatuses, type OrderStatus } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readPage } from '../../http/paging';
+import { readPage, selectPage } from '../../http/paging';
+import { onDays, sortedAs } from '../../http/table-query';
 import type { Services } from '../../services';
 import { newestOrders, presentPage } from '../orders/list-orders';
 import { looksLikeCode, newestMatches, searchOrders } from '../orders/search-orders';
-import { looksLikeContact, matchAccounts } from './accounts';
-import { readView } from './order-views';
+import { looksLikeContact, matchAccounts, passportHolders } from './accounts';
+import { inView, readView } from './order-views';
 
 /** Part of a phone or an address that more accounts hold than this gives the orders of the newest. */
 const MAX_ACCOUNTS_MATCHED = 100;
+
+/** Sorting what a search found sorts this many of the newest. */
+const MAX_MATCHES_SORTED = 1000;
+
+type Query = Parsed<'findOrders'>;
 
 function statusesOf(status: OrderFilters['status']): readonly OrderStatus[] {
   if (!status) return orderStatuses;
@@ -34,6 +40,18 @@ async function byContactOrCode(db: Database, typed: string): Promise<SQL[]> {
   return [...ways, inArray(orders.userId, ownerIds)];
 }
 
+async function byPassport(db: Database, typed: string): Promise<SQL[]> {
+  const travellerIds = (await passportHolders(db, typed)).map(({ travellerId }) => travellerId);
+  const carrying = db
+    .select({ id: orderTravellers.orderId })
+    .from(orderTravellers)
+    .where(inArray(orderTravellers.travellerId, travellerIds));
+  return travellerIds.length > 0 ? [inArray(orders.id, carrying)] : [];
+}
+
+const ofOwners = ({ partnerId, userId }: OrderFilters): SQL | undefined =>
+  and(partnerId ? eq(orders.partnerId, partnerId) : undefined, userId ? eq(orders.userId, userId) : undefined);
+
 /** The newest orders that pass the filters, each by the index that suits them. */
 export async function filterOrders(
   db: Database,
@@ -41,15 +59,11 @@ export async function filterOrders(
   { where: bounds, limit }: { where: SQL | undefined; limit: number },
 ): Promise<{ id: string }[]> {
   const statuses = statusesOf(status);
-  const where = and(
-    bounds,
-    partnerId ? eq(orders.partnerId, partnerId) : undefined,
-    userId ? eq(orders.userId, userId) : undefined,
-  );
+  const where = and(bounds, ofOwners({ partnerId, userId }));
   if (q) {
     const within = { where: and(where, status && inArray(orders.status, statuses)), limit };
     return looksLikeContact(q) || looksLikeCode(q)
-      ? newestMatches(db, await byContactOrCode(db, q), within)
+      ? newestMatches(db, [...(await byContactOrCode(db, q)), ...(await byPassport(db, q))], within)
       : searchOrders(db, q, within);
   }
   if (userId) return newestOrders(db, orders.userId, [userId], { statuses, where, limit });
@@ -57,9 +71,29 @@ export async function filterOrders(
   return newestMatches(db, status ? statuses.map((each) => eq(orders.status, each)) : [undefined], { where, limit });
 }
 
-function findIds(services: Services, { view, ...query }: Parsed<'findOrders'>): Promise<Paged<{ id: string }>> {
-  if (view) return readView[view](services, query);
-  return readPage((window) => filterOrders(services.db, query, window), { by: [orders.id] }, query);
+/** The filters as one condition, for an order that none of their indexes gives. */
+async function conditionOf({ db, clock }: Services, query: Query, placed: SQL | undefined): Promise<SQL | undefined> {
+  const { view, q, status } = query;
+  if (view) return and(inView(clock.now())[view], placed);
+  if (!q) return and(ofOwners(query), status && inArray(orders.status, statusesOf(status)), placed);
+  const matches = await filterOrders(db, query, { where: placed, limit: MAX_MATCHES_SORTED });
+  return inArray(
+    orders.id,
+    matches.map(({ id }) => id),
+  );
+}
+
+async function findIds(services: Services, query: Query): Promise<Paged<{ id: string }>> {
+  const { view, sort } = query;
+  const placed = onDays(orders.createdAt, query);
+  if (view && !sort && !placed) return readView[view](services, query);
+  if (!view && !sort)
+    return readPage((window) => filterOrders(services.db, query, window), { by: [orders.id], where: placed }, query);
+
+  const { id, code, startDate, totalIdr, balanceIdr } = orders;
+  const columns = { code, startDate, totalIdr, balanceIdr };
+  const list = { ...sortedAs(query, id, columns), where: await conditionOf(services, query, placed) };
+  return selectPage(services.db.select({ id, ...columns }).from(orders), list, query);
 }
 
 export async function findOrders(

@@ -5,6 +5,7 @@ import { committedStatuses, dayInRiyadh, tabStatuses } from '@sesafar/rules';
 import { mapPage, readPage, selectPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { newestOrders } from '../orders/list-orders';
+import { isBalanceOverdue } from '../orders/owing';
 
 type ReadView = (services: Services, page: PageQuery) => Promise<Paged<{ id: string }>>;
 
@@ -16,12 +17,27 @@ export const flagsActiveOrder = sql`(select status from ${orders} where id = ord
 /** Its last day has passed, and nobody has completed it. */
 export const isOverdue = (now: Date): SQL | undefined => and(isUnfinished, lt(orders.endDate, dayInRiyadh(now)));
 
+/** Each view as a condition on `orders`, for when it is sorted or narrowed to some days. */
+export const inView = (now: Date): Record<OrderView, SQL | undefined> => ({
+  cancel_requests: sql`${orders.id} in (select order_id from ${cancelRequests} where ${isOpenRequest})`,
+  balance_overdue: isBalanceOverdue(now),
+  document_trouble: sql`${orders.id} in (select order_id from ${documentFlags} where ${flagsActiveOrder})`,
+  overdue: isOverdue(now),
+  suspended_partner: sql`${isUnfinished} and partner_id = any(array(select id from ${partners} where ${isSuspended}))`,
+});
+
 const itsOrder = ({ orderId }: { orderId: string }): { id: string } => ({ id: orderId });
 
 export const readView: Record<OrderView, ReadView> = {
   async cancel_requests({ db }, page) {
     const open = { by: [cancelRequests.id], where: isOpenRequest, oldestFirst: true };
     return mapPage(await selectPage(db.select().from(cancelRequests), open, page), itsOrder);
+  },
+
+  balance_overdue({ db, clock }, page) {
+    const { id, balanceDueDate } = orders;
+    const late = { by: [balanceDueDate, id], where: isBalanceOverdue(clock.now()), oldestFirst: true };
+    return selectPage(db.select({ id, balanceDueDate }).from(orders), late, page);
   },
 
   async document_trouble({ db }, page) {

@@ -5,6 +5,7 @@ import { DAY_MS, later, strayReasons } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { found } from '../../http/records';
+import { onDays, sortedAs } from '../../http/table-query';
 import type { Services } from '../../services';
 import { contactOf } from './contact';
 
@@ -12,10 +13,17 @@ export const isStray = inArray(refunds.reason, strayReasons);
 export const isStuck = (now: Date): SQL | undefined =>
   and(eq(refunds.state, 'pending'), lte(refunds.createdAt, later(now, -DAY_MS)));
 
+function inView(view: Parsed<'listOwedRefunds'>['view'], now: Date): SQL | undefined {
+  if (view === 'all') return undefined;
+  if (view === 'stray') return isStray;
+  return view === 'stuck' ? isStuck(now) : eq(refunds.state, view);
+}
+
 function selectRefunds(db: Database) {
   return db
     .select({
       ...getTableColumns(refunds),
+      name: users.name,
       payer: contactOf(users),
       payerSuspended: sql<boolean>`${users.status} = 'suspended'`,
       orderCode: orders.code,
@@ -30,11 +38,10 @@ export function listOwedRefunds(
   _admin: Viewer,
   { view, ...page }: Parsed<'listOwedRefunds'>,
 ): Promise<Answer<'listOwedRefunds'>> {
-  const which =
-    view === 'stray'
-      ? { where: isStray }
-      : { where: view === 'stuck' ? isStuck(clock.now()) : eq(refunds.state, view), oldestFirst: true };
-  return selectPage(selectRefunds(db), { by: [refunds.id], ...which }, page);
+  const isQueue = view !== 'stray' && view !== 'all';
+  const where = and(inView(view, clock.now()), onDays(refunds.createdAt, page));
+  const order = sortedAs(page, refunds.id, { name: users.name, amountIdr: refunds.amountIdr, state: refunds.state });
+  return selectPage(selectRefunds(db), { oldestFirst: isQueue, ...order, where }, page);
 }
 
 export async function readOwedRefund(db: Database, id: string): Promise<Answer<'getOwedRefund'>> {

@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { Refusal, type Parsed } from '@sesafar/contract';
-import { ledger, newId } from '@sesafar/database';
+import { auditEntries, ledger, newId } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Services } from '../../services';
 import { noteOf, recordAct } from '../audit/record-act';
@@ -24,7 +24,10 @@ export async function payOutWallet(
       .select()
       .from(ledger)
       .where(and(eq(ledger.userId, id), eq(ledger.toAccount, 'bank'), sameReference));
-    if (recorded?.amountIdr === amountIdr) return;
+    const note = noteOf(bankName, accountNo, accountName, transferRef);
+    // Only the audit trail says where a wallet's payout went.
+    const sameAccount = and(eq(auditEntries.aboutId, id), sql`lower(${auditEntries.note}) = lower(${note})`);
+    if (recorded?.amountIdr === amountIdr && (await tx.$count(auditEntries, sameAccount))) return;
     if (recorded) throw new Refusal('reference_used');
 
     const shortIdr = amountIdr - (await readBalance(tx, id));
@@ -44,7 +47,6 @@ export async function payOutWallet(
       urgent: true,
       text: ({ admin }) => admin.paidOut(transfer),
     });
-    const note = noteOf(bankName, accountNo, accountName, transferRef);
     await recordAct(tx, admin, 'payOutWallet', { subjectId: id, aboutId: id, amountIdr, note });
   });
   return readAccount(db, id);

@@ -11,6 +11,7 @@ import { listOwedRefunds, readOwedRefund } from './owed-refunds';
 import { listPartners, previewSuspension, readPartnerRecord } from './partner-records';
 import { payOutWallet } from './pay-out';
 import { getQueues } from './queues';
+import { replacePhone } from './replace-phone';
 import { getSalesTrend } from './sales-trend';
 
 export const adminHandlers = {
@@ -37,5 +38,6 @@ export const adminHandlers = {
   getAccount: ({ db }, _admin, { id }) => readAccount(db, id),
   listAccountWalletTx: ({ db }, _admin, { id, ...page }) => readWalletHistory(db, id, page),
   payOutWallet,
+  replacePhone,
   listAuditEntries,
 } satisfies Partial<Handlers>;

@@ -4,7 +4,7 @@ import { SECOND_MS } from '@sesafar/rules';
 import { deadline, type Job } from '../../jobs/job';
 import { markStale, markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
-import { inAudience } from './audience';
+import { inAudience, targetFor } from './audience';
 
 /** Each open app fetches what it is told of, so the pace spares the server that rush as well as the writing. */
 export const RECIPIENTS_A_SECOND = 500;
@@ -22,11 +22,11 @@ function sendNextBatch({ transact }: Services): Promise<void> {
       .for('no key update', { skipLocked: true });
     if (!broadcast) return;
 
-    const { id, title, body, target, audience, createdAt, lastUserId, sentCount } = broadcast;
-    const unreached = and(inAudience(audience, createdAt), lastUserId ? gt(users.id, lastUserId) : undefined);
+    const { id, title, body, target, createdAt, lastUserId, sentCount } = broadcast;
+    const unreached = and(inAudience(broadcast, createdAt), lastUserId ? gt(users.id, lastUserId) : undefined);
     const { rows } = await tx.execute<{ userId: string }>(sql`
       insert into notifications (user_id, title, body, target, created_at)
-      select id, ${title}, ${body}, ${target}, ${tx.now} from users where ${unreached} order by id limit ${RECIPIENTS_A_SECOND}
+      select id, ${title}, ${body}, ${targetFor(target)}, ${tx.now} from users where ${unreached} order by id limit ${RECIPIENTS_A_SECOND}
       returning user_id as "userId"`);
     const reached = rows.map(({ userId }) => userId).sort();
 

@@ -1,4 +1,9 @@
 import type { Handlers } from '../../http/handler';
-import { countAudience, listBroadcasts, sendBroadcast } from './broadcasts';
+import { countAudience, listBookedDepartures, listBroadcasts, sendBroadcast } from './broadcasts';
 
-export const broadcastsHandlers = { sendBroadcast, listBroadcasts, countAudience } satisfies Partial<Handlers>;
+export const broadcastsHandlers = {
+  sendBroadcast,
+  listBroadcasts,
+  countAudience,
+  listBookedDepartures,
+} satisfies Partial<Handlers>;

@@ -14,20 +14,29 @@ export const belowReferenceIdr = sql`
   case when ${offerings.category} = 'package' and ${offerings.priceIdr} < ${referencePriceIdr} then ${referencePriceIdr} end
 `.mapWith((amount: string): number | null => Number(amount));
 
+export const basisPointsOf = (percent: number): number => Math.round(percent * 100);
+
 export async function readOperatorSettings(db: Database): Promise<OperatorSettings> {
   const [saved] = await db.select().from(operatorSettings);
-  return { referencePriceIdr: saved?.referencePriceIdr ?? DEFAULT_REFERENCE_PRICE_IDR };
+  return {
+    referencePriceIdr: saved?.referencePriceIdr ?? DEFAULT_REFERENCE_PRICE_IDR,
+    commissionPercent: (saved?.commissionBp ?? 0) / 100,
+  };
 }
 
 export function updateOperatorSettings(
   { transact }: Services,
   admin: Viewer,
-  changes: Parsed<'updateOperatorSettings'>,
+  { referencePriceIdr: amountIdr, commissionPercent }: Parsed<'updateOperatorSettings'>,
 ): Promise<OperatorSettings> {
   return transact(async (tx) => {
-    const row = { ...changes, single: true };
+    const row = {
+      referencePriceIdr: amountIdr,
+      commissionBp: commissionPercent && basisPointsOf(commissionPercent),
+      single: true,
+    };
     await tx.insert(operatorSettings).values(row).onConflictDoUpdate({ target: operatorSettings.single, set: row });
-    await recordAct(tx, admin, 'updateOperatorSettings', { amountIdr: changes.referencePriceIdr });
+    await recordAct(tx, admin, 'updateOperatorSettings', { amountIdr, commissionPercent });
     return readOperatorSettings(tx);
   });
 }

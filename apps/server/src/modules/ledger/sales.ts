@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { ledger, onlyRow, type Database } from '@sesafar/database';
+import { monthsLater, startInJakarta, type CalendarMonth } from '@sesafar/rules';
 
 /** `before` is the first moment that is not in it. */
 export interface Span {
@@ -7,7 +8,12 @@ export interface Span {
   before: Date;
 }
 
+export function spanOf(first: CalendarMonth, last = first): Span {
+  return { since: startInJakarta(`${first}-01`), before: startInJakarta(`${monthsLater(last, 1)}-01`) };
+}
+
 export interface Sales {
+  /** Each counts when it is first paid. */
   orders: number;
   paidIdr: number;
   refundedIdr: number;
@@ -25,7 +31,8 @@ export function salesIn<Given extends Span>(spans: Given[], partnerId?: string):
   return sql`(
     select jsonb_agg(span || to_jsonb(sales) || jsonb_build_object('netIdr', "paidIdr" - "refundedIdr") order by place)
     from jsonb_array_elements(${JSON.stringify(spans)}::jsonb) with ordinality as spans(span, place), lateral (
-      select count(*) filter (where kind = 'payment') as orders,
+      select count(*) filter (where kind = 'payment')
+          - (select count(*) from ${ledger} where later_part and ${isSale(span, partnerId)}) as orders,
         coalesce(sum(amount_idr) filter (where kind = 'payment'), 0) as "paidIdr",
         coalesce(sum(amount_idr) filter (where kind = 'refund'), 0) as "refundedIdr"
       from ${ledger} where ${isSale(span, partnerId)}

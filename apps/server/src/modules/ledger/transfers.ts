@@ -20,9 +20,11 @@ const addEntries = writer<Entry>(
       where user_id = any(array(select "userId" from entries)) returning *
     ), posted as (
       insert into ledger (id, kind, cause_id, at, from_account, to_account, amount_idr, order_id, partner_id,
-        settled_outside, user_id, label, gateway_ref, balance_after)
-      select id, kind, "causeId", at, "fromAccount", "toAccount", "amountIdr", "orderId", "partnerId",
-        "settledOutside", "userId", label, "gatewayRef", (select balance_idr from balances where user_id = "userId") - "laterIdr"
+        settled_outside, later_part, user_id, label, gateway_ref, balance_after)
+      -- A transaction that read the clock before its month closed goes in the next one.
+      select id, kind, "causeId", greatest(at, (select open_from from books)), "fromAccount", "toAccount", "amountIdr",
+        "orderId", "partnerId", "settledOutside", "laterPart" is true, "userId", label, "gatewayRef",
+        (select balance_idr from balances where user_id = "userId") - "laterIdr"
       -- The wallets are locked first, so that each entry's seq is drawn in the order of its wallet's balances.
       from entries where (select count(*) from balances) >= 0
     )`,

@@ -31,6 +31,6 @@ export async function getPartnerOverview(services: Services, partner: Viewer): P
     ...onlyRow(counts),
     waiting: (await listIncomingOrders(services, partner, { state: 'paid', limit: ORDERS_SHOWN })).items,
     departures: (await listDepartures(services, partner, { past: false, limit: DEPARTURES_SHOWN })).items,
-    sales: onlyRow(await sumSales(db, monthsOf({ months: 1 }, clock.now()).all, partnerId)),
+    sales: partner.staff ? null : onlyRow(await sumSales(db, monthsOf({ months: 1 }, clock.now()).all, partnerId)),
   };
 }

@@ -5,10 +5,10 @@ import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
 import { countUse } from '../../rate-limit';
 import type { Services } from '../../services';
-import { isSale, salesIn } from '../ledger/sales';
+import { isSale, salesIn, spanOf } from '../ledger/sales';
 import { ownedCompanyOf } from '../people/company-accounts';
 import { SPREADSHEETS } from './company';
-import { monthsOf, spanOf } from './sales';
+import { monthsOf } from './sales';
 
 const MAX_STATEMENT_ENTRIES = 20_000;
 
@@ -33,7 +33,9 @@ export async function getSalesStatement(
       select count(*)::integer, coalesce(json_agg(entry order by at, seq), '[]')::text as "entriesJson",
         ${salesIn([...all, { month: say.total, ...whole }], partnerId)} as months
       from (
-        select at, seq, kind, amount_idr as "amountIdr", code, title, start_date as "startDate"
+        select at, seq, kind, amount_idr as "amountIdr", code, title, start_date as "startDate",
+          case when kind = 'refund' then (select reason from refunds where refunds.id = cause_id)
+            when later_part then 'balance' else 'first' end as purpose
         from ledger join orders on orders.id = order_id
         where ${isSale(whole, partnerId)} limit ${MAX_STATEMENT_ENTRIES + 1}) as entry`);
     const { count, entriesJson, months } = onlyRow(rows);

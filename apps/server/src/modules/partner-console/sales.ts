@@ -1,23 +1,17 @@
 import { eq, min } from 'drizzle-orm';
 import type { SalesPeriod } from '@sesafar/contract';
 import { ledger, onlyRow } from '@sesafar/database';
-import { dayInJakarta, monthOf, monthsLater, startInJakarta } from '@sesafar/rules';
+import { monthInJakarta, monthsLater } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Services } from '../../services';
-import { sumSales, type Span } from '../ledger/sales';
+import { spanOf, sumSales, type Span } from '../ledger/sales';
 import { ownedCompanyOf } from '../people/company-accounts';
-
-const monthAt = (moment: Date): string => monthOf(dayInJakarta(moment));
-
-export function spanOf(first: string, last = first): Span {
-  return { since: startInJakarta(`${first}-01`), before: startInJakarta(`${monthsLater(last, 1)}-01`) };
-}
 
 export function monthsOf(
   { until, months }: SalesPeriod,
   now: Date,
 ): { first: string; last: string; all: (Span & { month: string })[] } {
-  const last = until ?? monthAt(now);
+  const last = until ?? monthInJakarta(now);
   const first = monthsLater(last, 1 - months);
   const all = Array.from({ length: months }, (_, index) => monthsLater(first, index));
   return { first, last, all: all.map((month) => ({ month, ...spanOf(month) })) };
@@ -36,5 +30,5 @@ export async function getSales(
       .from(ledger)
       .where(eq(ledger.partnerId, partnerId)),
   );
-  return { months, firstMonth: firstAt && monthAt(firstAt) };
+  return { months, firstMonth: firstAt && monthInJakarta(firstAt) };
 }
