@@ -11,6 +11,7 @@ import {
   later,
   MINUTE_MS,
   SECOND_MS,
+  TRIES_PER_CODE,
 } from '@sesafar/rules';
 import type { Answer, Caller } from '../../http/handler';
 import { words } from '../../locales';
@@ -22,7 +23,6 @@ import { requireReachable } from '../notifications/sms-reach';
 import { recogniseDevice } from './devices';
 import { keyedHash } from './tokens';
 
-const TRIES_PER_CODE = 5;
 const RESEND_MS = CODE_RESEND_SECONDS * SECOND_MS;
 const CODES_PER_TARGET: RateLimit = { name: 'codes_to', times: 10, perMs: HOUR_MS };
 // Loose, because a whole group shares a hotel's Wi-Fi.
