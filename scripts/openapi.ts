@@ -47,10 +47,6 @@ const KNOWS_DEVICES = ['requestCode', 'verifyCode', 'refreshSession', 'changeCon
 const json = (schema: z.ZodType): ZodOpenApiContentObject => ({ 'application/json': { schema } });
 
 function request(route: Route): Pick<ZodOpenApiOperationObject, 'requestParams' | 'requestBody'> {
-  if (route.body === 'file') {
-    const schema = { type: 'object' as const, properties: { file: FILE }, required: ['file'] };
-    return { requestBody: { required: true, content: { 'multipart/form-data': { schema } } } };
-  }
   if (route.body === 'signed') {
     const description = 'The callback of gateway-protocol.md';
     return { requestParams: { header: signature }, requestBody: { description, content: json(z.looseObject({})) } };
@@ -59,6 +55,11 @@ function request(route: Route): Pick<ZodOpenApiOperationObject, 'requestParams' 
   const inPath = ([name]: [string, unknown]): boolean => route.path.split('/').includes(`:${name}`);
   const path = z.object(Object.fromEntries(fields.filter(inPath)));
   const rest = z.object(Object.fromEntries(fields.filter((field) => !inPath(field))));
+  if (route.body === 'file') {
+    const schema = { type: 'object' as const, properties: { file: FILE }, required: ['file'] };
+    const requestBody = { required: true, content: { 'multipart/form-data': { schema } } };
+    return { requestParams: { path, query: rest.omit({ file: true }) }, requestBody };
+  }
   const header = route.access !== 'public' && 'q' in rest.shape && { header: search };
   if (sendsQuery(route)) return { requestParams: { path, query: rest, ...header } };
   if (fields.every(inPath)) return { requestParams: { path } };

@@ -97,6 +97,7 @@ export const orders = pgTable(
     index('orders_by_user').on(t.userId, t.status, t.id),
     index('orders_by_partner').on(t.partnerId, t.status, t.id),
     index('orders_by_slot').on(t.slotId, t.id),
+    index('orders_by_code_end').on(sql`right(code, 4)`),
     index('unpaid_by_booker')
       .on(t.bookerId, t.createdAt)
       .where(sql`paid_at is null`),
