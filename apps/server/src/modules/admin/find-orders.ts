@@ -7,7 +7,7 @@ import { readPage, selectPage } from '../../http/paging';
 import { onDays, sortedAs } from '../../http/table-query';
 import type { Services } from '../../services';
 import { newestOrders, presentPage } from '../orders/list-orders';
-import { looksLikeCode, newestMatches, searchOrders } from '../orders/search-orders';
+import { looksLikeCode, newestMatches, searchOrders, waysToMatchHalfCode } from '../orders/search-orders';
 import { looksLikeContact, matchAccounts, passportHolders } from './accounts';
 import { inView, readView } from './order-views';
 
@@ -28,7 +28,11 @@ function statusesOf(status: OrderFilters['status']): readonly OrderStatus[] {
 async function byContactOrCode(db: Database, typed: string): Promise<SQL[]> {
   const code = parseOrderCode(typed);
   const range = orderCodesStarting(typed);
-  const ways = code ? [eq(orders.code, code)] : range ? [between(orders.code, ...range)] : [];
+  const ways = code
+    ? [eq(orders.code, code)]
+    : range
+      ? [between(orders.code, ...range), ...waysToMatchHalfCode(typed)]
+      : [];
   if (!looksLikeContact(typed)) return ways;
   const owners = await db
     .select({ id: users.id })
