@@ -9,12 +9,14 @@ interface SplitViewProps {
   detail: ReactNode;
   /** Beside the list while nothing is chosen. */
   placeholder?: ReactNode;
+  /** The list has the whole width until something is chosen. */
+  listFills?: boolean;
 }
 
 /** For a page that does not scroll: each side scrolls by itself. */
-export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactElement {
-  const wide = useWide();
+export function SplitView({ list, detail, placeholder, listFills }: SplitViewProps): ReactElement {
   const chosen = Boolean(detail);
+  const wide = useWide() && (chosen || !listFills);
   return (
     <View style={styles.split}>
       {/* A covered list stays mounted at its own size, to keep its place. */}

@@ -92,6 +92,25 @@ export const invariants: Record<string, SQL> = {
       or (paid_at is not null) <> exists (select from order_events where order_id = orders.id and order_events.status = 'paid')
       or (status = 'in_progress' and balance_idr > 0)`,
 
+  'Every payout is in the ledger once, against its partner': sql`
+    select coalesce(payouts.id, cause_id) as id from payouts full join (select * from ledger where kind = 'payout') as entry
+      on cause_id = payouts.id where payouts.partner_id is distinct from entry.partner_id`,
+
+  "A month's sums are the ledger's, as far as they go": sql`
+    select month as id from month_sums full join (
+      select to_char(at at time zone 'Asia/Jakarta', 'YYYY-MM') as month, kind, from_account, to_account, settled_outside, sum(amount_idr)
+      from ledger where seq <= (select summed_seq from books) group by 1, 2, 3, 4, 5
+    ) as moved using (month, kind, from_account, to_account, settled_outside) where amount_idr is distinct from sum`,
+
+  "What a partner has held, payable and paid out is the ledger's, as far as the sums go": sql`
+    select partner_id as id from partner_sums full join (
+      select partner_id, order_id, sum(${addedTo('order')}) as kept, sum(${addedTo('partner')}) as payable,
+        sum(amount_idr) filter (where kind = 'payout') as paid_out
+      from ledger where seq <= (select summed_seq from books) and partner_id is not null and not settled_outside group by 1, 2
+    ) as moved using (partner_id) group by partner_id, held_idr, payable_idr, paid_out_idr
+    having (held_idr, payable_idr, paid_out_idr) is distinct from (
+      sum(kept - div(kept * coalesce((select commission_bp from orders where id = order_id), 0), 10000)), sum(payable), coalesce(sum(paid_out), 0))`,
+
   'A payment link pays once': sql`
     select link_id as id from payments where applied and link_id is not null group by 1 having count(*) > 1`,
 

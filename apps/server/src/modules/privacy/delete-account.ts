@@ -14,6 +14,7 @@ import { targetsOf } from '../family/links';
 import { readTies } from '../family/ties';
 import { discardFiles } from '../files/attach-file';
 import { leaveAllGroups } from '../groups/membership';
+import { readPayee } from '../payouts/payees';
 import { changeUser, lockUser } from '../people/users';
 import type { Holding, Subject } from './holding';
 import { personalData } from './personal-data';
@@ -24,6 +25,8 @@ async function refuseIfSelling(tx: Transaction, partnerId: string): Promise<void
     and(eq(orders.partnerId, partnerId), inArray(orders.status, tabStatuses.active)),
   );
   if (open > 0) throw new Refusal('account_in_use', { open: ['order'] });
+  if ((await readPayee(tx, partnerId, tx.now)).payableIdr !== 0)
+    throw new Refusal('account_in_use', { open: ['balance'] });
 }
 
 async function eraseHolding(tx: Transaction, subject: Subject, { table, rows, erase, file }: Holding): Promise<void> {

@@ -129,6 +129,12 @@ export const personalData: Holding[] = [
   }),
   holding(db.companyActs, { rows: ownedBy(db.companyActs.actorId), erase: 'keep' }),
   holding(db.companyChanges, { rows: under(db.companyChanges.partnerId, db.partners.userId), erase: 'delete' }),
+  holding(db.partnerBankAccounts, {
+    rows: under(db.partnerBankAccounts.partnerId, db.partners.userId),
+    erase: 'delete',
+  }),
+  // The operator's record of where its money went.
+  holding(db.payouts, { rows: under(db.payouts.partnerId, db.partners.userId), erase: 'keep' }),
   holding(db.signInCodes, {
     rows: ({ targets }) => inArray(db.signInCodes.target, targets),
     withheld: 'all',
