@@ -7,6 +7,7 @@ import { createHttpServer, listen } from './http/listen';
 import { startJobs, type RunningJobs } from './jobs/start-jobs';
 import { serveMetrics, type Metrics } from './metrics';
 import { jobs } from './modules';
+import { relistCardless } from './modules/catalog/relist';
 import { checkFileSecret } from './modules/files/file-secret';
 import type { Outside } from './outside';
 import { boundSockets } from './realtime/bound-sockets';
@@ -77,6 +78,7 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
     const port = await listen(server, settings);
     await untilMigrated(services, port);
     await checkFileSecret(services);
+    await relistCardless(services);
     work = await startJobs(services, jobs);
     phase = 'running';
     return { services, port, metricsPort: metrics?.port, runDeadlines: work.runDeadlines, close };

@@ -8,6 +8,7 @@ import { authJobs } from './auth/jobs';
 import { authHandlers } from './auth/routes';
 import { broadcastsJobs } from './broadcasts/jobs';
 import { broadcastsHandlers } from './broadcasts/routes';
+import { catalogJobs } from './catalog/jobs';
 import { catalogHandlers } from './catalog/routes';
 import { checkoutHandlers } from './checkout/routes';
 import { departuresJobs } from './departures/jobs';
@@ -86,6 +87,7 @@ export const jobs: Job[] = [
   ...adminJobs,
   ...authJobs,
   ...broadcastsJobs,
+  ...catalogJobs,
   ...departuresJobs,
   ...filesJobs,
   ...financeJobs,

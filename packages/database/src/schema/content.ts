@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { articleKinds, videoKinds, videoScenes, type Language } from '@sesafar/rules';
+import { articleKinds, languages, videoKinds, videoScenes, type Language } from '@sesafar/rules';
 import { moment, primaryId } from '../columns';
 import { userRef } from './people';
 
@@ -9,6 +9,7 @@ export const articles = pgTable(
   {
     id: primaryId(),
     kind: text({ enum: articleKinds }).notNull(),
+    language: text({ enum: languages }).notNull().default('id'),
     title: text().notNull(),
     summary: text().notNull().default(''),
     body: text().notNull(),
@@ -19,8 +20,8 @@ export const articles = pgTable(
     publishedAt: moment(),
   },
   (t) => [
-    index('articles_by_date').on(t.publishedAt, t.id),
-    index('articles_by_kind').on(t.kind, t.publishedAt, t.id),
+    index('articles_by_date').on(t.language, t.publishedAt, t.id),
+    index('articles_by_kind').on(t.kind, t.language, t.publishedAt, t.id),
     index('article_drafts')
       .on(t.id)
       .where(sql`published_at is null`),

@@ -1,15 +1,18 @@
 import {
   boolean,
   customType,
+  date,
   doublePrecision,
   index,
   integer,
+  json,
   pgTable,
   smallint,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { categories, cities } from '@sesafar/rules';
+import type { OfferingCard } from '@sesafar/contract';
+import { categories, cities, DEFAULT_DUE_DAYS } from '@sesafar/rules';
 import { idr, moment } from '../columns';
 import { offerings } from './catalog';
 
@@ -18,13 +21,16 @@ const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 // By default a GIN index leaves new entries in a list that every search has to read through.
 const INDEX_AT_ONCE = { fastupdate: 'off' };
 
-/** What the catalog filters, sorts and searches by: a row for each published offering, derived from it by `relist`. */
+const offeringKey = () =>
+  uuid()
+    .primaryKey()
+    .references(() => offerings.id);
+
+/** What the catalog filters and sorts by: a row for each published offering, derived from it by `relist`. */
 export const listings = pgTable(
   'listings',
   {
-    offeringId: uuid()
-      .primaryKey()
-      .references(() => offerings.id),
+    offeringId: offeringKey(),
     partnerId: uuid().notNull(),
     /** When sales close on its last slot. */
     onSaleUntil: moment(),
@@ -39,30 +45,49 @@ export const listings = pgTable(
     directFlight: boolean(),
     stars: smallint(),
     distanceMetres: integer(),
-    words: tsvector().notNull(),
+    accessible: boolean(),
+    depositIdr: idr(),
+    balanceDueDays: integer().notNull().default(DEFAULT_DUE_DAYS),
+    /**
+     * The columns from here on sum up its slots on sale, and hold until then. A trigger puts this in the past when a
+     * slot or a day sells out or gets a seat back. Null with no slot on sale.
+     */
+    freshUntil: moment(),
+    nextSlotId: uuid(),
+    nextDate: date(),
+    nextPriceIdr: idr(),
+    cheapestSlotId: uuid(),
+    cheapestPriceIdr: idr(),
+    /** Full slots count in these three. */
+    slotCount: integer().notNull().default(0),
+    lowestPriceIdr: idr(),
+    highestPriceIdr: idr(),
   },
   (t) => [
-    // Holds every column but `words`, so that counting what passes the filters never reads the table.
-    index('listings_by_price').on(
-      t.category,
-      t.priceIdr,
-      t.offeringId,
-      t.partnerId,
-      t.onSaleUntil,
-      t.cities,
-      t.rating,
-      t.reviewCount,
-      t.departureCity,
-      t.days,
-      t.directFlight,
-      t.stars,
-      t.distanceMetres,
-    ),
-    index('all_listings_by_price').on(t.priceIdr, t.offeringId, t.partnerId, t.onSaleUntil),
+    // These two hold all that browsing filters by, so that its count never reads the table.
+    index('listings_by_price').on(t.category, t.cheapestPriceIdr, t.offeringId, t.partnerId, t.freshUntil, t.cities),
+    index('all_listings_by_price').on(t.cheapestPriceIdr, t.offeringId, t.partnerId, t.freshUntil),
+    index('listings_by_date').on(t.category, t.nextDate, t.offeringId),
+    index('all_listings_by_date').on(t.nextDate, t.offeringId),
+    index('all_listings_by_next_price').on(t.nextPriceIdr, t.offeringId),
     index('all_listings_by_rating').on(t.rating, t.reviewCount, t.offeringId),
     index('listings_by_partner').on(t.partnerId),
-    index('listings_by_word').using('gin', t.words).with(INDEX_AT_ONCE),
+    index('listings_by_freshness').on(t.freshUntil),
   ],
+);
+
+/** The card of each offering that was ever published, as it would be with no slot on sale. */
+export const offeringCards = pgTable('offering_cards', {
+  offeringId: offeringKey(),
+  // Unlike `jsonb`, it is sent as it is stored.
+  card: json().$type<OfferingCard>().notNull(),
+});
+
+/** What each of them can be found by, weighted from A for what it is to D for what it only mentions. */
+export const offeringWords = pgTable(
+  'offering_words',
+  { offeringId: offeringKey(), words: tsvector().notNull() },
+  (t) => [index('offerings_by_word').using('gin', t.words).with(INDEX_AT_ONCE)],
 );
 
 /** Every word that was ever listed, so that a mistyped one can be traced back to it. */

@@ -1,58 +1,54 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { OfferingCard } from '@sesafar/contract';
-import { offerings, partners } from '@sesafar/database';
-import { nextSlot } from './conditions';
-import { belowReferenceIdr } from './operator-settings';
+import { listingPasses } from './conditions';
+import { referencePriceIdr } from './operator-settings';
+import { shownSlot, slotsAsked, type Asked, type Shown } from './slots-asked';
+
+/** A stored card, what its slot changes in it, and its values of the columns that the list is sorted by. */
+export type CardParts = [stored: OfferingCard, ofSlot: Partial<OfferingCard> | null, ...place: unknown[]];
 
 export interface Cards {
-  cards: OfferingCard[];
+  cards: CardParts[];
 }
 
-const cardFields: Record<keyof OfferingCard, SQLWrapper> = {
-  id: offerings.id,
-  partnerId: offerings.partnerId,
-  partnerName: partners.companyName,
-  category: offerings.category,
-  title: offerings.title,
-  city: offerings.city,
-  priceIdr: offerings.priceIdr,
-  unit: offerings.unit,
-  status: offerings.status,
-  rating: offerings.rating,
-  reviewCount: offerings.reviewCount,
-  facts: sql`${offerings.facts} - 'itinerary'`,
-  distanceMetres: offerings.distanceMetres,
-  belowReferenceIdr,
-  roomUpgrades: offerings.roomUpgrades,
-  daily: offerings.daily,
-  dayPriceIdr: sql`case when ${offerings.daily} then ${offerings.priceIdr} end`,
-  depositIdr: offerings.depositIdr,
-  stay: sql`null`,
-  photo: sql`${offerings.photos}[1]`,
-  placeholder: sql`${offerings.placeholders}[1]`,
-  nextSlot: sql`slot`,
-  slotCount: sql`coalesce(slot.count, 0)`,
-};
+export const toCard = ([stored, ofSlot]: CardParts): OfferingCard => Object.assign(stored, ofSlot);
 
-const cardColumns = sql.join(
-  Object.entries(cardFields).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`),
-  sql`, `,
-);
+/** What `cardsOf` needs of a listing. */
+export const termsOfListing = sql`category, deposit_idr, balance_due_days`;
+
+/** Adds to each row of `chosen`, which has an `offering_id`, all else that `cardsOf` needs. */
+export function withShownSlots(chosen: SQL, asked: Asked, shown: Shown = 'next'): SQL {
+  const slots = slotsAsked(asked);
+  const columns = sql`id as slot_id, (count(*) over ())::integer as slot_count, ${slots.price} as shown_price_idr`;
+  return sql`(
+    select chosen.*, shown.* from ${chosen} chosen left join lateral (
+      select ${termsOfListing}, slot.* from listings, lateral ${shownSlot(slots, shown, columns)} slot
+      where listings.offering_id = chosen.offering_id and ${listingPasses({ now: asked.now })} limit 1
+    ) shown on true
+  )`;
+}
 
 /**
- * The cards of the rows of `picked`, which has an `offering_id` and the columns of `order`. They come as one JSON value,
- * which Node reads several times faster than as rows.
+ * The cards of the rows of `picked`, which has an `offering_id`, the columns of `keys`, `termsOfListing`, a `slot_id`,
+ * a `slot_count` and a `shown_price_idr`. They come as one JSON value, which Node reads several times faster than rows.
  */
-export function cardsOf(picked: SQL, order: SQL, slotCondition: SQL): SQL {
-  // The limits keep these look-ups by key for each picked row, however many the planner expects.
+export function cardsOf(picked: SQL, asked: Asked, { keys, order }: { keys: SQL; order: SQL }): SQL {
+  const { dayCount, takesDeposit, stay, mostLeft } = slotsAsked(asked);
+  const price = sql`shown_price_idr`;
+  const ofSlot = sql`(
+    select row_to_json(fields) from (
+      select ${price} as "priceIdr", slot_count as "slotCount", ${stay} as stay,
+        round(${price}::numeric / ${dayCount}) as "dayPriceIdr",
+        case when ${takesDeposit(price)} then deposit_idr end as "depositIdr",
+        case when category = 'package' and ${price} < ${referencePriceIdr} then ${referencePriceIdr} end as "belowReferenceIdr",
+        json_strip_nulls(json_build_object(
+          'id', id, 'startDate', start_date, 'endDate', end_date, 'quota', quota, 'booked', booked, 'mostLeft', ${mostLeft}
+        )) as "nextSlot"
+      from slots where id = listings.slot_id
+    ) fields
+  )`;
+  const stored = sql`(select card from offering_cards where offering_id = listings.offering_id)`;
   return sql`(
-    select coalesce(json_agg(found.card order by ${order}), '[]') from ${picked} picked, lateral (
-      select card from (
-        select ${cardColumns} from ${offerings}
-        cross join lateral (select * from ${partners} where ${partners.id} = ${offerings.partnerId} limit 1) partners
-        left join lateral ${nextSlot(offerings.id, slotCondition)} slot on true
-        where ${offerings.id} = picked.offering_id limit 1
-      ) card
-    ) found
+    select coalesce(json_agg(json_build_array(${stored}, ${ofSlot}, ${keys}) order by ${order}), '[]') from ${picked} listings
   ) as cards`;
 }

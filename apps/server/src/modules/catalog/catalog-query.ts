@@ -1,73 +1,128 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { CatalogFilters, CatalogSort, OfferingCard } from '@sesafar/contract';
+import type { CatalogFilters } from '@sesafar/contract';
 import { argsOf, onlyRow, statement, type Args, type Database, type Statement } from '@sesafar/database';
-import { cardsOf, type Cards } from './cards';
-import { matching, nextSlot, slotPasses, type Asked, type Filter } from './conditions';
-import { sorts, type SortPlace } from './sorts';
+import { cardsOf, termsOfListing, withShownSlots, type CardParts, type Cards } from './cards';
+import { askedBy, filtersSetIn, listingPasses } from './conditions';
+import { allOf, commas, firstRankedDay, slotFilters, slotsAsked, type Asked, type Filter } from './slots-asked';
+import { sorts, type Sort, type SortKey, type SortName, type SortPlace } from './sorts';
 
-/** All that the text of a catalog query depends on. */
-export interface QueryShape {
-  filters: Filter[];
-  sort: CatalogSort;
-  hasCursor: boolean;
+/** SQL about a row of `offering_words`: whether it is a match, and by how much it misses being a perfect one. */
+export interface WordMatch {
+  isFound: SQL;
+  miss: SQL;
 }
 
-type Values = CatalogFilters & SortPlace & { now: Date; limit: number };
+export interface CatalogRequest {
+  filters: CatalogFilters;
+  match?: WordMatch;
+  sort: SortName;
+  after?: SortPlace;
+  limit: number;
+  now: Date;
+}
 
 export interface CatalogRows extends Cards {
   total: number;
 }
 
-// Up to this many, finding the next date of every match is quicker than walking the calendar for a page of them.
-const FEW_MATCHES = 100;
-
-/** Browsing by category and city is most of the traffic, and has few enough shapes to keep them all prepared. */
-function isBrowsing({ filters }: QueryShape): boolean {
-  return filters.every((name) => name === 'category' || name === 'city');
+/** All that the text of a catalog query depends on. */
+interface QueryShape extends Pick<CatalogRequest, 'sort' | 'match'> {
+  filters: Filter[];
+  hasCursor: boolean;
 }
 
-function pageFrom(source: SQL, { sort, hasCursor }: QueryShape, args: Args<Values>): SQL {
-  // PostgreSQL plans a prepared statement anew on every run if it can see the limit's value.
+type Values = CatalogFilters & SortPlace & { now: Date; limit: number };
+
+const sortColumns = ({ names }: Sort, ofSlot: Partial<Record<SortKey, SQL>>): SQL =>
+  commas(...names.map((name) => sql`${ofSlot[name] ?? sql.raw(`listings.${name}`)} as ${sql.raw(name)}`));
+
+/** Of a listing: its summary is fresh, and these of its prices pass the filters on price. */
+const isFreshWithin = ({ now, minPrice, price }: Asked, notUnder: SQL, notOver: SQL): SQL =>
+  allOf(sql`fresh_until > ${now}`, minPrice && sql`${notUnder} >= ${minPrice}`, price && sql`${notOver} <= ${price}`);
+const allSlotsPass = (asked: Asked): SQL => isFreshWithin(asked, sql`lowest_price_idr`, sql`highest_price_idr`);
+const someSlotMayPass = (asked: Asked): SQL => isFreshWithin(asked, sql`highest_price_idr`, sql`lowest_price_idr`);
+
+/** The matches whose summary says which slot to show. */
+function bySummary(asked: Asked, sort: Sort): SQL {
+  const [slotId, price] = [sql.raw(`${sort.shown}_slot_id`), sql.raw(`${sort.shown}_price_idr`)];
   return sql`(
-    select * from ${source} source where ${hasCursor ? sorts[sort].afterCursor(args) : sql`true`}
-    order by ${sorts[sort].order} limit (select ${args.limit}::integer)
+    select ${sortColumns(sort, { start_date: sql`next_date`, price_idr: price })},
+      ${termsOfListing}, ${slotId} as slot_id, slot_count, ${price} as shown_price_idr
+    from matches listings where ${allSlotsPass(asked)}
   )`;
 }
 
-/** The next date changes with the clock and with each booking, so no index holds the offerings in its order. */
-function soonestPage(asked: Asked, pageOf: (source: SQL) => SQL): SQL {
-  const nextDate = (offeringId: SQL): SQL =>
-    sql`(select "startDate" from ${nextSlot(offeringId, slotPasses(asked))} slot)`;
-  const few = sql`(select total from tally) <= ${FEW_MATCHES}`;
-  const datedMatches = sql`(select ${nextDate(sql`matches.offering_id`)} as start_date, offering_id from matches where ${few})`;
-  // The `case` makes PostgreSQL test each slot against a hash of the matches before it looks up a next date.
-  const calendar = sql`(
-    select distinct start_date, offering_id
-    from (select start_date, offering_id from slots where not ${few} and ${slotPasses(asked)}) dated
-    where case when offering_id in (select offering_id from matches) then start_date = ${nextDate(sql`dated.offering_id`)} end
-    order by start_date, offering_id
+/** The sort's columns for these matches, from their slots. The least of each one's ranks is found without sorting them. */
+function bySlots(asked: Asked, sort: Sort, which: SQL): SQL {
+  const { passes, rank } = slotsAsked(asked);
+  const best = sql`(min(array[${rank[sort.shown]}]))`;
+  const ofSlot = {
+    start_date: sql`${firstRankedDay} + ${best}[2]::integer`,
+    price_idr: sort.shown === 'cheapest' ? sql`${best}[2]` : sql`${best}[3]`,
+  };
+  const ofListing = sort.names.filter((name) => !(name in ofSlot)).map((name) => sql.raw(`listings.${name}`));
+  return sql`(
+    select ${sortColumns(sort, ofSlot)} from matches listings join slots on slots.offering_id = listings.offering_id
+    where ${which} and ${passes} group by ${commas(...ofListing)}
   )`;
-  return sql`(${pageOf(datedMatches)} union all ${pageOf(calendar)})`;
 }
 
-function build(db: Database, shape: QueryShape, args: Args<Values>) {
-  const asked: Asked = { ...Object.fromEntries(shape.filters.map((name) => [name, args[name]])), now: args.now };
-  const pageOf = (source: SQL): SQL => pageFrom(source, shape, args);
-  const page = shape.sort === 'soonest' ? soonestPage(asked, pageOf) : pageOf(sql`matches`);
-  // Browsing reads its page straight off the index. Other filters cost more, so they run once for page and total.
-  return db.select({ total: sql<number>`total`, cards: sql<OfferingCard[]>`cards` }).from(sql`(
-    with matches as ${isBrowsing(shape) ? sql`not materialized` : sql`materialized`} ${matching(asked, sorts[shape.sort].columns)},
-      tally as (select count(*)::integer as total from matches)
-    select total, ${cardsOf(page, sorts[shape.sort].order, slotPasses(asked))} from tally
+function build(db: Database, shape: QueryShape, args: Args<Values>, readsSlots: boolean) {
+  const { match } = shape;
+  const [asked, sort] = [askedBy(shape.filters, args), sorts[shape.sort]];
+  const readsSummaries = slotFilters.every((name) => name === 'price' || name === 'minPrice' || !asked[name]);
+  const needsSlots = readsSummaries
+    ? sql`(fresh_until <= ${asked.now} or ${(asked.price ?? asked.minPrice) ? sql`${someSlotMayPass(asked)} and not ${allSlotsPass(asked)}` : sql`false`})`
+    : sql`true`;
+  // A search costs too much to run once for the page and again for the total.
+  const matches = match
+    ? sql`materialized (select listings.*, ${match.miss} as miss from listings join offering_words using (offering_id)
+        where ${listingPasses(asked)} and ${match.isFound})`
+    : sql`not materialized (select *, 0 as miss from listings where ${listingPasses(asked)})`;
+  // PostgreSQL plans a prepared statement anew on every run if it can see the limit's value.
+  const pageOf = (source: SQL): SQL => sql`(
+    select * from ${source} source where ${shape.hasCursor ? sort.afterCursor(args) : sql`true`}
+    order by ${sort.order} limit (select ${args.limit}::integer)
+  )`;
+
+  const parts = [
+    ...(readsSummaries ? [{ all: bySummary(asked, sort), page: pageOf(bySummary(asked, sort)) }] : []),
+    ...(readsSlots ? [{ all: sql`by_slots`, page: withShownSlots(pageOf(sql`by_slots`), asked, sort.shown) }] : []),
+  ];
+  const pages = sql.join(
+    parts.map(({ page }) => page),
+    sql` union all `,
+  );
+  return db.select({ total: sql<number>`total`, cards: sql<CardParts[]>`cards`, anyStale: sql<boolean>`any_stale` })
+    .from(sql`(
+    with matches as ${matches} ${readsSlots ? sql`, by_slots as materialized ${bySlots(asked, sort, needsSlots)}` : undefined}
+    select ${sql.join(
+      parts.map(({ all }) => sql`(select count(*)::integer from ${all} part)`),
+      sql` + `,
+    )} as total,
+      ${cardsOf(parts.length > 1 ? pageOf(sql`(${pages})`) : pages, asked, sort)},
+      (select min(fresh_until) from listings) <= ${asked.now} as any_stale
   ) catalog`);
 }
 
-const statements = new Map<string, Statement<Values, CatalogRows[]>>();
+/** Browsing by category and city is most of the traffic, and has few enough shapes to keep them all prepared. */
+const isBrowsing = ({ filters, match }: QueryShape): boolean =>
+  !match && filters.every((name) => name === 'category' || name === 'city');
 
-export async function queryCatalog(db: Database, shape: QueryShape, values: Values): Promise<CatalogRows> {
-  if (!isBrowsing(shape)) return onlyRow(await build(db, shape, argsOf()).execute(values));
-  const key = JSON.stringify(shape);
-  const run = statements.get(key) ?? statement((on, args: Args<Values>) => build(on, shape, args));
-  statements.set(key, run);
-  return onlyRow(await run(db, values));
+const browsing = new Map<string, Statement<Values, (CatalogRows & { anyStale: boolean })[]>>();
+
+export async function queryCatalog(
+  db: Database,
+  { filters, match, sort, after, limit, now }: CatalogRequest,
+): Promise<CatalogRows> {
+  const shape = { filters: filtersSetIn(filters), sort, hasCursor: after !== undefined, match };
+  const values = { limit, now, ...after, ...filters };
+  if (isBrowsing(shape)) {
+    const key = JSON.stringify(shape);
+    const run = browsing.get(key) ?? statement((on, args: Args<Values>) => build(on, shape, args, false));
+    browsing.set(key, run);
+    const rows = onlyRow(await run(db, values));
+    if (!rows.anyStale) return rows;
+  }
+  return onlyRow(await build(db, shape, argsOf(), true).execute(values));
 }

@@ -1,78 +1,50 @@
-import { eq, gt, gte, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, gt, gte, lte, sql, type SQL } from 'drizzle-orm';
 import type { CatalogFilters } from '@sesafar/contract';
-import { listings, partners, slots } from '@sesafar/database';
-import { salesAreOpen } from './on-sale';
+import { listings, partners } from '@sesafar/database';
+import { allOf, slotFilters, slotsAsked, type Asked, type Filter, type SlotFilter } from './slots-asked';
 
-export type Filter = keyof CatalogFilters;
-
-/** The time, and the value of each filter that is set, as a statement's arguments. */
-export type Asked = Partial<Record<Filter, SQL>> & { now: SQL };
-
-type Condition = (value: SQL) => SQL;
-
-const slotFilters = {
-  date: (date) => gte(slots.endDate, date),
-  dateTo: (dateTo) => lte(slots.startDate, dateTo),
-  seats: (seats) => sql`${slots.quota} - ${slots.booked} >= ${seats}`,
-} satisfies Partial<Record<Filter, Condition>>;
-
-const listingFilters: Partial<Record<Filter, Condition>> = {
-  q: (q) => sql`${listings.words} @@ ${q}::tsquery`,
+const listingFilters: Record<Exclude<Filter, SlotFilter>, (value: SQL) => SQL> = {
   category: (category) => eq(listings.category, category),
   city: (city) => sql`${city} = any(${listings.cities})`,
   partnerId: (partnerId) => eq(listings.partnerId, partnerId),
-  price: (price) => lte(listings.priceIdr, price),
-  minPrice: (minPrice) => gte(listings.priceIdr, minPrice),
+  ids: (ids) => sql`${listings.offeringId} = any(${ids}::uuid[])`,
   rating: (rating) => gte(listings.rating, rating),
   departureCity: (city) => eq(listings.departureCity, sql`lower(${city})`),
   minDays: (minDays) => gte(listings.days, minDays),
   maxDays: (maxDays) => lte(listings.days, maxDays),
   directFlight: (direct) => eq(listings.directFlight, direct),
+  accessible: (accessible) => eq(listings.accessible, accessible),
   stars: (stars) => gte(listings.stars, stars),
   maxDistanceMetres: (metres) => lte(listings.distanceMetres, metres),
 };
 
-const filterNames = Object.keys({ ...listingFilters, ...slotFilters }) as Filter[];
+const filterNames = [...Object.keys(listingFilters), ...slotFilters] as Filter[];
 
 export function filtersSetIn(filters: CatalogFilters): Filter[] {
   return filterNames.filter((name) => filters[name] !== undefined);
 }
 
-function conditionsFor(asked: Asked, conditions: Partial<Record<Filter, Condition>>): SQL[] {
-  return filterNames.flatMap((name) => (asked[name] && conditions[name]?.(asked[name])) ?? []);
+export function askedBy(filters: Filter[], args: Required<Asked>): Asked {
+  return { ...Object.fromEntries(filters.map((name) => [name, args[name]])), now: args.now };
 }
 
-function allOf(...conditions: SQL[]): SQL {
-  return sql.join(conditions, sql` and `);
+/** Of a row of `listings`, whatever its slots. */
+export function listingPasses(asked: Asked): SQL {
+  return allOf(
+    sql`${listings.partnerId} not in (select id from ${partners} where not verified)`,
+    ...Object.entries(listingFilters).map(([name, condition]) => {
+      const value = asked[name as Filter];
+      return value && condition(value);
+    }),
+  );
 }
 
-export function slotPasses(asked: Asked): SQL {
-  return allOf(salesAreOpen(asked.now), ...conditionsFor(asked, slotFilters));
-}
-
-export function hasSlot(offeringId: SQLWrapper, slotCondition: SQL): SQL {
-  return sql`exists (select from ${slots} where ${slots.offeringId} = ${offeringId} and ${slotCondition})`;
-}
-
-/** The slot that a card shows, with the number of slots that pass. */
-export function nextSlot(offeringId: SQLWrapper, slotCondition: SQL): SQL {
-  return sql`(
-    select id, start_date as "startDate", end_date as "endDate", quota, booked, count(*) over ()
-    from ${slots} where ${slots.offeringId} = ${offeringId} and ${slotCondition}
-    order by booked = quota, start_date, id limit 1
-  )`;
-}
-
-/** The listings that have a slot on sale and pass the filters: their `offering_id` and the given columns. */
-export function matching(asked: Asked, columns: SQLWrapper[]): SQL {
-  const narrowsSlots = conditionsFor(asked, slotFilters).length > 0;
-  return sql`(
-    select ${sql.join([listings.offeringId, ...columns], sql`, `)} from ${listings}
-    where ${allOf(
-      gt(listings.onSaleUntil, asked.now),
-      sql`${listings.partnerId} not in (select id from ${partners} where not verified)`,
-      ...conditionsFor(asked, listingFilters),
-      ...(narrowsSlots ? [hasSlot(listings.offeringId, slotPasses(asked))] : []),
-    )}
-  )`;
+/** Of a row of `listings`: it passes, and so does one of its slots. */
+export function isListed(asked: Asked): SQL {
+  const narrowsSlots = slotFilters.some((name) => asked[name]);
+  return allOf(
+    gt(listings.onSaleUntil, asked.now),
+    listingPasses(asked),
+    narrowsSlots ? sql`exists (select from ${slotsAsked(asked).passing})` : undefined,
+  );
 }

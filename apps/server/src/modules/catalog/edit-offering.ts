@@ -7,7 +7,7 @@ import type { Viewer } from '../../http/handler';
 import { findById, permit } from '../../http/records';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
-import { addSlots, recastSlots } from './edit-slots';
+import { addSlots, lockSlotsOf, recastSlots } from './edit-slots';
 import { lockOwnOffering } from './lock-offering';
 import { arrangePhotos, distanceToMosque, refuseIfOfAnotherCategory } from './offering-columns';
 import { readOwnOffering, type OfferingView } from './read-offering';
@@ -98,6 +98,8 @@ export function publishOffering(
   return transact(async (tx) => {
     const { publishedAt, takedownReason } = await lockOwnOffering(tx, partner, id);
     refuseIfTakenDown(takedownReason);
+    // A seat that came back meanwhile would find no listing to mark as stale.
+    await lockSlotsOf(tx, id);
     return changeOffering(tx, id, { status: 'published', publishedAt: publishedAt ?? tx.now });
   });
 }

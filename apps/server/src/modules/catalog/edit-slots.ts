@@ -34,6 +34,9 @@ const slotsOf = (tx: Transaction, offeringId: string) =>
     .from(slots)
     .where(and(eq(slots.offeringId, offeringId), eq(slots.removed, false)));
 
+export const lockSlotsOf = (tx: Transaction, offeringId: string): Promise<SlotRow[]> =>
+  slotsOf(tx, offeringId).orderBy(slots.id).for('no key update');
+
 export const sameDates = (one: SlotDates, other: SlotDates): boolean =>
   one.startDate === other.startDate && one.endDate === other.endDate;
 
@@ -98,7 +101,7 @@ export async function changeSlot(tx: Transaction, locked: LockedSlot, changes: P
 
 /** Turns the slots of a locked offering into seasons, or back, as its `daily` now says. */
 export async function recastSlots(tx: Transaction, offering: OfferingRow): Promise<void> {
-  const all = await slotsOf(tx, offering.id).orderBy(slots.id).for('no key update');
+  const all = await lockSlotsOf(tx, offering.id);
   if (all.some(({ booked }) => booked > 0)) throw new Refusal('dates_frozen');
   if (offering.daily) refuseBadSeasons(all);
   for (const slot of all) await saveSlot(tx, { offering, slot }, { daysVersion: offering.daily ? 0 : null });

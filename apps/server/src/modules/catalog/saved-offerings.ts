@@ -6,8 +6,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { lockUser } from '../people/users';
-import { cardsOf, type Cards } from './cards';
-import { isOnSale } from './on-sale';
+import { cardsOf, toCard, withShownSlots, type Cards } from './cards';
 import { findShownOffering } from './read-offering';
 
 // One page holds them all, so the app can draw every heart from one request.
@@ -15,7 +14,7 @@ const MAX_SAVED = MAX_PAGE_SIZE;
 
 const selectCards = sqlStatement<{ ids: string[]; now: Date }, Cards>(({ ids, now }) => {
   const saved = sql`(select * from unnest(${ids}::uuid[]) with ordinality as saved(offering_id, place))`;
-  return sql`select ${cardsOf(saved, sql`place`, isOnSale(now))}`;
+  return sql`select ${cardsOf(withShownSlots(saved, { now }), { now }, { keys: sql`place`, order: sql`place` })}`;
 });
 
 export async function listSavedOfferings(
@@ -26,7 +25,7 @@ export async function listSavedOfferings(
   const theirs = { by: [savedOfferings.id], where: eq(savedOfferings.userId, viewer.id) };
   const { items, nextCursor } = await selectPage(db.select().from(savedOfferings), theirs, page);
   const { cards } = onlyRow(await selectCards(db, { ids: items.map((row) => row.offeringId), now: clock.now() }));
-  return { items: cards, nextCursor };
+  return { items: cards.map(toCard), nextCursor };
 }
 
 export function saveOffering({ transact }: Services, viewer: Viewer, { id }: Parsed<'saveOffering'>): Promise<void> {

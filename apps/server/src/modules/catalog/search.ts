@@ -1,54 +1,61 @@
-import { arrayOverlaps, inArray } from 'drizzle-orm';
-import { searchWords, type Database } from '@sesafar/database';
-import { canBeMistyped, slipsOf, spellings, wordsToFind } from './words';
+import { eq, ne, sql } from 'drizzle-orm';
+import { argsOf, listings, offeringWords, type Database } from '@sesafar/database';
+import type { Answer } from '../../http/handler';
+import { queryCatalog, type CatalogRequest, type CatalogRows } from './catalog-query';
+import { askedBy, filtersSetIn, isListed } from './conditions';
+import { forgiveSlips } from './mistyped-words';
+import type { Search, Term } from './read-search';
+import { allOf, type Asked } from './slots-asked';
+import { matchingAll, matchingAny } from './word-match';
 
-/** A word may be one that is still being typed. A number is not: "9 hari" should not find 90 days. */
-const MAY_BE_UNFINISHED = /\p{L}.|.\p{L}/u;
+type Found = CatalogRows & Pick<Answer<'listOfferings'>, 'nearest' | 'elsewhere'>;
 
-function lexeme(word: string): string {
-  return `'${word.replace(/['\\]/g, '$&$&')}'`;
+async function countElsewhere(
+  db: Database,
+  { filters, after, now }: CatalogRequest,
+  { terms, implied }: Search,
+): Promise<Found['elsewhere']> {
+  if (!filters.category || after || terms.length === 0) return [];
+  const { isFound, miss } = matchingAll(terms);
+  const asked = askedBy(filtersSetIn(implied), argsOf<Asked>());
+  return db
+    .select({ category: listings.category, total: sql<number>`count(*)::integer` })
+    .from(listings)
+    .innerJoin(offeringWords, eq(offeringWords.offeringId, listings.offeringId))
+    .where(allOf(ne(listings.category, filters.category), isListed(asked), isFound))
+    .groupBy(listings.category)
+    .orderBy(sql`min(${miss}), count(*) desc`, listings.category)
+    .execute({ ...implied, now });
 }
 
-function spelledAlike(isMeant: (spelling: string) => boolean): string[] {
-  return spellings.filter((group) => group.some(isMeant)).flat();
+async function findAll(db: Database, request: CatalogRequest, search: Search): Promise<Found> {
+  const chosen = Object.fromEntries(filtersSetIn(request.filters).map((name) => [name, request.filters[name]]));
+  const match = search.terms.length > 0 ? matchingAll(search.terms) : undefined;
+  const [rows, elsewhere] = await Promise.all([
+    queryCatalog(db, { ...request, filters: { ...search.implied, ...chosen }, match }),
+    countElsewhere(db, request, search),
+  ]);
+  return { ...rows, elsewhere, nearest: false };
 }
 
-function toTsquery(words: string[], alternativesOf: (word: string) => string[]): string {
-  const terms = words.map((word) => {
-    const unfinished = MAY_BE_UNFINISHED.test(word);
-    const respelled = spelledAlike((spelling) => unfinished && spelling.startsWith(word));
-    const others = [...new Set([...respelled, ...alternativesOf(word)])].filter((other) => !other.startsWith(word));
-    return `(${[lexeme(word) + (unfinished ? ':*' : ''), ...others.map(lexeme)].join(' | ')})`;
-  });
-  return terms.join(' & ');
+/** Those that lack the fewest terms. The caller's filters still hold, and a month or a price in the text does not. */
+async function findNearest(db: Database, request: CatalogRequest, terms: Term[]): Promise<CatalogRows> {
+  if (terms.length === 0) return queryCatalog(db, request);
+  const any = matchingAny(terms);
+  const best = await queryCatalog(db, { ...request, match: any, sort: 'best', after: undefined, limit: 1 });
+  const [, , fewestLacked] = best.cards[0] ?? [];
+  if (fewestLacked === undefined) return best;
+  const isFound = allOf(any.isFound, sql`${any.miss} = ${fewestLacked}`);
+  return queryCatalog(db, { ...request, match: { isFound, miss: matchingAll(terms).miss } });
 }
 
-/** A `tsquery` for every typed word, in any of its spellings. */
-export function searchAsTyped(typed: string): string {
-  return toTsquery(wordsToFind(typed), () => []);
-}
-
-/** The same, but each word may be one letter off. */
-export async function searchForgivingly(db: Database, typed: string): Promise<string> {
-  const words = wordsToFind(typed);
-  const slips = words.flatMap(slipsOf);
-  const listed =
-    slips.length > 0 ? await db.select().from(searchWords).where(arrayOverlaps(searchWords.slips, slips)) : [];
-  return toTsquery(words, (word) => {
-    const own = new Set(slipsOf(word));
-    const isNear = (other: string): boolean => canBeMistyped(other) && slipsOf(other).some((slip) => own.has(slip));
-    return [...listed.map((row) => row.word).filter(isNear), ...spelledAlike(isNear)];
-  });
-}
-
-export async function learnWords(db: Database, words: string[]): Promise<void> {
-  const known = await db.select({ word: searchWords.word }).from(searchWords).where(inArray(searchWords.word, words));
-  const knownWords = new Set(known.map((row) => row.word));
-  // In order, so that two partners who bring the same new words at once do not deadlock.
-  const fresh = words.filter((word) => canBeMistyped(word) && !knownWords.has(word)).sort();
-  if (fresh.length === 0) return;
-  await db
-    .insert(searchWords)
-    .values(fresh.map((word) => ({ word, slips: slipsOf(word) })))
-    .onConflictDoNothing();
+/** Looks for every word as typed, then for every word with its slips forgiven, and last for the nearest. */
+export async function searchCatalog(db: Database, request: CatalogRequest, search: Search): Promise<Found> {
+  const asTyped = await findAll(db, request, search);
+  if (asTyped.total > 0) return asTyped;
+  const terms = await forgiveSlips(db, search.terms);
+  const forgiven = terms ? await findAll(db, request, { ...search, terms }) : asTyped;
+  if (forgiven.total > 0) return forgiven;
+  const nearest = await findNearest(db, request, terms ?? search.terms);
+  return { ...nearest, nearest: nearest.total > 0, elsewhere: forgiven.elsewhere };
 }

@@ -13,9 +13,14 @@ export const notableDays = (which: SQL): SQL<SeasonDay[] | null> => sql`case whe
   select coalesce(json_agg(json_build_object('date', day, 'quota', quota, 'booked', booked, 'extraIdr', extra_idr) order by day), '[]')
   from slot_days where slot_id = slots.id and ${which} and (booked > 0 or quota < slots.quota or extra_idr > 0)) end`;
 
+/** Of a season: what the emptiest of its days that pass `which` has left. One untouched day spares reading the rest. */
+export const mostLeftOn = (which: SQL): SQL<number> => sql`coalesce(
+  (select quota from slot_days where slot_id = slots.id and ${which} and quota - booked = slots.quota order by day limit 1),
+  (select max(quota - booked) from slot_days where slot_id = slots.id and ${which}), 0)`;
+
 /** Of a row of `slots`: what a season's emptiest day from today on has left. Null for any other slot. */
-export const mostLeft = (now: Date | SQL): SQL<number | null> => sql`case when slots.days_version is not null then (
-  select coalesce(max(quota - booked), 0) from slot_days where slot_id = slots.id and day >= ${todayInRiyadh(now)}) end`;
+export const mostLeft = (now: Date | SQL): SQL<number | null> =>
+  sql`case when slots.days_version is not null then ${mostLeftOn(sql`day >= ${todayInRiyadh(now)}`)} end`;
 
 async function fullestDay(
   tx: Transaction,
