@@ -6,11 +6,11 @@ import { UnpublishedPhotos } from '@/components/browse/catalog/OfferingPicture';
 import { OfferingBody } from '@/components/browse/offering/OfferingBody';
 import { Card, Column, Fact, Sheet } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
-import { slotToShow } from '@/lib/browse/availability';
+import type { Wish } from '@/lib/browse/choice';
 
 /** The offering's page as it will look once it is published. */
 export function Preview({ offering }: { offering: Offering }): ReactElement {
-  const [slotId, setSlotId] = useState<string>();
+  const [wish, setWish] = useState<Wish>({});
   const nowMs = useServerNow(MINUTE_MS);
   const slots =
     offering.status === 'published'
@@ -22,8 +22,8 @@ export function Preview({ offering }: { offering: Offering }): ReactElement {
         <OfferingBody
           narrow
           offering={{ ...offering, status: 'published', slots: slots.filter(({ onSale }) => onSale) }}
-          slot={slotToShow(slots, slotId)}
-          onChooseSlot={setSlotId}
+          wish={wish}
+          onWish={(change) => setWish({ ...wish, ...change })}
         />
       </Column>
     </UnpublishedPhotos>
