@@ -169,4 +169,6 @@ export const impersonalTables: PgTable[] = [
   db.slots,
   db.slotDays,
   db.listings,
+  db.offeringCards,
+  db.offeringWords,
 ];
