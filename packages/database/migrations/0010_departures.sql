@@ -61,3 +61,5 @@ CREATE VIEW "public"."roster_people" AS (
   select booked.id, orders.slot_id, booked.name, booked.gender, coalesce(entry.rooms, '{}'), entry.bus, orders.id, orders.status, booked.traveller_id
   from orders join order_travellers booked on booked.order_id = orders.id left join roster_entries entry on entry.id = booked.id
   where orders.status in ('paid', 'confirmed', 'in_progress') and booked.state = 'going');
+--> statement-breakpoint
+CREATE INDEX "orders_by_code_end" ON "orders" USING btree (right(code, 4));
