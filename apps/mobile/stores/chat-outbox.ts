@@ -1,10 +1,15 @@
 import type { RefusalCode } from '@sesafar/contract';
+import type { PickedFile } from '@/platform/types/file-picker';
 import { createAccountStore } from './account-store';
 
 export interface QueuedMessage {
   clientId: string;
+  /** The chat, or with `toTicket` the ticket. */
   threadId: string;
+  toTicket?: boolean;
   text: string;
+  /** Its bytes wait in the account's folder. `attachmentKey` is known once the server has them. */
+  file?: PickedFile;
   attachmentKey?: string;
   attachmentType?: string;
   writtenAt: string;
@@ -19,9 +24,9 @@ export function queueMessage(message: QueuedMessage): void {
   useChatOutbox.setState(({ queued }) => ({ queued: [...queued, message] }));
 }
 
-export function setRefused(clientId: string, refused: RefusalCode | undefined): void {
+export function changeQueued(clientId: string, changes: Partial<QueuedMessage>): void {
   useChatOutbox.setState(({ queued }) => ({
-    queued: queued.map((message) => (message.clientId === clientId ? { ...message, refused } : message)),
+    queued: queued.map((message) => (message.clientId === clientId ? { ...message, ...changes } : message)),
   }));
 }
 

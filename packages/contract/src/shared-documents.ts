@@ -12,7 +12,8 @@ export const sharedDocument = z.object({
   sharedAt: instant,
   /** Whether the partner can still open it. */
   live: z.boolean(),
-  /** This and `mediaType` are null once it is taken back, replaced or deleted. */
+  /** These three are null once it is taken back, replaced or deleted. */
+  label: z.string().nullable(),
   documentId: z.string().nullable(),
   mediaType: z.string().nullable(),
   openCount: z.number(),

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/account/auth/RequireAccount';
-import { EmptyState, Loaded, Page, TwoPanes } from '@/components/ui';
+import { EmptyState, Loaded, Page, TwoPanes, useWide } from '@/components/ui';
 import { GroupHeading, JoinCodeCard } from '@/components/umrah/groups/GroupHeading';
 import { LeaveButton } from '@/components/umrah/groups/LeaveButton';
 import { MeetingPoint } from '@/components/umrah/groups/MeetingPoint';
@@ -18,6 +18,14 @@ function Group(): ReactElement {
   const groups = useGroups();
   const group = groups.data?.items.find((each) => each.id === id);
   const leads = group?.ownerId === userId;
+  // On a phone, a leader who is counting heads needs the names right under the tally.
+  const counting = !useWide() && leads && Boolean(group?.rollCall);
+  const arrangements = group && (
+    <>
+      <MeetingPoint group={group} leads={leads} />
+      {group.joinCode ? <JoinCodeCard group={group} /> : null}
+    </>
+  );
   return (
     <Page title={t('short')} back="/groups" width="wide" query={groups}>
       <Loaded query={groups}>
@@ -28,12 +36,12 @@ function Group(): ReactElement {
                 <>
                   <GroupHeading group={group} />
                   <RollCall group={group} leads={leads} />
-                  <MeetingPoint group={group} leads={leads} />
-                  <JoinCodeCard group={group} />
+                  {!counting && arrangements}
                 </>
               }
             >
-              <Members group={group} />
+              <Members group={group} leads={leads} />
+              {counting && arrangements}
               <LeaveButton group={group} memberId={userId} />
             </TwoPanes>
           ) : (

@@ -6,6 +6,7 @@ import { RequireAccount } from '@/components/account/auth/RequireAccount';
 import { Button, Card, Column, IconText, Loaded, Page, Picture, Row, SkeletonRows, Text } from '@/components/ui';
 import { GroupCard } from '@/components/umrah/groups/GroupCard';
 import { CreateGroupSheet, JoinGroupSheet } from '@/components/umrah/groups/GroupSheets';
+import { LeaderInvitations } from '@/components/umrah/groups/LeaderInvitations';
 import { useGroups } from '@/hooks/umrah/use-groups';
 import { whenOnline } from '@/lib/when-online';
 
@@ -49,6 +50,7 @@ function Groups(): ReactElement {
   );
   return (
     <Page title={t('title')} back="/umrah/tools" query={groups} footer={footer}>
+      <LeaderInvitations />
       <Loaded query={groups} skeleton={<SkeletonRows count={2} />}>
         {({ items }) => (
           <>

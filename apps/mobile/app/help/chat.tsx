@@ -2,20 +2,29 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/account/auth/RequireAccount';
+import { CallOtherSide } from '@/components/support/chat/CallOtherSide';
 import { Chat } from '@/components/support/chat/Chat';
 import { TranscriptSkeleton } from '@/components/support/conversation/Transcript';
 import { Loaded, Page } from '@/components/ui';
 import { useThreadAbout } from '@/hooks/support/use-chat';
 import { useUser } from '@/hooks/use-session';
 
-function ChatWithTeam(): ReactElement {
+function OwnChat(): ReactElement {
   const { t } = useTranslation('chat');
-  const { order } = useLocalSearchParams<{ order?: string }>();
-  const page = { title: t('team'), back: '/help' };
+  const { order, with: linked } = useLocalSearchParams<{ order?: string; with?: string }>();
+  const party = order && linked === 'partner' ? linked : undefined;
+  const page = party ? { title: t('button'), back: `/orders/${order}` } : { title: t('team'), back: '/help' };
   return (
-    <Loaded query={useThreadAbout(order || undefined)} page={page} skeleton={<TranscriptSkeleton />}>
+    <Loaded query={useThreadAbout(order || undefined, party)} page={page} skeleton={<TranscriptSkeleton />}>
       {(thread) => (
-        <Page {...page} scroll={false} ground="white" worksOffline>
+        <Page
+          {...page}
+          title={thread.partnerName ?? page.title}
+          actions={party && order && <CallOtherSide orderId={order} />}
+          scroll={false}
+          ground="white"
+          worksOffline
+        >
           <Chat thread={thread} />
         </Page>
       )}
@@ -25,6 +34,6 @@ function ChatWithTeam(): ReactElement {
 
 export default function ChatScreen(): ReactElement {
   return (
-    <RequireAccount>{useUser()?.role === 'admin' ? <Redirect href="/admin/chats" /> : <ChatWithTeam />}</RequireAccount>
+    <RequireAccount>{useUser()?.role === 'admin' ? <Redirect href="/admin/chats" /> : <OwnChat />}</RequireAccount>
   );
 }

@@ -1,33 +1,39 @@
 import type { ChatThread } from '@sesafar/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import type { ChatParty } from '@sesafar/rules';
 import { useBackend } from '@/contexts/backend';
 import { type ApiList, type ApiQuery, useApi, useApiList, useApiQuery } from '@/hooks/use-api';
 import { useOnScreen } from '@/hooks/use-on-screen';
+import { useOnline } from '@/hooks/use-online';
+import { usePollingWithoutSocket } from '@/hooks/use-polling';
 import { useSocketConnected, useSocketEvent } from '@/hooks/use-socket';
-import { queryKeyOf } from '@/lib/query-client';
+import { invalidateTopics, queryKeyOf } from '@/lib/query-client';
 import { isUnbroken, keepMessage } from '@/lib/support/chat-history';
 import { emitEvent } from '@/lib/support/emit-event';
 import { accountIdOf, useSession } from '@/stores/session';
-import { useOnTeam } from './use-support';
+import { useSide } from './use-support';
+
+const CHAT_POLL_MS = 3000;
 
 export function useThreads(enabled = true): ApiList<'listThreads'> {
   return useApiList('listThreads', {}, { enabled });
 }
 
 export function useThread(id: string): ApiQuery<'getThread'> {
-  return useApiQuery('getThread', { id });
+  return useApiQuery('getThread', { id }, usePollingWithoutSocket(CHAT_POLL_MS));
 }
 
 /** The user's chat about an order, or the general one. It is looked up first, since opening it would also undo its closing. */
-export function useThreadAbout(orderId: string | undefined): UseQueryResult<ChatThread> {
+export function useThreadAbout(orderId: string | undefined, party?: ChatParty): UseQueryResult<ChatThread> {
   const api = useApi();
-  const about = orderId ?? 'general';
+  const subject = { about: orderId ?? 'general', with: party };
   return useQuery({
-    queryKey: queryKeyOf('listThreads', { about }, useSession(accountIdOf)),
+    ...usePollingWithoutSocket(CHAT_POLL_MS),
+    queryKey: queryKeyOf('listThreads', subject, useSession(accountIdOf)),
     async queryFn() {
-      const page = await api.listThreads({ about });
-      return { ...page, items: [page.items[0] ?? (await api.openThread({ orderId }))] as const };
+      const page = await api.listThreads(subject);
+      return { ...page, items: [page.items[0] ?? (await api.openThread({ orderId, with: party }))] as const };
     },
     select: ({ items: [thread] }) => thread,
   });
@@ -67,11 +73,16 @@ export function useLiveMessages({ id, lastSeq }: ChatThread): ApiList<'listMessa
 
 /** Tells the other side how far the viewer has read, while the chat is in view. */
 export function useReadMark(thread: ChatThread, seq: number): void {
-  const { socket } = useBackend();
-  const [connected, onScreen] = [useSocketConnected(), useOnScreen()];
-  const due = seq > (useOnTeam(thread) ? thread.teamReadSeq : thread.userReadSeq) && connected && onScreen;
+  const { socket, api, queryClient } = useBackend();
+  const [side, connected, online, onScreen] = [useSide(thread), useSocketConnected(), useOnline(), useOnScreen()];
+  const readSeq = { asker: thread.userReadSeq, answerer: thread.teamReadSeq, onlooker: Infinity }[side];
+  const due = seq > readSeq && online && onScreen;
   useEffect(() => {
+    if (!due) return;
+    const marked = connected
+      ? emitEvent(socket, 'thread:read', { threadId: thread.id, seq })
+      : api.markThreadRead({ id: thread.id, seq }).then(() => invalidateTopics(queryClient, ['threads']));
     // A mark that is lost goes again with the next message, visit or connection.
-    if (due) emitEvent(socket, 'thread:read', { threadId: thread.id, seq }).catch(() => undefined);
-  }, [socket, thread.id, seq, due]);
+    marked.catch(() => undefined);
+  }, [socket, api, queryClient, connected, thread.id, seq, due]);
 }

@@ -1,15 +1,18 @@
 import type { Output } from '@sesafar/contract';
+import { sideOf, type ChatSide } from '@sesafar/rules';
 import { useApiQuery } from '@/hooks/use-api';
+import { usePollingWithoutSocket } from '@/hooks/use-polling';
 import { useUser } from '@/hooks/use-session';
 
-/** The team's replies that the user has not read. */
+/** The replies that the user has not read. */
 export function useUnreadSupport(): Output<'countUnreadSupport'> {
-  return useApiQuery('countUnreadSupport', undefined, { enabled: useUser() !== null }).data ?? { chats: 0, tickets: 0 };
+  const options = { ...usePollingWithoutSocket(), enabled: useUser() !== null };
+  return useApiQuery('countUnreadSupport', undefined, options).data ?? { chats: 0, tickets: 0 };
 }
 
-/** Whether the viewer is on the team's side of a chat or a ticket. */
-export function useOnTeam(conversation: { userId: string }): boolean {
-  return useUser()?.id !== conversation.userId;
+export function useSide(conversation: Parameters<typeof sideOf>[1]): ChatSide {
+  const user = useUser();
+  return user ? sideOf(user, conversation) : 'onlooker';
 }
 
 /** Each admin's name by their id. It is empty for anyone outside the team, to whom the team speaks as one. */

@@ -1,17 +1,30 @@
-import type { CompanionGroup } from '@sesafar/contract';
+import { type CompanionGroup, type RollEntry } from '@sesafar/contract';
+import { dayInRiyadh, startInRiyadh, type MeetingTime } from '@sesafar/rules';
 import { formatDay, formatTime, formatWeekday } from '@/lib/dates';
+import { serverNow } from '@/lib/server-clock';
 
-type Meeting = NonNullable<CompanionGroup['meeting']>;
-
-export function awaitsAnswer({ rollCall, members }: CompanionGroup, userId: string | undefined): boolean {
-  return rollCall !== null && members.some(({ id, presentAt }) => id === userId && !presentAt);
+/** Those whom the user has yet to answer for in the roll call under way: themselves, and anyone in their care. */
+export function awaitingAnswer({ rollCall, roll }: CompanionGroup, userId: string | undefined): RollEntry[] {
+  return rollCall ? roll.filter(({ memberId, presentAt }) => memberId === userId && !presentAt) : [];
 }
 
-export function meetingDay({ date }: Meeting): string {
+export function awaitsAnswer(group: CompanionGroup, userId: string | undefined): boolean {
+  return awaitingAnswer(group, userId).length > 0;
+}
+
+/** On Saudi Arabia's clock, wherever the device is: 07:05 today, and else 12 Feb, 07:05. */
+export function formatInSaudi(instant: string): string {
+  const date = dayInRiyadh(new Date(instant));
+  const sinceMidnight = new Date(Date.parse(instant) - startInRiyadh(date).getTime());
+  const time = meetingTime({ date, time: sinceMidnight.toISOString().slice(11, 16) });
+  return date === dayInRiyadh(new Date(serverNow())) ? time : `${formatDay(date)}, ${time}`;
+}
+
+export function meetingDay({ date }: MeetingTime): string {
   return `${formatWeekday(date)}, ${formatDay(date)}`;
 }
 
 /** Read and shown in the device's own zone, so it stays as the leader typed it. */
-export function meetingTime({ date, time }: Meeting): string {
+export function meetingTime({ date, time }: MeetingTime): string {
   return formatTime(`${date}T${time}`);
 }

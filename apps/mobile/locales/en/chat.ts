@@ -19,7 +19,21 @@ export const chat = {
   delete: 'Delete',
   offline: 'What you write is kept, and sent once you are connected.',
   closed: 'This chat is closed. A new message opens it again.',
+  with: 'Chat with {{name}}',
+  withUnread: 'Chat with {{name}}, {{unread}} unread',
+  readTheirs: 'Read the pilgrim’s chat with {{name}}',
+  call: 'Call {{name}}',
+  teamReads: 'The Sesafar team can read this chat. Payments go only through the app.',
+  readOnly: 'This is the pilgrim’s chat with {{partner}}. The team reads it, and does not write in it.',
+  ended: 'This chat closed {{days}} days after the order ended. The Sesafar team can still help.',
+  removed: 'Removed by the Sesafar team',
+  unsent_one: 'A message has not been sent yet. Signing out discards it.',
+  unsent_other: '{{count}} messages have not been sent yet. Signing out discards them.',
   empty: {
+    partner: {
+      title: 'Ask them directly',
+      body: 'About the meeting place, rooms or anything else on this order. Family who follow you cannot see this chat.',
+    },
     general: {
       title: 'Assalamu’alaikum',
       body: 'How can we help? Write to us here, and we will notify you when we reply.',

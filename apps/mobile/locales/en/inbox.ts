@@ -1,10 +1,15 @@
 export const inbox = {
-  chats: { title: 'Chats', one: 'Chat', choose: 'Choose a chat' },
-  tickets: { title: 'Tickets', one: 'Ticket', choose: 'Choose a ticket' },
-  chooseHint: 'The longest wait is at the top of the Waiting list.',
+  chats: { title: 'Chats', one: 'Chat', choose: 'Choose a chat', search: 'Name, order code or words' },
+  tickets: { title: 'Tickets', one: 'Ticket', choose: 'Choose a ticket', search: 'Name, number or words' },
+  chooseHint: 'Under Waiting, pilgrims who are on their trip come first, and then the longest wait.',
+  abroad: 'On the trip',
 
-  views: { open: 'Waiting', mine: 'Mine', answered: 'Answered', closed: 'Closed' },
+  views: { open: 'Waiting', mine: 'Mine', answered: 'Answered', closed: 'Closed', partners: 'With partners' },
   empty: {
+    partners: {
+      title: 'No chats with partners yet',
+      body: 'What pilgrims and partners write to each other appears here.',
+    },
     open: { title: 'Nobody is waiting', body: 'New questions appear here as they come in.' },
     mine: {
       title: 'Nothing is assigned to you',

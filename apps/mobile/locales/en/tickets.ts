@@ -16,6 +16,7 @@ export const tickets = {
     noOrder: 'Not about an order',
     body: 'What happened?',
     bodyHint: 'Never write your sign-in code or a bank PIN.',
+    attach: 'Add a photo or a PDF',
     submit: 'Send ticket',
   },
 };

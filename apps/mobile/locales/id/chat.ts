@@ -21,7 +21,21 @@ export const chat: typeof en = {
   delete: 'Hapus',
   offline: 'Pesan Anda disimpan dan dikirim begitu tersambung lagi.',
   closed: 'Chat ini sudah ditutup. Kirim pesan untuk membukanya kembali.',
+  with: 'Chat dengan {{name}}',
+  withUnread: 'Chat dengan {{name}}, {{unread}} belum dibaca',
+  readTheirs: 'Baca chat jemaah dengan {{name}}',
+  call: 'Telepon {{name}}',
+  teamReads: 'Tim Sesafar bisa membaca chat ini. Pembayaran hanya lewat aplikasi.',
+  readOnly: 'Ini chat jemaah dengan {{partner}}. Tim hanya bisa membaca, tidak ikut menulis.',
+  ended: 'Chat ini ditutup {{days}} hari setelah pesanan berakhir. Tim Sesafar tetap siap membantu.',
+  removed: 'Dihapus oleh tim Sesafar',
+  unsent_one: 'Ada pesan yang belum terkirim. Jika Anda keluar, pesan itu hilang.',
+  unsent_other: 'Ada {{count}} pesan yang belum terkirim. Jika Anda keluar, pesan itu hilang.',
   empty: {
+    partner: {
+      title: 'Tanya langsung ke mitra',
+      body: 'Soal titik kumpul, kamar, atau hal lain di pesanan ini. Keluarga yang memantau Anda tidak bisa melihat chat ini.',
+    },
     general: {
       title: 'Assalamu’alaikum',
       body: 'Ada yang bisa kami bantu? Tulis di sini, nanti kami kabari begitu ada balasan.',

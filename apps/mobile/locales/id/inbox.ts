@@ -1,12 +1,14 @@
 import type { inbox as en } from '../en/inbox';
 
 export const inbox: typeof en = {
-  chats: { title: 'Chat', one: 'Chat', choose: 'Pilih chat' },
-  tickets: { title: 'Tiket Bantuan', one: 'Tiket bantuan', choose: 'Pilih tiket' },
-  chooseHint: 'Di tab Menunggu, yang paling lama menunggu ada di urutan teratas.',
+  chats: { title: 'Chat', one: 'Chat', choose: 'Pilih chat', search: 'Nama, kode pesanan, isi chat' },
+  tickets: { title: 'Tiket Bantuan', one: 'Tiket bantuan', choose: 'Pilih tiket', search: 'Nama, nomor, isi tiket' },
+  chooseHint: 'Di tab Menunggu, jemaah yang sedang dalam perjalanan didahulukan, lalu yang paling lama menunggu.',
+  abroad: 'Di perjalanan',
 
-  views: { open: 'Menunggu', mine: 'Saya', answered: 'Dijawab', closed: 'Ditutup' },
+  views: { open: 'Menunggu', mine: 'Saya', answered: 'Dijawab', closed: 'Ditutup', partners: 'Dengan mitra' },
   empty: {
+    partners: { title: 'Belum ada chat dengan mitra', body: 'Percakapan antara jemaah dan mitra muncul di sini.' },
     open: { title: 'Tidak ada yang menunggu', body: 'Pertanyaan baru langsung muncul di sini.' },
     mine: { title: 'Belum ada tugas untuk Anda', body: 'Percakapan yang pertama kali Anda jawab menjadi tugas Anda.' },
     answered: {

@@ -18,6 +18,7 @@ export const tickets: typeof en = {
     noOrder: 'Bukan soal pesanan',
     body: 'Ceritakan kendala Anda',
     bodyHint: 'Jangan tuliskan kode masuk atau PIN bank.',
+    attach: 'Lampirkan foto atau PDF',
     submit: 'Kirim tiket',
   },
 };

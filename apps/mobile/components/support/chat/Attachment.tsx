@@ -33,14 +33,16 @@ function Thumbnail({ file, onPress }: { file: PrivateFile; onPress: () => void }
 }
 
 interface AttachmentProps {
-  threadId: string;
+  route: 'getChatAttachment' | 'getTicketAttachment';
+  /** Of the chat or the ticket. */
+  id: string;
   fileKey: string;
   mediaType: string;
-  /** Someone else's papers must not stay on an admin's device. */
+  /** Someone else's papers must not stay on an admin's or a partner's device. */
   temporary: boolean;
 }
 
-export function Attachment({ threadId, fileKey, mediaType, temporary }: AttachmentProps): ReactElement {
+export function Attachment({ route, id, fileKey, mediaType, temporary }: AttachmentProps): ReactElement {
   const { t } = useTranslation('chat');
   const [open, setOpen] = useState(false);
   const kind = kindOf(mediaType);
@@ -49,7 +51,7 @@ export function Attachment({ threadId, fileKey, mediaType, temporary }: Attachme
     title: t(kind),
     mediaType,
     temporary,
-    download: (api) => api.getChatAttachment({ id: threadId, key: fileKey }),
+    download: (api) => api[route]({ id, key: fileKey }),
   };
   return (
     <>

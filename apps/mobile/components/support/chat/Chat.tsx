@@ -1,47 +1,48 @@
 import type { ChatThread } from '@sesafar/contract';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Composer } from '@/components/support/conversation/Composer';
+import { ContextBar } from '@/components/support/conversation/ContextBar';
 import { OrderStrip } from '@/components/support/conversation/OrderStrip';
-import { Column, IconButton } from '@/components/ui';
-import { newKey } from '@/lib/new-key';
-import { serverNow } from '@/lib/server-clock';
-import { type QueuedMessage, queueMessage } from '@/stores/chat-outbox';
+import { Column, IconText } from '@/components/ui';
+import { useSide } from '@/hooks/support/use-support';
+import { queueText } from '@/lib/support/keep-sending';
 import { editReplyDraft } from '@/stores/reply-drafts';
-import { AttachSheet } from './AttachSheet';
+import { AttachButton } from './AttachButton';
 import { ChatMessages } from './ChatMessages';
 import { ChatNotice } from './ChatNotice';
 
-/** A thread from either side, filling its parent. `tools` stand beside the paper clip. */
+/** A thread from any side, filling its parent. `tools` stand beside the paper clip. */
 export function Chat({ thread, tools }: { thread: ChatThread; tools?: ReactNode }): ReactElement {
   const { t } = useTranslation('chat');
-  const [attaching, setAttaching] = useState(false);
-
-  function send(contents: Partial<QueuedMessage>): void {
-    queueMessage({
-      clientId: newKey(),
-      threadId: thread.id,
-      text: '',
-      writtenAt: new Date(serverNow()).toISOString(),
-      ...contents,
-    });
-  }
+  const to = { threadId: thread.id };
+  const takesPart = useSide(thread) !== 'onlooker';
 
   function sendDraft(text: string): void {
-    send({ text });
+    queueText(to, text);
     editReplyDraft(thread.id, () => '');
   }
 
   return (
     <Column key={thread.id} grow gap="none" ground="paper">
       <OrderStrip about={thread} />
+      {thread.with === 'partner' && takesPart && (
+        <ContextBar>
+          <Column paddingY="sm">
+            <IconText icon="eye-outline" variant="caption" tone="muted">
+              {t('teamReads')}
+            </IconText>
+          </Column>
+        </ContextBar>
+      )}
       <ChatMessages thread={thread} />
       <ChatNotice thread={thread} />
-      <Composer id={thread.id} label={t('message')} onSend={sendDraft}>
-        <IconButton icon="attach" label={t('attach')} onPress={() => setAttaching(true)} />
-        {tools}
-      </Composer>
-      {attaching && <AttachSheet onUploaded={send} onClose={() => setAttaching(false)} />}
+      {takesPart && (thread.open || thread.with === 'team') && (
+        <Composer id={thread.id} label={t('message')} onSend={sendDraft}>
+          <AttachButton to={to} />
+          {tools}
+        </Composer>
+      )}
     </Column>
   );
 }

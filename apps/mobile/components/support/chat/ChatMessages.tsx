@@ -1,66 +1,61 @@
 import type { ChatMessage, ChatThread } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ChatSide } from '@sesafar/rules';
+import { ReportButton } from '@/components/browse/reports/ReportButton';
 import { Transcript, type TranscriptEntry, TranscriptSkeleton } from '@/components/support/conversation/Transcript';
 import { Button, EmptyState, NotLoaded, OfflineBanner, Scroll } from '@/components/ui';
 import { useLiveMessages, useReadMark } from '@/hooks/support/use-chat';
-import { useOnTeam, useTeamNames } from '@/hooks/support/use-support';
-import { type QueuedMessage, useChatOutbox } from '@/stores/chat-outbox';
-import { Attachment, AttachmentLabel } from './Attachment';
-import { NotSent } from './NotSent';
+import { useSide, useTeamNames } from '@/hooks/support/use-support';
+import { Attachment } from './Attachment';
+import { useQueuedEntries } from './use-queued-entries';
 
-function toQueuedEntry({ clientId, text, writtenAt, attachmentType, refused }: QueuedMessage): TranscriptEntry {
-  return {
-    id: clientId,
-    own: true,
-    text,
-    sentAt: writtenAt,
-    mark: refused ? undefined : 'sending',
-    attachment: attachmentType && <AttachmentLabel mediaType={attachmentType} />,
-    note: refused && <NotSent clientId={clientId} refused={refused} />,
-  };
+function greetingOf({ with: party, orderId }: ChatThread, side: ChatSide): 'team' | 'partner' | 'order' | 'general' {
+  if (side !== 'asker') return 'team';
+  if (party === 'partner') return 'partner';
+  return orderId ? 'order' : 'general';
 }
 
 /** The thread's history, followed by what is still in the outbox. */
 export function ChatMessages({ thread }: { thread: ChatThread }): ReactElement {
   const { t } = useTranslation('chat');
-  const onTeam = useOnTeam(thread);
+  const side = useSide(thread);
+  const answering = side !== 'asker';
   const teamNames = useTeamNames();
   const history = useLiveMessages(thread);
   const messages = history.data?.items ?? [];
-  const queued = useChatOutbox((outbox) => outbox.queued).filter(
-    ({ threadId, clientId }) => threadId === thread.id && !messages.some((stored) => stored.clientId === clientId),
-  );
-  useReadMark(thread, messages.find(({ fromTeam }) => fromTeam !== onTeam)?.seq ?? 0);
+  const queued = useQueuedEntries(thread.id).filter(({ id }) => !messages.some(({ clientId }) => clientId === id));
+  useReadMark(thread, messages.find(({ fromTeam }) => fromTeam !== answering)?.seq ?? 0);
 
-  function toEntry({
-    id,
-    seq,
-    senderId,
-    fromTeam,
-    text,
-    sentAt,
-    attachmentKey,
-    attachmentType,
-  }: ChatMessage): TranscriptEntry {
-    const own = fromTeam === onTeam;
-    const mark = seq <= (onTeam ? thread.userReadSeq : thread.teamReadSeq) ? 'read' : 'sent';
+  function toEntry(message: ChatMessage): TranscriptEntry {
+    const { id, seq, fromTeam, text, sentAt, attachmentKey, attachmentType, removed } = message;
+    const own = fromTeam === answering;
+    const mark = seq <= (answering ? thread.userReadSeq : thread.teamReadSeq) ? 'read' : 'sent';
+    const reportable = thread.with === 'partner' && !answering && fromTeam && !removed;
     return {
       id,
       own,
       text,
       sentAt,
-      author: teamNames.get(senderId),
+      removed,
+      author: message.senderName ?? teamNames.get(message.senderId),
       mark: own ? mark : undefined,
       attachment: attachmentKey && attachmentType && (
-        <Attachment threadId={thread.id} fileKey={attachmentKey} mediaType={attachmentType} temporary={onTeam} />
+        <Attachment
+          route="getChatAttachment"
+          id={thread.id}
+          fileKey={attachmentKey}
+          mediaType={attachmentType}
+          temporary={answering}
+        />
       ),
+      aside: reportable && <ReportButton subject={{ kind: 'message', subjectId: thread.id, seq }} />,
     };
   }
 
-  const entries = [...queued.map(toQueuedEntry).reverse(), ...messages.map(toEntry)];
+  const entries = [...queued, ...messages.map(toEntry)];
   if (entries.length === 0) {
-    const greeting = onTeam ? 'team' : thread.orderId ? 'order' : 'general';
+    const greeting = greetingOf(thread, side);
     return (
       <Scroll centred>
         {history.data ? (

@@ -16,7 +16,7 @@ export function ChatShortcut(): ReactElement {
       icon="chatbubbles-outline"
       label={chats > 0 ? t('openUnread', { unread: shortCount(chats) }) : t('open')}
       count={chats}
-      onPress={() => router.push(chatPath(answered?.orderId))}
+      onPress={() => router.push(chatPath(answered?.orderId, answered?.with))}
     />
   );
 }

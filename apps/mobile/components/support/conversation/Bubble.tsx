@@ -2,7 +2,7 @@ import { colors, radii, space, strokes } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Column, Icon, type IconName, Row, Text } from '@/components/ui';
+import { Column, Icon, IconText, Row, Text, type IconName } from '@/components/ui';
 import { formatTime } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 
@@ -16,47 +16,69 @@ export interface BubbleProps {
   own: boolean;
   text: string;
   sentAt: string;
-  /** Which of the team wrote it. */
+  /** Which of the team, or of a partner's people, wrote it. */
   author?: string;
+  removed?: boolean;
+  /** Beside the bubble. */
+  aside?: ReactNode;
   mark?: keyof typeof markIcons;
   attachment?: ReactNode;
   /** Under the bubble. */
   note?: ReactNode;
 }
 
-export function Bubble({ own, text, sentAt, author, mark, attachment, note }: BubbleProps): ReactElement {
+export function Bubble({
+  own,
+  text,
+  sentAt,
+  author,
+  mark,
+  attachment,
+  note,
+  removed,
+  aside,
+}: BubbleProps): ReactElement {
   const { t } = useTranslation('chat');
   const tone = own ? 'inverse' : 'plain';
   return (
     <Column gap="xs" align={own ? 'end' : 'start'}>
-      <View
-        role="group"
-        aria-label={t(own ? 'outgoing' : 'incoming')}
-        style={[styles.bubble, own ? styles.own : styles.other]}
-      >
-        {attachment}
-        {text ? (
-          <Text selectable tone={tone}>
-            {text}
-          </Text>
-        ) : null}
-        <Row gap="xs" justify="end">
-          <Text variant="caption" tone={tone}>
-            {dotted(author, formatTime(sentAt))}
-          </Text>
-          {mark && (
-            <View accessible role="img" aria-label={t(`marks.${mark}`)}>
-              <Icon name={markIcons[mark]} size={mark === 'sending' ? 'xs' : 'sm'} tone={tone} />
-            </View>
+      <Row gap="none" align="end" justify={own ? 'end' : 'start'} style={styles.line}>
+        <View
+          role="group"
+          aria-label={t(own ? 'outgoing' : 'incoming')}
+          style={[styles.bubble, own ? styles.own : styles.other]}
+        >
+          {removed && (
+            <IconText icon="ban" variant="small" tone={tone}>
+              {t('removed')}
+            </IconText>
           )}
-        </Row>
-      </View>
+          {attachment}
+          {text ? (
+            <Text selectable tone={tone}>
+              {text}
+            </Text>
+          ) : null}
+          <Row gap="xs" justify="end">
+            <Text variant="caption" tone={tone}>
+              {dotted(author, formatTime(sentAt))}
+            </Text>
+            {mark && (
+              <View accessible role="img" aria-label={t(`marks.${mark}`)}>
+                <Icon name={markIcons[mark]} size={mark === 'sending' ? 'xs' : 'sm'} tone={tone} />
+              </View>
+            )}
+          </Row>
+        </View>
+        {aside}
+      </Row>
       {note}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  line: { alignSelf: 'stretch' },
   bubble: {
     maxWidth: '84%',
     gap: space.xs,

@@ -8,6 +8,7 @@ import { TicketStateTag } from '@/components/support/tickets/TicketStateTag';
 import { Column, Section, Text } from '@/components/ui';
 import { useThreads } from '@/hooks/support/use-chat';
 import { useTickets } from '@/hooks/support/use-tickets';
+import { dotted } from '@/lib/figures';
 import { previewOf } from '@/lib/support/chat-words';
 
 const LATEST_SHOWN = 2;
@@ -30,13 +31,14 @@ export function OwnConversation({ item }: { item: ChatThread | TicketSummary }):
       </ConversationCard>
     );
   }
+  const withTeam = item.order ? t('chatAbout', { title: item.order.title }) : t('chat:open');
   return (
     <ConversationCard
-      title={item.order ? t('chatAbout', { title: item.order.title }) : t('chat:open')}
+      title={item.with === 'partner' ? dotted(item.partnerName, item.order?.title) : withTeam}
       preview={previewOf(item)}
       at={item.lastMessage?.sentAt ?? item.since}
       unread={item.unread}
-      onPress={() => router.push(chatPath(item.orderId))}
+      onPress={() => router.push(chatPath(item.orderId, item.with))}
     />
   );
 }

@@ -1,12 +1,15 @@
 import type { Ticket } from '@sesafar/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AttachButton } from '@/components/support/chat/AttachButton';
+import { Attachment } from '@/components/support/chat/Attachment';
+import { useQueuedEntries } from '@/components/support/chat/use-queued-entries';
 import { Composer } from '@/components/support/conversation/Composer';
 import { ContextBar } from '@/components/support/conversation/ContextBar';
 import { OrderStrip } from '@/components/support/conversation/OrderStrip';
 import { Transcript } from '@/components/support/conversation/Transcript';
 import { Column, ContentWidth, Row, Text } from '@/components/ui';
-import { useOnTeam, useTeamNames } from '@/hooks/support/use-support';
+import { useSide, useTeamNames } from '@/hooks/support/use-support';
 import { useTicketChange } from '@/hooks/support/use-tickets';
 import { toastError } from '@/lib/toast-error';
 import { editReplyDraft } from '@/stores/reply-drafts';
@@ -27,12 +30,24 @@ interface TicketRepliesProps {
 export function TicketReplies({ ticket, notice, tools }: TicketRepliesProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { id, userId, subject, body, state, replies, createdAt } = ticket;
-  const onTeam = useOnTeam(ticket);
+  const onTeam = useSide(ticket) !== 'asker';
+  const queued = useQueuedEntries(id);
   const teamNames = useTeamNames();
   const replying = useTicketChange('replyToTicket');
-  const question = { id, senderId: userId, fromTeam: false, text: body, sentAt: createdAt };
-  const entries = [question, ...replies].map((reply) => ({
-    ...reply,
+  const question = { ...ticket, senderId: userId, fromTeam: false, text: body, sentAt: createdAt };
+  const entries = [question, ...replies].map(({ attachmentKey, attachmentType, ...reply }) => ({
+    id: reply.id,
+    text: reply.text,
+    sentAt: reply.sentAt,
+    attachment: attachmentKey && attachmentType && (
+      <Attachment
+        route="getTicketAttachment"
+        id={id}
+        fileKey={attachmentKey}
+        mediaType={attachmentType}
+        temporary={onTeam}
+      />
+    ),
     own: reply.fromTeam === onTeam,
     author: teamNames.get(reply.senderId),
   }));
@@ -50,13 +65,14 @@ export function TicketReplies({ ticket, notice, tools }: TicketRepliesProps): Re
         </Row>
       </ContextBar>
       <OrderStrip about={ticket} />
-      <Transcript entries={entries.reverse()} />
+      <Transcript entries={[...queued, ...entries.reverse()]} />
       {notice ? (
         <ContentWidth paddingX="lg" paddingY="sm">
           {notice}
         </ContentWidth>
       ) : null}
       <Composer id={id} label={t('reply')} busy={replying.isPending} onSend={reply}>
+        <AttachButton to={{ threadId: id, toTicket: true }} />
         {tools}
       </Composer>
     </Column>

@@ -6,11 +6,12 @@ import { Card, Column, Icon, IconDisc, IconText, Row, Tag, Text } from '@/compon
 import { useUser } from '@/hooks/use-session';
 import { dotted } from '@/lib/figures';
 import { awaitsAnswer, meetingDay, meetingTime } from '@/lib/umrah/group-words';
+import { describeGroup } from './GroupHeading';
 
 export function GroupCard({ group }: { group: CompanionGroup }): ReactElement {
   const { t } = useTranslation('groups');
   const userId = useUser()?.id;
-  const { id, name, members, meeting } = group;
+  const { id, name, meeting } = group;
   return (
     <Card variant="chosen" onPress={() => router.push(`/groups/${id}`)}>
       <Row gap="md">
@@ -19,7 +20,7 @@ export function GroupCard({ group }: { group: CompanionGroup }): ReactElement {
           <Text variant="heading">{name}</Text>
           <Row wrap>
             <Text variant="caption" tone="muted">
-              {t('memberCount', { count: members.length })}
+              {describeGroup(group)}
             </Text>
             {awaitsAnswer(group, userId) && <Tag tone="wrong" label={t('rollCall.due')} />}
           </Row>

@@ -12,9 +12,9 @@ interface SheetProps {
   onClose: () => void;
 }
 
-const openGroup = ({ id }: CompanionGroup): void => router.push(`/groups/${id}`);
+export const openGroup = ({ id }: CompanionGroup): void => router.push(`/groups/${id}`);
 
-function useAccountPhone(): string {
+export function useAccountPhone(): string {
   return formatPhone(useUser()?.phone ?? '');
 }
 

@@ -6,16 +6,19 @@ import { ConfirmButton, Row } from '@/components/ui';
 import { useGroupChange } from '@/hooks/umrah/use-groups';
 
 export function LeaveButton({
-  group: { id, name, ownerId, members },
+  group: { id, name, ownerId, members, departure, roll },
   memberId,
 }: {
   group: CompanionGroup;
   memberId: string;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation('groups', { keyPrefix: 'leave' });
   const leave = useGroupChange('removeGroupMember');
+  // Whoever is on a departure's roster is in its group.
+  if (departure && memberId !== ownerId && roll.some((person) => person.id === memberId)) return null;
   const senior = members.find((member) => member.id !== memberId);
-  const asLeader = senior ? t('successor', { name: senior.name }) : t('last');
+  const inOwnGroup = senior ? t('successor', { name: senior.name }) : t('last');
+  const asLeader = departure ? t('stepDown', { partner: departure.partnerName }) : inOwnGroup;
   return (
     <Row>
       <ConfirmButton

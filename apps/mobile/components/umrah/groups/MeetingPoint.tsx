@@ -1,55 +1,14 @@
-import { type CompanionGroup, meetingPlan } from '@sesafar/contract';
-import { type CalendarDate, dayInRiyadh, MINUTE_MS } from '@sesafar/rules';
+import { type CompanionGroup } from '@sesafar/contract';
+import { dayInRiyadh, MINUTE_MS } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  Column,
-  ConfirmButton,
-  DateField,
-  FormSheet,
-  Row,
-  Tag,
-  Text,
-  TextField,
-  useField,
-} from '@/components/ui';
+import { Banner, Button, Column, ConfirmButton, Row, Tag, Text } from '@/components/ui';
 import { useGroupChange } from '@/hooks/umrah/use-groups';
-import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServerNow } from '@/hooks/use-server-now';
 import { formatDateTime } from '@/lib/dates';
 import { meetingDay, meetingTime } from '@/lib/umrah/group-words';
 import { whenOnline } from '@/lib/when-online';
-
-function MeetingSheet({
-  group: { id, meeting },
-  today,
-  onClose,
-}: {
-  group: CompanionGroup;
-  today: CalendarDate;
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation('groups', { keyPrefix: 'meeting' });
-  const coming = meeting && meeting.date >= today ? meeting : undefined;
-  const form = useSchemaForm(meetingPlan, coming ?? { place: '', date: today, time: '', note: '' });
-  const send = useGroupChange('setMeeting');
-  return (
-    <FormSheet
-      form={form}
-      title={t('title')}
-      submitLabel={t('send')}
-      onSubmit={(plan) => send.mutateAsync({ id, ...plan })}
-      onClose={onClose}
-    >
-      <TextField label={t('place')} hint={t('placeHint')} {...useField(form.control, 'place')} />
-      <DateField label={t('day')} min={today} {...useField(form.control, 'date')} />
-      <TextField label={t('time')} hint={t('timeHint')} inputMode="decimal" {...useField(form.control, 'time')} />
-      <TextField label={t('note')} multiline {...useField(form.control, 'note')} />
-    </FormSheet>
-  );
-}
+import { MeetingSheet } from './MeetingSheet';
 
 export function MeetingPoint({ group, leads }: { group: CompanionGroup; leads: boolean }): ReactElement {
   const { t } = useTranslation('groups', { keyPrefix: 'meeting' });

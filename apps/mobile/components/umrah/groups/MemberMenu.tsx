@@ -5,34 +5,26 @@ import { ConfirmDialog, IconButton, type MenuItem, MenuSheet } from '@/component
 import { useGroupChange } from '@/hooks/umrah/use-groups';
 import { toastError } from '@/lib/toast-error';
 
-/** What a leader can do about one member. */
+/** What a leader can do about one member. On a departure, its partner decides who leads and who is on the roster. */
 export function MemberMenu({
-  group: { id, rollCall },
+  group: { id, departure, roll },
   member,
 }: {
   group: CompanionGroup;
   member: GroupMember;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation('groups');
   const [menuOpen, setMenuOpen] = useState(false);
   const [asking, setAsking] = useState<'handOver' | 'remove'>();
   const changes = { handOver: useGroupChange('handOverGroup'), remove: useGroupChange('removeGroupMember') };
-  const mark = useGroupChange('answerRollCall');
-  const { id: memberId, name, presentAt } = member;
+  const { id: memberId, name } = member;
+  if (departure && roll.some((person) => person.id === memberId)) return null;
   const stopAsking = (): void => setAsking(undefined);
 
   const items: MenuItem[] = [
-    { icon: 'star', label: t('handOver.action'), onPress: () => setAsking('handOver') },
     { icon: 'person-remove', label: t('remove.action'), danger: true, onPress: () => setAsking('remove') },
   ];
-  if (rollCall) {
-    items.unshift({
-      icon: 'hand-left',
-      label: t(presentAt ? 'rollCall.markAbsent' : 'rollCall.markPresent'),
-      onPress: () =>
-        mark.mutate({ id, memberId, rollCallId: rollCall.id, present: !presentAt }, { onError: toastError }),
-    });
-  }
+  if (!departure) items.unshift({ icon: 'star', label: t('handOver.action'), onPress: () => setAsking('handOver') });
 
   return (
     <>

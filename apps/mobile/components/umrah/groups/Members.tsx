@@ -1,78 +1,90 @@
-import type { CompanionGroup, GroupMember } from '@sesafar/contract';
-import { formatPhone } from '@sesafar/rules';
+import type { CompanionGroup, RollEntry } from '@sesafar/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, CardList, IconButton, IconText, ListRow, Row, Section, Tag, Text } from '@/components/ui';
-import { useUser } from '@/hooks/use-session';
-import { call } from '@/lib/call';
-import { dotted } from '@/lib/figures';
-import { MemberPhoneSheet } from './GroupSheets';
-import { MemberMenu } from './MemberMenu';
+import { Button, CardList, ChoiceChips, IconText, SearchField, Section, Text } from '@/components/ui';
+import { PersonRow } from './PersonRow';
+import { WardsButton } from './WardsButton';
 
-function MemberRow({ group, member }: { group: CompanionGroup; member: GroupMember }): ReactElement {
-  const { t } = useTranslation(['groups', 'emergency']);
-  const userId = useUser()?.id;
-  const [editing, setEditing] = useState(false);
-  const { id, name, phone, presentAt } = member;
-  const number = formatPhone(phone);
-  const own = id === userId;
+/** Up to so many fit on a screen, and need no search. */
+const FEW = 8;
+/** A full coach. Drawing hundreds at once would make each tap of a roll call slow. */
+const SHOWN_AT_ONCE = 60;
+
+const bare = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+function Roll({ group, leads }: { group: CompanionGroup; leads: boolean }): ReactElement {
+  const { t } = useTranslation('groups');
+  const [typed, setTyped] = useState('');
+  const [chosen, setChosen] = useState<number | 'all' | 'absent'>('all');
+  const [most, setMost] = useState(SHOWN_AT_ONCE);
+  const { roll, rollCall } = group;
+
+  const buses = [...new Set(roll.flatMap(({ bus }) => bus ?? []))].sort((a, b) => a - b);
+  const absent = roll.filter(({ presentAt }) => !presentAt).length;
+  const options = [
+    { value: 'all' as const, label: t('everyone') },
+    ...(rollCall ? [{ value: 'absent' as const, label: `${t('rollCall.absent')} (${absent})` }] : []),
+    ...(buses.length > 1 ? buses : []).map((bus) => ({ value: bus, label: t('bus', { bus }) })),
+  ];
+  const filter = options.some(({ value }) => value === chosen) ? chosen : 'all';
+  const passes = ({ name, rooms, bus, presentAt }: RollEntry): boolean =>
+    (filter === 'all' || (filter === 'absent' ? !presentAt : bus === filter)) &&
+    [name, ...rooms.map(({ room }) => room)].some((text) => bare(text).includes(bare(typed)));
+  // A leader's rows stay under the finger. For the rest, those who have not answered come first.
+  const listed = roll
+    .filter(passes)
+    .sort((a, b) => (leads ? 0 : Number(a.presentAt !== null) - Number(b.presentAt !== null)));
+
   return (
     <>
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={dotted(name, own && t('you'))}
-        subtitle={
-          <Row wrap gap="xs">
-            {group.rollCall && (
-              <Tag
-                tone={presentAt ? 'good' : 'waiting'}
-                label={t(presentAt ? 'rollCall.present' : 'rollCall.absent')}
-              />
-            )}
-            {id === group.ownerId && <Tag tone="solid" label={t('leader')} />}
-            <Text variant="caption" tone="muted">
-              {number || t('noPhone')}
-            </Text>
-          </Row>
-        }
-        action={
-          own ? (
-            <IconButton icon="create-outline" label={t('changePhone')} onPress={() => setEditing(true)} />
-          ) : (
-            <Row gap="none">
-              {phone ? (
-                <IconButton
-                  variant="cream"
-                  icon="call"
-                  size="md"
-                  label={t('emergency:call', { name, number })}
-                  onPress={() => call(phone)}
-                />
-              ) : null}
-              {group.ownerId === userId && <MemberMenu group={group} member={member} />}
-            </Row>
-          )
-        }
-      />
-      {editing && <MemberPhoneSheet groupId={group.id} phone={phone} onClose={() => setEditing(false)} />}
+      {roll.length > FEW && (
+        <SearchField label={t(group.departure ? 'searchRooms' : 'search')} value={typed} onChange={setTyped} />
+      )}
+      {roll.length > FEW && options.length > 1 && (
+        <ChoiceChips<typeof chosen> scroll label={t('show')} options={options} value={filter} onChange={setChosen} />
+      )}
+      {listed.length > 0 ? (
+        <CardList>
+          {listed.slice(0, most).map((person) => (
+            <PersonRow key={person.id} group={group} person={person} />
+          ))}
+        </CardList>
+      ) : (
+        <Text tone="muted">{t(roll.length === 0 ? 'emptyRoll' : 'nobodyListed')}</Text>
+      )}
+      {listed.length > most && (
+        <Button variant="outline" label={t('showMore')} onPress={() => setMost(most + SHOWN_AT_ONCE)} />
+      )}
     </>
   );
 }
 
-/** During a roll call, those who have not answered come first. */
-export function Members({ group }: { group: CompanionGroup }): ReactElement {
+export function Members({ group, leads }: { group: CompanionGroup; leads: boolean }): ReactElement {
   const { t } = useTranslation('groups');
-  const members = [...group.members].sort((a, b) => Number(a.presentAt !== null) - Number(b.presentAt !== null));
+  const { departure, roll, members } = group;
+  const counted = new Set(roll.map(({ id }) => id));
+  const uncounted = members.filter(({ id }) => !counted.has(id));
+  const onDeparture = leads ? 'pilgrims' : 'ownParty';
   return (
-    <Section title={t('members')}>
-      <CardList>
-        {members.map((member) => (
-          <MemberRow key={member.id} group={group} member={member} />
-        ))}
-      </CardList>
+    <>
+      {(leads || roll.length > 0) && (
+        <Section title={t(departure ? onDeparture : 'members')}>
+          <Roll group={group} leads={leads} />
+          {!departure && <WardsButton group={group} />}
+        </Section>
+      )}
+      {uncounted.length > 0 && (
+        <Section title={t('alsoHere')}>
+          <CardList>
+            {uncounted.map((member) => (
+              <PersonRow key={member.id} group={group} person={member} />
+            ))}
+          </CardList>
+        </Section>
+      )}
       <IconText icon="lock-closed" variant="caption" tone="muted">
-        {t('privacy')}
+        {t(departure ? 'departurePrivacy' : 'privacy')}
       </IconText>
-    </Section>
+    </>
   );
 }

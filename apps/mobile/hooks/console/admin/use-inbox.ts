@@ -1,10 +1,10 @@
-import type { InboxView } from '@sesafar/rules';
+import type { Input } from '@sesafar/contract';
 import { type ApiList, useApiList } from '@/hooks/use-api';
+import { usePollingWithoutSocket } from '@/hooks/use-polling';
 
-export function useInboxThreads(view: InboxView): ApiList<'listInboxThreads'> {
-  return useApiList('listInboxThreads', { view });
-}
-
-export function useInboxTickets(view: InboxView): ApiList<'listInboxTickets'> {
-  return useApiList('listInboxTickets', { view });
+export function useInboxList<Name extends 'listInboxThreads' | 'listInboxTickets'>(
+  name: Name,
+  input: Input<Name>,
+): ApiList<Name> {
+  return useApiList(name, input, usePollingWithoutSocket());
 }

@@ -28,6 +28,7 @@ export function selectCopies(db: Database) {
       ...{ id, orderId, ownerId, documentId, travellerId, type, sharedAt },
       partnerName: partners.companyName,
       travellerName: orderTravellers.name,
+      label: documents.label,
       fileKey: documents.fileKey,
       mediaType: documents.mediaType,
       live: isLive,

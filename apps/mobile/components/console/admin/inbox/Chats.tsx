@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
+import { chatViews } from '@sesafar/rules';
 import { Chat } from '@/components/support/chat/Chat';
 import { TranscriptSkeleton } from '@/components/support/conversation/Transcript';
 import { Loaded } from '@/components/ui';
-import { useInboxThreads } from '@/hooks/console/admin/use-inbox';
+import { useInboxList } from '@/hooks/console/admin/use-inbox';
 import { useThread } from '@/hooks/support/use-chat';
 import { useApiMutation } from '@/hooks/use-api';
 import { previewOf } from '@/lib/support/chat-words';
 import { toastError } from '@/lib/toast-error';
-import { Inbox, useInboxView } from './Inbox';
+import { Inbox, useInboxFilters } from './Inbox';
 import { InsertAnswer } from './InsertAnswer';
 import { UserBar } from './UserBar';
 
@@ -19,6 +20,7 @@ function OpenChat({ id, onClosed }: { id: string; onClosed: () => void }): React
         <>
           <UserBar
             conversation={thread}
+            readOnly={thread.with === 'partner'}
             closing={closing.isPending}
             onAssign={(assigneeId) => assigning.mutate({ id, assigneeId }, { onError: toastError })}
             onClose={() =>
@@ -33,11 +35,11 @@ function OpenChat({ id, onClosed }: { id: string; onClosed: () => void }): React
 }
 
 export function Chats(): ReactElement {
-  const [view] = useInboxView();
+  const filters = useInboxFilters('chats', chatViews);
   return (
     <Inbox
-      kind="chats"
-      query={useInboxThreads(view)}
+      filters={filters}
+      query={useInboxList('listInboxThreads', filters.input)}
       previewOf={previewOf}
       renderDetail={(id, goOn) => <OpenChat key={id} id={id} onClosed={goOn} />}
     />

@@ -13,7 +13,7 @@ function toneOf(waitedMs: number): Signal {
 }
 
 export function InboxTags({
-  conversation: { state, since, order, assigneeId },
+  conversation: { state, since, order, assigneeId, abroad },
 }: {
   conversation: Conversation;
 }): ReactElement {
@@ -22,6 +22,7 @@ export function InboxTags({
   const assignee = useTeamNames().get(assigneeId ?? '');
   return (
     <>
+      {abroad && <Tag tone="solid" icon="airplane" label={t('abroad')} />}
       {state === 'open' && <Tag tone={toneOf(waitedMs)} label={t('waiting', { time: formatElapsed(waitedMs) })} />}
       {order && (
         <IconText icon="receipt-outline" variant="caption" tone="muted">

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { inboxViews } from '@sesafar/rules';
 import { TranscriptSkeleton } from '@/components/support/conversation/Transcript';
 import { TicketReplies } from '@/components/support/tickets/TicketReplies';
 import { Loaded } from '@/components/ui';
-import { useInboxTickets } from '@/hooks/console/admin/use-inbox';
+import { useInboxList } from '@/hooks/console/admin/use-inbox';
 import { useTicket, useTicketChange } from '@/hooks/support/use-tickets';
 import { toastError } from '@/lib/toast-error';
-import { Inbox, useInboxView } from './Inbox';
+import { Inbox, useInboxFilters } from './Inbox';
 import { InsertAnswer } from './InsertAnswer';
 import { UserBar } from './UserBar';
 
@@ -31,11 +32,11 @@ function OpenTicket({ id, onClosed }: { id: string; onClosed: () => void }): Rea
 }
 
 export function Tickets(): ReactElement {
-  const [view] = useInboxView();
+  const filters = useInboxFilters('tickets', inboxViews);
   return (
     <Inbox
-      kind="tickets"
-      query={useInboxTickets(view)}
+      filters={filters}
+      query={useInboxList('listInboxTickets', filters.input)}
       previewOf={({ number, subject }) => `#${number} ${subject}`}
       renderDetail={(id, goOn) => <OpenTicket key={id} id={id} onClosed={goOn} />}
     />

@@ -16,6 +16,7 @@ interface UserBarProps {
   onAssign: (assigneeId: string | null) => void;
   onClose: () => void;
   closing: boolean;
+  readOnly?: boolean;
 }
 
 /** Whom the team is talking to, and what it can do with the conversation. */
@@ -24,6 +25,7 @@ export function UserBar({
   onAssign,
   onClose,
   closing,
+  readOnly,
 }: UserBarProps): ReactElement {
   const { t } = useTranslation('inbox');
   const [assigning, setAssigning] = useState(false);
@@ -44,19 +46,21 @@ export function UserBar({
               </Text>
             </Column>
           </Touchable>
-          <Row wrap shrink>
-            <Button
-              small
-              variant="outline"
-              icon="person-outline"
-              label={assignee ?? t('assign')}
-              accessibilityLabel={assignee && t('assignedTo', { assignee })}
-              onPress={() => setAssigning(true)}
-            />
-            {state !== 'closed' && (
-              <Button small icon="checkmark" label={t('close')} busy={closing} onPress={onClose} />
-            )}
-          </Row>
+          {!readOnly && (
+            <Row wrap shrink>
+              <Button
+                small
+                variant="outline"
+                icon="person-outline"
+                label={assignee ?? t('assign')}
+                accessibilityLabel={assignee && t('assignedTo', { assignee })}
+                onPress={() => setAssigning(true)}
+              />
+              {state !== 'closed' && (
+                <Button small icon="checkmark" label={t('close')} busy={closing} onPress={onClose} />
+              )}
+            </Row>
+          )}
         </Row>
       </ContextBar>
       {!orderId && <LatestOrder userId={userId} />}

@@ -1,0 +1,22 @@
+export const departureGroup = {
+  title: 'Group',
+  hint: 'Its roll is this roster, office pilgrims included. Its leader sets the meeting point and calls the roll, even with no signal.',
+  invite: 'Invite a leader',
+  inviteAnother: 'Invite another leader',
+  name: 'Group name',
+  target: 'Leader’s e-mail or phone',
+  targetHint: 'They sign in with it and accept. Any present leader stays until then.',
+  privacy: 'The leader sees names, rooms and buses, and no NIK, passport or money.',
+  send: 'Send invitation',
+  noLeader: 'No leader yet',
+  noLeaderHint: 'Pilgrims see the group once it has one.',
+  invitedUntil: 'Invited to lead, until {{date}}',
+  lastRollCall: 'Latest roll call, {{when}} Saudi time',
+  withdraw: { action: 'Withdraw invitation', title: 'Withdraw this invitation?', done: 'Invitation withdrawn' },
+  dismiss: {
+    action: 'Remove leader',
+    title: 'Remove the leader?',
+    body: 'They lose sight of the roll at once. Pilgrims see no group until another leader accepts.',
+    done: 'Leader removed',
+  },
+};

@@ -1,0 +1,36 @@
+import type { copies as en } from '../en/copies';
+
+export const copies: typeof en = {
+  title: 'Salinan dokumen',
+  receivedHint: 'Pemiliknya bisa melihat siapa yang membuka dan kapan.',
+  send: 'Kirim salinan ke {{partner}}',
+  sendHint: 'Opsional, untuk mempermudah pengurusan visa.',
+  sendTitle: 'Kirim salinan',
+  terms:
+    '{{partner}} bisa membuka dokumen yang Anda centang sampai pesanan berakhir. Setiap kali dibuka akan tercatat, dan salinan bisa Anda tarik kembali. Ini bukan syarat pesanan.',
+  rejected: 'Ditolak tim Sesafar',
+  choose: 'Centang yang akan dikirim',
+  sendChosen_one: 'Kirim 1 salinan',
+  sendChosen_other: 'Kirim {{count}} salinan',
+  sent: 'Salinan terkirim',
+  sentAt: 'Dikirim {{when}}',
+  opened_one: 'Dibuka 1 kali',
+  opened_other: 'Dibuka {{count}} kali',
+  unopened: 'Belum dibuka',
+  openedBy: 'Yang pernah membuka',
+  earlier: 'Lihat sebelumnya',
+  ended: 'Berakhir',
+  liveBody: 'Dikirim ke {{partner}} pada {{when}}. Bisa dibuka sampai pesanan berakhir.',
+  endedBody: 'Dikirim pada {{when}}. {{partner}} sudah tidak bisa membukanya.',
+  takeBack: {
+    action: 'Tarik kembali',
+    title: 'Tarik salinan ini?',
+    body: '{{partner}} tidak bisa membukanya lagi. Berkas yang telanjur mereka simpan tidak ikut terhapus.',
+    confirm: 'Ya, tarik',
+    done: 'Salinan ditarik',
+  },
+  atPartners: 'Salinan yang Anda kirim',
+  atPartnersHint: 'Mitra berikut juga bisa membukanya sampai pesanan berakhir.',
+  failed: 'Salinan dokumen gagal dimuat.',
+  reload: 'Muat salinan',
+};
