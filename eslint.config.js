@@ -7,10 +7,10 @@ import tseslint from 'typescript-eslint';
 /** A server module imports only from the layers before its own. One that is not listed imports none, and none imports it. */
 const moduleLayers = [
   ['audit', 'health', 'invariants', 'ledger', 'notifications', 'people'],
-  ['auth', 'broadcasts', 'family', 'faq', 'files', 'groups', 'travel-facts', 'videos', 'wallet'],
+  ['auth', 'broadcasts', 'family', 'faq', 'files', 'travel-facts', 'videos', 'wallet'],
   ['articles', 'catalog', 'documents', 'lost-cards', 'payments'],
   ['orders'],
-  ['accounts', 'checkout', 'partner-console', 'schedule', 'shared-documents', 'support', 'vouchers'],
+  ['accounts', 'checkout', 'groups', 'partner-console', 'schedule', 'shared-documents', 'support', 'vouchers'],
   ['departures', 'finance', 'payouts', 'reports', 'staff'],
   ['trips'],
   ['admin', 'partners', 'privacy'],

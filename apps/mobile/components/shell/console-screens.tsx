@@ -17,8 +17,10 @@ import { AdminOverview } from '@/components/console/admin/overview/AdminOverview
 import { Partners } from '@/components/console/admin/partners/Partners';
 import { People } from '@/components/console/admin/people/People';
 import { WalletControl } from '@/components/console/admin/people/WalletControl';
+import { Reports } from '@/components/console/admin/reports/Reports';
 import { useAdminSections } from '@/components/console/admin/use-admin-sections';
 import { Verification } from '@/components/console/admin/verification/Verification';
+import { PartnerChats } from '@/components/console/partner/chats/PartnerChats';
 import { Quota } from '@/components/console/partner/departures/Quota';
 import { IncomingOrders } from '@/components/console/partner/IncomingOrders';
 import { EditOffering } from '@/components/console/partner/offerings/EditOffering';
@@ -51,6 +53,7 @@ const adminScreens = {
   Partners,
   People,
   Refunds,
+  Reports,
   Tickets,
   Verification,
   WalletControl,
@@ -61,6 +64,7 @@ const partnerScreens = {
   IncomingOrders,
   MyOfferings,
   OfferingEditor,
+  PartnerChats,
   PartnerOverview,
   Quota,
   ReviewsReceived,

@@ -1,4 +1,5 @@
 import { plainSaleTerms, type Order, type RouteName } from '@sesafar/contract';
+import { upgradeConversation, upgradeGroup, upgradeThread, upgradeTicket } from './upgrade-conversations';
 import { upgradeOrder } from './upgrade-order';
 
 interface AnswerUpgrade {
@@ -48,6 +49,11 @@ export const answerUpgrades: AnswerUpgrade[] = [
   { routes: ['listOfferings'], upgrade: (page: object) => ({ nearest: false, elsewhere: [], ...page }) },
   { routes: ['getDeparture'], upgrade: upgradeDeparture },
   { routes: ['listDepartures'], upgrade: eachItem(upgradeDeparture) },
+  { routes: ['getThread'], upgrade: upgradeThread },
+  { routes: ['listThreads'], upgrade: eachItem(upgradeThread) },
+  { routes: ['getTicket'], upgrade: upgradeTicket },
+  { routes: ['listTickets'], upgrade: eachItem(upgradeConversation) },
+  { routes: ['listGroups'], upgrade: eachItem(upgradeGroup) },
   { routes: ['getOrder'], upgrade: upgradeOrder },
   { routes: ['listOrders', 'listIncomingOrders'], upgrade: eachItem<Order>(upgradeOrder) },
 ];

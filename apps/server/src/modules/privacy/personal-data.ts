@@ -43,6 +43,19 @@ export const personalData: Holding[] = [
   }),
   holding(db.savedOfferings, { rows: ownedBy(db.savedOfferings.userId), erase: 'delete' }),
   holding(db.savedArticles, { rows: ownedBy(db.savedArticles.userId), erase: 'delete' }),
+  holding(db.groupWards, { rows: under(db.groupWards.travellerId, db.travellers.userId), erase: 'delete' }),
+  holding(db.rollMarks, { rows: under(db.rollMarks.personId, db.travellers.userId), erase: 'delete' }),
+  holding(db.leaderInvitations, {
+    rows: ({ targets }) => inArray(db.leaderInvitations.target, targets),
+    erase: 'delete',
+  }),
+  holding(db.reports, { rows: ownedBy(db.reports.reporterId), erase: 'delete' }),
+  holding(db.copyOpenings, {
+    rows: under(db.copyOpenings.copyId, db.sharedDocuments.ownerId),
+    withheld: [db.copyOpenings.readerId],
+    erase: 'delete',
+  }),
+  holding(db.sharedDocuments, { rows: ownedBy(db.sharedDocuments.ownerId), erase: 'delete' }),
   holding(db.groupMembers, { rows: ownedBy(db.groupMembers.userId), erase: 'delete' }),
   // A deletion first leaves each group, which hands it on or ends it.
   holding(db.companionGroups, { rows: ownedBy(db.companionGroups.ownerId), erase: 'keep' }),
@@ -55,8 +68,12 @@ export const personalData: Holding[] = [
     file: db.chatMessages.attachmentKey,
   }),
   holding(db.chatThreads, { rows: ownedBy(db.chatThreads.userId), erase: 'delete' }),
-  holding(db.ticketReplies, { rows: under(db.ticketReplies.ticketId, db.tickets.userId), erase: 'delete' }),
-  holding(db.tickets, { rows: ownedBy(db.tickets.userId), erase: 'delete' }),
+  holding(db.ticketReplies, {
+    rows: under(db.ticketReplies.ticketId, db.tickets.userId),
+    erase: 'delete',
+    file: db.ticketReplies.attachmentKey,
+  }),
+  holding(db.tickets, { rows: ownedBy(db.tickets.userId), erase: 'delete', file: db.tickets.attachmentKey }),
 
   holding(db.orders, { rows: ownedBy(db.orders.userId), erase: { notes: '', partnerNote: '', meeting: null } }),
   holding(db.paymentLinks, { rows: ofTheirOrders(db.paymentLinks.orderId), erase: 'keep' }),
