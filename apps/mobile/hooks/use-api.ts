@@ -36,6 +36,7 @@ type QueryArguments<Name extends RouteName> = [
 
 interface ListOptions {
   enabled?: boolean;
+  subscribed?: boolean;
   staleTime?: number;
   refetchInterval?: number;
   /** Leaves the last list on screen while one for new input loads. */

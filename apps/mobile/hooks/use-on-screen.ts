@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { SECOND_MS } from '@sesafar/rules';
 
 const subscribe = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
 
@@ -8,4 +9,11 @@ const subscribe = (onChange: () => void): (() => void) => focusManager.subscribe
 export function useOnScreen(): boolean {
   const appInFront = useSyncExternalStore(subscribe, () => focusManager.isFocused());
   return useIsFocused() && appInFront;
+}
+
+const NEWS_EVERY_MS = 30 * SECOND_MS;
+
+/** The options of a query for what the operator publishes. No socket tells of that, and a tab stays mounted all day. */
+export function useWatchForNews(): { subscribed: boolean; staleTime: number; refetchInterval: number } {
+  return { subscribed: useIsFocused(), staleTime: SECOND_MS, refetchInterval: NEWS_EVERY_MS };
 }

@@ -8,4 +8,8 @@ export const blankBroadcast: Input<'sendBroadcast'> = {
   target: '/notifications',
 };
 
-export const useBroadcastDraft = createAccountStore('broadcast-draft', 1, { draft: blankBroadcast });
+export const useBroadcastDraft = createAccountStore('broadcast-draft', 1, {
+  draft: blankBroadcast,
+  /** Names the draft's `slotId`. */
+  departureName: '',
+});

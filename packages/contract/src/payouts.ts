@@ -63,7 +63,7 @@ export const partnerPayout = z.object({
   amountIdr: z.number(),
   transferRef: z.string(),
   advance: z.boolean(),
-  bankAccount: savedBankAccount,
+  bankAccount: savedBankAccount.nullable(),
   at: instant,
 });
 export type PartnerPayout = z.output<typeof partnerPayout>;

@@ -82,7 +82,7 @@ CREATE TABLE "payouts" (
 	"partner_id" uuid NOT NULL,
 	"transfer_ref" text NOT NULL,
 	"advance" boolean NOT NULL,
-	"bank_account" jsonb NOT NULL
+	"bank_account" jsonb
 );
 --> statement-breakpoint
 ALTER TABLE "broadcasts" ADD COLUMN "slot_id" uuid;

@@ -14,10 +14,18 @@ export interface ConsoleSplitProps extends ConsoleHeadingProps, Pick<ConsolePage
   detailHeader: Pick<ConsolePageProps, 'title' | 'action' | 'back'>;
   /** Beside the list while nothing is open. */
   placeholder?: ReactNode;
+  listFills?: boolean;
 }
 
 /** A section that shows a list beside its detail on a desk, and one after the other on a phone. */
-export function ConsoleSplit({ list, detail, detailHeader, placeholder, ...page }: ConsoleSplitProps): ReactElement {
+export function ConsoleSplit({
+  list,
+  detail,
+  detailHeader,
+  placeholder,
+  listFills,
+  ...page
+}: ConsoleSplitProps): ReactElement {
   const pathname = usePathname();
   const opened = detail ? { action: undefined, back: pathname, ...detailHeader } : {};
   const titled = (
@@ -30,7 +38,7 @@ export function ConsoleSplit({ list, detail, detailHeader, placeholder, ...page 
   );
   return (
     <ConsolePage {...page} {...opened} scroll={false}>
-      <SplitView list={titled} detail={detail} placeholder={placeholder} />
+      <SplitView list={titled} detail={detail} placeholder={placeholder} listFills={listFills} />
     </ConsolePage>
   );
 }

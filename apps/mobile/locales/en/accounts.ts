@@ -1,9 +1,22 @@
 export const accounts = {
   one: 'Account',
-  search: 'Name, phone or e-mail',
+  search: 'Name, passport, phone or e-mail',
   statuses: { pending: 'Pending', suspended: 'Suspended' },
   empty: { title: 'No accounts here', body: 'Choose All to see every account.' },
 
+  staff: 'Partner’s staff',
+  columns: { name: 'Name', role: 'Role', born: 'Born', wallet: 'Wallet' },
+  lostPhone: {
+    action: 'Replace a lost phone number',
+    caution:
+      'Whoever holds the new number gets this account, with its documents and its money. Make sure that it is {{name}} who asks.',
+    body: 'Every device is signed out, and the earlier number and the e-mail address are told.',
+    phone: 'New phone number',
+    reason: 'Reason, and how you checked',
+    confirm: 'Replace the number',
+    done: 'Phone number replaced',
+    same: 'The account already has this number. Nothing changed.',
+  },
   joined: 'Joined',
   orders: 'Orders',
   history: 'Admin activity on this account',

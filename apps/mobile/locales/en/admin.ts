@@ -4,6 +4,8 @@ export const admin = {
     verification: 'Verification Queue',
     orders: 'All Orders',
     refunds: 'Refunds',
+    payouts: 'Payouts',
+    finance: 'Finance',
     partners: 'Partners',
     people: 'People',
     wallets: 'Wallet Control',
@@ -13,6 +15,17 @@ export const admin = {
 
   deletedAccount: 'Deleted account',
 
+  days: {
+    from: 'From',
+    to: 'To',
+    inJakarta: '{{title}} (WIB)',
+    today: 'Today',
+    week: 'Last 7 days',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    show: 'Show these days',
+  },
+  sort: { label: 'Sort', usual: 'Usual order', ascending: '{{title}}, ascending', descending: '{{title}}, descending' },
   internalNote: 'Reason, for the audit trail',
   overview: {
     waiting_one: '1 task is waiting',
@@ -45,6 +58,9 @@ export const admin = {
     overdue: 'Overdue orders',
     suspended_partner: 'Orders of suspended partners',
     applications: 'Partner applications',
+    balance_overdue: 'Overdue balances',
+    company_changes: 'New company details',
+    payouts: 'Partners to pay',
     stray: 'Stray payments',
     flagged: 'Packages under the reference price',
     stranded: 'Disabled wallets with a balance',

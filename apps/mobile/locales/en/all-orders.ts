@@ -1,10 +1,11 @@
 export const allOrders = {
-  search: 'Code, name, phone or e-mail',
+  search: 'Code, name, passport or contact',
   status: 'Status',
   anyStatus: 'Any status',
   active: 'All active',
   views: {
     cancel_requests: 'Asked to cancel',
+    balance_overdue: 'Late balance',
     document_trouble: 'Documents',
     overdue: 'Overdue',
     suspended_partner: 'Suspended partner',
@@ -12,10 +13,23 @@ export const allOrders = {
   hints: {
     cancel_requests:
       'Oldest first. Cancel the order and set the refund according to its policy, or decline the request.',
+    balance_overdue:
+      'Their balance was not paid by its day. They are never cancelled by themselves: remind, give more time or cancel.',
     document_trouble:
-      'A document was rejected or deleted after checkout. The order leaves this list once a new one is uploaded.',
+      'A document is overdue, or was rejected or deleted after checkout. The order leaves this list once it is uploaded.',
     overdue: 'Their last day has passed, and the partner has not completed them.',
     suspended_partner: 'Their partner cannot act on them. See each one through, or cancel it with a refund.',
+  },
+  columns: {
+    order: 'Order',
+    offering: 'Offering',
+    placed: 'Placed',
+    starts: 'Starts',
+    status: 'Status',
+    total: 'Total',
+    balance: 'Balance',
+    due: 'Due {{day}}',
+    late: 'Late since {{day}}',
   },
   nothingWaits: { title: 'No orders need attention', body: 'New ones appear here as they come in.' },
   empty: { title: 'No orders here', body: 'Orders appear as pilgrims check out.' },
@@ -25,16 +39,21 @@ export const allOrders = {
   export: {
     action: 'Export',
     title: 'Export orders',
-    body: 'An .xlsx file of up to {{limit, number}} orders placed on these days (WIB). The list’s search and filters apply.',
-    from: 'From',
-    to: 'To',
+    body: 'An .xlsx file of up to {{limit, number}} orders placed on these days (WIB), as they stand today. The list’s search and filters apply. For the money of a month, use Finance.',
     confirm: 'Download',
   },
   refunds: {
     one: 'Refund',
-    views: { to_transfer: 'To transfer', stuck: 'Stuck', needs_account: 'No account yet', stray: 'Stray payments' },
+    views: {
+      to_transfer: 'To transfer',
+      stuck: 'Stuck',
+      needs_account: 'No account yet',
+      stray: 'Stray payments',
+      all: 'All',
+    },
     hints: {
       to_transfer: 'The gateway could not send these back. Transfer each one from the bank, then record it here.',
+      all: 'Every refund, sent or not.',
       stuck: 'The gateway has not sent these for over a day. It is still asked every minute.',
       needs_account: 'These payers have been asked for a bank account, and have not given one.',
       stray:
@@ -42,6 +61,18 @@ export const allOrders = {
     },
     empty: { title: 'No refunds here', body: 'New ones appear here as they come in.' },
 
+    payer: 'Payer',
+    owedSince: 'Date',
+    reason: 'Reason',
+    reasons: {
+      order_ended: 'Cancelled or rejected',
+      withdrawal: 'Traveller withdrew',
+      credit: 'Refund by the team',
+      excess: 'Overpaid',
+      late: 'Paid late',
+      duplicate: 'Paid twice',
+      wrong_amount: 'Wrong amount',
+    },
     forOrder: 'For a cancelled or rejected order',
     sendTo: 'Transfer details',
     amount: 'Amount',

@@ -5,10 +5,17 @@ export const broadcast = {
   audiences: {
     everyone: 'Everyone',
     travelling: 'Travelling now',
+    departure: 'One departure',
     pilgrim: 'Pilgrims',
     family: 'Families',
     partner: 'Partners',
     admin: 'Admins',
+  },
+  departure: {
+    choose: 'Choose a departure',
+    search: 'Offering or partner',
+    hint: 'Everyone with a paid order on it',
+    none: { title: 'No departure found', body: 'Only those that have bookings and have not ended are listed.' },
   },
   counting: 'Counting…',
   recipients_one: 'Reaches {{count}} person',

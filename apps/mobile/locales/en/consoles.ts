@@ -5,5 +5,7 @@ export const consoles = {
   account: 'Your account',
   show: 'Show',
   all: 'All',
+  more: 'Show more',
+  wholeTable: 'Full table',
   noMatch: { title: 'No results', body: 'Check the spelling, or try fewer words.' },
 };

@@ -12,6 +12,11 @@ export const moderation = {
     },
     empty: { title: 'No companies here', body: 'A company appears as soon as it applies.' },
 
+    company: 'Company',
+    category: 'Sells',
+    state: 'Status',
+    phone: 'Office phone',
+    payouts: 'Payouts and commission',
     licence: 'Licence number',
     applied: 'Applied',
     checked: 'Licence checked',
@@ -48,6 +53,31 @@ export const moderation = {
     cheapHint: 'Ask the partner how the price covers flights, hotels and visas.',
     cheapAccepted: 'An admin has accepted this price. Pilgrims still see a warning.',
     open: 'See it as a pilgrim',
+  },
+  sameLicence: {
+    tag: 'Same licence',
+    title: 'Another company has this licence number',
+    body: 'A licence belongs to one company. Ask its issuer whose it is.',
+  },
+  change: {
+    tag: 'New details',
+    title: 'The owner asks for new details',
+    body: 'Asked on {{when}}. Check them with the licence’s issuer first.',
+    companyName: 'New name',
+    licenseNo: 'New licence number',
+    approve: {
+      action: 'Approve the change',
+      title: 'Approve the new details?',
+      body: 'Pilgrims will see {{companyName}}, licence {{licenseNo}}.',
+      done: 'New details approved',
+    },
+    refuse: {
+      action: 'Refuse',
+      title: 'Refuse the new details?',
+      body: 'The company goes on under its present name and licence.',
+      label: 'Reason (shown to the owner)',
+      done: 'New details refused',
+    },
   },
   takeDown: {
     action: 'Take down',

@@ -4,7 +4,8 @@ export const partner = {
     offerings: 'My Offerings',
     orders: 'Incoming Orders',
     quota: 'Quota',
-    sales: 'Sales',
+    sales: 'Sales and payouts',
+    company: 'Company and staff',
     reviews: 'Reviews',
   },
   overview: {
@@ -20,6 +21,7 @@ export const partner = {
     drafts_one: '{{count}} draft',
     drafts_other: '{{count}} drafts',
     active: '{{total}} active',
+    reviews: 'What pilgrims say',
     noDates: 'No dates yet',
     begin: {
       title: 'Publish your first offering',
@@ -71,7 +73,7 @@ export const partner = {
     statement: 'Statement',
     download: 'Download {{period}}',
     downloadHint: 'Every payment and refund, as .xlsx',
-    how: 'Months follow Jakarta time. A refund counts in the month in which its order ended.',
+    how: 'Months follow Jakarta time. An order counts when it is first paid, and each payment and refund in its own month. These amounts are before commission.',
   },
   reviews: {
     summary_one: 'From {{count}} review',

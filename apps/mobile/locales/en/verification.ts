@@ -11,6 +11,25 @@ export const verification = {
     body: 'Its owner replaced or deleted it, or another admin has decided.',
     action: 'Next document',
   },
+  search: 'Name, passport or contact',
+  states: { uploaded: 'Waiting', verified: 'Verified', rejected: 'Rejected' },
+  noneDecided: { title: 'No documents here', body: 'A decided document stays here until its owner replaces it.' },
+  choose: { title: 'Choose a document', body: 'You can look at it again, and reopen it if the decision was wrong.' },
+  reopen: {
+    action: 'Reopen',
+    title: 'Reopen this document?',
+    body: 'It goes back to the queue, and its owner is told.',
+    done: 'Back in the queue',
+  },
+  warnings: {
+    expired: 'This document expired on {{date}}.',
+    forTrip: 'It does not last for this trip, which needs it valid until {{date}}.',
+    forAnyTrip: 'It does not last for any trip. One that ended today would need it valid until {{date}}.',
+    vaccine:
+      'The shot is over 3 years old, so only a conjugate vaccine still counts. Check the certificate’s own expiry.',
+  },
+  anyway: { title: 'Verify it despite its dates?', confirm: 'Verify anyway' },
+  clash: 'Another admin decided this document just before you. Your decision was not saved.',
   fileOf: '{{type}} of {{name}}',
   facts: {
     name: 'Name on profile',
@@ -24,7 +43,7 @@ export const verification = {
   expiry: {
     label: 'Expires',
     lasts: 'Expires: valid for this trip',
-    tooSoon: 'Expires: this trip needs {{date}}',
+
     correct: 'Correct the expiry',
     field: 'Expiry on the document',
     hint: 'It is saved when you verify.',

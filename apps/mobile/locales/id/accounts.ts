@@ -2,10 +2,23 @@ import type { accounts as en } from '../en/accounts';
 
 export const accounts: typeof en = {
   one: 'Akun',
-  search: 'Nama, nomor HP, atau email',
+  search: 'Nama, paspor, nomor HP, atau email',
   statuses: { pending: 'Calon mitra', suspended: 'Ditangguhkan' },
   empty: { title: 'Tidak ada akun di sini', body: 'Pilih Semua untuk melihat seluruh akun.' },
 
+  staff: 'Staf mitra',
+  columns: { name: 'Nama', role: 'Peran', born: 'Lahir', wallet: 'Dompet' },
+  lostPhone: {
+    action: 'Ganti nomor HP yang hilang',
+    caution:
+      'Pemegang nomor baru akan menguasai akun ini, termasuk dokumen dan dananya. Pastikan yang meminta memang {{name}}.',
+    body: 'Semua perangkat dikeluarkan, dan nomor lama serta emailnya diberi tahu.',
+    phone: 'Nomor HP baru',
+    reason: 'Alasan dan cara Anda memastikannya',
+    confirm: 'Ganti nomor',
+    done: 'Nomor HP diganti',
+    same: 'Akun ini sudah memakai nomor itu. Tidak ada yang berubah.',
+  },
   joined: 'Bergabung',
   orders: 'Pesanan',
   history: 'Tindakan admin atas akun ini',

@@ -6,6 +6,8 @@ export const admin: typeof en = {
     verification: 'Antrean Verifikasi',
     orders: 'Semua Pesanan',
     refunds: 'Pengembalian Dana',
+    payouts: 'Pencairan',
+    finance: 'Keuangan',
     partners: 'Mitra',
     people: 'Pengguna',
     wallets: 'Kelola Dompet',
@@ -15,6 +17,17 @@ export const admin: typeof en = {
 
   deletedAccount: 'Akun yang dihapus',
 
+  days: {
+    from: 'Dari',
+    to: 'Sampai',
+    inJakarta: '{{title}} (WIB)',
+    today: 'Hari ini',
+    week: '7 hari terakhir',
+    thisMonth: 'Bulan ini',
+    lastMonth: 'Bulan lalu',
+    show: 'Terapkan',
+  },
+  sort: { label: 'Urutkan', usual: 'Urutan biasa', ascending: '{{title}}, menaik', descending: '{{title}}, menurun' },
   internalNote: 'Alasan, untuk jejak audit',
   overview: {
     waiting_one: '1 tugas menunggu',
@@ -47,6 +60,9 @@ export const admin: typeof en = {
     overdue: 'Pesanan lewat jadwal',
     suspended_partner: 'Pesanan mitra ditangguhkan',
     applications: 'Pendaftaran mitra',
+    balance_overdue: 'Pelunasan terlambat',
+    company_changes: 'Perubahan data mitra',
+    payouts: 'Mitra perlu dibayar',
     stray: 'Pembayaran tidak sesuai',
     flagged: 'Paket di bawah harga referensi',
     stranded: 'Dompet nonaktif bersaldo',

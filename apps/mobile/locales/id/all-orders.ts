@@ -1,12 +1,13 @@
 import type { allOrders as en } from '../en/all-orders';
 
 export const allOrders: typeof en = {
-  search: 'Kode, nama, nomor HP, atau email',
+  search: 'Kode, nama, paspor, atau kontak',
   status: 'Status',
   anyStatus: 'Semua status',
   active: 'Semua yang aktif',
   views: {
     cancel_requests: 'Minta batal',
+    balance_overdue: 'Telat melunasi',
     document_trouble: 'Dokumen',
     overdue: 'Lewat jadwal',
     suspended_partner: 'Mitra ditangguhkan',
@@ -14,10 +15,23 @@ export const allOrders: typeof en = {
   hints: {
     cancel_requests:
       'Yang terlama di atas. Batalkan pesanan dan tetapkan pengembaliannya sesuai kebijakan, atau tolak permintaannya.',
+    balance_overdue:
+      'Batas pelunasannya sudah lewat. Pesanan tidak batal otomatis: ingatkan, beri waktu tambahan, atau batalkan.',
     document_trouble:
-      'Ada dokumen yang ditolak atau dihapus setelah memesan. Pesanan keluar dari daftar ini begitu penggantinya diunggah.',
+      'Ada dokumen yang terlambat, ditolak, atau dihapus setelah memesan. Pesanan keluar dari daftar ini begitu dokumennya diunggah.',
     overdue: 'Hari terakhirnya sudah lewat, tetapi mitra belum menyelesaikannya.',
     suspended_partner: 'Mitranya tidak bisa lagi mengurus. Kawal sampai selesai, atau batalkan dan kembalikan dananya.',
+  },
+  columns: {
+    order: 'Pesanan',
+    offering: 'Layanan',
+    placed: 'Dipesan',
+    starts: 'Mulai',
+    status: 'Status',
+    total: 'Total',
+    balance: 'Sisa',
+    due: 'Batas {{day}}',
+    late: 'Telat sejak {{day}}',
   },
   nothingWaits: { title: 'Tidak ada yang perlu ditangani', body: 'Daftar ini diperbarui otomatis.' },
   empty: { title: 'Belum ada pesanan di sini', body: 'Pesanan muncul begitu jemaah memesan.' },
@@ -27,9 +41,7 @@ export const allOrders: typeof en = {
   export: {
     action: 'Ekspor',
     title: 'Ekspor pesanan',
-    body: 'Berkas .xlsx berisi paling banyak {{limit, number}} pesanan yang dibuat dalam rentang tanggal ini (WIB). Pencarian dan filter pada daftar ikut berlaku.',
-    from: 'Dari',
-    to: 'Sampai',
+    body: 'Berkas .xlsx berisi paling banyak {{limit, number}} pesanan yang dibuat dalam rentang tanggal ini (WIB), sesuai keadaannya hari ini. Pencarian dan filter pada daftar ikut berlaku. Untuk pembukuan bulanan, buka Keuangan.',
     confirm: 'Unduh',
   },
   refunds: {
@@ -39,9 +51,11 @@ export const allOrders: typeof en = {
       stuck: 'Tertahan',
       needs_account: 'Belum ada rekening',
       stray: 'Tidak sesuai',
+      all: 'Semua',
     },
     hints: {
       to_transfer: 'Dana ini tidak bisa kembali lewat gerbang pembayaran. Transfer dari bank, lalu catat di sini.',
+      all: 'Semua pengembalian dana, terkirim atau belum.',
       stuck: 'Sudah lebih dari sehari belum dikirim gerbang pembayaran. Permintaannya tetap diulang tiap menit.',
       needs_account: 'Pembayar sudah dimintai nomor rekening, tetapi belum mengisinya.',
       stray:
@@ -49,6 +63,18 @@ export const allOrders: typeof en = {
     },
     empty: { title: 'Tidak ada pengembalian di sini', body: 'Daftar ini diperbarui otomatis.' },
 
+    payer: 'Pembayar',
+    owedSince: 'Tanggal',
+    reason: 'Alasan',
+    reasons: {
+      order_ended: 'Batal atau ditolak',
+      withdrawal: 'Jemaah mundur',
+      credit: 'Kebijakan tim',
+      excess: 'Kelebihan bayar',
+      late: 'Terlambat bayar',
+      duplicate: 'Bayar ganda',
+      wrong_amount: 'Salah jumlah',
+    },
     forOrder: 'Untuk pesanan yang batal',
     sendTo: 'Rincian transfer',
     amount: 'Jumlah',

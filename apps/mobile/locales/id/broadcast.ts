@@ -7,10 +7,20 @@ export const broadcast: typeof en = {
   audiences: {
     everyone: 'Semua',
     travelling: 'Sedang di perjalanan',
+    departure: 'Satu keberangkatan',
     pilgrim: 'Jemaah',
     family: 'Keluarga',
     partner: 'Mitra',
     admin: 'Admin',
+  },
+  departure: {
+    choose: 'Pilih keberangkatan',
+    search: 'Layanan atau mitra',
+    hint: 'Semua jemaahnya yang sudah membayar',
+    none: {
+      title: 'Keberangkatan tidak ditemukan',
+      body: 'Hanya yang sudah dipesan dan belum berakhir yang tampil di sini.',
+    },
   },
   counting: 'Menghitung…',
   recipients_one: '{{count}} penerima',

@@ -7,5 +7,7 @@ export const consoles: typeof en = {
   account: 'Akun Anda',
   show: 'Tampilkan',
   all: 'Semua',
+  more: 'Tampilkan lagi',
+  wholeTable: 'Tabel',
   noMatch: { title: 'Tidak ditemukan', body: 'Periksa ejaannya, atau kurangi kata yang dicari.' },
 };

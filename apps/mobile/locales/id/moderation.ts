@@ -14,6 +14,11 @@ export const moderation: typeof en = {
     },
     empty: { title: 'Tidak ada perusahaan di sini', body: 'Perusahaan muncul begitu mendaftar.' },
 
+    company: 'Perusahaan',
+    category: 'Layanan',
+    state: 'Status',
+    phone: 'Telepon kantor',
+    payouts: 'Pencairan dan komisi',
     licence: 'Nomor izin',
     applied: 'Tanggal daftar',
     checked: 'Izin diperiksa',
@@ -48,6 +53,31 @@ export const moderation: typeof en = {
     cheapHint: 'Tanyakan kepada mitra bagaimana harga ini menutup tiket, hotel, dan visa.',
     cheapAccepted: 'Harga ini sudah diterima admin. Jemaah tetap melihat peringatannya.',
     open: 'Lihat sebagai jemaah',
+  },
+  sameLicence: {
+    tag: 'Izin ganda',
+    title: 'Nomor izin ini dipakai perusahaan lain',
+    body: 'Satu izin hanya untuk satu perusahaan. Tanyakan pemiliknya kepada instansi penerbit.',
+  },
+  change: {
+    tag: 'Data baru',
+    title: 'Pemilik mengajukan data baru',
+    body: 'Diajukan {{when}}. Cocokkan dahulu dengan instansi penerbit izin.',
+    companyName: 'Nama baru',
+    licenseNo: 'Nomor izin baru',
+    approve: {
+      action: 'Setujui perubahan',
+      title: 'Setujui data baru?',
+      body: 'Jemaah akan melihat {{companyName}}, nomor izin {{licenseNo}}.',
+      done: 'Data baru disetujui',
+    },
+    refuse: {
+      action: 'Tolak',
+      title: 'Tolak data baru?',
+      body: 'Perusahaan tetap memakai nama dan nomor izinnya yang sekarang.',
+      label: 'Alasan (dibaca pemilik)',
+      done: 'Data baru ditolak',
+    },
   },
   takeDown: {
     action: 'Turunkan',

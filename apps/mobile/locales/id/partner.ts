@@ -6,7 +6,8 @@ export const partner: typeof en = {
     offerings: 'Layanan Saya',
     orders: 'Pesanan Masuk',
     quota: 'Kuota',
-    sales: 'Penjualan',
+    sales: 'Penjualan dan pencairan',
+    company: 'Perusahaan dan staf',
     reviews: 'Ulasan',
   },
   overview: {
@@ -22,6 +23,7 @@ export const partner: typeof en = {
     drafts_one: '{{count}} draf',
     drafts_other: '{{count}} draf',
     active: '{{total}} aktif',
+    reviews: 'Kata jemaah',
     noDates: 'Belum ada jadwal',
     begin: {
       title: 'Tayangkan layanan pertama Anda',
@@ -73,7 +75,7 @@ export const partner: typeof en = {
     statement: 'Laporan',
     download: 'Unduh {{period}}',
     downloadHint: 'Semua pembayaran dan pengembalian, dalam .xlsx',
-    how: 'Pergantian bulan mengikuti WIB. Pengembalian dana dihitung pada bulan pesanan itu berakhir.',
+    how: 'Pergantian bulan mengikuti WIB. Pesanan dihitung saat pertama dibayar, dan tiap pembayaran serta pengembalian pada bulannya sendiri. Angka ini belum dipotong komisi.',
   },
   reviews: {
     summary_one: 'Berdasarkan {{count}} ulasan',

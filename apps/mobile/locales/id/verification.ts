@@ -13,6 +13,28 @@ export const verification: typeof en = {
     body: 'Pemiliknya mengganti atau menghapusnya, atau admin lain sudah memutuskan.',
     action: 'Ke dokumen berikutnya',
   },
+  search: 'Nama, paspor, atau kontak',
+  states: { uploaded: 'Menunggu', verified: 'Terverifikasi', rejected: 'Ditolak' },
+  noneDecided: {
+    title: 'Tidak ada dokumen di sini',
+    body: 'Dokumen yang sudah diputuskan ada di sini sampai diganti pemiliknya.',
+  },
+  choose: { title: 'Pilih dokumen', body: 'Anda bisa melihatnya lagi, dan membuka ulang jika keputusannya keliru.' },
+  reopen: {
+    action: 'Periksa ulang',
+    title: 'Periksa ulang dokumen ini?',
+    body: 'Dokumen kembali ke antrean, dan pemiliknya diberi tahu.',
+    done: 'Kembali ke antrean',
+  },
+  warnings: {
+    expired: 'Dokumen ini kedaluwarsa pada {{date}}.',
+    forTrip: 'Masa berlakunya kurang. Perjalanan ini memerlukannya berlaku sampai {{date}}.',
+    forAnyTrip: 'Masa berlakunya kurang untuk perjalanan apa pun. Pulang hari ini pun, harus berlaku sampai {{date}}.',
+    vaccine:
+      'Vaksinasinya lebih dari 3 tahun lalu, jadi hanya vaksin konjugat yang masih berlaku. Periksa masa berlaku di sertifikatnya.',
+  },
+  anyway: { title: 'Tetap verifikasi dokumen ini?', confirm: 'Tetap verifikasi' },
+  clash: 'Admin lain baru saja memutuskan dokumen ini. Keputusan Anda tidak tersimpan.',
   fileOf: '{{type}} {{name}}',
   facts: {
     name: 'Nama di profil',
@@ -26,7 +48,7 @@ export const verification: typeof en = {
   expiry: {
     label: 'Berlaku sampai',
     lasts: 'Masa berlaku cukup',
-    tooSoon: 'Harus berlaku sampai {{date}}',
+
     correct: 'Koreksi masa berlaku',
     field: 'Masa berlaku di dokumen',
     hint: 'Tersimpan saat Anda memverifikasi.',

@@ -21,7 +21,8 @@ export const payouts = pgTable(
     transferRef: text().notNull(),
     /** It was more than was payable. */
     advance: boolean().notNull(),
-    bankAccount: jsonb().$type<BankAccount>().notNull(),
+    /** Null where the partner had named none. */
+    bankAccount: jsonb().$type<BankAccount>(),
   },
   (t) => [uniqueIndex('one_payout_a_reference').on(t.partnerId, sql`lower(transfer_ref)`)],
 );

@@ -1,11 +1,13 @@
 import type { AuditEntry } from '@sesafar/contract';
-import { space, widths } from '@sesafar/design-tokens';
+import { space } from '@sesafar/design-tokens';
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConsoleHeading, ConsolePage } from '@/components/console/ConsolePage';
+import { TableList, TwoLines } from '@/components/console/TableList';
+import type { TableColumn } from '@/components/console/table/columns';
 import {
   Card,
   Column,
@@ -14,7 +16,6 @@ import {
   type IconName,
   PagedList,
   Row,
-  SelectField,
   Text,
   useLargeText,
   useWide,
@@ -22,17 +23,19 @@ import {
 import { useAdminList } from '@/hooks/console/admin/use-admin';
 import { nameAccount } from '@/lib/console/admin/admin-words';
 import { describeAct, describeSubject } from '@/lib/console/admin/audit-words';
-import { formatTime } from '@/lib/dates';
+import { formatMoment, formatTime } from '@/lib/dates';
 import { formatPastDay, isSameDay } from '@/lib/elapsed';
 import { dotted } from '@/lib/figures';
 import { NarrowedTo, openAccount } from './AccountLinks';
+import { SelectChip, TableTools } from './TableTools';
+import { useAdminTable } from './use-admin-table';
 
 /** The first that matches an action's name. */
 const icons: [RegExp, IconName][] = [
   [/^(get|export)/, 'eye'],
   [/Document/, 'shield-checkmark'],
   [/Order|Cancellation/, 'receipt'],
-  [/Refund|Wallet/, 'wallet'],
+  [/Refund|Wallet|Payout|Commission/, 'wallet'],
   [/Partner|Offering|Review/, 'briefcase'],
   [/Thread|Ticket|Broadcast/, 'chatbubbles'],
   [/Article|Video|Faq|Emergency|Rate|Settings/, 'newspaper'],
@@ -40,30 +43,20 @@ const icons: [RegExp, IconName][] = [
 
 function EntryCard({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation('audit');
-  const wide = useWide();
   const { action, actor, about, note, at } = entry;
   const subject = describeSubject(entry);
-  const Frame = wide ? Row : Column;
+
   return (
     <Card onPress={about ? () => openAccount(about.id) : undefined}>
       <Row gap="md">
         {!useLargeText() && <IconDisc icon={icons.find(([name]) => name.test(action))?.[1] ?? 'person'} />}
-        <Frame grow gap={wide ? 'xl' : 'xxs'}>
-          <Text variant="label" grow={wide}>
-            {describeAct(entry)}
-          </Text>
-          <Column gap="xxs" style={wide && styles.subject}>
-            {subject ? <Text variant="small">{subject}</Text> : null}
-            {note ? (
-              <Text variant="caption" tone="muted">
-                {note}
-              </Text>
-            ) : null}
-          </Column>
-          <Text variant="caption" tone="muted" grow={wide} align={wide ? 'right' : undefined}>
+        <Column grow gap="xxs">
+          <Text variant="label">{describeAct(entry)}</Text>
+          {subject || note ? <TwoLines title={subject} caption={note} /> : null}
+          <Text variant="caption" tone="muted">
             {dotted(t('by', { name: nameAccount(actor) }), formatTime(at))}
           </Text>
-        </Frame>
+        </Column>
       </Row>
     </Card>
   );
@@ -73,7 +66,19 @@ export function AuditTrail(): ReactElement {
   const { t } = useTranslation(['audit', 'admin']);
   const { admin, person } = useLocalSearchParams<{ admin?: string; person?: string }>();
   const team = useAdminList('listAccounts', { view: 'admin', limit: MAX_PAGE_SIZE }).data?.items ?? [];
-  const entries = useAdminList('listAuditEntries', { actorId: admin, aboutId: person });
+  const [entries, arrangement] = useAdminTable('listAuditEntries', { actorId: admin, aboutId: person });
+  const columns: TableColumn<AuditEntry>[] = [
+    { key: 'action', title: t('act'), width: 200, sortBy: true, cell: describeAct },
+    {
+      key: 'subject',
+      title: t('subject'),
+      width: 280,
+      cell: (entry) => <TwoLines title={describeSubject(entry) || '–'} caption={entry.note} />,
+    },
+    { key: 'name', title: t('admin'), width: 120, sortBy: true, cell: ({ actor }) => nameAccount(actor) },
+    { key: 'date', title: t('when'), width: 110, sortBy: true, cell: ({ at }) => formatMoment(at) },
+  ];
+  const table = { ...arrangement, columns };
   const title = t('admin:sections.audit');
   const header = (
     <>
@@ -81,9 +86,9 @@ export function AuditTrail(): ReactElement {
       <Text variant="small" tone="muted">
         {t('hint')}
       </Text>
-      <Column style={styles.filter}>
-        <SelectField
-          hideLabel
+      <TableTools table={table}>
+        <SelectChip
+          icon="person-outline"
           label={t('admin')}
           options={[
             { value: undefined, label: t('anyAdmin') },
@@ -92,34 +97,41 @@ export function AuditTrail(): ReactElement {
           value={admin}
           onChange={(chosen) => router.setParams({ admin: chosen })}
         />
-      </Column>
-      <NarrowedTo person={person} />
+        <NarrowedTo person={person} />
+      </TableTools>
     </>
   );
+  const list = { query: entries, header, empty: <EmptyState icon="time" {...t('empty', { returnObjects: true })} /> };
   return (
     <ConsolePage title={title} query={entries} scroll={false}>
-      <PagedList
-        query={entries}
-        gap="sm"
-        header={header}
-        empty={<EmptyState icon="time" {...t('empty', { returnObjects: true })} />}
-        renderItem={(entry, index) => (
-          <>
-            {!isSameDay(entry.at, entries.data?.items[index - 1]?.at) && (
-              <Text variant="heading" level={3} style={styles.day}>
-                {formatPastDay(entry.at)}
-              </Text>
-            )}
-            <EntryCard entry={entry} />
-          </>
-        )}
-      />
+      {useWide() ? (
+        <TableList
+          {...list}
+          {...table}
+          label={title}
+          nameOf={(entry) =>
+            dotted(describeAct(entry), describeSubject(entry), t('by', { name: nameAccount(entry.actor) }))
+          }
+          onOpen={({ about, actor }) => openAccount((about ?? actor).id)}
+        />
+      ) : (
+        <PagedList
+          {...list}
+          gap="sm"
+          renderItem={(entry, index) => (
+            <>
+              {!isSameDay(entry.at, entries.data?.items[index - 1]?.at) && (
+                <Text variant="heading" level={3} style={styles.day}>
+                  {formatPastDay(entry.at)}
+                </Text>
+              )}
+              <EntryCard entry={entry} />
+            </>
+          )}
+        />
+      )}
     </ConsolePage>
   );
 }
 
-const styles = StyleSheet.create({
-  filter: { maxWidth: widths.listPane },
-  day: { paddingVertical: space.sm },
-  subject: { flex: 2 },
-});
+const styles = StyleSheet.create({ day: { paddingVertical: space.sm } });

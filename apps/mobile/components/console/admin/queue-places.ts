@@ -6,6 +6,9 @@ import type { IconName } from '@/components/ui';
 export const queuePlaces: Record<QueueName, { href: string; icon: IconName; lateAfterMs?: number }> = {
   documents: { href: '/admin/verification', icon: 'shield-checkmark', lateAfterMs: DAY_MS },
   applications: { href: '/admin/verification?part=applications', icon: 'briefcase', lateAfterMs: 3 * DAY_MS },
+  company_changes: { href: '/admin/partners?show=changing', icon: 'create', lateAfterMs: 3 * DAY_MS },
+  payouts: { href: '/admin/payouts', icon: 'cash' },
+  balance_overdue: { href: '/admin/orders?show=balance_overdue', icon: 'card', lateAfterMs: 3 * DAY_MS },
   chats: { href: '/admin/chats', icon: 'chatbubbles', lateAfterMs: HOUR_MS },
   tickets: { href: '/admin/tickets', icon: 'help-buoy', lateAfterMs: DAY_MS },
   cancel_requests: { href: '/admin/orders?show=cancel_requests', icon: 'close-circle', lateAfterMs: DAY_MS },

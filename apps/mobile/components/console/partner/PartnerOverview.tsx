@@ -57,7 +57,7 @@ function Company({ partner }: { partner: Partner }): ReactElement {
 
 function Tiles({ overview }: Part): ReactElement {
   const { t } = useTranslation(['partner', 'departures']);
-  const { publishedOfferings, draftOfferings, departures } = overview;
+  const { publishedOfferings, draftOfferings, departures, sales } = overview;
   const next = departures.find(({ onSale }) => onSale) ?? departures[0];
   const tiles: [SectionName, string][] = [
     [
@@ -74,7 +74,9 @@ function Tiles({ overview }: Part): ReactElement {
         ? `${formatDay(next.startDate)}: ${t('departures:filled', { booked: next.booked, quota: next.quota })}`
         : t('overview.noDates'),
     ],
-    ['sales', `${formatMonthName(overview.sales.month)}: ${formatRupiah(overview.sales.netIdr)}`],
+    sales
+      ? ['sales', `${formatMonthName(sales.month)}: ${formatRupiah(sales.netIdr)}`]
+      : ['reviews', t('overview.reviews')],
   ];
   return (
     <Grid maxColumns={useWide() ? tiles.length : 2} minItemWidth={widths.fact}>

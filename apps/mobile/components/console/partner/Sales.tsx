@@ -4,7 +4,6 @@ import { formatRupiah, monthsLater, XLSX } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConsolePage } from '@/components/console/ConsolePage';
 import {
   Banner,
   BarChart,
@@ -31,6 +30,7 @@ import { useSaveFile } from '@/hooks/account/use-private-files';
 import { useSales } from '@/hooks/console/partner/use-partner-console';
 import { formatMonth, formatMonthName } from '@/lib/dates';
 import { dotted, formatNumber } from '@/lib/figures';
+import { MoneyPage } from './money/MoneyPage';
 
 /** Six bars leave each a thumb's width on a small phone. */
 const MONTHS_SHOWN = 6;
@@ -116,7 +116,7 @@ export function Sales(): ReactElement {
     </>
   );
   return (
-    <ConsolePage title={t('sections.sales')} query={query}>
+    <MoneyPage part="sales" query={query}>
       <Loaded query={query} skeleton={skeleton}>
         {({ months, firstMonth }) => {
           const last = months.at(-1);
@@ -183,6 +183,6 @@ export function Sales(): ReactElement {
           );
         }}
       </Loaded>
-    </ConsolePage>
+    </MoneyPage>
   );
 }

@@ -6,14 +6,13 @@ import { useUser } from '@/hooks/use-session';
 
 type AdminList =
   | 'listQueuedDocuments'
-  | 'findOrders'
-  | 'listOwedRefunds'
+  | 'listPayees'
+  | 'listBookedDepartures'
   | 'listPartners'
   | 'listModeratedOfferings'
   | 'listModeratedReviews'
   | 'listAccounts'
-  | 'listAccountWalletTx'
-  | 'listAuditEntries';
+  | 'listAccountWalletTx';
 type AdminRecord =
   | 'getOwedRefund'
   | 'getPartnerRecord'

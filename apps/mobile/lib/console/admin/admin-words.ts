@@ -1,5 +1,6 @@
 import { type Contact, MAX_COUNTED_WAITING } from '@sesafar/contract';
-import { formatPhone } from '@sesafar/rules';
+import { dayInJakarta, formatPhone } from '@sesafar/rules';
+import { formatDay } from '@/lib/dates';
 import { dotted, formatNumber } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
 
@@ -19,4 +20,9 @@ export function describeContact({ email, phone }: Contact): string {
 /** A new account has no name yet, and a deleted one has nothing. */
 export function nameAccount(account: Contact): string {
   return account.name || describeContact(account) || i18n.t('deletedAccount', { ns: 'admin' });
+}
+
+/** The day in Jakarta, which is the one that a table's dates are filtered by. */
+export function formatBookDay(instant: string): string {
+  return formatDay(dayInJakarta(new Date(instant)));
 }

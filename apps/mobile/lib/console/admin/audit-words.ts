@@ -1,6 +1,7 @@
 import type { AuditEntry, RouteName, routes } from '@sesafar/contract';
 import { formatRupiah } from '@sesafar/rules';
-import { formatDate } from '@/lib/dates';
+import { formatPercent } from '@/lib/console/payout-words';
+import { formatDate, formatMonthInFull } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
 import { audit } from '@/locales/en/audit';
@@ -29,7 +30,7 @@ export function describeAct({ action, details: { walletEnabled, status, publicat
 }
 
 export function describeSubject({ action, about, details }: AuditEntry): string {
-  const { label, holderName, documentType, expiryDate, amountIdr, rows } = details;
+  const { label, holderName, documentType, expiryDate, amountIdr, commissionPercent, month, rows } = details;
   const amount = amountIdr !== undefined && formatRupiah(amountIdr);
   const whose = holderName || (about && nameAccount(about));
   return dotted(
@@ -38,6 +39,8 @@ export function describeSubject({ action, about, details }: AuditEntry): string 
     whose !== label && whose,
     amount && action === 'cancelOrder' ? t('refund', { amount }) : amount,
     expiryDate && t('expiry', { date: formatDate(expiryDate) }),
-    rows !== undefined && t('rows', { count: rows }),
+    commissionPercent !== undefined && t('commission', { percent: formatPercent(commissionPercent) }),
+    month && formatMonthInFull(month),
+    rows !== undefined && t(month ? 'transfers' : 'rows', { count: rows }),
   );
 }

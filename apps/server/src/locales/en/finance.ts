@@ -11,7 +11,7 @@ import type { Message } from '..';
 export const finance = {
   paid: ({ amountIdr, advance, bankAccount, transferRef }: Omit<PartnerPayout, 'at'>): Message => ({
     title: advance ? 'An advance was sent' : 'A payout was sent',
-    body: `We transferred ${formatRupiah(amountIdr)} to the ${bankAccount.bankName} account ending in ${bankAccount.accountNo.slice(-4)}. Reference: ${transferRef}`,
+    body: `We transferred ${formatRupiah(amountIdr)} to ${bankAccount ? `the ${bankAccount.bankName} account ending in ${bankAccount.accountNo.slice(-4)}` : 'you'}. Reference: ${transferRef}`,
   }),
   commissionSet: (percent: number): Message => ({
     title: 'Your commission was set',

@@ -4,7 +4,7 @@ import type { Words } from '..';
 export const finance: Words['finance'] = {
   paid: ({ amountIdr, advance, bankAccount, transferRef }) => ({
     title: advance ? 'Pencairan di muka telah dikirim' : 'Dana Anda telah dicairkan',
-    body: `${formatRupiah(amountIdr)} sudah kami transfer ke rekening ${bankAccount.bankName} berakhiran ${bankAccount.accountNo.slice(-4)}. Nomor referensi: ${transferRef}`,
+    body: `${formatRupiah(amountIdr)} sudah kami transfer ke rekening ${bankAccount ? `${bankAccount.bankName} berakhiran ${bankAccount.accountNo.slice(-4)}` : 'Anda'}. Nomor referensi: ${transferRef}`,
   }),
   commissionSet: (percent) => ({
     title: 'Komisi Anda ditetapkan',

@@ -27,10 +27,9 @@ export async function recordPayout(
     } = await readPayee(tx, partnerId, tx.now);
     const mostIdr = Math.max(0, advance ? mostAdvanceIdr : payableIdr);
     if (amountIdr > mostIdr) throw new Refusal('payout_too_large', { mostIdr });
-    if (!named) throw new Refusal('no_bank_account');
-    if (seenAccount && !sameAccount(seenAccount, named)) throw new Refusal('bank_account_changed');
+    if (seenAccount && named && !sameAccount(seenAccount, named)) throw new Refusal('bank_account_changed');
 
-    const bankAccount = savedBankAccount.parse(named);
+    const bankAccount = named ? savedBankAccount.parse(named) : seenAccount;
     // Two admins send two keys, so only the bank's reference shows that they mean one transfer.
     const [payout] = await tx
       .insert(payouts)
@@ -55,7 +54,7 @@ export async function recordPayout(
       text: ({ finance }) => finance.paid({ ...payout, amountIdr }),
     });
     markStale(tx, [userId], 'payouts');
-    const note = noteOf(...Object.values(bankAccount), transferRef);
+    const note = noteOf(...Object.values(bankAccount ?? {}), transferRef);
     await recordAct(tx, admin, 'recordPayout', {
       subjectId: partnerId,
       aboutId: userId,

@@ -1,15 +1,17 @@
-import { broadcastDetails, type Parsed } from '@sesafar/contract';
-import { broadcastAudiences, broadcastTargets } from '@sesafar/rules';
+import { broadcastDetails, type BookedDeparture, type Parsed } from '@sesafar/contract';
+import { broadcastAudiences, broadcastTargets, type BroadcastAudience } from '@sesafar/rules';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationCard } from '@/components/account/notifications/NotificationCard';
 import {
   Button,
   Card,
+  CardList,
   ChoiceChips,
   ConfirmDialog,
   Field,
   IconText,
+  ListRow,
   SelectField,
   TextField,
   toast,
@@ -18,9 +20,12 @@ import {
 import { useAudienceCount } from '@/hooks/console/admin/use-broadcasts';
 import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { formatDate } from '@/lib/dates';
 import { describeError } from '@/lib/describe-error';
+import { dotted } from '@/lib/figures';
 import { serverNow } from '@/lib/server-clock';
 import { blankBroadcast, useBroadcastDraft } from '@/stores/broadcast-draft';
+import { DepartureSheet } from './DepartureSheet';
 
 export function BroadcastForm(): ReactElement {
   const { t } = useTranslation('broadcast');
@@ -34,11 +39,22 @@ export function BroadcastForm(): ReactElement {
     [form],
   );
   const audience = useField(form.control, 'audience');
-  const counted = useAudienceCount(audience.value);
+  const slot = useField(form.control, 'slotId');
+  const departureName = useBroadcastDraft((saved) => saved.departureName);
+  const [choosing, setChoosing] = useState(false);
+  const counted = useAudienceCount({ audience: audience.value, slotId: slot.value ?? undefined });
   const sending = useApiMutation('sendBroadcast');
   const [checked, setChecked] = useState<Parsed<'sendBroadcast'>>();
   const count = counted.data?.recipientCount;
   const uncounted = counted.error ? describeError(counted.error) : t('counting');
+
+  function sendTo(group: BroadcastAudience, departure?: BookedDeparture): void {
+    audience.onChange(group);
+    slot.onChange(departure?.id ?? null);
+    if (departure)
+      useBroadcastDraft.setState({ departureName: dotted(departure.title, formatDate(departure.startDate)) });
+    setChoosing(false);
+  }
 
   function stopAsking(): void {
     sending.reset();
@@ -56,10 +72,26 @@ export function BroadcastForm(): ReactElement {
       <Field label={t('audience')}>
         <ChoiceChips
           label={t('audience')}
-          options={broadcastAudiences.map((value) => ({ value, label: t(`audiences.${value}`) }))}
-          value={audience.value}
-          onChange={audience.onChange}
+          options={[...broadcastAudiences, 'departure' as const].map((value) => ({
+            value,
+            label: t(`audiences.${value}`),
+          }))}
+          value={slot.value ? 'departure' : audience.value}
+          onChange={(chosen) => (chosen === 'departure' ? setChoosing(true) : sendTo(chosen))}
         />
+        {slot.value ? (
+          <CardList variant="pale">
+            <ListRow
+              icon="airplane"
+              title={departureName}
+              subtitle={t('departure.hint')}
+              onPress={() => setChoosing(true)}
+            />
+          </CardList>
+        ) : null}
+        {choosing && (
+          <DepartureSheet onChoose={(departure) => sendTo('everyone', departure)} onClose={() => setChoosing(false)} />
+        )}
         <IconText role="status" icon="people" variant="small">
           {count === undefined ? uncounted : t('recipients', { count })}
         </IconText>

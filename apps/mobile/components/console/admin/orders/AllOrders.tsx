@@ -6,13 +6,16 @@ import { NarrowedTo, openAccount } from '@/components/console/admin/AccountLinks
 import { ConsoleList } from '@/components/console/ConsoleList';
 import { OrderItem } from '@/components/console/OrderItem';
 import { OrderPane } from '@/components/console/OrderPane';
+import { SelectChip, TableTools } from '@/components/console/admin/TableTools';
+import { useAdminTable } from '@/components/console/admin/use-admin-table';
 import { useLinkedChoice, useSearch } from '@/components/console/use-filters';
 import { ViewChips } from '@/components/console/ViewChips';
-import { Chip, ChipRow, SearchField, SelectField, Text } from '@/components/ui';
-import { useAdminList, useQueues } from '@/hooks/console/admin/use-admin';
+import { Chip, ChipRow, Text } from '@/components/ui';
+import { useQueues } from '@/hooks/console/admin/use-admin';
 import { withCount } from '@/lib/console/admin/admin-words';
 import { whenOnline } from '@/lib/when-online';
 import { ExportSheet } from './ExportSheet';
+import { useOrderColumns } from './use-order-columns';
 
 export function AllOrders(): ReactElement {
   const { t } = useTranslation(['allOrders', 'admin', 'orders']);
@@ -23,6 +26,8 @@ export function AllOrders(): ReactElement {
   const [q, search] = useSearch();
   const [exporting, setExporting] = useState(false);
   const chosenFilters = { q, status, partnerId: partner, userId: person };
+  const [query, arrangement] = useAdminTable('findOrders', view ? { view } : chosenFilters);
+  const table = { ...arrangement, columns: useOrderColumns(), kept: 'status' };
 
   const filters = (
     <>
@@ -34,14 +39,16 @@ export function AllOrders(): ReactElement {
         onChange={setView}
       />
       {view ? (
-        <Text variant="caption" tone="muted">
-          {t(`hints.${view}`)}
-        </Text>
-      ) : (
         <>
-          <SearchField label={t('search')} {...search} />
-          <SelectField
-            hideLabel
+          <Text variant="caption" tone="muted">
+            {t(`hints.${view}`)}
+          </Text>
+          <TableTools table={table} />
+        </>
+      ) : (
+        <TableTools table={table} search={{ label: t('search'), ...search }}>
+          <SelectChip
+            icon="funnel-outline"
             label={t('status')}
             options={[
               { value: undefined, label: t('anyStatus') },
@@ -54,7 +61,7 @@ export function AllOrders(): ReactElement {
             onChange={setStatus}
           />
           <NarrowedTo partner={partner} person={person} />
-        </>
+        </TableTools>
       )}
     </>
   );
@@ -69,7 +76,8 @@ export function AllOrders(): ReactElement {
             ? undefined
             : { label: t('export.action'), icon: 'download-outline', onPress: whenOnline(() => setExporting(true)) }
         }
-        query={useAdminList('findOrders', view ? { view } : chosenFilters)}
+        query={query}
+        table={table}
         filters={filters}
         searched={view ? undefined : q}
         empty={t(view ? 'nothingWaits' : 'empty', { returnObjects: true })}
@@ -89,7 +97,7 @@ export function AllOrders(): ReactElement {
           </OrderPane>
         )}
       />
-      {exporting && <ExportSheet filters={chosenFilters} onClose={() => setExporting(false)} />}
+      {exporting && <ExportSheet filters={{ ...chosenFilters, ...table.days }} onClose={() => setExporting(false)} />}
     </>
   );
 }

@@ -1,16 +1,24 @@
-import { MAX_EXPORTED_ORDERS, orderExport, type OrderFilters } from '@sesafar/contract';
+import { MAX_EXPORTED_ORDERS, orderExport, type DayRange, type OrderFilters } from '@sesafar/contract';
 import { addMonths, dayInJakarta, XLSX } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField, FormSheet, Text, useField } from '@/components/ui';
+import { DayFields } from '@/components/console/admin/DayFields';
+import { FormSheet, Text } from '@/components/ui';
 import { useSaveFile } from '@/hooks/account/use-private-files';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { serverNow } from '@/lib/server-clock';
 
-export function ExportSheet({ filters, onClose }: { filters: OrderFilters; onClose: () => void }): ReactElement {
+export function ExportSheet({
+  filters,
+  onClose,
+}: {
+  filters: OrderFilters & DayRange;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation(['allOrders', 'tabs']);
   const today = dayInJakarta(new Date(serverNow()));
-  const form = useSchemaForm(orderExport, { ...filters, from: addMonths(today, -1), to: today });
+  const { to = today, from = addMonths(to, -1) } = filters;
+  const form = useSchemaForm(orderExport, { ...filters, from, to });
   const saving = useSaveFile();
   return (
     <FormSheet
@@ -27,8 +35,7 @@ export function ExportSheet({ filters, onClose }: { filters: OrderFilters; onClo
       onClose={onClose}
     >
       <Text variant="small">{t('export.body', { limit: MAX_EXPORTED_ORDERS })}</Text>
-      <DateField label={t('export.from')} max={today} {...useField(form.control, 'from')} />
-      <DateField label={t('export.to')} max={today} {...useField(form.control, 'to')} />
+      <DayFields control={form.control} max={today} />
     </FormSheet>
   );
 }

@@ -1,24 +1,21 @@
 import { type BankAccount, type OwedRefund, routes } from '@sesafar/contract';
 import { formatRupiah } from '@sesafar/rules';
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallow } from 'zustand/shallow';
 import { ChatButton, ContactRow } from '@/components/console/admin/AccountLinks';
 import { DetailPane } from '@/components/console/DetailPane';
+import { TransferDetails, useSeenAccount } from '@/components/console/admin/TransferDetails';
 import {
   Banner,
   Button,
   CardList,
   FactRow,
   FormSheet,
-  IconButton,
   ListRow,
   Notice,
   NotLoaded,
   Row,
-  Section,
   Text,
   TextField,
   toast,
@@ -27,40 +24,15 @@ import {
 import { useAdminRecord } from '@/hooks/console/admin/use-admin';
 import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { describeAccount } from '@/lib/console/payout-words';
 import { formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
-import { toastError } from '@/lib/toast-error';
 import { whenOnline } from '@/lib/when-online';
 import { EnterAccountButton, TakeOverButton } from './TakeOverButton';
 
 interface Transfer {
   refund: OwedRefund;
   account: BankAccount;
-}
-
-function Destination({ refund: { amountIdr, transferRef }, account }: Transfer): ReactElement {
-  const { t } = useTranslation(['allOrders', 'tracker']);
-  const copyButton = (what: string, text: string): ReactElement => (
-    <IconButton
-      icon="copy-outline"
-      label={t('refunds.copy', { what })}
-      onPress={() => void setStringAsync(text).then(() => toast(t('refunds.copied')), toastError)}
-    />
-  );
-  const [number, amount] = [t('tracker:bank.accountNo'), t('refunds.amount')];
-  return (
-    <Section title={t('refunds.sendTo')}>
-      <CardList>
-        <ListRow
-          title={dotted(account.bankName, account.accountName)}
-          subtitle={dotted(t('tracker:bank.bankName'), t('tracker:bank.accountName'))}
-        />
-        <ListRow title={account.accountNo} subtitle={number} action={copyButton(number, account.accountNo)} />
-        <ListRow title={formatRupiah(amountIdr)} subtitle={amount} action={copyButton(amount, String(amountIdr))} />
-        {transferRef ? <FactRow label={t('refunds.reference')} value={transferRef} /> : null}
-      </CardList>
-    </Section>
-  );
 }
 
 function TransferSheet({
@@ -80,7 +52,7 @@ function TransferSheet({
       onClose={onClose}
     >
       <Text variant="small">{t('recordBody', { amount: formatRupiah(amountIdr) })}</Text>
-      <Text variant="label">{dotted(account.bankName, account.accountNo, account.accountName)}</Text>
+      <Text variant="label">{describeAccount(account)}</Text>
       <TextField
         autoFocus
         autoCapitalize="characters"
@@ -95,10 +67,7 @@ function Refund({ refund }: { refund: OwedRefund }): ReactElement {
   const { t } = useTranslation(['allOrders', 'tracker', 'orders']);
   const { state, reason, orderId, orderCode, bankAccount } = refund;
   const [recording, setRecording] = useState(false);
-  // The admin may be away at the bank with these details, so a change never replaces them unnoticed.
-  const [account, setAccount] = useState(bankAccount);
-  const changed = !shallow(account, bankAccount);
-  if (changed && (!account || state === 'sent')) setAccount(bankAccount);
+  const { account, changed, showNew } = useSeenAccount(bankAccount, state === 'sent');
 
   const footer = (
     <Row wrap gap="md">
@@ -123,7 +92,7 @@ function Refund({ refund }: { refund: OwedRefund }): ReactElement {
           tone="wrong"
           title={t('refunds.changed.title')}
           body={t('refunds.changed.body')}
-          action={{ label: t('refunds.changed.action'), onPress: () => setAccount(bankAccount) }}
+          action={{ label: t('refunds.changed.action'), onPress: showNew }}
         />
       )}
       {refund.payerSuspended && state !== 'sent' && (
@@ -141,7 +110,11 @@ function Refund({ refund }: { refund: OwedRefund }): ReactElement {
         ) : null}
         <FactRow label={t('refunds.gatewayReference')} value={refund.paymentId} />
       </CardList>
-      {account && <Destination refund={refund} account={account} />}
+      {account && (
+        <TransferDetails account={account} amountIdr={refund.amountIdr}>
+          {refund.transferRef ? <FactRow label={t('refunds.reference')} value={refund.transferRef} /> : null}
+        </TransferDetails>
+      )}
       {account && recording && <TransferSheet refund={refund} account={account} onClose={() => setRecording(false)} />}
     </DetailPane>
   );

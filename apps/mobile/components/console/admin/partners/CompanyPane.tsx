@@ -1,5 +1,5 @@
 import type { PartnerRecord } from '@sesafar/contract';
-import type { PartnerState } from '@sesafar/rules';
+import { formatPhone, type PartnerState } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +23,7 @@ import {
 import { useAdminRecord } from '@/hooks/console/admin/use-admin';
 import { useApiMutation } from '@/hooks/use-api';
 import { formatDate } from '@/lib/dates';
+import { SameLicence, WaitingChange } from './LicenceChecks';
 
 const tones: Record<PartnerState, Signal> = {
   pending: 'waiting',
@@ -67,6 +68,7 @@ function Company({ partner }: { partner: PartnerRecord }): ReactElement {
   const { id, state, about, note, verifiedAt } = partner;
   const links = [
     ['receipt', t('partners.orders'), `/admin/orders?partner=${id}`],
+    ['cash', t('partners.payouts'), `/admin/payouts?show=all&id=${id}`],
     ['pricetags', t('parts.offerings'), `/admin/partners?part=offerings&partner=${id}`],
     ['star', t('parts.reviews'), `/admin/partners?part=reviews&partner=${id}`],
     ['globe', t('partners.publicPage'), `/partners/${id}`],
@@ -78,8 +80,11 @@ function Company({ partner }: { partner: PartnerRecord }): ReactElement {
         title={partner.companyName}
         trailing={<PartnerStateTag state={state} />}
       />
+      <SameLicence partner={partner} />
+      <WaitingChange key={partner.change?.askedAt} partner={partner} />
       <CardList>
         <FactRow label={t('partners.licence')} value={partner.licenseNo} />
+        {partner.phone ? <FactRow label={t('partners.phone')} value={formatPhone(partner.phone)} /> : null}
         <FactRow label={t('partners.applied')} value={formatDate(partner.appliedAt)} />
         {verifiedAt ? <FactRow label={t('partners.checked')} value={formatDate(verifiedAt)} /> : null}
       </CardList>

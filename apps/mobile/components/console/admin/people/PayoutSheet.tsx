@@ -2,13 +2,14 @@ import { type AccountRecord, payout } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { BankFields } from '@/components/console/payouts/BankFields';
 import { FormSheet, MoneyField, Notice, Text, TextField, toast, useField } from '@/components/ui';
 import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { nameAccount } from '@/lib/console/admin/admin-words';
 
 export function PayoutSheet({ account, onClose }: { account: AccountRecord; onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['accounts', 'allOrders', 'tracker']);
+  const { t } = useTranslation(['accounts', 'allOrders']);
   const { id, name, balanceIdr, walletEnabled } = account;
   const payOut = useApiMutation('payOutWallet');
   const form = useSchemaForm(payout.extend({ amountIdr: z.int().min(1).max(balanceIdr) }), {
@@ -30,14 +31,7 @@ export function PayoutSheet({ account, onClose }: { account: AccountRecord; onCl
       <Text variant="small">{t('wallets.payOutBody')}</Text>
       {walletEnabled && <Notice tone="waiting" icon="warning" body={t('wallets.stillSpendable')} />}
       <MoneyField label={t('allOrders:refunds.amount')} {...useField(control, 'amountIdr')} />
-      <TextField label={t('tracker:bank.bankName')} autoCapitalize="words" {...useField(control, 'bankName')} />
-      <TextField
-        label={t('tracker:bank.accountNo')}
-        inputMode="numeric"
-        autoComplete="off"
-        {...useField(control, 'accountNo')}
-      />
-      <TextField label={t('tracker:bank.accountName')} autoCapitalize="words" {...useField(control, 'accountName')} />
+      <BankFields control={control} />
       <TextField
         label={t('allOrders:refunds.reference')}
         autoCapitalize="characters"

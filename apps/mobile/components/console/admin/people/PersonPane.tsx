@@ -1,7 +1,7 @@
 import { type AccountRecord, hasAccess } from '@sesafar/contract';
 import { formatPhone, formatRupiah } from '@sesafar/rules';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatButton } from '@/components/console/admin/AccountLinks';
 import { DetailPane } from '@/components/console/DetailPane';
@@ -11,18 +11,21 @@ import { useUser } from '@/hooks/use-session';
 import { nameAccount } from '@/lib/console/admin/admin-words';
 import { formatDate } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
+import { whenOnline } from '@/lib/when-online';
+import { ReplacePhoneSheet } from './ReplacePhoneSheet';
 import { SuspendButton } from './SuspendButton';
 
-export function AccountTag({ account: { role, status } }: { account: AccountRecord }): ReactElement {
+export function AccountTag({ account: { role, status, staff } }: { account: AccountRecord }): ReactElement {
   const { t } = useTranslation(['accounts', 'inbox']);
   if (status === 'active')
-    return <Tag tone={role === 'admin' ? 'solid' : 'neutral'} label={t(`inbox:roles.${role}`)} />;
+    return <Tag tone={role === 'admin' ? 'solid' : 'neutral'} label={staff ? t('staff') : t(`inbox:roles.${role}`)} />;
   return <Tag tone={status === 'suspended' ? 'wrong' : 'waiting'} label={t(`statuses.${status}`)} />;
 }
 
 function Person({ account }: { account: AccountRecord }): ReactElement {
   const { t } = useTranslation(['accounts', 'inbox', 'auth', 'verification', 'wallet', 'allOrders']);
   const { id, role, status, email, phone, birthDate, partnerId, walletEnabled, balanceIdr } = account;
+  const [replacing, setReplacing] = useState(false);
   const books = hasAccess('booker', account);
   const wallet = dotted(t(walletEnabled ? 'wallets.on' : 'wallets.off'), formatRupiah(balanceIdr));
   const link = (icon: IconName, title: string, href: string, subtitle?: string): ReactElement => (
@@ -31,7 +34,7 @@ function Person({ account }: { account: AccountRecord }): ReactElement {
   return (
     <>
       <Banner
-        eyebrow={t(`inbox:roles.${role}`)}
+        eyebrow={account.staff ? t('staff') : t(`inbox:roles.${role}`)}
         title={nameAccount(account)}
         trailing={<Avatar large name={account.name} />}
       >
@@ -53,7 +56,11 @@ function Person({ account }: { account: AccountRecord }): ReactElement {
         {partnerId ? link('briefcase', t('allOrders:partner'), `/admin/partners?id=${partnerId}`) : null}
         {role === 'admin' && link('finger-print', t('acts'), `/admin/audit?admin=${id}`)}
         {link('time', t('history'), `/admin/audit?person=${id}`)}
+        {role !== 'admin' && (
+          <ListRow icon="call" title={t('lostPhone.action')} onPress={whenOnline(() => setReplacing(true))} />
+        )}
       </CardList>
+      {replacing && <ReplacePhoneSheet account={account} onClose={() => setReplacing(false)} />}
     </>
   );
 }
@@ -65,7 +72,12 @@ export function PersonPane({ id }: { id: string }): ReactElement {
   const footer = account && (
     <Row wrap gap="md">
       {!suspended && account.role !== 'admin' && <ChatButton userId={id} />}
-      <SuspendButton userId={id} partnerId={account.partnerId} name={nameAccount(account)} suspended={suspended} />
+      <SuspendButton
+        userId={id}
+        partnerId={account.staff ? null : account.partnerId}
+        name={nameAccount(account)}
+        suspended={suspended}
+      />
     </Row>
   );
   return (

@@ -1,6 +1,5 @@
 import type { QueuedDocument } from '@sesafar/contract';
 import { widths } from '@sesafar/design-tokens';
-import { passportLasts, passportNeededUntil } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openAccount } from '@/components/console/admin/AccountLinks';
@@ -9,18 +8,18 @@ import { countryName } from '@/lib/account/countries';
 import { nameAccount } from '@/lib/console/admin/admin-words';
 import { formatDate } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
+import { dateWarningOf } from './queued-file';
 import type { Decision } from './use-decision';
 
-function Expiry({ document: { type, trip }, date }: { document: QueuedDocument; date: string | null }): ReactElement {
+function Expiry({ document }: { document: QueuedDocument }): ReactElement {
   const { t } = useTranslation('verification');
-  const value = date ? formatDate(date) : t('facts.notGiven');
-  if (type !== 'passport' || !trip) return <Fact value={value} label={t('expiry.label')} />;
-  if (passportLasts(date, trip.endDate)) return <Fact value={value} label={t('expiry.lasts')} />;
+  const { expiryDate, trip } = document;
+  const warned = dateWarningOf(document) !== undefined;
   return (
     <Fact
-      tone="wrong"
-      value={value}
-      label={t('expiry.tooSoon', { date: formatDate(passportNeededUntil(trip.endDate)) })}
+      tone={warned ? 'wrong' : undefined}
+      value={expiryDate ? formatDate(expiryDate) : t('facts.notGiven')}
+      label={t(expiryDate && trip && !warned ? 'expiry.lasts' : 'expiry.label')}
     />
   );
 }
@@ -28,9 +27,9 @@ function Expiry({ document: { type, trip }, date }: { document: QueuedDocument; 
 /** What was typed, to hold against the file. */
 export function DocumentFacts({
   document,
-  draft,
+  draft = {},
   edit,
-}: { document: QueuedDocument } & Pick<Decision, 'draft' | 'edit'>): ReactElement {
+}: { document: QueuedDocument } & Partial<Pick<Decision, 'draft' | 'edit'>>): ReactElement {
   const { t } = useTranslation(['verification', 'traveller']);
   const { type, owner, passportNo, issuedDate, expiryDate } = document;
   const { name, birthDate, gender, nationality } = document.traveller;
@@ -49,9 +48,9 @@ export function DocumentFacts({
         {type !== 'photo' && (
           <Row gap="none" align="start">
             <Column shrink>
-              <Expiry document={document} date={draft.expiryDate || expiryDate} />
+              <Expiry document={{ ...document, expiryDate: draft.expiryDate || expiryDate }} />
             </Column>
-            {draft.expiryDate === undefined && (
+            {edit && draft.expiryDate === undefined && (
               <IconButton
                 icon="create-outline"
                 label={t('expiry.correct')}
@@ -64,7 +63,7 @@ export function DocumentFacts({
           <Fact value={`${nameAccount(owner)} ›`} label={t('facts.owner')} />
         </Touchable>
       </Grid>
-      {draft.expiryDate !== undefined && (
+      {edit && draft.expiryDate !== undefined && (
         <DateField
           label={t('expiry.field')}
           hint={t('expiry.hint')}

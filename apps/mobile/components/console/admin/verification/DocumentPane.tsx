@@ -5,8 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FileView } from '@/components/account/files/FileViewer';
 import { DetailPane } from '@/components/console/DetailPane';
-import { Button, ChoiceChips, Field, Row, TextField, useWide } from '@/components/ui';
+import {
+  Button,
+  ChoiceChips,
+  ConfirmButton,
+  ConfirmDialog,
+  Field,
+  Notice,
+  Row,
+  TextField,
+  useWide,
+} from '@/components/ui';
 import { useShortcuts } from '@/hooks/console/use-shortcuts';
+import { useApiMutation } from '@/hooks/use-api';
 import { DocumentFacts } from './DocumentFacts';
 import { fileOf } from './queued-file';
 import { stockReasons, useDecision } from './use-decision';
@@ -35,9 +46,35 @@ function Files({ document, next }: Omit<DocumentPaneProps, 'onDecided'>): ReactE
   );
 }
 
+export function DecidedPane({ document, onDecided }: DocumentPaneProps): ReactElement {
+  const { t } = useTranslation('verification');
+  const reopen = useApiMutation('reopenDocument');
+  const { id, state, rejectReason } = document;
+  const footer = (
+    <Row>
+      <ConfirmButton
+        variant="outline"
+        {...t('reopen', { returnObjects: true })}
+        onConfirm={() => reopen.mutateAsync({ id, seenState: state }).then(() => onDecided(id))}
+      />
+    </Row>
+  );
+  return (
+    <DetailPane footer={footer}>
+      <Notice
+        tone={state === 'rejected' ? 'wrong' : 'good'}
+        title={t(`states.${state}`)}
+        body={rejectReason ?? undefined}
+      />
+      <Files document={document} next={undefined} />
+      <DocumentFacts document={document} />
+    </DetailPane>
+  );
+}
+
 export function DocumentPane({ document, next, onDecided }: DocumentPaneProps): ReactElement {
   const { t } = useTranslation('verification');
-  const { draft, edit, seen, busy, verify, reject } = useDecision(document, onDecided);
+  const { draft, edit, seen, busy, warning, verify, verifyAnyway, reject } = useDecision(document, onDecided);
   const hasKeys = useShortcuts({
     v: verify,
     r: reject,
@@ -57,6 +94,15 @@ export function DocumentPane({ document, next, onDecided }: DocumentPaneProps): 
   );
   return (
     <DetailPane footer={footer} hint={useWide() && hasKeys ? t('keys') : undefined} scrollRef={scroller}>
+      {warning ? <Notice tone="wrong" body={warning} /> : null}
+      <ConfirmDialog
+        visible={draft.asked === true}
+        title={t('anyway.title')}
+        body={warning}
+        confirmLabel={t('anyway.confirm')}
+        onConfirm={verifyAnyway}
+        onClose={() => edit({})}
+      />
       <Files document={document} next={next} />
       <DocumentFacts key={document.id} document={document} draft={draft} edit={edit} />
       <Field label={t('reason')} error={draft.lacksReason ? t('reasonNeeded') : undefined}>

@@ -1,5 +1,5 @@
 import type { QueuedDocument } from '@sesafar/contract';
-import { dayInRiyadh, daysBetween, MINUTE_MS } from '@sesafar/rules';
+import { dayInRiyadh, daysBetween, MINUTE_MS, type DocumentState } from '@sesafar/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConsoleSplit } from '@/components/console/ConsoleSplit';
@@ -9,8 +9,8 @@ import { EmptyState, Loaded, PagedList, Tag, Text, useWide } from '@/components/
 import { useServerNow } from '@/hooks/use-server-now';
 import { formatElapsed } from '@/lib/elapsed';
 import { dotted } from '@/lib/figures';
-import { DocumentPane } from './DocumentPane';
-import { holderOf } from './queued-file';
+import { DecidedPane, DocumentPane } from './DocumentPane';
+import { holderOf, kindOf } from './queued-file';
 import { useDocumentQueue } from './use-document-queue';
 
 const URGENT_DAYS = 7;
@@ -24,11 +24,21 @@ function DepartureTag({ trip, now }: Pick<QueuedDocument, 'trip'> & { now: numbe
   return <Tag tone={tone} label={days > 0 ? t('leavesIn', { count: days }) : t('neededNow')} />;
 }
 
-export function DocumentQueue({ title, tabs }: { title: string; tabs: ReactNode }): ReactElement {
-  const { t } = useTranslation(['verification', 'catalog']);
+interface DocumentQueueProps {
+  title: string;
+  filters: ReactNode;
+  state: DocumentState;
+  q: string | undefined;
+}
+
+export function DocumentQueue({ title, filters, state, q }: DocumentQueueProps): ReactElement {
+  const { t } = useTranslation(['verification', 'consoles']);
   const now = useServerNow(MINUTE_MS);
-  const { query, waiting, id, current, next, choose, onDecided } = useDocumentQueue();
-  const cleared = <EmptyState icon="checkmark-done" title={t('empty.title')} body={t('empty.body')} />;
+  const { query, waiting, id, current, next, choose, onDecided } = useDocumentQueue(state, q);
+  const undecided = state === 'uploaded';
+  const Pane = undecided ? DocumentPane : DecidedPane;
+  const nothing = t(q ? 'consoles:noMatch' : undecided ? 'empty' : 'noneDecided', { returnObjects: true });
+  const cleared = <EmptyState icon={q ? 'search' : 'checkmark-done'} {...nothing} />;
   const saysSoBeside = useWide() && !id && query.data && waiting.length === 0;
 
   const list = (
@@ -37,8 +47,8 @@ export function DocumentQueue({ title, tabs }: { title: string; tabs: ReactNode 
       gap="sm"
       header={
         <>
-          {tabs}
-          {waiting.length > 0 && (
+          {filters}
+          {undecided && waiting.length > 0 && (
             <Text variant="caption" tone="muted">
               {t('order')}
             </Text>
@@ -49,7 +59,7 @@ export function DocumentQueue({ title, tabs }: { title: string; tabs: ReactNode 
       renderItem={(document) => (
         <ItemCard
           title={holderOf(document)}
-          caption={dotted(t(`catalog:documents.${document.type}`), formatElapsed(now - Date.parse(document.createdAt)))}
+          caption={dotted(kindOf(document), formatElapsed(now - Date.parse(document.createdAt)))}
           trailing={<DepartureTag trip={document.trip} now={now} />}
           chosen={document.id === id}
           onPress={() => choose(document.id)}
@@ -76,9 +86,13 @@ export function DocumentQueue({ title, tabs }: { title: string; tabs: ReactNode 
       title={title}
       query={query}
       list={list}
-      detail={id && (current ? <DocumentPane document={current} next={next} onDecided={onDecided} /> : gone)}
-      detailHeader={{ title: current ? t(`catalog:documents.${current.type}`) : title }}
-      placeholder={saysSoBeside && cleared}
+      detail={id && (current ? <Pane document={current} next={next} onDecided={onDecided} /> : gone)}
+      detailHeader={{ title: current ? kindOf(current) : title }}
+      placeholder={
+        saysSoBeside
+          ? cleared
+          : !undecided && <EmptyState icon="document-text" {...t('choose', { returnObjects: true })} />
+      }
     />
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CompanyList } from '@/components/console/admin/partners/Companies';
-import { useLinkedChoice } from '@/components/console/use-filters';
-import { Segments } from '@/components/ui';
+import { documentStates } from '@sesafar/rules';
+import { ViewChips } from '@/components/console/ViewChips';
+import { Applications } from '@/components/console/admin/partners/Companies';
+import { useLinkedChoice, useSearch } from '@/components/console/use-filters';
+import { SearchField, Segments } from '@/components/ui';
 import { useQueues } from '@/hooks/console/admin/use-admin';
 import { withCount } from '@/lib/console/admin/admin-words';
 import { DocumentQueue } from './DocumentQueue';
@@ -13,6 +15,8 @@ export function Verification(): ReactElement {
   const { t } = useTranslation(['verification', 'admin']);
   const queues = useQueues().data;
   const [part = 'documents', setPart] = useLinkedChoice('part', parts);
+  const [state = 'uploaded', setState] = useLinkedChoice('show', documentStates);
+  const [q, search] = useSearch();
   const title = t('admin:sections.verification');
   const tabs = (
     <Segments
@@ -22,9 +26,13 @@ export function Verification(): ReactElement {
       onChange={setPart}
     />
   );
-  return part === 'documents' ? (
-    <DocumentQueue title={title} tabs={tabs} />
-  ) : (
-    <CompanyList title={title} filters={tabs} state="pending" />
+  if (part === 'applications') return <Applications title={title} tabs={tabs} />;
+  const filters = (
+    <>
+      {tabs}
+      <SearchField label={t('search')} {...search} />
+      <ViewChips views={documentStates} labelOf={(name) => t(`states.${name}`)} value={state} onChange={setState} />
+    </>
   );
+  return <DocumentQueue title={title} filters={filters} state={state} q={q} />;
 }

@@ -1,4 +1,4 @@
-import type { QueuedDocument } from '@sesafar/contract';
+import { isRefusal, type QueuedDocument } from '@sesafar/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
@@ -6,7 +6,7 @@ import { toast } from '@/components/ui';
 import { useKeptFiles } from '@/hooks/account/use-private-files';
 import { useApiMutation } from '@/hooks/use-api';
 import { toastError } from '@/lib/toast-error';
-import { fileOf } from './queued-file';
+import { dateWarningOf, fileOf } from './queued-file';
 
 export const stockReasons = ['blurred', 'cutOff', 'nameDiffers', 'wrong'] as const;
 
@@ -19,6 +19,8 @@ interface Draft {
   /** Set once the admin starts to correct it. */
   expiryDate?: string;
   lacksReason?: boolean;
+  /** The admin is being asked whether to verify it despite its dates. */
+  asked?: boolean;
 }
 
 export interface Decision {
@@ -27,7 +29,11 @@ export interface Decision {
   /** The file is on screen. */
   seen: boolean;
   busy: 'verify' | 'reject' | undefined;
+  /** What is wrong with its dates. */
+  warning: string | undefined;
+  /** Asks first where there is a warning. */
   verify: () => void;
+  verifyAnyway: () => void;
   reject: () => void;
 }
 
@@ -42,19 +48,27 @@ export function useDecision(document: QueuedDocument, onDecided: (id: string) =>
   const seen = useKeptFiles([file]) === 'saved' && lookedAtId === id;
   const busy = verifying.isPending ? 'verify' : rejecting.isPending ? 'reject' : undefined;
 
-  const edit = (changes: Draft): void => setDrafts({ ...drafts, [id]: { ...draft, lacksReason: false, ...changes } });
+  const edit = (changes: Draft): void =>
+    setDrafts({ ...drafts, [id]: { ...draft, lacksReason: false, asked: false, ...changes } });
   const version = { id, seenState: 'uploaded' } as const;
-  const then = (outcome: 'verified' | 'rejected') => ({
-    onError: (error: Error) => toastError(error),
-    onSuccess() {
-      toast(t(outcome, { file: file.title }));
-      onDecided(id);
-    },
-  });
+  const warning = dateWarningOf({ ...document, expiryDate: draft.expiryDate || document.expiryDate });
 
-  function verify(): void {
+  // By the promise, since another admin's decision may have closed this pane before the answer comes.
+  function follow(request: Promise<unknown>, outcome: 'verified' | 'rejected'): void {
+    request.then(
+      () => {
+        toast(t(outcome, { file: file.title }));
+        onDecided(id);
+      },
+      (error: Error) =>
+        isRefusal(error, 'already_decided') ? toast(t('clash'), { tone: 'wrong' }) : toastError(error),
+    );
+  }
+
+  function verifyAnyway(): void {
+    edit({});
     const expiryDate = draft.expiryDate === document.expiryDate ? undefined : draft.expiryDate || undefined;
-    if (seen && !busy) verifying.mutate({ ...version, expiryDate }, then('verified'));
+    if (seen && !busy) follow(verifying.mutateAsync({ ...version, expiryDate }), 'verified');
   }
 
   function reject(): void {
@@ -63,8 +77,9 @@ export function useDecision(document: QueuedDocument, onDecided: (id: string) =>
     const rejectReason =
       reason === 'other' ? typedReason?.trim() : reason && t(`told.${reason}`, { lng: owner.language });
     if (!rejectReason) edit({ lacksReason: true });
-    else if (!busy) rejecting.mutate({ ...version, rejectReason }, then('rejected'));
+    else if (!busy) follow(rejecting.mutateAsync({ ...version, rejectReason }), 'rejected');
   }
 
-  return { draft, edit, seen, busy, verify, reject };
+  const verify = warning ? () => edit({ asked: seen }) : verifyAnyway;
+  return { draft, edit, seen, busy, warning, verify, verifyAnyway, reject };
 }

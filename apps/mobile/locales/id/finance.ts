@@ -1,0 +1,47 @@
+import type { finance as en } from '../en/finance';
+
+export const finance: typeof en = {
+  month: 'Bulan',
+  earlier: 'Bulan sebelumnya',
+  later: 'Bulan berikutnya',
+  closed: 'Sudah tutup buku',
+  open: 'Bulan berjalan',
+  balanceNow: 'Saldo saat ini',
+  openedWith: 'Saldo awal {{amount}}',
+  refundsSent: 'Pengembalian terkirim',
+  whose: 'Menurut pemilik dana',
+  inRupiah: 'Dalam rupiah',
+  lines: {
+    opening: 'Saldo awal',
+    moneyIn: 'Uang masuk',
+    walletPayments: 'Dibayar dari dompet',
+    refunds: 'Pengembalian dana',
+    endedOrders: 'Pesanan berakhir',
+    commission: 'Komisi',
+    payouts: 'Pencairan ke mitra',
+    walletPayouts: 'Pencairan dompet',
+    settledOutside: 'Diselesaikan di luar buku',
+    closing: 'Saldo akhir',
+  },
+  holders: {
+    wallets: 'Dompet',
+    orders: 'Pesanan',
+    refundsOwed: 'Utang refund',
+    partners: 'Mitra',
+    operator: 'Pengelola',
+    total: 'Total',
+  },
+  outside: {
+    title: 'Untuk dicocokkan dengan mutasi',
+    hint: 'Semua dihitung pada hari dana berpindah, menurut WIB.',
+    gatewayIn: 'Masuk lewat gerbang pembayaran',
+    gatewayOut: 'Kembali lewat gerbang pembayaran',
+    bankOut: 'Ditransfer dari bank',
+  },
+  ledger: {
+    action: 'Unduh buku besar',
+    title: 'Buku besar {{month}}',
+    body: 'Berkas .xlsx berisi ringkasan bulan dan setiap transaksi, dengan nomor referensi gerbang pembayaran dan bank. Muat {{limit, number}} transaksi, jadi unduh bulan yang lebih padat per bagian.',
+    confirm: 'Unduh',
+  },
+};
