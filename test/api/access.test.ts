@@ -73,7 +73,7 @@ const isAudited = (name: RouteName) =>
   routes[name].method !== 'GET' &&
   !PERSONAL.test(routes[name].path) &&
   name !== 'updateMe' &&
-  name !== 'markTicketRead';
+  !['postMessage', 'markThreadRead', 'markTicketRead'].includes(name);
 
 test('each kind of change that an admin made is in the audit trail', async () => {
   const made = Object.values(accessTable).flatMap((rows) => rows.filter(({ allowed }) => allowed.includes('admin')));

@@ -46,6 +46,7 @@ export const queueNames = [
   'documents',
   'chats',
   'tickets',
+  'reports',
   'to_transfer',
   'stuck',
   'needs_account',

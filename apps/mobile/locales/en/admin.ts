@@ -50,6 +50,7 @@ export const admin = {
     documents: 'Documents to check',
     chats: 'Chats to answer',
     tickets: 'Tickets to answer',
+    reports: 'Reports to review',
     to_transfer: 'Refunds to transfer',
     stuck: 'Stuck refunds',
     needs_account: 'Refunds with no account',

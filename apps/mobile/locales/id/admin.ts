@@ -52,6 +52,7 @@ export const admin: typeof en = {
     documents: 'Dokumen belum diperiksa',
     chats: 'Chat belum dijawab',
     tickets: 'Tiket belum dijawab',
+    reports: 'Pengaduan belum ditinjau',
     to_transfer: 'Dana perlu ditransfer',
     stuck: 'Pengembalian tertahan',
     needs_account: 'Pengembalian tanpa rekening',

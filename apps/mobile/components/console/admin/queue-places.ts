@@ -11,6 +11,7 @@ export const queuePlaces: Record<QueueName, { href: string; icon: IconName; late
   balance_overdue: { href: '/admin/orders?show=balance_overdue', icon: 'card', lateAfterMs: 3 * DAY_MS },
   chats: { href: '/admin/chats', icon: 'chatbubbles', lateAfterMs: HOUR_MS },
   tickets: { href: '/admin/tickets', icon: 'help-buoy', lateAfterMs: DAY_MS },
+  reports: { href: '/admin/reports', icon: 'flag', lateAfterMs: DAY_MS },
   cancel_requests: { href: '/admin/orders?show=cancel_requests', icon: 'close-circle', lateAfterMs: DAY_MS },
   document_trouble: { href: '/admin/orders?show=document_trouble', icon: 'document-text', lateAfterMs: 3 * DAY_MS },
   overdue: { href: '/admin/orders?show=overdue', icon: 'alarm', lateAfterMs: 7 * DAY_MS },

@@ -6,7 +6,7 @@ import { queuePlaces } from './queue-places';
 
 /** The console's menu. A section counts the queues that open in it. */
 export function useAdminSections(): ConsoleSection[] {
-  const { t } = useTranslation(['admin', 'inbox', 'content', 'broadcast']);
+  const { t } = useTranslation(['admin', 'inbox', 'reportQueue', 'content', 'broadcast']);
   const waiting = Object.entries(useQueues().data ?? {});
   const [queues, accounts, operator] = [t('groups.queues'), t('groups.accounts'), t('groups.operator')];
   const sections: ConsoleSection[] = [
@@ -17,6 +17,7 @@ export function useAdminSections(): ConsoleSection[] {
     { href: '/admin/payouts', label: t('sections.payouts'), icon: 'cash', group: queues },
     { href: '/admin/chats', label: t('inbox:chats.title'), icon: 'chatbubbles', group: queues },
     { href: '/admin/tickets', label: t('inbox:tickets.title'), icon: 'help-buoy', group: queues },
+    { href: '/admin/reports', label: t('reportQueue:title'), icon: 'flag', group: queues },
     { href: '/admin/partners', label: t('sections.partners'), icon: 'briefcase', group: accounts },
     { href: '/admin/people', label: t('sections.people'), icon: 'people', group: accounts },
     { href: '/admin/wallets', label: t('sections.wallets'), icon: 'wallet', group: accounts },

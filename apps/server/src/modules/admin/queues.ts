@@ -17,6 +17,7 @@ type OwnQueue = Exclude<QueueName, 'chats' | 'tickets'>;
 /** When each thing in a queue began to wait. */
 const waitingSince = (now: Date): Record<OwnQueue, SQL> => ({
   documents: sql`select created_at from documents where ${awaitsChecking} order by 1`,
+  reports: sql`select created_at from reports where state = 'open' order by id`,
   applications: sql`select applied_at from partners where state = 'pending' order by 1`,
   company_changes: sql`select asked_at from company_changes order by 1`,
   payouts: sql`select null::timestamptz from (${partnerBalances()}) as balances where payable_idr > 0`,
