@@ -21,7 +21,7 @@ export const refusals = {
   offering_taken_down: [409, 'An admin took this offering down, and must allow it first'],
   applicant_suspended: [409, "The applicant's account is suspended. Restore it first"],
   already_employed: [409, 'This account already belongs to a company'],
-  no_bank_account: [409, 'The partner has not named a bank account'],
+
   bank_account_changed: [409, 'Another bank account has been named since'],
   reference_used: [409, 'Another payout has this transfer reference'],
   quota_full: [409, 'Full'],

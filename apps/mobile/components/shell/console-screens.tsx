@@ -9,20 +9,24 @@ import { Content } from '@/components/console/admin/content/Content';
 import { EditArticle } from '@/components/console/admin/content/EditArticle';
 import { ExchangeRates } from '@/components/console/admin/content/ExchangeRates';
 import { FaqEditor } from '@/components/console/admin/content/FaqEditor';
+import { Finance } from '@/components/console/admin/finance/Finance';
 import { Chats } from '@/components/console/admin/inbox/Chats';
 import { Tickets } from '@/components/console/admin/inbox/Tickets';
 import { AllOrders } from '@/components/console/admin/orders/AllOrders';
 import { Refunds } from '@/components/console/admin/orders/Refunds';
 import { AdminOverview } from '@/components/console/admin/overview/AdminOverview';
 import { Partners } from '@/components/console/admin/partners/Partners';
+import { Payees } from '@/components/console/admin/payouts/Payees';
 import { People } from '@/components/console/admin/people/People';
 import { WalletControl } from '@/components/console/admin/people/WalletControl';
 import { Reports } from '@/components/console/admin/reports/Reports';
 import { useAdminSections } from '@/components/console/admin/use-admin-sections';
 import { Verification } from '@/components/console/admin/verification/Verification';
 import { PartnerChats } from '@/components/console/partner/chats/PartnerChats';
+import { Company } from '@/components/console/partner/company/Company';
 import { Quota } from '@/components/console/partner/departures/Quota';
 import { IncomingOrders } from '@/components/console/partner/IncomingOrders';
+import { Payouts } from '@/components/console/partner/money/Payouts';
 import { EditOffering } from '@/components/console/partner/offerings/EditOffering';
 import { MyOfferings } from '@/components/console/partner/offerings/MyOfferings';
 import { OfferingEditor } from '@/components/console/partner/offerings/OfferingEditor';
@@ -34,6 +38,8 @@ import { ConsoleSections } from '@/components/console/use-console-menu';
 import { addWords } from '@/lib/i18n';
 import * as en from '@/locales/en/console-only';
 import * as id from '@/locales/id/console-only';
+
+export { JoinPage } from '@/components/console/partner/company/Employers';
 
 addWords({ en, id });
 
@@ -50,7 +56,9 @@ const adminScreens = {
   EditArticle,
   ExchangeRates,
   FaqEditor,
+  Finance,
   Partners,
+  Payees,
   People,
   Refunds,
   Reports,
@@ -60,12 +68,14 @@ const adminScreens = {
 };
 
 const partnerScreens = {
+  Company,
   EditOffering,
   IncomingOrders,
   MyOfferings,
   OfferingEditor,
   PartnerChats,
   PartnerOverview,
+  Payouts,
   Quota,
   ReviewsReceived,
   Sales,

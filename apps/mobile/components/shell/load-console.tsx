@@ -40,3 +40,11 @@ export function partnerScreen(name: Screens.PartnerScreenName): ComponentType {
     </PartnerGate>
   );
 }
+
+export function JoinScreen(): ReactElement {
+  return (
+    <RequireAccount>
+      <ConsoleScreens of="partner">{({ JoinPage }) => <JoinPage />}</ConsoleScreens>
+    </RequireAccount>
+  );
+}

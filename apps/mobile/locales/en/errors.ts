@@ -68,7 +68,7 @@ export const errors = {
     own_employer: 'You cannot book from the company that you work for.',
     applicant_suspended: 'This applicant’s account is suspended. Restore it under People first.',
     already_employed: 'This account already belongs to a company.',
-    no_bank_account: 'The partner has not named a bank account yet.',
+
     already_listed: 'This person, NIK or passport number is already on the roster.',
     room_full: 'That room has no bed left for this room type.',
     room_mixed: 'A room holds one sex, unless everyone in it is on one order or marked as one family.',

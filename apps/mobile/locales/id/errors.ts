@@ -70,7 +70,7 @@ export const errors: typeof en = {
     own_employer: 'Anda tidak bisa memesan dari perusahaan tempat Anda bekerja.',
     applicant_suspended: 'Akun pendaftar ini sedang ditangguhkan. Pulihkan dahulu di menu Pengguna.',
     already_employed: 'Akun ini sudah tergabung di sebuah perusahaan.',
-    no_bank_account: 'Mitra belum mengisi rekening bank.',
+
     already_listed: 'Orang, NIK, atau nomor paspor ini sudah ada di daftar jemaah.',
     room_full: 'Kamar itu sudah penuh untuk tipe kamar ini.',
     room_mixed: 'Satu kamar hanya untuk satu jenis kelamin, kecuali semuanya satu pesanan atau ditandai satu keluarga.',
