@@ -59,6 +59,8 @@ export const departure = slot.omit({ termsVersion: true, days: true, revision: t
   salesCloseAt: instant,
   /** The part of `booked` that still awaits payment. */
   held: z.number(),
+  /** The part of `booked` that the partner sold in its own office. */
+  office: z.number().optional(),
 });
 export type Departure = z.output<typeof departure>;
 

@@ -10,7 +10,7 @@ import {
 } from '@sesafar/rules';
 import { clearable, ministryDetails, ministryForm, pastDate, rosterHotel, visaFile } from './arrangements';
 import { passportNo } from './documents';
-import { calendarDate, instant, line, phone, problem, properName, text } from './fields';
+import { calendarDate, count, instant, line, phone, problem, properName, text } from './fields';
 import { categoryFacts } from './offering-facts';
 import { manifestOrder, manifestTraveller } from './partner-console';
 
@@ -29,6 +29,7 @@ export type OfficeField = keyof OfficeDetails;
 export const officeFields = officePilgrimForm.keyof().options;
 
 export const roomNumber = line(12).toUpperCase();
+export const busForm = z.object({ seats: count(6, 100) });
 
 const rosterPerson = manifestTraveller.extend({
   ...ministryDetails.shape,
@@ -54,7 +55,7 @@ const rosterPerson = manifestTraveller.extend({
 });
 export type RosterPerson = z.output<typeof rosterPerson>;
 
-const tripPlan = categoryFacts.package.pick({ stays: true, itinerary: true });
+const tripPlan = categoryFacts.package.pick({ stays: true, itinerary: true, roomSharing: true });
 
 export const roster = z.object({ hotels: z.array(rosterHotel), plan: tripPlan, people: z.array(rosterPerson) });
 export type Roster = z.output<typeof roster>;
@@ -68,7 +69,7 @@ export const newDates = z
   .object({ startDate: calendarDate, endDate: calendarDate })
   .refine(({ startDate, endDate }) => startDate <= endDate, problem('date_order', 'endDate'));
 export const moveForm = newDates.safeExtend({ note: reason });
-export const revisionForm = tripPlan.extend({ note: reason });
+export const revisionForm = tripPlan.omit({ roomSharing: true }).extend({ note: reason });
 
 export const changePreview = z.object({
   orders: z.number(),

@@ -118,6 +118,10 @@ export function roomsIn<Person extends Pick<Guest, 'rooms'>>(
   return [...groupedBy(people, ({ rooms }) => rooms[hotelKey])].sort(([one], [other]) => byNumber(one, other));
 }
 
+export function lastRoomNumber(rooms: readonly [string, unknown][]): number {
+  return Math.max(0, ...rooms.map(([number]) => (/^\d{1,6}$/.test(number) ? Number(number) : 0)));
+}
+
 /** Why only an admin may make this move. */
 export function whyMoveNeedsAdmin(
   from: SlotDates,

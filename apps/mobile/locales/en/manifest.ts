@@ -7,6 +7,7 @@ export const manifest = {
   unverified: 'Not yet verified ({{count}})',
   empty: 'Nobody on the manifest',
   emptyHint: 'Travellers are listed from when their order is paid until it ends.',
+  owes: '{{amount}} to pay',
   female: 'Female',
   male: 'Male',
   born: 'Born {{date}}',

@@ -9,6 +9,7 @@ export const manifest: typeof en = {
   unverified: 'Belum terverifikasi ({{count}})',
   empty: 'Manifes kosong',
   emptyHint: 'Jemaah tercantum sejak pesanannya dibayar sampai pesanan itu berakhir.',
+  owes: 'Sisa {{amount}}',
   female: 'Perempuan',
   male: 'Laki-laki',
   born: 'Lahir {{date}}',

@@ -15,6 +15,15 @@ export const filePicker: FilePicker = {
     return chosen?.file ? describe(chosen.uri, chosen.file) : null;
   },
 
+  async chooseSheet() {
+    // An .xls is let through, so that its owner is told how to save it.
+    const chosen = (await getDocumentAsync({ type: ['.xlsx', '.xlsm', '.xls', '.csv', '.txt'], base64: false }))
+      .assets?.[0];
+    return chosen?.file
+      ? { ...describe(chosen.uri, chosen.file), body: await readFile(describe(chosen.uri, chosen.file)) }
+      : null;
+  },
+
   async choosePictures(limit) {
     const { assets } = await getDocumentAsync({
       type: ['image/jpeg', 'image/png'],

@@ -29,6 +29,14 @@ async function firstPhoto({ assets }: ImagePicker.ImagePickerResult): Promise<Pi
   return photo ? toJpeg(photo.uri, photo.fileName ?? 'photo') : null;
 }
 
+async function chooseDocument(type: string[]): Promise<PickedFile | null> {
+  const file = (await getDocumentAsync({ type })).assets?.[0];
+  if (!file) return null;
+  // Android will not send a file that has no type.
+  const { uri, name, mimeType = 'application/octet-stream', size = 0 } = file;
+  return { uri, name, mimeType, sizeBytes: size };
+}
+
 export const filePicker: FilePicker = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -54,11 +62,14 @@ export const filePicker: FilePicker = {
   },
 
   async chooseFile() {
-    const file = (await getDocumentAsync({ type: ['image/*', 'application/pdf'] })).assets?.[0];
-    if (!file) return null;
-    // Android will not send a file that has no type.
-    const { uri, name, mimeType = 'application/octet-stream', size = 0 } = file;
-    return mimeType.startsWith('image/') ? toJpeg(uri, name) : { uri, name, mimeType, sizeBytes: size };
+    const file = await chooseDocument(['image/*', 'application/pdf']);
+    return file?.mimeType.startsWith('image/') ? toJpeg(file.uri, file.name) : file;
+  },
+
+  async chooseSheet() {
+    // Android's apps give a CSV any of half a dozen types.
+    const file = await chooseDocument(['*/*']);
+    return file && { ...file, body: await readFile(file) };
   },
 };
 

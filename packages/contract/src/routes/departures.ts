@@ -3,6 +3,7 @@ import { MAX_BUSES, MAX_ROSTER_PEOPLE, visaStates } from '@sesafar/rules';
 import { byId, count, flag, id, pageOf, pageQuery } from '../fields';
 import { slot } from '../offerings';
 import {
+  busForm,
   changePreview,
   departureChange,
   moveForm,
@@ -119,7 +120,7 @@ export const departuresRoutes = {
     ...write,
     path: '/partner/slots/:id/bus-proposal',
     summary: 'Gives a bus to those who have none, keeping orders and families together',
-    input: byId.extend({ seats: count(6, 100) }),
+    input: byId.extend(busForm.shape),
     output: proposed,
   },
   getRosterDownload: {

@@ -4,9 +4,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { formatPhone, formatRupiah } from '@sesafar/rules';
 import { CardList, Column, Fact, ListRow, Row, type Signal, Tag, Text, useEnlargement } from '@/components/ui';
 import { countryName } from '@/lib/account/countries';
-import { formatDate } from '@/lib/dates';
+import { formatDate, formatDateRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { StatusTag } from './StatusTag';
 
@@ -18,7 +19,7 @@ const tones: Record<ManifestState, Signal> = {
   expires_too_soon: 'wrong',
 };
 
-function DocumentTags({ traveller: { documents, changedTo } }: { traveller: ManifestTraveller }): ReactElement {
+export function DocumentTags({ traveller: { documents, changedTo } }: { traveller: ManifestTraveller }): ReactElement {
   const { t } = useTranslation(['manifest', 'catalog']);
   const open = documents.filter(({ state }) => state !== 'verified');
   return (
@@ -88,12 +89,20 @@ export function TravellerRow({
 
 /** The travellers of one order. */
 export function ManifestCard({ order, quantity }: { order: ManifestOrder; quantity: string }): ReactElement {
+  const { t } = useTranslation(['manifest', 'orders']);
+  const { daily, startDate, endDate, meeting, room, balanceIdr } = order;
+  const booked = dotted(
+    quantity,
+    room && t(`orders:rooms.${room}`),
+    balanceIdr > 0 && t('owes', { amount: formatRupiah(balanceIdr) }),
+  );
+  const where = dotted(meeting?.time, meeting?.place, meeting?.flightNo, meeting?.phone && formatPhone(meeting.phone));
   const inColumns = useWindowDimensions().width >= widths.content * useEnlargement();
   return (
     <CardList>
       <ListRow
-        title={order.code}
-        subtitle={dotted(quantity, order.notes)}
+        title={dotted(daily && formatDateRange(startDate, endDate), order.code)}
+        subtitle={[dotted(booked, order.notes), where].filter(Boolean).join('\n')}
         trailing={<StatusTag order={order} />}
         onPress={() => router.push(`/partner/orders?id=${order.id}`)}
       />

@@ -2,6 +2,7 @@ import {
   genders,
   groupedBy,
   isChildOn,
+  lastRoomNumber,
   roomBeds,
   roomSharings,
   roomsIn,
@@ -56,7 +57,7 @@ export function proposeRoomsIn<Person extends Placeable>(
 ): Map<Person, string> {
   const existing = roomsIn(hotelKey, people);
   const proposal = new Map<Person, string>();
-  let lastNumber = Math.max(0, ...existing.map(([number]) => (/^\d+$/.test(number) ? Number(number) : 0)));
+  let lastNumber = lastRoomNumber(existing);
 
   function give(guests: Person[]): void {
     if (guests.length === 0) return;

@@ -25,6 +25,7 @@ function selectDepartures({ db, clock }: Services) {
       mostLeft: sql<number>`coalesce(${mostLeft(clock.now())}, ${slots.quota} - ${slots.booked})`,
       offeringStatus: offerings.status,
       onSale: isOnSale(clock.now()),
+      office: sql<number>`(select count(*)::int from roster_entries where slot_id = ${slots.id} and order_id is null)`,
       held: sql<number>`(
         select coalesce(sum(quantity), 0)::int from ${orders}
         where ${orders.partnerId} = ${offerings.partnerId} and ${orders.status} = 'awaiting_payment' and ${orders.slotId} = ${slots.id}

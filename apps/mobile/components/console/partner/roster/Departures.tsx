@@ -1,0 +1,53 @@
+import { widths } from '@sesafar/design-tokens';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConsoleHeading, ConsolePage } from '@/components/console/ConsolePage';
+import { DepartureCard } from '@/components/console/partner/departures/DepartureCard';
+import { useLinkedChoice } from '@/components/console/use-filters';
+import { ChoiceChips, EmptyState, PagedList } from '@/components/ui';
+import { useDepartures } from '@/hooks/console/partner/use-partner-console';
+
+export function Departures(): ReactElement {
+  const { t } = useTranslation(['roster', 'departures']);
+  const [when, setWhen] = useLinkedChoice('when', ['past']);
+  const query = useDepartures({ past: when === 'past' });
+  const addDates = {
+    icon: 'add',
+    label: t('departures:add.action'),
+    onPress: () => router.push('/partner/quota'),
+  } as const;
+  const header = (
+    <>
+      <ConsoleHeading title={t('section')} />
+      <ChoiceChips
+        label={t('departures:when')}
+        options={[
+          { value: undefined, label: t('departures:current') },
+          { value: 'past' as const, label: t('departures:past') },
+        ]}
+        value={when}
+        onChange={setWhen}
+      />
+    </>
+  );
+  return (
+    <ConsolePage title={t('section')} query={query} scroll={false}>
+      <PagedList
+        query={query}
+        header={header}
+        minItemWidth={2 * widths.tile}
+        empty={
+          <EmptyState
+            icon="airplane"
+            {...t(when ? 'departures:emptyPast' : 'departures:empty', { returnObjects: true })}
+            action={when ? undefined : addDates}
+          />
+        }
+        renderItem={(departure) => (
+          <DepartureCard departure={departure} onPress={() => router.push(`/partner/departures/${departure.id}`)} />
+        )}
+      />
+    </ConsolePage>
+  );
+}

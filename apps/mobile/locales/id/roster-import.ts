@@ -1,0 +1,62 @@
+import type { rosterImport as en } from '../en/roster-import';
+
+export const rosterImport: typeof en = {
+  preview: 'Pratinjau',
+  rows: 'Jemaah',
+  columns: 'Kolom',
+  sheet: 'Lembar',
+  sample: 'Misalnya “{{sample}}”',
+  leaveOut: 'Abaikan',
+  row: 'Baris {{row}}',
+  noName: 'Tanpa nama',
+  labelled: {
+    passportExpiry: 'berlaku sampai {{value}}',
+    passportIssuedOn: 'terbit {{value}}',
+    fatherName: 'ayah {{value}}',
+  },
+  outcomes: { listed: 'Sudah terdaftar', completes: 'Melengkapi data', repeated: 'Ganda di berkas' },
+  problems: {
+    missing: '{{field}} kosong.',
+    unreadable: '{{field}}: “{{value}}” tidak sesuai.',
+    ambiguous_date: '{{field}}: “{{value}}” bisa tanggal dulu atau bulan dulu.',
+    digits_lost:
+      'Excel hanya menyimpan 15 dari 16 angka NIK ini. Ubah format kolom menjadi Teks lalu ketik ulang, atau abaikan kolomnya.',
+    number_taken: '{{field}} {{value}} sudah dipakai orang lain.',
+    left_blank: '{{field}}: “{{value}}” tidak terbaca dan dikosongkan.',
+  },
+  skipped_one: '{{count}} baris tidak berisi jemaah',
+  skipped_other: '{{count}} baris tidak berisi jemaah',
+  dateOrder: {
+    question: 'Apa arti 03/05/1955 di berkas ini?',
+    day_first: '3 Mei 1955 (tanggal dulu)',
+    month_first: '5 Maret 1955 (bulan dulu)',
+  },
+  verdict: {
+    fresh_one: '{{count, number}} jemaah siap ditambahkan',
+    fresh_other: '{{count, number}} jemaah siap ditambahkan',
+    nobodyNew: 'Tidak ada jemaah baru di berkas ini',
+    completes: '{{total, number}} yang sudah terdaftar akan dilengkapi datanya',
+    known: '{{total, number}} tidak ditambahkan dua kali',
+    stopped_one: '{{count, number}} baris bermasalah',
+    stopped_other: '{{count, number}} baris bermasalah',
+    stoppedHint:
+      'Tidak ada yang ditambahkan sebelum semua baris benar. Perbaiki berkasnya, atau ubah kolom di bagian Kolom.',
+    over: 'Jemaah baru: {{fresh, number}}. Sisa kursi: {{seats, number}}',
+    overHint: 'Tambah kuota, atau kurangi isi berkas.',
+  },
+  unreadable: {
+    save_as_xlsx: 'Ini .xls lama, jenis berkas lain, atau berkas bersandi. Buka di Excel lalu simpan sebagai .xlsx.',
+    damaged: 'Berkas rusak. Buka di Excel lalu simpan lagi sebagai .xlsx.',
+    unpacks_too_large: 'Isi berkas jauh melebihi kebutuhan daftar jemaah. Salin data jemaah ke buku kerja baru.',
+    no_header: 'Baris judul kolom tidak ditemukan. Tambahkan di atas data, misalnya Nama, Tanggal Lahir, No Paspor.',
+    no_rows: 'Tidak ada jemaah di bawah judul kolom.',
+    too_large: 'Berkas paling besar 5 MB dan 2.000 baris.',
+  },
+  another: 'Berkas lain',
+  save: 'Impor',
+  add_one: 'Tambah {{count, number}} jemaah',
+  add_other: 'Tambah {{count, number}} jemaah',
+  added_one: '{{count, number}} jemaah ditambahkan',
+  added_other: '{{count, number}} jemaah ditambahkan',
+  completed: 'Data {{total, number}} jemaah dilengkapi',
+};
