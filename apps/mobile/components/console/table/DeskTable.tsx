@@ -15,7 +15,7 @@ interface DeskTableProps<Item> extends Partial<Sorting> {
   items: readonly Item[];
   /** With `onOpen`, the first is the row's button, and holds no control of its own. */
   columns: readonly TableColumn<Item>[];
-  /** Names a row's checkbox for screen readers. */
+  /** Names a row's checkbox and its button for screen readers. */
   nameOf?: (item: Item) => string;
   selection?: Selection<Item>;
   onOpen?: (item: Item) => void;
@@ -59,7 +59,12 @@ export function DeskTable<Item extends { id: string }>(props: DeskTableProps<Ite
       {columns.map(({ key, width, numeric, cell }, index) => (
         <TableCell key={key} width={width} numeric={numeric}>
           {onOpen && index === 0 ? (
-            <Touchable aria-current={item.id === openId} onPress={() => onOpen(item)} style={styles.opener}>
+            <Touchable
+              aria-label={nameOf?.(item)}
+              aria-current={item.id === openId}
+              onPress={() => onOpen(item)}
+              style={styles.opener}
+            >
               {asText(cell(item), true)}
             </Touchable>
           ) : (
