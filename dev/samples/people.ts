@@ -12,6 +12,12 @@ const pilgrimAndMother: Members = [
   ['Aminah Sulaiman', 'female', '1954-08-17', 'Ibu'],
 ];
 
+const daughterAndParents: Members = [
+  [testLogins.payingPilgrim.name, 'female', '1989-06-02'],
+  ['Sumarni Widodo', 'female', '1961-03-11', 'Ibu'],
+  ['Slamet Riyadi', 'male', '1957-10-24', 'Ayah'],
+];
+
 const crowd: Members[] = [
   [
     ['Ahmad Fauzi', 'male', '1971-02-03'],
@@ -84,6 +90,10 @@ export async function addPeople(stack: Stack): Promise<People> {
       admin: await openAccount(stack, admin.email, { name: admin.name, role: admin.role }),
       pilgrim: await addHousehold(stack, pilgrim.email, pilgrimAndMother),
       newPilgrim: await signUp(newPilgrim),
+      payingPilgrim: await addHousehold(stack, testLogins.payingPilgrim.email, daughterAndParents),
+      overduePilgrim: await addHousehold(stack, testLogins.overduePilgrim.email, [
+        [testLogins.overduePilgrim.name, 'male', '1975-01-19'],
+      ]),
       family: await addHousehold(stack, family.email, [[family.name, 'male', '2001-09-20']]),
       partner: await signUp(partner),
       pendingPartner: await signUp(pendingPartner),

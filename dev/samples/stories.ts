@@ -9,6 +9,7 @@ import { orderFiles } from './order-files';
 import { partnerConsole } from './partner-console';
 import { pendingPartner } from './partners';
 import { pastTrips } from './past-trips';
+import { payingInParts } from './paying-in-parts';
 import { payouts } from './payouts';
 import { staff } from './payouts';
 import { familyLink } from './people';
@@ -29,6 +30,7 @@ export const stories: Story[] = [
   partnerConsole,
   pendingPartner,
   pastTrips,
+  payingInParts,
   payouts,
   staff,
   familyLink,

@@ -10,7 +10,7 @@ export type Household = Account & { travellerIds: string[] };
 export type Listed = Offering & { seller: Account };
 
 export interface People {
-  logins: Record<keyof typeof testLogins, Account> & { pilgrim: Household };
+  logins: Record<keyof typeof testLogins, Account> & Record<'pilgrim' | 'payingPilgrim' | 'overduePilgrim', Household>;
   /** Pilgrims who are no test login. They fill seats and write reviews. */
   crowd: Household[];
 }

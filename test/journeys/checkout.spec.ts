@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Offering } from '@sesafar/contract';
 import { addMonths } from '@sesafar/rules';
+import { keptOn } from '../support/device';
 import { picture } from '../support/given';
 import { expect, expectAccessible, test } from './support';
+import { fillIn, press } from './support/controls';
 
 const checkoutOf = ({ id, slots }: Offering) => `/checkout?offeringId=${id}&slotId=${slots[0]!.id}`;
 const confirm = (page: Page) => page.getByRole('button', { name: 'Confirm and pay' });
@@ -111,4 +113,55 @@ test('a top-up covers the shortfall and comes back to the checkout as it was', a
   await confirm(page).click();
   await expect(page.getByRole('heading', { name: 'Alhamdulillah, payment received' })).toBeVisible();
   expect((await pilgrim.listOrders()).items).toMatchObject([{ paymentMethod: 'wallet', notes: 'Near the lift' }]);
+});
+
+test('an airport pickup takes a seat for each traveller and the flight, whatever another day comes to cost', async ({
+  page,
+  open,
+  openOnAnotherDevice,
+  given,
+}) => {
+  const { offering, slot, partner } = await given.offering({
+    category: 'transport',
+    daily: true,
+    priceIdr: 150_000,
+    requiredDocs: ['passport'],
+    facts: { airportPickup: true },
+  });
+  const mother = await given.pilgrim({ toppedUpIdr: 300_000 });
+  const { member: daughter } = await given.member(mother, { name: 'Zahra Aulia' });
+  await given.document(mother);
+  await open(`${checkoutOf(offering)}&startDate=${slot.startDate}&endDate=${slot.startDate}`, mother);
+  for (const name of ['Siti Rahmawati', 'Zahra Aulia', 'I agree']) await page.getByRole('checkbox', { name }).check();
+  await expect(page.getByText('2 seats × Rp 150.000')).toBeVisible();
+  await expect(blocker(page, 'Documents not ready')).toBeVisible();
+  await given.document(daughter);
+
+  await page.getByRole('radio', { name: /^Wallet/ }).click();
+  await confirm(page).click();
+  await expect(blocker(page, 'Fill this in')).toHaveCount(4);
+  await fillIn(page, {
+    'Where to meet': 'Terminal 1',
+    Time: '14.30',
+    'Flight number': 'ga 980',
+    'Phone on the day': '0812-3456-7890',
+  });
+  await expectAccessible(page);
+  await page.route(
+    '**/orders',
+    async (route) => {
+      await partner.setSeasonDays({ id: slot.id, from: slot.endDate, to: slot.endDate, extraIdr: 50_000 });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await confirm(page).click();
+  await press(page, 'Track this order');
+  await expect(page.getByRole('main')).toContainText(/Terminal 1.*14:30 local time.*GA980/);
+
+  const { id, ...order } = (await mother.listOrders()).items[0]!;
+  expect(order).toMatchObject({ quantity: 2, totalIdr: 300_000, meeting: { phone: '+6281234567890' } });
+  await partner.acceptOrder({ id });
+  const herPhone = await openOnAnotherDevice('/', daughter);
+  await expect.poll(() => keptOn(herPhone.context())).toContain(`order-${id}-voucher`);
 });

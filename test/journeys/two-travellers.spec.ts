@@ -6,11 +6,11 @@ test('a daughter who stays at home gets both her parents ready to go', async ({ 
   const [daughter, admin] = [await given.pilgrim(), await given.admin()];
   const page = await open('/documents', daughter);
   const parents = [
-    ['Sumarni', 'Mother'],
-    ['Slamet Riyadi', 'Father'],
+    ['Sumarni', 'Mother', 'x 123 4567'],
+    ['Slamet Riyadi', 'Father', 'x 765 4321'],
   ] as const;
 
-  for (const [name, kinship] of parents) {
+  for (const [name, kinship, passportNo] of parents) {
     await press(page, 'Add a traveller');
     await page.getByRole('textbox', { name: 'Full name' }).fill(name);
     await page.getByRole('radio', { name: kinship, exact: true }).click();
@@ -20,7 +20,7 @@ test('a daughter who stays at home gets both her parents ready to go', async ({ 
 
     await press(page, /^Passport/);
     await chooseScan(page);
-    await page.getByRole('textbox', { name: 'Passport number' }).fill('x 123 4567');
+    await page.getByRole('textbox', { name: 'Passport number' }).fill(passportNo);
     await page.getByLabel('Expiry date').fill(given.inDays(3000));
     await press(page, 'Upload');
     await expect(page.getByText('In review')).toHaveCount(1);

@@ -74,13 +74,13 @@ test('the return from the system browser shows what the server says, and a failu
   expect(server.data.orders).toHaveLength(1);
 });
 
-test('a payment that gets no answer waits, then times out with a retry and the countdown', async () => {
+test('a payment that gets no answer is still waiting after 45 s, with a retry and the countdown', async () => {
   const { comeBack } = await openCheckout();
   await confirm();
   await comeBack('open');
   expect(screen.getByText('Waiting for your payment')).toBeOnTheScreen();
   await letTimePass(46_000);
-  expect(screen.getByText('The payment timed out')).toBeOnTheScreen();
+  expect(screen.getByText('Still waiting for your payment')).toBeOnTheScreen();
   expect(screen.getByText(/^59:\d\d left to pay$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry payment' })).toBeEnabled();
 });

@@ -3,7 +3,11 @@ import { first, idIn, tripUnderWay, type SampleLinks } from '../sample-links';
 export const ordersLinks: SampleLinks = async ({ pilgrim, partner }) => {
   const trip = await tripUnderWay(pilgrim);
   const unpaid = await first(pilgrim.listOrders(), ({ status }) => status === 'awaiting_payment');
+  const link = await pilgrim.sendPaymentLink({ id: unpaid.id, amountIdr: unpaid.totalIdr });
   return {
+    '/pay/[id]': `/pay/${link.id}`,
+    '/orders/[id]/balance': `/orders/${trip.id}/balance`,
+    '/partner/orders/owing': `/partner/orders?show=owing&id=${await idIn(partner.listIncomingOrders({ state: 'owing' }))}`,
     '/checkout': `/checkout?offeringId=${await idIn(pilgrim.listOfferings({ category: 'package', sort: 'rating', seats: 2 }))}`,
     '/orders/[id]': `/orders/${trip.id}`,
     '/orders/unpaid': `/orders/${unpaid.id}`,

@@ -13,9 +13,21 @@ export const ordersCreations: Creations = {
     'Alhamdulillah, payment received',
   ],
   topUpWallet: ['payments', form(asPilgrim('/wallet'), 'Top up', { Amount: '250.000' }, 'Continue to payment')],
+  sendPaymentLink: [
+    'payment_links',
+    form(
+      async (given) => {
+        const { order, pilgrim } = await given.paidOrder({ depositIdr: 200_000, checkout: { plan: 'deposit' } });
+        return [`/orders/${order.id}`, pilgrim];
+      },
+      'Ask someone to help pay',
+      { Amount: '250.000' },
+      'Make a link',
+    ),
+  ],
   requestCancellation: [
     'cancel_requests',
-    form(atOrder('confirmedOrder', 'pilgrim'), 'Ask to cancel', { Reason: 'I am ill' }, 'Send request'),
+    form(atOrder('confirmedOrder', 'pilgrim'), 'Ask to cancel', { 'Tell us more': 'I am ill' }, 'Send request'),
     'Cancellation request',
   ],
   reviewOrder: [

@@ -2,7 +2,7 @@ import { formatRupiah, HOLD_MINUTES } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Policy } from '@/components/browse/offering/Policy';
-import { FeeTiers, LaterDocuments } from '@/components/browse/terms/SaleTerms';
+import { LaterDocuments } from '@/components/browse/terms/SaleTerms';
 import { CardList, CheckboxRow, FactRow, Field, IconText, Section, Text, useField } from '@/components/ui';
 import type { CheckoutState } from '@/hooks/order/use-checkout';
 import { formatDay } from '@/lib/dates';
@@ -48,8 +48,7 @@ export function Terms({ checkout }: { checkout: CheckoutState }): ReactElement {
   return (
     <>
       {quote && checkout.quantity > 0 && <PriceLines checkout={checkout} />}
-      <Policy note={offering.policyNote} />
-      <FeeTiers tiers={offering.cancelFees} startDate={quote?.startDate} />
+      <Policy note={offering.policyNote} tiers={offering.cancelFees} startDate={quote?.startDate} />
       <LaterDocuments terms={offering} startDate={quote?.startDate} />
       {asksForDetails(offering) && (
         <Field hideLabel label={t('consent')} error={consent.value ? undefined : consent.error}>

@@ -7,7 +7,6 @@ import { HotelLocation } from '@/components/browse/offering/HotelLocation';
 import { Itinerary } from '@/components/browse/offering/Itinerary';
 import { OfferingFacts } from '@/components/browse/offering/OfferingFacts';
 import { Policy } from '@/components/browse/offering/Policy';
-import { FeeTiers } from '@/components/browse/terms/SaleTerms';
 import { BeforeAndNow } from '@/components/order/orders/BeforeAndNow';
 import { OrderPicture } from '@/components/order/orders/OrderPicture';
 import { Button, Card, CardList, Column, ListRow, Loaded, Notice, Section, SkeletonText } from '@/components/ui';
@@ -62,8 +61,11 @@ export function AsBooked({ order }: { order: Order }): ReactElement {
             />
             <Itinerary days={terms.facts.itinerary ?? []} />
             {order.category === 'hotel' && <HotelLocation offering={{ ...order, ...terms }} />}
-            <Policy note={terms.policyNote} />
-            <FeeTiers tiers={order.cancelFees} startDate={isActive(order.status) ? order.startDate : undefined} />
+            <Policy
+              note={terms.policyNote}
+              tiers={order.cancelFees}
+              startDate={isActive(order.status) ? order.startDate : undefined}
+            />
           </Column>
         )}
       </Loaded>

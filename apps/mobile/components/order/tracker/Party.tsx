@@ -3,6 +3,7 @@ import { isBuyer } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadSheet } from '@/components/account/documents/UploadSheet';
+import { Arrangements, hasArrangements } from '@/components/order/arrangements/Arrangements';
 import { VisaTag } from '@/components/order/arrangements/VisaTag';
 import { Avatar, Button, CardList, ListRow, Row, Section, Tag } from '@/components/ui';
 import { useArrangements } from '@/hooks/order/use-arrangements';
@@ -59,6 +60,11 @@ export function Party({ order }: { order: Order }): ReactElement | null {
           const tasks = documentTasks.filter(({ travellerId }) => travellerId === id);
           const arranged = arrangements.find(({ travellerId }) => travellerId === id);
           const visa = arranged && arranged.visaState !== 'not_started' && <VisaTag state={arranged.visaState} />;
+          const particulars = tasks.map((task) => (
+            <DocumentTask key={task.type ?? task.reason} order={order} task={task} onMend={() => setMending(task)} />
+          ));
+          if (arranged && hasArrangements(arranged))
+            particulars.push(<Arrangements key="arranged" order={order} traveller={arranged} />);
           return (
             <ListRow
               key={id}
@@ -66,15 +72,7 @@ export function Party({ order }: { order: Order }): ReactElement | null {
               title={name}
               trailing={leavingIds.includes(id) ? <Tag tone="waiting" label={t('party.leaving')} /> : visa}
             >
-              {tasks.length > 0 &&
-                tasks.map((task) => (
-                  <DocumentTask
-                    key={task.type ?? task.reason}
-                    order={order}
-                    task={task}
-                    onMend={() => setMending(task)}
-                  />
-                ))}
+              {particulars.length > 0 && particulars}
             </ListRow>
           );
         })}

@@ -1,0 +1,58 @@
+import type { Order, Payment } from '@sesafar/contract';
+import { screen, waitFor } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { addDays, dayInRiyadh } from '@sesafar/rules';
+import { onePage } from '../stand-ins/fake-data';
+import { createFakeServer } from '../stand-ins/fake-server';
+import { anOffering, anOrder, aUser, newId } from '../stand-ins/records';
+import { press, renderApp } from './render-app';
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(() => new Promise(() => undefined)) }));
+
+const now = new Date().toISOString();
+
+test('an order rejected because its partner was suspended does not offer to book again', async () => {
+  const user = aUser();
+  const order: Order = {
+    ...anOrder(user, anOffering()),
+    status: 'rejected',
+    balanceIdr: 0,
+    timeline: [{ status: 'rejected', at: now, by: 'system', reason: 'partner_suspended', note: '' }],
+  };
+  await renderApp({ user, server: createFakeServer({ orders: [order] }), link: `/orders/${order.id}` });
+  await screen.findByText('The partner can no longer take orders on Sesafar');
+  expect(screen.queryByRole('button', { name: 'Book again' })).toBeNull();
+});
+
+test('the papers of a completed visa are fetched unasked, and those of a trip long over are not', async () => {
+  const user = aUser();
+  const endDate = addDays(dayInRiyadh(new Date()), -100);
+  const orders = (['visa', 'package'] as const).map((category): Order => ({
+    ...anOrder(user, anOffering()),
+    ...{ category, endDate, status: 'completed', balanceIdr: 0 },
+  }));
+  const server = createFakeServer({ orders });
+  server.handle({ getVoucher: () => new Promise(() => undefined) });
+  await renderApp({ user, server, link: '/orders' });
+  await waitFor(() => expect(server.callsTo('getVoucher')).toMatchObject([{ input: { id: orders[0]!.id } }]));
+});
+
+test('a top-up that was left unpaid stays in the wallet, and can be continued', async () => {
+  const user = aUser({ walletEnabled: true });
+  const topUp: Payment = {
+    ...{ id: newId(), payerId: user.id, method: 'gateway', channel: null, state: 'open' },
+    ...{ amountIdr: 250_000, receivedIdr: 0, applied: false, createdAt: now, settledAt: null },
+  };
+  const server = createFakeServer();
+  server.handle({
+    getWallet: () => ({ balanceIdr: 0 }),
+    listWalletTx: () => onePage([]),
+    listTopUps: () => onePage([topUp]),
+    resumeTopUp: ({ id }) => ({ paymentId: id, paymentUrl: `https://gateway.test/pay/${id}` }),
+  });
+  await renderApp({ user, server, link: '/wallet' });
+  await press('Continue the top-up of Rp 250.000');
+  await waitFor(() =>
+    expect(jest.mocked(openAuthSessionAsync).mock.lastCall?.[0]).toBe(`https://gateway.test/pay/${topUp.id}`),
+  );
+});
