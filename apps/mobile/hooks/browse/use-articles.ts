@@ -1,12 +1,13 @@
 import { HOUR_MS, type ArticleKind } from '@sesafar/rules';
 import { useQueries } from '@tanstack/react-query';
 import { type ApiList, type ApiQuery, useApi, useApiList, useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { useWatchForNews } from '@/hooks/use-on-screen';
 import { useUser } from '@/hooks/use-session';
 import { queryKeyOf } from '@/lib/query-client';
 import { toastError } from '@/lib/toast-error';
 
 export function useArticles(kind?: ArticleKind): ApiList<'listArticles'> {
-  return useApiList('listArticles', { kind });
+  return useApiList('listArticles', { kind }, useWatchForNews());
 }
 
 export function useArticle(id: string): ApiQuery<'getArticle'> {

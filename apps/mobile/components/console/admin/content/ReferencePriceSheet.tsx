@@ -13,7 +13,7 @@ export function ReferencePriceSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('content');
-  const form = useSchemaForm(operatorSettings, settings ?? {});
+  const form = useSchemaForm(operatorSettings.pick({ referencePriceIdr: true }), settings ?? {});
   const update = useApiMutation('updateOperatorSettings');
   return (
     <FormSheet
