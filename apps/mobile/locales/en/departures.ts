@@ -5,7 +5,8 @@ export const departures = {
   current: 'Coming up',
   past: 'Past',
   filled: '{{booked, number}} of {{quota, number}}',
-  seats: { paid: 'Paid', held: 'Held', free: 'Available' },
+  officeSeats: '{{office, number}} office',
+  seats: { office: 'Office', paid: 'Paid', held: 'Held', free: 'Available' },
   seatLine: '{{paid, number}} paid · {{held, number}} held · {{free, number}} available',
   sales: {
     onSale: 'On sale',

@@ -7,8 +7,9 @@ export const departures: typeof en = {
   current: 'Mendatang',
   past: 'Sudah lewat',
   filled: '{{booked, number}} dari {{quota, number}}',
-  seats: { paid: 'Lunas', held: 'Ditahan', free: 'Tersedia' },
-  seatLine: '{{paid, number}} lunas · {{held, number}} ditahan · {{free, number}} tersedia',
+  officeSeats: '{{office, number}} kantor',
+  seats: { office: 'Kantor', paid: 'Dibayar', held: 'Ditahan', free: 'Tersedia' },
+  seatLine: '{{paid, number}} dibayar · {{held, number}} ditahan · {{free, number}} tersedia',
   sales: {
     onSale: 'Dijual',
     full: 'Penuh',

@@ -10,7 +10,7 @@ import { formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { whenOnline } from '@/lib/when-online';
 
-function AnnounceSheet({ slotId, onClose }: { slotId: string; onClose: () => void }): ReactElement {
+export function AnnounceSheet({ slotId, onClose }: { slotId: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation('departures', { keyPrefix: 'announce' });
   const form = useSchemaForm(newAnnouncement, { text: '' });
   const announce = useApiMutation('sendAnnouncement');

@@ -7,12 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Column, Row, Tag, Text } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
 import { formatDateRange } from '@/lib/dates';
+import { dotted } from '@/lib/figures';
 
-export const seatColors = { paid: colors.olive, held: colors.gold, free: colors.rule };
-export const seatKinds = ['paid', 'held', 'free'] as const;
+export const seatColors = { office: colors.disabled, paid: colors.olive, held: colors.gold, free: colors.rule };
+export const seatKinds = ['office', 'paid', 'held', 'free'] as const;
 
 export function seatsOf(departure: Departure): Record<(typeof seatKinds)[number], number> {
-  return { paid: departure.booked - departure.held, held: departure.held, free: seatsLeft(departure) };
+  const { booked, held, office = 0 } = departure;
+  return { office, paid: booked - held - office, held, free: seatsLeft(departure) };
 }
 
 /** Only a picture: the figures beside it say the same. */
@@ -65,7 +67,10 @@ export function DepartureCard({ departure, onPress, chosen, untitled }: Departur
       <SeatsBar departure={departure} />
       <Row wrap justify="between">
         <Text variant="caption" tone="muted">
-          {t('seatLine', seatsOf(departure))}
+          {dotted(
+            Boolean(departure.office) && t('officeSeats', { office: departure.office ?? 0 }),
+            t('seatLine', seatsOf(departure)),
+          )}
         </Text>
         <Text variant="caption" strong>
           {t('filled', { booked, quota })}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { DepartureDetail, ManifestOrder } from '@sesafar/contract';
 import { sizes } from '@sesafar/design-tokens';
 import { MAX_PAGE_SIZE, XLSX } from '@sesafar/rules';
@@ -60,7 +61,7 @@ function ManifestHeading({
 
 /** One departure: its seats, its announcements and its manifest, over the steps that all its orders can take. */
 export function DeparturePane({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation('manifest');
+  const { t } = useTranslation(['manifest', 'roster']);
   const query = useDeparture(id);
   const manifest = useManifest({ id, limit: MAX_PAGE_SIZE });
   const [narrowed, setNarrowed] = useState(false);
@@ -83,6 +84,16 @@ export function DeparturePane({ id }: { id: string }): ReactElement {
             header={
               <Column gap="xl">
                 <SeatsPanel departure={departure} />
+                {!departure.daily && (
+                  <CardList variant="outlined">
+                    <ListRow
+                      icon="airplane"
+                      title={t('roster:open')}
+                      subtitle={t('roster:openHint')}
+                      onPress={() => router.push(`/partner/departures/${id}`)}
+                    />
+                  </CardList>
+                )}
                 <Announcements departure={departure} />
                 <ManifestHeading departure={departure} />
                 {unverified.length > 0 && (
