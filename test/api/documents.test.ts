@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { checkoutOf } from '../support/given';
+import { bookHotel } from '../support/trips';
 import { outcomeOf, testStack } from './test-stack';
 
-const { given } = await testStack();
+const { given, stack } = await testStack();
 const admin = await given.admin();
 
 describe('the gate', () => {
@@ -108,4 +109,78 @@ describe('while an order needs a passport', () => {
       expect((await pilgrim.getOrder({ id: order.id })).documentProblems).toEqual([]);
     },
   );
+});
+
+test('a rejected `other` is replaced by the one that names it, which keeps its label', async () => {
+  const pilgrim = await given.pilgrim();
+  await given.document(pilgrim, 'other', { label: 'Buku nikah' });
+  const { id } = await given.document(pilgrim, 'other', { label: ' KTP ' });
+  await admin.rejectDocument({ id, rejectReason: 'Blurred' });
+  await given.document(pilgrim, 'other', { replaces: id });
+  expect((await pilgrim.listDocuments()).items.map(({ label, state }) => `${label} ${state}`)).toEqual([
+    'KTP uploaded',
+    'Buku nikah uploaded',
+  ]);
+});
+
+test('a file that waited in a queue does not replace a version that it never knew', async () => {
+  const pilgrim = await given.pilgrim();
+  const newer = await admin.verifyDocument({ id: (await given.document(pilgrim)).id });
+  expect(await outcomeOf(given.document(pilgrim, 'passport', { replaces: null }))).toBe('409 edited_meanwhile');
+  expect((await pilgrim.listDocuments()).items).toEqual([newer]);
+  expect(await outcomeOf(given.document(pilgrim, 'passport', { replaces: newer.id }))).toBe('ok');
+});
+
+test('a passport number that another traveller of the account has is refused, with their name', async () => {
+  const pilgrim = await given.pilgrim();
+  const { id: travellerId } = await pilgrim.addTraveller({ name: 'Sumarni' });
+  await given.document(pilgrim, 'passport', { passportNo: 'X1234567', travellerId });
+  await expect(given.document(pilgrim, 'passport', { passportNo: 'x 123 4567' })).rejects.toMatchObject({
+    code: 'passport_taken',
+    details: { travellerName: 'Sumarni' },
+  });
+});
+
+describe('deciding a document', () => {
+  test('the second of two admins is told of the clash, and a decision can be taken back', async () => {
+    const pilgrim = await given.pilgrim();
+    const { id } = await given.document(pilgrim);
+    const reject = (rejectReason: string) =>
+      outcomeOf(admin.rejectDocument({ id, rejectReason, seenState: 'uploaded' }));
+    expect([await reject('Blurred'), await reject('Blurred'), await reject('Cut off')]).toEqual([
+      'ok',
+      'ok',
+      '409 already_decided',
+    ]);
+    expect(await admin.reopenDocument({ id })).toMatchObject({ state: 'uploaded', rejectReason: null });
+    expect(await reject('Cut off')).toBe('ok');
+  });
+
+  test('an expired passport that is verified is not called in order', async () => {
+    const pilgrim = await given.pilgrim();
+    await admin.verifyDocument({ id: (await given.document(pilgrim, 'passport', { expiryDate: '2020-01-31' })).id });
+    expect((await pilgrim.listNotifications()).items).toMatchObject([
+      { title: 'Passport needs renewing', body: expect.stringContaining('31 January 2020') },
+    ]);
+  });
+
+  test('an expiry corrected to too soon for the trip is mailed to the owner, who can enter the true one', async () => {
+    const pilgrim = await given.pilgrim();
+    const { id, fileKey } = await given.document(pilgrim);
+    const { order } = await bookHotel(given, pilgrim, ['Dar Ajyad', 'makkah', 200, 204], {
+      requiredDocs: ['passport'],
+    });
+    await admin.verifyDocument({ id, expiryDate: given.inDays(300) });
+    await expect
+      .poll(() => stack.inbox.list(pilgrim.email).map(({ subject }) => subject))
+      .toContain('Passport needs renewing');
+
+    for (const [days, problems] of [
+      [900, []],
+      [250, [{ reason: 'expires_too_soon' }]],
+    ] as const) {
+      await pilgrim.addDocument({ type: 'passport', fileKey, expiryDate: given.inDays(days) });
+      expect((await pilgrim.getOrder({ id: order.id })).documentProblems).toMatchObject(problems);
+    }
+  });
 });

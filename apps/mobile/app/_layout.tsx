@@ -8,6 +8,7 @@ import { ExpiredSession } from '@/components/account/auth/ExpiredSession';
 import { StillOpen } from '@/components/account/auth/SuspendedPage';
 import { WelcomeRedirect } from '@/components/account/auth/WelcomeRedirect';
 import { UploadQueue } from '@/components/account/documents/UploadQueue';
+import { UrgentBanner } from '@/components/account/notifications/UrgentBanner';
 import { LostCheckouts } from '@/components/order/checkout/LostCheckouts';
 import { OwedRefunds } from '@/components/order/refunds/OwedRefunds';
 import { KeptVouchers } from '@/components/order/vouchers/KeptVouchers';
@@ -30,7 +31,9 @@ export default function RootLayout(): ReactElement {
       <StatusBar style="light" />
       <Column grow gap="none" onLayout={hide}>
         <StillOpen value={<OwedRefunds />}>
-          <Stack screenOptions={screenOptions} />
+          <UrgentBanner>
+            <Stack screenOptions={screenOptions} />
+          </UrgentBanner>
         </StillOpen>
       </Column>
       <WelcomeRedirect />

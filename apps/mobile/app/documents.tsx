@@ -5,9 +5,11 @@ import { AccountPage } from '@/components/account/AccountPage';
 import { RequireBooker } from '@/components/account/auth/RequireBooker';
 import { TravellerDocuments } from '@/components/account/documents/TravellerDocuments';
 import { TravellerSheet } from '@/components/account/travellers/TravellerSheet';
-import { ChoiceChips, IconButton, Loaded } from '@/components/ui';
+import { CopiesAtPartners } from '@/components/order/copies/CopiesAtPartners';
+import { ChoiceChips, EmptyState, IconButton, Loaded } from '@/components/ui';
+import { useDocumentWants } from '@/hooks/account/use-document-checks';
 import { useDocuments, useTravellers } from '@/hooks/use-party';
-import { useDocumentWants } from '@/hooks/use-trips';
+
 import { joinQueries } from '@/lib/join-queries';
 
 const show = (traveller: string): void => router.setParams({ traveller });
@@ -20,7 +22,9 @@ function Documents(): ReactElement {
   const documents = useDocuments();
   const wants = useDocumentWants();
   const everyone = travellers.data ?? [];
-  const traveller = everyone.find(({ id }) => id === params.traveller) ?? everyone[0];
+  const traveller = params.traveller ? everyone.find(({ id }) => id === params.traveller) : everyone[0];
+  const [own] = everyone;
+  const gone = own && !traveller && travellers.fetchStatus !== 'fetching';
   const theirs = documents.data?.filter(({ travellerId }) => travellerId === traveller?.id);
   const query = joinQueries([travellers, documents], traveller && theirs && { traveller, documents: theirs });
 
@@ -44,7 +48,17 @@ function Documents(): ReactElement {
         )
       }
     >
-      <Loaded query={query}>{(shown) => <TravellerDocuments key={shown.traveller.id} {...shown} />}</Loaded>
+      {gone ? (
+        <EmptyState
+          icon="person-remove-outline"
+          title={t('gone.title')}
+          body={t('gone.body')}
+          action={{ label: t('gone.action'), onPress: () => show(own.id) }}
+        />
+      ) : (
+        <Loaded query={query}>{(shown) => <TravellerDocuments key={shown.traveller.id} {...shown} />}</Loaded>
+      )}
+      <CopiesAtPartners />
       {adding && <TravellerSheet onSaved={({ id }) => show(id)} onClose={() => setAdding(false)} />}
     </AccountPage>
   );

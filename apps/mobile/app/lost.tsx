@@ -1,12 +1,14 @@
-import { lostCardFields } from '@sesafar/rules';
+import { dayInRiyadh, hotelAt, lostCardFields } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceChips, IconText, Notice, Page, type PageProps, Row, TwoPanes } from '@/components/ui';
+import { HotelPanel } from '@/components/umrah/emergency/HotelPanel';
 import { LostCardFacts, LostPlea } from '@/components/umrah/emergency/LostCardFace';
 import { LostCardSheet } from '@/components/umrah/emergency/LostCardSheet';
 import { KeepAwake } from '@/components/umrah/KeepAwake';
 import { useSaveFile } from '@/hooks/account/use-private-files';
 import { useKeepLostCards, useLostCards } from '@/hooks/umrah/use-lost-cards';
+import { useTripNow } from '@/hooks/use-trips';
 import { useSession } from '@/stores/session';
 
 const waysBack = lostCardFields.filter((field) => /(Hotel|Phone)$/.test(field));
@@ -18,12 +20,19 @@ export default function LostScreen(): ReactElement {
   const printing = useSaveFile();
   const [chosenId, setChosenId] = useState<string>();
   const [editing, setEditing] = useState(false);
+  const now = useTripNow();
   useKeepLostCards();
   const page: PageProps = { title: t('title'), back: '/umrah/tools', width: 'wide', worksOffline: true };
   const kept = cards.find(({ card }) => card.id === chosenId) ?? cards[0];
   if (!kept) return <Page {...page} />;
 
   const { card } = kept;
+  const { stays = [] } = card;
+  const tonight = hotelAt(stays, now);
+  const thisTrip = stays.find(({ tripEndDate }) => tripEndDate >= dayInRiyadh(now))?.tripEndDate;
+  const otherNights = stays.filter(
+    (stay) => stay !== tonight && stay.tripEndDate === thisTrip && stay.endDate >= dayInRiyadh(now),
+  );
   const edit = (): void => setEditing(true);
   const print = (): void =>
     printing.mutate({
@@ -46,11 +55,12 @@ export default function LostScreen(): ReactElement {
             <IconText icon="information-circle" variant="small">
               {t('how')}
             </IconText>
+            {tonight && <HotelPanel hotel={tonight} />}
             <LostPlea />
           </>
         }
       >
-        {card.name ? <LostCardFacts card={card} /> : null}
+        {card.name ? <LostCardFacts card={card} stays={otherNights} /> : null}
         {!expiredUserId && (
           <>
             {!waysBack.some((field) => card[field]) && (

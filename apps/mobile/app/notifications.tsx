@@ -1,12 +1,15 @@
+import type { AppNotification } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/account/auth/RequireAccount';
 import { NotificationCard } from '@/components/account/notifications/NotificationCard';
-import { Button, Column, EmptyState, Page, PagedList, Row, shortCount, Text } from '@/components/ui';
-import { useNotifications, useOpenNotification, useUnreadNotifications } from '@/hooks/account/use-notifications';
+import { Button, Column, EmptyState, Page, PagedList, Row, Text } from '@/components/ui';
+import { openNotification, useNotifications, useUnreadNotifications } from '@/hooks/account/use-notifications';
 import { useApiMutation } from '@/hooks/use-api';
 import { formatPastDay, isSameDay } from '@/lib/elapsed';
+import { formatNumber } from '@/lib/figures';
 import { toastError } from '@/lib/toast-error';
+import { useReadNotices } from '@/stores/read-notices';
 
 function UnreadBar({ unread }: { unread: number }): ReactElement {
   const { t } = useTranslation('notifications');
@@ -15,7 +18,7 @@ function UnreadBar({ unread }: { unread: number }): ReactElement {
   return (
     <Row justify="between" wrap>
       <Text variant="small" tone="muted">
-        {t('unread', { unread: shortCount(unread) })}
+        {t('unread', { unread: formatNumber(unread) })}
       </Text>
       <Button
         small
@@ -29,11 +32,21 @@ function UnreadBar({ unread }: { unread: number }): ReactElement {
   );
 }
 
+function Listed({ notification }: { notification: AppNotification }): ReactElement {
+  const readHere = useReadNotices(({ ids }) => ids.includes(notification.id));
+  return (
+    <NotificationCard
+      notification={{ ...notification, read: notification.read || readHere }}
+      onPress={() => openNotification(notification)}
+    />
+  );
+}
+
 function Notifications(): ReactElement {
   const { t } = useTranslation('notifications');
   const notifications = useNotifications();
   const unread = useUnreadNotifications();
-  const open = useOpenNotification();
+
   return (
     <Page title={t('title')} back="/" scroll={false} query={notifications}>
       <PagedList
@@ -50,7 +63,7 @@ function Notifications(): ReactElement {
                 </Text>
               </Column>
             )}
-            <NotificationCard notification={notification} onPress={() => open(notification)} />
+            <Listed notification={notification} />
           </Column>
         )}
       />

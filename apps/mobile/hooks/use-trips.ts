@@ -1,70 +1,55 @@
-import { assessReadiness, type CalendarDate, MINUTE_MS, nextTrip } from '@sesafar/rules';
-import { useQueries } from '@tanstack/react-query';
+import { type CalendarDate, dayInRiyadh, isCurrent, MINUTE_MS } from '@sesafar/rules';
+import { useQueryClient } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import type { PlannedOrder, TripReadiness } from '@/lib/planned-order';
-import type { QueryState } from '@/lib/query-state';
-import { type DocumentWant, documentWants } from '@/lib/document-standing';
+import { useMemo, useSyncExternalStore } from 'react';
 import { joinQueries } from '@/lib/join-queries';
-import { queryKeyOf } from '@/lib/query-client';
+import type { QueryState } from '@/lib/query-state';
+import { serverClock, serverNow } from '@/lib/server-clock';
+import { type ShownTrip, showTrip } from '@/lib/shown-trip';
+import { tripsFromSavedOrders } from '@/lib/trips-from-orders';
 import { accountIdOf, useSession } from '@/stores/session';
 import { useUploadQueue } from '@/stores/upload-queue';
-import { useApi } from './use-api';
-import { useOrders } from './use-order-list';
-import { useDocuments, useTravellers } from './use-party';
-import { useServerNow } from './use-server-now';
-import { useWholeList } from './use-whole-list';
+import { useApiQuery } from './use-api';
+import { everySecond } from './use-now';
+import { useIsBooker } from './use-session';
+
+function watchClock(onTick: () => void): () => void {
+  const stops = [everySecond(onTick), serverClock.subscribe(onTick)];
+  return () => stops.forEach((stop) => stop());
+}
+
+const localDay = (): CalendarDate => dayjs(serverNow()).format('YYYY-MM-DD');
+const saudiDay = (): CalendarDate => dayInRiyadh(new Date(serverNow()));
+const thisMinute = (): number => Math.floor(serverNow() / MINUTE_MS);
 
 /** The day where the user is. */
 export function useToday(): CalendarDate {
-  return dayjs(useServerNow(MINUTE_MS)).format('YYYY-MM-DD');
+  return useSyncExternalStore(watchClock, localDay);
 }
 
-/** Every active order, the user's own and the followed, each with its itinerary. */
-export function usePlannedOrders(): QueryState<PlannedOrder[]> {
-  const api = useApi();
-  const accountId = useSession(accountIdOf);
-  const orders = useWholeList(useOrders('active'));
-  const packages = orders.data?.filter(({ category }) => category === 'package') ?? [];
-  const plans = useQueries({
-    queries: packages.map(({ id }) => ({
-      queryKey: queryKeyOf('getOrderPlan', { id }, accountId),
-      queryFn: () => api.getOrderPlan({ id }),
-    })),
-  });
-  const planned = orders.data?.map((order) => ({
-    ...order,
-    itinerary: [],
-    visaIncluded: false,
-    ...plans[packages.indexOf(order)]?.data,
-  }));
-  return { ...orders, data: plans.some(({ isLoading }) => isLoading) ? undefined : planned };
+/** The start of this minute, by the clock that a trip's days are counted on. */
+export function useTripNow(): Date {
+  const minute = useSyncExternalStore(watchClock, thisMinute);
+  return useMemo(() => new Date(minute * MINUTE_MS), [minute]);
 }
 
-/** Of the user's own next trip, or else that of someone they follow. With neither, `data` is null. */
-export function useReadiness(): QueryState<TripReadiness | null> {
+/** The user's own trips, soonest first, and then those that they follow. The day is the device's, so it moves on offline. */
+export function useTrips(): QueryState<ShownTrip[]> {
+  const queryClient = useQueryClient();
   const userId = useSession(accountIdOf);
-  const today = useToday();
-  const waiting = useUploadQueue(({ uploads }) => uploads).filter(({ refusal }) => !refusal);
-  const queries = [usePlannedOrders(), useTravellers(), useDocuments()] as const;
-  const [{ data: orders }, { data: travellers }, { data: documents }] = queries;
-  if (!orders || !travellers || !documents) return joinQueries<null>(queries, undefined);
+  const uploads = useUploadQueue((queue) => queue.uploads);
+  const [atHome, abroad] = [useToday(), useSyncExternalStore(watchClock, saudiDay)];
+  const query = useApiQuery('listTrips', undefined, { enabled: useIsBooker() });
+  const items = query.data?.items;
+  const unreachable = !items && (query.isPaused || query.isError);
 
-  const own = orders.filter((order) => order.userId === userId || order.travellerIds.includes(userId));
-  const firstToLeave = nextTrip(orders, today)?.orders[0]?.userId;
-  const trip =
-    nextTrip(own, today) ??
-    nextTrip(
-      orders.filter((order) => order.userId === firstToLeave),
-      today,
-    );
-  const party = travellers.map((traveller) => ({
-    ...traveller,
-    documents: documents.filter(({ travellerId }) => travellerId === traveller.id),
-    queued: waiting.filter((upload) => upload.traveller.id === traveller.id).map(({ type }) => type),
-  }));
-  return joinQueries(queries, trip ? assessReadiness(trip, party) : null);
-}
-
-export function useDocumentWants(): DocumentWant[] {
-  return documentWants(useReadiness().data, usePlannedOrders().data, useDocuments().data);
+  const shown = useMemo(
+    () =>
+      (unreachable ? tripsFromSavedOrders(queryClient) : items)
+        ?.filter((trip) => isCurrent(trip, abroad))
+        .map((trip) => showTrip(trip, { userId, uploads, localDay: atHome, saudiDay: abroad }))
+        .sort((a, b) => Number(b.own) - Number(a.own)),
+    [items, unreachable, queryClient, userId, uploads, atHome, abroad],
+  );
+  return joinQueries([query], shown);
 }

@@ -36,4 +36,5 @@ export * from './staff';
 export * from './support';
 export * from './table-query';
 export * from './topics';
+export * from './trips';
 export * from './vouchers';

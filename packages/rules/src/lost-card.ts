@@ -1,3 +1,5 @@
+import { type City, cities } from './vocabulary';
+
 /** The card speaks to whoever finds its bearer, so it has the same languages whichever one the app is in. */
 export interface CardPhrase {
   ar: string;
@@ -27,6 +29,25 @@ export const lostCardLabels = {
 } satisfies Record<string, CardPhrase>;
 export type LostCardField = keyof typeof lostCardLabels;
 export const lostCardFields = Object.keys(lostCardLabels) as LostCardField[];
+
+export const stayLabels = {
+  tonight: { ar: 'فندقي', id: 'Hotel saya', en: 'My hotel' },
+  hotel: { ar: 'الفندق', id: 'Hotel', en: 'Hotel' },
+  room: { ar: 'الغرفة', id: 'Kamar', en: 'Room' },
+} satisfies Record<string, CardPhrase>;
+
+export const hotelLabel = (city?: City | null): CardPhrase =>
+  city ? lostCardLabels[`${city}Hotel`] : stayLabels.hotel;
+
+type CardWithStays = Record<LostCardField, string> & { stays?: readonly { name: string }[] };
+
+/** The filled-in fields, but for a city's hotel that the card lists with its dates anyway. */
+export function fieldsBesideStays(card: CardWithStays): LostCardField[] {
+  const listed = cities
+    .map((city) => `${city}Hotel` as const)
+    .filter((field) => card.stays?.some(({ name }) => name === card[field]));
+  return lostCardFields.filter((field) => card[field] && !listed.some((each) => each === field));
+}
 
 export function isPhoneField(field: LostCardField): boolean {
   return field === 'leaderPhone' || field === 'familyPhone';

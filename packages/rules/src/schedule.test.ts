@@ -7,7 +7,7 @@ function order(category: Category, startDate: string, endDate: string, days: str
     code: `SF-${category}`,
     title: category,
     partnerName: 'Zaitun',
-    category,
+    readyBy: category === 'visa' ? endDate : undefined,
     startDate,
     endDate,
     itinerary: days.map((title) => ({ title })),
@@ -16,7 +16,7 @@ function order(category: Category, startDate: string, endDate: string, days: str
 
 const lines = (...orders: ScheduledOrder[]): string[] =>
   scheduleDays(orders).map(
-    ({ date, entries }) => `${date} ${entries.map(({ kind, title }) => `${kind}:${title}`).join(' ')}`,
+    ({ date, items }) => `${date} ${items.map(({ kind, title }) => `${kind}:${title}`).join(' ')}`,
   );
 
 test('orders and itineraries fall on one line, across the end of a month', () => {

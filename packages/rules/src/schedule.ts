@@ -1,59 +1,67 @@
 import { addDays, daysBetween, type CalendarDate } from './calendar';
-import { slotIsWindow, type SlotDates } from './sales';
-import type { Category } from './vocabulary';
+import type { SlotDates } from './sales';
+import type { OwnEntry } from './trip';
+import type { OrderPlan } from './trip-plan';
 
-export interface ScheduledOrder extends SlotDates {
+export interface ScheduledOrder extends SlotDates, Pick<OrderPlan, 'itinerary' | 'readyBy'> {
   code: string;
   title: string;
   partnerName: string;
-  category: Category;
-  /** The first entry is the order's first day. */
-  itinerary: readonly { title: string; description?: string }[];
-}
-
-export interface ScheduleEntry<Order = ScheduledOrder> {
-  order: Order;
-  date: CalendarDate;
-  /** `due` is the last day on which a visa or an extra is delivered, and `day` is a day of an itinerary. */
-  kind: 'single' | 'start' | 'end' | 'due' | 'day';
-  title: string;
-  description?: string;
-}
-
-export interface ScheduleDay<Order = ScheduledOrder> {
-  date: CalendarDate;
-  entries: ScheduleEntry<Order>[];
+  meeting?: { time?: string; place?: string } | null;
 }
 
 /** Within a day: the programme, then checking out, then the ride, then checking in. */
-const withinADay: ScheduleEntry['kind'][] = ['day', 'end', 'single', 'start', 'due'];
+const withinADay = ['day', 'end', 'single', 'start', 'due'] as const;
 
-function itineraryOf<Order extends ScheduledOrder>(order: Order): ScheduleEntry<Order>[] {
-  return order.itinerary
-    .slice(0, daysBetween(order.startDate, order.endDate) + 1)
-    .map((day, index) => ({ ...day, order, kind: 'day', date: addDays(order.startDate, index) }));
+export interface ScheduleItem<Source> {
+  /** An order, or the pilgrim's own entry. */
+  source: Source;
+  date: CalendarDate;
+  /** `due` is when a visa or an extra is delivered, and `day` is a day of an itinerary. */
+  kind: (typeof withinADay)[number];
+  title: string;
+  description?: string;
+  time?: string;
 }
 
-function entriesOf<Order extends ScheduledOrder>(order: Order): ScheduleEntry<Order>[] {
-  const { title, startDate, endDate } = order;
-  const entry = (kind: ScheduleEntry['kind'], date: CalendarDate): ScheduleEntry<Order> => ({
-    order,
-    title,
-    kind,
-    date,
-  });
-  if (slotIsWindow(order.category)) return [entry('due', endDate)];
-  const days = itineraryOf(order);
-  const ends =
-    startDate === endDate ? [entry('single', startDate)] : [entry('start', startDate), entry('end', endDate)];
+export interface ScheduleDay<Source> {
+  date: CalendarDate;
+  items: ScheduleItem<Source>[];
+}
+
+type Scheduled = ScheduledOrder | OwnEntry;
+
+function itineraryOf<Source extends Scheduled>(source: Source): ScheduleItem<Source>[] {
+  if (!('itinerary' in source)) return [];
+  return source.itinerary
+    .slice(0, daysBetween(source.startDate, source.endDate) + 1)
+    .map((day, index) => ({ ...day, source, kind: 'day', date: addDays(source.startDate, index) }));
+}
+
+function itemsOf<Source extends Scheduled>(source: Source): ScheduleItem<Source>[] {
+  const part: Scheduled = source;
+  const { title, startDate, endDate } = part;
+  if ('readyBy' in part && part.readyBy) return [{ source, title, kind: 'due', date: part.readyBy }];
+  const time = ('kind' in part ? part.time : part.meeting?.time) ?? undefined;
+  const description = ('kind' in part ? part.note : part.meeting?.place) || undefined;
+  const days = itineraryOf(source);
+  const ends: ScheduleItem<Source>[] =
+    startDate === endDate
+      ? [{ source, title, time, description, kind: 'single', date: startDate }]
+      : [
+          { source, title, time, description, kind: 'start', date: startDate },
+          { source, title, kind: 'end', date: endDate },
+        ];
   return [...days, ...ends.filter((end) => !days.some((day) => day.date === end.date))];
 }
 
-/** The days on which something happens, in order. */
-export function scheduleDays<Order extends ScheduledOrder>(orders: readonly Order[]): ScheduleDay<Order>[] {
-  const entries = orders.flatMap(entriesOf).sort((a, b) => withinADay.indexOf(a.kind) - withinADay.indexOf(b.kind));
-  const dates = [...new Set(entries.map(({ date }) => date))].sort();
-  return dates.map((date) => ({ date, entries: entries.filter((entry) => entry.date === date) }));
+/** The days on which something happens, in order. What has a time stands among the rides, by the clock. */
+export function scheduleDays<Source extends Scheduled>(sources: readonly Source[]): ScheduleDay<Source>[] {
+  const place = ({ kind, time }: ScheduleItem<Source>): string =>
+    `${withinADay.indexOf(time ? 'single' : kind)} ${time ?? '24'}`;
+  const items = sources.flatMap(itemsOf).sort((a, b) => place(a).localeCompare(place(b)));
+  const dates = [...new Set(items.map(({ date }) => date))].sort();
+  return dates.map((date) => ({ date, items: items.filter((item) => item.date === date) }));
 }
 
 /** Whole days, the last one included. */
@@ -64,19 +72,35 @@ export interface CalendarEvent extends SlotDates {
   notes: string;
 }
 
-/** An event for each order, and one for each day of its itinerary. */
-export function calendarEvents(orders: readonly ScheduledOrder[]): CalendarEvent[] {
-  return orders.flatMap((order) => {
-    const { code, title, endDate } = order;
-    const source = `${order.partnerName} · ${code}`;
-    const startDate = slotIsWindow(order.category) ? endDate : order.startDate;
-    const days = itineraryOf(order).map((day) => ({
-      uid: `${code}-${day.date}@sesafar`,
-      title: day.title,
-      notes: [day.description, source].filter(Boolean).join('\n'),
-      startDate: day.date,
-      endDate: day.date,
-    }));
-    return [{ uid: `${code}@sesafar`, title, notes: source, startDate, endDate }, ...days];
-  });
+function eventsOf(part: Scheduled): CalendarEvent[] {
+  const { title, startDate, endDate } = part;
+  if ('kind' in part)
+    return [
+      {
+        uid: `${part.id}@sesafar`,
+        title: [part.time, title].filter(Boolean).join(' '),
+        notes: part.note,
+        startDate,
+        endDate,
+      },
+    ];
+
+  const { code, readyBy } = part;
+  const notes = `${part.partnerName} · ${code}`;
+  const days = itineraryOf(part).map((day) => ({
+    uid: `${code}-${day.date}@sesafar`,
+    title: day.title,
+    notes: [day.description, notes].filter(Boolean).join('\n'),
+    startDate: day.date,
+    endDate: day.date,
+  }));
+  return [
+    { uid: `${code}@sesafar`, title, notes, startDate: readyBy ?? startDate, endDate: readyBy ?? endDate },
+    ...days,
+  ];
+}
+
+/** An event for each order and entry, and one for each day of an itinerary. */
+export function calendarEvents(parts: readonly Scheduled[]): CalendarEvent[] {
+  return parts.flatMap(eventsOf);
 }

@@ -11,6 +11,7 @@ import { payoutRows } from './payouts';
 import { staffRows } from './staff';
 import { supportRows } from './support';
 import { travellerRows } from './travellers';
+import { tripRows } from './trips';
 
 export const accessTable = {
   accounts: accountRows,
@@ -26,4 +27,5 @@ export const accessTable = {
   staff: staffRows,
   support: supportRows,
   travellers: travellerRows,
+  trips: tripRows,
 };

@@ -6,33 +6,42 @@ import { TabPage } from '@/components/account/TabPage';
 import { ActiveOrders } from '@/components/order/orders/ActiveOrders';
 import { ChatShortcut } from '@/components/support/chat/ChatShortcut';
 import { CategoryTiles } from '@/components/trip/home/CategoryTiles';
-import { Greeting } from '@/components/trip/home/Greeting';
 import { HomeHero } from '@/components/trip/home/HomeHero';
+import { HomeRails } from '@/components/trip/home/HomeRails';
+import { HomeSearch } from '@/components/trip/home/HomeSearch';
 import { LatestArticles } from '@/components/trip/home/LatestArticles';
-import { LeavingSoon } from '@/components/trip/home/LeavingSoon';
 import { TripHelp } from '@/components/trip/home/TripHelp';
+import { TripHero } from '@/components/trip/home/TripHero';
+import { TripOnHome } from '@/components/trip/home/TripOnHome';
 import { UmrahShortcut } from '@/components/trip/home/UmrahShortcut';
-import { useFamily } from '@/hooks/account/use-family';
+import { useTrips } from '@/hooks/use-trips';
+import { tripsOnHome } from '@/lib/trip/trips-on-home';
 
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslation('shell');
   const queryClient = useQueryClient();
-  const invited = Boolean(useFamily().data?.invitations.length);
+  const trips = tripsOnHome(useTrips().data ?? []);
+  const [first] = trips;
+  const underWay = first?.own && first.phase === 'during' ? first : undefined;
   return (
     <TabPage
       brand
       title={t('appName')}
       actions={<ChatShortcut />}
-      hero={<HomeHero />}
+      hero={first ? <TripHero trip={first} /> : <HomeHero />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      {trips.map((trip) => (
+        <TripOnHome key={trip.id} trip={trip} />
+      ))}
+      {underWay ? <UmrahShortcut trip={underWay} /> : <HomeSearch />}
       <Invitations />
-      <ActiveOrders fallback={!invited && <Greeting />} />
-      <TripHelp />
+      {!underWay && <TripHelp withLostCard />}
+      {!underWay && <ActiveOrders fallback={null} />}
       <CategoryTiles />
-      <UmrahShortcut />
+      {underWay ? <ActiveOrders fallback={null} /> : <UmrahShortcut />}
+      {!underWay && <HomeRails />}
       <LatestArticles />
-      <LeavingSoon />
     </TabPage>
   );
 }

@@ -7,7 +7,7 @@ import { destinations } from './destinations';
 import { useAccountMenu } from './use-account-menu';
 
 /** These have no menu of their own, so Back must lead here. The rest take each other's place. */
-const elsewhere: Href[] = [destinations.partner.href, destinations.about.href];
+const elsewhere: Href[] = [destinations.reading.href, destinations.partner.href, destinations.about.href];
 
 function AccountSidebar(): ReactElement {
   const { t } = useTranslation('dashboard');

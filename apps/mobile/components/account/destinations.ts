@@ -13,6 +13,7 @@ export const destinations = {
   readiness: { icon: 'checkmark-done', href: '/readiness' },
   schedule: { icon: 'calendar', href: '/schedule' },
   saved: { icon: 'heart', href: '/saved' },
+  reading: { icon: 'bookmark', href: '/articles/saved' },
   refunds: { icon: 'arrow-undo', href: '/refunds' },
   profile: { icon: 'person', href: '/profile' },
   settings: { icon: 'text', href: '/settings' },

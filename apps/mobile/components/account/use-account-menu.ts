@@ -21,7 +21,7 @@ export function useAccountMenu(open: (href: Href) => void): MenuItem[] {
       });
 
   return [
-    ...grouped(t('groups.trip'), books ? ['readiness', 'schedule', 'documents', 'family', 'saved'] : []),
+    ...grouped(t('groups.trip'), books ? ['readiness', 'schedule', 'documents', 'family', 'saved', 'reading'] : []),
     ...grouped(t('groups.account'), [
       'profile',
       books && hasWallet && 'wallet',

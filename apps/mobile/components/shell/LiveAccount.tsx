@@ -2,8 +2,9 @@ import { isRefusal } from '@sesafar/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackend } from '@/contexts/backend';
-import { useNotificationChannel } from '@/hooks/account/use-notifications';
+import { useNotificationChannel, useSendReadNotices } from '@/hooks/account/use-notifications';
 import { useLiveAnswers } from '@/hooks/shell/use-live-answers';
+import { useOutboxes } from '@/hooks/shell/use-outboxes';
 import { useApiQuery } from '@/hooks/use-api';
 import { useOnline } from '@/hooks/use-online';
 import { useUpdateMe } from '@/hooks/use-session';
@@ -11,7 +12,6 @@ import { useSocketEvent } from '@/hooks/use-socket';
 import { currentLanguage } from '@/lib/i18n';
 import { invalidateRoutes } from '@/lib/query-client';
 import { keepConnected } from '@/lib/shell/keep-connected';
-import { keepSending } from '@/lib/support/keep-sending';
 import { toastError } from '@/lib/toast-error';
 import { updateSessionUser, useSession } from '@/stores/session';
 
@@ -41,8 +41,9 @@ export function LiveAccount(): null {
 
   useLiveAnswers();
   useEffect(() => keepConnected(backend), [backend]);
-  useEffect(() => keepSending(backend), [backend]);
+  useOutboxes();
   useNotificationChannel();
+  useSendReadNotices();
 
   return null;
 }

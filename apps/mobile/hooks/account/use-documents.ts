@@ -1,34 +1,32 @@
-import { topicsChangedBy, type Order, type TravelDocument } from '@sesafar/contract';
-import { type DocumentType, isCommitted } from '@sesafar/rules';
+import { onlineManager } from '@tanstack/react-query';
+import { Refusal, toRefusal, type TravelDocument, type TripOrder } from '@sesafar/contract';
+import { isCommitted, isOn, MAX_FILE_BYTES, type DocumentType } from '@sesafar/rules';
 import { useEffect } from 'react';
-import { useBackend } from '@/contexts/backend';
 import { useDocuments, useTravellers } from '@/hooks/use-party';
-import { dequeue, dequeueSuperseded, enqueue, fileUpload } from '@/lib/account/queued-uploads';
-import { isUndecided } from '@/lib/idempotency';
+import { awaitUpload, dequeue, enqueue } from '@/lib/account/queued-uploads';
 import { newKey } from '@/lib/new-key';
-import { invalidateTopics } from '@/lib/query-client';
 import { accountIdOf, useSession } from '@/stores/session';
-import { type QueuedUpload, useUploadQueue } from '@/stores/upload-queue';
+import { useQueueProgress, useUploadQueue, type QueuedUpload } from '@/stores/upload-queue';
 import { type PrivateFile, storedName, useKeptFiles, usePrivateFolder } from './use-private-files';
-import { useUpload } from './use-upload';
 
 const SCAN_PREFIX = 'own-scan-';
 const SHOWN_ON_A_TRIP: DocumentType[] = ['passport', 'visa', 'vaccination'];
 /** Enough for a family. The scans of a whole coach would fill a leader's phone. */
 const TRAVELLERS_KEPT = 8;
 
-/** Those of the user and of everyone in their care. */
+/** How long a form stays open for the server's answer. The queue goes on without it. */
+const FORM_PATIENCE_MS = 6000;
 
 export function scanOf({ fileKey: key, mediaType }: TravelDocument, title: string): PrivateFile {
   return { id: SCAN_PREFIX + key, title, mediaType, download: (api) => api.getFile({ key }) };
 }
 
 /** Saves the papers that are asked for on the way, for the user and those who share their confirmed orders. */
-export function useKeptScans(orders: readonly Order[]): void {
+export function useKeptScans(orders: readonly TripOrder[]): void {
   const userId = useSession(accountIdOf);
   const party = orders
-    .filter(({ status, travellerIds }) => isCommitted(status) && travellerIds.includes(userId))
-    .flatMap(({ travellerIds }) => [userId, ...travellerIds]);
+    .filter((order) => isCommitted(order.status) && isOn(order, userId))
+    .flatMap(({ travellers }) => [userId, ...travellers.map(({ id }) => id)]);
   const kept = [...new Set(party)].slice(0, TRAVELLERS_KEPT);
   const papers = useDocuments().data?.filter(
     ({ travellerId, type }) => kept.includes(travellerId) && SHOWN_ON_A_TRIP.includes(type),
@@ -59,29 +57,25 @@ export function useForgetOrphanedUploads(): void {
 }
 
 interface DocumentSender {
-  /** Throws only the server's definite no. With no answer, the file goes to the queue. */
+  /** Queues the file before anything else, so that closing the app loses nothing. Throws only a prompt and definite no. */
   send: (upload: Omit<QueuedUpload, 'id'>) => Promise<'sent' | 'queued'>;
   progress: number;
 }
 
 export function useSendDocument(): DocumentSender {
-  const backend = useBackend();
   const folder = usePrivateFolder();
-  const bytes = useUpload();
+  const progress = useQueueProgress(({ id, awaitedId, fraction }) => (id === null || id === awaitedId ? fraction : 0));
 
   const send: DocumentSender['send'] = async (form) => {
-    const upload: QueuedUpload = { ...form, id: newKey() };
-    try {
-      upload.fileKey = await bytes.mutateAsync(upload.file);
-      await fileUpload(backend, upload, upload.fileKey);
-    } catch (error) {
-      if (!isUndecided(error) || bytes.wasStopped()) throw error;
-      await enqueue(folder, upload);
-      return 'queued';
-    }
-    void invalidateTopics(backend.queryClient, topicsChangedBy('addDocument'));
-    await dequeueSuperseded(folder, upload);
-    return 'sent';
+    if (form.file.sizeBytes > MAX_FILE_BYTES) throw new Refusal('file_too_large');
+    const id = newKey();
+    useQueueProgress.setState({ fraction: 0 });
+    await enqueue(folder, { ...form, id });
+    const upload = await awaitUpload(id, onlineManager.isOnline() ? FORM_PATIENCE_MS : 0);
+    if (!upload?.refusal) return upload ? 'queued' : 'sent';
+    // The form still has the file, and by now knows of any newer version.
+    await dequeue(folder, upload);
+    throw toRefusal(upload.refusal);
   };
-  return { send, progress: bytes.progress };
+  return { send, progress };
 }

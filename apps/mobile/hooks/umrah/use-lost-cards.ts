@@ -2,7 +2,7 @@ import { lostCard, type LostCard } from '@sesafar/contract';
 import { useEffect } from 'react';
 import { type ApiQuery, useApiQuery } from '@/hooks/use-api';
 import { useUser } from '@/hooks/use-session';
-import { useLostCardStore } from '@/stores/lost-cards';
+import { adoptGuestCard, keepFilledCards, useLostCardStore } from '@/stores/lost-cards';
 import { accountIdOf, useSession } from '@/stores/session';
 
 export interface KeptCard {
@@ -13,11 +13,13 @@ export interface KeptCard {
 
 /** Copies the cards out of the query cache, which an expired session or a new release puts out of reach. */
 export function useKeepLostCards(): ApiQuery<'listLostCards'> {
-  const query = useApiQuery('listLostCards', undefined, { enabled: useUser() !== null });
+  const userId = useUser()?.id;
+  const query = useApiQuery('listLostCards', undefined, { enabled: userId !== undefined });
   const filled = query.data?.items;
   useEffect(() => {
-    if (filled) useLostCardStore.setState({ filled });
-  }, [filled]);
+    if (userId) adoptGuestCard(userId);
+    if (filled) keepFilledCards(filled);
+  }, [userId, filled]);
   return query;
 }
 

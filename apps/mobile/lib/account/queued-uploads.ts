@@ -2,13 +2,7 @@ import { isRefusal, Refusal } from '@sesafar/contract';
 import { fileNameOf } from '@sesafar/rules';
 import type { Backend } from '@/lib/backend';
 import type { PrivateFolder } from '@/platform/types/private-files';
-import {
-  changeUpload,
-  type DocumentPlace,
-  type QueuedUpload,
-  useQueueProgress,
-  useUploadQueue,
-} from '@/stores/upload-queue';
+import { changeUpload, type QueuedUpload, useQueueProgress, useUploadQueue } from '@/stores/upload-queue';
 
 const keptName = ({ id, file }: QueuedUpload): string => fileNameOf(`queued-${id}`, file.mimeType);
 
@@ -18,11 +12,11 @@ export async function dequeue(folder: PrivateFolder, upload: QueuedUpload): Prom
 }
 
 /** An older file that is still waiting must not arrive later and replace the newer. */
-export async function dequeueSuperseded(folder: PrivateFolder, { traveller, type }: DocumentPlace): Promise<void> {
-  if (type === 'other') return;
+async function dequeueSuperseded(folder: PrivateFolder, { traveller, type, replaces }: QueuedUpload): Promise<void> {
   const older = useUploadQueue
     .getState()
-    .uploads.filter((each) => each.type === type && each.traveller.id === traveller.id);
+    .uploads.filter((each) => each.type === type && each.traveller.id === traveller.id)
+    .filter((each) => type !== 'other' || (replaces && each.replaces === replaces));
   await Promise.all(older.map((upload) => dequeue(folder, upload)));
 }
 
@@ -33,12 +27,31 @@ export async function enqueue(folder: PrivateFolder, upload: QueuedUpload): Prom
   useUploadQueue.setState(({ uploads }) => ({ uploads: [...uploads, upload] }));
 }
 
-export async function fileUpload(
+/** Another version was filed while it waited, so the user must say which one stays. */
+export const isOvertaken = ({ refusal }: QueuedUpload): boolean => refusal?.code === 'edited_meanwhile';
+
+/** Gives the upload as it is once it has been refused or the time is up, and nothing once it has left the queue. */
+export function awaitUpload(id: string, patienceMs: number): Promise<QueuedUpload | undefined> {
+  const find = (): QueuedUpload | undefined => useUploadQueue.getState().uploads.find((each) => each.id === id);
+  useQueueProgress.setState({ awaitedId: id });
+  return new Promise((resolve) => {
+    const timer = setTimeout(settle, patienceMs);
+    const unsubscribe = useUploadQueue.subscribe(() => (!find() || find()?.refusal) && settle());
+    function settle(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      useQueueProgress.setState({ awaitedId: null });
+      resolve(find());
+    }
+  });
+}
+
+async function fileUpload(
   { api }: Backend,
-  { id, traveller, type, details }: QueuedUpload,
+  { id, traveller, type, details, replaces }: QueuedUpload,
   fileKey: string,
 ): Promise<void> {
-  await api.addDocument({ ...details, type, fileKey, travellerId: traveller.id }, { idempotencyKey: id });
+  await api.addDocument({ ...details, type, fileKey, replaces, travellerId: traveller.id }, { idempotencyKey: id });
 }
 
 async function sendBytes(

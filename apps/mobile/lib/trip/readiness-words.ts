@@ -1,66 +1,68 @@
 import {
-  type CalendarDate,
-  daysBetween,
+  formatRupiah,
+  isDocumentStep,
   lastDayForMeningitisShot,
-  type OpenFinding,
   type ReadinessCheck,
+  SHOT_YEARS,
+  type Task,
 } from '@sesafar/rules';
 import { formatDate, formatDayInFull, formatTime } from '@/lib/dates';
-import { isDocumentType } from '@/lib/document-standing';
 import { dotted } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
-import type { PlannedOrder, TripReadiness } from '@/lib/planned-order';
+import type { ShownTrip } from '@/lib/shown-trip';
+import { describeToday } from './trip-words';
 
-export type Check = ReadinessCheck<PlannedOrder>;
+export type Check = ReadinessCheck & Pick<Task, 'traveller'>;
+
+type Fact = 'name' | 'noun' | 'title' | 'partner' | 'time' | 'amount' | 'reason' | 'date' | 'years';
 
 const t = i18n.getFixedT(null, 'readiness');
 
-function factsOf({
-  step,
-  traveller,
-  order,
-  document,
-  validUntil,
-}: Check): Record<'name' | 'noun' | 'title' | 'partner' | 'time' | 'reason' | 'date', string> {
+function factsOf(
+  { step, traveller, orderId, rejectReason = '', validUntil }: Check,
+  { orders }: ShownTrip,
+): Record<Fact, string> {
+  const order = orders.find(({ id }) => id === orderId);
   return {
     name: traveller.name,
-    noun: isDocumentType(step) ? t(`nouns.${step}`) : '',
+    noun: isDocumentStep(step) ? t(`nouns.${step}`) : '',
     title: order?.title ?? '',
     partner: order?.partnerName ?? '',
     time: order ? formatTime(order.expiresAt) : '',
-    reason: document?.rejectReason ?? '',
+    amount: formatRupiah(order?.balanceIdr ?? 0),
+    reason: rejectReason,
     date: validUntil ? formatDate(validUntil) : '',
+    years: String(SHOT_YEARS.sure),
   };
 }
 
 /** Replace Sumarni's photo */
-export function describeNextStep(check: Check & { finding: OpenFinding }): string {
-  return t(`next.${check.finding}`, factsOf(check));
+export function describeTask(task: Task, trip: ShownTrip): string {
+  return t(`next.${task.finding}`, factsOf(task, trip));
+}
+
+/** Due by 30 Jan 2027 */
+export function describeDue({ dueDate }: Pick<ReadinessCheck, 'dueDate'>, { today }: ShownTrip): string | undefined {
+  return dueDate && t(dueDate < today ? 'overdue' : 'dueBy', { date: formatDate(dueDate) });
 }
 
 /** The line under a step's name. */
-export function describeFinding(check: Check, { dates }: TripReadiness, today: CalendarDate): string {
-  const { step, finding, document } = check;
-  const shotBy = dates && lastDayForMeningitisShot(dates.startDate);
-  if (step === 'vaccination' && finding === 'missing' && shotBy && shotBy >= today)
+export function describeFinding(check: Check, trip: ShownTrip): string {
+  const { step, finding, lastsUntil, dueDate } = check;
+  const shotBy = trip.dates && lastDayForMeningitisShot(trip.dates.startDate);
+  if (step === 'vaccination' && finding === 'missing' && !dueDate && shotBy && shotBy >= trip.today)
     return t('shotBy', { date: formatDate(shotBy) });
-  if (finding !== 'fine') return t(`found.${finding}`, factsOf(check));
-  if (!isDocumentType(step)) return t(`fine.${step}`);
+  if (finding !== 'fine') return dotted(t(`found.${finding}`, factsOf(check, trip)), describeDue(check, trip));
+  if (!isDocumentStep(step)) return t(`fine.${step}`);
   return dotted(
     t('fine.document'),
-    document?.expiryDate && i18n.t('validUntil', { ns: 'documents', date: formatDate(document.expiryDate) }),
+    lastsUntil && i18n.t('validUntil', { ns: 'documents', date: formatDate(lastsUntil) }),
   );
 }
 
-/** The pilgrim whose trip it is, where the user neither owns nor joins it. */
-export function followedName({ orders }: TripReadiness, userId: string): string | undefined {
-  return orders.some((order) => order.userId === userId || order.travellerIds.includes(userId))
-    ? undefined
-    : orders[0]?.pilgrimName;
-}
-
-export function tripHeading({ dates }: TripReadiness, today: CalendarDate, followed: boolean): string {
+export function readinessHeading(trip: ShownTrip): string {
+  const { dates, today, done, total } = trip;
   if (!dates) return t('gettingReady');
-  if (today <= dates.startDate) return t('readyFor', { day: formatDayInFull(dates.startDate) });
-  return t(followed ? 'onTheirTrip' : 'onTheTrip', { day: daysBetween(dates.startDate, today) + 1 });
+  if (today > dates.startDate) return describeToday(trip, dates);
+  return t(total > 0 && done === total ? 'readyFor' : 'preparingFor', { day: formatDayInFull(dates.startDate) });
 }

@@ -15,6 +15,7 @@ export const dashboard = {
     readiness: 'Readiness',
     schedule: 'Trip schedule',
     saved: 'Saved offerings',
+    reading: 'Saved reading',
     refunds: 'Refunds',
     profile: 'Profile',
     settings: 'Language and text size',

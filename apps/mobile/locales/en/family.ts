@@ -56,5 +56,6 @@ export const family = {
     own: 'This is your own. Enter theirs.',
     send: 'Send invitation',
     sent: 'Invitation sent',
+    already: '{{name}} already follows you',
   },
 };

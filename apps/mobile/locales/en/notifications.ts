@@ -5,6 +5,7 @@ export const notifications = {
   new: 'New',
   markAll: 'Mark all as read',
   open: 'Open',
+  dismiss: 'Dismiss',
   empty: {
     title: 'No notifications yet',
     body: 'News of your orders, documents and payments will arrive here.',

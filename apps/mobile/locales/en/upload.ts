@@ -5,6 +5,7 @@ export const upload = {
     vaccination: '{{name}}’s vaccination certificate',
     visa: '{{name}}’s visa',
     other: 'Another document for {{name}}',
+    labelled: '{{label}} of {{name}}',
   },
   advice: {
     passport: 'Lay the page with the photo flat, with all four corners in view and no glare.',
@@ -26,6 +27,9 @@ export const upload = {
   changeFile: 'Change file',
   kilobytes: '{{size, number}} KB',
   megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
+  label: 'Which document is it?',
+  commonLabels: 'Common documents',
+  labels: ['KTP', 'Family card', 'Marriage book', 'Birth certificate'],
   passportNo: 'Passport number',
   expiryDate: 'Expiry date',
   validUntil: 'Valid until {{date}}',

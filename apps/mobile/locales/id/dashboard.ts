@@ -17,6 +17,7 @@ export const dashboard: typeof en = {
     readiness: 'Persiapan',
     schedule: 'Jadwal perjalanan',
     saved: 'Layanan favorit',
+    reading: 'Bacaan tersimpan',
     refunds: 'Pengembalian dana',
     profile: 'Profil',
     settings: 'Bahasa dan ukuran teks',

@@ -58,5 +58,6 @@ export const family: typeof en = {
     own: 'Ini kontak Anda sendiri. Masukkan kontak mereka.',
     send: 'Kirim undangan',
     sent: 'Undangan terkirim',
+    already: '{{name}} sudah memantau Anda',
   },
 };

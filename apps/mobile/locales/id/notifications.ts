@@ -7,6 +7,7 @@ export const notifications: typeof en = {
   new: 'Baru',
   markAll: 'Tandai semua dibaca',
   open: 'Buka',
+  dismiss: 'Abaikan',
   empty: {
     title: 'Belum ada notifikasi',
     body: 'Kabar tentang pesanan, dokumen, dan pembayaran Anda akan muncul di sini.',

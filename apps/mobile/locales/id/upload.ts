@@ -7,6 +7,7 @@ export const upload: typeof en = {
     vaccination: 'Sertifikat vaksin {{name}}',
     visa: 'Visa {{name}}',
     other: 'Dokumen lain untuk {{name}}',
+    labelled: '{{label}} {{name}}',
   },
   advice: {
     passport: 'Letakkan halaman identitas di permukaan rata. Pastikan keempat sudutnya terlihat dan tidak silau.',
@@ -28,6 +29,9 @@ export const upload: typeof en = {
   changeFile: 'Ganti berkas',
   kilobytes: '{{size, number}} KB',
   megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
+  label: 'Nama dokumen',
+  commonLabels: 'Dokumen yang sering diminta',
+  labels: ['KTP', 'Kartu keluarga', 'Buku nikah', 'Akta kelahiran'],
   passportNo: 'Nomor paspor',
   expiryDate: 'Tanggal habis berlaku',
   validUntil: 'Berlaku sampai {{date}}',

@@ -23,7 +23,6 @@ import { financeHandlers } from './finance/routes';
 import { groupsJobs } from './groups/jobs';
 import { groupsHandlers } from './groups/routes';
 import { healthHandlers } from './health/routes';
-import { lostCardsHandlers } from './lost-cards/routes';
 import { notificationsJobs } from './notifications/jobs';
 import { notificationsHandlers } from './notifications/routes';
 import { ordersJobs } from './orders/jobs';
@@ -62,7 +61,6 @@ export const handlers: Handlers = {
   ...financeHandlers,
   ...groupsHandlers,
   ...healthHandlers,
-  ...lostCardsHandlers,
   ...notificationsHandlers,
   ...ordersHandlers,
   ...partnerConsoleHandlers,

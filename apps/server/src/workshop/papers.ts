@@ -1,3 +1,3 @@
-export { lostCardPdf } from '../pdf/lost-card';
+export { lostCardPdf, lostCardsPdf } from '../pdf/lost-card';
 export { receiptPdf } from '../pdf/receipt';
 export { voucherPdf } from '../pdf/voucher';

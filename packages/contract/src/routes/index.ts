@@ -32,6 +32,7 @@ import { staffRoutes } from './staff';
 import { supportRoutes } from './support';
 import { ticketsRoutes } from './tickets';
 import { travelFactsRoutes } from './travel-facts';
+import { tripsRoutes } from './trips';
 import { videosRoutes } from './videos';
 import { vouchersRoutes } from './vouchers';
 import { walletRoutes } from './wallet';
@@ -71,6 +72,7 @@ export const routes = {
   ...supportRoutes,
   ...ticketsRoutes,
   ...travelFactsRoutes,
+  ...tripsRoutes,
   ...videosRoutes,
   ...vouchersRoutes,
   ...walletRoutes,

@@ -33,6 +33,9 @@ export const documents = pgTable(
   (t) => [
     index('documents_by_user').on(t.userId, t.id),
     index('documents_by_traveller').on(t.travellerId),
+    index('passports_by_number')
+      .on(t.passportNo)
+      .where(sql`passport_no is not null`),
     index('documents_by_departure')
       .on(sql`coalesce(departs_on, 'infinity')`, t.id)
       .where(sql`state = 'uploaded'`),

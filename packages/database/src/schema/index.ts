@@ -25,3 +25,4 @@ export * from './sessions';
 export * from './shared-documents';
 export * from './staff';
 export * from './support';
+export * from './trips';

@@ -5,6 +5,7 @@ import { departuresCreations } from './departures';
 import { offeringsCreations } from './offerings';
 import { ordersCreations } from './orders';
 import { supportCreations } from './support';
+import { tripCreations } from './trips';
 
 export const creations: Creations = {
   ...accountCreations,
@@ -13,4 +14,5 @@ export const creations: Creations = {
   ...offeringsCreations,
   ...ordersCreations,
   ...supportCreations,
+  ...tripCreations,
 };

@@ -6,12 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Divider, IconText, ListRow } from '@/components/ui';
 import { formatDate } from '@/lib/dates';
+import { useUploadQueue } from '@/stores/upload-queue';
+import { DocumentTag } from './DocumentRow';
 import { UploadSheet } from './UploadSheet';
 
 function ProblemRow({ problem, onMend }: { problem: DocumentProblem; onMend?: () => void }): ReactElement {
   const { t } = useTranslation('checkout', { keyPrefix: 'problems' });
   const { t: documentName } = useTranslation('catalog', { keyPrefix: 'documents' });
   const { type, reason, travellerName: name, validUntil = '' } = problem;
+  const queued = useUploadQueue(({ uploads }) =>
+    uploads.some((each) => each.traveller.id === problem.travellerId && each.type === type && !each.refusal),
+  );
   if (!type || reason === 'not_ready') return <ListRow title={t('notReady')} subtitle={t('notReadyBody')} />;
 
   const document = documentName(type);
@@ -27,6 +32,7 @@ function ProblemRow({ problem, onMend }: { problem: DocumentProblem; onMend?: ()
         : { title: t('lapses', { document }), subtitle: t('lapsesBody', { date: formatDate(validUntil) }) },
     same_number: { title: t('sameNumber'), subtitle: t('sameNumberBody') },
   };
+  if (queued) return <ListRow {...words[reason]} trailing={<DocumentTag state="queued" />} />;
   const label = t(reason === 'missing' ? 'upload' : 'replace');
   return (
     <ListRow

@@ -1,23 +1,34 @@
 import type { TravelDocument } from '@sesafar/contract';
+import type { ReadinessCheck } from '@sesafar/rules';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Notice, Tag } from '@/components/ui';
+import { Button, ListRow, Notice, Row, type Signal, Tag } from '@/components/ui';
 import { useToday } from '@/hooks/use-trips';
-import { formatDate } from '@/lib/dates';
-import { documentTitle, type DocumentWant } from '@/lib/document-standing';
+import { describeDocument, type DocumentLook, documentTitle } from '@/lib/document-standing';
+import { whenOnline } from '@/lib/when-online';
 import type { DocumentPlace } from '@/stores/upload-queue';
 import { documentIcons } from './document-icons';
 
-const tones = {
+const tones: Record<DocumentLook['tag'], Signal> = {
   uploaded: 'waiting',
   verified: 'good',
   rejected: 'wrong',
   none: 'neutral',
   needed: 'wrong',
+  queued: 'waiting',
   expiring: 'wrong',
-} as const;
+  uncertain: 'waiting',
+  lapsed: 'neutral',
+  delivered: 'good',
+  included: 'neutral',
+  arranged: 'neutral',
+  ordered: 'waiting',
+  other_booking: 'waiting',
+  visa_refused: 'wrong',
+};
 
-export function DocumentTag({ state }: { state: keyof typeof tones }): ReactElement {
+export function DocumentTag({ state }: { state: DocumentLook['tag'] }): ReactElement {
   const { t } = useTranslation('documents');
   return <Tag label={t(`states.${state}`)} tone={tones[state]} />;
 }
@@ -25,47 +36,55 @@ export function DocumentTag({ state }: { state: keyof typeof tones }): ReactElem
 interface DocumentRowProps {
   place: DocumentPlace;
   document: TravelDocument | undefined;
-  want: DocumentWant | undefined;
-  onOpen: (document: TravelDocument) => void;
+  check: ReadinessCheck | undefined;
+  onOpen: () => void;
+  onCorrect: () => void;
   onUpload: () => void;
 }
 
-export function DocumentRow({ place, document, want, onOpen, onUpload }: DocumentRowProps): ReactElement {
+export function DocumentRow({ place, document, check, onOpen, onCorrect, onUpload }: DocumentRowProps): ReactElement {
   const { t } = useTranslation(['documents', 'catalog']);
-  const today = useToday();
-  const row = { icon: documentIcons[place.type], title: t(`catalog:documents.${place.type}`), chevron: !document };
-  if (!document) {
-    return (
-      <ListRow
-        {...row}
-        subtitle={t(want ? 'needed' : 'notNeeded')}
-        trailing={<DocumentTag state={want ? 'needed' : 'none'} />}
-        onPress={onUpload}
-      />
-    );
-  }
-
-  const { state, expiryDate, createdAt, rejectReason } = document;
-  const expired = expiryDate !== null && expiryDate < today;
-  const tooShort = want?.validUntil && t('tooShort', { date: formatDate(want.validUntil) });
-  const trouble = state === 'rejected' ? rejectReason : tooShort;
+  const { tag, caption, trouble } = describeDocument(document, check, useToday());
   const replace = {
     label: t('replace'),
-    accessibilityLabel: t('replaceNamed', { title: documentTitle(place) }),
+    accessibilityLabel: t('replaceNamed', { title: documentTitle(place, document?.label) }),
     onPress: onUpload,
   };
+
+  function below(): ReactElement | null {
+    if (trouble) {
+      return (
+        <Notice flat tone={tag === 'uncertain' ? 'waiting' : 'wrong'} body={trouble} action={replace}>
+          {tag !== 'rejected' && (
+            <Row paddingY="xs">
+              <Button variant="link" label={t('correct')} onPress={whenOnline(onCorrect)} />
+            </Row>
+          )}
+        </Notice>
+      );
+    }
+    return check?.orderId ? (
+      <Row>
+        <Button
+          small
+          variant="outline"
+          label={t('visa.open')}
+          onPress={() => router.push(`/orders/${check.orderId}`)}
+        />
+      </Row>
+    ) : null;
+  }
+
   return (
     <ListRow
-      {...row}
-      subtitle={
-        expiryDate
-          ? t(expired ? 'expired' : 'validUntil', { date: formatDate(expiryDate) })
-          : t('sentOn', { date: formatDate(createdAt) })
-      }
-      trailing={<DocumentTag state={state !== 'rejected' && (expired || tooShort) ? 'expiring' : state} />}
-      onPress={() => onOpen(document)}
+      icon={documentIcons[place.type]}
+      title={document?.label || t(`catalog:documents.${place.type}`)}
+      chevron={!document}
+      subtitle={caption}
+      trailing={<DocumentTag state={tag} />}
+      onPress={document ? onOpen : onUpload}
     >
-      {trouble ? <Notice flat tone="wrong" body={trouble} action={replace} /> : null}
+      {below()}
     </ListRow>
   );
 }

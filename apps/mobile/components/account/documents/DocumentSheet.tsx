@@ -10,19 +10,21 @@ import {
   CardList,
   ConfirmDialog,
   FactRow,
-  FormSheet,
-  IconText,
   Picture,
   Row,
   Sheet,
   Skeleton,
 } from '@/components/ui';
+import { useDocumentCheck } from '@/hooks/account/use-document-checks';
 import { scanOf } from '@/hooks/account/use-documents';
 import { type PrivateFile, useKeptFile } from '@/hooks/account/use-private-files';
 import { useApiMutation } from '@/hooks/use-api';
+import { useToday } from '@/hooks/use-trips';
 import { formatDate } from '@/lib/dates';
+import { describeDocument } from '@/lib/document-standing';
 import { whenOnline } from '@/lib/when-online';
-import { DocumentFields, hasDetails, useDetailsForm } from './DocumentFields';
+import { CorrectionSheet } from './CorrectionSheet';
+import { hasDetails } from './DocumentFields';
 import { DocumentTag } from './DocumentRow';
 
 interface DocumentSheetProps {
@@ -46,27 +48,6 @@ function Thumbnail({ scan, onPress }: { scan: PrivateFile; onPress: () => void }
   );
 }
 
-function CorrectionSheet({ document, title, onClose }: Omit<DocumentSheetProps, 'onReplace'>): ReactElement {
-  const { t } = useTranslation('documents');
-  const { type, fileKey, travellerId } = document;
-  const form = useDetailsForm(type, document);
-  // Filing it again unchanged would only lose its verification.
-  const { isDirty } = form.formState;
-  const refile = useApiMutation('addDocument');
-  return (
-    <FormSheet
-      form={form}
-      title={title}
-      submitLabel={t('save')}
-      onSubmit={async (details) => isDirty && refile.mutateAsync({ ...details, type, fileKey, travellerId })}
-      onClose={onClose}
-    >
-      <DocumentFields type={type} form={form} />
-      <IconText icon="shield-checkmark">{t('checkedAgain')}</IconText>
-    </FormSheet>
-  );
-}
-
 /** One document on file, and all that can be done with it. It shows for as long as it is mounted. */
 export function DocumentSheet({ document, title, onReplace, onClose }: DocumentSheetProps): ReactElement {
   const { t } = useTranslation(['documents', 'upload']);
@@ -74,6 +55,7 @@ export function DocumentSheet({ document, title, onReplace, onClose }: DocumentS
   const remove = useApiMutation('deleteDocument');
   const scan = scanOf(document, title);
   const { passportNo, issuedDate, expiryDate } = document;
+  const { tag } = describeDocument(document, useDocumentCheck()(document.travellerId, document.type), useToday());
 
   if (view === 'file') return <FileViewer file={scan} onClose={() => setView('facts')} />;
   if (view === 'correction') return <CorrectionSheet document={document} title={title} onClose={onClose} />;
@@ -88,7 +70,7 @@ export function DocumentSheet({ document, title, onReplace, onClose }: DocumentS
     <Sheet visible title={title} footer={footer} onClose={onClose}>
       {scan.mediaType.startsWith('image/') && <Thumbnail scan={scan} onPress={() => setView('file')} />}
       <CardList>
-        <FactRow label={t('state')} value={<DocumentTag state={document.state} />} />
+        <FactRow label={t('state')} value={<DocumentTag state={tag} />} />
         {passportNo ? <FactRow label={t('upload:passportNo')} value={passportNo} /> : null}
         {issuedDate ? <FactRow label={t('upload:issuedDate')} value={formatDate(issuedDate)} /> : null}
         {expiryDate ? <FactRow label={t('upload:expiryDate')} value={formatDate(expiryDate)} /> : null}

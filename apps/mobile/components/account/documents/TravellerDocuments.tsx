@@ -1,11 +1,12 @@
 import type { TravelDocument, Traveller } from '@sesafar/contract';
-import { type DocumentType, documentTypes } from '@sesafar/rules';
+import { documentTypes, wantsDocument, type DocumentType } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, IconText, Section } from '@/components/ui';
-import { useDocumentWants } from '@/hooks/use-trips';
+import { useDocumentCheck } from '@/hooks/account/use-document-checks';
 import { documentTitle } from '@/lib/document-standing';
 import { useUploadQueue } from '@/stores/upload-queue';
+import { CorrectionSheet } from './CorrectionSheet';
 import { DocumentRow } from './DocumentRow';
 import { DocumentSheet } from './DocumentSheet';
 import { QueuedRow } from './QueuedRow';
@@ -19,38 +20,47 @@ export function TravellerDocuments({
   documents: TravelDocument[];
 }): ReactElement {
   const { t } = useTranslation(['documents', 'upload']);
-  const wants = useDocumentWants().filter(({ travellerId }) => travellerId === traveller.id);
+  const checkOf = useDocumentCheck();
   const queue = useUploadQueue(({ uploads }) => uploads).filter((upload) => upload.traveller.id === traveller.id);
-  const [uploading, setUploading] = useState<DocumentType>();
-  const [openId, setOpenId] = useState<string>();
-  const opened = documents.find(({ id }) => id === openId);
-
-  function upload(type: DocumentType): void {
-    setOpenId(undefined);
-    setUploading(type);
-  }
+  const [sheet, setSheet] = useState<{
+    kind: 'facts' | 'correction' | 'upload';
+    type: DocumentType;
+    id?: string | null;
+  }>();
+  const opened = documents.find(({ id }) => id === sheet?.id);
+  const close = (): void => setSheet(undefined);
+  const about = opened && {
+    document: opened,
+    title: documentTitle({ traveller, ...opened }, opened.label),
+    onClose: close,
+  };
 
   function rowsOf(type: DocumentType): ReactElement[] {
+    const check = checkOf(traveller.id, type);
     const row = (document?: TravelDocument): ReactElement => (
       <DocumentRow
         key={document?.id ?? type}
         place={{ traveller, type }}
         document={document}
-        want={wants.find((want) => want.type === type)}
-        onOpen={({ id }) => setOpenId(id)}
-        onUpload={() => upload(type)}
+        check={check}
+        onOpen={() => setSheet({ kind: 'facts', type, id: document?.id })}
+        onCorrect={() => setSheet({ kind: 'correction', type, id: document?.id })}
+        onUpload={() => setSheet({ kind: 'upload', type, id: document?.id })}
       />
     );
-    const queued = queue
-      .filter((each) => each.type === type)
-      .map((each) => <QueuedRow key={each.id} upload={each} onUpload={() => upload(type)} />);
+    const queued = queue.filter((each) => each.type === type);
     // A rejected one that is about to be replaced has nothing more to say.
     const filed = documents.filter(
-      (each) => each.type === type && (type === 'other' || queued.length === 0 || each.state !== 'rejected'),
+      ({ id, ...each }) =>
+        each.type === type && !(each.state === 'rejected' && queued.some(({ replaces }) => replaces === id)),
     );
-    const rows = [...filed.map((each) => row(each)), ...queued];
-    const hasPlace = type !== 'other' || wants.some((want) => want.type === type);
-    return rows.length === 0 && hasPlace ? [row()] : rows;
+    const rows = [
+      ...filed.map((each) => row(each)),
+      ...queued.map((each) => (
+        <QueuedRow key={each.id} upload={each} onUpload={() => setSheet({ kind: 'upload', type, id: each.replaces })} />
+      )),
+    ];
+    return rows.length === 0 && (type !== 'other' || wantsDocument(check)) ? [row()] : rows;
   }
 
   const others = rowsOf('other');
@@ -65,20 +75,18 @@ export function TravellerDocuments({
           icon: 'add',
           label: t('others.add'),
           accessibilityLabel: t('others.addNamed'),
-          onPress: () => upload('other'),
+          onPress: () => setSheet({ kind: 'upload', type: 'other', id: null }),
         }}
       >
         {others.length > 0 && <CardList>{others}</CardList>}
       </Section>
-      {opened && (
-        <DocumentSheet
-          document={opened}
-          title={documentTitle({ traveller, type: opened.type })}
-          onReplace={() => upload(opened.type)}
-          onClose={() => setOpenId(undefined)}
-        />
+      {about && sheet?.kind === 'facts' && (
+        <DocumentSheet {...about} onReplace={() => setSheet({ ...sheet, kind: 'upload' })} />
       )}
-      {uploading && <UploadSheet traveller={traveller} type={uploading} onClose={() => setUploading(undefined)} />}
+      {about && sheet?.kind === 'correction' && <CorrectionSheet {...about} />}
+      {sheet?.kind === 'upload' && (
+        <UploadSheet traveller={traveller} type={sheet.type} otherId={sheet.id} onClose={close} />
+      )}
     </>
   );
 }

@@ -12,27 +12,29 @@ import { documentTitle } from '@/lib/document-standing';
 import { isUndecided } from '@/lib/idempotency';
 import { invalidateTopics } from '@/lib/query-client';
 import type { PickedFile } from '@/platform/types/file-picker';
-import { changeUpload, type QueuedUpload, useUploadQueue } from '@/stores/upload-queue';
+import { changeUpload, useQueueProgress, useUploadQueue, type QueuedUpload } from '@/stores/upload-queue';
 import { UploadSheet } from './UploadSheet';
 
 function Sender({ upload }: { upload: QueuedUpload }): null {
   const { t } = useTranslation('documents');
   const backend = useBackend();
   const folder = usePrivateFolder();
-  const title = documentTitle(upload);
+  const title = documentTitle(upload, upload.details.label);
+  const formIsOpen = (): boolean => useQueueProgress.getState().awaitedId === upload.id;
 
   async function send(signal: AbortSignal): Promise<null> {
     try {
       await sendQueued(backend, folder, upload.id, signal);
       if (signal.aborted) return null;
       await invalidateTopics(backend.queryClient, topicsChangedBy('addDocument'));
+      if (!formIsOpen()) toast(t('arrived', { title }));
       await dequeue(folder, upload);
-      toast(t('arrived', { title }));
     } catch (error) {
       if (!isRefusal(error) || isUndecided(error) || signal.aborted) throw error;
-      changeUpload(upload.id, { refusal: error.toJSON() });
       const onPress = (): void => router.navigate(`/documents?traveller=${upload.traveller.id}`);
-      toast(t('notSent', { title }), { tone: 'wrong', action: { label: t('seeWhy'), onPress } });
+      if (!formIsOpen()) toast(t('notSent', { title }), { tone: 'wrong', action: { label: t('seeWhy'), onPress } });
+      changeUpload(upload.id, { refusal: error.toJSON() });
+      void invalidateTopics(backend.queryClient, ['documents']);
     }
     return null;
   }
@@ -61,6 +63,7 @@ function ResumedForm(): ReactElement | null {
     <UploadSheet
       traveller={form.traveller}
       type={form.type}
+      otherId={form.otherId}
       resumed={{ details: form.details, photo }}
       onClose={close}
     />

@@ -14,30 +14,39 @@ import { FileChooser } from './FileChooser';
 import { FilePreview } from './FilePreview';
 
 interface UploadSheetProps extends DocumentPlace {
+  /** Which `other` document it replaces. Null adds one, and without it a rejected one is replaced. */
+  otherId?: string | null;
   /** What is left of the form after the system ended the app behind the camera. */
   resumed?: { details: DocumentDetails; photo: PickedFile | null };
   onClose: () => void;
 }
 
 /** Adds or replaces one document of one traveller. It shows for as long as it is mounted. */
-export function UploadSheet({ traveller: { id, name }, type, resumed, onClose }: UploadSheetProps): ReactElement {
+export function UploadSheet({
+  traveller: { id, name },
+  type,
+  otherId,
+  resumed,
+  onClose,
+}: UploadSheetProps): ReactElement {
   const { t } = useTranslation('upload');
   const place = { traveller: { id, name }, type };
   const online = useOnline();
   const goToTab = useGoToTab();
   const [file, setFile] = useState(resumed?.photo);
   const [leaving, setLeaving] = useState(false);
-  const form = useDetailsForm(type, resumed?.details);
+  const replaced = useDocuments()
+    .data?.filter((held) => held.travellerId === id && held.type === type)
+    .find((held) => type !== 'other' || (otherId === undefined ? held.state === 'rejected' : held.id === otherId));
+  const rejectReason = replaced?.rejectReason;
+  const form = useDetailsForm(type, resumed?.details ?? { label: replaced?.label });
   const { errors, isSubmitting } = form.formState;
   const { send, progress } = useSendDocument();
-  const rejectReason = useDocuments().data?.find(
-    (held) => held.travellerId === id && held.type === type && type !== 'other',
-  )?.rejectReason;
 
   const submit = form.handleSubmit(async (details) => {
     if (!file) return;
     try {
-      toast(t(await send({ ...place, details, file })));
+      toast(t(await send({ ...place, details, file, replaces: replaced?.id ?? null })));
       onClose();
     } catch (error) {
       showRefusal(form, error);
@@ -55,7 +64,7 @@ export function UploadSheet({ traveller: { id, name }, type, resumed, onClose }:
   }
 
   function keepWhileCovered(covered: boolean): void {
-    useUploadQueue.setState({ formBehindCamera: covered ? { ...place, details: form.getValues() } : null });
+    useUploadQueue.setState({ formBehindCamera: covered ? { ...place, otherId, details: form.getValues() } : null });
   }
 
   const footer = file && (
@@ -76,7 +85,12 @@ export function UploadSheet({ traveller: { id, name }, type, resumed, onClose }:
   );
 
   return (
-    <Sheet visible title={documentTitle(place)} onClose={file ? () => setLeaving(true) : onClose} footer={footer}>
+    <Sheet
+      visible
+      title={documentTitle(place, replaced?.label)}
+      onClose={file && !isSubmitting ? () => setLeaving(true) : onClose}
+      footer={footer}
+    >
       {file ? (
         <>
           <FilePreview file={file} progress={isSubmitting ? progress : undefined} onChange={chooseAgain} />

@@ -25,7 +25,13 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
       form={form}
       title={t('invite.title')}
       submitLabel={t('invite.send')}
-      onSubmit={(input) => invite.mutateAsync(input).then(() => toast(t('invite.sent')))}
+      onSubmit={(input) =>
+        invite
+          .mutateAsync(input)
+          .then(({ state, memberName: name }) =>
+            toast(state === 'accepted' ? t('invite.already', { name }) : t('invite.sent')),
+          )
+      }
       onClose={onClose}
     >
       <Text variant="small" tone="muted">

@@ -13,6 +13,7 @@ import { DashboardHero } from './DashboardHero';
 import { DashboardMenu } from './DashboardMenu';
 import { DashboardTiles } from './DashboardTiles';
 import { DestinationList } from './DestinationList';
+import { LaterTrips } from './LaterTrips';
 import { NextTrip } from './NextTrip';
 import { ProfileSummary } from './ProfileSummary';
 import { RefundNotice } from './RefundNotice';
@@ -26,10 +27,11 @@ function PilgrimOverview({ user }: { user: User }): ReactElement {
       <Frame gap={wide ? 'xl' : 'md'} align="stretch">
         <Column grow={wide}>
           <DashboardTiles walletEnabled={user.walletEnabled} />
-          {wide && <DestinationList destinations={['saved', 'settings', 'privacy']} />}
+          {wide && <DestinationList destinations={['saved', 'reading', 'settings', 'privacy']} />}
         </Column>
         <Column grow={wide}>
           <ComingUp />
+          <LaterTrips />
         </Column>
       </Frame>
     </>

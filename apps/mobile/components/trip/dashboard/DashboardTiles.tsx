@@ -4,17 +4,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDestination } from '@/components/account/destinations';
 import { Grid, IconTile } from '@/components/ui';
+import { useDocumentWants } from '@/hooks/account/use-document-checks';
 import { useFamily } from '@/hooks/account/use-family';
 import { useUnreadNotifications } from '@/hooks/account/use-notifications';
 import { useWallet } from '@/hooks/order/use-wallet';
 import { useUnreadSupport } from '@/hooks/support/use-support';
+import { useOrders } from '@/hooks/use-order-list';
 import { useDocuments, useTravellers } from '@/hooks/use-party';
-import { useDocumentWants, usePlannedOrders } from '@/hooks/use-trips';
+
+import { useWholeList } from '@/hooks/use-whole-list';
 import { useUploadQueue } from '@/stores/upload-queue';
 
 function OrdersTile(): ReactElement {
   const { t } = useTranslation('dashboard', { keyPrefix: 'orders' });
-  const orders = usePlannedOrders().data;
+  const orders = useWholeList(useOrders('active')).data;
   const unpaid = orders?.filter(({ allowedActions }) => allowedActions.includes('pay')).length;
   const subtitle = orders && (orders.length > 0 ? t('active', { count: orders.length }) : t('none'));
   return <IconTile {...useDestination()('orders')} subtitle={subtitle} count={unpaid} countTone="waiting" />;

@@ -3,22 +3,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReadinessBanner } from '@/components/trip/readiness/ReadinessBanner';
 import { Button, Card, Loaded, Row, SkeletonText, Text } from '@/components/ui';
-import { useReadiness } from '@/hooks/use-trips';
+import { useTrips } from '@/hooks/use-trips';
+import { isAhead } from '@/lib/shown-trip';
 
 export function NextTrip(): ReactElement {
   const { t } = useTranslation('readiness');
+  const trips = useTrips();
+  const trip = trips.data?.find(isAhead);
   return (
     <Loaded
-      query={useReadiness()}
+      query={trips}
       skeleton={
         <Card variant="cream" padding="xl">
           <SkeletonText />
         </Card>
       }
     >
-      {(readiness) =>
-        readiness ? (
-          <ReadinessBanner readiness={readiness} onOpen={() => router.push('/readiness')} />
+      {() =>
+        trip ? (
+          <ReadinessBanner trip={trip} onOpen={() => router.push('/readiness')} />
         ) : (
           <Card variant="cream" padding="lg">
             <Text variant="heading" level={2}>

@@ -1,58 +1,74 @@
 import { sizes, space } from '@sesafar/design-tokens';
-import { readinessFindings } from '@sesafar/rules';
+import { readinessFindings, tasksOf } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, ProgressSteps, Row, Text, Touchable } from '@/components/ui';
-import { useToday } from '@/hooks/use-trips';
-import type { TripReadiness } from '@/lib/planned-order';
-import { describeNextStep, followedName, tripHeading } from '@/lib/trip/readiness-words';
-import { accountIdOf, useSession } from '@/stores/session';
+import { Card, Column, Icon, ProgressSteps, Row, Text, Touchable } from '@/components/ui';
+import type { ShownTrip } from '@/lib/shown-trip';
+import { describeDue, describeTask, readinessHeading } from '@/lib/trip/readiness-words';
+import { whoseTrip } from '@/lib/trip/trip-words';
 import { stateMarks } from './state-marks';
 import { useMend } from './use-mend';
 
 interface ReadinessBannerProps {
-  readiness: TripReadiness;
-  /** Opens the checklist, where the banner stands without it. */
+  trip: ShownTrip;
+  heading?: string;
+  eyebrow?: string;
+  /** Opens the whole of it, where the banner stands alone. */
   onOpen?: () => void;
 }
 
-/** How far the trip is from ready, and the most urgent step, one tap from being mended. */
-export function ReadinessBanner({ readiness, onOpen }: ReadinessBannerProps): ReactElement {
+function NextTask({ trip, onOpen }: ReadinessBannerProps): ReactElement {
   const { t } = useTranslation('readiness');
-  const { mend, sheet } = useMend();
-  const name = followedName(readiness, useSession(accountIdOf));
-  const heading = tripHeading(readiness, useToday(), name !== undefined);
-  const { done, total, mostUrgent } = readiness;
-  const score = t('score', { done, total });
-  const onStep = mostUrgent ? () => mend(mostUrgent) : onOpen;
-  const [Head, Step] = [onOpen ? Touchable : View, onStep ? Touchable : View];
+  const { mend, sheet } = useMend(trip);
+  const [task] = tasksOf(trip, trip.today);
+  const onPress = task ? () => mend(task) : onOpen;
+  const Step = onPress ? Touchable : View;
+  const due = task && describeDue(task, trip);
+  return (
+    <>
+      <Step {...(onPress && { onPress })} style={styles.step}>
+        <Icon {...stateMarks[task ? readinessFindings[task.finding] : 'done']} />
+        <Column grow gap="none">
+          <Text variant="small">{task ? describeTask(task, trip) : t('complete')}</Text>
+          {due ? (
+            <Text variant="caption" strong>
+              {due}
+            </Text>
+          ) : null}
+        </Column>
+        {onPress && <Icon name="chevron-forward" size="sm" />}
+      </Step>
+      {sheet}
+    </>
+  );
+}
 
+/** How far the trip is from ready, and the most urgent step, one tap from being mended. */
+export function ReadinessBanner({
+  trip,
+  heading = readinessHeading(trip),
+  eyebrow = whoseTrip(trip),
+  onOpen,
+}: ReadinessBannerProps): ReactElement {
+  const { t } = useTranslation('readiness');
+  const { done, total } = trip;
+  const Head = onOpen ? Touchable : View;
   return (
     <Card variant="cream" padding="none" gap="none" style={styles.card}>
-      <Head
-        {...(onOpen && { onPress: onOpen, 'aria-label': `${heading}, ${score}. ${t('seeAll')}` })}
-        style={styles.head}
-      >
-        {name ? <Text variant="small">{t('whose', { name })}</Text> : null}
+      <Head {...(onOpen && { onPress: onOpen })} style={styles.head}>
+        {eyebrow ? <Text variant="small">{eyebrow}</Text> : null}
         <Row wrap justify="between" gap="xs">
           <Text variant="heading" level={onOpen ? undefined : 2}>
             {heading}
           </Text>
           <Text variant="label" underline={onOpen !== undefined}>
-            {score}
+            {total > 0 ? t('score', { done, total }) : t('unchecked')}
           </Text>
         </Row>
       </Head>
-      <ProgressSteps label={t('progress')} done={done} total={total} />
-      <Step {...(onStep && { onPress: onStep })} style={styles.step}>
-        <Icon {...stateMarks[mostUrgent ? readinessFindings[mostUrgent.finding] : 'done']} />
-        <Text variant="small" grow>
-          {mostUrgent ? describeNextStep(mostUrgent) : t(name ? 'followedComplete' : 'complete')}
-        </Text>
-        {onStep && <Icon name="chevron-forward" size="sm" />}
-      </Step>
-      {sheet}
+      {total > 0 && <ProgressSteps label={t('progress')} done={done} total={total} />}
+      {total > 0 && <NextTask trip={trip} onOpen={onOpen} />}
     </Card>
   );
 }

@@ -1,66 +1,41 @@
-import { type Checklist, isMendable, isOpenCheck, MENINGITIS_LEAD_DAYS, readinessFindings } from '@sesafar/rules';
+import { type Checklist, MENINGITIS_LEAD_DAYS } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, Button, CardList, Column, Icon, ListRow, Notice, Row, Tag, Text } from '@/components/ui';
-import { useToday } from '@/hooks/use-trips';
-import type { PlannedOrder, TripReadiness } from '@/lib/planned-order';
-import { describeFinding, describeNextStep } from '@/lib/trip/readiness-words';
-import { stateMarks } from './state-marks';
+import { Avatar, CardList, Column, Notice, Row, Tag, Text } from '@/components/ui';
+import type { ShownTrip } from '@/lib/shown-trip';
+import { CheckRow } from './CheckRow';
 import { useMend } from './use-mend';
 
-interface TravellerChecklistProps {
-  checklist: Checklist<PlannedOrder>;
-  readiness: TripReadiness;
+export function StepsLeft({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation('readiness');
+  return <Tag label={count > 0 ? t('left', { count }) : t('ready')} tone={count > 0 ? 'waiting' : 'good'} />;
 }
 
-export function TravellerChecklist({
-  checklist: { traveller, checks, advice },
-  readiness,
-}: TravellerChecklistProps): ReactElement {
+export function TravellerChecklist({ checklist, trip }: { checklist: Checklist; trip: ShownTrip }): ReactElement {
   const { t } = useTranslation('readiness');
-  const today = useToday();
-  const { mend, sheet } = useMend();
-  const count = checks.filter(isOpenCheck).length;
-
+  const { traveller, checks, left, advice } = checklist;
+  const { mend, sheet } = useMend(trip);
   return (
     <Column role="group" aria-label={traveller.name}>
       <Row gap="md">
         <Avatar name={traveller.name} />
         <Row grow wrap justify="between">
-          <Text variant="heading" level={2}>
+          <Text variant="heading" level={3}>
             {traveller.name}
           </Text>
-          <Tag label={count > 0 ? t('left', { count }) : t('ready')} tone={count > 0 ? 'waiting' : 'good'} />
+          <StepsLeft count={left} />
         </Row>
       </Row>
       <CardList>
-        {checks.map((check) => {
-          const state = readinessFindings[check.finding];
-          return (
-            <ListRow
-              key={check.step}
-              title={t(`steps.${check.step}`)}
-              subtitle={describeFinding(check, readiness, today)}
-              leading={
-                <View accessible role="img" aria-label={t(`states.${state}`)}>
-                  <Icon {...stateMarks[state]} size="lg" />
-                </View>
-              }
-              onPress={state === 'waiting' ? () => mend(check) : undefined}
-              action={
-                isMendable(check) && (
-                  <Button
-                    small
-                    label={t(`mend.${check.finding}`)}
-                    accessibilityLabel={describeNextStep(check)}
-                    onPress={() => mend(check)}
-                  />
-                )
-              }
-            />
-          );
-        })}
+        {checks.map((check) => (
+          <CheckRow
+            key={check.step}
+            title={t(`steps.${check.step}`)}
+            check={{ ...check, traveller }}
+            trip={trip}
+            onMend={mend}
+          />
+        ))}
       </CardList>
       {advice.map((kind) => (
         <Notice

@@ -1,65 +1,63 @@
 import { colors, radii, sizes, space, strokes } from '@sesafar/design-tokens';
-import { daysBetween, isCommitted, type ScheduleDay, type ScheduleEntry } from '@sesafar/rules';
+import { type ScheduleDay, type ScheduleItem } from '@sesafar/rules';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StatusTag } from '@/components/order/orders/StatusTag';
 import { Card, Column, IconText, Row, Tag, Text } from '@/components/ui';
-import { useToday } from '@/hooks/use-trips';
 import { formatDate, formatMonthName, formatWeekday } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { formatHijriDate } from '@/lib/hijri-dates';
-import type { PlannedOrder } from '@/lib/planned-order';
-
-const icons = {
-  package: 'kaaba',
-  visa: 'document-text',
-  hotel: 'bed',
-  transport: 'bus',
-  guide: 'flag',
-  extra: 'bag-handle',
-} as const;
-
-function Entry({ entry }: { entry: ScheduleEntry<PlannedOrder> }): ReactElement {
+import type { ShownTrip } from '@/lib/shown-trip';
+import { dayNumber, formatClock, iconOf, kindOf, type TripPart } from '@/lib/trip/trip-words';
+function Item({ item, trip }: { item: ScheduleItem<TripPart>; trip: ShownTrip }): ReactElement {
   const { t } = useTranslation('schedule');
-  const { order, kind, date, title, description } = entry;
-  const { category } = order;
+  const { source, kind, date, title, description, time } = item;
+  const order = 'kind' in source ? undefined : source;
 
-  function caption(): string {
-    if (kind === 'day') return dotted(t('dayOf', { day: daysBetween(order.startDate, date) + 1 }), order.partnerName);
-    const named = (category === 'package' || category === 'hotel') && (kind === 'start' || kind === 'end');
-    return dotted(named ? t(`${category}.${kind}`) : t(`kinds.${kind}`), order.partnerName);
+  function moment(): string | undefined {
+    const what = kindOf(source);
+    if (kind === 'day') return t('dayOf', { day: dayNumber(trip.dates ?? source, date) });
+    if (kind === 'single') return undefined;
+    const named = (what === 'package' || what === 'hotel' || what === 'flight') && kind !== 'due';
+    return named
+      ? t(`${what}.${kind}`)
+      : t(order?.status === 'completed' && kind === 'due' ? 'kinds.delivered' : `kinds.${kind}`);
   }
 
   return (
-    <Card variant={kind === 'day' ? 'hairline' : 'pale'} gap="xs" onPress={() => router.push(`/orders/${order.id}`)}>
-      <Text variant="label">{title}</Text>
+    <Card
+      variant={kind === 'day' ? 'hairline' : 'pale'}
+      gap="xs"
+      onPress={order && (() => router.push(`/orders/${order.id}`))}
+    >
+      <Text variant="label">{dotted(time && formatClock(time), title)}</Text>
       {description ? (
         <Text variant="small" tone="muted">
           {description}
         </Text>
       ) : null}
-      <IconText icon={icons[category]}>{caption()}</IconText>
-      {!isCommitted(order.status) && (kind !== 'day' || date === order.startDate) && <StatusTag order={order} />}
+      <IconText icon={iconOf(source)}>
+        {dotted(moment(), 'kind' in source ? t(`entry.own.${source.kind}`) : source.partnerName)}
+      </IconText>
     </Card>
   );
 }
 
 /** Days down a line, each with what happens on it. */
 export function ScheduleDays({
+  trip,
   days,
-  level = 2,
 }: {
-  days: readonly ScheduleDay<PlannedOrder>[];
-  level?: 2 | 3;
+  trip: ShownTrip;
+  days: readonly ScheduleDay<TripPart>[];
 }): ReactElement {
   const { t } = useTranslation('schedule');
-  const today = useToday();
+  const { today } = trip;
   return (
     <Column gap="none">
-      {days.map(({ date, entries }, index) => {
+      {days.map(({ date, items }, index) => {
         const tone = date === today ? 'inverse' : 'plain';
         const last = index === days.length - 1;
         return (
@@ -78,7 +76,7 @@ export function ScheduleDays({
             <Column grow gap="sm" style={!last && styles.day}>
               <Row wrap justify="between" gap="xs">
                 <Row wrap shrink>
-                  <Text strong level={level} aria-label={`${formatWeekday(date)}, ${formatDate(date)}`}>
+                  <Text strong level={3} aria-label={`${formatWeekday(date)}, ${formatDate(date)}`}>
                     {formatWeekday(date)}
                   </Text>
                   {date === today && <Tag label={t('today')} tone="solid" />}
@@ -87,8 +85,8 @@ export function ScheduleDays({
                   {formatHijriDate(date)}
                 </Text>
               </Row>
-              {entries.map((entry) => (
-                <Entry key={entry.order.id} entry={entry} />
+              {items.map((item) => (
+                <Item key={item.source.id} item={item} trip={trip} />
               ))}
             </Column>
           </Row>

@@ -1,13 +1,14 @@
 import type { LostCard } from '@sesafar/contract';
 import { space } from '@sesafar/design-tokens';
 import {
-  type CardPhrase,
+  fieldsBesideStays,
   formatPhone,
+  hotelLabel,
   isPhoneField,
-  lostCardFields,
   lostCardLabels,
   lostPlea,
   medicalConditionNames,
+  type CardPhrase,
 } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { StyleSheet } from 'react-native';
 import { ArabicText, Card, CardList, Column, Divider, IconButton, Row, Text, useEnlargement } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { call } from '@/lib/call';
+import { formatDayRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 
 const zooms = { plea: 1.5, request: 0.9, label: 0.75 };
@@ -43,7 +45,7 @@ export function LostPlea(): ReactElement {
   );
 }
 
-function Phrase({ phrase, warning }: { phrase: CardPhrase; warning?: boolean }): ReactElement {
+export function Phrase({ phrase, warning }: { phrase: CardPhrase; warning?: boolean }): ReactElement {
   const own = phrase[useLanguage()];
   return (
     <Row wrap justify="between" gap="none">
@@ -57,40 +59,45 @@ function Phrase({ phrase, warning }: { phrase: CardPhrase; warning?: boolean }):
   );
 }
 
-export function LostCardFacts({ card }: { card: LostCard }): ReactElement {
+/** `stays` are the hotels to list with their dates. */
+export function LostCardFacts({ card, stays = [] }: { card: LostCard } & Pick<LostCard, 'stays'>): ReactElement {
   const { t } = useTranslation('emergency');
   const language = useLanguage();
   return (
     <CardList variant="outlined">
-      {lostCardFields
-        .filter((field) => card[field])
-        .map((field) => {
-          const value = isPhoneField(field) ? formatPhone(card[field]) : card[field];
-          return (
-            <Column key={field} gap="none" paddingY="sm">
-              <Phrase phrase={lostCardLabels[field]} />
-              <Row>
-                <Text grow selectable variant={field === 'name' ? 'total' : 'amount'}>
-                  {value}
-                </Text>
-                {isPhoneField(field) && (
-                  <IconButton
-                    variant="solid"
-                    icon="call"
-                    label={t('call', {
-                      name:
-                        field === 'leaderPhone' && card.leaderName ? card.leaderName : lostCardLabels[field][language],
-                      number: value,
-                    })}
-                    onPress={() => call(card[field])}
-                  />
-                )}
-              </Row>
-            </Column>
-          );
-        })}
+      {fieldsBesideStays(card).map((field) => {
+        const value = isPhoneField(field) ? formatPhone(card[field]) : card[field];
+        return (
+          <Column key={field} gap="none" paddingY="sm">
+            <Phrase phrase={lostCardLabels[field]} />
+            <Row>
+              <Text grow selectable variant={field === 'name' ? 'total' : 'amount'}>
+                {value}
+              </Text>
+              {isPhoneField(field) && (
+                <IconButton
+                  variant="solid"
+                  icon="call"
+                  label={t('call', {
+                    name:
+                      field === 'leaderPhone' && card.leaderName ? card.leaderName : lostCardLabels[field][language],
+                    number: value,
+                  })}
+                  onPress={() => call(card[field])}
+                />
+              )}
+            </Row>
+          </Column>
+        );
+      })}
       {card.conditions.map((condition) => (
         <Phrase key={condition} warning phrase={medicalConditionNames[condition]} />
+      ))}
+      {stays.map(({ name, city, startDate, endDate }, index) => (
+        <Column key={index} gap="none" paddingY="sm">
+          <Phrase phrase={hotelLabel(city)} />
+          <Text selectable>{dotted(name, formatDayRange(startDate, endDate))}</Text>
+        </Column>
       ))}
     </CardList>
   );

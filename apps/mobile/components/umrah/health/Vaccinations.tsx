@@ -1,48 +1,40 @@
 import { hasAccess, type TravelDocument, type Traveller } from '@sesafar/contract';
-import { MENINGITIS_LEAD_DAYS } from '@sesafar/rules';
+import { MENINGITIS_LEAD_DAYS, type ReadinessCheck } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentTag } from '@/components/account/documents/DocumentRow';
 import { Avatar, CardList, ListRow, Loaded, Section, SkeletonRows } from '@/components/ui';
+import { useDocumentCheck } from '@/hooks/account/use-document-checks';
 import { useDocuments, useTravellers } from '@/hooks/use-party';
 import { useUser } from '@/hooks/use-session';
 import { useToday } from '@/hooks/use-trips';
-import { formatDate } from '@/lib/dates';
+import { describeDocument } from '@/lib/document-standing';
 import { joinQueries } from '@/lib/join-queries';
 
-function VaccinationRow({
-  traveller: { id, name },
-  certificate,
-}: {
+interface VaccinationRowProps {
   traveller: Traveller;
   certificate?: TravelDocument;
-}): ReactElement {
-  const { t } = useTranslation(['health', 'documents']);
-  const today = useToday();
-  const row = {
-    leading: <Avatar name={name} />,
-    title: name,
-    chevron: false,
-    onPress: () => router.push(`/documents?traveller=${id}`),
-  };
-  if (!certificate) return <ListRow {...row} subtitle={t('missing')} trailing={<DocumentTag state="needed" />} />;
+  check?: ReadinessCheck;
+}
 
-  const { state, issuedDate, expiryDate, rejectReason } = certificate;
-  const expired = expiryDate !== null && expiryDate < today;
-  const dated = expiryDate
-    ? t(expired ? 'documents:expired' : 'documents:validUntil', { date: formatDate(expiryDate) })
-    : issuedDate && t('shotOn', { date: formatDate(issuedDate) });
+function VaccinationRow({ traveller: { id, name }, certificate, check }: VaccinationRowProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const { tag, caption, trouble } = describeDocument(certificate, check, useToday());
   return (
     <ListRow
-      {...row}
-      subtitle={rejectReason || dated || undefined}
-      trailing={<DocumentTag state={expired && state !== 'rejected' ? 'expiring' : state} />}
+      leading={<Avatar name={name} />}
+      title={name}
+      chevron={false}
+      subtitle={certificate || tag === 'queued' ? (trouble ?? caption) : t('noCertificate')}
+      trailing={<DocumentTag state={tag} />}
+      onPress={() => router.push(`/documents?traveller=${id}`)}
     />
   );
 }
 
 function VaccinationList(): ReactElement {
+  const checkOf = useDocumentCheck();
   const [travellers, documents] = [useTravellers(), useDocuments()];
   const certificates = documents.data?.filter(({ type }) => type === 'vaccination');
   return (
@@ -56,6 +48,7 @@ function VaccinationList(): ReactElement {
             <VaccinationRow
               key={traveller.id}
               traveller={traveller}
+              check={checkOf(traveller.id, 'vaccination')}
               certificate={certificates?.find(({ travellerId }) => travellerId === traveller.id)}
             />
           ))}

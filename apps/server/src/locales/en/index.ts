@@ -16,3 +16,4 @@ export * from './reports';
 export * from './roster';
 export * from './staff';
 export * from './support';
+export * from './trips';

@@ -91,7 +91,7 @@ export async function refuseSharedPassport(
         ne(documents.travellerId, id),
       ),
     );
-  if (holder) throw new Refusal('invalid_request', { field: 'passportNo' });
+  if (holder) throw new Refusal('passport_taken', holder);
 }
 
 export async function removeDocument(tx: Transaction, document: DocumentRow): Promise<void> {

@@ -1,12 +1,17 @@
-import { dayInRiyadh, type DocumentType, type SlotDates } from '@sesafar/rules';
+import { dayInRiyadh, journeysOf, occasionsFor, phaseOf, type DocumentType, type SlotDates } from '@sesafar/rules';
 import type { Transaction } from '../../transaction';
+import { readTravelRecords } from '../people/travel-records';
 import type { TravellerRow } from '../people/travellers';
 
+/** The dates that readiness holds this document against. With no trip, that is today. */
 export async function readTravelDates(
   tx: Transaction,
-  _traveller: TravellerRow,
-  _type: DocumentType,
+  traveller: TravellerRow,
+  type: DocumentType,
 ): Promise<SlotDates[]> {
   const today = dayInRiyadh(tx.now);
-  return [{ startDate: today, endDate: today }];
+  const occasions = journeysOf(await readTravelRecords(tx, [traveller.userId], today), traveller)
+    .filter((journey) => phaseOf(journey, today) !== 'after')
+    .flatMap((journey) => occasionsFor(journey, traveller.id, type));
+  return occasions.length > 0 ? occasions : [{ startDate: today, endDate: today }];
 }

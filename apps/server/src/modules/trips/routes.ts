@@ -1,4 +1,14 @@
 import type { Handlers } from '../../http/handler';
-import { documentChanges } from '../orders/guard-documents';
+import { addTripEntry, removeTripEntry, updateTripEntry } from './entries';
+import { listTrips } from './list-trips';
+import { listLostCards } from './lost-cards';
+import { printLostCard } from './print-lost-card';
 
-export const tripsHandlers = { reopenDocument: documentChanges.reopenDocument } satisfies Partial<Handlers>;
+export const tripsHandlers = {
+  listTrips,
+  addTripEntry,
+  updateTripEntry,
+  removeTripEntry,
+  listLostCards,
+  printLostCard,
+} satisfies Partial<Handlers>;

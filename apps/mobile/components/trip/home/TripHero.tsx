@@ -1,0 +1,26 @@
+import { sizes, space } from '@sesafar/design-tokens';
+import { cityOn } from '@sesafar/rules';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { art } from '@/assets/art';
+import { Picture, useWide } from '@/components/ui';
+import type { ShownTrip } from '@/lib/shown-trip';
+
+const pictures = { makkah: art.kaabaDay, madinah: art.nabawiDusk, jeddah: art.flightDusk };
+
+/** Today's city, or the flight before and after. The trip's card overlaps its lower edge. */
+export function TripHero({ trip }: { trip: ShownTrip }): ReactElement {
+  const city = trip.phase === 'during' ? cityOn(trip, trip.today, trip.focus.id) : 'makkah';
+  return (
+    <View style={styles.overlapped}>
+      <Picture
+        source={trip.phase === 'after' ? art.flightDusk : pictures[city ?? 'makkah']}
+        height={useWide() ? sizes.map : sizes.hero - space.xl}
+        contentPosition={{ top: city === 'madinah' ? '38%' : '55%' }}
+        radius="none"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ overlapped: { marginBottom: -(space.lg + space.xxl) } });

@@ -1,0 +1,3 @@
+export const trips = {
+  calledOff: (title: string): string => (title ? `Cancelled: ${title}` : 'Cancelled'),
+};
