@@ -13,7 +13,7 @@ async function openSection(office: Page, name: string): Promise<void> {
   await expect(office.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
-/** A desk opens the first row by itself, and its detail may repeat the name. */
+/** An open item's detail may repeat the name. */
 function openRow(office: Page, name: string): Promise<void> {
   return office.getByRole('button', { name }).first().click();
 }
@@ -139,6 +139,7 @@ test('a request to cancel gets its refund, and a refund by hand is recorded', as
 
   await office.getByRole('radio', { name: 'All', exact: true }).click();
   await find(office, pilgrim.email, order.code);
+  await button(office, 'Full table').click();
   await button(office, 'Export').click();
   const [download] = await Promise.all([office.waitForEvent('download'), button(office, 'Download').click()]);
   expect((await sheetsOf(await download.path()))[0]).toMatchObject([

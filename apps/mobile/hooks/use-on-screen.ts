@@ -15,5 +15,5 @@ const NEWS_EVERY_MS = 30 * SECOND_MS;
 
 /** The options of a query for what the operator publishes. No socket tells of that, and a tab stays mounted all day. */
 export function useWatchForNews(): { subscribed: boolean; staleTime: number; refetchInterval: number } {
-  return { subscribed: useIsFocused(), staleTime: SECOND_MS, refetchInterval: NEWS_EVERY_MS };
+  return { subscribed: useIsFocused(), staleTime: 0, refetchInterval: NEWS_EVERY_MS };
 }

@@ -11,7 +11,7 @@ import { type OpenItem, useOpenItem } from './use-open-item';
 
 type Words = Omit<ComponentProps<typeof EmptyState>, 'icon'>;
 
-interface ConsoleListProps<Item> extends ConsoleHeadingProps {
+interface ConsoleListProps<Item extends { id: string }> extends ConsoleHeadingProps {
   /** A phone's title while an item is open. */
   detailTitle: string;
   icon: IconName;

@@ -35,6 +35,7 @@ export const audit = {
     verifyDocument: 'Verified a document',
     rejectDocument: 'Rejected a document',
     reopenDocument: 'Reopened a document',
+    moveDeparture: 'Moved a departure',
     acceptOrder: 'Accepted an order',
     rejectOrder: 'Rejected an order',
     startOrder: 'Started an order',

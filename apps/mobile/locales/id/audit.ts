@@ -37,6 +37,7 @@ export const audit: typeof en = {
     verifyDocument: 'Memverifikasi dokumen',
     rejectDocument: 'Menolak dokumen',
     reopenDocument: 'Membuka ulang pemeriksaan dokumen',
+    moveDeparture: 'Memindahkan keberangkatan',
     acceptOrder: 'Menerima pesanan',
     rejectOrder: 'Menolak pesanan',
     startOrder: 'Memulai pesanan',

@@ -44,7 +44,8 @@ async function servicesFor(
   const keyed = key
     ? withIdempotencyKey(services, { userId: viewer.id, route: name, key, inputHash: await hashInput(request, input) })
     : services;
-  return route.access === 'partner' && route.method !== 'GET' ? actingForCompany(keyed, viewer, name, input) : keyed;
+  const forCompany = route.method !== 'GET' && route.path.startsWith('/partner/') && hasAccess('partner', viewer);
+  return forCompany ? actingForCompany(keyed, viewer, name, input) : keyed;
 }
 
 function unlessCallerLeft(error: NodeJS.ErrnoException): void {

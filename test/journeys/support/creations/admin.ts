@@ -1,3 +1,4 @@
+import { companyAccount } from '../../../support/payouts';
 import { aboutSomeone, also, asAdmin, asPilgrim, form, type Creations } from '../approaches';
 import { choose, press } from '../controls';
 
@@ -54,6 +55,28 @@ export const adminCreations: Creations = {
       'Pay out',
       { Amount: '250.000', Bank: 'BSI', 'Account number': '7001234567', 'Transfer reference': 'TRX-1' },
       'Record the payout',
+    ),
+  ],
+  recordPayout: [
+    'payouts',
+    form(
+      async (given) => {
+        const { partner } = await given.completedOrder();
+        await partner.setBankAccount(companyAccount);
+        return [`/admin/payouts?id=${partner.partnerId}`, await given.admin()];
+      },
+      'Record a payout',
+      { 'Transfer reference': 'FT-1' },
+      'Record the payout',
+    ),
+  ],
+  inviteStaff: [
+    'partner_staff',
+    form(
+      async (given) => ['/partner/company', await given.partner()],
+      'Invite staff',
+      { 'E-mail or phone': 'clerk@example.test' },
+      'Send invitation',
     ),
   ],
   sendBroadcast: [

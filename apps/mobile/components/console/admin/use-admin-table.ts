@@ -19,7 +19,10 @@ export interface Arrangement {
 }
 
 /** A list that the server sorts and narrows to some days. Both are kept in the link. */
-export function useAdminTable<Name extends TableName>(name: Name, filters: Input<Name>): [ApiList<Name>, Arrangement] {
+export function useAdminTable<Name extends TableName>(
+  name: Name,
+  filters: Input<Name> & object,
+): [ApiList<Name>, Arrangement] {
   const params = useLocalSearchParams();
   const days = orderedDays.safeParse(params).data ?? {};
   const key = routes[name].input.shape.sort.safeParse(params.sort).data;

@@ -6,6 +6,7 @@ import { useUser } from '@/hooks/use-session';
 
 type AdminList =
   | 'listQueuedDocuments'
+  | 'findOrders'
   | 'listPayees'
   | 'listBookedDepartures'
   | 'listPartners'
