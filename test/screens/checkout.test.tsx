@@ -1,4 +1,4 @@
-import type { Payment } from '@sesafar/contract';
+import { type Offering, type Payment } from '@sesafar/contract';
 import type { PaymentState } from '@sesafar/rules';
 import { act, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -6,7 +6,7 @@ import { ConnectionError } from '@/lib/connection-error';
 import { findById } from '../stand-ins/fake-data';
 import { moveOrder } from '../stand-ins/fake-orders';
 import { createFakeServer } from '../stand-ins/fake-server';
-import { anOffering, aUser, newId } from '../stand-ins/records';
+import { anOffering, aSlot, aUser, newId } from '../stand-ins/records';
 import { letTimePass, press, renderApp, type } from './render-app';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
@@ -154,3 +154,32 @@ test('after a declined payment, booking the same date offers the open order, and
   await confirm();
   expect(server.data.orders).toHaveLength(2);
 });
+
+
+test('with several dates none is chosen unasked, and more travellers than beds are warned of', async () => {
+  const hotel: Partial<Offering> = { category: 'hotel', unit: 'room', facts: { beds: 2 } };
+  const offering = anOffering({ ...hotel, slots: [aSlot({ quota: 3 }), aSlot({ quota: 4 })] });
+  const server = createFakeServer({ offerings: [offering] });
+  const ready = { kinship: '', tie: 'care' as const, alreadyBooked: false, problems: [] };
+  const travellers = ['Sumarni', 'Slamet', 'Dewi'].map((name) => ({ ...ready, id: newId(), name }));
+  server.handle({ prepareCheckout: () => ({ travellers, pilgrims: [] }) });
+  await renderApp({ user: aUser(), server, link: `/checkout?offeringId=${offering.id}` });
+  await screen.findByText('To continue, choose when.');
+
+  await press(/4 rooms left/, 'radio');
+  for (const { name } of travellers) await press(new RegExp(name), 'checkbox');
+  expect(screen.getByText('3 travellers, but 2 beds')).toBeOnTheScreen();
+  await press('Book 2 rooms');
+  expect(screen.getByText('2 × Rp 31.900.000')).toBeOnTheScreen();
+});
+<<<<
+  offering.priceIdr = 33_000_000;
+====
+  Object.assign(offering, { priceIdr: 33_000_000, cancelFees: [{ daysBefore: 365, percent: 40 }] });
+>>>>
+<<<<
+  expect(server.callsTo('placeOrder')).toEqual([]);
+====
+  expect(screen.getByText('Now: From now on: 40%')).toBeOnTheScreen();
+  expect(server.callsTo('placeOrder')).toEqual([]);
+>>>>

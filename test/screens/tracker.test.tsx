@@ -56,3 +56,27 @@ test('a top-up that was left unpaid stays in the wallet, and can be continued', 
     expect(jest.mocked(openAuthSessionAsync).mock.lastCall?.[0]).toBe(`https://gateway.test/pay/${topUp.id}`),
   );
 });
+
+test('a moved order says that it cancels free, and shows the hotel that was promised beside the new one', async () => {
+  const [user, offering] = [aUser(), anOffering({ facts: { stays: [{ city: 'makkah', hotelName: 'Aziziyah' }] } })];
+  const change = { at: now, by: 'partner' as const, names: [], note: 'The airline changed its days' };
+  const order: Order = {
+    ...anOrder(user, offering),
+    ...{ status: 'confirmed', balanceIdr: 0, freeCancelUntil: '2099-01-01T00:00:00Z' },
+    history: [
+      { ...change, kind: 'reschedule', from: { startDate: '2098-03-15', endDate: '2098-03-23' } },
+      { ...change, kind: 'revise_terms' },
+    ],
+  };
+  const server = createFakeServer({ orders: [order] });
+  server.handle({
+    getVoucher: () => new Promise(() => undefined),
+    getOrderTerms: () => ({ ...offering, promisedFacts: { stays: [{ city: 'makkah', hotelName: 'Ajyad' }] } }),
+  });
+  await renderApp({ user, server, link: `/orders/${order.id}` });
+  expect(await screen.findByText('Before: 15–23 Mar 2098')).toBeOnTheScreen();
+  expect(screen.getByText(/cancels with no fee until/)).toBeOnTheScreen();
+  await press('See what changed');
+  expect(await screen.findByText(/^Promised: .*Ajyad/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Now: .*Aziziyah/)).toBeOnTheScreen();
+});

@@ -27,9 +27,14 @@ const seenByOthers: [Visit['visitor'], string[]][] = [
     ],
   ],
   ['family', ['/', '/orders', '/dashboard', '/family', '/schedule']],
+  ['payingPilgrim', ['/', '/orders', '/orders/in-parts', '/orders/[id]/balance']],
+  ['overduePilgrim', ['/', '/orders', '/orders/overdue']],
   ['pendingPartner', ['/partner']],
   ['guest', ['/', '/orders', '/dashboard', '/help', '/umrah/health']],
 ];
+
+/** These show an order that the first pilgrim cannot open. */
+const onlyOthers = ['/orders/in-parts', '/orders/[id]/balance', '/orders/overdue'];
 
 export async function listVisits(accounts: Record<Login, Account>): Promise<Visit[]> {
   const links: Record<string, string> = { '/not-found': '/no-such-page' };
@@ -44,7 +49,9 @@ export async function listVisits(accounts: Record<Login, Account>): Promise<Visi
     };
   };
   return [
-    ...[...new Set([...appRoutes, ...Object.keys(links)])].map((route) => visit(visitorOf(route), route)),
+    ...[...new Set([...appRoutes, ...Object.keys(links)])]
+      .filter((route) => !onlyOthers.includes(route))
+      .map((route) => visit(visitorOf(route), route)),
     ...seenByOthers.flatMap(([visitor, routes]) => routes.map((route) => visit(visitor, route))),
   ];
 }

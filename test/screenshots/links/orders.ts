@@ -1,12 +1,14 @@
 import { first, idIn, tripUnderWay, type SampleLinks } from '../sample-links';
 
-export const ordersLinks: SampleLinks = async ({ pilgrim, partner }) => {
+export const ordersLinks: SampleLinks = async ({ pilgrim, payingPilgrim, overduePilgrim, partner }) => {
   const trip = await tripUnderWay(pilgrim);
   const unpaid = await first(pilgrim.listOrders(), ({ status }) => status === 'awaiting_payment');
-  const link = await pilgrim.sendPaymentLink({ id: unpaid.id, amountIdr: unpaid.totalIdr });
+  const inParts = await idIn(payingPilgrim.listOrders());
   return {
-    '/pay/[id]': `/pay/${link.id}`,
-    '/orders/[id]/balance': `/orders/${trip.id}/balance`,
+    '/pay/[id]': `/pay/${await idIn(payingPilgrim.listPaymentLinks({ id: inParts }))}`,
+    '/orders/in-parts': `/orders/${inParts}`,
+    '/orders/[id]/balance': `/orders/${inParts}/balance`,
+    '/orders/overdue': `/orders/${await idIn(overduePilgrim.listOrders())}`,
     '/partner/orders/owing': `/partner/orders?show=owing&id=${await idIn(partner.listIncomingOrders({ state: 'owing' }))}`,
     '/checkout': `/checkout?offeringId=${await idIn(pilgrim.listOfferings({ category: 'package', sort: 'rating', seats: 2 }))}`,
     '/orders/[id]': `/orders/${trip.id}`,

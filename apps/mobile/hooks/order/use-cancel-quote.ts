@@ -3,10 +3,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '@/hooks/use-api';
 import type { Leaving } from '@/lib/order/leaving';
 
-export type Figures = Output<'getCancelQuote'>;
-
 /** It is never saved or reused, and is asked for again when the order changes, since someone is about to act on it. */
-export function useCancelQuote(order: Order, { whole, units }: Leaving): UseQueryResult<Figures> {
+export function useCancelQuote(order: Order, { whole, units }: Leaving): UseQueryResult<Output<'getCancelQuote'>> {
   const api = useApi();
   const { id, status, quantity, paidIdr, startDate, cancelRequest } = order;
   return useQuery({

@@ -8,7 +8,7 @@ const PDF = 'application/pdf';
 const prefixOf = ({ id }: Order): string => `order-${id}-`;
 
 export function attachedFile(order: Order, { key, title, mediaType }: OrderFile): PrivateFile {
-  const temporary = order.relation !== 'pilgrim';
+  const temporary = order.relation !== 'pilgrim' && !order.travels;
   return {
     id: prefixOf(order) + key,
     title,

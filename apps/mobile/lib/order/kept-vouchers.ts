@@ -1,5 +1,4 @@
-import type { Order } from '@sesafar/contract';
-import { MAX_TRIP_DAYS } from '@sesafar/contract';
+import { MAX_TRIP_DAYS, type Order } from '@sesafar/contract';
 import { type CalendarDate, daysBetween, hasVoucher, isActive, isBuyer, slotIsWindow } from '@sesafar/rules';
 
 /** A visa or an e-SIM is delivered ahead of its trip, which may not have been booked here. */

@@ -21,7 +21,7 @@ export function actorName(order: Order, { by: actor, byName }: Pick<TimelineEntr
   // Any admin may have acted, so an admin is never "you".
   if (actor === 'admin' || actor === 'system') return t('actors.team');
   // Within a company, and to admins, a clerk's act has the clerk's name.
-  if (actor === 'partner' && byName) return byName;
+  if (actor === 'partner' && byName) return `${byName} (${order.partnerName})`;
   if (actor === 'partner' && useSession.getState().user?.staff) return order.partnerName;
   if (actor === 'booker' ? order.bookerId === currentAccountId() : actor === order.relation) return t('actors.you');
   if (actor === 'partner') return order.partnerName;

@@ -11,7 +11,7 @@ export const balance = {
   notYours: { title: 'Only the buyer pays here', body: 'To help, ask them to send you a payment link.' },
   amount: {
     hint: 'Any amount from {{amount}}',
-    all: 'All that is left',
+    all: 'All of it',
     missing: 'Enter an amount, such as 1.250.000',
     too_little: 'A part is at least {{amount}}, or all that is left',
     too_much: 'Only {{amount}} is left to pay',
@@ -26,7 +26,7 @@ export const balance = {
     title: 'Payment link',
     amount: 'Amount',
     goodUntil: 'Good until',
-    until: 'Link, good until {{when}}',
+    until: 'Link, until {{when}}',
     unpaid: 'Not paid yet',
     once: 'This link can be paid once',
     willTell: 'We will tell you when it has been paid.',

@@ -39,6 +39,7 @@ export const orders = {
     documentsDue: 'Documents due by {{day}}',
     balance: '{{amount}} left, by {{day}}',
     overdue: '{{amount}} was due on {{day}}',
+    withdrawalRequest: 'Withdrawal requested',
     cancelRequest: 'Cancellation requested',
     refund: 'Refund in progress',
     bankAccount: 'The refund needs your bank account',

@@ -17,7 +17,7 @@ export const balance: typeof en = {
   },
   amount: {
     hint: 'Bebas, mulai {{amount}}',
-    all: 'Lunasi semua',
+    all: 'Semua',
     missing: 'Isi jumlahnya, misalnya 1.250.000',
     too_little: 'Cicilan minimal {{amount}}, atau seluruh sisanya',
     too_much: 'Sisa tagihan hanya {{amount}}',
@@ -32,7 +32,7 @@ export const balance: typeof en = {
     title: 'Tautan pembayaran',
     amount: 'Jumlah',
     goodUntil: 'Berlaku sampai',
-    until: 'Tautan, berlaku sampai {{when}}',
+    until: 'Tautan, s.d. {{when}}',
     unpaid: 'Belum dibayar',
     once: 'Tautan ini hanya bisa dibayar sekali',
     willTell: 'Kami kabari begitu tautannya dibayar.',

@@ -41,6 +41,7 @@ export const orders: typeof en = {
     documentsDue: 'Lengkapi dokumen sampai {{day}}',
     balance: 'Sisa {{amount}}, sampai {{day}}',
     overdue: 'Sisa {{amount}}, lewat tempo {{day}}',
+    withdrawalRequest: 'Ada yang mengajukan batal ikut',
     cancelRequest: 'Pembatalan diajukan',
     refund: 'Dana sedang dikembalikan',
     bankAccount: 'Isi rekening untuk pengembalian dana',

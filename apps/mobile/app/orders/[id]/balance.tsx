@@ -9,7 +9,7 @@ import type { PageProps } from '@/components/ui';
 export default function BalanceScreen(): ReactElement {
   const { t } = useTranslation('balance');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const page: PageProps = { title: t('title'), back: `/orders/${id}`, width: 'form' };
+  const page: PageProps = { title: t('title'), back: `/orders/${id}`, width: 'wide' };
   return (
     <OrderScreen page={page}>
       {(order) =>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips, MoneyField } from '@/components/ui';
 import type { PartAmount } from '@/hooks/order/use-part-amount';
+import { formatShortRupiah } from '@/lib/figures';
 
 const usualPartsIdr = [500_000, 1_000_000, 5_000_000, 10_000_000];
 const PARTS_SUGGESTED = 3;
@@ -24,7 +25,7 @@ export function AmountField({ order: { balanceIdr }, amount }: { order: Order; a
         label={t('payment:topUp.suggestions')}
         options={[
           { value: balanceIdr, label: t('amount.all') },
-          ...parts.map((partIdr) => ({ value: partIdr, label: formatRupiah(partIdr) })),
+          ...parts.map((partIdr) => ({ value: partIdr, label: formatShortRupiah(partIdr) })),
         ]}
         {...{ value, onChange }}
       />

@@ -12,9 +12,12 @@ import {
   EmptyState,
   Notice,
   Page,
-  type PageProps,
+  Row,
   Section,
   Text,
+  TwoPanes,
+  useWide,
+  type PageProps,
 } from '@/components/ui';
 import { usePartAmount } from '@/hooks/order/use-part-amount';
 import { usePartPayment } from '@/hooks/order/use-part-payment';
@@ -34,6 +37,8 @@ export function PayBalance({ order, page }: { order: Order; page: PageProps }): 
   const choice = usePaymentMethod(chosen, amountIdr);
   const { pay, busy, error, unanswered } = usePartPayment(order);
   const leftIdr = order.balanceIdr - amountIdr;
+  const wide = useWide();
+  const Bar = wide ? Row : Column;
 
   if (!order.allowedActions.includes('pay') && !busy)
     return (
@@ -51,35 +56,43 @@ export function PayBalance({ order, page }: { order: Order; page: PageProps }): 
       {error && (
         <Notice tone={unanswered ? 'waiting' : 'wrong'} body={unanswered ? t('unanswered') : describeError(error)} />
       )}
-      {amountIdr > 0 && leftIdr >= 0 && (
-        <Text variant="caption" tone="muted" align="center" aria-live="polite">
-          {leftIdr > 0 ? t('leftAfter', { amount: formatRupiah(leftIdr) }) : t('settles')}
-        </Text>
-      )}
-      <Button
-        label={t(choice.method === 'wallet' ? 'payment:payFromWallet' : 'payment:topUp.go')}
-        busy={busy}
-        disabled={!choice.covered}
-        onPress={whenOnline(() => amount.submit((partIdr) => pay(partIdr, choice.method)))}
-      />
+      <Bar gap={wide ? 'lg' : 'sm'} justify="end">
+        {amountIdr > 0 && leftIdr >= 0 && (
+          <Text variant="caption" tone="muted" align="center" aria-live="polite">
+            {leftIdr > 0 ? t('leftAfter', { amount: formatRupiah(leftIdr) }) : t('settles')}
+          </Text>
+        )}
+        <Button
+          label={t(choice.method === 'wallet' ? 'payment:payFromWallet' : 'payment:topUp.go')}
+          busy={busy}
+          disabled={!choice.covered}
+          onPress={whenOnline(() => amount.submit((partIdr) => pay(partIdr, choice.method)))}
+        />
+      </Bar>
     </Column>
   );
-  return (
-    <Page {...page} footer={footer}>
+  const howMuch = (
+    <>
       <Banner eyebrow={order.code} title={order.title}>
         <BalanceProgress order={order} />
       </Banner>
       <AmountField order={order} amount={amount} />
-      <Section title={t('payment:payWith')}>
-        <PaymentMethods
-          choice={choice}
-          onChange={setChosen}
-          returnPath={`/orders/${order.id}/balance?amount=${amountIdr}`}
-        />
-      </Section>
-      <CardList>
-        <PaymentLinks order={order} />
-      </CardList>
+    </>
+  );
+  return (
+    <Page {...page} footer={footer}>
+      <TwoPanes lead={howMuch}>
+        <Section title={t('payment:payWith')}>
+          <PaymentMethods
+            choice={choice}
+            onChange={setChosen}
+            returnPath={`/orders/${order.id}/balance?amount=${amountIdr}`}
+          />
+        </Section>
+        <CardList>
+          <PaymentLinks order={order} />
+        </CardList>
+      </TwoPanes>
     </Page>
   );
 }

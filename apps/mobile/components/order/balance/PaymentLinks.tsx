@@ -21,6 +21,7 @@ export function PaymentLinks({ order }: { order: Order }): ReactElement {
             icon="link"
             title={formatRupiah(link.amountIdr)}
             subtitle={t('until', { when: describeLinkEnd(order, link) })}
+            chevron={false}
             trailing={<Tag tone="waiting" label={t('unpaid')} />}
             onPress={() => setShown(link)}
           />

@@ -10,7 +10,7 @@ import { CancelSheet } from './CancelSheet';
 import { DecideSheet } from './DecideSheet';
 
 function Overtaken({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['moves', 'kit']);
+  const { t } = useTranslation('moves');
   const asked = openRequestOn(order) ? 'requested' : 'decided';
   return (
     <Dialog
@@ -33,12 +33,13 @@ export function CancelButton({ order }: { order: Order }): ReactElement {
   const asks = order.allowedActions.includes('request_cancel');
   const offered = asks || order.allowedActions.includes('cancel');
   const decides = order.relation === 'admin' && isCommitted(order.status);
-  const withdraws = decides && Boolean(openRequestOn(order)?.travellerIds);
+  const request = openRequestOn(order);
+  const withdraws = decides && Boolean(request?.travellerIds);
+  const decidingLook = request ? 'primary' : 'dangerOutline';
   const onClose = (): void => setSeen(undefined);
 
   function sheet(opened: Order): ReactElement {
-    if (!offered || openRequestOn(opened)?.id !== openRequestOn(order)?.id)
-      return <Overtaken order={order} onClose={onClose} />;
+    if (!offered || openRequestOn(opened)?.id !== request?.id) return <Overtaken order={order} onClose={onClose} />;
     if (decides) return <DecideSheet order={order} onClose={onClose} />;
     return <CancelSheet order={order} justAccepted={asks && !isCommitted(opened.status)} onClose={onClose} />;
   }
@@ -48,7 +49,7 @@ export function CancelButton({ order }: { order: Order }): ReactElement {
       {offered && (
         <Button
           grow
-          variant={decides ? 'dangerOutline' : 'outline'}
+          variant={decides ? decidingLook : 'outline'}
           label={withdraws ? t('admin.withdraw') : t(asks ? 'ask.action' : 'cancel.action')}
           onPress={whenOnline(() => setSeen(order))}
         />

@@ -10,6 +10,7 @@ import { useServerNow } from '@/hooks/use-server-now';
 import { useUser } from '@/hooks/use-session';
 import { formatDay, formatMoment } from '@/lib/dates';
 import { holdsVoucher } from '@/lib/order/kept-vouchers';
+import { openRequestOn } from '@/lib/order/leaving';
 import { owesBalance, isOverdue } from '@/lib/order/order-money';
 import { HoldCountdown } from './HoldCountdown';
 import { PayButton } from './PayButton';
@@ -25,11 +26,12 @@ function useHint(order: Order): ReactElement | undefined {
   if (order.status === 'awaiting_payment') return <HoldCountdown order={order} />;
 
   const needsAccount = order.refunds.some(({ state, payerId }) => state === 'needs_account' && payerId === userId);
+  const request = openRequestOn(order);
   const hints = [
     [needsAccount, 'bankAccount', 'alert-circle', 'wrong'],
     [owesBalance(order) && isOverdue(order.balanceDueDate, nowMs), 'overdue', 'alert-circle', 'wrong'],
     [order.documentProblems.length > 0, 'documents', 'alert-circle', 'wrong'],
-    [order.cancelRequest?.state === 'open', 'cancelRequest', 'hourglass-outline', 'waiting'],
+    [request !== null, request?.travellerIds ? 'withdrawalRequest' : 'cancelRequest', 'hourglass-outline', 'waiting'],
     [order.refundInProgress, 'refund', 'arrow-undo', 'waiting'],
     [owesBalance(order), 'balance', 'wallet-outline', 'waiting'],
     [order.documentTasks.length > 0, 'documentsDue', 'document-text-outline', 'waiting'],

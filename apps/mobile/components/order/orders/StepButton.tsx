@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, ReasonDialog } from '@/components/ui';
 import { useOrderChange } from '@/hooks/order/use-orders';
+import { openRequestOn } from '@/lib/order/leaving';
 
 interface StepButtonProps {
   order: Order;
@@ -16,10 +17,11 @@ export function StepButton({ order, step, small }: StepButtonProps): ReactElemen
   const { t } = useTranslation('moves');
   const move = useOrderChange(`${step}Order`);
   const rejects = step === 'reject';
+  const look = openRequestOn(order) ? 'outline' : 'primary';
   return (
     <ActionButton
       small={small}
-      variant={rejects ? 'dangerOutline' : 'primary'}
+      variant={rejects ? 'dangerOutline' : look}
       label={t(`${step}.action`)}
       done={t(`${step}.done`)}
     >

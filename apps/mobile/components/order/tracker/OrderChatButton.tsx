@@ -10,7 +10,8 @@ import { useChatWithUser } from '@/hooks/order/use-chat-with-user';
 export function OrderChatButton({ order: { id, userId, relation, allowedActions } }: { order: Order }): ReactElement {
   const { t } = useTranslation('chat');
   const withPilgrim = useChatWithUser();
-  const leads = allowedActions.every((action) => action === 'cancel' || action === 'request_cancel');
+  const leads =
+    relation !== 'admin' && allowedActions.every((action) => action === 'cancel' || action === 'request_cancel');
   return (
     <Button
       grow

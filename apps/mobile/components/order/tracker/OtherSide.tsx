@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, CardList, IconButton, ListRow, Row } from '@/components/ui';
 import { call } from '@/lib/call';
+import { PartnerChatButton } from './PartnerChatButton';
 
 interface PartyRowProps {
   name: string;
@@ -46,7 +47,7 @@ export function OtherSide({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation('tracker', { keyPrefix: 'sides' });
   const { relation, category, partnerId, pilgrimName } = order;
   const seesPilgrim = (relation === 'partner' || relation === 'admin') && pilgrimName !== '';
-  const chat = null;
+  const chat = <PartnerChatButton order={order} />;
   if (relation === 'partner' && !seesPilgrim) return null;
   return (
     <CardList>

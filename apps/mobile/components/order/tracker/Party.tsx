@@ -8,6 +8,7 @@ import { VisaTag } from '@/components/order/arrangements/VisaTag';
 import { Avatar, Button, CardList, ListRow, Row, Section, Tag } from '@/components/ui';
 import { useArrangements } from '@/hooks/order/use-arrangements';
 import { formatDay } from '@/lib/dates';
+import { openRequestOn } from '@/lib/order/leaving';
 
 function DocumentTask({
   order,
@@ -49,10 +50,10 @@ function DocumentTask({
 export function Party({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation(['tracker', 'checkout']);
   const [mending, setMending] = useState<DocumentProblem>();
-  const { travellers, withdrawn, documentTasks, cancelRequest } = order;
+  const { travellers, withdrawn, documentTasks } = order;
   const arrangements = useArrangements(order);
   if (travellers.length === 0) return null;
-  const leavingIds = (cancelRequest?.state === 'open' && cancelRequest.travellerIds) || [];
+  const leavingIds = openRequestOn(order)?.travellerIds ?? [];
   return (
     <Section title={t('checkout:travellers')}>
       <CardList>

@@ -4,6 +4,7 @@ import { hasVoucher, isActive, seesOrderFiles } from '@sesafar/rules';
 import { type ReactElement, type ReactNode } from 'react';
 import { DocumentProblems } from '@/components/account/documents/DocumentProblems';
 import { MinistryTask } from '@/components/order/arrangements/MinistryTask';
+import { DocumentCopies } from '@/components/order/copies/DocumentCopies';
 import { AccountNeeded } from '@/components/order/refunds/AccountNeeded';
 import { OrderFiles } from '@/components/order/vouchers/OrderFiles';
 import { VoucherCard } from '@/components/order/vouchers/VoucherCard';
@@ -54,8 +55,9 @@ export function Tracker({ order, children }: { order: Order; children?: ReactNod
         {hasVoucher(order) && <VoucherCard order={order} />}
         {seesOrderFiles(order) && <OrderFiles order={order} />}
         {order.relation !== 'partner' && <Party order={order} />}
-        <MinistryTask order={order} />
         <OtherSide order={order} />
+        <MinistryTask order={order} />
+        <DocumentCopies order={order} />
         <OrderDetails order={order} />
         {!paysInParts && money}
         <OrderHistory order={order} />
