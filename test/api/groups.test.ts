@@ -77,10 +77,12 @@ test('a removed member cannot come back with the code that they knew', async () 
 
 test('the meeting point reaches each member by notification and mail, at the time as typed', async () => {
   const { leader, member, id } = await givenGroup();
-  await leader.setMeeting({ id, ...meeting });
+  await leader.setMeeting({ id, ...meeting, note: 'Berwudu dari kamar.' });
   expect((await member.listGroups()).items).toMatchObject([{ meeting: { place: 'Pintu 79', time: '16:30' } }]);
   expect((await member.listNotifications()).items).toMatchObject([{ target: `/groups/${id}` }]);
-  await expect.poll(() => stack.inbox.list(member.email)[0]?.text, { timeout: 10_000 }).toContain('Pintu 79');
+  await expect
+    .poll(() => stack.inbox.list(member.email)[0]?.text, { timeout: 10_000 })
+    .toMatch(/Pintu 79.*Berwudu dari kamar/);
 });
 
 test('a roll call survives a repeated start, and an answer to an earlier one does not count', async () => {
@@ -92,6 +94,21 @@ test('a roll call survives a repeated start, and an answer to an earlier one doe
   await leader.endRollCall({ id });
   expect((await leader.startRollCall({ id })).members[1]).toMatchObject({ presentAt: null });
   expect(await outcomeOf(member.answerRollCall({ id, rollCallId }))).toBe('409 roll_call_ended');
+});
+
+test('a member lists those in her care, answers for them, and takes them along when she leaves', async () => {
+  const { leader, member, id } = await givenGroup();
+  const { id: memberId } = await member.addTraveller({ name: 'Aminah' });
+  expect(await outcomeOf(leader.setGroupWards({ id, travellerIds: [memberId] }))).toBe('403 forbidden');
+  await member.setGroupWards({ id, travellerIds: [memberId] });
+  const rollCallId = (await leader.startRollCall({ id })).rollCall!.id;
+  expect((await member.answerRollCall({ id, rollCallId, memberId })).roll).toMatchObject([
+    { id: leader.id },
+    { id: member.id, presentAt: null },
+    { name: 'Aminah', memberId: member.id, presentAt: expect.any(String) },
+  ]);
+  await member.removeGroupMember({ id, memberId: member.id });
+  expect((await leader.listGroups()).items[0]!.roll).toMatchObject([{ id: leader.id }]);
 });
 
 test('a hand-over to someone who leaves at that moment still ends with a member leading', async () => {

@@ -14,6 +14,7 @@ async function rollCall(s: Scene) {
 export const groupRows = [
   row('listGroups', users),
   row('setGroupPhone', inGroup, async (s) => ({ ...(await newGroup(s)), phone: '0812-3456-7890' })),
+  row('setGroupWards', ['owner'], async (s) => ({ ...(await newGroup(s)), travellerIds: [s.mother.id] })),
   row('handOverGroup', leader, async (s) => ({ ...(await newGroup(s)), memberId: s.bookingMember.id })),
   row('removeGroupMember', inGroup, async (s) => ({ ...(await newGroup(s)), memberId: s.bookingMember.id })),
   row('removeGroupMember', leader, async (s) => ({ ...(await newGroup(s)), memberId: s.owner.id }), {

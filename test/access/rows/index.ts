@@ -2,9 +2,11 @@ import { accountRows } from './accounts';
 import { adminRows } from './admin';
 import { catalogRows } from './catalog';
 import { contentRows } from './content';
+import { departureGroupRows } from './departure-groups';
 import { groupRows } from './groups';
 import { moneyRows } from './money';
 import { orderRows } from './orders';
+import { partnerChatRows } from './partner-chat';
 import { partnerRows } from './partners';
 import { partsRows } from './parts';
 import { payoutRows } from './payouts';
@@ -18,9 +20,11 @@ export const accessTable = {
   admin: adminRows,
   catalog: catalogRows,
   content: contentRows,
+  departureGroups: departureGroupRows,
   groups: groupRows,
   money: moneyRows,
   orders: orderRows,
+  partnerChat: partnerChatRows,
   partners: partnerRows,
   parts: partsRows,
   payouts: payoutRows,

@@ -1,9 +1,16 @@
 import type { Caller } from '../cast';
+import { once } from '../once';
 import { admin, except, family, idOf, row, users } from '../row';
 
 const bothSides: Caller[] = ['owner', 'admin'];
 const askers = except(users, 'admin');
 const question = { subject: 'Jadwal', body: 'Kapan berangkat?' };
+
+const ticketFile = once(async (s) => {
+  const [{ id }, key] = [s.ticket, await s.given.file(s.owner)];
+  await s.owner.replyToTicket({ id, attachmentKey: key });
+  return { id, key };
+});
 
 export const supportRows = [
   row('listThreads', users),
@@ -18,6 +25,8 @@ export const supportRows = [
   row('message:send', ['owner'], async (s) => ({ threadId: s.thread.id, attachmentKey: await s.given.file(s.owner) }), {
     of: "with the owner's file",
   }),
+  row('postMessage', bothSides, (s) => ({ id: s.thread.id, text: 'Halo' })),
+  row('markThreadRead', bothSides, (s) => ({ id: s.thread.id, seq: 1 })),
   row('countUnreadSupport', users),
   row('listInboxThreads', admin),
   row('openThreadWithUser', admin, (s) => ({ userId: s.owner.id, orderId: s.order.id })),
@@ -28,6 +37,7 @@ export const supportRows = [
   row('listTickets', users),
   row('getTicket', bothSides, (s) => idOf(s.ticket)),
   row('replyToTicket', bothSides, (s) => ({ id: s.ticket.id, text: 'Terima kasih' })),
+  row('getTicketAttachment', bothSides, ticketFile),
   row('markTicketRead', bothSides, (s) => idOf(s.ticket)),
   row('closeTicket', bothSides, (s) => idOf(s.fresh.ticket())),
   row('openTicket', askers, () => question),

@@ -1,0 +1,3 @@
+import { adminScreen } from '@/components/shell/load-console';
+
+export default adminScreen('Reports');

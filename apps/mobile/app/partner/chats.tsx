@@ -1,0 +1,3 @@
+import { partnerScreen } from '@/components/shell/load-console';
+
+export default partnerScreen('PartnerChats');
