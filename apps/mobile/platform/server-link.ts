@@ -15,7 +15,10 @@ export function createServerLink(apiUrl: string, readFile: (file: PickedFile) =>
     async request(name, input, { signal, ...options }) {
       const route: Route = routes[name];
       const attempt = new AbortController();
-      const timer = setTimeout(() => attempt.abort(), route.output === download ? FILE_TIMEOUT_MS : TIMEOUT_MS);
+      const timer = setTimeout(
+        () => attempt.abort(),
+        route.output === download || route.body === 'file' ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+      );
       signal?.addEventListener('abort', () => attempt.abort());
       try {
         return await sendOverHttp(apiUrl, name, input, {
