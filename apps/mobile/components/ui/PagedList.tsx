@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type Space, space } from '@sesafar/design-tokens';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { startTransition, useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
-import { Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useOnline } from '@/hooks/use-online';
 import { useContentWidth } from './ContentWidth';
 import { Column } from './Layout';
@@ -13,6 +13,7 @@ import { Notice } from './Notice';
 import type { QueryState } from './query-state';
 import { usePullToRefresh } from './Scroll';
 import { Spinner } from './Spinner';
+import { stylesOf } from './styles-of';
 import { useColumns } from './use-columns';
 
 interface PagedQuery<Item> extends QueryState<{ items: readonly Item[] }> {
@@ -37,6 +38,15 @@ function useNextPage({
   }, [due, fetchNextPage]);
   return () => setEndedAt(data?.items.length);
 }
+
+/** A browser scrolls and draws on one thread. As a transition, a new row is drawn in slices between the frames. */
+function YieldingScroll({ onScroll, ...props }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView scrollEventThrottle={1} {...props} onScroll={(event) => startTransition(() => onScroll?.(event))} />
+  );
+}
+
+const keyOf = (item: { id: string | number }): string => String(item.id);
 
 interface PagedListProps<Item> extends Pick<ScrollViewProps, 'onScroll'> {
   query: PagedQuery<Item>;
@@ -67,7 +77,11 @@ export function PagedList<Item extends { id: string | number }>({
   const { t } = useTranslation('kit');
   const { columns, onLayout } = useColumns(minItemWidth, space[gap], 2 * space.lg);
   const half = space[gap] / 2;
-  const cell = { padding: half };
+  const cell = cells[gap];
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => <View style={[styles.cell, cell]}>{renderItem(item, index)}</View>,
+    [cell, renderItem],
+  );
   const onEndReached = useNextPage(query);
   const online = useOnline();
   // A browser gives a covered screen no size. Left running, the list would measure its rows as empty and lose its place.
@@ -79,8 +93,9 @@ export function PagedList<Item extends { id: string | number }>({
         <FlashList
           data={query.data?.items}
           numColumns={columns}
-          keyExtractor={(item) => String(item.id)}
-          renderItem={({ item, index }) => <View style={[styles.cell, cell]}>{renderItem(item, index)}</View>}
+          keyExtractor={keyOf}
+          renderItem={renderCell}
+          renderScrollComponent={Platform.OS === 'web' ? YieldingScroll : undefined}
           ListHeaderComponent={
             header ? <Column style={[cell, { paddingBottom: space.md - half }]}>{header}</Column> : null
           }
@@ -121,4 +136,5 @@ export function PagedList<Item extends { id: string | number }>({
   );
 }
 
+const cells = stylesOf(space, (gap) => ({ padding: gap / 2 }));
 const styles = StyleSheet.create({ fill: { flex: 1 }, cell: { flexGrow: 1 } });

@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useMemo } from 'react';
 import { readCatalogLink, toLinkParams, type CatalogView } from '@/lib/browse/catalog-link';
 
 export interface CatalogControls {
@@ -6,11 +7,16 @@ export interface CatalogControls {
   change: (view: Partial<CatalogView>) => void;
 }
 
+/** The same object for as long as the link says the same. */
 export function useCatalogView(): CatalogControls {
   // Not the router's setParams: a search that lands after the user has moved on must still change this screen.
   const navigation = useNavigation<{ setParams: (params: Record<string, string | undefined>) => void }>();
-  return {
-    view: readCatalogLink(useLocalSearchParams()),
-    change: (view) => navigation.setParams(toLinkParams(view)),
-  };
+  const params = JSON.stringify(useLocalSearchParams());
+  return useMemo(
+    () => ({
+      view: readCatalogLink(JSON.parse(params) as Record<string, unknown>),
+      change: (view) => navigation.setParams(toLinkParams(view)),
+    }),
+    [params, navigation],
+  );
 }

@@ -24,9 +24,3 @@ export function describeAvailability(
 }
 
 export { isBookable };
-
-/** The slot that was asked for, even if it has filled up, so that Book never switches dates unseen. Else the first with a seat. */
-export function slotToShow(slots: readonly Slot[], wantedId?: string): Slot | undefined {
-  const onSale = slots.filter((slot) => slot.onSale);
-  return onSale.find((slot) => slot.id === wantedId) ?? onSale.find(isBookable) ?? onSale[0];
-}

@@ -19,6 +19,8 @@ import { answerUpgrades, upgradeAnswer } from './answer-upgrades';
 
 /** Android cannot read back an AsyncStorage value of over 2 MB. */
 const MAX_CHARACTERS = 1_000_000;
+/** A long scroll through the catalog would crowd everything else out, and be written anew with each page. */
+const MAX_PUBLIC_PAGES = 5;
 const RELEASE = `${Constants.expoConfig?.version}/${answerUpgrades.length}`;
 
 type SavedQuery = DehydratedState['queries'][number];
@@ -35,11 +37,20 @@ const asSaved = (state: SavedQuery['state']): SavedQuery['state'] => ({
   isInvalidated: true,
 });
 
+function firstPagesOf({ queryKey, state }: SavedQuery): SavedQuery['state'] {
+  if (queryKey.at(-1) !== PAGES || !isPublic({ queryKey })) return state;
+  const { pages, pageParams } = state.data as InfiniteData<unknown>;
+  return {
+    ...state,
+    data: { pages: pages.slice(0, MAX_PUBLIC_PAGES), pageParams: pageParams.slice(0, MAX_PUBLIC_PAGES) },
+  };
+}
+
 /** Keeps what fits: the account's own records before the catalog, and the newer before the older. */
 function serialize(client: PersistedClient): string {
   let room = MAX_CHARACTERS;
   const queries = client.clientState.queries
-    .map((query): SavedQuery => ({ ...query, state: asSaved(query.state) }))
+    .map((query): SavedQuery => ({ ...query, state: asSaved(firstPagesOf(query)) }))
     .sort((a, b) => Number(isPublic(a)) - Number(isPublic(b)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
       const size = JSON.stringify(query).length;

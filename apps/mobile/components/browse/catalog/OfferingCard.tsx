@@ -18,6 +18,13 @@ import { Rating } from './Rating';
 
 const PICTURE_RATIO = 1.42;
 
+// A list gives a card that has scrolled away to the next offering, which often has the same words in these.
+const Line = memo(IconText);
+const Words = memo(Text);
+const CornerTag = memo(Tag);
+const CardPicture = memo(OfferingPicture);
+const CardRating = memo(Rating);
+
 export function useCardWidth(): number {
   return useWide() ? widths.card : widths.tile;
 }
@@ -33,9 +40,17 @@ export const OfferingCard = memo(function OfferingCard({ offering, ...filtered }
   const nightPrice = describeNightPrice(offering, dates);
   const open = (): void =>
     router.push({ pathname: '/offerings/[id]', params: { id, ...wishOfCard(offering, filtered) } });
+  function when(): string {
+    if (!dates) return t('anyDates');
+    return dotted(
+      category === 'package' ? formatDay(dates.startDate) : formatDayRange(dates.startDate, dates.endDate),
+      !daily && slotCount > 1 && t('moreDates', { count: slotCount - 1 }),
+    );
+  }
+
   return (
     <Card variant="raised" padding="none" gap="none" fill onPress={open}>
-      <OfferingPicture
+      <CardPicture
         offeringId={id}
         category={category}
         photo={offering.photo}
@@ -43,48 +58,35 @@ export const OfferingCard = memo(function OfferingCard({ offering, ...filtered }
         aspectRatio={PICTURE_RATIO}
         radius="none"
       />
-      <Column gap="xs" justify="between" style={styles.words}>
-        <Column gap="xs">
-          <Text variant="label">{offering.title}</Text>
-          <IconText icon={nextSlot ? 'shield-checkmark' : 'business'} iconTone={nextSlot ? 'good' : 'muted'}>
-            {offering.partnerName}
-          </IconText>
-          {describeHighlights(offering).map(([icon, text]) => (
-            <IconText key={icon} icon={icon}>
-              {text}
-            </IconText>
-          ))}
-          {nextSlot && (
-            <IconText icon="calendar-outline">
-              {dates
-                ? dotted(
-                    category === 'package'
-                      ? formatDay(dates.startDate)
-                      : formatDayRange(dates.startDate, dates.endDate),
-                    !daily && slotCount > 1 && t('moreDates', { count: slotCount - 1 }),
-                  )
-                : t('anyDates')}
-            </IconText>
-          )}
-          {offering.belowReferenceIdr !== null && (
-            <IconText icon="warning" tone="waiting">
-              {t('belowReference')}
-            </IconText>
-          )}
-        </Column>
-        <Column gap="none">
-          <Text variant="price">{formatRupiah(offering.priceIdr)}</Text>
+      <Column gap="xs" style={styles.words}>
+        <Text variant="label">{offering.title}</Text>
+        <Line icon={nextSlot ? 'shield-checkmark' : 'business'} iconTone={nextSlot ? 'good' : 'muted'}>
+          {offering.partnerName}
+        </Line>
+        {describeHighlights(offering).map(([icon, text]) => (
+          <Line key={icon} icon={icon}>
+            {text}
+          </Line>
+        ))}
+        {nextSlot && <Line icon="calendar-outline">{when()}</Line>}
+        {offering.belowReferenceIdr !== null && (
+          <Line icon="warning" tone="waiting">
+            {t('belowReference')}
+          </Line>
+        )}
+        <Column gap="none" style={styles.price}>
+          <Words variant="price">{formatRupiah(offering.priceIdr)}</Words>
           <Row gap="xxs" justify="between" wrap>
-            <Text variant="caption" tone="muted">
+            <Words variant="caption" tone="muted">
               {[describePriceBasis(offering, dates), nightPrice].filter(Boolean).join('\n')}
-            </Text>
-            <Rating {...offering} />
+            </Words>
+            <CardRating rating={offering.rating} reviewCount={offering.reviewCount} />
           </Row>
         </Column>
       </Column>
       <Column gap="xs" align="end" style={styles.corner}>
-        {(dates !== null || availability.tone === 'wrong') && <Tag {...availability} />}
-        {depositIdr !== null && <Tag label={t('terms:deposit.tag', { amount: formatShortRupiah(depositIdr) })} />}
+        {(dates !== null || availability.tone === 'wrong') && <CornerTag {...availability} />}
+        {depositIdr !== null && <CornerTag label={t('terms:deposit.tag', { amount: formatShortRupiah(depositIdr) })} />}
       </Column>
     </Card>
   );
@@ -108,5 +110,6 @@ export function OfferingCardsSkeleton({ count = 8 }: { count?: number }): ReactE
 
 const styles = StyleSheet.create({
   words: { flexGrow: 1, padding: space.sm + space.xxs },
+  price: { marginTop: 'auto' },
   corner: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
 });
