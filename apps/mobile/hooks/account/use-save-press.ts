@@ -1,12 +1,12 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { useCurrentLink } from '@/hooks/use-current-link';
 import { useUser } from '@/hooks/use-session';
+import { useSignedIn } from './use-signed-in';
 
 /** The press of a heart or a bookmark. A guest signs in first, and comes back to this screen with the thing saved. */
 export function useSavePress({ saved, toggle }: { saved: boolean; toggle: () => void }): () => void {
   const user = useUser();
-  const link = useCurrentLink();
+
   const navigation = useNavigation<{ setParams: (params: { save: undefined }) => void }>();
   // The wish travels in the link, since a phone may drop the page while its owner fetches the code.
   const wished = useLocalSearchParams().save !== undefined;
@@ -20,6 +20,5 @@ export function useSavePress({ saved, toggle }: { saved: boolean; toggle: () => 
     if (due) finish();
   }, [due]);
 
-  const next = wished ? link : `${link}${link.includes('?') ? '&' : '?'}save=1`;
-  return user ? toggle : () => router.push({ pathname: '/welcome', params: { next } });
+  return useSignedIn(wished ? undefined : 'save=1')(toggle);
 }
