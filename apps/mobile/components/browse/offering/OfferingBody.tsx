@@ -2,6 +2,7 @@ import { widths } from '@sesafar/design-tokens';
 import { type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ReportButton } from '@/components/browse/reports/ReportButton';
 import { DepositTerms } from '@/components/browse/terms/SaleTerms';
 import { BelowTheFold, Column, Row, Section, Text, useWide } from '@/components/ui';
 import type { Choosing } from '@/hooks/browse/use-choice';
@@ -83,6 +84,7 @@ export function OfferingBody({ narrow, datesRef, children, ...props }: OfferingB
             {contents}
             {assurance}
             <Reviews offering={offering} />
+            <ReportButton subject={{ kind: 'offering', subjectId: offering.id }} />
             {children}
           </BelowTheFold>
         </Column>
@@ -96,6 +98,7 @@ export function OfferingBody({ narrow, datesRef, children, ...props }: OfferingB
           {gallery}
           {contents}
           <Reviews offering={offering} />
+          <ReportButton subject={{ kind: 'offering', subjectId: offering.id }} />
         </Column>
         <Column gap="xl" style={styles.aside}>
           {choosing}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stars, starSteps } from '@/components/browse/catalog/Rating';
+import { ReportButton } from '@/components/browse/reports/ReportButton';
 import {
   Avatar,
   Card,
@@ -40,6 +41,7 @@ export function ReviewCard({ review, withOffering }: { review: Review; withOffer
             </Text>
           </Row>
         </Column>
+        <ReportButton subject={{ kind: 'review', subjectId: review.id }} />
       </Row>
       {review.text ? <Text variant="small">{review.text}</Text> : null}
       {withOffering && (
