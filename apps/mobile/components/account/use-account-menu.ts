@@ -9,6 +9,7 @@ export function useAccountMenu(open: (href: Href) => void): MenuItem[] {
   const { t } = useTranslation('dashboard');
   const pathname = usePathname();
   const books = useIsBooker();
+  const isStaff = useUser()?.staff === true;
   const hasWallet = useUser()?.walletEnabled === true;
 
   const grouped = (group: string, names: (Destination | false)[]): MenuItem[] =>
@@ -29,6 +30,6 @@ export function useAccountMenu(open: (href: Href) => void): MenuItem[] {
       'settings',
       'privacy',
     ]),
-    ...grouped(t('groups.app'), ['support', books && 'partner', 'about']),
+    ...grouped(t('groups.app'), ['support', books && !isStaff && 'partner', 'about']),
   ];
 }
