@@ -8,7 +8,7 @@ import tseslint from 'typescript-eslint';
 const moduleLayers = [
   ['audit', 'health', 'invariants', 'ledger', 'notifications', 'people'],
   ['auth', 'broadcasts', 'family', 'faq', 'files', 'travel-facts', 'videos', 'wallet'],
-  ['articles', 'catalog', 'documents', 'lost-cards', 'payments'],
+  ['articles', 'catalog', 'documents', 'payments'],
   ['orders'],
   ['accounts', 'checkout', 'groups', 'partner-console', 'schedule', 'shared-documents', 'support', 'vouchers'],
   ['departures', 'finance', 'payouts', 'reports', 'staff'],

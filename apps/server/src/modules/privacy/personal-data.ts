@@ -42,6 +42,7 @@ export const personalData: Holding[] = [
     erase: 'delete',
   }),
   holding(db.savedOfferings, { rows: ownedBy(db.savedOfferings.userId), erase: 'delete' }),
+  holding(db.tripEntries, { rows: ownedBy(db.tripEntries.userId), erase: 'delete' }),
   holding(db.savedArticles, { rows: ownedBy(db.savedArticles.userId), erase: 'delete' }),
   holding(db.groupWards, { rows: under(db.groupWards.travellerId, db.travellers.userId), erase: 'delete' }),
   holding(db.rollMarks, { rows: under(db.rollMarks.personId, db.travellers.userId), erase: 'delete' }),
