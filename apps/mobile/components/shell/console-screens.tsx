@@ -33,6 +33,8 @@ import { OfferingEditor } from '@/components/console/partner/offerings/OfferingE
 import { PartnerOverview } from '@/components/console/partner/PartnerOverview';
 import { ReviewsReceived } from '@/components/console/partner/ReviewsReceived';
 import { Sales } from '@/components/console/partner/Sales';
+import { DepartureScreen } from '@/components/console/partner/roster/DepartureScreen';
+import { Departures } from '@/components/console/partner/roster/Departures';
 import { usePartnerSections } from '@/components/console/partner/use-partner-sections';
 import { ConsoleSections } from '@/components/console/use-console-menu';
 import { addWords } from '@/lib/i18n';
@@ -68,6 +70,8 @@ const adminScreens = {
 };
 
 const partnerScreens = {
+  Departures,
+  DepartureScreen,
   Company,
   EditOffering,
   IncomingOrders,
