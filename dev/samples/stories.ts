@@ -5,6 +5,7 @@ import { content } from './content';
 import { documents } from './documents';
 import { invitations } from './invitations';
 import { notifications } from './notifications';
+import { officeRoster } from './office-roster';
 import { orderFiles } from './order-files';
 import { partnerConsole } from './partner-console';
 import { pendingPartner } from './partners';
@@ -26,6 +27,7 @@ export const stories: Story[] = [
   documents,
   invitations,
   notifications,
+  officeRoster,
   orderFiles,
   partnerConsole,
   pendingPartner,

@@ -3,6 +3,7 @@ import { adminRows } from './admin';
 import { catalogRows } from './catalog';
 import { contentRows } from './content';
 import { departureGroupRows } from './departure-groups';
+import { departuresRows } from './departures';
 import { groupRows } from './groups';
 import { moneyRows } from './money';
 import { orderRows } from './orders';
@@ -21,6 +22,7 @@ export const accessTable = {
   catalog: catalogRows,
   content: contentRows,
   departureGroups: departureGroupRows,
+  departures: departuresRows,
   groups: groupRows,
   money: moneyRows,
   orders: orderRows,

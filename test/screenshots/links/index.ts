@@ -1,7 +1,8 @@
 import { adminLinks } from './admin';
 import { browseLinks } from './browse';
+import { departuresLinks } from './departures';
 import { ordersLinks } from './orders';
 import { supportLinks } from './support';
 import { umrahLinks } from './umrah';
 
-export const sampleLinks = [adminLinks, browseLinks, ordersLinks, supportLinks, umrahLinks];
+export const sampleLinks = [adminLinks, browseLinks, departuresLinks, ordersLinks, supportLinks, umrahLinks];

@@ -1,5 +1,4 @@
 export const roster = {
-  section: 'Departures',
   departure: 'Departure',
   open: 'Open the roster',
   openHint: 'Office pilgrims, visas, rooms and buses, and moving the dates',

@@ -1,7 +1,6 @@
 import type { roster as en } from '../en/roster';
 
 export const roster: typeof en = {
-  section: 'Keberangkatan',
   departure: 'Keberangkatan',
   open: 'Buka daftar jemaah',
   openHint: 'Jemaah kantor, visa, kamar dan bus, serta pindah tanggal',

@@ -27,7 +27,7 @@ import {
 import { usePartnerOverview } from '@/hooks/console/partner/use-partner-console';
 import { formatDay, formatMonthName } from '@/lib/dates';
 import { dotted, formatNumber } from '@/lib/figures';
-import { sectionIcons, type SectionName } from './use-partner-sections';
+import { sectionIcons, useSectionCounts, type SectionName } from './use-partner-sections';
 import { WaitingOrderCard } from './WaitingOrderCard';
 
 interface Part {
@@ -59,6 +59,8 @@ function Tiles({ overview }: Part): ReactElement {
   const { t } = useTranslation(['partner', 'departures']);
   const { publishedOfferings, draftOfferings, departures, sales } = overview;
   const next = departures.find(({ onSale }) => onSale) ?? departures[0];
+
+  const counts = useSectionCounts();
   const tiles: [SectionName, string][] = [
     [
       'offerings',
@@ -68,25 +70,27 @@ function Tiles({ overview }: Part): ReactElement {
       ),
     ],
     ['orders', t('overview.active', { total: counted(overview.activeOrders) })],
+    ['departures', t('overview.rosters')],
     [
       'quota',
       next
         ? `${formatDay(next.startDate)}: ${t('departures:filled', { booked: next.booked, quota: next.quota })}`
         : t('overview.noDates'),
     ],
+    ['chats', t('overview.chats')],
     sales
       ? ['sales', `${formatMonthName(sales.month)}: ${formatRupiah(sales.netIdr)}`]
       : ['reviews', t('overview.reviews')],
   ];
   return (
-    <Grid maxColumns={useWide() ? tiles.length : 2} minItemWidth={widths.fact}>
+    <Grid maxColumns={useWide() ? 3 : 2} minItemWidth={widths.fact}>
       {tiles.map(([name, summary]) => (
         <IconTile
           key={name}
           icon={sectionIcons[name]}
           title={t(`sections.${name}`)}
           subtitle={summary}
-          count={name === 'orders' ? overview.waitingOrders : 0}
+          count={counts[name]}
           onPress={() => router.push(`/partner/${name}`)}
         />
       ))}
@@ -139,13 +143,13 @@ function NextDepartures({ overview: { departures } }: Part): ReactElement {
   return (
     <Section
       title={t(departures[0]?.category === 'package' ? 'nextDepartures' : 'nextDates')}
-      action={{ label: t('allDates'), onPress: () => router.push('/partner/quota') }}
+      action={{ label: t('allDates'), onPress: () => router.push('/partner/departures') }}
     >
       {departures.map((departure) => (
         <DepartureCard
           key={departure.id}
           departure={departure}
-          onPress={() => router.push(`/partner/quota?id=${departure.id}`)}
+          onPress={() => router.push(`/partner/departures/${departure.id}`)}
         />
       ))}
     </Section>

@@ -30,7 +30,7 @@ export function useRosterImport(slotId: string, file: PickedSheet): RosterImport
       .map((pair) => pair.join(':'))
       .join() || undefined;
   const input = { id: slotId, file: file.body, columns, ...rest };
-  const preview = useQuery({
+  const preview = useQuery<ImportReport>({
     queryKey: ['roster-import', slotId, file.uri, choices],
     queryFn: ({ signal }) =>
       file.sizeBytes > MAX_SHEET_BYTES

@@ -1,5 +1,5 @@
 import { lostCardDetails, Refusal, type Parsed } from '@sesafar/contract';
-import { fileNameOf, PDF, ZIP } from '@sesafar/rules';
+import { fileNameOf, PDF, planOf, ZIP } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
 import { countUse } from '../../rate-limit';
@@ -19,16 +19,23 @@ async function printCards(
 ): Promise<Buffer> {
   const leader = await readSlotLeader(db, departure.slot.id);
   const organiser = await companyNameOf(db, partner);
-  const stays = factsOf(departure).stays ?? [];
-  const hotels = Object.fromEntries(stays.map(({ city, hotelName = '' }) => [`${city}Hotel`, hotelName]));
+  const { offering, slot } = departure;
+  const { stays } = planOf(
+    { ...offering, ...slot, orderedOn: slot.startDate },
+    { ...offering, facts: factsOf(departure) },
+  );
+  const hotels = hotelsOn(departure);
   const common = {
-    ...lostCardDetails.parse({ name: organiser }),
-    ...hotels,
+    ...lostCardDetails.omit({ name: true }).parse({}),
     organiser,
     leaderName: leader?.name ?? '',
     leaderPhone: leader?.phone ?? '',
   };
-  const cards = people.map(({ name }) => ({ ...common, name }));
+  const cards = people.map(({ name, rooms }) => ({
+    ...common,
+    name,
+    stays: stays.map((stay, index) => ({ ...stay, room: rooms[hotels[index]?.key ?? ''] })).filter((stay) => stay.name),
+  }));
   return workshop.print('lostCardsPdf', { cards, language: partner.language, title: departure.offering.title });
 }
 

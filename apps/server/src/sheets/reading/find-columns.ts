@@ -48,7 +48,9 @@ function ruleFor(heading: string): number {
   const words = foldName(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
     .replace(/ ?pas+t?p+ort?/g, ' paspor')
     .trim();
-  return rules.findIndex(([, pattern]) => pattern.test(words));
+  // "Nama sesuai KTP" is no NIK, and "Nama dan gelar" no title.
+  const isName = /\bnam[ae]\b/.test(words);
+  return rules.findIndex(([, pattern, unsure]) => !(unsure && isName) && pattern.test(words));
 }
 
 export interface Header {

@@ -9,7 +9,7 @@ import { ChoiceChips, EmptyState, PagedList } from '@/components/ui';
 import { useDepartures } from '@/hooks/console/partner/use-partner-console';
 
 export function Departures(): ReactElement {
-  const { t } = useTranslation(['roster', 'departures']);
+  const { t } = useTranslation(['partner', 'departures']);
   const [when, setWhen] = useLinkedChoice('when', ['past']);
   const query = useDepartures({ past: when === 'past' });
   const addDates = {
@@ -19,7 +19,7 @@ export function Departures(): ReactElement {
   } as const;
   const header = (
     <>
-      <ConsoleHeading title={t('section')} />
+      <ConsoleHeading title={t('sections.departures')} />
       <ChoiceChips
         label={t('departures:when')}
         options={[
@@ -32,7 +32,7 @@ export function Departures(): ReactElement {
     </>
   );
   return (
-    <ConsolePage title={t('section')} query={query} scroll={false}>
+    <ConsolePage title={t('sections.departures')} query={query} scroll={false}>
       <PagedList
         query={query}
         header={header}

@@ -1,4 +1,4 @@
-import { revisionForm } from '@sesafar/contract';
+import { revisionForm, type Stay } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -12,6 +12,14 @@ import type { RosterSheetProps } from './open-roster';
 
 const revision = z.object({ facts: revisionForm.omit({ note: true }), note: revisionForm.shape.note });
 
+/** A hotel that was typed over another must not keep that one's whereabouts, or a lost card would lead to the wrong door. */
+function withoutOldWhereabouts(stay: Stay, before: Stay[] = []): Stay {
+  if (before.some(({ hotelName }) => hotelName === stay.hotelName)) return stay;
+  const isOld = (field: keyof Stay): boolean => before.some((old) => old.hotelName && old[field] === stay[field]);
+  const stale = (['address', 'arabicName', 'lat', 'lng'] as const).filter(isOld);
+  return { ...stay, ...Object.fromEntries(stale.map((field) => [field, undefined])) };
+}
+
 export function ReviseSheet({
   roster: { departure, plan },
   part,
@@ -23,7 +31,8 @@ export function ReviseSheet({
   const Fields = part === 'stays' ? StayFields : ItineraryFields;
 
   async function send({ facts, note }: z.output<typeof revision>): Promise<void> {
-    await revise.mutateAsync({ id: departure.id, ...facts, note });
+    const stays = facts.stays?.map((stay) => withoutOldWhereabouts(stay, plan.stays));
+    await revise.mutateAsync({ id: departure.id, ...facts, stays, note });
     toast(t('revise.done'));
   }
 
