@@ -4,14 +4,48 @@ import { listingPasses } from './conditions';
 import { referencePriceIdr } from './operator-settings';
 import { shownSlot, slotsAsked, type Asked, type Shown } from './slots-asked';
 
-/** A stored card, what its slot changes in it, and its values of the columns that the list is sorted by. */
-export type CardParts = [stored: OfferingCard, ofSlot: Partial<OfferingCard> | null, ...place: unknown[]];
+type ShownSlot = [
+  id: string,
+  startDate: string,
+  endDate: string,
+  quota: number,
+  booked: number,
+  mostLeft: number | null,
+  slotCount: number,
+  priceIdr: number,
+  dayCount: number | null,
+  depositIdr: number | null,
+  belowReferenceIdr: number | null,
+  stay: OfferingCard['stay'],
+];
+
+/** A stored card, its slot, and its values of the columns that the list is sorted by. */
+export type CardParts = [stored: OfferingCard, slot: ShownSlot | null, ...place: unknown[]];
 
 export interface Cards {
   cards: CardParts[];
 }
 
-export const toCard = ([stored, ofSlot]: CardParts): OfferingCard => Object.assign(stored, ofSlot);
+export function toCard([stored, slot]: CardParts): OfferingCard {
+  if (!slot) return stored;
+  const [
+    id,
+    startDate,
+    endDate,
+    quota,
+    booked,
+    mostLeft,
+    slotCount,
+    priceIdr,
+    dayCount,
+    depositIdr,
+    belowReferenceIdr,
+    stay,
+  ] = slot;
+  const nextSlot = { id, startDate, endDate, quota, booked, mostLeft: mostLeft ?? undefined };
+  const dayPriceIdr = dayCount ? Math.round(priceIdr / dayCount) : null;
+  return Object.assign(stored, { nextSlot, slotCount, priceIdr, dayPriceIdr, depositIdr, belowReferenceIdr, stay });
+}
 
 /** What `cardsOf` needs of a listing. */
 export const termsOfListing = sql`category, deposit_idr, balance_due_days`;
@@ -36,16 +70,11 @@ export function cardsOf(picked: SQL, asked: Asked, { keys, order }: { keys: SQL;
   const { dayCount, takesDeposit, stay, mostLeft } = slotsAsked(asked);
   const price = sql`shown_price_idr`;
   const ofSlot = sql`(
-    select row_to_json(fields) from (
-      select ${price} as "priceIdr", slot_count as "slotCount", ${stay} as stay,
-        round(${price}::numeric / ${dayCount}) as "dayPriceIdr",
-        case when ${takesDeposit(price)} then deposit_idr end as "depositIdr",
-        case when category = 'package' and ${price} < ${referencePriceIdr} then ${referencePriceIdr} end as "belowReferenceIdr",
-        json_strip_nulls(json_build_object(
-          'id', id, 'startDate', start_date, 'endDate', end_date, 'quota', quota, 'booked', booked, 'mostLeft', ${mostLeft}
-        )) as "nextSlot"
-      from slots where id = listings.slot_id
-    ) fields
+    select json_build_array(
+      id, start_date, end_date, quota, booked, ${mostLeft}, slot_count, ${price}, ${dayCount},
+      case when ${takesDeposit(price)} then deposit_idr end,
+      case when category = 'package' and ${price} < ${referencePriceIdr} then ${referencePriceIdr} end, ${stay}
+    ) from slots where id = listings.slot_id
   )`;
   const stored = sql`(select card from offering_cards where offering_id = listings.offering_id)`;
   return sql`(

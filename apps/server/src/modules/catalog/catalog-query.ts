@@ -42,9 +42,19 @@ const isFreshWithin = ({ now, minPrice, price }: Asked, notUnder: SQL, notOver: 
 const allSlotsPass = (asked: Asked): SQL => isFreshWithin(asked, sql`lowest_price_idr`, sql`highest_price_idr`);
 const someSlotMayPass = (asked: Asked): SQL => isFreshWithin(asked, sql`highest_price_idr`, sql`lowest_price_idr`);
 
+const summedUp = ({ shown }: Sort): [slotId: SQL, price: SQL] => [
+  sql.raw(`${shown}_slot_id`),
+  sql.raw(`${shown}_price_idr`),
+];
+
+/** With all the columns of `listings`, the matches of a wide search would spill to disk. */
+const columnsOfMatches = (sort: Sort): SQL =>
+  sql`offering_id, price_idr, rating, review_count, fresh_until, next_date, slot_count, lowest_price_idr, highest_price_idr,
+    ${commas(termsOfListing, ...summedUp(sort))}`;
+
 /** The matches whose summary says which slot to show. */
 function bySummary(asked: Asked, sort: Sort): SQL {
-  const [slotId, price] = [sql.raw(`${sort.shown}_slot_id`), sql.raw(`${sort.shown}_price_idr`)];
+  const [slotId, price] = summedUp(sort);
   return sql`(
     select ${sortColumns(sort, { start_date: sql`next_date`, price_idr: price })},
       ${termsOfListing}, ${slotId} as slot_id, slot_count, ${price} as shown_price_idr
@@ -76,7 +86,8 @@ function build(db: Database, shape: QueryShape, args: Args<Values>, readsSlots: 
     : sql`true`;
   // A search costs too much to run once for the page and again for the total.
   const matches = match
-    ? sql`materialized (select listings.*, ${match.miss} as miss from listings join offering_words using (offering_id)
+    ? sql`materialized (select ${columnsOfMatches(sort)}, ${match.miss} as miss
+        from listings join offering_words using (offering_id)
         where ${listingPasses(asked)} and ${match.isFound})`
     : sql`not materialized (select *, 0 as miss from listings where ${listingPasses(asked)})`;
   // PostgreSQL plans a prepared statement anew on every run if it can see the limit's value.

@@ -129,7 +129,7 @@ export function slotsAsked(asked: Asked): SlotsAsked {
     price,
     takesDeposit,
     mostLeft: bySale(season.left, sql`null`),
-    dayCount: bySale(season.dayCount, sql`nullif((slots.end_date - slots.start_date) * ${daysUntaken}, 0)`),
+    dayCount: bySale(season.dayCount, sql`(slots.end_date - slots.start_date) * ${daysUntaken}`),
     stay: checkIn
       ? sql`json_build_object('startDate', ${checkIn}, 'endDate', ${bySale(sql`${lastDay} + ${daysUntaken}`, sql`slots.end_date`)})`
       : sql`null`,
