@@ -96,6 +96,7 @@ export async function addPeople(stack: Stack): Promise<People> {
       ]),
       family: await addHousehold(stack, family.email, [[family.name, 'male', '2001-09-20']]),
       partner: await signUp(partner),
+      staff: await signUp(testLogins.staff),
       pendingPartner: await signUp(pendingPartner),
     },
     crowd: await Promise.all(crowd.map((members) => addHousehold(stack, sampleEmail(members[0][0]), members))),
