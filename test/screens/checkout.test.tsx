@@ -105,11 +105,12 @@ test('offline, Confirm says so and queues nothing, and a price that changed mean
   await press('Confirm and pay');
   expect(screen.getAllByText("You're offline")).toHaveLength(2);
 
-  offering.priceIdr = 33_000_000;
+  Object.assign(offering, { priceIdr: 33_000_000, cancelFees: [{ daysBefore: 365, percent: 40 }] });
   act(() => server.setOnline(true));
   expect(await screen.findByText('Before: Rp 31.900.000 per person')).toBeOnTheScreen();
   expect(screen.getByText('Now: Rp 33.000.000 per person')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm and pay' })).toBeDisabled();
+  expect(screen.getByText('Now: From now on: 40%')).toBeOnTheScreen();
   expect(server.callsTo('placeOrder')).toEqual([]);
 
   await press('Accept the changes');
@@ -155,7 +156,6 @@ test('after a declined payment, booking the same date offers the open order, and
   expect(server.data.orders).toHaveLength(2);
 });
 
-
 test('with several dates none is chosen unasked, and more travellers than beds are warned of', async () => {
   const hotel: Partial<Offering> = { category: 'hotel', unit: 'room', facts: { beds: 2 } };
   const offering = anOffering({ ...hotel, slots: [aSlot({ quota: 3 }), aSlot({ quota: 4 })] });
@@ -172,14 +172,3 @@ test('with several dates none is chosen unasked, and more travellers than beds a
   await press('Book 2 rooms');
   expect(screen.getByText('2 × Rp 31.900.000')).toBeOnTheScreen();
 });
-<<<<
-  offering.priceIdr = 33_000_000;
-====
-  Object.assign(offering, { priceIdr: 33_000_000, cancelFees: [{ daysBefore: 365, percent: 40 }] });
->>>>
-<<<<
-  expect(server.callsTo('placeOrder')).toEqual([]);
-====
-  expect(screen.getByText('Now: From now on: 40%')).toBeOnTheScreen();
-  expect(server.callsTo('placeOrder')).toEqual([]);
->>>>

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { TripClashes } from '@/components/account/trips/TripClashes';
 import { RoomPicker } from '@/components/browse/offering/RoomPicker';
 import { PaymentMethods } from '@/components/order/payment/PaymentMethods';
 import { Column, Grid, Page, Section, TextField, useField } from '@/components/ui';
@@ -20,7 +21,8 @@ import { TravellerPicker } from './TravellerPicker';
 export function CheckoutForm({ offering }: { offering: Offering }): ReactElement {
   const { t } = useTranslation(['checkout', 'payment']);
   const checkout = useCheckout(offering);
-  const { form, values, slot, quote } = checkout;
+  const { form, values, slot, quote, placing } = checkout;
+  const travellerIds = checkout.travellers.map(({ id }) => id);
   const notes = useField(form.control, 'notes');
   const page = useRef<ScrollView>(null);
 
@@ -45,6 +47,9 @@ export function CheckoutForm({ offering }: { offering: Offering }): ReactElement
           {checkout.openHold && <OpenHold hold={checkout.openHold} checkout={checkout} />}
           <ChosenOffering checkout={checkout} />
           {slot?.onSale && <TravellerPicker checkout={checkout} />}
+          {quote && travellerIds.length > 0 && !placing.isPending && !placing.isSuccess && (
+            <TripClashes offering={offering} dates={quote} travellerIds={travellerIds} pilgrimId={values.pilgrimId} />
+          )}
           <RoomPicker
             offering={offering}
             slot={slot}
