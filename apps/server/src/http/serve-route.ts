@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { create as attachmentNamed } from 'content-disposition';
+import { z } from 'zod';
 import {
   download,
   hasAccess,
@@ -65,6 +66,8 @@ export function serveRoute(services: Services, name: RouteName): Middleware {
   const route: Route = routes[name];
   const handler = handlers[name] as (services: Services, caller: Caller, input: unknown) => unknown;
 
+  let output: Route['output'];
+
   async function serve(request: Request, response: Response, viewer?: Viewer, uploadFolder?: string): Promise<unknown> {
     const input = await readInput(route, request, response, uploadFolder);
     const scoped = viewer ? await servicesFor(services, name, request, viewer, input) : services;
@@ -79,8 +82,10 @@ export function serveRoute(services: Services, name: RouteName): Middleware {
         ? inScratchFolder((folder) => serve(request, response, viewer, folder))
         : serve(request, response, viewer));
       if (viewer && route.changes?.length) markStale(services, [viewer.id], ...route.changes);
+      // On first use, since compiling every route's would slow the start.
+      output ??= route.output && z.compile(route.output);
       if (route.output === download) await sendDownload(response, answer as Download);
-      else sendJson(response, successStatus(route), route.output?.parse(answer));
+      else sendJson(response, successStatus(route), output?.parse(answer));
     } catch (error) {
       throw withOperatorContact(error, services.settings);
     }
