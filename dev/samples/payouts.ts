@@ -1,4 +1,4 @@
-import { openAccount } from '../accounts';
+import { testLogins } from '../logins';
 import { companies } from './partners';
 import { sampleEmail } from './people';
 import { HOUR } from './timeline';
@@ -34,11 +34,9 @@ export const payouts: Story = ({ at, offerings, logins: { admin, partner } }) =>
   at(-20 * HOUR, () => nameAccount(2, '8850172264'));
 };
 
-export const staff: Story = ({ at, stack, offerings, logins: { partner } }) => {
+export const staff: Story = ({ at, offerings, logins: { partner, staff: clerk } }) => {
   at(-90, async () => {
-    const name = 'Wulan Sari';
-    const clerk = await openAccount(stack, 'staff@sesafar.test', { name });
-    await clerk.acceptStaffInvitation({ id: (await partner.inviteStaff({ target: 'staff@sesafar.test' })).id });
+    await clerk.acceptStaffInvitation({ id: (await partner.inviteStaff({ target: testLogins.staff.email })).id });
     await partner.updateCompany({ phone: '021-555-0147' });
   });
   at(-1, () => partner.inviteStaff({ target: sampleEmail('Arif Rahman') }));
