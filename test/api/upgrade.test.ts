@@ -42,6 +42,20 @@ test.each(answers)('$name gives the $as what 1.0.0 gave', async ({ as, name, inp
   expect(JSON.parse(JSON.stringify(given instanceof Blob ? await sheetsOf(given) : given))).toMatchObject(answer);
 });
 
+test('money from before the ledger is neither held nor payable, not even as an advance', async () => {
+  const admin = await open('admin');
+  await stack.server.runDeadlines();
+  const { items } = await admin.listPayees({ view: 'all' });
+  expect(items.length).toBeGreaterThan(1);
+  for (const { id, ...balance } of items) {
+    expect(balance).toMatchObject({ heldIdr: 0, payableIdr: 0, paidOutIdr: 0 });
+    await expect(admin.recordPayout({ id, amountIdr: 1, transferRef: 'A', advance: true })).rejects.toMatchObject({
+      code: 'payout_too_large',
+    });
+  }
+  expect((await admin.getMonthBooks()).lines.closing).toMatchObject({ orders: 0, partners: 0, operator: 0 });
+});
+
 test('the migration says how far it is', () => {
   expect([progress[0], progress.at(-1)]).toEqual([
     expect.stringContaining('1 of 7'),
