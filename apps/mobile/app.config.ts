@@ -8,6 +8,12 @@ import { permissionReasons } from './locales/permission-reasons';
 /** The site that links in e-mails, shares and QR codes lead to. A phone opens only an https one in the app. */
 const linkHosts = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_API_URL ?? '')?.slice(1) ?? [];
 
+/** The path of the operator's recording. Android makes a resource of its name, and iOS plays no MP3 in a notification. */
+const adhanPath = process.env.ADHAN_FILE || undefined;
+const adhanFile = adhanPath?.split(/[\\/]/).at(-1);
+if (adhanPath && !/^[a-z][a-z\d_]*\.wav$/.test(adhanFile ?? ''))
+  throw new Error('ADHAN_FILE must be a .wav file named in small letters, digits and _, such as /sounds/adhan.wav');
+
 /** `folder` is this folder as seen from the Expo project that uses the settings. */
 export function appConfig(folder: string): ExpoConfig {
   const image = (name: string): string => `${folder}/assets/images/${name}.png`;
@@ -46,6 +52,7 @@ export function appConfig(folder: string): ExpoConfig {
       adaptiveIcon: { foregroundImage: image('adaptive-icon'), backgroundColor: colors.olive },
     },
     web: { output: 'single', favicon: image('favicon'), lang: 'id', themeColor: colors.olive },
+    extra: { adhanFile },
     plugins: [
       ['expo-router', { sitemap: false }],
       ['expo-splash-screen', { image: image('splash'), imageWidth: 200, backgroundColor: colors.olive }],
@@ -60,7 +67,11 @@ export function appConfig(folder: string): ExpoConfig {
       'expo-calendar',
       ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
       'expo-sensors',
-      ['expo-notifications', { icon: image('notification'), color: colors.olive }],
+      [
+        'expo-notifications',
+        { icon: image('notification'), color: colors.olive, sounds: adhanPath ? [adhanPath] : [] },
+      ],
+      ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-image-picker', { microphonePermission: false }],
     ],

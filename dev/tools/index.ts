@@ -10,6 +10,7 @@ import { openCharges, type Charges } from './gateway/charges';
 import { gatewaySandbox } from './gateway/sandbox';
 import { createInbox, type Inbox, type InboxMessage } from './inbox';
 import { samplePlayer } from './player';
+import { sampleRecitation } from './recitation';
 import { answerBadInput, thisMachineOnly, toolRoutes } from './routes';
 import { devToolsSchema } from './schema';
 import { smsGateway } from './sms';
@@ -41,7 +42,7 @@ export interface DevTools {
   close: () => Promise<void>;
 }
 
-/** Stands in for everything outside the server: mail, SMS, the payment gateway, the video player and time. */
+/** Stands in for everything outside the server: mail, SMS, the payment gateway, video, recitation and time. */
 export async function startDevTools(options: DevToolsOptions): Promise<DevTools> {
   const { databaseUrl, lanAddress, appUrl, server } = options;
   const host = lanAddress ? '0.0.0.0' : LOOPBACK;
@@ -68,7 +69,7 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
   app.use(smsGateway(inbox));
   app.use(toolRoutes({ inbox, clock, appUrl, runDeadlines: async () => server()?.runDeadlines?.() }));
   app.use(gatewaySandbox(charges, { own: url, api: () => `http://${LOOPBACK}:${server()?.port}` }));
-  app.use(samplePlayer);
+  app.use(samplePlayer, sampleRecitation);
   app.use(answerBadInput);
 
   return {
@@ -86,6 +87,8 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
       SUPPORT_PHONE: '+6281200000000',
       SMS_URL: `http://${LOOPBACK}:${port}/cgi-bin/sendsms`,
       VIDEO_PLAYER_URL: `${url}/player/{sourceId}`,
+      RECITATION_URL: `${url}/recitation`,
+      RECITER_NAME: 'Sample chimes',
       GATEWAY_URL: `http://${LOOPBACK}:${port}/gateway`,
     },
     async close() {

@@ -42,6 +42,10 @@ test('health, the counter, the converter, emergency info and explore work offlin
   await field(page, 'Saudi riyal').fill('37,5');
   await expect(field(page, 'Rupiah')).toHaveValue('165.000');
   await expect(field(page, 'US dollar')).toHaveValue('10.00');
+  await field(page, 'Rupiah').fill('445.000');
+  for (const key of ['End', 'Backspace']) await field(page, 'Rupiah').press(key);
+  await expect(field(page, 'Rupiah')).toHaveValue('44.500');
+  await expect(field(page, 'Saudi riyal')).toHaveValue('10.11');
   await press(page, 'Back');
 
   await press(page, /^Dua counter/);

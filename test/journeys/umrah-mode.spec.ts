@@ -33,7 +33,7 @@ test.describe(() => {
     const page = await open('/');
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     const loaded = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
-    expect(loaded.filter((address) => /surah|quran|iqra|scheherazade/i.test(address))).toEqual([]);
+    expect(loaded.filter((address) => /umrah|surah|quran|iqra|manasik|scheherazade/i.test(address))).toEqual([]);
 
     await context.setOffline(true);
     // Being offline does not reach a service worker's own requests.
@@ -63,22 +63,84 @@ test.describe(() => {
   });
 });
 
-test('reading that stopped at 2:255 continues there after a restart, and follows the scroll', async ({ open }) => {
-  const page = await open('/umrah/quran');
-  await page.getByLabel('Search the Quran').fill('2:255');
-  await button(page, /^2 Al-Baqarah 2:255/).click();
-  await button(page, 'Bookmark 2:255').click();
-
+test('a flag that 1.0.0 saved stays put while the reader looks elsewhere, by ayahs or by pages', async ({ page }) => {
+  await page.addInitScript(() => {
+    const state = { lastQuranAyah: { surah: 2, ayah: 100 }, bookmarks: [{ surah: 2, ayah: 281 }], arabicZoom: 1 };
+    localStorage['local-prefs'] ??= JSON.stringify({ state, version: 1 });
+  });
   await page.goto('/umrah/quran');
-  await button(page, 'Continue reading Al-Baqarah 2:255').click();
-  await expect(button(page, 'Remove the bookmark from 2:255')).toBeInViewport();
+  await page.getByLabel('Search the Quran').fill('QS Al Baqarah (2) Ayat 281');
+  await button(page, /^2 Al-Baqarah 2:281/).click();
+  await expect(button(page, 'Remove the bookmark from 2:281')).toBeInViewport();
+  await expect(page.getByText(/^Wattaqū yauman turja‘ūna/)).toBeInViewport();
+  await button(page, 'Reading options').click();
+  await page.getByRole('switch', { name: 'Night page' }).click();
+  await button(page, 'Close').click();
   await expectAccessible(page);
 
-  await page.mouse.wheel(0, 2500);
-  await expect(page.getByRole('article').filter({ hasText: 'Last read' })).toHaveAccessibleName(/2:25[7-9]/);
+  await button(page, 'Reading options').click();
+  await page.getByRole('dialog').getByText('Page view').click();
+  await expect(page.getByText('Page 47 · Juz 3')).toBeVisible();
+  await page.mouse.move(80, 300);
+  await page.mouse.down();
+  await page.mouse.move(280, 300, { steps: 8 });
+  await page.mouse.up();
+  await expect(page.getByText('Page 48 · Juz 3')).toBeVisible();
+  await page.keyboard.press('ArrowLeft');
+  await button(page, 'Next page').click();
+  await expect(page.getByText('Page 50 · Juz 3')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto('/umrah/quran');
+  await expect(button(page, 'Continue reading Al-Baqarah 2:100')).toBeVisible();
+  await expect(button(page, /^Last opened: .* 3:1$/)).toBeVisible();
 });
 
-test('nothing of 2:282 is cut off at the largest text on the narrowest screen', async ({ page }) => {
+test('saving a recitation goes on after a cut and a restart, says when it is complete, and plays offline', async ({
+  open,
+  context,
+}) => {
+  const fetched: string[] = [];
+  let reaches = 6;
+  await context.route('**/recitation/*.mp3', (route) => {
+    const request = route.request();
+    if (request.method() === 'HEAD') return route.continue();
+    if (fetched.length >= reaches) return route.abort('internetdisconnected');
+    fetched.push(request.url());
+    return route.continue();
+  });
+  const page = await open('/quran/101');
+  await button(page, 'Save for offline').click();
+  const surah = page.getByRole('group', { name: /^Al-Qari/ });
+  await expect(surah).toContainText('11 ayahs · about 0.1 MB');
+  await surah.getByRole('button', { name: 'Save' }).click();
+  await expect(surah).toContainText('Waiting for a connection');
+  await expect(surah).toContainText('6 of 11 ayahs saved');
+  await expectAccessible(page);
+
+  reaches = 8;
+  await page.reload();
+  await button(page, 'Save for offline').click();
+  await expect(surah).toContainText('8 of 11 ayahs saved');
+  await context.setOffline(true);
+  reaches = Infinity;
+  await context.setOffline(false);
+  await expect(page.getByText('The recitation is saved, and plays offline')).toBeVisible({ timeout: 10_000 });
+  await expect(surah).toContainText('Saved in full');
+  await button(page, 'Close').click();
+
+  await context.setOffline(true);
+  await button(page, 'Listen').click();
+  await expect(page.getByRole('article', { name: '101:4' }).filter({ hasText: 'Playing' })).toBeInViewport({
+    timeout: 10_000,
+  });
+  await expectAccessible(page);
+  expect([fetched.length, new Set(fetched).size]).toEqual([11, 11]);
+});
+
+test('nothing of 2:282 or of the eight tabs is cut off at the largest text on the narrowest screen', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await page.addInitScript(() => {
     localStorage.setItem('device-settings', JSON.stringify({ state: { textScale: 2 }, version: 1 }));
@@ -99,6 +161,11 @@ test('nothing of 2:282 is cut off at the largest text on the narrowest screen', 
     });
   });
   expect(spoiled).toEqual([]);
+
+  await button(page, 'Back').click();
+  const tabs = page.getByRole('tablist', { name: 'Umrah Mode' }).getByRole('tab');
+  await expect(tabs).toHaveCount(8);
+  for (const each of await tabs.all()) await expect(each).toBeInViewport({ ratio: 1 });
 });
 
 test('passing the last self-check of an Iqra level opens the next level, and that is kept', async ({ open }) => {
@@ -118,17 +185,17 @@ test('passing the last self-check of an Iqra level opens the next level, and tha
   await expect(button(page, /^Continue learning Iqra 2/)).toBeVisible();
 });
 
-test('a tawaf count can be undone, outlasts a restart, and leads on after the seventh round', async ({ open }) => {
-  const page = await open('/umrah/manasik');
-  await button(page, /^Tawaf counter/).click();
-  for (const round of [1, 2, 3]) await button(page, `Finish round ${round}`).click();
-  await expect(page.getByText('Counted twice within seconds')).toBeVisible();
-  await button(page, 'Undo').click();
+test('a double tap counts one round of tawaf, the count outlasts a restart, and both duas are in sight', async ({
+  open,
+}) => {
+  const page = await open('/manasik/tawaf');
+  await button(page, 'Count rounds').dblclick({ delay: 100 });
+  await button(page, 'Finish round 1').dblclick({ delay: 100 });
+  await expect(page.getByText('1 of 7 done')).toBeVisible();
 
   await page.reload();
-  for (const round of [3, 4, 5, 6, 7]) await button(page, `Finish round ${round}`).click();
-  await expect(page.getByText('Tawaf is complete')).toBeVisible();
-  await button(page, 'Finish this step').click();
-  await expect(page.getByRole('heading', { name: 'Maqam Ibrahim and Zamzam' })).toBeVisible();
+  for (const words of ['Round 2', 'Allāhu akbar.', /^Rabbanā ātinā/, 'Finish round 2'])
+    await expect(page.getByText(words, { exact: true })).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Undo')).toBeEnabled();
   await expectAccessible(page);
 });

@@ -1,6 +1,7 @@
 import { HOUR_MS, KAABA } from '@sesafar/rules';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { haptics } from '@/lib/haptics';
 import { setPrefs } from '@/stores/local-prefs';
 import { notificationCentre } from '../stand-ins/notifications';
@@ -135,4 +136,54 @@ test('with notifications denied the bell stays off, and the screen says why', as
   await screen.findByText(/Notifications are off/);
   expect(screen.getByRole('button', { name: 'Turn on the Fajr reminder' })).toBeOnTheScreen();
   expect(waiting()).toEqual([]);
+});
+
+test('an adhan in the build sounds a prayer that is on time, and nothing else', async () => {
+  const rings = (): unknown[] =>
+    [...notificationCentre.waiting.values()]
+      .slice(0, 2)
+      .map(({ content, trigger }) => [content.sound, trigger.channelId]);
+  setPrefs({ chosenPlace: makkah, reminders: ['sunrise', 'maghrib'] });
+  notificationCentre.granted = true;
+  await renderApp({ link: '/prayer/settings' });
+  await screen.findByText('Prayer reminders');
+  expect(screen.queryByText('Sound the adhan')).toBeNull();
+
+  const { expoConfig } = Constants;
+  Object.defineProperty(Constants, 'expoConfig', { configurable: true, value: { extra: { adhanFile: 'adhan.wav' } } });
+  jest.setSystemTime(new Date('2027-01-07T12:00+03:00'));
+  const plain = [true, 'prayer'];
+  await press('10 min before', 'radio');
+  expect(rings()).toEqual([plain, plain]);
+  await press('On time', 'radio');
+  expect(rings()).toEqual([['adhan.wav', 'prayer-adhan.wav'], plain]);
+  await press(/^Sound the adhan/, 'switch');
+  expect(rings()).toEqual([plain, plain]);
+  Object.defineProperty(Constants, 'expoConfig', { value: expoConfig });
+});
+
+test('a chosen city outlasts a refusal of location, Friday says Jumu’ah, and the month has Imsak', async () => {
+  setPrefs({ chosenPlace: { ...jakarta, name: 'Jakarta', timeZone: 'Asia/Jakarta' } });
+  await renderApp({ link: '/umrah?date=2027-01-08' });
+  await screen.findByText('Jumu’ah');
+  await press(/^Jakarta · Kemenag/);
+  await press('Use my location');
+  await screen.findByText(/^Sesafar is not allowed to use your location/);
+  await press('Close');
+  expect(screen.getByText('Jakarta · Kemenag')).toBeOnTheScreen();
+  await press('Month timetable');
+  await screen.findByLabelText(/^Friday, 8 Jan, Imsak 04:\d\d, Fajr .*, Jumu’ah 12:/);
+});
+
+test('with Makkah chosen, the qibla says why that is not enough', async () => {
+  setPrefs({ chosenPlace: makkah });
+  await renderApp({ link: '/umrah/qibla' });
+  expect(await screen.findByText(/^You chose Makkah/)).toBeOnTheScreen();
+});
+
+test('Explore opens on the chosen city, and lists Madinah’s hospitals without a pin', async () => {
+  setPrefs({ chosenPlace: { ...makkah, name: 'Madinah', lat: 24.469, lng: 39.614 } });
+  await renderApp({ link: '/explore' });
+  await press('Hospital', 'radio');
+  expect(screen.getByRole('button', { name: 'Search in maps for King Fahad Hospital' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { restoreDevice } from '@/lib/device-storage';
+import { resetSpeaker } from '../stand-ins/audio';
 import { resetNotifications } from '../stand-ins/notifications';
 import { keychain } from '../stand-ins/secure-store';
 import { resetSensors } from '../stand-ins/sensors';
@@ -11,6 +12,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-audio', () => jest.requireActual<{ audio: object }>('../stand-ins/audio').audio);
 jest.mock('expo-location', () => jest.requireActual<{ location: object }>('../stand-ins/sensors').location);
 jest.mock('expo-sensors', () => jest.requireActual<{ motion: object }>('../stand-ins/sensors').motion);
 jest.mock(
@@ -38,6 +40,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // Every test starts on a fresh install.
 beforeEach(async () => {
   resetSensors();
+  resetSpeaker();
   resetNotifications();
   keychain.clear();
   await AsyncStorage.clear();

@@ -92,3 +92,13 @@ test('a player that fails or goes offline says so, with a retry and the way back
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Back from full screen' })).toBeOnTheScreen();
 });
+
+test('a player that never loads gives up, and one that has loaded plays on', async () => {
+  await play();
+  await letTimePass(21_000);
+  expect(screen.getByText('This video could not be played')).toBeOnTheScreen();
+  await press('Try again');
+  fireEvent(players()[0]!, 'load');
+  await letTimePass(21_000);
+  expect(players()).toHaveLength(1);
+});

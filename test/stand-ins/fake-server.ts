@@ -31,7 +31,11 @@ export interface FakeServer {
 
 export function createFakeServer(records: Partial<FakeData> = {}): FakeServer {
   const data = { ...emptyData(), ...records };
-  const handlers = { ...accountHandlers(data), ...orderHandlers(data) };
+  const handlers: FakeHandlers = {
+    ...accountHandlers(data),
+    ...orderHandlers(data),
+    getRecitation: () => ({ url: null, reciter: null }),
+  };
   const calls: ReceivedCall[] = [];
   const repliesToLose = new Set<RouteName>();
   let online = true;

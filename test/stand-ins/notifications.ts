@@ -1,7 +1,7 @@
 interface Request {
   identifier: string;
-  content: { title: string; body: string };
-  trigger: { date: Date };
+  content: { title: string; body: string; sound: string | boolean };
+  trigger: { date: Date; channelId: string };
 }
 
 /** The phone's notification centre. `allows` is what the user replies when asked. */

@@ -14,6 +14,7 @@ import type { PdfViewProps, PrivateFiles, SaveFile } from '@/platform/types/priv
 import type { Reminders } from '@/platform/types/reminders';
 import type { ServerLink } from '@/platform/types/server-link';
 import type { ShareText } from '@/platform/types/share-text';
+import type { SoundProps } from '@/platform/types/sound';
 import type { TokenStore } from '@/platform/types/token-store';
 import type { TakeFullScreen, VideoFrameProps } from '@/platform/types/video';
 
@@ -39,6 +40,7 @@ export interface AppServices {
   watchKeys?: WatchKeys;
   DatePicker: ComponentType<DatePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
+  Sound: ComponentType<SoundProps>;
   VideoFrame: ComponentType<VideoFrameProps>;
   takeFullScreen: TakeFullScreen;
   /** Only on a phone whose build has a Google Maps key. */

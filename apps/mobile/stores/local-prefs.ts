@@ -14,16 +14,27 @@ export interface LocalPrefs {
   devicePlace: NamedPlace | null;
   reminders: DayTime[];
   reminderLeadMinutes: number;
+  /** Where the build has one. */
+  soundsAdhan: boolean;
+  /** The reader's flag, which nothing else moves. */
   lastQuranAyah: AyahRef | null;
+  /** Follows whatever is on the screen. */
+  lastOpenedAyah: AyahRef | null;
+  /** How the Quran was last read. */
+  quranView: 'ayahs' | 'pages';
+  showsLatin: boolean;
+  nightPage: boolean;
   bookmarks: AyahRef[];
   /** `null` follows the app's language. */
   translation: Language | null;
   showsTranslation: boolean;
   arabicZoom: number;
   iqraLevel: number;
+  /** The lesson to go on with. */
+  iqraLesson: string | null;
   passedLessons: string[];
   finishedSteps: string[];
-  /** By step, when each round or leg was finished, in epoch ms. */
+  /** By step, when each round or leg was finished, in epoch ms. A tawaf outside the umrah is under `voluntary`. */
   laps: Partial<Record<string, number[]>>;
   /** The id of the dhikr that `dhikrCount` counts. */
   dhikr: string;
@@ -43,12 +54,18 @@ const defaults: LocalPrefs = {
   devicePlace: null,
   reminders: [],
   reminderLeadMinutes: 0,
+  soundsAdhan: true,
   lastQuranAyah: null,
+  lastOpenedAyah: null,
+  quranView: 'ayahs',
+  showsLatin: true,
+  nightPage: false,
   bookmarks: [],
   translation: null,
   showsTranslation: true,
   arabicZoom: 1,
   iqraLevel: 1,
+  iqraLesson: null,
   passedLessons: [],
   finishedSteps: [],
   laps: {},

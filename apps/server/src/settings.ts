@@ -72,6 +72,8 @@ const environment = z
       .default('+62,+966'),
     SMS_DAILY_CAP: whole.default(5000),
     VIDEO_PLAYER_URL: playerAddress.optional(),
+    RECITATION_URL: webAddress.regex(/^[^?#@]+$/, 'must be the address of a folder, with no login or query').optional(),
+    RECITER_NAME: z.string().max(80).optional(),
     IOS_TEAM_ID: z
       .string()
       .regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits')
@@ -101,6 +103,7 @@ const environment = z
     tokenSecret: env.TOKEN_SECRET,
     webDir: env.WEB_DIR,
     videoPlayerUrl: env.VIDEO_PLAYER_URL,
+    recitation: { url: env.RECITATION_URL ?? null, reciter: env.RECITER_NAME ?? null },
     iosTeamId: env.IOS_TEAM_ID,
     androidCertificate: env.ANDROID_CERT_SHA256,
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },

@@ -10,10 +10,10 @@ function holds(name: string, text: string): boolean {
   return existsSync(file) && readFileSync(file, 'utf8') === text;
 }
 
-/** The output depends on nothing but these scripts and the installed packages. */
+/** The output depends on nothing but these scripts, the reader of Arabic and the installed packages. */
 function fingerprint(): string {
   const hash = createHash('sha256');
-  for (const name of ['../../../package-lock.json', ...readdirSync(HERE)])
+  for (const name of ['../../../package-lock.json', '../src/iqra/reading.ts', ...readdirSync(HERE)])
     hash.update(readFileSync(new URL(name, HERE)));
   return hash.digest('hex');
 }

@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { withoutSlips } from './indonesian-slips';
+import { latinOf } from './latin';
 
 interface SourceSurah {
   number: number;
@@ -41,6 +43,11 @@ const plainIndonesian = ({ translation }: TranslatedAyah): string =>
   );
 const tidy = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
+const startsOf = (part: 'juz' | 'page'): { surah: number; ayah: number }[] =>
+  english
+    .filter((ayah, index) => ayah[part] !== english[index - 1]?.[part])
+    .map(({ sura, ayaNumber }) => ({ surah: sura, ayah: ayaNumber }));
+
 /** One file for each surah, so that opening one never reads the rest. */
 export function quranFiles(): Record<string, string> {
   const surahs = uthmaniData<SourceSurah>('quran-surahs.json');
@@ -55,7 +62,11 @@ export function quranFiles(): Record<string, string> {
       juz: ayah.juz,
       page: ayah.page,
       arabic: inArabic[index],
-      translation: { id: inIndonesian[index], en: plainEnglish(ayah) },
+      latin: latinOf(inArabic[index] ?? ''),
+      translation: {
+        id: withoutSlips(`${number}:${ayah.ayaNumber}`, inIndonesian[index] ?? ''),
+        en: plainEnglish(ayah),
+      },
     }));
     return [`quran/surah-${number}.json`, JSON.stringify({ ayahs })];
   });
@@ -67,9 +78,8 @@ export function quranFiles(): Record<string, string> {
       meccan: revelationType === 'Meccan',
       ayahCount: versesCount,
     })),
-    juzStarts: english
-      .filter(({ juz }, index) => juz !== english[index - 1]?.juz)
-      .map(({ sura, ayaNumber }) => ({ surah: sura, ayah: ayaNumber })),
+    juzStarts: startsOf('juz'),
+    pageStarts: startsOf('page'),
   };
 
   return {

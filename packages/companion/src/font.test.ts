@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import { type Font, openSync } from 'fontkit';
 import { expect, test } from 'vitest';
 import { drillsOf, lessons } from './iqra/iqra';
-import { readDua, steps } from './manasik/manasik';
+import { duaTopics, readDua, steps } from './manasik/manasik';
 import { readSurah, surahs } from './quran/quran';
 
 const FONT = '@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf';
@@ -12,7 +12,7 @@ test('the app’s Arabic font has a glyph for every character of the Quran, the 
   const texts = await Promise.all([
     ...surahs.map(async ({ number }) => (await readSurah(number)).ayahs),
     ...lessons.map(drillsOf),
-    ...steps.flatMap((step) => step.duas.map(readDua)),
+    ...[...steps, ...duaTopics].flatMap(({ duas }) => duas.map(readDua)),
   ]);
   const characters = new Set(
     [...texts.flat().map(({ arabic }) => arabic), ...surahs.map(({ arabicName }) => arabicName)].join(''),

@@ -1,6 +1,8 @@
+export type { Dua } from './duas/duas';
+export type { DuaTopic } from './duas/topics';
 export * from './hijri';
 export type { Drill, Lesson, Question } from './iqra/iqra';
-export type { Dua, DuaName } from './manasik/duas';
+
 export * from './manasik/rites';
 export type { Step } from './manasik/step';
 export * from './places/place';
@@ -8,7 +10,7 @@ export * from './prayer/coming-times';
 export * from './prayer/methods';
 export * from './prayer/prayer-day';
 export * from './qibla';
-export type { AyahMatch } from './quran/search';
+export type { QuranPlace } from './quran/references';
 export * from './quran/surah';
 export * from './travel';
 export * from './words';

@@ -11,6 +11,7 @@ import { partnerChatRows } from './partner-chat';
 import { partnerRows } from './partners';
 import { partsRows } from './parts';
 import { payoutRows } from './payouts';
+import { recitationRows } from './recitation';
 import { staffRows } from './staff';
 import { supportRows } from './support';
 import { travellerRows } from './travellers';
@@ -30,6 +31,7 @@ export const accessTable = {
   partners: partnerRows,
   parts: partsRows,
   payouts: payoutRows,
+  recitation: recitationRows,
   staff: staffRows,
   support: supportRows,
   travellers: travellerRows,

@@ -1,10 +1,8 @@
-import { type ComponentType, createElement, type ReactElement } from 'react';
+import { type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Bundled } from '@/components/ui';
 import { useBundled } from '@/hooks/use-bundled';
-import type { screens } from './umrah-screens';
-
-type ScreenName = keyof typeof screens;
+import type { ScreenName } from './umrah-screens';
 
 /** A browser fetches Umrah Mode when it first opens, or reads it from what the service worker has saved. */
 function UmrahScreen({ name, inHub }: { name: ScreenName; inHub?: boolean }): ReactElement {
@@ -12,7 +10,7 @@ function UmrahScreen({ name, inHub }: { name: ScreenName; inHub?: boolean }): Re
   const loaded = useBundled(['umrah-screens'], () => import('./umrah-screens'));
   return (
     <Bundled padded query={loaded} page={inHub ? undefined : { title: t('title'), back: '/umrah' }}>
-      {(all) => createElement(all.screens[name])}
+      {({ Screen }) => <Screen name={name} />}
     </Bundled>
   );
 }

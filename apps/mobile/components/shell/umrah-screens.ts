@@ -1,3 +1,6 @@
+import { createElement, type ReactElement } from 'react';
+import { DuasScreen } from '@/components/umrah/duas/DuasScreen';
+import { DuaTopicScreen } from '@/components/umrah/duas/DuaTopicScreen';
 import { ExploreScreen } from '@/components/umrah/explore/ExploreScreen';
 import { HealthTab } from '@/components/umrah/health/HealthTab';
 import { IqraTab } from '@/components/umrah/iqra/IqraTab';
@@ -8,6 +11,7 @@ import { MonthTimetableScreen } from '@/components/umrah/prayer/MonthTimetableSc
 import { PrayerSettingsScreen } from '@/components/umrah/prayer/PrayerSettingsScreen';
 import { PrayerTimesTab } from '@/components/umrah/prayer/PrayerTimesTab';
 import { QiblaTab } from '@/components/umrah/qibla/QiblaTab';
+import { MushafScreen } from '@/components/umrah/quran/MushafScreen';
 import { QuranTab } from '@/components/umrah/quran/QuranTab';
 import { SurahScreen } from '@/components/umrah/quran/SurahScreen';
 import { CounterScreen } from '@/components/umrah/tools/CounterScreen';
@@ -16,16 +20,18 @@ import { EmergencyScreen } from '@/components/umrah/tools/EmergencyScreen';
 import { ToolsTab } from '@/components/umrah/tools/ToolsTab';
 import { VideoScreen } from '@/components/umrah/videos/VideoScreen';
 import { VideosTab } from '@/components/umrah/videos/VideosTab';
-import { i18n } from '@/lib/i18n';
+import { useKeepRecitation } from '@/hooks/umrah/use-recitation';
+import { addWords } from '@/lib/i18n';
 import * as en from '@/locales/en/umrah';
 import * as id from '@/locales/id/umrah';
 
-for (const [language, namespaces] of Object.entries({ en, id: { ...id } satisfies typeof en }))
-  for (const [namespace, words] of Object.entries(namespaces)) i18n.addResourceBundle(language, namespace, words);
+addWords({ en, id });
 
-export const screens = {
+const screens = {
   CounterScreen,
   CurrencyScreen,
+  DuasScreen,
+  DuaTopicScreen,
   EmergencyScreen,
   ExploreScreen,
   HealthTab,
@@ -34,6 +40,7 @@ export const screens = {
   ManasikStepScreen,
   ManasikTab,
   MonthTimetableScreen,
+  MushafScreen,
   PrayerSettingsScreen,
   PrayerTimesTab,
   QiblaTab,
@@ -43,3 +50,10 @@ export const screens = {
   VideoScreen,
   VideosTab,
 };
+
+export type ScreenName = keyof typeof screens;
+
+export function Screen({ name }: { name: ScreenName }): ReactElement {
+  useKeepRecitation();
+  return createElement(screens[name]);
+}

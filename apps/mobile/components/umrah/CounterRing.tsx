@@ -1,4 +1,4 @@
-import { colors, radii, sizes } from '@sesafar/design-tokens';
+import { colors, radii, typeScale } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -22,30 +22,20 @@ function arc(fromTurns: number, toTurns: number): string {
 interface CounterRingProps extends Pick<TouchableProps, 'onPress' | 'aria-label'> {
   done: number;
   total: number;
-  /** The large figure. By default, `done`. When it is one more, that segment is marked as under way. */
-  figure?: number;
-  /** Under the figure, such as "of 7 rounds". */
+  figure: number;
+  /** Under the figure, such as "of 33". */
   caption: string;
-  size?: number;
+  size: number;
 }
 
-/** A count that can be read at arm's length in the sun. With `onPress`, the whole ring is one button. */
-export function CounterRing({
-  done,
-  total,
-  figure = done,
-  caption,
-  size = sizes.counter,
-  ...press
-}: CounterRingProps): ReactElement {
-  const Frame = press.onPress ? Touchable : View;
-  const colorOf = (index: number): string =>
-    index < done ? colors.olive : index === done && figure === done + 1 ? colors.gold : colors.rule;
+/** A count that can be read at arm's length in the sun. The whole ring is one button. */
+export function CounterRing({ done, total, figure, caption, size, ...press }: CounterRingProps): ReactElement {
+  const { fontSize, lineHeight } = typeScale[figure < 100 ? 'counter' : 'display'];
   const segments =
     total <= MOST_SEGMENTS
       ? Array.from({ length: total }, (_, index) => ({
           d: arc(index / total + GAP_TURNS / 2, (index + 1) / total - GAP_TURNS / 2),
-          stroke: colorOf(index),
+          stroke: index < done ? colors.olive : colors.rule,
         }))
       : [
           { d: arc(0, 1), stroke: colors.rule },
@@ -53,7 +43,7 @@ export function CounterRing({
         ];
 
   return (
-    <Frame {...press} aria-live="polite" style={[styles.ring, { width: size, height: size }]}>
+    <Touchable {...press} aria-live="polite" style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg viewBox="-100 -100 200 200" width={size} height={size}>
           <Circle r={FACE_RADIUS} fill={colors.white} />
@@ -62,13 +52,14 @@ export function CounterRing({
           ))}
         </Svg>
       </View>
-      <Text variant={figure < 100 ? 'counter' : 'display'} maxScale={1}>
+      {/* In the system's font, because Fahkwang's zero reads as the letter O. */}
+      <Text variant="total" maxScale={1} style={{ fontSize, lineHeight }}>
         {figure}
       </Text>
       <Text tone="muted" align="center" maxScale={1.15}>
         {caption}
       </Text>
-    </Frame>
+    </Touchable>
   );
 }
 

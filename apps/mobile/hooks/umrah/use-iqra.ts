@@ -25,10 +25,11 @@ export function useLesson(id: string): UseQueryResult<OpenLesson | null> {
   });
 }
 
-/** Going over an earlier lesson again never lowers the level. */
+export function rememberLesson({ id, level }: Lesson): void {
+  setPrefs({ iqraLesson: id, iqraLevel: level });
+}
+
 export function passLesson({ lesson, next = lesson }: OpenLesson): void {
-  setPrefs(({ passedLessons, iqraLevel }) => ({
-    passedLessons: [...new Set([...passedLessons, lesson.id])],
-    iqraLevel: Math.max(iqraLevel, next.level),
-  }));
+  setPrefs(({ passedLessons }) => ({ passedLessons: [...new Set([...passedLessons, lesson.id])] }));
+  rememberLesson(next);
 }

@@ -18,6 +18,8 @@ export interface DeviceLocation extends Fix {
   busy: boolean;
   /** Asks for permission if need be, and looks again. Call it from a press. */
   locate: () => void;
+  /** The same, and gives up the chosen city, though only once the device is found. Answers whether it was. */
+  follow: () => Promise<boolean>;
 }
 
 async function findDevice(locator: Locator): Promise<Fix> {
@@ -46,10 +48,28 @@ export function useDeviceLocation(everyMs?: number): DeviceLocation {
     refetchOnWindowFocus: 'always',
     refetchInterval: everyMs,
   });
-  const asking = useMutation({ mutationFn: locator.askPermission, onSettled: () => fix.refetch() });
+  const asking = useMutation({
+    async mutationFn() {
+      await Promise.allSettled([locator.askPermission()]);
+      return (await fix.refetch()).data?.status === 'found';
+    },
+  });
+  async function follow(): Promise<boolean> {
+    const { chosenPlace } = useLocalPrefs.getState();
+    const found = await asking.mutateAsync();
+    // A fix can take so long that the user chooses a city meanwhile.
+    if (found && useLocalPrefs.getState().chosenPlace === chosenPlace) setPrefs({ chosenPlace: null });
+    return found;
+  }
   // The phone may have flown to another country since it was last looked at.
   const outdated = fix.isFetching && Date.now() - fix.dataUpdatedAt > TRUSTED_FOR_MS;
-  return { status: 'searching', ...(!outdated && fix.data), busy: asking.isPending, locate: () => asking.mutate() };
+  return {
+    status: 'searching',
+    ...(!outdated && fix.data),
+    busy: asking.isPending,
+    locate: () => asking.mutate(),
+    follow,
+  };
 }
 
 /** The city that the user chose, or else where the device was last found. */

@@ -1,4 +1,4 @@
-import { comingTimes, type NamedPlace } from '@sesafar/companion';
+import { comingTimes, fivePrayers, type NamedPlace } from '@sesafar/companion';
 import { later, MINUTE_MS } from '@sesafar/rules';
 import { dotted } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
@@ -10,7 +10,11 @@ import { formatPlace, formatPrayer, formatWait, formatZone } from './prayer-word
 const MOST_REMINDERS = 50;
 
 export function prayerReminderKind(): ReminderKind {
-  return { id: 'prayer', name: i18n.t('reminders.title', { ns: 'prayer' }) };
+  return {
+    id: 'prayer',
+    name: i18n.t('reminders.title', { ns: 'prayer' }),
+    adhanName: i18n.t('adhan.name', { ns: 'prayer' }),
+  };
 }
 
 /** As far ahead as a phone allows. The last one asks for the app to be opened, which schedules more. */
@@ -22,6 +26,8 @@ export function prayerReminders(place: NamedPlace, now: Date, prefs: LocalPrefs)
     const isLast = index === times.length - 1;
     return {
       at,
+      // Heard early, or at sunrise, the adhan would announce a prayer whose time it is not.
+      adhan: prefs.soundsAdhan && leadMs === 0 && fivePrayers.includes(time.name),
       title: dotted(formatPrayer(place, time), leadMs > 0 && formatWait(at, time.at)),
       body: dotted(
         formatPlace(place),

@@ -1,5 +1,5 @@
-import { type ComingTime, type NamedPlace, type Place, utcOffsetMinutes } from '@sesafar/companion';
-import { MINUTE_MS } from '@sesafar/rules';
+import { utcOffsetMinutes, type ComingTime, type DayTime, type NamedPlace, type Place } from '@sesafar/companion';
+import { MINUTE_MS, type CalendarDate } from '@sesafar/rules';
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { i18n } from '@/lib/i18n';
@@ -42,7 +42,18 @@ export function formatWait(now: Date, until: Date): string {
   return i18n.t(`wait.${shape}`, { ns: 'prayer', hours, minutes });
 }
 
+const FRIDAY = 5;
+
+export function isFriday(date: CalendarDate): boolean {
+  return dayjs.utc(date).day() === FRIDAY;
+}
+
+/** Friday's noon prayer is Jumu'ah. */
+export function formatPrayerName(name: DayTime, date: CalendarDate): string {
+  return i18n.t(`names.${name === 'dhuhr' && isFriday(date) ? 'jumuah' : name}`, { ns: 'prayer' });
+}
+
 /** Maghrib 17:54 */
-export function formatPrayer(place: Place, { name, at }: ComingTime): string {
-  return `${i18n.t(`names.${name}`, { ns: 'prayer' })} ${formatTimeAt(place, at)}`;
+export function formatPrayer(place: Place, { name, at, date }: ComingTime): string {
+  return `${formatPrayerName(name, date)} ${formatTimeAt(place, at)}`;
 }

@@ -5,6 +5,7 @@ export const prayer = {
     sunrise: 'Sunrise',
     dhuha: 'Dhuha',
     dhuhr: 'Dhuhr',
+    jumuah: 'Jumu’ah',
     asr: 'Asr',
     maghrib: 'Maghrib',
     isha: 'Isha',
@@ -14,6 +15,7 @@ export const prayer = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   date: 'Date',
+  shortDate: 'Date',
   timetable: 'Month timetable',
   dayPager: { previous: 'Previous day', next: 'Next day' },
   monthPager: { previous: 'Previous month', next: 'Next month' },
@@ -42,6 +44,7 @@ export const prayer = {
     hint: 'Indonesia may start a month a day apart from Saudi Arabia. This changes no prayer time.',
     correction: 'Correction in days',
   },
+  adhan: { name: 'Adhan', label: 'Sound the adhan', hint: 'For the five prayers, when reminders ring on time' },
   reminders: {
     title: 'Prayer reminders',
     hint: 'Turn each on with its bell in Prayer Times.',

@@ -7,6 +7,7 @@ export const prayer: typeof en = {
     sunrise: 'Terbit',
     dhuha: 'Duha',
     dhuhr: 'Zuhur',
+    jumuah: 'Jumat',
     asr: 'Asar',
     maghrib: 'Magrib',
     isha: 'Isya',
@@ -20,6 +21,7 @@ export const prayer: typeof en = {
   today: 'Hari ini',
   tomorrow: 'Besok',
   date: 'Tanggal',
+  shortDate: 'Tgl.',
   timetable: 'Jadwal sebulan',
   dayPager: { previous: 'Hari sebelumnya', next: 'Hari berikutnya' },
   monthPager: { previous: 'Bulan sebelumnya', next: 'Bulan berikutnya' },
@@ -48,6 +50,7 @@ export const prayer: typeof en = {
     hint: 'Awal bulan di Indonesia bisa selisih sehari dengan Arab Saudi. Koreksi ini tidak mengubah waktu salat.',
     correction: 'Koreksi hari',
   },
+  adhan: { name: 'Azan', label: 'Bunyikan azan', hint: 'Untuk salat lima waktu, jika pengingat disetel tepat waktu' },
   reminders: {
     title: 'Pengingat salat',
     hint: 'Nyalakan lewat ikon lonceng di Jadwal Salat.',

@@ -10,6 +10,7 @@ import { paymentPage } from './payment-page';
 import { PdfView } from './PdfView';
 import { privateFiles, saveFile } from './private-files';
 import { shareText } from './share-text';
+import { Sound } from './Sound';
 import { tokenStore } from './token-store';
 import { VideoFrame } from './VideoFrame';
 
@@ -28,6 +29,7 @@ export function browserServices(apiUrl: string): AppServices {
     watchKeys,
     DatePicker,
     PdfView,
+    Sound,
     VideoFrame,
     takeFullScreen,
   };

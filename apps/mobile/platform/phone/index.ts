@@ -15,6 +15,7 @@ import { paymentPage } from './payment-page';
 import { PdfView } from './PdfView';
 import { privateFiles, saveFile } from './private-files';
 import { createShareText } from './share-text';
+import { Sound } from './Sound';
 import { tokenStore } from './token-store';
 import { VideoFrame } from './VideoFrame';
 
@@ -37,6 +38,7 @@ export function phoneServices(apiUrl: string): AppServices {
     writeCalendar,
     DatePicker,
     PdfView,
+    Sound,
     VideoFrame,
     takeFullScreen,
     // Google's map crashes the app when it has no key.

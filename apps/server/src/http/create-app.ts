@@ -33,7 +33,7 @@ export function createApp(services: Services, count?: (answered: Answered) => vo
     next();
   });
   app.use(serveAppLinks(services.settings));
-  if (services.settings.webDir) app.use(serveApp(services.settings.webDir, services.settings.videoPlayerUrl));
+  if (services.settings.webDir) app.use(serveApp(services.settings.webDir, services.settings));
   app.use(serveApi(services));
 
   // Its types ask for Express's own request, of which a router uses nothing.

@@ -5,13 +5,16 @@ import express, { type RequestHandler } from 'express';
 import serveCompressed from 'express-static-gzip';
 import { contentSecurityPolicy } from 'helmet';
 import { routes } from '@sesafar/contract';
+import type { Settings } from '../settings';
 import { pathOf, type Middleware, type Request } from './exchange';
 
 const FILE_NAME = /\.\w+$/;
 /** Expo puts a hash of each file's content in the names under these folders. */
 const HASHED_FOLDERS = ['_expo', 'assets'];
 
-const policyWith = (playerOrigins: string[]): RequestHandler =>
+const originsOf = (url?: string | null): string[] => (url ? [new URL(url).origin] : []);
+
+const policyWith = (playerOrigins: string[], soundOrigins: string[]): RequestHandler =>
   contentSecurityPolicy({
     useDefaults: false,
     directives: {
@@ -22,7 +25,8 @@ const policyWith = (playerOrigins: string[]): RequestHandler =>
       fontSrc: ["'self'"],
       // A file that was just picked, or fetched with a token, has a `blob:` or `data:` address.
       imgSrc: ["'self'", 'blob:', 'data:'],
-      connectSrc: ["'self'", 'blob:', 'data:', ...playerOrigins],
+      connectSrc: ["'self'", 'blob:', 'data:', ...playerOrigins, ...soundOrigins],
+      mediaSrc: ['blob:', ...soundOrigins],
       frameSrc: ['blob:', ...playerOrigins],
       baseUri: ["'none'"],
       formAction: ["'none'"],
@@ -34,8 +38,8 @@ const wantsPage = (request: Request): boolean =>
   accepts(request).types('json', 'html') === 'html' && !pathOf(request).startsWith(routes.getHealth.path);
 
 /** Serves the browser build beside the API. `/orders/:id` is in both, so only a request for a page gets the app. */
-export function serveApp(folder: string, videoPlayerUrl?: string): Middleware {
-  const pagePolicy = policyWith(videoPlayerUrl ? [new URL(videoPlayerUrl).origin] : []);
+export function serveApp(folder: string, { videoPlayerUrl, recitation }: Settings): Middleware {
+  const pagePolicy = policyWith(originsOf(videoPlayerUrl), originsOf(recitation.url));
   const page = readFileSync(path.join(folder, 'index.html'), 'utf8');
   const files = serveCompressed(folder, {
     index: false,

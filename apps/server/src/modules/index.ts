@@ -33,6 +33,7 @@ import { paymentsHandlers } from './payments/routes';
 import { payoutsHandlers } from './payouts/routes';
 import { peopleHandlers } from './people/routes';
 import { privacyHandlers } from './privacy/routes';
+import { recitationHandlers } from './recitation/routes';
 import { reportsHandlers } from './reports/routes';
 import { scheduleHandlers } from './schedule/routes';
 import { sharedDocumentsHandlers } from './shared-documents/routes';
@@ -69,6 +70,7 @@ export const handlers: Handlers = {
   ...payoutsHandlers,
   ...peopleHandlers,
   ...privacyHandlers,
+  ...recitationHandlers,
   ...reportsHandlers,
   ...scheduleHandlers,
   ...sharedDocumentsHandlers,

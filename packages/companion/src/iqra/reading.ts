@@ -25,6 +25,7 @@ const rules = [
   ['allah', /All2Sh/g, 'Wllāh'],
   ['moonLetter', /Al0/g, 'Wl-'],
   ['sunLetter', /Al(.)2/g, 'W$1-$1'],
+  ['sunLetter', /(^| )Al2/g, '$1Wl-l'],
   ['skippedAlif', /([aiu])(?:[AYy]|wA?)? ?(?:W|A(?=.0))/g, '$1'],
   ['stopOnTa', /T[aiu]N? \.$/g, 'h'],
   ['stopOnAn', /aN \.$/g, 'ā'],
@@ -53,17 +54,32 @@ export type ReadingRule = 'joining' | (typeof rules)[number][0];
 
 const TWO_LETTERS = /[\u0621-\u064a]\S*[\u0621-\u064a]/;
 
-/**
- * Reads fully vowelled Arabic aloud, and says which rules that took. A drill's reading therefore cannot
- * disagree with its letters, and a test can tell whether it needs anything that has not been taught.
- */
-export function read(arabic: string): { reading: string; needs: ReadingRule[] } {
-  const needs: ReadingRule[] = TWO_LETTERS.test(arabic) ? ['joining'] : [];
-  let text = [...arabic]
+/** One sign for each letter and mark, with a shaddah before its vowel. */
+export function signsOf(arabic: string): string {
+  return [...arabic]
     .map((character) => signs[character] ?? character)
     .join('')
     .replace(/([aiu]N?|S)2/g, '2$1')
     .replace(/aN[AY]/g, 'aN');
+}
+
+interface Reading {
+  reading: string;
+  needs: ReadingRule[];
+}
+
+/**
+ * Reads fully vowelled Arabic aloud, and says which rules that took. A drill's reading therefore cannot
+ * disagree with its letters, and a test can tell whether it needs anything that has not been taught.
+ */
+export function read(arabic: string): Reading {
+  const { reading, needs } = readSigns(signsOf(arabic));
+  return { reading, needs: TWO_LETTERS.test(arabic) ? ['joining', ...needs] : needs };
+}
+
+export function readSigns(written: string): Reading {
+  const needs: ReadingRule[] = [];
+  let text = written;
   for (const [rule, pattern, sound] of rules) {
     const next = text.replace(pattern, sound);
     if (next !== text) needs.push(rule);

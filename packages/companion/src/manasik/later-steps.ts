@@ -50,18 +50,18 @@ export const laterSteps: Step[] = [
         en: 'At the Prophet’s grave, greet him in a low voice. Move to the right to greet Abu Bakr, and then Umar.',
       },
       {
-        id: 'Raudhah terletak di antara mimbar dan rumah beliau. Masuknya memakai izin dan jadwal: tanyakan kepada pembimbing.',
-        en: 'The Rawdah lies between his pulpit and his house. Entry is by permit, at a set time: ask your guide.',
+        id: 'Raudhah terletak di antara mimbar dan rumah beliau. Izin dan jadwal masuknya dipesan lewat aplikasi Nusuk, sendiri atau oleh travel Anda.',
+        en: 'The Raudhah lies between his pulpit and his house. The permit, for a set time, comes from the Nusuk app: book it, or ask your agency.',
       },
     ],
     duas: ['enteringMosque', 'greetingProphet'],
     women: {
       id: 'Perempuan punya pintu dan jadwal Raudhah tersendiri. Salam boleh disampaikan dari tempat Anda berada.',
-      en: 'Women have their own gates, and their own hours for the Rawdah. You may give your greeting from wherever you are.',
+      en: 'Women have their own gates, and their own hours for the Raudhah. You may give your greeting from wherever you are.',
     },
     elderly: {
       id: 'Antrean Raudhah bisa lama, jadi bawalah kursi lipat atau mintalah jalur kursi roda. Catat nomor gerbang pelataran yang terdekat dengan hotel.',
-      en: 'The queue for the Rawdah can be long, so bring a folding stool or ask for the wheelchair lane. Note the number of the courtyard gate nearest your hotel.',
+      en: 'The queue for the Raudhah can be long, so bring a folding stool or ask for the wheelchair lane. Note the number of the courtyard gate nearest your hotel.',
     },
   },
   {

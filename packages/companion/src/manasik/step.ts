@@ -1,5 +1,5 @@
+import type { DuaName } from '../duas/duas';
 import type { Bilingual } from '../words';
-import type { DuaName } from './duas';
 import type { CountedRite, pillars } from './rites';
 
 export interface Step {

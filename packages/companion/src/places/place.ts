@@ -18,6 +18,15 @@ export interface Town extends NamedPlace {
   country: string;
 }
 
+/** Where one of Indonesia's regencies or cities is governed from, and for which the ministry reckons its times. */
+export interface Seat extends Town {
+  isCity: boolean;
+  /** The region's name without "Kota" or "Kabupaten", and as the ministry's timetable has it. */
+  names: string[];
+  /** The town's own name. */
+  seat: string;
+}
+
 export function isInSaudiArabia({ timeZone }: Place): boolean {
   return timeZone === 'Asia/Riyadh';
 }

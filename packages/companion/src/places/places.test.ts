@@ -1,7 +1,9 @@
 import { KAABA } from '@sesafar/rules';
 import { expect, test } from 'vitest';
+import seats from '../../generated/seats.json';
 import { isBesideKaaba, qiblaBearing, turnBetween } from '../qibla';
 import { isInHighlands } from './highlands';
+import { otherNames } from './other-names';
 import { placeAt, searchTowns } from './towns';
 
 test.each([
@@ -12,6 +14,13 @@ test.each([
   ['solo', 'Surakarta', 'Jawa Tengah'],
   ['bukit tinggi', 'Bukittinggi', 'Sumatera Barat'],
   ['depok', 'Depok', 'Jawa Barat'],
+  ['jakarta', 'Jakarta', 'DKI Jakarta'],
+  ['Berau', 'Kabupaten Berau', 'Tanjung Redeb, Kalimantan Timur'],
+  ['Kab. Bangka', 'Kabupaten Bangka', 'Sungai Liat, Bangka Belitung'],
+  ['Tangsel', 'Tangerang Selatan', 'Banten'],
+  ['kab.bandung', 'Kabupaten Bandung', 'Soreang, Jawa Barat'],
+  ['banjar kalimantan', 'Kabupaten Banjar', 'Martapura, Kalimantan Selatan'],
+  ['kota mobagu', 'Kotamobagu', 'Sulawesi Utara'],
 ])('"%s" finds %s first', (typed, name, region) => {
   expect(searchTowns(typed)[0]).toMatchObject({ name, region });
 });
@@ -24,6 +33,32 @@ test.each([
   ['', 'Asia/Riyadh', 23.5, 39.7],
 ])('a position is named "%s" and keeps the time of %s', (name, timeZone, lat, lng) => {
   expect(placeAt({ lat, lng })).toEqual({ name, timeZone, lat, lng });
+});
+
+test('each of the 514 regions finds its own seat first, with its title or without, and keeps its zone there', () => {
+  expect(seats).toHaveLength(514);
+  const lost = seats.flatMap(({ names: [name = ''], isCity, lat, lng, timeZone }) => {
+    const sharedWithCity = !isCity && seats.some((other) => other.isCity && other.name === name);
+    const spellings = [
+      ...(isCity ? ['Kota'] : ['Kabupaten', 'KAB.']).map((title) => `${title} ${name}`),
+      ...(sharedWithCity ? [] : [name]),
+      ...(otherNames[name] ?? []).filter((other) => other !== 'Madina'),
+    ];
+    expect(placeAt({ lat, lng }).timeZone, name).toBe(timeZone);
+    return spellings.filter((typed) => searchTowns(typed)[0]?.lng !== lng);
+  });
+  expect(lost).toEqual([]);
+  expect(seats.filter(isInHighlands)).toHaveLength(56);
+});
+
+test.each([
+  ['Gilimanuk', 'Asia/Makassar', -8.164, 114.437],
+  ['Ketapang', 'Asia/Jakarta', -8.143, 114.398],
+  ['the road from Jayapura to the border', 'Asia/Jayapura', -2.63, 140.95],
+  ['the other side of that border', 'Pacific/Port_Moresby', -3.25, 141.05],
+  ['Kelua, which the map puts in the next province', 'Asia/Makassar', -2.29, 115.3],
+])('%s keeps the time of %s', (_where, timeZone, lat, lng) => {
+  expect(placeAt({ lat, lng }).timeZone).toBe(timeZone);
 });
 
 test('the highlands go by region and not by height', () => {

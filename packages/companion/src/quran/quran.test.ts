@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { loadSurah, quote } from '..';
+import { loadSurah, MUSHAF_PAGES, quote } from '..';
 import { english } from '../../generate/quran';
-import { findSurahs, juzStarts, readAyahRef, searchTranslation, surahs } from './quran';
+import { findPlaces, findSurahs, juzStarts, pageOf, readPage, search, surahs } from './quran';
 
 const all = await Promise.all(surahs.map(({ number }) => loadSurah(number)));
 const ayahs = all.flatMap((surah) => surah.ayahs.map((ayah) => ({ ...ayah, name: `${surah.number}:${ayah.number}` })));
@@ -53,6 +53,52 @@ test('every ayah has both translations, with no footnote marks left', () => {
   expect(all[15]!.ayahs[117]!.translation.id).toContain('kepadamu dan Kami');
 });
 
+test('the Indonesian has no I for an l, and no l for an I', () => {
+  expect(all[9]!.ayahs[88]!.translation.id).toMatch(/^Allah berfirman/);
+  const slip = /\p{Ll}\p{Lu}|(?<![\p{L}`'ʻ])l[bcdfgjkmnpqrst]|(\p{L})\1\1/u;
+  expect(ayahs.filter(({ translation }) => slip.test(translation.id)).map(({ name }) => name)).toEqual([]);
+});
+
+test.each([
+  ['1:1', 'Bismillāhir-raḥmānir-raḥīm(i).'],
+  ['1:6', 'Ihdinaṣ-ṣirāṭal-mustaqīm(a).'],
+  ['2:2', 'lā raiba fīh(i), hudal lil-muttaqīn(a).'],
+  ['2:21', 'Yā ayyuhan-nāsu‘budū'],
+  ['2:180', 'khairanil-waṣiyyatu'],
+  ['2:201', 'fid-dun-yā ḥasanataw wa fil-ākhirati'],
+  ['2:245', 'wa yabsuṭu'],
+  ['2:256', 'qat tabayyanar-rusydu'],
+  ['10:51', 'āl-āna'],
+  ['11:41', 'majrêhā'],
+  ['19:1', 'Kāf hā yā ‘ain ṣād.'],
+  ['20:31', 'Usydud bihī azrī.'],
+  ['26:176', 'aṣḥābul-aikatil-mursalīn(a).'],
+  ['41:44', "a'a‘jamiyyuw wa"],
+  ['68:6', "Bi'ayyikumul-maftūn(u)."],
+  ['75:27', 'man… rāq(in).'],
+  ['80:16', 'Kirāmim bararah(tin).'],
+  ['84:13', 'masrūrā(n).'],
+  ['84:7', 'biyamīnih(ī).'],
+])('%s is read with "%s"', (where, latin) => {
+  expect(ayahs.find(({ name }) => name === where)!.latin).toContain(latin);
+});
+
+test('every ayah’s Latin is in the convention’s letters, and can be pronounced', () => {
+  const wrong = /[^abdfghijklmnqrstuwyzāīūêṡḥżṣḍṭẓ‘' ,.()…-]|[āīūiu][aiuāīū]|a[aāīū]|(.)\1\1/;
+  expect(ayahs.filter(({ latin }) => wrong.test(latin.toLowerCase())).map(({ name }) => name)).toEqual([]);
+});
+
+test('the 604 pages hold every ayah once and in order, and each ayah knows its page', async () => {
+  const pages = await Promise.all(Array.from({ length: MUSHAF_PAGES }, (_, index) => readPage(index + 1)));
+  const inOrder = pages
+    .flat()
+    .flatMap(({ number, ayahs }) => ayahs.map((ayah) => ({ surah: number, ayah: ayah.number })));
+  expect(inOrder.map(({ surah, ayah }) => `${surah}:${ayah}`)).toEqual(ayahs.map(({ name }) => name));
+  expect(inOrder.map(pageOf)).toEqual(ayahs.map(({ page }) => page));
+
+  expect([await readPage(0), await readPage(605)]).toEqual([[], []]);
+});
+
 test.each([0, 115, 1.5, NaN])('there is no surah %d', async (number) => {
   await expect(loadSurah(number)).rejects.toThrow(RangeError);
 });
@@ -71,6 +117,23 @@ test.each([
   ['an nasr', 110],
   ['Ash-Sharh', 94],
   ['toha', 20],
+  ['Al-Kausar', 108],
+  ['al kauthar', 108],
+  ["Al-Mu'min", 40],
+  ['al mukminun', 23],
+  ['Bani Israil', 17],
+  ['alam nasyroh', 94],
+  ['Az-Zariyat', 51],
+  ['Al-Muddaṡṡir', 74],
+  ['al rahman', 55],
+  ['al asr', 103],
+  ['al hasyr', 59],
+  ['yusup', 12],
+  ['Gafir', 40],
+  ['al fateha', 1],
+  ['al bakaroh', 2],
+  ['al kahpi', 18],
+  ['al mulku', 67],
 ])('"%s" finds surah %d first', (typed, number) => {
   expect(findSurahs(typed, 'id')[0]?.number).toBe(number);
 });
@@ -82,17 +145,45 @@ test('every surah is found first by either of its names', () => {
   expect(lost).toEqual([]);
 });
 
-test.each(['2:255', ' 2 : 255 ', '2.255', 'QS. 2:255-257', 'Al-Baqarah 255', 'albaqarah ayat 255', 'Ayat Kursi'])(
-  '"%s" means 2:255',
-  (typed) => {
-    expect(readAyahRef(typed, 'id')).toEqual({ surah: 2, ayah: 255 });
-  },
-);
+test.each([
+  ...['2:255', ' 2 : 255 ', '2.255', '2-255', 'QS. 2:255-257', 'Al-Baqarah 255', 'albaqarah255', 'Ayat Kursi'].map(
+    (typed) => [typed, 2, 255] as const,
+  ),
+  ['QS Al Baqarah (2) Ayat 187', 2, 187],
+  ['Q.S. Al-Baqarah/2: 183–185', 2, 183],
+  ['Al Baqarah 2-5', 2, 2],
+  ['ayat 9 surat yasin', 36, 9],
+  ['surat ke-3 ayat 26', 3, 26],
+  ['juz 30', 78, 1],
+  ['Juz ‘Amma', 78, 1],
+  ['halaman 50', 3, 1],
+  ['ayat 1000 dinar', 65, 2],
+  ['doa sapu jagad', 2, 201],
+  ['Al-Baqarah (2)', 2, undefined],
+] as const)('"%s" means %d:%s', async (typed, surah, ayah) => {
+  expect((await search(typed, 'id'))[0]).toEqual({ surah, ayah });
+});
+
+test.each(['2:287', 'juz 31', '115:1', 'sabar'])('"%s" names no place', (typed) => {
+  expect(findPlaces(typed, 'id')).toEqual([]);
+});
+
+test.each([
+  ['umroh', 'umrah'],
+  ['sholat', 'salat'],
+  ['romadhon', 'ramadan'],
+  ['taqwa', 'takwa'],
+  ['ayat tentang kakbah', 'Ka’bah'],
+])('"%s" finds what "%s" does', async (typed, standard) => {
+  const inTranslation = async (words: string) => (await search(words, 'id')).filter(({ text }) => text);
+  expect(await inTranslation(standard)).not.toEqual([]);
+  expect(await inTranslation(typed)).toEqual(expect.arrayContaining(await inTranslation(standard)));
+});
 
 test('a search of the translation ignores case, accents and word order, and finds a root inside its affixes', async () => {
-  expect(await searchTranslation('MARWAH safa', 'en')).toMatchObject([{ surah: 2, ayah: 158 }]);
-  expect(await searchTranslation('sabar', 'id')).toContainEqual(
+  expect(await search('MARWAH safa', 'en')).toMatchObject([{ surah: 2, ayah: 158 }]);
+  expect(await search('sabar', 'id')).toContainEqual(
     expect.objectContaining({ surah: 103, ayah: 3, text: expect.stringContaining('kesabaran') }),
   );
-  expect(await searchTranslation('.*(', 'en')).toEqual([]);
+  expect(await search('.*(', 'en')).toEqual([]);
 });

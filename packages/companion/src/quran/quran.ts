@@ -1,2 +1,3 @@
 export * from './contents';
+export * from './references';
 export * from './search';

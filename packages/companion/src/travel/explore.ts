@@ -12,8 +12,8 @@ const centres = cities.map((city) => ({ city, ...landmarks[city][0].position }))
 const ON_THE_TRIP_METRES = 250_000;
 
 export interface SightedLandmark extends Landmark {
-  metres: number;
-  bearingDegrees: number;
+  /** Only for a place whose position is known. */
+  away?: { metres: number; bearingDegrees: number };
 }
 
 export interface Surroundings {
@@ -24,18 +24,23 @@ export interface Surroundings {
   places: SightedLandmark[];
 }
 
-/** The places of the chosen city, or else of the one that the user is nearest to. */
-export function surroundings(here: Position | undefined, chosen?: City): Surroundings {
-  const nearby = here && nearestWithin(ON_THE_TRIP_METRES, here, centres)?.city;
-  const city = chosen ?? nearby ?? 'makkah';
+const cityNear = (position?: Position | null): City | undefined =>
+  position ? nearestWithin(ON_THE_TRIP_METRES, position, centres)?.city : undefined;
+
+/** The places of the city that was asked for, or else of the one chosen for Umrah Mode, or else of the nearest. */
+export function surroundings(here: Position | undefined, asked?: City, chosen?: Position | null): Surroundings {
+  const nearby = here && cityNear(here);
+  const city = asked ?? cityNear(chosen) ?? nearby ?? 'makkah';
   const [centre] = landmarks[city];
   const from = nearby ? here : centre.position;
   const places = landmarks[city]
     .map((place) => ({
       ...place,
-      metres: distanceMetres(from, place.position),
-      bearingDegrees: bearingDegrees(from, place.position),
+      away: place.position && {
+        metres: distanceMetres(from, place.position),
+        bearingDegrees: bearingDegrees(from, place.position),
+      },
     }))
-    .sort((a, b) => a.metres - b.metres);
+    .sort((a, b) => (a.away?.metres ?? Number.MAX_VALUE) - (b.away?.metres ?? Number.MAX_VALUE));
   return { city, places, centre: nearby ? undefined : centre };
 }

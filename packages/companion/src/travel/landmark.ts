@@ -5,9 +5,10 @@ export const landmarkKinds = ['holy', 'ziarah', 'miqat', 'hospital', 'museum', '
 
 export interface Landmark {
   kind: (typeof landmarkKinds)[number];
-  position: Position;
+  /** Left out until a source for it is found. */
+  position?: Position;
   name: Bilingual;
   about: Bilingual;
 }
 
-export type Landmarks = [centre: Landmark, ...others: Landmark[]];
+export type Landmarks = [centre: Required<Landmark>, ...others: Landmark[]];

@@ -6,8 +6,8 @@ export const madinah: Landmarks = [
     position: { lat: 24.4683, lng: 39.6108 },
     name: { id: 'Masjid Nabawi', en: 'Masjid an-Nabawi' },
     about: {
-      id: 'Masjid Nabi, dengan makam beliau di bawah kubah hijau. Masuk Raudhah memerlukan izin.',
-      en: 'The Prophet’s Mosque, with his grave under the green dome. The Rawdah needs a permit.',
+      id: 'Masjid Nabi, dengan makam beliau di bawah kubah hijau. Masuk Raudhah memerlukan izin dari Nusuk.',
+      en: 'The Prophet’s Mosque, with his grave under the green dome. The Raudhah needs a permit from Nusuk.',
     },
   },
   {
@@ -71,6 +71,22 @@ export const madinah: Landmarks = [
     about: {
       id: 'Berdiri di lapangan tempat Nabi salat Id. Cukup berjalan kaki dari pelataran Masjid Nabawi.',
       en: 'Stands on the ground where the Prophet led the Eid prayer, a short walk from his mosque’s courtyard.',
+    },
+  },
+  {
+    kind: 'hospital',
+    name: { id: 'RS King Fahad', en: 'King Fahad Hospital' },
+    about: {
+      id: 'Rumah sakit pemerintah yang besar, dengan unit gawat darurat. Untuk ambulans, hubungi 997.',
+      en: 'A large public hospital with an emergency department. For an ambulance, call 997.',
+    },
+  },
+  {
+    kind: 'hospital',
+    name: { id: 'RS Uhud', en: 'Ohud Hospital' },
+    about: {
+      id: 'Rumah sakit umum milik pemerintah. Bawa paspor, visa, dan polis asuransi Anda.',
+      en: 'A public general hospital. Bring your passport, your visa and your insurance policy.',
     },
   },
   {

@@ -25,6 +25,7 @@ import { paymentsRoutes } from './payments';
 import { payoutsRoutes } from './payouts';
 import { peopleRoutes } from './people';
 import { privacyRoutes } from './privacy';
+import { recitationRoutes } from './recitation';
 import { reportsRoutes } from './reports';
 import { scheduleRoutes } from './schedule';
 import { sharedDocumentsRoutes } from './shared-documents';
@@ -65,6 +66,7 @@ export const routes = {
   ...payoutsRoutes,
   ...peopleRoutes,
   ...privacyRoutes,
+  ...recitationRoutes,
   ...reportsRoutes,
   ...scheduleRoutes,
   ...sharedDocumentsRoutes,

@@ -52,7 +52,7 @@ export function CityPlaces({ city, centre, places }: Surroundings): ReactElement
         {places
           .filter((place) => kind === 'all' || place.kind === kind)
           .map((place) => (
-            <PlaceCard key={place.name.en} place={place} />
+            <PlaceCard key={place.name.en} place={place} city={t(`catalog:cities.${city}`)} />
           ))}
       </Grid>
       <IconText icon="information-circle" variant="caption" tone="muted">

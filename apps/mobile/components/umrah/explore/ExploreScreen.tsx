@@ -6,19 +6,21 @@ import { Bundled, ChoiceChips, Page, type PageProps } from '@/components/ui';
 import { useDeviceLocation } from '@/hooks/umrah/use-place';
 import { useTravelGuide } from '@/hooks/umrah/use-travel-facts';
 import { useOnScreen } from '@/hooks/use-on-screen';
+import { useLocalPrefs } from '@/stores/local-prefs';
 import { CityPlaces } from './CityPlaces';
 
 export function ExploreScreen(): ReactElement {
   const { t } = useTranslation(['explore', 'catalog']);
   const params = useLocalSearchParams<{ city?: string }>();
-  const chosen = cities.find((city) => city === params.city);
+  const asked = cities.find((city) => city === params.city);
+  const chosen = useLocalPrefs((prefs) => prefs.chosenPlace);
   const { here } = useDeviceLocation(useOnScreen() ? MINUTE_MS : undefined);
   const page: PageProps = { title: t('title'), back: '/umrah/tools', width: 'wide', worksOffline: true };
   const options = cities.map((value) => ({ value, label: t(`catalog:cities.${value}`) }));
   return (
     <Bundled query={useTravelGuide()} page={page}>
       {({ surroundings }) => {
-        const around = surroundings(here, chosen);
+        const around = surroundings(here, asked, chosen);
         return (
           <Page
             {...page}

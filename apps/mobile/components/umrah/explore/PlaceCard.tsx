@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, Column, Icon, IconDisc, type IconName, Row, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { formatDistance } from '@/lib/figures';
-import { openInMaps } from '@/lib/open-in-maps';
+import { openInMaps, searchInMaps } from '@/lib/open-in-maps';
 
 /** Nearer than this, the error in a position outweighs the direction. */
 const AT_THE_PLACE_METRES = 50;
@@ -20,10 +20,10 @@ const icons: Record<SightedLandmark['kind'], IconName> = {
   transport: 'airplane',
 };
 
-export function PlaceCard({ place }: { place: SightedLandmark }): ReactElement {
+export function PlaceCard({ place, city }: { place: SightedLandmark; city: string }): ReactElement {
   const { t } = useTranslation(['explore', 'offering']);
   const language = useLanguage();
-  const { kind, metres, bearingDegrees } = place;
+  const { kind, position, away: { metres, bearingDegrees } = { metres: 0, bearingDegrees: 0 } } = place;
   const name = place.name[language];
   const direction = t(`offering:location.directions.${compassPoint(bearingDegrees)}`);
   return (
@@ -44,6 +44,11 @@ export function PlaceCard({ place }: { place: SightedLandmark }): ReactElement {
       </Text>
       <Row wrap justify="between">
         <Row gap="xs" shrink>
+          {!position && (
+            <Text variant="small" tone="muted">
+              {t('noPin')}
+            </Text>
+          )}
           {metres > AT_THE_PLACE_METRES && (
             <>
               <View style={{ transform: [{ rotate: `${bearingDegrees}deg` }] }}>
@@ -56,10 +61,10 @@ export function PlaceCard({ place }: { place: SightedLandmark }): ReactElement {
         <Button
           small
           variant="outline"
-          icon="location"
-          label={t('offering:location.open')}
-          accessibilityLabel={t('open', { name })}
-          onPress={() => openInMaps(place.position, name)}
+          icon={position ? 'location' : 'search'}
+          label={t(position ? 'offering:location.open' : 'search')}
+          accessibilityLabel={t(position ? 'open' : 'searchFor', { name })}
+          onPress={() => (position ? openInMaps(position, name) : searchInMaps(`${place.name.en}, ${city}`))}
         />
       </Row>
     </Card>

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Bundled, Button, Page, Section, Text } from '@/components/ui';
-import { type OpenLesson, useLesson } from '@/hooks/umrah/use-iqra';
+import { rememberLesson, useLesson, type OpenLesson } from '@/hooks/umrah/use-iqra';
 import { useLanguage } from '@/hooks/use-language';
 import { Drills } from './Drills';
 import { SelfCheck } from './SelfCheck';
@@ -12,6 +12,7 @@ function LessonPage({ open }: { open: OpenLesson }): ReactElement {
   const language = useLanguage();
   const [checking, setChecking] = useState(false);
   const { level, number, title, explanation } = open.lesson;
+  useEffect(() => rememberLesson(open.lesson), [open.lesson]);
   return (
     <Page
       worksOffline

@@ -89,11 +89,12 @@ export function Levels({ iqra: { levels, lessons } }: { iqra: Iqra }): ReactElem
   const roomy = !useLargeText();
   const reached = useLocalPrefs((prefs) => prefs.iqraLevel);
   const passed = useLocalPrefs((prefs) => prefs.passedLessons);
+  const left = useLocalPrefs((prefs) => lessons.find(({ id }) => id === prefs.iqraLesson));
   const [chosen, choose] = useState<number>();
   const shown = levels[(chosen ?? reached) - 1];
   if (!shown) return null;
 
-  const due = lessons.find(({ id, level }) => level >= reached && !passed.includes(id));
+  const due = left ?? lessons.find(({ id, level }) => level >= reached && !passed.includes(id));
   return (
     <TwoPanes
       lead={
@@ -101,8 +102,8 @@ export function Levels({ iqra: { levels, lessons } }: { iqra: Iqra }): ReactElem
           {due && (
             <Shortcut
               icon="school"
-              title={t(passed.length > 0 ? 'resume' : 'start')}
-              subtitle={dotted(t('level', { level: due.level }), due.title[language])}
+              title={t(left || passed.length > 0 ? 'resume' : 'start')}
+              subtitle={dotted(t('lesson', { level: due.level, number: due.number }), due.title[language])}
               onPress={() => router.push(`/iqra/${due.id}`)}
             />
           )}

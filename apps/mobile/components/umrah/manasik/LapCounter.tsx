@@ -1,21 +1,37 @@
-import { type CountedRite, LAPS, saiLeg } from '@sesafar/companion';
-import { space } from '@sesafar/design-tokens';
+import { LAPS, saiLeg, type CountedRite, type Dua } from '@sesafar/companion';
+import { opacities, space } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Card, Column, ConfirmDialog, IconButton, Notice, Page, Text } from '@/components/ui';
-import { CounterRing } from '@/components/umrah/CounterRing';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  Button,
+  Card,
+  Column,
+  ConfirmDialog,
+  ContentWidth,
+  IconButton,
+  Page,
+  Row,
+  Scroll,
+  Text,
+} from '@/components/ui';
 import { KeepAwake } from '@/components/umrah/KeepAwake';
 import { type OpenStep, useLaps } from '@/hooks/umrah/use-manasik';
+import { useSettled } from '@/hooks/umrah/use-settled';
 import { useLanguage } from '@/hooks/use-language';
 import { formatRecent } from '@/lib/elapsed';
-import { dotted } from '@/lib/figures';
-import { DuaCard } from './DuaCard';
-import { PillarSteps } from './PillarSteps';
+import { LapBanner } from './LapBanner';
+import { LapDua } from './LapDua';
 
 /** Nobody walks a round this fast, and one counted twice would leave the rite a round short. */
-const DOUBLE_TAP_MS = 20_000;
+const QUICKEST_LAP_MS = 20_000;
+/** Both duas must fit the screen, and those of sa'i are the longer. */
+const fits = { tawaf: { tall: 'roomy', short: 'dense' }, sai: { tall: 'dense', short: 'tight' } } as const;
+const ROOMY_FROM_HEIGHT = 780;
+const BUTTON_HEIGHTS = { roomy: 128, dense: 96, tight: 64 };
+
+const saidEachLap: Dua['name'][] = ['blackStone', 'betweenCorners', 'onTheHills', 'greenLights'];
 
 interface LapCounterProps {
   open: OpenStep;
@@ -23,70 +39,94 @@ interface LapCounterProps {
   onFinish: () => void;
 }
 
-export function LapCounter({ open: { step, duas }, rite, onFinish }: LapCounterProps): ReactElement {
+export function LapCounter({ open, rite, onFinish }: LapCounterProps): ReactElement {
   const { t } = useTranslation('manasik');
-  const { laps, count, undo, reset } = useLaps(step);
+  const language = useLanguage();
+  const { laps, isVoluntary, count, undo, reset } = useLaps(open);
+  const settled = useSettled(laps.length);
+  const fit = fits[rite][useWindowDimensions().height < ROOMY_FROM_HEIGHT ? 'short' : 'tall'];
+  const dense = fit !== 'roomy';
+  const { from, to } = saiLeg(laps.length + 1);
   const [resetting, setResetting] = useState(false);
-  const complete = laps.length === LAPS;
-  const number = Math.min(laps.length + 1, LAPS);
-  const { from, to } = saiLeg(number);
   const [last, previous] = [laps.at(-1), laps.at(-2)];
-  const stillToSay = duas.filter(({ name }) => name !== 'nearingSafa' || !last);
+  const complete = laps.length === LAPS;
+  const way =
+    rite === 'sai' && !complete ? t('counter.way', { from: t(`labels.${from}`), to: t(`labels.${to}`) }) : undefined;
+  const afterSeven = isVoluntary
+    ? { label: t('counter.another'), onPress: reset }
+    : { label: t('finish'), onPress: onFinish };
+  const main = complete
+    ? afterSeven
+    : { label: t(`counter.${rite}.finish`, { number: laps.length + 1 }), onPress: count };
 
   return (
     <Page
       worksOffline
+      scroll={false}
       width="form"
-      title={step.title[useLanguage()]}
+      title={isVoluntary ? t('counter.voluntary') : open.step.title[language]}
       back="/umrah/manasik"
       actions={
         <>
-          <IconButton icon="book-outline" label={t('actions')} onPress={() => router.setParams({ view: undefined })} />
           <IconButton
             icon="refresh"
             label={t('counter.reset.action')}
             disabled={!last}
             onPress={() => setResetting(true)}
           />
+          <IconButton icon="book-outline" label={t('actions')} onPress={() => router.setParams({ view: undefined })} />
         </>
-      }
-      footer={
-        <Column gap="sm">
-          <Card
-            variant={complete ? 'cream' : 'featured'}
-            style={styles.bigButton}
-            onPress={complete ? onFinish : count}
-          >
-            <Text variant="title" tone={complete ? 'plain' : 'inverse'} align="center" maxScale={1.2}>
-              {complete ? t('finish') : t(`counter.${rite}.finish`, { number })}
-            </Text>
-          </Card>
-          <Button variant="outline" icon="arrow-undo" label={t('counter.undo')} disabled={!last} onPress={undo} />
-        </Column>
       }
     >
       <KeepAwake />
-      <PillarSteps step={step} />
-      <CounterRing done={laps.length} total={LAPS} figure={number} caption={t(`counter.${rite}.of`)} />
-      <Column gap="xxs">
-        <Text strong align="center">
-          {complete
-            ? t(`counter.${rite}.complete`)
-            : t(`counter.${rite}.hint`, { from: t(`labels.${from}`), to: t(`labels.${to}`) })}
-        </Text>
-        <Text variant="small" tone="muted" align="center">
-          {dotted(
-            t('counter.counted', { done: laps.length }),
-            last !== undefined && t('counter.lastAt', { time: formatRecent(new Date(last).toISOString()) }),
+      <Scroll padded={false}>
+        <Column gap={dense ? 'sm' : 'md'} paddingX="lg" paddingY={dense ? 'sm' : 'lg'}>
+          <LapBanner rite={rite} done={laps.length} />
+          {open.duas.map((dua) => saidEachLap.includes(dua.name) && <LapDua key={dua.name} dua={dua} fit={fit} />)}
+          <Row>
+            {last && previous && last - previous < QUICKEST_LAP_MS ? (
+              <Text grow strong role="status" variant="caption" tone="waiting">
+                {t('counter.twice')}
+              </Text>
+            ) : (
+              <Text grow variant="caption" tone="muted">
+                {last
+                  ? t('counter.lastAt', { time: formatRecent(new Date(last).toISOString()) })
+                  : t(`counter.${rite}.hint`)}
+              </Text>
+            )}
+            <Button
+              small
+              variant="outline"
+              icon="arrow-undo"
+              label={t('counter.undo')}
+              disabled={!last || !settled}
+              onPress={undo}
+            />
+          </Row>
+        </Column>
+      </Scroll>
+      <ContentWidth padding="lg" style={styles.foot}>
+        <Card
+          variant={complete ? 'cream' : 'featured'}
+          padding="xs"
+          gap="none"
+          aria-label={main.label}
+          accessibilityHint={way}
+          disabled={!settled}
+          onPress={main.onPress}
+          style={[styles.bigButton, { minHeight: BUTTON_HEIGHTS[fit] }, !settled && styles.resting]}
+        >
+          <Text variant="title" tone={complete ? 'plain' : 'inverse'} align="center" maxScale={1.2}>
+            {main.label}
+          </Text>
+          {way && (
+            <Text variant="label" tone="inverse" align="center" maxScale={1.2}>
+              {way}
+            </Text>
           )}
-        </Text>
-      </Column>
-      {last && previous && last - previous < DOUBLE_TAP_MS ? (
-        <Notice tone="waiting" icon="alert-circle" body={t('counter.twice')} />
-      ) : null}
-      {stillToSay.map((dua) => (
-        <DuaCard key={dua.name} dua={dua} />
-      ))}
+        </Card>
+      </ContentWidth>
       <ConfirmDialog
         danger
         visible={resetting}
@@ -103,4 +143,8 @@ export function LapCounter({ open: { step, duas }, rite, onFinish }: LapCounterP
   );
 }
 
-const styles = StyleSheet.create({ bigButton: { paddingVertical: space.xl } });
+const styles = StyleSheet.create({
+  foot: { paddingTop: space.xs, paddingBottom: space.md },
+  bigButton: { justifyContent: 'center' },
+  resting: { opacity: opacities.pressed },
+});

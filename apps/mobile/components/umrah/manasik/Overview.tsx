@@ -2,14 +2,13 @@ import { countedRites, dueStep, type Step } from '@sesafar/companion';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ConfirmDialog, Grid, IconText, IconTile, Section, Shortcut, TwoPanes } from '@/components/ui';
+import { Banner, Button, ConfirmDialog, Grid, IconText, Section, Shortcut, TwoPanes } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { dotted } from '@/lib/figures';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
+import { CounterTile } from './CounterTile';
 import { PillarSteps } from './PillarSteps';
 import { StepList } from './StepList';
-
-const riteIcons = { tawaf: 'kaaba', sai: 'walk' } as const;
 
 export function Overview({ steps }: { steps: Step[] }): ReactElement {
   const { t } = useTranslation('manasik');
@@ -20,6 +19,10 @@ export function Overview({ steps }: { steps: Step[] }): ReactElement {
   const umrah = steps.filter(({ part }) => part !== 'afterwards');
   const due = dueStep(umrah, finished);
   const begun = finished.length > 0 || Object.values(laps).some((times) => times?.length);
+
+  const restart = (
+    <Button variant="outline" icon="refresh" label={t('restart.action')} onPress={() => setRestarting(true)} />
+  );
 
   return (
     <>
@@ -39,20 +42,16 @@ export function Overview({ steps }: { steps: Step[] }): ReactElement {
               />
             </>
           ) : (
-            <Banner icon="checkmark-done" title={t('complete.title')} body={t('complete.body')} />
+            <Banner icon="checkmark-done" title={t('complete.title')} body={t('complete.body')}>
+              {restart}
+            </Banner>
           )
         }
       >
         <Grid maxColumns={countedRites.length}>
-          {countedRites.map((rite) => (
-            <IconTile
-              key={rite}
-              icon={riteIcons[rite]}
-              title={t(`counter.${rite}.title`)}
-              subtitle={t('counter.counted', { done: laps[rite]?.length ?? 0 })}
-              onPress={() => router.push(`/manasik/${rite}?view=counter`)}
-            />
-          ))}
+          {umrah.map(
+            (step) => step.counts && <CounterTile key={step.id} rite={step.counts} step={step} umrah={umrah} />,
+          )}
         </Grid>
       </TwoPanes>
       <Section title={t('umrah.title')} hint={t('umrah.hint')}>
@@ -61,9 +60,7 @@ export function Overview({ steps }: { steps: Step[] }): ReactElement {
       <Section title={t('afterwards')}>
         <StepList steps={steps.filter((step) => !umrah.includes(step))} />
       </Section>
-      {begun && (
-        <Button variant="outline" icon="refresh" label={t('restart.action')} onPress={() => setRestarting(true)} />
-      )}
+      {begun && due && restart}
       <IconText icon="information-circle-outline" variant="small">
         {t('schools')}
       </IconText>

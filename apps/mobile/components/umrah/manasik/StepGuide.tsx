@@ -1,28 +1,30 @@
 import { LAPS } from '@sesafar/companion';
-import { widths } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Grid, IconText, Page, Row, Section, Tag, Text, TwoPanes } from '@/components/ui';
-import { NumberBadge } from '@/components/umrah/NumberBadge';
-import { type OpenStep, useLaps } from '@/hooks/umrah/use-manasik';
+import { Button, Column, goBack, Notice, Page, Scroll, Section } from '@/components/ui';
+import { DuaCards } from '@/components/umrah/duas/DuaCards';
+import { PlayerBar } from '@/components/umrah/recitation/PlayerBar';
+import { markStep, type OpenStep, useLaps, useUmrahComplete } from '@/hooks/umrah/use-manasik';
+import { useSettled } from '@/hooks/umrah/use-settled';
 import { useLanguage } from '@/hooks/use-language';
-import { DuaCard } from './DuaCard';
+import { useLocalPrefs } from '@/stores/local-prefs';
 import { PillarSteps } from './PillarSteps';
 import { Prohibitions } from './Prohibitions';
-import { StepDrawing } from './StepDrawing';
-
-const notes = [
-  ['women', 'woman'],
-  ['elderly', 'heart'],
-] as const;
+import { StepInstructions } from './StepInstructions';
 
 export function StepGuide({ open, onFinish }: { open: OpenStep; onFinish: () => void }): ReactElement {
   const { t } = useTranslation('manasik');
-  const language = useLanguage();
-  const { step, duas } = open;
-  const toCount = useLaps(step).laps.length < LAPS && step.counts;
-  const finish = { label: t('finish'), onPress: onFinish };
+  const { step, umrah, next, duas } = open;
+  const isDone = useLocalPrefs((prefs) => prefs.finishedSteps.includes(step.id));
+  const endsUmrah = useUmrahComplete(umrah) && step === umrah.at(-1);
+  const disabled = !useSettled(isDone);
+  const toCount = useLaps(open).laps.length < LAPS && !isDone;
+
+  const onward = next
+    ? { label: t('nextStep'), onPress: () => router.replace(`/manasik/${next.id}`) }
+    : { label: t('allSteps'), onPress: () => goBack('/umrah/manasik') };
+  const finish = isDone ? onward : { label: t('finish'), onPress: onFinish };
   const count = step.counts && {
     label: t(`counter.${step.counts}.open`),
     onPress: () => router.setParams({ view: 'counter' }),
@@ -32,47 +34,34 @@ export function StepGuide({ open, onFinish }: { open: OpenStep; onFinish: () => 
   return (
     <Page
       worksOffline
+      scroll={false}
       width="wide"
-      title={step.title[language]}
+      title={step.title[useLanguage()]}
       back="/umrah/manasik"
-      footer={<Button variant="featured" {...main} />}
-    >
-      <PillarSteps step={step} />
-      <TwoPanes lead={<StepDrawing step={step} />}>
-        <Column gap="xs">
-          {step.isPillar && <Tag tone="solid" label={t('pillar')} />}
-          <Text variant="title" level={2}>
-            {step.summary[language]}
-          </Text>
+      footer={
+        <Column gap="sm">
+          {isDone && (
+            <Notice
+              flat
+              tone="good"
+              title={t(endsUmrah ? 'complete.title' : 'stepDone')}
+              action={{ variant: 'link', label: t('unmark'), disabled, onPress: () => markStep(step, false) }}
+            />
+          )}
+          <Button variant="featured" {...main} disabled={disabled} />
         </Column>
-        <Card role="list" aria-label={t('actions')} gap="md">
-          {step.actions.map((action, index) => (
-            <Row key={action.en} role="listitem" gap="md" align="start">
-              <NumberBadge small number={index + 1} />
-              <Text grow>{action[language]}</Text>
-            </Row>
-          ))}
-        </Card>
-      </TwoPanes>
-      <Grid minItemWidth={widths.listPane} maxColumns={2}>
-        {notes.map(([who, icon]) => (
-          <Card key={who} fill variant="pale" gap="xs">
-            <IconText icon={icon} variant="body" tone="plain" strong>
-              {t(who)}
-            </IconText>
-            <Text>{step[who][language]}</Text>
-          </Card>
-        ))}
-      </Grid>
-      <Section title={t('duas')}>
-        <Grid minItemWidth={widths.listPane} maxColumns={Math.min(2, duas.length)}>
-          {duas.map((dua) => (
-            <DuaCard key={dua.name} dua={dua} />
-          ))}
-        </Grid>
-      </Section>
-      <Prohibitions {...open} />
-      {other && <Button variant="outline" {...other} />}
+      }
+    >
+      <Scroll>
+        <PillarSteps step={step} />
+        <StepInstructions step={step} />
+        <Section title={t('duas')}>
+          <DuaCards duas={duas} />
+        </Section>
+        <Prohibitions {...open} />
+        {other && <Button variant="outline" {...other} disabled={disabled} />}
+      </Scroll>
+      <PlayerBar />
     </Page>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { Card, IconButton, Notice, Row, Text, useWide } from '@/components/ui';
 import { usePrayerSettings, useReminderSwitches } from '@/hooks/umrah/use-prayer-times';
-import { formatTimeAt } from '@/lib/umrah/prayer-words';
+import { formatPrayerName, formatTimeAt } from '@/lib/umrah/prayer-words';
 
 /** One day's eight times, with a bell for each on a phone. */
 export function DayTimes({ place, date, next }: { place: Place; date: CalendarDate; next?: DayTime }): ReactElement {
@@ -39,7 +39,7 @@ export function DayTimes({ place, date, next }: { place: Place; date: CalendarDa
             >
               <Row grow paddingX="md" paddingY="xs" accessible>
                 <Text grow strong={isPrayer} tone={tone}>
-                  {t(`names.${name}`)}
+                  {formatPrayerName(name, date)}
                 </Text>
                 <Text strong={isPrayer} tone={tone} style={styles.time}>
                   {formatTimeAt(place, day[name])}

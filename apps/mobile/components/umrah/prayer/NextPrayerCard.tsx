@@ -1,8 +1,6 @@
 import { type ComingTime, dayAt, methodAt, type NamedPlace } from '@sesafar/companion';
-import { colors, radii } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Card, Icon, IconText, Row, Tag, Text } from '@/components/ui';
 import { CitySheet } from '@/components/umrah/CitySheet';
 import { usePrayerSettings } from '@/hooks/umrah/use-prayer-times';
@@ -14,7 +12,7 @@ export function NextPrayerCard({ place, next, now }: { place: NamedPlace; next: 
   const method = methodAt(place, usePrayerSettings().calcMethod);
   const [choosing, setChoosing] = useState(false);
   return (
-    <View style={styles.backing}>
+    <>
       <Card variant="cream" gap="none" accessibilityHint={t('place:chooseCity')} onPress={() => setChoosing(true)}>
         <Row gap="xs">
           <IconText icon="location" variant="small">
@@ -33,9 +31,6 @@ export function NextPrayerCard({ place, next, now }: { place: NamedPlace; next: 
         </Text>
       </Card>
       {choosing && <CitySheet onClose={() => setChoosing(false)} />}
-    </View>
+    </>
   );
 }
-
-// A pressed card dims, and the picture behind it must not show through.
-const styles = StyleSheet.create({ backing: { borderRadius: radii.banner, backgroundColor: colors.paper } });

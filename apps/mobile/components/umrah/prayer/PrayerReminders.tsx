@@ -21,6 +21,7 @@ export function PrayerReminders(): null {
     usePrayerSettings(),
     useReminderSwitches()?.on,
     useLocalPrefs((prefs) => prefs.reminderLeadMinutes),
+    useLocalPrefs((prefs) => prefs.soundsAdhan),
     i18n.language,
   ]);
 

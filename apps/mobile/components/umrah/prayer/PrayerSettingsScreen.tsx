@@ -12,6 +12,7 @@ import {
   Section,
   SelectField,
   Stepper,
+  SwitchRow,
   Text,
 } from '@/components/ui';
 import { CitySheet } from '@/components/umrah/CitySheet';
@@ -82,6 +83,16 @@ export function PrayerSettingsScreen(): ReactElement {
             value={prefs.reminderLeadMinutes}
             onChange={(reminderLeadMinutes) => setPrefs({ reminderLeadMinutes })}
           />
+          {reminders.hasAdhan() && (
+            <CardList>
+              <SwitchRow
+                label={t('adhan.label')}
+                hint={t('adhan.hint')}
+                value={prefs.soundsAdhan}
+                onChange={(soundsAdhan) => setPrefs({ soundsAdhan })}
+              />
+            </CardList>
+          )}
         </Section>
       )}
       <Section title={t('hijri.title')} hint={t('hijri.hint')}>

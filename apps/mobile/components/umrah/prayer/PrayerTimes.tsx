@@ -3,12 +3,13 @@ import { addDays, type CalendarDate } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Row, TwoPanes } from '@/components/ui';
+import { Button, Column, Row, TwoPanes, useWide } from '@/components/ui';
 import { useHijriCorrection, useNextPrayer } from '@/hooks/umrah/use-prayer-times';
 import { useNow } from '@/hooks/use-now';
 import { formatDate, formatDayInFull, formatWeekday } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { formatHijriDate } from '@/lib/hijri-dates';
+import { AfterPrayerTiles } from './AfterPrayerTiles';
 import { DatePager } from './DatePager';
 import { DayTimes } from './DayTimes';
 import { NextPrayerCard } from './NextPrayerCard';
@@ -17,6 +18,7 @@ import { PrayerHero } from './PrayerHero';
 
 export function PrayerTimes({ place, chosenDate }: { place: NamedPlace; chosenDate?: CalendarDate }): ReactElement {
   const { t } = useTranslation('prayer');
+  const wide = useWide();
   const now = useNow();
   const next = useNextPrayer(place, now);
   const corrected = useHijriCorrection();
@@ -30,7 +32,7 @@ export function PrayerTimes({ place, chosenDate }: { place: NamedPlace; chosenDa
     <TwoPanes
       lead={
         <>
-          <PrayerHero before={turn?.name} />
+          {wide && <PrayerHero before={turn?.name} />}
           <NextPrayerCard place={place} next={next} now={now} />
           <PlaceNotice place={place} />
         </>
@@ -45,6 +47,7 @@ export function PrayerTimes({ place, chosenDate }: { place: NamedPlace; chosenDa
         />
         <DayTimes place={place} date={date} next={next.date === date ? next.name : undefined} />
       </Column>
+      <AfterPrayerTiles />
       <Row wrap>
         {date !== today && <Button grow label={t('today')} onPress={() => show(today)} />}
         <Button

@@ -4,6 +4,7 @@ import { Scroll, TwoPanes } from '@/components/ui';
 import { LocationNeeded } from '@/components/umrah/LocationNeeded';
 import { useLinkedDate } from '@/hooks/umrah/use-linked-date';
 import { usePlace } from '@/hooks/umrah/use-place';
+import { AfterPrayerTiles } from './AfterPrayerTiles';
 import { PrayerHero } from './PrayerHero';
 import { PrayerTimes } from './PrayerTimes';
 
@@ -18,6 +19,7 @@ export function PrayerTimesTab(): ReactElement {
       ) : (
         <TwoPanes lead={<PrayerHero />}>
           <LocationNeeded title={t('where.title')} body={t('where.body')} />
+          <AfterPrayerTiles />
         </TwoPanes>
       )}
     </Scroll>

@@ -25,7 +25,7 @@ function Qibla(): ReactElement {
       {place ? (
         <Banner icon="kaaba" title={t('beside.title')} body={t('beside.body')} />
       ) : (
-        <LocationNeeded title={t('needed.title')} body={t('needed.body')} />
+        <LocationNeeded title={t('needed.title')} body={t(city ? 'needed.inMakkah' : 'needed.body')} />
       )}
     </>
   );

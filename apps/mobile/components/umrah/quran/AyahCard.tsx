@@ -1,59 +1,86 @@
-import { type Ayah, isSameAyah } from '@sesafar/companion';
+import { type Ayah, type AyahRef, isSameAyah } from '@sesafar/companion';
 import { space, strokes } from '@sesafar/design-tokens';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ArabicText, Card, IconButton, Row, Tag, Text } from '@/components/ui';
 import { toggleBookmark, useTranslationLanguage } from '@/hooks/umrah/use-quran';
+import { useHasRecitation } from '@/hooks/umrah/use-recitation';
 import { dotted } from '@/lib/figures';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
+import { usePlaying } from '@/stores/recitation';
+import { useReadingLook, withSignsAttached } from './use-reading-look';
 
 const SAJDAH_SIGN = '۩';
-/** A pause sign belongs to the word before it, and must not start the next line. */
-const SPACE_BEFORE_SIGN = / (?=[\u06d6-\u06dc\u06e9])/g;
 
-export const AyahCard = memo(function AyahCard({ surah, ayah }: { surah: number; ayah: Ayah }): ReactElement {
+interface AyahCardProps {
+  surah: number;
+  ayah: Ayah;
+  onPlay: (from: AyahRef) => void;
+}
+
+export const AyahCard = memo(function AyahCard({ surah, ayah, onPlay }: AyahCardProps): ReactElement {
   const { t } = useTranslation('quran');
   const here = { surah, ayah: ayah.number };
   const name = `${surah}:${ayah.number}`;
-  const isLastRead = useLocalPrefs((prefs) => isSameAyah(prefs.lastQuranAyah, here));
+  const isFlagged = useLocalPrefs((prefs) => isSameAyah(prefs.lastQuranAyah, here));
   const isBookmarked = useLocalPrefs((prefs) => prefs.bookmarks.some((bookmark) => isSameAyah(bookmark, here)));
-  const zoom = useLocalPrefs((prefs) => prefs.arabicZoom);
+  const isPlaying = usePlaying(({ list, index }) => isSameAyah(list[index], here));
+  const showsLatin = useLocalPrefs((prefs) => prefs.showsLatin);
   const translated = useLocalPrefs((prefs) => prefs.showsTranslation);
   const language = useTranslationLanguage();
+  const plays = useHasRecitation();
+  const { zoom, ink, faintInk, card, markedCard } = useReadingLook();
+  const mark = dotted(isPlaying && t('playing'), isFlagged && t('lastRead'));
 
   return (
     <Card
       role="article"
       aria-label={name}
-      variant={isLastRead ? 'chosen' : 'hairline'}
-      style={isLastRead && styles.sameSize}
+      aria-current={isPlaying}
+      variant={mark ? 'chosen' : 'hairline'}
+      style={mark ? [styles.sameSize, markedCard] : card}
     >
       <Row gap="none" style={styles.head}>
-        <Row grow wrap paddingY="sm">
-          <Row>
-            <Tag tone="solid" label={name} />
-          </Row>
-          <Text variant="caption" tone="muted">
-            {isLastRead ? t('lastRead') : dotted(t('juz', { number: ayah.juz }), t('page', { number: ayah.page }))}
+        <Row grow wrap gap="xs" paddingY="sm">
+          <Tag tone="solid" label={name} />
+          <Text variant="caption" tone={mark ? ink : faintInk}>
+            {mark || dotted(t('juz', { number: ayah.juz }), t('page', { number: ayah.page }))}
           </Text>
         </Row>
+        {plays && (
+          <IconButton
+            tone={ink}
+            icon={isPlaying ? 'volume-high' : 'play-circle-outline'}
+            label={t('playFrom', { ayah: name })}
+            onPress={() => onPlay(here)}
+          />
+        )}
         <IconButton
           size="md"
-          icon={isLastRead ? 'flag' : 'flag-outline'}
+          tone={ink}
+          icon={isFlagged ? 'flag' : 'flag-outline'}
           label={t('markRead', { ayah: name })}
           onPress={() => setPrefs({ lastQuranAyah: here })}
         />
         <IconButton
           size="md"
+          tone={ink}
           icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
           label={t(isBookmarked ? 'removeBookmark' : 'addBookmark', { ayah: name })}
           onPress={() => toggleBookmark(here)}
         />
       </Row>
-      <ArabicText zoom={zoom}>{ayah.arabic.replace(SPACE_BEFORE_SIGN, '\u00a0')}</ArabicText>
+      <ArabicText zoom={zoom} tone={ink}>
+        {withSignsAttached(ayah.arabic)}
+      </ArabicText>
+      {showsLatin && (
+        <Text selectable strong tone={ink}>
+          {ayah.latin}
+        </Text>
+      )}
       {translated && (
-        <Text selectable accessibilityLanguage={language}>
+        <Text selectable tone={ink} accessibilityLanguage={language}>
           {ayah.translation[language]}
         </Text>
       )}

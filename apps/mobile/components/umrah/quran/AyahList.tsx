@@ -1,69 +1,70 @@
-import type { Ayah, Surah, SurahSummary } from '@sesafar/companion';
+import { type Ayah, type AyahRef, ayahsOf, type Surah, type SurahSummary } from '@sesafar/companion';
 import { space } from '@sesafar/design-tokens';
-import { FlashList, type ViewToken } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ArabicText, Button, Card, ContentWidth, Text } from '@/components/ui';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Button, ContentWidth } from '@/components/ui';
 import { ayahLink } from '@/hooks/umrah/use-quran';
 import { useLanguage } from '@/hooks/use-language';
-import { dotted } from '@/lib/figures';
+import { play } from '@/lib/umrah/playing';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
+import { usePlaying } from '@/stores/recitation';
 import { AyahCard } from './AyahCard';
+import { SurahHeading } from './SurahHeading';
 
-/** An ayah counts as being read once it has stood whole in view, or has filled this much of it, for a moment. */
-const viewability = { viewAreaCoveragePercentThreshold: 25, minimumViewTime: 400 };
+/** An ayah counts as open once it has stood whole in view, or has filled this much of it, for a moment. */
+const viewability = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 400 };
 
-function Heading({ surah }: { surah: Surah }): ReactElement {
-  const { t } = useTranslation('quran');
-  const zoom = useLocalPrefs((prefs) => prefs.arabicZoom);
-  return (
-    <Card variant="cream" gap="xs">
-      <Text variant="small" align="center">
-        {dotted(
-          t('surah', { number: surah.number }),
-          surah.meaning[useLanguage()],
-          t('ayahs', { count: surah.ayahCount }),
-          t(surah.meccan ? 'meccan' : 'medinan'),
-        )}
-      </Text>
-      {surah.basmala && (
-        <ArabicText level={2} align="center" zoom={zoom}>
-          {surah.basmala}
-        </ArabicText>
-      )}
-    </Card>
-  );
+interface AyahListProps {
+  surah: Surah;
+  next?: SurahSummary;
+  start: number;
+  /** Under the heading. */
+  children: ReactNode;
 }
 
-/** Draws only the ayahs in view, from `start`, and keeps `lastQuranAyah` on one of them. */
-export function AyahList({ surah, next, start }: { surah: Surah; next?: SurahSummary; start: number }): ReactElement {
+/** Draws only the ayahs in view, from `start`, and follows the recitation. */
+export function AyahList({ surah, next, start, children }: AyahListProps): ReactElement {
   const { t } = useTranslation('quran');
   const language = useLanguage();
-  useEffect(() => void setPrefs({ lastQuranAyah: { surah: surah.number, ayah: start } }), [surah, start]);
+  const list = useRef<FlashListRef<Ayah>>(null);
+  const animated = !useReducedMotion();
+  const playing = usePlaying((state) => state.list[state.index]);
+  const playFrom = useCallback((from: AyahRef) => play(ayahsOf([surah]), from), [surah]);
+  useEffect(
+    () => void setPrefs({ quranView: 'ayahs', lastOpenedAyah: { surah: surah.number, ayah: start } }),
+    [surah, start],
+  );
+  useEffect(() => {
+    if (playing?.surah === surah.number) void list.current?.scrollToIndex({ index: playing.ayah - 1, animated });
+  }, [playing, surah, animated]);
 
   const follow = ({ viewableItems }: { viewableItems: ViewToken<Ayah>[] }): void => {
     const inView = viewableItems.map(({ item }) => item.number);
-    const last = useLocalPrefs.getState().lastQuranAyah;
+    const last = useLocalPrefs.getState().lastOpenedAyah;
     if (inView.length > 0 && last?.surah === surah.number && !inView.includes(last.ayah))
-      setPrefs({ lastQuranAyah: { surah: surah.number, ayah: Math.min(...inView) } });
+      setPrefs({ lastOpenedAyah: { surah: surah.number, ayah: Math.min(...inView) } });
   };
 
   return (
     <View style={styles.fill}>
       <FlashList
+        ref={list}
         data={surah.ayahs}
         initialScrollIndex={start > 1 ? start - 1 : undefined}
         keyExtractor={({ number }) => String(number)}
         renderItem={({ item }) => (
           <ContentWidth style={styles.row}>
-            <AyahCard surah={surah.number} ayah={item} />
+            <AyahCard surah={surah.number} ayah={item} onPlay={playFrom} />
           </ContentWidth>
         )}
         ListHeaderComponent={
-          <ContentWidth style={styles.row}>
-            <Heading surah={surah} />
+          <ContentWidth gap="md" style={styles.row}>
+            <SurahHeading surah={surah} />
+            {children}
           </ContentWidth>
         }
         ListFooterComponent={

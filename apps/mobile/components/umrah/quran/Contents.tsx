@@ -1,18 +1,16 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Segments, Shortcut } from '@/components/ui';
-import { ayahLink, type Quran } from '@/hooks/umrah/use-quran';
-import { useLanguage } from '@/hooks/use-language';
+import { EmptyState, Segments } from '@/components/ui';
+import { type Quran } from '@/hooks/umrah/use-quran';
 import { useLocalPrefs } from '@/stores/local-prefs';
 import { EntryList } from './EntryList';
+import { ReadingShortcuts } from './ReadingShortcuts';
 
 const views = ['surah', 'juz', 'bookmarks'] as const;
 
-export function Contents({ quran: { surahs, juzStarts } }: { quran: Quran }): ReactElement {
+export function Contents({ quran }: { quran: Quran }): ReactElement {
+  const { surahs, juzStarts } = quran;
   const { t } = useTranslation('quran');
-  const language = useLanguage();
-  const last = useLocalPrefs((prefs) => prefs.lastQuranAyah);
   const bookmarks = useLocalPrefs((prefs) => prefs.bookmarks);
   const [view, setView] = useState<(typeof views)[number]>('surah');
   const entries = {
@@ -27,14 +25,7 @@ export function Contents({ quran: { surahs, juzStarts } }: { quran: Quran }): Re
       entries={entries}
       header={
         <>
-          {last && (
-            <Shortcut
-              icon="book-quran"
-              title={t('resume')}
-              subtitle={`${surahs[last.surah - 1]?.name[language]} ${last.surah}:${last.ayah}`}
-              onPress={() => router.push(ayahLink(last))}
-            />
-          )}
+          <ReadingShortcuts quran={quran} />
           <Segments
             label={t('views.label')}
             options={views.map((value) => ({ value, label: t(`views.${value}`) }))}

@@ -1,4 +1,4 @@
-import type { AyahRef, SurahSummary } from '@sesafar/companion';
+import type { QuranPlace, SurahSummary } from '@sesafar/companion';
 import { space, widths } from '@sesafar/design-tokens';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
@@ -11,11 +11,8 @@ import { ayahLink } from '@/hooks/umrah/use-quran';
 import { useLanguage } from '@/hooks/use-language';
 import { dotted } from '@/lib/figures';
 
-/** A way into the Quran: a whole surah, or with `ayah` one place in it. */
-export interface Entry extends Partial<AyahRef> {
-  surah: number;
+interface Entry extends QuranPlace {
   juz?: number;
-  text?: string;
 }
 
 const NAME_ZOOM = 0.8;

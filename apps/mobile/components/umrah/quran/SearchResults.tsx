@@ -2,27 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { Bundled, EmptyState, Spinner, Text } from '@/components/ui';
-import { type Quran, useTranslationSearch } from '@/hooks/umrah/use-quran';
+import { type Quran, useQuranSearch, useTranslationLanguage } from '@/hooks/umrah/use-quran';
 import { useLanguage } from '@/hooks/use-language';
 import { EntryList } from './EntryList';
 
 const TYPING_PAUSE_MS = 300;
 
-/** The ayah that was asked for by number, then surahs by name, then ayahs by their translation. */
+/** What the text names shows at once. The translation is searched when the typing pauses. */
 export function SearchResults({ quran, typed }: { quran: Quran; typed: string }): ReactElement {
   const { t } = useTranslation('quran');
   const language = useLanguage();
   const [settled] = useDebounce(typed, TYPING_PAUSE_MS);
-  const search = useTranslationSearch(settled);
-  const matches = (settled === typed && search.data) || [];
+  const translation = useTranslationLanguage();
+  const search = useQuranSearch(settled);
+  const entries = (settled === typed && search.data) || quran.findPlaces(typed, translation);
+  const matches = entries.filter(({ text }) => text);
 
-  const asked = quran.readAyahRef(typed, language);
+  const asked = quran.readAyahRef(typed, translation);
   const itsSurah = asked && quran.surahs[asked.surah - 1];
-  const entries = [
-    ...(itsSurah && asked.ayah >= 1 && asked.ayah <= itsSurah.ayahCount ? [asked] : []),
-    ...quran.findSurahs(typed, language).map(({ number }) => ({ surah: number })),
-    ...matches,
-  ];
   const why = itsSurah
     ? t('nothing.pastEnd', { name: itsSurah.name[language], last: itsSurah.ayahCount })
     : t('nothing.body');

@@ -13,6 +13,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Grid, Section, Text, TextField, useTextScale } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
+import { regrouped } from '@/lib/umrah/regroup';
 
 const RIYAL_NOTES = [5, 10, 50, 100, 200, 500];
 
@@ -45,7 +46,7 @@ export function Converter({ rates }: { rates: Rates }): ReactElement {
           leading={<Text strong>{t(`signs.${currency}`)}</Text>}
           value={shown(currency)}
           error={currency === typed.currency && typed.text.trim() && amount === undefined ? t('unreadable') : undefined}
-          onChange={(text) => setTyped({ currency, text })}
+          onChange={(text) => setTyped({ currency, text: regrouped(shown(currency), text) })}
         />
       ))}
     </Column>

@@ -13,7 +13,7 @@ import { useLocalPrefs } from '@/stores/local-prefs';
 const opening = (href: string) => (): void => router.push(href);
 
 export function ToolsTab(): ReactElement {
-  const { t } = useTranslation(['tools', 'emergency', 'groups', 'explore']);
+  const { t } = useTranslation(['tools', 'emergency', 'groups', 'explore', 'duas']);
   const wide = useWide();
   const done = useLocalPrefs((prefs) => prefs.dhikrCount);
   const group = useGroups().data?.items[0];
@@ -65,6 +65,9 @@ export function ToolsTab(): ReactElement {
             onPress={opening('/explore')}
           />
         </Grid>
+        <CardList variant="outlined">
+          <ListRow icon="book" title={t('duas:title')} subtitle={t('duas:summary')} onPress={opening('/duas')} />
+        </CardList>
         {!wide && groups}
         <IconText icon="cloud-offline" variant="caption" tone="muted">
           {t('offline')}

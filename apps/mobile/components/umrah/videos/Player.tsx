@@ -1,11 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { SECOND_MS } from '@sesafar/rules';
 import { Button, Column, Spinner, Text, useLargeText } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useOnline } from '@/hooks/use-online';
 
 export const VIDEO_SHAPE = 16 / 9;
+const HANGS_AFTER_MS = 20 * SECOND_MS;
 
 interface PlayerProps {
   url: string | null;
@@ -39,6 +41,11 @@ function Playing({ url, title, onRetry }: PlayerProps): ReactElement {
   const { VideoFrame } = useServices();
   const [loaded, setLoaded] = useState(false);
   const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    if (loaded) return;
+    const timer = setTimeout(() => setFailed(true), HANGS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [loaded]);
   if (!url || failed) return <Trouble title={t('failed')} body={t(url ? 'failedWhy' : 'noPlayer')} onRetry={onRetry} />;
   return (
     <>

@@ -18,6 +18,9 @@ export const explore = {
   fromCentre: 'Measured from {{name}}',
   away: '{{distance}} {{direction}}',
   open: 'Open {{name}} in maps',
+  noPin: 'Distance not known',
+  search: 'Search in maps',
+  searchFor: 'Search in maps for {{name}}',
   caution:
     'Distances are in a straight line, and pins are approximate. For a miqat follow your guide, and in an emergency call 911.',
 };

@@ -1,5 +1,10 @@
 export const qibla = {
-  needed: { title: 'Location needed', body: 'The qibla depends on where you stand.' },
+  needed: {
+    title: 'Location needed',
+    body: 'The qibla depends on where you stand.',
+    inMakkah:
+      'You chose Makkah, where the qibla changes from street to street. Use your location, or follow the qibla sign in your room.',
+  },
   bearing: 'Qibla: {{degrees}}° from north',
   distance: '{{distance}} to the Kaaba',
   points: ['N', 'E', 'S', 'W'],

@@ -20,6 +20,9 @@ export const explore: typeof en = {
   fromCentre: 'Diukur dari {{name}}',
   away: '{{distance}} ke {{direction}}',
   open: 'Buka {{name}} di peta',
+  noPin: 'Jarak belum diketahui',
+  search: 'Cari di peta',
+  searchFor: 'Cari di peta: {{name}}',
   caution:
     'Jarak diukur lurus dan titiknya berupa perkiraan. Untuk miqat, ikuti pembimbing. Dalam keadaan darurat, hubungi 911.',
 };

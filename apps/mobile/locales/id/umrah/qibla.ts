@@ -1,7 +1,12 @@
 import type { qibla as en } from '../../en/umrah/qibla';
 
 export const qibla: typeof en = {
-  needed: { title: 'Lokasi diperlukan', body: 'Arah kiblat bergantung pada tempat Anda berdiri.' },
+  needed: {
+    title: 'Lokasi diperlukan',
+    body: 'Arah kiblat bergantung pada tempat Anda berdiri.',
+    inMakkah:
+      'Anda memilih Makkah, dan di sana arah kiblat berbeda di tiap jalan. Pakai lokasi Anda, atau ikuti tanda kiblat di kamar.',
+  },
   bearing: 'Kiblat: {{degrees}}° dari utara',
   distance: '{{distance}} ke Ka’bah',
   points: ['U', 'T', 'S', 'B'],

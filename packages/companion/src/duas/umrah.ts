@@ -1,34 +1,13 @@
-import type { Quotation } from '../quran/surah';
-import type { Bilingual } from '../words';
+import type { DuaText } from './dua-text';
 
-export interface DuaText {
-  occasion: Bilingual;
-  /** Arabic from a hadith or from custom, or else where in the Quran it stands. */
-  words: string | Quotation[];
-  reading: string;
-  meaning: Bilingual;
-  /** The collection that reports it for this occasion, or `custom` when it is only what pilgrims usually say. */
-  source: 'bukhari' | 'muslim' | 'abuDawud' | 'custom';
-}
-
-export interface Dua extends Omit<DuaText, 'words' | 'reading'> {
-  name: DuaName;
-  arabic: string;
-  reading: Bilingual;
-  /** Such as `2:201`. Empty when its words are not the Quran's. */
-  ayahs: string[];
-}
-
-export type DuaName = keyof typeof duas;
-
-export const duas = {
+export const umrahDuas = {
   travel: {
     occasion: { id: 'Saat berangkat', en: 'On setting out' },
     words: [
       [43, 13, 12],
       [43, 14],
     ],
-    reading: 'subḥānal-lażī sakhkhara lanā hāżā wa mā kunnā lahū muqrinīn, wa innā ilā rabbinā lamunqalibūn',
+    latin: 'subḥānal-lażī sakhkhara lanā hāżā wa mā kunnā lahū muqrinīn, wa innā ilā rabbinā lamunqalibūn',
     meaning: {
       id: 'Mahasuci Dia yang menundukkan kendaraan ini bagi kami, padahal kami tidak sanggup menguasainya. Dan kepada Tuhan kamilah kami pasti kembali.',
       en: 'Glory to Him who has put this at our service, which we could never have mastered ourselves. And to our Lord we shall surely return.',
@@ -38,14 +17,14 @@ export const duas = {
   intention: {
     occasion: { id: 'Niat umrah', en: 'The intention' },
     words: 'لَبَّيْكَ اللّٰهُمَّ عُمْرَةً',
-    reading: 'labbaikallāhumma ‘umrah',
+    latin: 'labbaikallāhumma ‘umrah',
     meaning: { id: 'Aku penuhi panggilan-Mu, ya Allah, untuk berumrah.', en: 'Here I am, O Allah, for umrah.' },
     source: 'muslim',
   },
   spokenIntention: {
     occasion: { id: 'Atau dengan lafaz ini', en: 'Or in these words' },
     words: 'نَوَيْتُ الْعُمْرَةَ وَأَحْرَمْتُ بِهَا لِلّٰهِ تَعَالَى',
-    reading: 'nawaitul-‘umrata wa aḥramtu bihā lillāhi ta‘ālā',
+    latin: 'nawaitul-‘umrata wa aḥramtu bihā lillāhi ta‘ālā',
     meaning: {
       id: 'Aku berniat umrah dan berihram untuknya karena Allah Yang Mahatinggi.',
       en: 'I intend umrah and enter ihram for it, for the sake of Allah Most High.',
@@ -55,7 +34,7 @@ export const duas = {
   condition: {
     occasion: { id: 'Niat bersyarat, jika khawatir terhalang', en: 'A condition, if you fear being held back' },
     words: 'اللّٰهُمَّ مَحِلِّي حَيْثُ حَبَسْتَنِي',
-    reading: 'allāhumma maḥillī ḥaiṡu ḥabastanī',
+    latin: 'allāhumma maḥillī ḥaiṡu ḥabastanī',
     meaning: {
       id: 'Ya Allah, tempat tahalulku adalah di mana Engkau menahanku.',
       en: 'O Allah, I leave ihram wherever You hold me back.',
@@ -65,8 +44,8 @@ export const duas = {
   talbiyah: {
     occasion: { id: 'Talbiah', en: 'The talbiyah' },
     words: 'لَبَّيْكَ اللّٰهُمَّ لَبَّيْكَ، لَبَّيْكَ لَا شَرِيكَ لَكَ لَبَّيْكَ، إِنَّ الْحَمْدَ وَالنِّعْمَةَ لَكَ وَالْمُلْكَ، لَا شَرِيكَ لَكَ',
-    reading:
-      'labbaikallāhumma labbaik, labbaika lā šarīka laka labbaik, innal-ḥamda wan-ni‘mata laka wal-mulk, lā šarīka lak',
+    latin:
+      'labbaikallāhumma labbaik, labbaika lā syarīka laka labbaik, innal-ḥamda wan-ni‘mata laka wal-mulk, lā syarīka lak',
     meaning: {
       id: 'Aku penuhi panggilan-Mu, ya Allah, aku penuhi. Aku penuhi panggilan-Mu, tiada sekutu bagi-Mu, aku penuhi. Sungguh, segala puji, nikmat, dan kerajaan adalah milik-Mu. Tiada sekutu bagi-Mu.',
       en: 'Here I am, O Allah, here I am. Here I am, You have no partner, here I am. All praise and blessing are Yours, and all dominion. You have no partner.',
@@ -76,7 +55,7 @@ export const duas = {
   enteringMosque: {
     occasion: { id: 'Masuk masjid', en: 'On entering the mosque' },
     words: 'اللّٰهُمَّ افْتَحْ لِي أَبْوَابَ رَحْمَتِكَ',
-    reading: 'allāhummaftaḥ lī abwāba raḥmatik',
+    latin: 'allāhummaftaḥ lī abwāba raḥmatik',
     meaning: {
       id: 'Ya Allah, bukakanlah untukku pintu-pintu rahmat-Mu.',
       en: 'O Allah, open the doors of Your mercy to me.',
@@ -86,7 +65,7 @@ export const duas = {
   seeingKaaba: {
     occasion: { id: 'Melihat Ka’bah', en: 'On seeing the Kaaba' },
     words: 'اللّٰهُمَّ أَنْتَ السَّلَامُ، وَمِنْكَ السَّلَامُ، فَحَيِّنَا رَبَّنَا بِالسَّلَامِ',
-    reading: 'allāhumma antas-salām, wa minkas-salām, faḥayyinā rabbanā bis-salām',
+    latin: 'allāhumma antas-salām, wa minkas-salām, faḥayyinā rabbanā bis-salām',
     meaning: {
       id: 'Ya Allah, Engkaulah Yang Mahasejahtera dan dari-Mu kesejahteraan. Maka sambutlah kami, wahai Tuhan kami, dengan kesejahteraan.',
       en: 'O Allah, You are Peace, and peace comes from You. So greet us, our Lord, with peace.',
@@ -96,14 +75,14 @@ export const duas = {
   blackStone: {
     occasion: { id: 'Setiap sejajar dengan Hajar Aswad', en: 'Each time you pass the Black Stone' },
     words: 'اللّٰهُ أَكْبَرُ',
-    reading: 'allāhu akbar',
+    latin: 'allāhu akbar',
     meaning: { id: 'Allah Mahabesar.', en: 'Allah is the greatest.' },
     source: 'bukhari',
   },
   betweenCorners: {
     occasion: { id: 'Dari Rukun Yamani sampai Hajar Aswad', en: 'From the Yemeni corner to the Black Stone' },
     words: [[2, 201, 4]],
-    reading: 'rabbanā ātinā fid-dunyā ḥasanah, wa fil-ākhirati ḥasanah, wa qinā ‘ażāban-nār',
+    latin: 'rabbanā ātinā fid-dun-yā ḥasanataw wa fil-ākhirati ḥasanataw wa qinā ‘ażāban-nār',
     meaning: {
       id: 'Tuhan kami, berilah kami kebaikan di dunia dan kebaikan di akhirat, dan lindungilah kami dari azab neraka.',
       en: 'Our Lord, give us good in this world and good in the next, and shield us from the torment of the Fire.',
@@ -113,8 +92,7 @@ export const duas = {
   duringTawaf: {
     occasion: { id: 'Sepanjang putaran, atau doa apa saja', en: 'During a round, or any dua of your own' },
     words: 'سُبْحَانَ اللّٰهِ، وَالْحَمْدُ لِلّٰهِ، وَلَا إِلٰهَ إِلَّا اللّٰهُ، وَاللّٰهُ أَكْبَرُ، وَلَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللّٰهِ',
-    reading:
-      'subḥānallāh, wal-ḥamdu lillāh, wa lā ilāha illallāh, wallāhu akbar, wa lā ḥaula wa lā quwwata illā billāh',
+    latin: 'subḥānallāh, wal-ḥamdu lillāh, wa lā ilāha illallāh, wallāhu akbar, wa lā ḥaula wa lā quwwata illā billāh',
     meaning: {
       id: 'Mahasuci Allah, segala puji bagi Allah, tiada tuhan selain Allah, dan Allah Mahabesar. Tiada daya dan kekuatan kecuali dengan pertolongan Allah.',
       en: 'Glory be to Allah, and praise be to Allah. There is no god but Allah, and Allah is the greatest. There is no might or power except through Allah.',
@@ -124,7 +102,7 @@ export const duas = {
   maqam: {
     occasion: { id: 'Menuju Maqam Ibrahim', en: 'On the way to the Maqam' },
     words: [[2, 125, 7, 11]],
-    reading: 'wattakhiżū mim maqāmi ibrāhīma muṣallā',
+    latin: 'wattakhiżū mim maqāmi ibrāhīma muṣallā',
     meaning: {
       id: 'Dan jadikanlah sebagian Maqam Ibrahim sebagai tempat salat.',
       en: 'And take the place where Ibrahim stood as a place of prayer.',
@@ -134,7 +112,7 @@ export const duas = {
   zamzam: {
     occasion: { id: 'Minum air zamzam', en: 'On drinking Zamzam' },
     words: 'اللّٰهُمَّ إِنِّي أَسْأَلُكَ عِلْمًا نَافِعًا، وَرِزْقًا وَاسِعًا، وَشِفَاءً مِنْ كُلِّ دَاءٍ',
-    reading: 'allāhumma innī as’aluka ‘ilman nāfi‘ā, wa rizqaw wāsi‘ā, wa šifā’am min kulli dā’',
+    latin: 'allāhumma innī as’aluka ‘ilman nāfi‘ā, wa rizqaw wāsi‘ā, wa syifā’am min kulli dā’',
     meaning: {
       id: 'Ya Allah, aku memohon kepada-Mu ilmu yang bermanfaat, rezeki yang luas, dan kesembuhan dari segala penyakit.',
       en: 'O Allah, I ask You for useful knowledge, ample provision, and healing from every illness.',
@@ -144,7 +122,7 @@ export const duas = {
   nearingSafa: {
     occasion: { id: 'Mendekati Safa, sekali sebelum mulai', en: 'On nearing Safa, once before you start' },
     words: [[2, 158, 2, 7]],
-    reading: 'innaṣ-ṣafā wal-marwata min ša‘ā’irillāh',
+    latin: 'innaṣ-ṣafā wal-marwata min sya‘ā’irillāh',
     meaning: {
       id: 'Sesungguhnya Safa dan Marwah termasuk syiar-syiar Allah.',
       en: 'Safa and Marwah are truly among the waymarks of Allah.',
@@ -155,8 +133,8 @@ export const duas = {
     occasion: { id: 'Di Safa dan Marwah, tiga kali', en: 'On Safa and on Marwah, three times' },
     words:
       'لَا إِلٰهَ إِلَّا اللّٰهُ وَحْدَهُ لَا شَرِيكَ لَهُ، لَهُ الْمُلْكُ وَلَهُ الْحَمْدُ، وَهُوَ عَلَى كُلِّ شَيْءٍ قَدِيرٌ، لَا إِلٰهَ إِلَّا اللّٰهُ وَحْدَهُ، أَنْجَزَ وَعْدَهُ، وَنَصَرَ عَبْدَهُ، وَهَزَمَ الْأَحْزَابَ وَحْدَهُ',
-    reading:
-      'lā ilāha illallāhu waḥdahū lā šarīka lah, lahul-mulku wa lahul-ḥamd, wa huwa ‘alā kulli šai’in qadīr, lā ilāha illallāhu waḥdah, anjaza wa‘dah, wa naṣara ‘abdah, wa hazamal-aḥzāba waḥdah',
+    latin:
+      'lā ilāha illallāhu waḥdahū lā syarīka lah, lahul-mulku wa lahul-ḥamd, wa huwa ‘alā kulli syai’in qadīr, lā ilāha illallāhu waḥdah, anjaza wa‘dah, wa naṣara ‘abdah, wa hazamal-aḥzāba waḥdah',
     meaning: {
       id: 'Tiada tuhan selain Allah Yang Esa, tiada sekutu bagi-Nya. Milik-Nya kerajaan dan segala puji, dan Dia Mahakuasa atas segala sesuatu. Tiada tuhan selain Allah Yang Esa. Dia menepati janji-Nya, menolong hamba-Nya, dan sendiri mengalahkan pasukan yang bersekutu.',
       en: 'There is no god but Allah alone, who has no partner. Dominion and praise are His, and He has power over everything. There is no god but Allah alone. He kept His promise, helped His servant, and alone defeated the allied armies.',
@@ -166,7 +144,7 @@ export const duas = {
   greenLights: {
     occasion: { id: 'Di sepanjang lampu hijau', en: 'Under the green lights' },
     words: 'رَبِّ اغْفِرْ وَارْحَمْ، إِنَّكَ أَنْتَ الْأَعَزُّ الْأَكْرَمُ',
-    reading: 'rabbighfir warḥam, innaka antal-a‘azzul-akram',
+    latin: 'rabbigfir warḥam, innaka antal-a‘azzul-akram',
     meaning: {
       id: 'Tuhanku, ampunilah dan sayangilah. Sungguh, Engkau Mahaperkasa lagi Mahamulia.',
       en: 'My Lord, forgive and have mercy. You are the Mightiest, the Most Generous.',
@@ -176,7 +154,7 @@ export const duas = {
   acceptance: {
     occasion: { id: 'Memohon agar ibadah diterima', en: 'Asking for it to be accepted' },
     words: [[2, 127, 8]],
-    reading: 'rabbanā taqabbal minnā, innaka antas-samī‘ul-‘alīm',
+    latin: 'rabbanā taqabbal minnā, innaka antas-samī‘ul-‘alīm',
     meaning: {
       id: 'Tuhan kami, terimalah amal kami. Sungguh, Engkau Maha Mendengar lagi Maha Mengetahui.',
       en: 'Our Lord, accept this from us. You are the One who hears and knows all.',
@@ -186,14 +164,14 @@ export const duas = {
   leavingMosque: {
     occasion: { id: 'Keluar masjid', en: 'On leaving the mosque' },
     words: 'اللّٰهُمَّ إِنِّي أَسْأَلُكَ مِنْ فَضْلِكَ',
-    reading: 'allāhumma innī as’aluka min faḍlik',
+    latin: 'allāhumma innī as’aluka min faḍlik',
     meaning: { id: 'Ya Allah, aku memohon sebagian karunia-Mu.', en: 'O Allah, I ask You for Your bounty.' },
     source: 'muslim',
   },
   greetingProphet: {
     occasion: { id: 'Salam kepada Rasulullah', en: 'Greeting the Prophet' },
     words: 'السَّلَامُ عَلَيْكَ يَا رَسُولَ اللّٰهِ وَرَحْمَةُ اللّٰهِ وَبَرَكَاتُهُ',
-    reading: 'as-salāmu ‘alaika yā rasūlallāhi wa raḥmatullāhi wa barakātuh',
+    latin: 'as-salāmu ‘alaika yā rasūlallāhi wa raḥmatullāhi wa barakātuh',
     meaning: {
       id: 'Semoga keselamatan, rahmat Allah, dan berkah-Nya tercurah kepadamu, wahai Rasulullah.',
       en: 'Peace be upon you, Messenger of Allah, and Allah’s mercy and His blessings.',
@@ -203,8 +181,8 @@ export const duas = {
   graves: {
     occasion: { id: 'Ziarah kubur', en: 'On visiting graves' },
     words: 'السَّلَامُ عَلَيْكُمْ أَهْلَ الدِّيَارِ مِنَ الْمُؤْمِنِينَ وَالْمُسْلِمِينَ، وَإِنَّا إِنْ شَاءَ اللّٰهُ لَلَاحِقُونَ، أَسْأَلُ اللّٰهَ لَنَا وَلَكُمُ الْعَافِيَةَ',
-    reading:
-      'as-salāmu ‘alaikum ahlad-diyāri minal-mu’minīna wal-muslimīn, wa innā in šā’allāhu lalāḥiqūn, as’alullāha lanā wa lakumul-‘āfiyah',
+    latin:
+      'as-salāmu ‘alaikum ahlad-diyāri minal-mu’minīna wal-muslimīn, wa innā in syā’allāhu lalāḥiqūn, as’alullāha lanā wa lakumul-‘āfiyah',
     meaning: {
       id: 'Semoga keselamatan atas kalian, wahai penghuni tempat ini, kaum mukmin dan muslim. Insyaallah kami akan menyusul. Aku memohon keselamatan kepada Allah untuk kami dan kalian.',
       en: 'Peace be upon you, believers and Muslims who dwell here. If Allah wills, we shall follow. I ask Allah for well-being, for us and for you.',

@@ -1,0 +1,3 @@
+import { umrahScreen } from '@/components/shell/load-umrah';
+
+export default umrahScreen('DuasScreen');

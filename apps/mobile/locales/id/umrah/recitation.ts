@@ -1,0 +1,42 @@
+import type { recitation as en } from '../../en/umrah/recitation';
+
+export const recitation: typeof en = {
+  title: 'Murotal',
+  listen: 'Dengarkan',
+  listenToAyah: 'Dengarkan ayat lengkapnya',
+  ayah: 'Ayat {{ayah}}',
+  main: { playing: 'Jeda', paused: 'Putar', failed: 'Coba lagi' },
+  previous: 'Ayat sebelumnya',
+  next: 'Ayat berikutnya',
+  stop: 'Berhenti',
+  repeats: {
+    off: 'Jangan diulang',
+    thrice: 'Ulangi tiap ayat 3 kali',
+    ayah: 'Ulangi terus ayat ini',
+    all: 'Ulangi dari awal',
+  },
+  failed: '{{ayah}} tidak bisa diputar. Periksa koneksi Anda.',
+  notSaved: 'Anda sedang offline, dan {{ayah}} belum tersimpan di perangkat ini.',
+  saving: {
+    open: 'Unduh murotal',
+    title: 'Unduh murotal',
+    hint: 'Untuk mengunduh surah lain, buka dulu surahnya. Gunakan Wi-Fi. Jika koneksi putus, unduhan dilanjutkan dari ayat terakhir.',
+    ayahs: '{{total}} ayat',
+    progress: '{{done}} dari {{total}} ayat tersimpan',
+    about: 'sekitar {{size}}',
+    complete: 'Tersimpan lengkap',
+    waiting: 'Menunggu koneksi',
+    save: 'Unduh',
+    resume: 'Lanjutkan',
+    pause: 'Jeda',
+    remove: 'Hapus',
+    removeTitle: 'Hapus murotal {{name}}?',
+    removeBody: 'Setelah dihapus, murotalnya hanya bisa diputar dengan internet. Teksnya tetap ada.',
+    removeFailed: 'Gagal dihapus. Coba lagi.',
+  },
+  outcomes: {
+    saved: 'Murotal sudah tersimpan dan bisa diputar tanpa internet',
+    missing: 'Unduhan berhenti karena ada rekaman yang tidak tersedia di server. Coba lagi lain hari.',
+    full: 'Unduhan berhenti karena penyimpanan perangkat penuh.',
+  },
+};

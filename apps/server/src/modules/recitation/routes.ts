@@ -1,0 +1,5 @@
+import type { Handlers } from '../../http/handler';
+
+export const recitationHandlers = {
+  getRecitation: async ({ settings }) => settings.recitation,
+} satisfies Partial<Handlers>;

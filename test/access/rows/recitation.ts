@@ -1,0 +1,3 @@
+import { anyone, row } from '../row';
+
+export const recitationRows = [row('getRecitation', anyone)];
