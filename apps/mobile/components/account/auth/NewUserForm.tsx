@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, Field, Notice, RadioCard, Text, TextField, useField } from '@/components/ui';
 import { useBackend } from '@/contexts/backend';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useUpdateMe } from '@/hooks/use-session';
+import { useIsBooker, useUpdateMe } from '@/hooks/use-session';
 import { APPLICATION_PAGE } from '@/lib/consoles';
 import { describeError } from '@/lib/describe-error';
 
@@ -21,6 +21,7 @@ export function NewUserForm(): ReactElement {
   const { next } = useLocalSearchParams<{ next?: string }>();
   const applying = next === APPLICATION_PAGE;
   const [nextAsPilgrim] = useState(applying ? undefined : next);
+  const choosesRole = useIsBooker() && next !== '/partner/join';
   const update = useUpdateMe();
   // Not `useSignOut`, which starts afresh: the other account is on its way to the same place.
   const { signOut } = useBackend().auth;
@@ -42,22 +43,24 @@ export function NewUserForm(): ReactElement {
         onSubmitEditing={submit}
         {...name}
       />
-      <Field label={t('role')}>
-        <Column role="radiogroup" aria-label={t('role')}>
-          <RadioCard
-            label={t('pilgrim')}
-            hint={t('pilgrimHint')}
-            selected={!applying}
-            onPress={() => router.setParams({ next: nextAsPilgrim })}
-          />
-          <RadioCard
-            label={application('role')}
-            hint={application('roleHint')}
-            selected={applying}
-            onPress={() => router.setParams({ next: APPLICATION_PAGE })}
-          />
-        </Column>
-      </Field>
+      {choosesRole && (
+        <Field label={t('role')}>
+          <Column role="radiogroup" aria-label={t('role')}>
+            <RadioCard
+              label={t('pilgrim')}
+              hint={t('pilgrimHint')}
+              selected={!applying}
+              onPress={() => router.setParams({ next: nextAsPilgrim })}
+            />
+            <RadioCard
+              label={application('role')}
+              hint={application('roleHint')}
+              selected={applying}
+              onPress={() => router.setParams({ next: APPLICATION_PAGE })}
+            />
+          </Column>
+        </Field>
+      )}
       {update.error && <Notice tone="wrong" body={describeError(update.error)} />}
       <Column gap="xs">
         <Button label={t('continue')} busy={update.isPending} onPress={submit} />
