@@ -7,6 +7,7 @@ import { invitations } from './invitations';
 import { notifications } from './notifications';
 import { officeRoster } from './office-roster';
 import { orderFiles } from './order-files';
+import { ownTrip } from './own-trip';
 import { partnerConsole } from './partner-console';
 import { pendingPartner } from './partners';
 import { pastTrips } from './past-trips';
@@ -29,6 +30,7 @@ export const stories: Story[] = [
   notifications,
   officeRoster,
   orderFiles,
+  ownTrip,
   partnerConsole,
   pendingPartner,
   pastTrips,

@@ -53,6 +53,12 @@ describe('a trip', () => {
     expect(makeTrips([order({ category: 'extra' })], [])).toEqual([]);
   });
 
+  test('of flights booked elsewhere takes a visa ordered here', () => {
+    expect(makeTrips([order({ category: 'visa', ...august(1, 5) })], [entry('flight', august(9))])).toMatchObject([
+      { dates: august(9), orders: { length: 1 } },
+    ]);
+  });
+
   test('does not take the visa that an earlier one used', () => {
     const visa = order({ category: 'visa', status: 'completed', visaUntil: '2028-06-01', ...august(1, 5) });
     expect(makeTrips([visa, makkah, order()], []).map(({ orders }) => orders.includes(visa))).toEqual([true, false]);

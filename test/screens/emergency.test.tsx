@@ -5,7 +5,10 @@ import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { Button } from '@/components/ui';
 import { useSignOut } from '@/hooks/use-session';
+import { createAuth } from '@/lib/auth';
+import { phoneServices } from '@/platform/phone';
 import { useSession } from '@/stores/session';
+import { openSession } from '../stand-ins/fake-accounts';
 import { onePage } from '../stand-ins/fake-data';
 import { createFakeServer } from '../stand-ins/fake-server';
 import { aUser, newId } from '../stand-ins/records';
@@ -85,6 +88,36 @@ test('signing out wipes the lost card from the device', async () => {
   act(() => router.push('/sign-out'));
   await press('Sign out');
   expect(await everythingInAsyncStorage()).not.toMatch(/Metformin|Dar Ajyad/);
+});
+
+test('what a guest typed on the card moves into the account, and is gone after signing out', async () => {
+  const { server } = await renderApp({ link: '/lost', screens: { 'sign-out': SignOut } });
+  await press('Edit card');
+  await type('Name', 'Sumarni');
+  await type('Medical notes', 'Metformin 500 mg');
+  await press('Save card');
+  await act(() => createAuth(phoneServices('')).signIn(openSession(server.data, aUser())));
+  expect(await screen.findByText('Metformin 500 mg')).toBeOnTheScreen();
+  act(() => router.push('/sign-out'));
+  await press('Sign out');
+  expect(await everythingInAsyncStorage()).not.toContain('Metformin');
+});
+
+test('a number typed for one leader does not stay beside the name of the next', async () => {
+  const [user, server] = [aUser(), createFakeServer()];
+  const ledBy = (leaderName: string) =>
+    server.handle({ listLostCards: () => onePage([lostCard.parse({ id: user.id, name: user.name, leaderName })]) });
+  ledBy('Ahmad Fauzi');
+  const { restart } = await renderApp({ link: '/lost', user, server });
+  await screen.findByText('Ahmad Fauzi');
+  await press('Edit card');
+  await type('Leader’s phone', '+966500000100');
+  await press('Save card');
+  expect(await screen.findByText('+966 50 000 0100')).toBeOnTheScreen();
+  ledBy('Hasan Basri');
+  await restart();
+  expect(await screen.findByText('Hasan Basri')).toBeOnTheScreen();
+  expect(screen.queryByText('+966 50 000 0100')).toBeNull();
 });
 
 test('the dua counter ticks at each tap, and buzzes otherwise at the goal', async () => {

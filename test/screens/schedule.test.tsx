@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
 import { createFakeServer } from '../stand-ins/fake-server';
-import { anOffering, anOrder, aSlot, aUser } from '../stand-ins/records';
+import { tripHandlers } from '../stand-ins/fake-trips';
+import { aDocument, anOffering, anOrder, aSlot, aUser } from '../stand-ins/records';
 import { letTimePass, press, renderApp } from './render-app';
 
 const mockEvents = new Map<string, Partial<Calendar.Event>>();
@@ -26,9 +27,12 @@ async function openApp(link: string, granted = true) {
   mockEvents.clear();
   const user = aUser();
   const offering = anOffering({ slots: [aSlot({ startDate: '2057-03-15', endDate: '2057-03-23' })] });
-  const server = createFakeServer({ orders: [anOrder(user, offering, { status: 'paid' })] });
+  const server = createFakeServer({
+    orders: [anOrder(user, offering, { status: 'paid' })],
+    documents: [aDocument(user, { type: 'vaccination', state: 'verified', expiryDate: '2057-03-14' })],
+  });
   server.handle({
-    getOrderPlan: () => ({ itinerary: [{ title: 'Fly to Madinah' }], visaIncluded: true }),
+    ...tripHandlers(server.data, { itinerary: [{ title: 'Fly to Madinah' }], visaIncluded: true }),
     getCalendarFile: () => new Blob(['BEGIN:VCALENDAR']),
   });
   const saveFile = jest.fn();
@@ -90,4 +94,11 @@ test('with the calendar denied, the trip is handed over as a file', async () => 
     mediaType: 'text/calendar',
   });
   expect(mockEvents.size).toBe(0);
+});
+
+test('Health and Documents both ask to renew a certificate that expires before the trip', async () => {
+  const { restart } = await openApp('/umrah/health');
+  expect(await screen.findByText('Renew')).toBeOnTheScreen();
+  await restart('/documents');
+  expect(await screen.findByText('Renew')).toBeOnTheScreen();
 });

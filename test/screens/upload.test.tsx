@@ -59,7 +59,8 @@ async function openSheet(documentType: DocumentType): Promise<{ server: FakeServ
   const user = aUser();
   const onClose = jest.fn();
   const screens = { sheet: () => <UploadSheet traveller={user} type={documentType} onClose={onClose} /> };
-  const { server } = await renderApp({ user, link: '/sheet', screens });
+  const { privateFiles } = createMemoryFiles();
+  const { server } = await renderApp({ user, link: '/sheet', screens, services: { privateFiles } });
   return { server, onClose };
 }
 
@@ -159,6 +160,32 @@ describe('the queue', () => {
     expect(kept.size).toBe(0);
   });
 
+  test('has the file before a dead connection is tried, so closing the app loses nothing', async () => {
+    const { server, restart } = await openDocuments();
+    server.handle({ uploadFile: () => new Promise(() => undefined) });
+    await press(/Photo/);
+    await press('Take a photo');
+    await press('Upload');
+    server.handle({ uploadFile: () => ({ fileKey: crypto.randomUUID() }) });
+    await restart();
+    expect(await screen.findByText('In review')).toBeOnTheScreen();
+    expect(server.callsTo('uploadFile')).toHaveLength(2);
+  });
+
+  test('asks before an old file replaces one that was filed meanwhile', async () => {
+    const { server, user, setOnline } = await queuePhoto();
+    const addDocument = jest
+      .fn()
+      .mockRejectedValueOnce(new Refusal('edited_meanwhile'))
+      .mockResolvedValue(aDocument(user));
+    server.handle({ addDocument });
+    await setOnline(true);
+    expect(await screen.findByRole('button', { name: 'Keep the newer' })).toBeOnTheScreen();
+    await press('Use this file');
+    await letTimePass(1000);
+    expect(addDocument.mock.calls.map(([{ replaces }]) => replaces)).toEqual([null, undefined]);
+  });
+
   test('takes over after a lost reply, with the same key and without sending the bytes again', async () => {
     const { server } = await openDocuments();
     server.loseNextReply('addDocument');
@@ -246,4 +273,16 @@ describe('when the system ends the app behind the camera', () => {
     expect(await screen.findByText(/the photo was lost/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
   });
+});
+
+test('replacing a rejected other document names it, and keeps its label', async () => {
+  const { server, user, restart } = await openDocuments();
+  const rejected = aDocument(user, { type: 'other', label: 'KTP', state: 'rejected', rejectReason: 'Blurred' });
+  server.data.documents.push(rejected);
+  await restart();
+  await press(/^Replace: KTP/);
+  await press('Take a photo');
+  await press('Upload');
+  await letTimePass(1000);
+  expect(server.callsTo('addDocument')).toMatchObject([{ input: { label: 'KTP', replaces: rejected.id } }]);
 });

@@ -9,6 +9,7 @@ import { KeepAwake } from '@/components/umrah/KeepAwake';
 import { useSaveFile } from '@/hooks/account/use-private-files';
 import { useKeepLostCards, useLostCards } from '@/hooks/umrah/use-lost-cards';
 import { useTripNow } from '@/hooks/use-trips';
+import { call } from '@/lib/call';
 import { useSession } from '@/stores/session';
 
 const waysBack = lostCardFields.filter((field) => /(Hotel|Phone)$/.test(field));
@@ -31,7 +32,7 @@ export default function LostScreen(): ReactElement {
   const tonight = hotelAt(stays, now);
   const thisTrip = stays.find(({ tripEndDate }) => tripEndDate >= dayInRiyadh(now))?.tripEndDate;
   const otherNights = stays.filter(
-    (stay) => stay !== tonight && stay.tripEndDate === thisTrip && stay.endDate >= dayInRiyadh(now),
+    (stay) => stay !== tonight && stay.tripEndDate === thisTrip && stay.endDate > dayInRiyadh(now),
   );
   const edit = (): void => setEditing(true);
   const print = (): void =>
@@ -44,6 +45,9 @@ export default function LostScreen(): ReactElement {
   return (
     <Page
       {...page}
+      footer={
+        card.leaderPhone ? <Button icon="call" label={t('callLeader')} onPress={() => call(card.leaderPhone)} /> : null
+      }
       band={
         cards.length > 1 && <ChoiceChips label={t('whose')} options={bearers} value={card.id} onChange={setChosenId} />
       }

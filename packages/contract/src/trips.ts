@@ -89,6 +89,7 @@ const check = z.object({
   validUntil: stated,
   lastsUntil: stated,
   rejectReason: stated,
+  label: stated,
   dueDate: stated,
 });
 

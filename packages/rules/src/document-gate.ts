@@ -113,7 +113,7 @@ export function documentProblems(
   return told.map((fault) => ({ ...fault, travellerId: traveller.id, travellerName: traveller.name }));
 }
 
-const passportNoOf = ({ documents }: DocumentedTraveller): string | null | undefined =>
+export const passportNoOf = ({ documents }: { documents: readonly HeldDocument[] }): string | null | undefined =>
   documents.find(({ type }) => type === 'passport')?.passportNo;
 
 /** Names each traveller whose passport has the number of an earlier one's. */

@@ -1,5 +1,5 @@
 import type { CalendarDate } from './calendar';
-import { documentShortfall, lastValidDay, type HeldDocument } from './document-gate';
+import { documentShortfall, lastValidDay, passportNoOf, type HeldDocument } from './document-gate';
 import { isOpenCheck, type ReadinessCheck } from './readiness';
 import type { VisaState } from './roster';
 import type { SlotDates } from './sales';
@@ -23,7 +23,7 @@ export interface TravellerFacts extends Named {
   userId: string;
   birthDate: CalendarDate | null;
   gender: Gender | null;
-  documents: readonly (HeldDocument & { rejectReason: string | null })[];
+  documents: readonly (HeldDocument & { rejectReason: string | null; label?: string | null })[];
 }
 
 type Journey = TripOf<ReadinessOrder>;
@@ -65,8 +65,9 @@ function checkArrangedVisa(
 }
 
 function checkHeld(document: TravellerFacts['documents'][number], occasions: SlotDates[]): ReadinessCheck {
-  const { type: step, state, rejectReason } = document;
-  if (state === 'rejected') return { step, finding: state, rejectReason: rejectReason ?? '' };
+  const { type: step, state, rejectReason, label } = document;
+  if (state === 'rejected')
+    return { step, finding: state, rejectReason: rejectReason ?? '', label: label ?? undefined };
   const shortfall = documentShortfall(document, occasions);
   const finding = shortfall?.reason ?? (state === 'verified' ? 'fine' : state);
   return { step, finding, validUntil: shortfall?.validUntil, lastsUntil: lastValidDay(document) };
@@ -123,9 +124,6 @@ function checkOrders({ id }: Named, { orders }: Journey): ReadinessCheck[] {
     { step: 'confirmation', finding: unconfirmed ? 'unconfirmed' : 'fine', orderId: unconfirmed?.id },
   ];
 }
-
-const passportNoOf = ({ documents }: TravellerFacts): string | null | undefined =>
-  documents.find(({ type }) => type === 'passport')?.passportNo;
 
 /** Every step of one traveller, in full. `party` is all who are on its orders. */
 export function checkTraveller(

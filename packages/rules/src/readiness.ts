@@ -58,6 +58,8 @@ export interface ReadinessCheck {
   /** The day that the one on file does last until. */
   lastsUntil?: CalendarDate;
   rejectReason?: string;
+  /** Of a rejected `other` document. */
+  label?: string;
   dueDate?: CalendarDate;
 }
 

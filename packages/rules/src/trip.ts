@@ -76,10 +76,12 @@ const reaches = ({ dates }: TripOf, date: CalendarDate): boolean =>
 function tripForVisa<Trip extends TripOf>(trips: Trip[], visa: PlannedOrder): Trip | undefined {
   const ahead = trips.filter(({ dates }) => dates && dates.startDate >= visa.orderedOn);
   const theirs = ahead.filter((trip) => travellersOf(trip).some(({ id }) => isOn(visa, id)));
+  // Only a package names all who go. A room or a flight of their own may not.
+  const open = ahead.filter(({ orders }) => orders.every(({ category }) => category !== 'package'));
   const lacksOne = ({ orders }: Trip): boolean =>
     !orders.some((order) => order.visaIncluded || order.category === 'visa');
   // One that comes long after the only trip that needs it is late, and no trip of its own.
-  return theirs.find((trip) => reaches(trip, visa.startDate)) ?? theirs.filter(lacksOne).at(-1);
+  return [...theirs, ...open].find((trip) => reaches(trip, visa.startDate)) ?? theirs.filter(lacksOne).at(-1);
 }
 
 function tripForExtra<Trip extends TripOf>(trips: Trip[], { startDate, orderedOn }: PlannedOrder): Trip | undefined {

@@ -19,13 +19,13 @@ type Fact = 'name' | 'noun' | 'title' | 'partner' | 'time' | 'amount' | 'reason'
 const t = i18n.getFixedT(null, 'readiness');
 
 function factsOf(
-  { step, traveller, orderId, rejectReason = '', validUntil }: Check,
+  { step, traveller, orderId, rejectReason = '', validUntil, label }: Check,
   { orders }: ShownTrip,
 ): Record<Fact, string> {
   const order = orders.find(({ id }) => id === orderId);
   return {
     name: traveller.name,
-    noun: isDocumentStep(step) ? t(`nouns.${step}`) : '',
+    noun: label ?? (isDocumentStep(step) ? t(`nouns.${step}`) : ''),
     title: order?.title ?? '',
     partner: order?.partnerName ?? '',
     time: order ? formatTime(order.expiresAt) : '',

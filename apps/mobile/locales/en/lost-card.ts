@@ -4,6 +4,7 @@ export const lostCard = {
   whose: 'Whose card',
   how: 'Stay where you are, and show this to an officer or a shopkeeper.',
   incomplete: 'Add a hotel or a phone number, so that someone can help.',
+  callLeader: 'Phone the leader',
   tonight: 'Tonight’s hotel',
   room: 'Room {{room}}',
   way: {

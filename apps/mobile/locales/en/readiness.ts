@@ -85,7 +85,7 @@ export const readiness = {
     same_number: 'Another traveller has the same number',
     depends_on_vaccine: 'The shot is over {{years}} years old, so it depends on the vaccine',
     no_bed: 'Some nights have no hotel',
-    unregistered: '{{partner}} needs some more for the ministry',
+    unregistered: '{{partner}} needs more details for the ministry',
     other_booking: 'Not settled yet, on a relative’s booking',
     arranged: 'Arranged through a relative’s booking',
     delivered: 'Delivered by {{partner}}. Tap to open it.',

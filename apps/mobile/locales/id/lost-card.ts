@@ -6,6 +6,7 @@ export const lostCard: typeof en = {
   whose: 'Kartu milik',
   how: 'Tetaplah di tempat, lalu tunjukkan kartu ini kepada petugas atau penjaga toko.',
   incomplete: 'Tambahkan hotel atau nomor telepon agar orang lain dapat menolong.',
+  callLeader: 'Hubungi ketua rombongan',
   tonight: 'Hotel malam ini',
   room: 'Kamar {{room}}',
   way: {

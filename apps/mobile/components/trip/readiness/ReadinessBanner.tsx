@@ -47,7 +47,7 @@ function NextTask({ trip, onOpen }: ReadinessBannerProps): ReactElement {
 /** How far the trip is from ready, and the most urgent step, one tap from being mended. */
 export function ReadinessBanner({
   trip,
-  heading = readinessHeading(trip),
+  heading,
   eyebrow = whoseTrip(trip),
   onOpen,
 }: ReadinessBannerProps): ReactElement {
@@ -59,8 +59,8 @@ export function ReadinessBanner({
       <Head {...(onOpen && { onPress: onOpen })} style={styles.head}>
         {eyebrow ? <Text variant="small">{eyebrow}</Text> : null}
         <Row wrap justify="between" gap="xs">
-          <Text variant="heading" level={onOpen ? undefined : 2}>
-            {heading}
+          <Text variant={heading ? 'title' : 'heading'} level={onOpen ? undefined : 2}>
+            {heading ?? readinessHeading(trip)}
           </Text>
           <Text variant="label" underline={onOpen !== undefined}>
             {total > 0 ? t('score', { done, total }) : t('unchecked')}

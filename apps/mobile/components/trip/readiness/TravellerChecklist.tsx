@@ -30,7 +30,7 @@ export function TravellerChecklist({ checklist, trip }: { checklist: Checklist; 
         {checks.map((check) => (
           <CheckRow
             key={check.step}
-            title={t(`steps.${check.step}`)}
+            title={check.label ?? t(`steps.${check.step}`)}
             check={{ ...check, traveller }}
             trip={trip}
             onMend={mend}

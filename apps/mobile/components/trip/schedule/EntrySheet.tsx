@@ -116,7 +116,7 @@ export function EntrySheet({ entry: { id, ...known }, onSaved, onClose }: EntryS
         </FormField>
       )}
       <DateField label={t(`${kind}.end`)} min={start.value} {...useField(control, 'endDate')} />
-      <TextField multiline label={t(`${kind}.note`)} {...useField(control, 'note')} />
+      <TextField label={t(`${kind}.note`)} {...useField(control, 'note')} />
       <IconText icon="people">{t('shared')}</IconText>
       {id ? <RemoveButton id={id} onRemoved={onClose} /> : null}
     </FormSheet>

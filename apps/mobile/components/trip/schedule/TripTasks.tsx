@@ -29,7 +29,7 @@ export function TripTasks({ trip }: { trip: ShownTrip }): ReactElement | null {
       ) : (
         <CardList>
           {tasks.slice(0, SHOWN).map((task, index) => {
-            const step = t(`steps.${task.step}`);
+            const step = task.label ?? t(`steps.${task.step}`);
             const ofAnOrder = task.step === 'payment' || task.step === 'confirmation' || task.finding === 'ordered';
             return (
               <CheckRow
