@@ -52,7 +52,7 @@ test('a sorted list pages to its end, and keeps its place', async ({ given, open
   );
 
   const page = await open('/services?category=extra&q=cempaka');
-  await page.getByRole('button', { name: 'Sort by: Soonest' }).click();
+  await page.getByRole('button', { name: 'Sort by: Best match' }).click();
   await page.getByRole('radio', { name: 'Highest price' }).click();
   await cards(page, 'Kurma 25 kg').hover();
 

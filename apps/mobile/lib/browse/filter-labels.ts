@@ -5,7 +5,7 @@ import { dotted, formatDistance, formatNumber } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
 import type { CatalogView, FilterName, Narrowing } from './catalog-link';
 
-const MONTHS_OFFERED = 6;
+const MONTHS_OFFERED = 12;
 const MOST_STARS = 5;
 
 const t = i18n.getFixedT(null, 'filters');

@@ -1,5 +1,5 @@
 import type { Offering, Stay } from '@sesafar/contract';
-import { type Category, cities } from '@sesafar/rules';
+import { baseRoomOf, cities, type Category } from '@sesafar/rules';
 import { dotted, formatDistance } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
 import type { IconName } from '@/lib/ui/icons';
@@ -93,8 +93,10 @@ export function describeFacts(offering: Described): FactLine[] {
 
 type Highlight = [icon: IconName, text: string | undefined];
 
-const highlightsOf: Record<Category, (offering: Described) => Highlight[]> = {
-  package({ facts }) {
+type Highlighted = Described & Pick<Offering, 'roomUpgrades'>;
+
+const highlightsOf: Record<Category, (offering: Highlighted) => Highlight[]> = {
+  package({ facts, roomUpgrades: { length: count } }) {
     const stay = facts.stays?.find(({ city }) => city === 'makkah');
     return [
       ['airplane-outline', dotted(facts.departureCity, describeFlag('directFlight', facts.directFlight))],
@@ -104,6 +106,12 @@ const highlightsOf: Record<Category, (offering: Described) => Highlight[]> = {
           counted('stars', stay?.stars),
           stay?.distanceMetres !== undefined && formatDistance(stay.distanceMetres),
         ),
+      ],
+      [
+        'people-outline',
+        count > 0
+          ? dotted(i18n.t(`room.names.${baseRoomOf({ facts })}`, { ns: 'terms' }), t('moreRooms', { count }))
+          : undefined,
       ],
     ];
   },
@@ -123,6 +131,6 @@ const highlightsOf: Record<Category, (offering: Described) => Highlight[]> = {
 };
 
 /** The one or two stated facts by which people choose between cards. */
-export function describeHighlights(offering: Described): Highlight[] {
+export function describeHighlights(offering: Highlighted): Highlight[] {
   return highlightsOf[offering.category](offering).filter(([, text]) => text);
 }

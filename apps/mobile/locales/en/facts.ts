@@ -34,6 +34,8 @@ export const facts = {
     contents: 'What is in it',
     handover: 'Handed over',
   },
+  moreRooms_one: '+{{count}} room type',
+  moreRooms_other: '+{{count}} room types',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   readyIn_one: 'Ready in {{count}} day',

@@ -2,11 +2,6 @@ export const stay = {
   chooseNights: 'Choose your nights',
   chooseDay: 'Choose the day',
   hourLater: 'You give the time at checkout.',
-  fit: {
-    before: 'Your stay at {{title}} begins on {{date}}, so these nights fit your trip.',
-    after: 'Your stay at {{title}} ends on {{date}}, so these nights fit your trip.',
-    overlaps: 'You already have {{title}} for {{dates}}, which shares nights with these.',
-  },
   checkIn: 'Check-in',
   checkOut: 'Check-out',
   tapADay: 'Tap a day',

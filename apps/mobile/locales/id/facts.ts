@@ -36,6 +36,8 @@ export const facts: typeof en = {
     contents: 'Isi',
     handover: 'Penyerahan',
   },
+  moreRooms_one: '+{{count}} tipe kamar',
+  moreRooms_other: '+{{count}} tipe kamar',
   days_one: '{{count}} hari',
   days_other: '{{count}} hari',
   readyIn_one: 'Proses {{count}} hari',

@@ -4,11 +4,6 @@ export const stay: typeof en = {
   chooseNights: 'Pilih tanggal menginap',
   chooseDay: 'Pilih tanggal',
   hourLater: 'Jamnya diisi saat memesan.',
-  fit: {
-    before: 'Anda check-in di {{title}} pada {{date}}, jadi tanggal ini pas dengan perjalanan Anda.',
-    after: 'Anda check-out dari {{title}} pada {{date}}, jadi tanggal ini pas dengan perjalanan Anda.',
-    overlaps: 'Tanggal ini bertumpuk dengan pesanan Anda di {{title}}, {{dates}}.',
-  },
   checkIn: 'Check-in',
   checkOut: 'Check-out',
   tapADay: 'Ketuk tanggal',

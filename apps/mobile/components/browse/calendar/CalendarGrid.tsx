@@ -94,11 +94,13 @@ function Day({ date }: { date?: DateData }): ReactElement | null {
 
 export function CalendarGrid(props: MonthCalendarProps): ReactElement {
   const { min, max, value } = props;
-  const { startDate = min } = value;
+  const { startDate = '' } = value;
+  const opensAt = min <= startDate && startDate <= max ? startDate : undefined;
   return (
     <Shown value={props}>
       <Calendar
-        initialDate={startDate < min || startDate > max ? min : startDate}
+        current={opensAt ?? min}
+        initialDate={opensAt}
         firstDay={1}
         hideExtraDays
         customHeader={Header}

@@ -42,7 +42,7 @@ export function PriceFilter({ draft, change }: DraftProps): ReactElement {
         hideLabel={category === 'package'}
         error={price < minPrice ? t('pricesReversed') : undefined}
       >
-        <Grid minItemWidth={widths.tile} gap="sm">
+        <Grid minItemWidth={widths.fact} gap="sm">
           <MoneyField
             hideLabel
             label={t('lowestPrice')}

@@ -14,7 +14,7 @@ export function OfferingRail({
   const wide = useWide();
   const { columns, onLayout } = useColumns(widths.card, space.md);
   const cards = offerings.map((offering) => <OfferingCard key={offering.id} offering={offering} {...filtered} />);
-  if (!wide) return <Rail>{cards}</Rail>;
+  if (!wide) return <Rail itemWidth={widths.tile + space.lg}>{cards}</Rail>;
   return (
     <View onLayout={onLayout}>
       <Grid minItemWidth={widths.card}>{cards.slice(0, columns)}</Grid>

@@ -11,6 +11,7 @@ import { useCompared } from '@/hooks/browse/use-compared';
 import { useSavedOfferings } from '@/hooks/browse/use-saved-offerings';
 import type { Choice } from '@/lib/browse/choice';
 import { comparisonLink, MOST_COMPARED } from '@/lib/browse/comparison';
+import { formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 
 interface CompareSheetProps {
@@ -54,11 +55,11 @@ export function CompareSheet({ offering, choice: { quote, room }, similar, onClo
           cards.length > 0 && (
             <Field key={source.label} label={source.label}>
               <CardList>
-                {cards.map(({ id, category, title, partnerName, priceIdr, photo }) => (
+                {cards.map(({ id, category, title, partnerName, priceIdr, photo, daily, nextSlot }) => (
                   <CheckboxRow
                     key={id}
                     label={title}
-                    hint={dotted(partnerName, formatRupiah(priceIdr))}
+                    hint={`${partnerName}\n${dotted(formatRupiah(priceIdr), !daily && nextSlot && formatDay(nextSlot.startDate))}`}
                     trailing={<OfferingPicture offeringId={id} category={category} photo={photo} size={sizes.target} />}
                     value={ticked.includes(id)}
                     onChange={() => toggle(id)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TripClashes } from '@/components/account/trips/TripClashes';
 import { StayPicker } from '@/components/browse/calendar/StayPicker';
 import { Column, IconText, Notice, Section } from '@/components/ui';
 import type { Choosing } from '@/hooks/browse/use-choice';
@@ -9,7 +10,6 @@ import { describeNightPrice } from '@/lib/browse/price-words';
 import { formatDateRange, formatDayRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { OffSale, SlotPicker } from './SlotPicker';
-import { StayFit } from './StayFit';
 
 interface DateChoiceProps extends Choosing {
   choice: Choice;
@@ -75,7 +75,7 @@ export function DateChoice(props: DateChoiceProps): ReactElement {
           )}
         </IconText>
       )}
-      {quote && byNight && <StayFit {...quote} />}
+      {quote && byNight && <TripClashes offering={offering} dates={quote} />}
     </Section>
   );
 }

@@ -2,6 +2,7 @@ import { widths } from '@sesafar/design-tokens';
 import { type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { depositOffer } from '@sesafar/rules';
 import { ReportButton } from '@/components/browse/reports/ReportButton';
 import { DepositTerms } from '@/components/browse/terms/SaleTerms';
 import { BelowTheFold, Column, Row, Section, Text, useWide } from '@/components/ui';
@@ -34,9 +35,14 @@ interface OfferingBodyProps extends Choosing {
 export function OfferingBody({ narrow, datesRef, children, ...props }: OfferingBodyProps): ReactElement {
   const { t } = useTranslation('offering');
   const wide = useWide() && !narrow;
-  const choice = choose(props.offering, props.wish, useSaleDay());
+  const today = useSaleDay();
+  const choice = choose(props.offering, props.wish, today);
   const { slot, quote, room } = choice;
   const offering = asChosen(props.offering, choice);
+
+  const takesDeposit = offering.slots.some(({ startDate, endDate }) =>
+    depositOffer(offering, { startDate: offering.daily ? endDate : startDate, priceIdr: Infinity }, today),
+  );
 
   const gallery = <Gallery offering={offering} wide={wide} />;
   const choosing = (
@@ -51,7 +57,7 @@ export function OfferingBody({ narrow, datesRef, children, ...props }: OfferingB
         value={room}
         onChange={(next) => props.onWish({ room: next })}
       />
-      <DepositTerms terms={offering} startDate={quote?.startDate} />
+      {takesDeposit && <DepositTerms terms={offering} startDate={quote?.startDate} />}
     </Column>
   );
   const contents = (

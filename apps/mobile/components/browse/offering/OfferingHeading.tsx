@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, CardList, Column, IconText, ListRow, Notice, Text } from '@/components/ui';
-import { dotted, formatRating } from '@/lib/figures';
+import { dotted, formatDistance, formatRating } from '@/lib/figures';
 import { LicenceLine } from './LicenceLine';
 
 /** What it is, who sells it, and any reason for care. */
@@ -22,6 +22,9 @@ export function OfferingHeading({ offering }: { offering: Offering }): ReactElem
           {dotted(
             reviewCount > 0 ? `(${t('reviews.count', { count: reviewCount })})` : t('catalog:unrated'),
             t(`catalog:cities.${offering.city}`),
+            offering.category === 'hotel' &&
+              offering.distanceMetres !== null &&
+              formatDistance(offering.distanceMetres),
             facts.departureCity && t('from', { city: facts.departureCity }),
           )}
         </IconText>
