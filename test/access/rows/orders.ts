@@ -13,7 +13,7 @@ export const orderRows = [
   row('listOrders', users, () => ({ limit: 100 })),
   row('getOrder', [...family, ...fulfillers], theOrder),
   row('getOrder', [...family, 'admin'], (s) => idOf(s.fresh.hold()), { of: 'unpaid' }),
-  row('getOrderPlan', family, theOrder),
+  row('getOrderPlan', [...family, 'staff'], theOrder),
   row('getOrderTerms', [...family, ...fulfillers], theOrder),
   row('getOrderTerms', [...family, 'admin'], (s) => idOf(s.fresh.hold()), { of: 'unpaid' }),
   row('listOrderAnnouncements', [...family, ...fulfillers], theOrder),
