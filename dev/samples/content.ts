@@ -2,6 +2,7 @@ import type { Input } from '@sesafar/contract';
 import { articleKinds } from '@sesafar/rules';
 import { experiences } from './articles/experiences';
 import { guides } from './articles/guides';
+import { inEnglish } from './articles/in-english';
 import { news } from './articles/news';
 import { artPhoto, uploadPicture } from './pictures';
 import type { Story } from './world';
@@ -70,7 +71,7 @@ const numbers: Input<'addEmergencyNumber'>[] = [
 
 export const content: Story = ({ at, stack, logins: { admin } }) => {
   for (const kind of articleKinds) {
-    for (const { cover, daysAgo, ...text } of articles[kind]) {
+    for (const { cover, daysAgo, ...text } of [...articles[kind], ...inEnglish[kind]]) {
       at(-(daysAgo ?? 1), async () =>
         admin.createArticle({
           ...text,

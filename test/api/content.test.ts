@@ -24,6 +24,34 @@ describe('articles', () => {
     expect(await guest.getArticle({ id })).toMatchObject({ ...text, readingMinutes: 1 });
   });
 
+  test.each([
+    ['id', ['id 1', 'id 3', 'en 2', 'en 4']],
+    ['en-GB', ['en 2', 'en 4', 'id 1', 'id 3']],
+  ])('a reader of %s pages through their own language first', async (language, expected) => {
+    const written = await Promise.all(
+      ([undefined, 'en', 'id', 'en'] as const).map((own, at) =>
+        admin.createArticle({
+          ...text,
+          kind: 'article',
+          language: own,
+          title: String(at + 1),
+          publishedAt: inHours(-1 - at),
+        }),
+      ),
+    );
+    const read = [];
+    for (let cursor: string | null = ''; cursor !== null;) {
+      const response = await fetch(`${stack.apiUrl}/articles?kind=article&limit=1&cursor=${cursor}`, {
+        headers: { 'Accept-Language': language },
+      });
+      const page = (await response.json()) as Awaited<ReturnType<typeof guest.listArticles>>;
+      read.push(...page.items.map((article) => `${article.language} ${article.title}`));
+      cursor = page.nextCursor;
+    }
+    await Promise.all(written.map(({ id }) => admin.deleteArticle({ id })));
+    expect(read).toEqual(expected);
+  });
+
   test('the feed pages through one kind, newest first, and loses none that share a moment', async () => {
     const moments = [inHours(-1), inHours(-2)];
     const written = await Promise.all(

@@ -82,6 +82,62 @@ describe('an offering', () => {
     });
   });
 
+  test('takes its terms as typed and in any order, keeps them in a copy, and drops them again', async () => {
+    const { partner, offering } = await given.offering({
+      priceIdr: 32_000_000,
+      depositIdr: 'Rp 5.000.000',
+      roomUpgrades: [
+        { room: 'double', extraIdr: '5.000.000' },
+        { room: 'quad', extraIdr: 0 },
+        { room: 'triple', extraIdr: 2_000_000 },
+      ],
+      requiredDocs: ['passport'],
+      laterDocs: ['passport', 'photo'],
+      docsDueDays: '21',
+      cancelFees: [
+        { daysBefore: 7, percent: 90 },
+        { daysBefore: 21, percent: 50 },
+      ],
+    });
+    const terms = {
+      depositIdr: 5_000_000,
+      balanceDueDays: 30,
+      roomUpgrades: [
+        { room: 'triple', extraIdr: 2_000_000 },
+        { room: 'double', extraIdr: 5_000_000 },
+      ],
+      laterDocs: ['photo'],
+      docsDueDays: 21,
+      cancelFees: [
+        { daysBefore: 21, percent: 50 },
+        { daysBefore: 7, percent: 90 },
+      ],
+    };
+    expect(offering).toMatchObject(terms);
+    expect(await partner.updateOffering({ id: offering.id, title: 'Umrah Rajab' })).toMatchObject(terms);
+    expect(await partner.duplicateOffering({ id: offering.id, title: 'Salinan' })).toMatchObject(terms);
+    await partner.updateOffering({ id: offering.id, depositIdr: 0, roomUpgrades: [] });
+    expect((await guest.listOfferings({ ids: [offering.id] })).items).toMatchObject([
+      { depositIdr: null, roomUpgrades: [] },
+    ]);
+  });
+
+  test('is not overwritten by an editor who saw an older value of the same field', async () => {
+    const { partner, offering } = await given.offering({ facts: { days: 9 } });
+    const { id, priceIdr, facts, lat } = offering;
+    const reprice = (to: number) => partner.updateOffering({ id, priceIdr: to, seen: { priceIdr } });
+    expect(await tally([reprice(7), reprice(8)])).toEqual({ ok: 1, '409 edited_meanwhile': 1 });
+    const saved = (await guest.getOffering({ id })).priceIdr;
+    expect(await outcomeOf(reprice(saved))).toBe('ok');
+    await expect(
+      partner.updateOffering({ id, priceIdr: 9, facts: {}, seen: { priceIdr, facts } }),
+    ).rejects.toMatchObject({ details: { fields: ['priceIdr'] } });
+    expect(await partner.updateOffering({ id, facts: { days: 12 }, seen: { priceIdr, facts, lat } })).toMatchObject({
+      priceIdr: saved,
+      facts: { days: 12 },
+    });
+  });
+
   test('takes facts as a form holds them, and its card leaves out the itinerary', async () => {
     const itinerary = [{ title: 'Jakarta to Jeddah' }];
     const { partner, offering } = await given.offering({
@@ -109,6 +165,13 @@ describe('an offering', () => {
     ['lng', { lat: 21.42 }],
     ['lat', { lat: 39.82, lng: 21.42 }],
     ['priceIdr', { priceIdr: 0 }],
+    ['facts.stays.0.lat', { facts: { stays: [{ city: 'makkah' as const, lat: 39.82, lng: 21.42 }] } }],
+    ['daily', { daily: true }],
+    ['depositIdr', { priceIdr: 5_000_000, depositIdr: 5_000_000 }],
+    ['roomUpgrades', { category: 'hotel' as const, roomUpgrades: [{ room: 'double' as const, extraIdr: 1 }] }],
+    ['roomUpgrades', { roomUpgrades: [{ room: 'quad' as const, extraIdr: 1 }] }],
+    ['cancelFees', { cancelFees: [30, 7].map((daysBefore) => ({ daysBefore, percent: daysBefore })) }],
+    ['cancelFees', { cancelFees: [10, 20].map((percent) => ({ daysBefore: 7, percent })) }],
     ['slots.0.endDate', { slots: [{ startDate: '2030-03-15', endDate: '2030-03-14', quota: 1 }] }],
   ])('is refused with a bad %s', async (field, wish) => {
     await expect(given.offering(wish)).rejects.toMatchObject({ code: 'invalid_request', details: { field } });
@@ -123,13 +186,48 @@ describe('a slot', () => {
       order,
       slot: { id },
     } = await given.order({ category: 'hotel', checkout: { quantity: 3 } });
-    const moved = { startDate: given.inDays(-2), endDate: given.inDays(5) };
+    const moved = { startDate: given.inDays(2), endDate: given.inDays(5) };
     expect(await outcomeOf(partner.updateSlot({ id, quota: 2 }))).toBe('409 quota_below_booked');
     expect(await outcomeOf(partner.updateSlot({ id, ...moved }))).toBe('409 dates_frozen');
     expect(await partner.updateSlot({ id, quota: 3 })).toMatchObject({ quota: 3, booked: 3, onSale: true });
     await pilgrim.cancelOrder({ id: order.id });
     expect(await outcomeOf(partner.updateSlot({ id, endDate: moved.endDate }))).toBe('400 invalid_request');
-    expect(await partner.updateSlot({ id, ...moved })).toMatchObject({ ...moved, onSale: false });
+    expect(await partner.updateSlot({ id, ...moved })).toMatchObject({ ...moved, onSale: true });
+  });
+
+  const from = (day: number) => ({ startDate: given.inDays(day), endDate: given.inDays(day + 8) });
+
+  test('moves neither into the past nor onto another, and one that lies in the past can be corrected', async () => {
+    const { partner, offering } = await given.offering({
+      slots: [-335, 60].map((day) => ({ ...from(day), quota: 5 })),
+    });
+    const [mistyped, id] = offering.slots.map((slot) => slot.id) as [string, string];
+    expect(await outcomeOf(partner.updateSlot({ id, ...from(-305) }))).toBe('400 invalid_request');
+    expect(await outcomeOf(partner.updateSlot({ id, startDate: given.inDays(-305) }))).toBe('400 invalid_request');
+    expect(await outcomeOf(partner.addOfferingSlots({ id: offering.id, ...from(-305), quota: 5 }))).toBe(
+      '400 invalid_request',
+    );
+    expect(await outcomeOf(partner.updateSlot({ id: mistyped, ...from(60) }))).toBe('409 dates_taken');
+    await partner.updateSlot({ id: mistyped, ...from(30), extraIdr: '6.000.000' });
+    expect((await guest.listOfferings({ ids: [offering.id] })).items).toMatchObject([
+      { slotCount: 2, nextSlot: from(30), priceIdr: offering.priceIdr + 6_000_000 },
+    ]);
+  });
+
+  test('can be deleted once nothing is booked, and its ended order still opens', async () => {
+    const { partner, pilgrim, offering, order, slot } = await given.order();
+    const { id, startDate, endDate } = slot;
+    expect(await outcomeOf(partner.deleteSlot({ id }))).toBe('409 dates_frozen');
+    await pilgrim.cancelOrder({ id: order.id });
+    expect(await tally(times(2, () => partner.deleteSlot({ id })))).toEqual({ ok: 2 });
+
+    expect((await partner.getOwnOffering({ id: offering.id })).slots).toEqual([]);
+    expect((await partner.listDepartures({})).items).toEqual([]);
+    expect(await outcomeOf(partner.updateSlot({ id, closed: false }))).toBe('404 not_found');
+    expect((await guest.listOfferings({ ids: [offering.id] })).total).toBe(0);
+    expect(await outcomeOf(pilgrim.placeOrder(checkoutOf(offering, pilgrim)))).toMatch(/^409/);
+    expect(await pilgrim.getOrder({ id: order.id })).toMatchObject({ status: 'cancelled', startDate });
+    expect(await partner.addOfferingSlots({ id: offering.id, startDate, endDate, quota: 5 })).toEqual({ added: 1 });
   });
 
   test('is either booked or cut to nothing, when both are tried at once', async () => {
@@ -159,5 +257,97 @@ describe('a slot', () => {
     expect(await listed()).toBe(0);
     await partner.updateSlot({ id, closed: false });
     expect(await listed()).toBe(1);
+  });
+});
+
+describe('a season', () => {
+  const day = given.inDays;
+  const season = (first: number, last: number) => ({ startDate: day(first), endDate: day(last), quota: 5 });
+
+  /** Ten nights from day 30, with two rooms taken on days 32 and 33. */
+  async function bookedSeason() {
+    const { partner, offering, slot } = await given.offering({
+      category: 'hotel',
+      daily: true,
+      slots: [season(30, 39)],
+    });
+    await given.order({ partner, offering, checkout: { startDate: day(32), endDate: day(34), quantity: 2 } });
+    const setDays = (first: number, last: number, own: { quota?: number; extraIdr?: number }) =>
+      partner.setSeasonDays({ id: slot.id, from: day(first), to: day(last), ...own });
+    return { partner, offering, id: slot.id, setDays, termsVersion: slot.termsVersion };
+  }
+
+  test('has days with their own quota and extra, each set without touching the other', async () => {
+    const { partner, id, setDays, termsVersion } = await bookedSeason();
+    expect(await setDays(33, 34, { quota: 2 })).toMatchObject({ termsVersion });
+    const dearer = await setDays(34, 35, { extraIdr: 400_000 });
+    expect(dearer.termsVersion).not.toBe(termsVersion);
+    expect(await partner.updateSlot({ id, quota: 9 })).toMatchObject({
+      booked: 2,
+      mostLeft: 9,
+      days: [
+        { date: day(32), quota: 9, booked: 2, extraIdr: 0 },
+        { date: day(33), quota: 2, booked: 2, extraIdr: 0 },
+        { date: day(34), quota: 2, booked: 0, extraIdr: 400_000 },
+        { date: day(35), quota: 9, booked: 0, extraIdr: 400_000 },
+      ],
+    });
+    expect((await setDays(30, 39, { quota: 9, extraIdr: 0 })).days).toMatchObject([
+      { date: day(32) },
+      { date: day(33), quota: 9 },
+    ]);
+  });
+
+  test('refuses, whole, a change that would undercut a booking or leave its bounds', async () => {
+    const { partner, offering, id, setDays } = await bookedSeason();
+    const before = await guest.getOffering({ id: offering.id });
+    await expect(setDays(30, 39, { quota: 1, extraIdr: 7 })).rejects.toMatchObject({
+      code: 'quota_below_booked',
+      details: { booked: 2, date: day(32) },
+    });
+    const outOfBounds = [
+      setDays(29, 30, { quota: 3 }),
+      setDays(39, 40, { quota: 3 }),
+      setDays(31, 30, {}),
+      setDays(30, 30, { quota: 6 }),
+    ];
+    expect(await tally(outOfBounds)).toEqual({ '400 invalid_request': 4 });
+    expect(await outcomeOf(partner.updateSlot({ id, quota: 1 }))).toBe('409 quota_below_booked');
+    const dropsBookings = [
+      partner.updateSlot({ id, startDate: day(33) }),
+      partner.deleteSlot({ id }),
+      partner.updateOffering({ id: offering.id, daily: false }),
+    ];
+    expect(await tally(dropsBookings)).toEqual({ '409 dates_frozen': 3 });
+    const rival = await given.partner({ category: 'hotel' });
+    expect(await outcomeOf(rival.setSeasonDays({ id, from: day(30), to: day(30), quota: 0 }))).toBe('403 forbidden');
+    expect(await guest.getOffering({ id: offering.id })).toEqual(before);
+  });
+
+  test('grows and shrinks around its booked days, and never overlaps another', async () => {
+    const { partner, offering, id } = await bookedSeason();
+    const sells = async (night: number) =>
+      (await guest.listOfferings({ ids: [offering.id], checkIn: day(night) })).total;
+    await partner.updateSlot({ id, startDate: day(32), endDate: day(45) });
+    expect([await sells(31), await sells(45)]).toEqual([0, 1]);
+    expect(await outcomeOf(partner.addOfferingSlots({ id: offering.id, ...season(45, 50) }))).toBe('409 dates_taken');
+    expect(await outcomeOf(partner.addOfferingSlots({ id: offering.id, ...season(46, 46 + 731) }))).toBe(
+      '400 invalid_request',
+    );
+    await partner.addOfferingSlots({ id: offering.id, ...season(46, 50) });
+    expect(await outcomeOf(partner.updateSlot({ id, endDate: day(46) }))).toBe('409 dates_taken');
+  });
+
+  test('is made of a fixed block and back, while nothing is booked', async () => {
+    const {
+      partner,
+      offering: { id },
+    } = await given.offering({ category: 'hotel', slots: [season(30, 34)] });
+    const sells = async (last: number) =>
+      (await guest.listOfferings({ ids: [id], checkIn: day(30), checkOut: day(last) })).total;
+    await partner.updateOffering({ id, daily: true });
+    expect([await sells(32), await sells(35), await sells(36)]).toEqual([1, 1, 0]);
+    await partner.updateOffering({ id, daily: false });
+    expect([await sells(32), await sells(34)]).toEqual([0, 1]);
   });
 });

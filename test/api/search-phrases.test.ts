@@ -32,3 +32,8 @@ test('at least 57 of sixty phrases put a right offering in the first three', asy
   expect(searchPhrases).toHaveLength(60);
   expect(searchPhrases.length - missed.length, missed.join('\n')).toBeGreaterThanOrEqual(57);
 });
+
+test('no two sample offerings of a category share a cover', () => {
+  const covers = sampleOfferings.map(({ seller, art }) => `${companies[seller].category} ${art[0]}`);
+  expect(covers).toEqual([...new Set(covers)]);
+});

@@ -4,13 +4,17 @@ import { createAccountStore } from './account-store';
 /** Stands for the id of an offering that has never been saved. */
 export const NEW_OFFERING = 'new';
 
-/** What a partner typed and has not saved, by the offering's id. */
-export const useOfferingDrafts = createAccountStore<{ drafts: Partial<Record<string, OfferingValues>> }>(
-  'offering-drafts',
-  1,
-  { drafts: {} },
-);
+type ById = Partial<Record<string, OfferingValues>>;
 
-export function keepOfferingDraft(id: string, values: OfferingValues | undefined): void {
-  useOfferingDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [id]: values } }));
+/** By the offering's id: what a partner typed and has not saved, and what the form held before that. */
+export const useOfferingDrafts = createAccountStore<{ drafts: ById; seen: ById }>('offering-drafts', 1, {
+  drafts: {},
+  seen: {},
+});
+
+export function keepOfferingDraft(id: string, draft?: { values: OfferingValues; seen: OfferingValues }): void {
+  useOfferingDrafts.setState(({ drafts, seen }) => ({
+    drafts: { ...drafts, [id]: draft?.values },
+    seen: { ...seen, [id]: draft?.seen },
+  }));
 }

@@ -1,4 +1,7 @@
+import type { Language } from '@sesafar/rules';
+
 export interface SampleArticle {
+  language?: Language;
   title: string;
   summary: string;
   /** An illustration in ../art. */

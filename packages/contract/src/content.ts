@@ -4,6 +4,8 @@ import { id, ifStated, instant, line, optionalText, problem, rupiah, text, typed
 
 export const articleText = z.object({
   kind: z.enum(articleKinds),
+  /** A new article is in Indonesian unless it says. */
+  language: z.enum(languages).optional(),
   title: line(150),
   summary: optionalText(240).optional(),
   /** Markdown. */
@@ -19,6 +21,7 @@ export const articleDetails = articleText.extend({
 export const articleCard = z.object({
   id: z.string(),
   kind: z.enum(articleKinds),
+  language: z.enum(languages),
   title: z.string(),
   summary: z.string(),
   /** For `getArticleCover`. */

@@ -18,6 +18,11 @@ export const catalogRows = [
   row('listOfferingReviews', anyone, (s) => idOf(s.offering)),
   row('getPartnerPage', anyone, (s) => ({ id: s.partner.partnerId })),
   row('listPartnerReviews', anyone, (s) => ({ id: s.partner.partnerId })),
+  row('deleteSlot', ['partner'], async (s) => idOf((await s.fresh.offering()).slots[0]!)),
+  row('setSeasonDays', [], (s) => ({ id: s.slot.id, from: s.slot.startDate, to: s.slot.startDate, quota: 1 }), {
+    // This partner sells extras, which have no seasons. Nobody else gets far enough to be told so.
+    but: { partner: '400 invalid_request' },
+  }),
   row('saveOffering', users, (s) => idOf(s.offering)),
   row('saveOffering', [], (s) => idOf(s.draft), { ...hiddenDraft, but: { guest: '401', suspended: '403' } }),
   row('listSavedOfferings', users),

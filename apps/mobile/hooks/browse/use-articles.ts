@@ -1,12 +1,21 @@
+import { useEffect } from 'react';
 import { HOUR_MS, type ArticleKind } from '@sesafar/rules';
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { type ApiList, type ApiQuery, useApi, useApiList, useApiMutation, useApiQuery } from '@/hooks/use-api';
 import { useWatchForNews } from '@/hooks/use-on-screen';
 import { useUser } from '@/hooks/use-session';
-import { queryKeyOf } from '@/lib/query-client';
+import { i18n } from '@/lib/i18n';
+import { invalidateRoutes, queryKeyOf } from '@/lib/query-client';
 import { toastError } from '@/lib/toast-error';
 
 export function useArticles(kind?: ArticleKind): ApiList<'listArticles'> {
+  const queryClient = useQueryClient();
+  // The server puts the reader's language first.
+  useEffect(() => {
+    const reorder = (): void => void invalidateRoutes(queryClient, ['listArticles']);
+    i18n.on('languageChanged', reorder);
+    return () => i18n.off('languageChanged', reorder);
+  }, [queryClient]);
   return useApiList('listArticles', { kind }, useWatchForNews());
 }
 

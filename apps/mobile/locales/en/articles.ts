@@ -4,6 +4,7 @@ export const articles = {
   seeAll: 'See all articles',
   kinds: { article: 'Article', news: 'News', experience: 'Experience' },
   shelves: { all: 'All', article: 'Articles', news: 'News', experience: 'Experiences' },
+  writtenIn: { id: 'In Indonesian', en: 'In English' },
   readingTime: '{{minutes}} min read',
   empty: { title: 'Nothing to read here yet', body: 'New articles appear as our team publishes them.' },
   saved: {

@@ -14,6 +14,8 @@ export const content = {
   titleField: 'Title',
   preview: 'Preview',
   articles: {
+    language: 'Written in',
+    languageHint: 'Readers see their own language first.',
     title: 'Articles',
     latest: 'Latest: {{title}}',
     none: 'Nothing published yet',

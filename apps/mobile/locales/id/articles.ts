@@ -6,6 +6,7 @@ export const articles: typeof en = {
   seeAll: 'Lihat semua artikel',
   kinds: { article: 'Artikel', news: 'Berita', experience: 'Pengalaman' },
   shelves: { all: 'Semua', article: 'Artikel', news: 'Berita', experience: 'Pengalaman' },
+  writtenIn: { id: 'Bahasa Indonesia', en: 'Bahasa Inggris' },
   readingTime: 'Baca {{minutes}} menit',
   empty: { title: 'Belum ada bacaan di sini', body: 'Tulisan baru muncul begitu tim kami menerbitkannya.' },
   saved: {

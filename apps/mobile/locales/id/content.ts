@@ -16,6 +16,8 @@ export const content: typeof en = {
   titleField: 'Judul',
   preview: 'Pratinjau',
   articles: {
+    language: 'Bahasa tulisan',
+    languageHint: 'Pembaca melihat tulisan dalam bahasanya lebih dulu.',
     title: 'Artikel',
     latest: 'Terbaru: {{title}}',
     none: 'Belum ada yang terbit',

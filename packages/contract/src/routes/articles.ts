@@ -11,7 +11,8 @@ export const articlesRoutes = {
   listArticles: {
     method: 'GET',
     path: '/articles',
-    summary: 'Published articles, news and experiences, newest first, without their bodies',
+    summary:
+      "Published articles, news and experiences without their bodies: the newest first, and the caller's `Accept-Language` before the other",
     access: 'public',
     reads: ['articles'],
     input: feedQuery,

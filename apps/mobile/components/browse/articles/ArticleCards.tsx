@@ -7,6 +7,7 @@ import { Card, Column, Row, Text } from '@/components/ui';
 import { formatPastDay } from '@/lib/elapsed';
 import { dotted } from '@/lib/figures';
 import { ArticleCover, COVER_SHAPE } from './ArticleCover';
+import { LanguageTag } from './LanguageTag';
 
 interface CardProps {
   article: ArticleCard;
@@ -45,6 +46,7 @@ export function ArticleRow({ article, brief, onPress = () => open(article), chil
         <Column grow gap="xs" align="start">
           <Text variant="label">{article.title}</Text>
           <Byline article={article} brief={brief} />
+          <LanguageTag language={article.language} />
           {children}
         </Column>
       </Row>
@@ -64,6 +66,7 @@ export function ArticleTile({ article }: CardProps): ReactElement {
             {article.summary}
           </Text>
         ) : null}
+        <LanguageTag language={article.language} />
       </Column>
     </Card>
   );

@@ -6,12 +6,13 @@ import { Bundled, Column, Divider, Row, SkeletonText, Tag, Text } from '@/compon
 import { useBundled } from '@/hooks/use-bundled';
 import { formatDate } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
+import { LanguageTag } from './LanguageTag';
 
-type Shown = Pick<Article, 'kind' | 'title' | 'body'> & Partial<Pick<Article, 'summary' | 'publishedAt'>>;
+type Shown = Pick<Article, 'kind' | 'title' | 'body'> & Partial<Pick<Article, 'language' | 'summary' | 'publishedAt'>>;
 
 /** All of an article under its cover, for its reader and for its editor's preview. */
 export function ArticleText({
-  article: { kind, title, summary, body, publishedAt },
+  article: { kind, language, title, summary, body, publishedAt },
 }: {
   article: Shown;
 }): ReactElement {
@@ -21,6 +22,7 @@ export function ArticleText({
     <Column role="article">
       <Row wrap>
         <Tag label={t(`kinds.${kind}`)} tone="solid" />
+        <LanguageTag language={language} />
         <Text variant="small" tone="muted">
           {dotted(publishedAt && formatDate(publishedAt), t('readingTime', { minutes: readingMinutes(body) }))}
         </Text>

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useUpload } from '@/hooks/account/use-upload';
 import { useApiMutation } from '@/hooks/use-api';
+import { useLanguage } from '@/hooks/use-language';
 import { showRefusal, useSchemaForm } from '@/hooks/use-schema-form';
 import { serverNow } from '@/lib/server-clock';
 import type { PickedFile } from '@/platform/types/file-picker';
@@ -23,10 +24,11 @@ export interface ArticleEditing {
 }
 
 export function useArticleEditor(article: Article | undefined, onSaved: (saved: Article) => void): ArticleEditing {
-  const { id = 'new', kind = 'article', title = '', summary = '', body = '' } = article ?? {};
-  const savedText = { kind, title, summary, body };
+  const own = useLanguage();
+  const { id = 'new', kind = 'article', language = own, title = '', summary = '', body = '' } = article ?? {};
+  const savedText = { kind, language, title, summary, body };
   const [unsaved, setUnsaved] = useState(() => useArticleDrafts.getState().drafts[id]);
-  const form = useSchemaForm(articleText, unsaved ?? savedText);
+  const form = useSchemaForm(articleText, { ...savedText, ...unsaved });
   const [cover, setCover] = useState<PickedFile | null>();
   const [saving, setSaving] = useState<Saving>();
   // A retry must send the same body, or a lost reply would publish the article twice.

@@ -25,6 +25,10 @@ export function useOwnOffering(id = ''): ApiQuery<'getOwnOffering'> {
   return useApiQuery('getOwnOffering', { id }, { staleTime: 0, enabled: id !== '' });
 }
 
+export function useSeasons(offeringId: string): ApiQuery<'getOwnOffering'> {
+  return useApiQuery('getOwnOffering', { id: offeringId }, { ...showsHolds, staleTime: 0 });
+}
+
 export function useDepartures(filter: Input<'listDepartures'>): ApiList<'listDepartures'> {
   return useApiList('listDepartures', filter, showsHolds);
 }

@@ -1,29 +1,36 @@
 import {
-  itineraryDay,
+  extraIdr,
   offeringDetails,
-  offeringFacts,
   plainSaleTerms,
+  rupiah,
   slotSeries,
-  stay,
   type Offering,
-  type Partner,
+  type OfferingFacts,
 } from '@sesafar/contract';
 import {
-  type Category,
+  baseRoomOf,
   categoryUnits,
-  type City,
-  distanceMetres,
-  type DocumentType,
-  mosqueOf,
+  MAX_PRICE_IDR,
   parsePosition,
+  roomSharings,
   weeklySlots,
+  type Category,
+  type DocumentType,
+  type RoomSharing,
+  type RoomUpgrade,
 } from '@sesafar/rules';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 type SeriesValues = Partial<z.output<typeof slotSeries>>;
 
+const termNames = ['daily', 'depositIdr', 'balanceDueDays', 'laterDocs', 'docsDueDays', 'cancelFees'] as const;
+
+/** What a draft that 1.0.0 kept on the device lacks. */
+export const saleTermParts = [...termNames, 'roomExtras' as const];
+
 const typedAsSaved = [
+  ...termNames,
   'title',
   'description',
   'city',
@@ -41,20 +48,37 @@ type TypedAsSaved = Pick<Offering, (typeof typedAsSaved)[number]>;
 export type OfferingValues = TypedAsSaved & {
   priceIdr?: number;
   position: string;
+  /** What each room type costs on top of the price. One without an amount is not sold. */
+  roomExtras: Partial<Record<RoomSharing, number>>;
   /** The first dates of a new offering. */
   series: SeriesValues;
 };
 
-const filledIn = (lines: string[] | undefined): string[] | undefined => lines?.filter((line) => line.trim());
+const filledIn = (lines: string[]): string[] => lines.filter((line) => line.trim());
 
-function withoutBlanks({ inclusions, exclusions, facts, series, ...values }: OfferingValues): object {
+export function withoutBlanks({
+  inclusions,
+  exclusions,
+  facts,
+  series,
+  ...values
+}: OfferingValues): Omit<OfferingValues, 'series'> & { series?: SeriesValues } {
+  const hasDates = (series.startDate ?? series.endDate ?? series.quota ?? series.extraIdr) !== undefined;
   return {
     ...values,
     inclusions: filledIn(inclusions),
     exclusions: filledIn(exclusions),
-    facts: { ...facts, contents: filledIn(facts.contents) },
-    series: (series.startDate ?? series.endDate ?? series.quota) === undefined ? undefined : series,
+    facts: { ...facts, contents: facts.contents && filledIn(facts.contents) },
+    series: hasDates ? { ...series, weeks: values.daily ? 1 : series.weeks } : undefined,
   };
+}
+
+export function roomUpgradesOf(typed: Pick<OfferingValues, 'roomExtras'> & { facts?: OfferingFacts }): RoomUpgrade[] {
+  const base = baseRoomOf({ facts: typed.facts ?? {} });
+  return roomSharings.flatMap((room) => {
+    const amount = typed.roomExtras[room];
+    return room === base || amount === undefined ? [] : [{ room, extraIdr: amount }];
+  });
 }
 
 export const offeringForm = z.preprocess(
@@ -66,9 +90,18 @@ export const offeringForm = z.preprocess(
         .trim()
         .refine((typed) => !typed || parsePosition(typed)),
       series: slotSeries.optional(),
+      roomExtras: z.partialRecord(z.enum(roomSharings), extraIdr.optional()),
+      depositIdr: rupiah(1, MAX_PRICE_IDR).nullable(),
     })
-    .transform(({ position, series, ...details }) => ({
-      details: { ...details, lat: null, lng: null, ...parsePosition(position) },
+    .required({ balanceDueDays: true, docsDueDays: true })
+    .transform(({ position, series, roomExtras, ...details }) => ({
+      details: {
+        ...details,
+        roomUpgrades: roomUpgradesOf({ roomExtras, facts: details.facts }),
+        lat: null,
+        lng: null,
+        ...parsePosition(position),
+      },
       slots: series ? weeklySlots(series) : [],
     })),
 );
@@ -82,7 +115,10 @@ const usualDocuments: Partial<Record<Category, DocumentType[]>> = {
 };
 
 export function blankOffering(category: Category): OfferingValues {
+  const { roomUpgrades, ...terms } = plainSaleTerms;
   return {
+    ...terms,
+    roomExtras: {},
     title: '',
     description: '',
     city: 'makkah',
@@ -98,71 +134,16 @@ export function blankOffering(category: Category): OfferingValues {
   };
 }
 
+export function writePosition({ lat, lng }: { lat?: number | null; lng?: number | null }): string {
+  return lat && lng ? `${lat.toFixed(6)}, ${lng.toFixed(6)}` : '';
+}
+
 export function valuesOf(offering: Offering): OfferingValues {
-  const { priceIdr, lat, lng } = offering;
   return {
     ...(Object.fromEntries(typedAsSaved.map((name) => [name, offering[name]])) as TypedAsSaved),
-    priceIdr,
-    position: lat === null ? '' : `${lat.toFixed(6)}, ${lng?.toFixed(6)}`,
+    priceIdr: offering.priceIdr,
+    position: writePosition(offering),
+    roomExtras: Object.fromEntries(offering.roomUpgrades.map((upgrade) => [upgrade.room, upgrade.extraIdr])),
     series: {},
-  };
-}
-
-/** Showing a list in a form gives it the value `[]`, which is no change. */
-export function sameValues(one: OfferingValues, other: OfferingValues): boolean {
-  const withoutEmptyLists = (_key: string, value: unknown): unknown =>
-    Array.isArray(value) && value.length === 0 ? undefined : value;
-  return JSON.stringify(one, withoutEmptyLists) === JSON.stringify(other, withoutEmptyLists);
-}
-
-export function metresFromMosque(position: string, city: City): number | null {
-  const place = parsePosition(position);
-  return place ? Math.round(distanceMetres(place, mosqueOf(city))) : null;
-}
-
-function readableFacts({ stays, itinerary, ...facts }: OfferingValues['facts']): Offering['facts'] {
-  return Object.assign(
-    {
-      stays: stays?.flatMap((each) => stay.safeParse(each).data ?? []),
-      itinerary: itinerary?.flatMap((each) => itineraryDay.safeParse(each).data ?? []),
-    },
-    ...Object.entries({ ...facts, contents: filledIn(facts.contents) }).map(
-      ([name, value]) => offeringFacts.safeParse({ [name]: value }).data,
-    ),
-  ) as Offering['facts'];
-}
-
-/** The offering that these values would make, leaving out whatever cannot be read yet. */
-export function previewOf(values: OfferingValues, partner: Partner, saved: Offering | undefined): Offering {
-  const series = slotSeries.safeParse(values.series).data;
-  return {
-    id: '',
-    partnerId: partner.id,
-    partner,
-    category: partner.category,
-    status: 'draft',
-    rating: 0,
-    reviewCount: 0,
-    slots: (series ? weeklySlots(series) : []).map((slot) => ({
-      ...slot,
-      id: slot.startDate,
-      booked: 0,
-      extraIdr: slot.extraIdr ?? 0,
-      onSale: true,
-      termsVersion: '',
-    })),
-    ...plainSaleTerms,
-    ...saved,
-    ...values,
-    priceIdr: values.priceIdr || 0,
-    belowReferenceIdr: null,
-    placeholders: [],
-    facts: readableFacts(values.facts),
-    inclusions: filledIn(values.inclusions) ?? [],
-    exclusions: filledIn(values.exclusions) ?? [],
-    lat: null,
-    lng: null,
-    ...parsePosition(values.position),
-    distanceMetres: metresFromMosque(values.position, values.city),
   };
 }

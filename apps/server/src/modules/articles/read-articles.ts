@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, isNull, lte, sql, type SQL } from 'driz
 import { z } from 'zod';
 import { id as recordId, type Parsed } from '@sesafar/contract';
 import { articles, hasWords } from '@sesafar/database';
+import { languages } from '@sesafar/rules';
 import type { Answer, Caller, Download, Viewer } from '../../http/handler';
 import { readCursor, selectPage, toPage } from '../../http/paging';
 import { found } from '../../http/records';
@@ -13,29 +14,35 @@ export const cardColumns = allButBody;
 
 export const isPublished = (now: Date): SQL => lte(articles.publishedAt, now);
 
-const feedCursor = z.tuple([z.iso.datetime().regex(/^[12]/), recordId]);
+const feedCursor = z.tuple([z.iso.datetime().regex(/^[12]/), recordId, z.enum(languages)]);
 
 export async function listArticles(
   { db, clock }: Services,
-  _caller: Caller,
+  reader: Caller,
   { kind, cursor, limit }: Parsed<'listArticles'>,
 ): Promise<Answer<'listArticles'>> {
-  const last = readCursor(cursor, feedCursor);
-  const rows = await db
-    .select(cardColumns)
-    .from(articles)
-    .where(
-      and(
-        isPublished(clock.now()),
-        kind && eq(articles.kind, kind),
-        // The date alone too: beside the bound on "now", PostgreSQL would not start its scan from the pair.
-        last && lte(articles.publishedAt, new Date(last[0])),
-        last && sql`(${articles.publishedAt}, ${articles.id}) < (${last[0]}, ${last[1]})`,
-      ),
-    )
-    .orderBy(desc(articles.publishedAt), desc(articles.id))
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => [row.publishedAt, row.id]);
+  const end = readCursor(cursor, feedCursor);
+  const inTurn = [...new Set([reader.language, ...languages])];
+  const rows: Answer<'listArticles'>['items'] = [];
+  for (const language of inTurn.slice(end ? inTurn.indexOf(end[2]) : 0)) {
+    const last = end?.[2] === language ? end : undefined;
+    const which = and(
+      eq(articles.language, language),
+      isPublished(clock.now()),
+      kind && eq(articles.kind, kind),
+      // The date alone too: beside the bound on "now", PostgreSQL would not start its scan from the pair.
+      last && lte(articles.publishedAt, new Date(last[0])),
+      last && sql`(${articles.publishedAt}, ${articles.id}) < (${last[0]}, ${last[1]})`,
+    );
+    const newestFirst = db
+      .select(cardColumns)
+      .from(articles)
+      .where(which)
+      .orderBy(desc(articles.publishedAt), desc(articles.id));
+    rows.push(...(await newestFirst.limit(limit + 1 - rows.length)));
+    if (rows.length > limit) break;
+  }
+  return toPage(rows, limit, (row) => [row.publishedAt, row.id, row.language]);
 }
 
 export async function getArticle(

@@ -20,18 +20,22 @@ export function refuseIfOfAnotherCategory(category: Category, { unit, facts = {}
   if (foreign) throw invalidField(`facts.${foreign[0]}`, `Not a fact of the category ${category}`);
 }
 
-export function distanceToMosque({
-  city,
-  lat = null,
-  lng = null,
-}: Pick<OfferingDetails, 'city' | 'lat' | 'lng'>): number | null {
+type Place = Pick<OfferingDetails, 'city' | 'lat' | 'lng'>;
+
+function measure({ city, lat = null, lng = null }: Place, path = ''): number | null {
   if (lat === null && lng === null) return null;
   if (lat === null || lng === null)
-    throw invalidField(lat === null ? 'lat' : 'lng', 'A position needs both lat and lng');
+    throw invalidField(path + (lat === null ? 'lat' : 'lng'), 'A position needs both lat and lng');
   const metres = Math.round(distanceMetres({ lat, lng }, mosqueOf(city)));
   if (metres > MAX_METRES_FROM_MOSQUE)
-    throw invalidField('lat', 'This position is far from the city. Are lat and lng swapped?');
+    throw invalidField(`${path}lat`, 'This position is far from the city. Are lat and lng swapped?');
   return metres;
+}
+
+/** Refuses a position that must be a slip, the offering's own or one of its hotels'. */
+export function distanceToMosque(offering: Place & Pick<OfferingDetails, 'facts'>): number | null {
+  offering.facts?.stays?.forEach((stay, index) => measure(stay, `facts.stays.${index}.`));
+  return measure(offering);
 }
 
 /** Attaches the photos that are new, and discards those that were left out. */

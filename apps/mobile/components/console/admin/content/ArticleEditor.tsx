@@ -1,6 +1,6 @@
 import type { Article } from '@sesafar/contract';
 import { sizes } from '@sesafar/design-tokens';
-import { articleKinds } from '@sesafar/rules';
+import { articleKinds, languages } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,7 +30,8 @@ export const ARTICLE_LIST = '/admin/content/articles';
 const toList = (): void => goBack(ARTICLE_LIST);
 
 function ArticleFields({ form: { control } }: Pick<ArticleEditing, 'form'>): ReactElement {
-  const { t } = useTranslation(['content', 'articles']);
+  const { t } = useTranslation(['content', 'articles', 'auth']);
+  const language = useField(control, 'language');
   const { value, onChange } = useField(control, 'kind');
   return (
     <>
@@ -40,6 +41,14 @@ function ArticleFields({ form: { control } }: Pick<ArticleEditing, 'form'>): Rea
           options={articleKinds.map((kind) => ({ value: kind, label: t(`articles:kinds.${kind}`) }))}
           value={value}
           onChange={onChange}
+        />
+      </Field>
+      <Field label={t('articles.language')} hint={t('articles.languageHint')}>
+        <Segments
+          label={t('articles.language')}
+          options={languages.map((code) => ({ value: code, label: t(`auth:languages.${code}`) }))}
+          value={language.value}
+          onChange={language.onChange}
         />
       </Field>
       <TextField label={t('titleField')} {...useField(control, 'title')} />

@@ -1,4 +1,4 @@
-import { isRefusal, type Parsed, routes } from '@sesafar/contract';
+import { type Parsed, routes } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, SelectField, Text, toast, useField } from '@/components/ui';
@@ -7,6 +7,7 @@ import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { dotted } from '@/lib/figures';
 import { SeriesFields } from './SeriesFields';
+import { explainDates } from './explain-dates';
 
 interface AddDatesSheetProps {
   offerings: readonly { id: string; title: string }[];
@@ -20,12 +21,12 @@ export function AddDatesSheet({ offerings, offeringId, onClose }: AddDatesSheetP
   const form = useSchemaForm(routes.addOfferingSlots.input, { id: only?.id ?? offeringId, weeks: 1 });
   const { control } = form;
   const offering = useField(control, 'id');
-  const startDate = useField(control, 'startDate');
-  const days = useOwnOffering(offering.value).data?.facts.days;
+  const dates = { startDate: useField(control, 'startDate'), endDate: useField(control, 'endDate') };
+  const chosen = useOwnOffering(offering.value).data;
   const add = useApiMutation('addOfferingSlots');
-  const tooSoon = isRefusal(add.error, 'invalid_request') && add.variables?.startDate === startDate.value;
 
-  async function save(series: Parsed<'addOfferingSlots'>): Promise<void> {
+  async function save(typed: Parsed<'addOfferingSlots'>): Promise<void> {
+    const series = chosen?.daily ? { ...typed, weeks: 1 } : typed;
     const { added } = await add.mutateAsync(series);
     toast(dotted(t('done', { count: added }), added < series.weeks && t('skipped', { count: series.weeks - added })));
   }
@@ -41,10 +42,16 @@ export function AddDatesSheet({ offerings, offeringId, onClose }: AddDatesSheetP
           {...offering}
         />
       )}
+      {chosen?.daily && (
+        <Text variant="small" tone="muted">
+          {t('seasonHint')}
+        </Text>
+      )}
       <SeriesFields
-        days={days}
-        startDate={{ ...startDate, error: tooSoon && startDate.error ? t('tooSoon') : startDate.error }}
-        endDate={useField(control, 'endDate')}
+        {...explainDates(dates, add.error, chosen)}
+        days={chosen?.facts.days}
+        daily={chosen?.daily}
+        extraIdr={useField(control, 'extraIdr')}
         quota={useField(control, 'quota')}
         weeks={useField(control, 'weeks')}
       />

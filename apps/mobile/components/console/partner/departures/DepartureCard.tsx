@@ -1,6 +1,6 @@
 import type { Departure } from '@sesafar/contract';
 import { colors, radii, sizes } from '@sesafar/design-tokens';
-import { dayInRiyadh, MINUTE_MS, seatsLeft } from '@sesafar/rules';
+import { dayInRiyadh, formatRupiah, MINUTE_MS, seatsLeft } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,8 @@ export function seatsOf(departure: Departure): Record<(typeof seatKinds)[number]
   const { booked, held, office = 0 } = departure;
   return { office, paid: booked - held - office, held, free: seatsLeft(departure) };
 }
+
+export const describeExtra = ({ extraIdr }: Departure): string => (extraIdr > 0 ? `+${formatRupiah(extraIdr)}` : '');
 
 /** Only a picture: the figures beside it say the same. */
 export function SeatsBar({ departure }: { departure: Departure }): ReactElement {
@@ -54,7 +56,8 @@ interface DepartureCardProps {
 
 export function DepartureCard({ departure, onPress, chosen, untitled }: DepartureCardProps): ReactElement {
   const { t } = useTranslation('departures');
-  const { title, startDate, endDate, booked, quota } = departure;
+  const { title, startDate, endDate, booked, quota, daily } = departure;
+  const about = dotted(!untitled && title, describeExtra(departure));
   return (
     <Card variant={chosen ? 'chosen' : 'hairline'} aria-current={chosen} onPress={onPress}>
       <Column gap="xxs">
@@ -62,20 +65,28 @@ export function DepartureCard({ departure, onPress, chosen, untitled }: Departur
           <Text variant="label">{formatDateRange(startDate, endDate)}</Text>
           <SalesTag departure={departure} />
         </Row>
-        {!untitled && <Text variant="small">{title}</Text>}
+        {about ? <Text variant="small">{about}</Text> : null}
       </Column>
-      <SeatsBar departure={departure} />
-      <Row wrap justify="between">
+      {daily ? (
         <Text variant="caption" tone="muted">
-          {dotted(
-            Boolean(departure.office) && t('officeSeats', { office: departure.office ?? 0 }),
-            t('seatLine', seatsOf(departure)),
-          )}
+          {t('seasonLine', { quota, count: booked })}
         </Text>
-        <Text variant="caption" strong>
-          {t('filled', { booked, quota })}
-        </Text>
-      </Row>
+      ) : (
+        <>
+          <SeatsBar departure={departure} />
+          <Row wrap justify="between">
+            <Text variant="caption" tone="muted">
+              {dotted(
+                Boolean(departure.office) && t('officeSeats', { office: departure.office ?? 0 }),
+                t('seatLine', seatsOf(departure)),
+              )}
+            </Text>
+            <Text variant="caption" strong>
+              {t('filled', { booked, quota })}
+            </Text>
+          </Row>
+        </>
+      )}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import {
   CardList,
   ChoiceChips,
   Column,
+  goBack,
   ListRow,
   Loaded,
   PagedList,
@@ -23,6 +24,7 @@ import { formatDate } from '@/lib/dates';
 import { describeQuantity } from '@/lib/order/order-words';
 import { Announcements } from './Announcements';
 import { DepartureSteps } from './DepartureSteps';
+import { SeasonCalendar } from './SeasonCalendar';
 import { SeatsPanel } from './SeatsPanel';
 
 function withUnverifiedDocuments(booked: ManifestOrder[]): ManifestOrder[] {
@@ -60,7 +62,13 @@ function ManifestHeading({
 }
 
 /** One departure: its seats, its announcements and its manifest, over the steps that all its orders can take. */
-export function DeparturePane({ id }: { id: string }): ReactElement {
+export function DeparturePane({
+  id,
+  onDeleted = () => goBack('/partner/quota'),
+}: {
+  id: string;
+  onDeleted?: () => void;
+}): ReactElement {
   const { t } = useTranslation(['manifest', 'roster']);
   const query = useDeparture(id);
   const manifest = useManifest({ id, limit: MAX_PAGE_SIZE });
@@ -83,7 +91,8 @@ export function DeparturePane({ id }: { id: string }): ReactElement {
             query={{ ...manifest, data, refetch: () => Promise.all([query.refetch(), manifest.refetch()]) }}
             header={
               <Column gap="xl">
-                <SeatsPanel departure={departure} />
+                <SeatsPanel departure={departure} onDeleted={onDeleted} />
+                {departure.daily && <SeasonCalendar departure={departure} />}
                 {!departure.daily && (
                   <CardList variant="outlined">
                     <ListRow

@@ -55,7 +55,7 @@ export function Quota(): ReactElement {
         filters={filters}
         empty={past ? t('emptyPast', { returnObjects: true }) : { ...t('empty', { returnObjects: true }), action: add }}
         renderItem={(departure, choice) => <DepartureCard departure={departure} {...choice} />}
-        renderDetail={(id) => <DeparturePane id={id} />}
+        renderDetail={(id, choose) => <DeparturePane id={id} onDeleted={() => choose(undefined)} />}
       />
       {adding && <AddDatesSheet offerings={offerings ?? []} offeringId={offeringId} onClose={() => setAdding(false)} />}
     </>

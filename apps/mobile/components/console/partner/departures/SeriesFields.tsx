@@ -2,7 +2,7 @@ import { calendarDate, MAX_REPEAT_WEEKS, MAX_TRIP_DAYS } from '@sesafar/contract
 import { addDays, addWeeks } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type BoundField, DateField, Grid, NumberField, Stepper } from '@/components/ui';
+import { DateField, Grid, MoneyField, NumberField, Stepper, type BoundField } from '@/components/ui';
 import { formatDate } from '@/lib/dates';
 
 type DayField = Omit<BoundField<string>, 'value'> & { value: string | undefined };
@@ -39,17 +39,36 @@ export function DateFields({ startDate, endDate, days }: DateFieldsProps): React
 /** The contract also takes a count as text, though these fields only ever hold numbers. */
 type CountField = Omit<BoundField<number>, 'value'> & { value: unknown };
 
-export function QuotaField({ value, ...field }: CountField & { hint?: string }): ReactElement {
-  const { t } = useTranslation('departures');
-  return <NumberField label={t('quota')} {...field} value={value as number | undefined} />;
+interface QuotaFieldsProps {
+  /** The slot is a season. */
+  daily?: boolean;
+  quota: CountField & { hint?: string };
+  extraIdr: CountField & { hint?: string };
 }
 
-/** A slot, and how many weeks in a row it runs. */
+export function QuotaFields({ daily, quota, extraIdr }: QuotaFieldsProps): ReactElement {
+  const { t } = useTranslation('departures');
+  return (
+    <Grid maxColumns={2}>
+      <NumberField label={t(daily ? 'dayQuota' : 'quota')} {...quota} value={quota.value as number | undefined} />
+      <MoneyField
+        label={t('extra')}
+        hint={t(daily ? 'dayExtraHint' : 'extraHint')}
+        {...extraIdr}
+        value={extraIdr.value as number | undefined}
+      />
+    </Grid>
+  );
+}
+
+/** A slot and how many weeks in a row it runs, or one season. */
 export function SeriesFields({
+  daily,
   quota,
+  extraIdr,
   weeks,
   ...dates
-}: DateFieldsProps & { quota: CountField; weeks: CountField }): ReactElement {
+}: DateFieldsProps & QuotaFieldsProps & { weeks: CountField }): ReactElement {
   const { t } = useTranslation('departures', { keyPrefix: 'add' });
   const times = Number(weeks.value ?? 1);
   const first = calendarDate.safeParse(dates.startDate.value).data;
@@ -57,15 +76,17 @@ export function SeriesFields({
   return (
     <>
       <DateFields {...dates} />
-      <QuotaField {...quota} />
-      <Stepper
-        label={t('weeks')}
-        hint={times > 1 ? lastOn : t('once')}
-        max={MAX_REPEAT_WEEKS}
-        format={(count) => t('times', { count })}
-        value={times}
-        onChange={weeks.onChange}
-      />
+      <QuotaFields daily={daily} quota={quota} extraIdr={extraIdr} />
+      {!daily && (
+        <Stepper
+          label={t('weeks')}
+          hint={times > 1 ? lastOn : t('once')}
+          max={MAX_REPEAT_WEEKS}
+          format={(count) => t('times', { count })}
+          value={times}
+          onChange={weeks.onChange}
+        />
+      )}
     </>
   );
 }

@@ -35,9 +35,9 @@ import type { FieldsProps } from './OfferingFields';
 type Choice = string | number | boolean;
 type PlainFact = Exclude<keyof OfferingFacts, 'stays' | 'itinerary' | 'contents'>;
 
-type Asking = { label: string } & (
+export type Asking = { label: string } & (
   | { kind: 'text' }
-  | { kind: 'number'; unit?: 'days' | 'hours' | 'people' | 'metres' }
+  | { kind: 'number'; unit?: 'days' | 'hours' | 'people' | 'metres' | 'percent' | 'daysBefore' }
   | { kind: 'one' | 'many'; options: Option<Choice>[] }
 );
 

@@ -2,23 +2,24 @@ import type { Offering, Partner } from '@sesafar/contract';
 import { colors, strokes, widths } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { ConsoleHeading, ConsolePage } from '@/components/console/ConsolePage';
 import { DetailPane } from '@/components/console/DetailPane';
 import { Button, Column, ConfirmDialog, IconText, Notice, Row, useWide } from '@/components/ui';
 import { useUpload } from '@/hooks/account/use-upload';
 import { useOfferingEditor } from '@/hooks/console/partner/use-offering-editor';
-import { type OfferingControl, type OfferingValues, previewOf } from '@/lib/console/partner/offering-form';
+import { useOfferingPreview } from '@/hooks/console/partner/use-offering-preview';
+import { type OfferingControl } from '@/lib/console/partner/offering-form';
+import { ConflictSheet } from './ConflictSheet';
 import { FactFields } from './FactFields';
-import { BasicFields, ContentFields, FirstDateFields, TermFields } from './OfferingFields';
+import { BasicFields, ContentFields, FirstDateFields } from './OfferingFields';
+import { TermFields } from './TermFields';
 import { ItineraryFields, StayFields } from './PackageFields';
 import { PhotoFields } from './PhotoFields';
 import { Preview, PreviewPrice, PreviewSheet } from './Preview';
-
-const PREVIEW_AFTER_MS = 300;
+import { namePart } from './part-words';
 
 interface EditorProps {
   partner: Partner;
@@ -33,8 +34,7 @@ function LivePreview({
   onClose,
 }: EditorProps & { control: OfferingControl; onClose?: () => void }): ReactElement {
   const { t } = useTranslation('ownOfferings');
-  const [values] = useDebounce(useWatch({ control }) as OfferingValues, PREVIEW_AFTER_MS);
-  const offering = useMemo(() => previewOf(values, partner, saved), [values, partner, saved]);
+  const offering = useOfferingPreview(control, partner, saved);
   const page = useMemo(() => <Preview offering={offering} />, [offering]);
   if (onClose) return <PreviewSheet offering={offering} onClose={onClose} />;
   return (
@@ -65,7 +65,7 @@ export function OfferingEditor({ partner, saved }: EditorProps): ReactElement {
   const [discarding, setDiscarding] = useState(false);
   const upload = useUpload();
   const { category } = partner;
-  const { form, resumed, discard, submit, submitting } = useOfferingEditor(category, saved, (id) => {
+  const { form, resumed, discard, submit, submitting, conflict, settle } = useOfferingEditor(category, saved, (id) => {
     const pane = `/partner/offerings?id=${id}`;
     if (wide || saved) router.dismissTo(pane);
     else router.replace(pane);
@@ -110,11 +110,11 @@ export function OfferingEditor({ partner, saved }: EditorProps): ReactElement {
           <DetailPane footer={footer}>
             <ConsoleHeading {...heading} />
             {saved?.slots.some(({ booked }) => booked > 0) && <Notice body={t('form.booked')} />}
-            {resumed && (
+            {resumed.length > 0 && (
               <Notice
                 tone="waiting"
                 icon="create"
-                body={t('form.restored')}
+                body={saved ? t('form.restoredParts', { parts: resumed.map(namePart).join(', ') }) : t('form.restored')}
                 action={{ variant: 'outline', label: t('kit:discard.action'), onPress: () => setDiscarding(true) }}
               />
             )}
@@ -126,7 +126,7 @@ export function OfferingEditor({ partner, saved }: EditorProps): ReactElement {
               {category === 'package' && <StayFields control={control} />}
               {category === 'package' && <ItineraryFields control={control} />}
               <ContentFields control={control} category={category} />
-              <TermFields control={control} />
+              <TermFields form={form} partner={partner} />
             </Column>
           </DetailPane>
         </Column>
@@ -139,9 +139,10 @@ export function OfferingEditor({ partner, saved }: EditorProps): ReactElement {
           />
         )}
       </Row>
+      {conflict && <ConflictSheet conflict={conflict} onSettle={settle} />}
       <ConfirmDialog
         danger
-        visible={resumed && discarding}
+        visible={resumed.length > 0 && discarding}
         title={t('kit:discard.title')}
         body={t('kit:discard.body')}
         confirmLabel={t('kit:discard.action')}

@@ -1,6 +1,6 @@
 import { type Offering, routes } from '@sesafar/contract';
 import { sizes } from '@sesafar/design-tokens';
-import { chatPath } from '@sesafar/rules';
+import { chatPath, MINUTE_MS } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +22,8 @@ import {
 import { useOwnOffering } from '@/hooks/console/partner/use-partner-console';
 import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useServerNow } from '@/hooks/use-server-now';
+import { openSlotsOf } from '@/lib/console/partner/offering-preview';
 import { whenOnline } from '@/lib/when-online';
 import { OfferingDates } from './OfferingDates';
 import { OfferingSummary } from './OfferingSummary';
@@ -32,11 +34,16 @@ interface CopyProps {
   onCopied: (id: string) => void;
 }
 
-function StatusButton({ id, change }: { id: string; change: 'publish' | 'archive' }): ReactElement {
+function StatusButton({ offering, change }: { offering: Offering; change: 'publish' | 'archive' }): ReactElement {
   const { t } = useTranslation('ownOfferings');
   const save = useApiMutation(`${change}Offering`);
   const look = change === 'archive' && ({ small: true, grow: true, variant: 'outline' } as const);
-  return <ConfirmButton {...look} {...t(change, { returnObjects: true })} onConfirm={() => save.mutateAsync({ id })} />;
+  const undated = openSlotsOf(offering, useServerNow(MINUTE_MS)).length === 0;
+  const words = {
+    ...t(change, { returnObjects: true }),
+    ...(undated && !look && t('publishUndated', { returnObjects: true })),
+  };
+  return <ConfirmButton {...look} {...words} onConfirm={() => save.mutateAsync({ id: offering.id })} />;
 }
 
 function DuplicateSheet({
@@ -69,7 +76,7 @@ function DuplicateSheet({
 function Summary({ offering, onCopied }: CopyProps): ReactElement {
   const { t } = useTranslation('ownOfferings');
   const [open, setOpen] = useState<'preview' | 'duplicate'>();
-  const { id, status, rating, reviewCount } = offering;
+  const { status, rating, reviewCount } = offering;
   const close = (): void => setOpen(undefined);
   return (
     <UnpublishedPhotos value={status !== 'published'}>
@@ -83,7 +90,7 @@ function Summary({ offering, onCopied }: CopyProps): ReactElement {
             label={t('duplicate.action')}
             onPress={whenOnline(() => setOpen('duplicate'))}
           />
-          {status !== 'archived' && <StatusButton id={id} change="archive" />}
+          {status !== 'archived' && <StatusButton offering={offering} change="archive" />}
         </Row>
       </OfferingSummary>
       {open === 'preview' && <PreviewSheet offering={offering} onClose={close} />}
@@ -105,7 +112,7 @@ export function OfferingPane({ id, onCopied }: { id: string } & Pick<CopyProps, 
         label={t('edit')}
         onPress={() => router.push(`/partner/offerings/${id}`)}
       />
-      {!published && !query.data.takedownReason && <StatusButton id={id} change="publish" />}
+      {!published && !query.data.takedownReason && <StatusButton offering={query.data} change="publish" />}
     </Row>
   );
   return (

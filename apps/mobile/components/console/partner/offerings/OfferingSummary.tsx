@@ -20,7 +20,9 @@ export function OfferingStatusTag({ status, takedownReason }: Standing): ReactEl
 }
 
 interface OfferingSummaryProps {
-  offering: Pick<Offering, 'id' | 'title' | 'category' | 'photos' | 'priceIdr' | 'unit'> & Standing;
+  offering: Pick<Offering, 'id' | 'title' | 'category' | 'photos' | 'priceIdr' | 'unit'> & {
+    daily?: boolean;
+  } & Standing;
   /** Across from its status. */
   trailing?: ReactNode;
   children: ReactNode;
@@ -28,8 +30,9 @@ interface OfferingSummaryProps {
 
 /** The head of an offering's pane, for its partner and for an admin. */
 export function OfferingSummary({ offering, trailing, children }: OfferingSummaryProps): ReactElement {
-  const { t } = useTranslation('catalog');
-  const { id, title, category, photos, priceIdr, unit } = offering;
+  const { t } = useTranslation(['catalog', 'ownOfferings']);
+  const { id, title, category, photos, priceIdr, unit, daily } = offering;
+  const perDay = daily ? t(category === 'hotel' ? 'perNight' : 'ownOfferings:perDay') : '';
   return (
     <Card variant="outlined" padding="none" gap="none">
       <OfferingPicture
@@ -49,7 +52,7 @@ export function OfferingSummary({ offering, trailing, children }: OfferingSummar
           <Text variant="title" level={2}>
             {title}
           </Text>
-          <Text variant="price">{`${formatRupiah(priceIdr)} ${t(`perUnit.${unit}`)}`}</Text>
+          <Text variant="price">{`${formatRupiah(priceIdr)} ${t(`perUnit.${unit}`)} ${perDay}`.trim()}</Text>
         </Column>
         {children}
       </Column>

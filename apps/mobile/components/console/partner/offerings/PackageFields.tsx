@@ -9,6 +9,7 @@ import type { OfferingValues } from '@/lib/console/partner/offering-form';
 import { Arrange } from './Arrange';
 import { FactField, factQuestions } from './FactFields';
 import type { FieldsProps } from './OfferingFields';
+import { StayAddressFields } from './StayAddressFields';
 
 type ListName = 'facts.stays' | 'facts.itinerary';
 
@@ -108,6 +109,7 @@ export function StayFields({ control }: FieldsProps): ReactElement {
               asking={{ kind: 'number', unit: 'metres', label: t('facts:names.distance') }}
             />
           </Grid>
+          <StayAddressFields control={control} name={`facts.stays.${index}`} />
         </>
       )}
     </OrderedList>

@@ -1,7 +1,6 @@
 import { MAX_OFFERING_PHOTOS } from '@sesafar/contract';
 import { space } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OwnPhoto } from '@/components/browse/catalog/OfferingPicture';
@@ -9,13 +8,13 @@ import { GALLERY_RATIO } from '@/components/browse/offering/Gallery';
 import { Button, Card, Field, Grid, ProgressBar, Section, Tag, useField } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import type { useUpload } from '@/hooks/account/use-upload';
-import type { OfferingToSave, OfferingValues } from '@/lib/console/partner/offering-form';
+import type { OfferingForm } from '@/hooks/console/partner/use-offering-draft';
 import { describeError } from '@/lib/describe-error';
 import { whenOnline } from '@/lib/when-online';
 import { Arrange } from './Arrange';
 
 interface PhotoFieldsProps {
-  form: UseFormReturn<OfferingValues, unknown, OfferingToSave>;
+  form: OfferingForm;
   upload: ReturnType<typeof useUpload>;
 }
 

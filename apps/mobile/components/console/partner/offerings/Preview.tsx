@@ -1,5 +1,5 @@
 import type { Offering } from '@sesafar/contract';
-import { formatRupiah, MINUTE_MS, salesCloseAt } from '@sesafar/rules';
+import { formatRupiah, MINUTE_MS, roomsOf } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnpublishedPhotos } from '@/components/browse/catalog/OfferingPicture';
@@ -7,21 +7,18 @@ import { OfferingBody } from '@/components/browse/offering/OfferingBody';
 import { Card, Column, Fact, Sheet } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
 import type { Wish } from '@/lib/browse/choice';
+import { openSlotsOf } from '@/lib/console/partner/offering-preview';
 
 /** The offering's page as it will look once it is published. */
 export function Preview({ offering }: { offering: Offering }): ReactElement {
   const [wish, setWish] = useState<Wish>({});
-  const nowMs = useServerNow(MINUTE_MS);
-  const slots =
-    offering.status === 'published'
-      ? offering.slots
-      : offering.slots.map((slot) => ({ ...slot, onSale: salesCloseAt(offering.category, slot).getTime() > nowMs }));
+  const slots = openSlotsOf(offering, useServerNow(MINUTE_MS));
   return (
     <UnpublishedPhotos value>
       <Column ground="paper">
         <OfferingBody
           narrow
-          offering={{ ...offering, status: 'published', slots: slots.filter(({ onSale }) => onSale) }}
+          offering={{ ...offering, status: 'published', slots }}
           wish={wish}
           onWish={(change) => setWish({ ...wish, ...change })}
         />
@@ -30,9 +27,11 @@ export function Preview({ offering }: { offering: Offering }): ReactElement {
   );
 }
 
-export function PreviewPrice({ offering: { facts, unit, priceIdr } }: { offering: Offering }): ReactElement {
+export function PreviewPrice({ offering }: { offering: Offering }): ReactElement {
   const { t } = useTranslation('offering');
-  return <Fact large label={t(`priceFor.${facts.roomSharing ?? unit}`)} value={formatRupiah(priceIdr)} />;
+  const { unit, daily, priceIdr } = offering;
+  const bought = daily && unit === 'room' ? 'night' : (roomsOf(offering)[0]?.room ?? unit);
+  return <Fact large label={t(`priceFor.${bought}`)} value={formatRupiah(priceIdr)} />;
 }
 
 export function PreviewSheet({ offering, onClose }: { offering: Offering; onClose: () => void }): ReactElement {
