@@ -12,6 +12,7 @@ const eachItem =
   <Item>(upgrade: (item: Item) => object) =>
   (page: { items: Item[] }): object => ({ ...page, items: page.items.map(upgrade) });
 
+const upgradeArticle = (article: object): object => ({ language: 'id', ...article });
 const upgradeDeparture = (departure: object): object => ({ daily: false, extraIdr: 0, ...departure });
 
 /**
@@ -47,6 +48,8 @@ export const answerUpgrades: AnswerUpgrade[] = [
     })),
   },
   { routes: ['listOfferings'], upgrade: (page: object) => ({ nearest: false, elsewhere: [], ...page }) },
+  { routes: ['getArticle', 'getAnyArticle'], upgrade: upgradeArticle },
+  { routes: ['listArticles', 'listSavedArticles', 'listAllArticles'], upgrade: eachItem(upgradeArticle) },
   { routes: ['getDeparture'], upgrade: upgradeDeparture },
   { routes: ['listDepartures'], upgrade: eachItem(upgradeDeparture) },
   { routes: ['getThread'], upgrade: upgradeThread },
