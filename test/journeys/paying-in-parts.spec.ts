@@ -103,7 +103,7 @@ test('a daughter books for her parents by deposit, pays in parts with her brothe
   });
 });
 
-test('a part whose reply is lost is paid once, and the partner chases what is still owed', async ({
+test('a part whose reply is lost is paid once, a link is withdrawn, and the partner chases what is still owed', async ({
   page,
   open,
   given,
@@ -124,6 +124,14 @@ test('a part whose reply is lost is paid once, and the partner chases what is st
     await press(page, 'Pay some or all');
   }
   expect(await pilgrim.getWallet()).toEqual({ balanceIdr: 4_200_000 });
+
+  const link = await pilgrim.sendPaymentLink({ id: order.id, amountIdr: 200_000 });
+  await press(page, /Not paid yet/);
+  await press(page, 'Withdraw');
+  await press(page, 'Withdraw link');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.goto(`/pay/${link.id}`);
+  await expect(heading(page, 'This link was withdrawn')).toBeVisible();
 
   const settled = await given.paidOrder({ partner });
   await open('/partner/orders?show=owing', partner);

@@ -124,6 +124,7 @@ export const tracker = {
   },
   sides: { agency: 'Travel agency', partner: 'Partner', pilgrim: 'Pilgrim', call: 'Call {{name}}' },
   details: {
+    trip: 'See the whole trip',
     fees: 'Cancellation fees',
     credits: 'Given back by the team',
     refunded: 'Refund',

@@ -132,6 +132,7 @@ export const tracker: typeof en = {
   },
   sides: { agency: 'Travel umrah', partner: 'Mitra', pilgrim: 'Pemesan', call: 'Telepon {{name}}' },
   details: {
+    trip: 'Lihat seluruh perjalanan',
     fees: 'Biaya pembatalan',
     credits: 'Dikembalikan tim Sesafar',
     refunded: 'Pengembalian dana',

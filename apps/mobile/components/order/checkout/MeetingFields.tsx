@@ -10,12 +10,16 @@ export function MeetingFields({ checkout: { offering, form } }: { checkout: Chec
   const kind = category === 'guide' ? 'guide' : ride;
   return (
     <Section title={t(`titles.${kind}`)}>
-      <TextField label={t('place')} placeholder={t(`places.${kind}`)} {...useField(form.control, 'meeting.place')} />
+      <TextField
+        label={t('place')}
+        placeholder={t('example', { text: t(`places.${kind}`) })}
+        {...useField(form.control, 'meeting.place')}
+      />
       <Row gap="md" align="start">
         <TextField
           grow
           label={t(daily ? 'time' : 'timeIfAny')}
-          placeholder={t('timeExample')}
+          placeholder={t('example', { text: t('timeExample') })}
           hint={t('timeHint')}
           keyboardType="numbers-and-punctuation"
           autoComplete="off"
@@ -27,7 +31,7 @@ export function MeetingFields({ checkout: { offering, form } }: { checkout: Chec
               <TextField
                 grow
                 label={t('flightNo')}
-                placeholder="GA 980"
+                placeholder={t('example', { text: 'GA 980' })}
                 autoCapitalize="characters"
                 autoCorrect={false}
                 {...field}

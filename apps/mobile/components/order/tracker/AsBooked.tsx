@@ -40,11 +40,7 @@ export function AsBooked({ order }: { order: Order }): ReactElement {
         <ListRow
           leading={<OrderPicture order={order} />}
           title={order.title}
-          subtitle={dotted(
-            formatDateRange(order.startDate, order.endDate),
-            describeChoice(order),
-            describePriceLine(order),
-          )}
+          subtitle={`${dotted(formatDateRange(order.startDate, order.endDate), describeChoice(order))}\n${describePriceLine(order)}`}
         />
       </CardList>
       <Notice icon="shield-checkmark" body={t('intro', { partner: order.partnerName })} />

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BeforeAndNow } from '@/components/order/orders/BeforeAndNow';
 import { Quote } from '@/components/order/orders/Quote';
-import { Card, IconText, Notice } from '@/components/ui';
+import { Button, Card, IconText, Notice, Row } from '@/components/ui';
 import { useServerNow } from '@/hooks/use-server-now';
 import { formatDateRange, formatMoment } from '@/lib/dates';
 import { freeCancelEnd } from '@/lib/order/leaving';
@@ -37,13 +37,11 @@ export function DepartureNews({ order }: { order: Order }): ReactElement | null 
         </Card>
       )}
       {revision && (
-        <Notice
-          tone="waiting"
-          icon="bed"
-          title={t('revised')}
-          body={revision.note}
-          action={{ label: t('compare'), variant: 'outline', onPress: () => router.push(`/orders/${id}/booked`) }}
-        />
+        <Notice tone="waiting" icon="bed" title={t('revised')} body={revision.note}>
+          <Row paddingY="xs">
+            <Button small variant="outline" label={t('compare')} onPress={() => router.push(`/orders/${id}/booked`)} />
+          </Row>
+        </Notice>
       )}
     </>
   );

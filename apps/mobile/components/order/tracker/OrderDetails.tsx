@@ -1,5 +1,5 @@
 import type { Order } from '@sesafar/contract';
-import { formatRupiah, orderSteps } from '@sesafar/rules';
+import { formatRupiah, isActive, orderSteps } from '@sesafar/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
     [t('policy'), order.policyNote],
     [t('shared'), shared && t('agreed', { actor: actorName(order, shared), when: formatMoment(shared.at) })],
   ] as const;
-  // What explains why an order that goes on has paid more or less than its total.
+
   const stands = orderSteps.includes(order.status);
   return (
     <CardList>
@@ -38,6 +38,9 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
         subtitle={booked('hint')}
         onPress={() => router.push(`/orders/${order.id}/booked`)}
       />
+      {isActive(order.status) && order.relation !== 'partner' && order.relation !== 'admin' && (
+        <ListRow icon="calendar" title={t('trip')} onPress={() => router.push(`/schedule?trip=${order.id}`)} />
+      )}
       <FactRow label={t('dates')} value={formatDateRange(order.startDate, order.endDate)} />
       <FactRow label={describePriceLine(order)} value={formatRupiah(order.totalIdr)} />
       {stands && order.feesIdr > 0 && <FactRow label={t('fees')} value={formatRupiah(order.feesIdr)} />}
