@@ -27,7 +27,7 @@ export const travellerRows = [
   row('deleteDocument', ['owner'], newDocument),
   row('listQueuedDocuments', admin, () => ({ limit: 100 })),
   row('verifyDocument', admin, newDocument),
-  row('reopenDocument', admin, newDocument),
+  row('reopenDocument', admin, async (s) => idOf(s.admin.verifyDocument(await newDocument(s)))),
   row('rejectDocument', admin, async (s) => ({ ...(await newDocument(s)), rejectReason: 'Buram' })),
 
   row('listFamilyLinks', users),
