@@ -41,6 +41,8 @@ interface ListOptions {
   refetchInterval?: number;
   /** Leaves the last list on screen while one for new input loads. */
   keepPrevious?: boolean;
+  /** The size of each page after the first. */
+  laterLimit?: number;
 }
 
 type MutationOptions<Name extends RouteName> = Omit<UseMutationOptions<Output<Name>, Error, Input<Name>>, 'mutationFn'>;
@@ -71,7 +73,7 @@ function joinPages({ pages }: InfiniteData<ListPage>): ListPage {
 export function useApiList<Name extends ListName>(
   name: Name,
   input: Input<Name>,
-  { keepPrevious, ...options }: ListOptions = {},
+  { keepPrevious, laterLimit, ...options }: ListOptions = {},
 ): ApiList<Name> {
   const call = useCall(name);
   const accountId = useSession(accountIdOf);
@@ -79,7 +81,10 @@ export function useApiList<Name extends ListName>(
     ...options,
     queryKey: [...queryKeyOf(name, input, accountId), PAGES],
     queryFn: ({ pageParam, signal }) =>
-      call(Object.assign({}, input, { cursor: pageParam ?? undefined }), { signal }) as Promise<ListPage>,
+      call(
+        Object.assign({}, input, { cursor: pageParam ?? undefined }, pageParam && laterLimit && { limit: laterLimit }),
+        { signal },
+      ) as Promise<ListPage>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: (previous, query) => (keepPrevious && query?.queryKey[0] === accountId ? previous : undefined),
