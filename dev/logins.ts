@@ -44,7 +44,7 @@ export const testLogins = {
     name: 'Hendra Wijaya',
     about: 'An approved partner who sells packages',
   },
-  staff: { role: 'partner', email: 'staff@sesafar.test', name: 'Wulan Sari', about: 'On that partner’s staff' },
+  staff: { role: 'partner', email: 'staff@sesafar.test', name: 'Mira Anggraini', about: 'On that partner’s staff' },
   pendingPartner: {
     role: 'partner',
     email: 'pending@sesafar.test',

@@ -27,11 +27,11 @@ export const payouts: Story = ({ at, offerings, logins: { admin, partner } }) =>
     }
   });
   at(-6, async () => {
-    const { id } = await partner.getCompany();
-    const { payableIdr } = await admin.getPayee({ id });
-    await admin.recordPayout({ id, amountIdr: payableIdr + 150_000_000, advance: true, transferRef: 'FT27002417' });
+    const { id } = await cycle(sellers, 3).getCompany();
+    const amountIdr = Math.floor((await admin.getPayee({ id })).mostAdvanceIdr / 2);
+    if (amountIdr > 0) await admin.recordPayout({ id, amountIdr, advance: true, transferRef: 'FT27002417' });
   });
-  at(-20 * HOUR, () => nameAccount(2, '8850172264'));
+  at(-20 * HOUR, () => nameAccount(1, '8850172264'));
 };
 
 export const staff: Story = ({ at, offerings, logins: { partner, staff: clerk } }) => {

@@ -26,7 +26,7 @@ export const finance: typeof en = {
   holders: {
     wallets: 'Dompet',
     orders: 'Pesanan',
-    refundsOwed: 'Utang refund',
+    refundsOwed: 'Pengembalian',
     partners: 'Mitra',
     operator: 'Pengelola',
     total: 'Total',
@@ -34,8 +34,8 @@ export const finance: typeof en = {
   outside: {
     title: 'Untuk dicocokkan dengan mutasi',
     hint: 'Semua dihitung pada hari dana berpindah, menurut WIB.',
-    gatewayIn: 'Masuk lewat gerbang pembayaran',
-    gatewayOut: 'Kembali lewat gerbang pembayaran',
+    gatewayIn: 'Pembayaran online',
+    gatewayOut: 'Pengembalian online',
     bankOut: 'Ditransfer dari bank',
   },
   ledger: {

@@ -37,7 +37,7 @@ function OrderLine({ order }: { order: SettledOrder }): ReactElement {
   const { t } = useTranslation('payouts');
   const parts = (['paid', 'refunded', 'commission'] as const).filter((part) => order[`${part}Idr`] !== 0);
   return (
-    <Column gap="xxs" padding="md">
+    <Column gap="xxs" paddingY="md">
       <Row wrap justify="between">
         <Text variant="label" selectable>
           {order.code}

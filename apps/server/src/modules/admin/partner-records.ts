@@ -53,11 +53,11 @@ export async function readPartnerRecord(db: Database, id: string): Promise<Answe
 export async function previewSuspension(db: Database, partnerId: string): Promise<Answer<'previewSuspension'>> {
   await readPartnerRecord(db, partnerId);
 
-  async function batchOf(inStatus: SQL): Promise<Answer<'previewSuspension'>['refunded']> {
+  async function batchOf(inStatus: SQL, amountIdr = sql`total_idr`): Promise<Answer<'previewSuspension'>['refunded']> {
     const which = and(eq(orders.partnerId, partnerId), inStatus);
     const all = onlyRow(
       await db
-        .select({ count: count(), totalIdr: sum(orders.totalIdr) })
+        .select({ count: count(), totalIdr: sum(amountIdr) })
         .from(orders)
         .where(which),
     );
@@ -73,7 +73,7 @@ export async function previewSuspension(db: Database, partnerId: string): Promis
 
   return {
     cancelled: await batchOf(eq(orders.status, 'awaiting_payment')),
-    refunded: await batchOf(eq(orders.status, 'paid')),
+    refunded: await batchOf(eq(orders.status, 'paid'), sql`total_idr + fees_idr - credits_idr - balance_idr`),
     takenOver: await batchOf(isUnfinished),
   };
 }

@@ -10,7 +10,7 @@ import {
 } from '@sesafar/rules';
 
 /** The dates of a visa or an extra say when it is sold, and not that anyone is away. */
-const tripCategories = categories.filter((category) => !slotIsWindow(category));
+export const tripCategories = categories.filter((category) => !slotIsWindow(category));
 
 /** Whoever owns one of these orders, or the account of anyone who travels on it. */
 function onOrders(which: SQL): SQL {

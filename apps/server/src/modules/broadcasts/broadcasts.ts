@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, gte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, inArray, sql } from 'drizzle-orm';
 import { type Broadcast, type PageQuery, type Parsed } from '@sesafar/contract';
 import { broadcasts, hasWords, offerings, onlyRow, partners, slots, users, type Database } from '@sesafar/database';
 import { dayInRiyadh } from '@sesafar/rules';
@@ -7,7 +7,7 @@ import { selectPage } from '../../http/paging';
 import { findById, found } from '../../http/records';
 import type { Services } from '../../services';
 import { recordAct } from '../audit/record-act';
-import { inAudience } from './audience';
+import { inAudience, tripCategories } from './audience';
 
 function selectBroadcasts(db: Database) {
   const departure = sql<Broadcast['departure']>`(
@@ -35,6 +35,8 @@ export function listBookedDepartures(
     .innerJoin(offerings, eq(offerings.id, slots.offeringId))
     .innerJoin(partners, eq(partners.id, offerings.partnerId));
   const where = and(
+    eq(offerings.daily, false),
+    inArray(offerings.category, tripCategories),
     gt(slots.booked, 0),
     gte(endDate, dayInRiyadh(clock.now())),
     q ? hasWords(sql`${offerings.title} || ' ' || ${partners.companyName}`, q) : undefined,

@@ -23,7 +23,7 @@ export function useOrderColumns(): TableColumn<Order>[] {
     {
       key: 'offering',
       title: t('offering'),
-      width: 200,
+      width: 280,
       cell: ({ title, partnerName }) => <TwoLines title={title} caption={partnerName} />,
     },
     { key: 'date', title: t('placed'), width: 85, sortBy: true, cell: ({ createdAt }) => formatBookDay(createdAt) },

@@ -2,7 +2,7 @@ import type { PartnerRecord } from '@sesafar/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, ConfirmButton, Fact, Notice, ReasonButton, Row } from '@/components/ui';
+import { Card, Chip, ChipRow, ConfirmButton, Fact, Notice, ReasonButton, Row, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/use-api';
 import { formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
@@ -33,7 +33,11 @@ export function WaitingChange({ partner }: { partner: PartnerRecord }): ReactEle
   const { askedAt, ...asked } = partner.change;
   const seen = { id: partner.id, ...asked };
   return (
-    <Notice tone="waiting" title={t('change.title')} body={t('change.body', { when: formatMoment(askedAt) })}>
+    <Card variant="featured" gap="md">
+      <Text variant="heading" level={3}>
+        {t('change.title')}
+      </Text>
+      <Text variant="small">{t('change.body', { when: formatMoment(askedAt) })}</Text>
       {(['companyName', 'licenseNo'] as const).map(
         (field) =>
           asked[field] !== partner[field] && <Fact key={field} label={t(`change.${field}`)} value={asked[field]} />,
@@ -51,6 +55,6 @@ export function WaitingChange({ partner }: { partner: PartnerRecord }): ReactEle
           onConfirm={() => approve.mutateAsync(seen)}
         />
       </Row>
-    </Notice>
+    </Card>
   );
 }

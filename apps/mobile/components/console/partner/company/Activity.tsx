@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoreButton } from '@/components/console/MoreButton';
-import { CardList, ListRow, Loaded, Section, SkeletonRows, Text } from '@/components/ui';
+import { Avatar, CardList, ListRow, Loaded, Section, SkeletonRows } from '@/components/ui';
 import { useApiList } from '@/hooks/use-api';
 import { formatDay, formatMoment } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
@@ -20,13 +20,15 @@ export function Activity(): ReactElement {
             {items.map(({ id, action, actorName, title, startDate, at }) => (
               <ListRow
                 key={id}
+                leading={<Avatar name={actorName} />}
                 title={acts[action] ?? t('otherAct')}
-                subtitle={dotted(title, startDate && formatDay(startDate)) || undefined}
-              >
-                <Text variant="caption" tone="muted">
-                  {dotted(actorName || t('formerStaff'), formatMoment(at))}
-                </Text>
-              </ListRow>
+                subtitle={[
+                  dotted(title, startDate && formatDay(startDate)),
+                  dotted(actorName || t('formerStaff'), formatMoment(at)),
+                ]
+                  .join('\n')
+                  .trim()}
+              />
             ))}
             {items.length === 0 && <ListRow icon="time" title={t('noActivity')} />}
           </CardList>
