@@ -49,9 +49,10 @@ export const departuresRows = [
   row('proposeBuses', partner, (s) => ({ ...slot(s), seats: 45 })),
   row('getRosterDownload', partner, (s) => ({ ...slot(s), kind: 'siskopatuh' as const })),
   row('previewDepartureChange', ['partner', 'admin'], ownDates),
-  row('moveDeparture', ['partner', 'admin'], (s) => ({
-    ...ownDates(s),
-    id: s.draft.slots[0]!.id,
+  row('moveDeparture', ['partner', 'admin'], async ({ fresh, given }) => ({
+    id: (await fresh.offering()).slots[0]!.id,
+    startDate: given.inDays(62),
+    endDate: given.inDays(70),
     note: 'Jadwal maskapai',
   })),
   row('reviseDeparture', ['otherPartner'], async (s) => ({

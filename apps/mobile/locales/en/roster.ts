@@ -1,5 +1,6 @@
 export const roster = {
   departure: 'Departure',
+  withPilgrims: 'With pilgrims',
   open: 'Open the roster',
   openHint: 'Office pilgrims, visas, rooms and buses, and moving the dates',
   leaves: 'leaves {{when}}',
@@ -13,6 +14,7 @@ export const roster = {
     passports: 'Passports',
     visas: 'Visas issued',
     rooms: 'In a room',
+    buses: 'On a bus',
   },
   empty: {
     title: 'Nobody on the roster',

@@ -2,6 +2,7 @@ import type { roster as en } from '../en/roster';
 
 export const roster: typeof en = {
   departure: 'Keberangkatan',
+  withPilgrims: 'Sudah terisi',
   open: 'Buka daftar jemaah',
   openHint: 'Jemaah kantor, visa, kamar dan bus, serta pindah tanggal',
   leaves: 'berangkat {{when}}',
@@ -15,6 +16,7 @@ export const roster: typeof en = {
     passports: 'Paspor',
     visas: 'Visa terbit',
     rooms: 'Dapat kamar',
+    buses: 'Dapat bus',
   },
   empty: {
     title: 'Belum ada jemaah',

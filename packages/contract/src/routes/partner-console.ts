@@ -90,7 +90,7 @@ export const partnerConsoleRoutes = {
     summary:
       'Slots that are to come or still have orders to finish, soonest first. With `past`, the others, latest first',
     reads: ['offerings', 'orders'],
-    input: pageQuery.extend({ offeringId: id.optional(), past: flag.default(false) }),
+    input: pageQuery.extend({ offeringId: id.optional(), past: flag.default(false), booked: flag.optional() }),
     output: pageOf(departure),
   },
   getDeparture: {

@@ -42,11 +42,7 @@ export function DeskTable<Item extends { id: string }>(props: DeskTableProps<Ite
   const paging = usePaging(items.length, listKey, more);
 
   const drawRow = (item: Item): ReactElement => (
-    <TableRow
-      key={item.id}
-      marked={item.id === openId || selection?.has(item)}
-      onPress={onOpen && (() => onOpen(item))}
-    >
+    <TableRow key={item.id} marked={item.id === openId} onPress={onOpen && (() => onOpen(item))}>
       {selection && (
         <TableCell fixed width={sizes.target}>
           <Tick

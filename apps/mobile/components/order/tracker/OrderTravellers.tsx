@@ -13,7 +13,7 @@ export function OrderTravellers({ order: { id, slotId, notes } }: { order: Order
   return (
     <Section
       title={t('travellers')}
-      action={{ label: t('wholeManifest'), onPress: () => router.push(`/partner/quota?id=${slotId}`) }}
+      action={{ label: t('wholeManifest'), onPress: () => router.push(`/partner/departures/${slotId}`) }}
     >
       {notes ? <Quote from={t('request')} text={notes} /> : null}
       <Loaded query={useManifest({ id: slotId, orderId: id })} skeleton={<SkeletonRows count={1} />}>

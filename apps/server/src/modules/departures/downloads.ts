@@ -1,43 +1,15 @@
-import { lostCardDetails, Refusal, type Parsed } from '@sesafar/contract';
-import { fileNameOf, PDF, planOf, ZIP } from '@sesafar/rules';
+import { Refusal, type Parsed } from '@sesafar/contract';
+import { fileNameOf, PDF, ZIP } from '@sesafar/rules';
 import type { Download, Viewer } from '../../http/handler';
 import { words } from '../../locales';
 import { countUse } from '../../rate-limit';
 import type { Services } from '../../services';
 import { pack } from '../../sheets/batches';
-import { readSlotLeader } from '../groups/order-groups';
-import { companyNameOf, SPREADSHEETS } from '../partner-console/company';
+import { SPREADSHEETS } from '../partner-console/company';
 import { archiveCopies } from './copies-archive';
-import { factsOf, findDeparture, hotelsOn, type Departure } from './departure';
-import { readRoster, type Person } from './read-roster';
-
-async function printCards(
-  { db, workshop }: Services,
-  partner: Viewer,
-  departure: Departure,
-  people: Person[],
-): Promise<Buffer> {
-  const leader = await readSlotLeader(db, departure.slot.id);
-  const organiser = await companyNameOf(db, partner);
-  const { offering, slot } = departure;
-  const { stays } = planOf(
-    { ...offering, ...slot, orderedOn: slot.startDate },
-    { ...offering, facts: factsOf(departure) },
-  );
-  const hotels = hotelsOn(departure);
-  const common = {
-    ...lostCardDetails.omit({ name: true }).parse({}),
-    organiser,
-    leaderName: leader?.name ?? '',
-    leaderPhone: leader?.phone ?? '',
-  };
-  const cards = people.map(({ name, rooms }) => ({
-    ...common,
-    name,
-    stays: stays.map((stay, index) => ({ ...stay, room: rooms[hotels[index]?.key ?? ''] })).filter((stay) => stay.name),
-  }));
-  return workshop.print('lostCardsPdf', { cards, language: partner.language, title: departure.offering.title });
-}
+import { findDeparture, hotelsOn } from './departure';
+import { printCards } from './print-cards';
+import { readRoster } from './read-roster';
 
 export async function getRosterDownload(
   services: Services,

@@ -1,4 +1,4 @@
-import { and, asc, eq, exists, getTableColumns, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, exists, getTableColumns, gt, gte, inArray, lt, notInArray, sql, type SQL } from 'drizzle-orm';
 import { MAX_BULK_ORDERS, type Parsed } from '@sesafar/contract';
 import { cancelRequests, offerings, orders, partners, slots, users } from '@sesafar/database';
 import { committedStatuses, dayInRiyadh, tabStatuses } from '@sesafar/rules';
@@ -66,12 +66,13 @@ function currentSlots({ db, clock }: Services, partnerId: string) {
 export function listDepartures(
   services: Services,
   partner: Viewer,
-  { offeringId, past, ...page }: Parsed<'listDepartures'>,
+  { offeringId, past, booked, ...page }: Parsed<'listDepartures'>,
 ): Promise<Answer<'listDepartures'>> {
   const partnerId = partnerIdOf(partner);
   const where = and(
     eq(offerings.partnerId, partnerId),
     eq(slots.removed, false),
+    booked ? gt(slots.booked, 0) : undefined,
     (past ? notInArray : inArray)(slots.id, currentSlots(services, partnerId)),
     offeringId ? eq(offerings.id, offeringId) : sql`(${offerings.status} <> 'archived' or ${slots.booked} > 0)`,
   );

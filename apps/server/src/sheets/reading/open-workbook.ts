@@ -25,6 +25,9 @@ const MAX_COLUMNS = 100;
 /** Enough to tell that a sheet has too many, whatever its titles and totals take. */
 export const MAX_ROWS_READ = 2 * MAX_OFFICE_PILGRIMS;
 
+/** With the empty ones, of which Excel may save a million after the last pilgrim. */
+const MAX_CSV_ROWS = 5 * MAX_ROWS_READ;
+
 const MEANS_EMPTY = /^([-–—.?]+|0|#?n\/?a|null|none|nan|kosong|belum( ada)?|tidak ada|(dalam |on )?proses|menyusul)$/i;
 
 function toCell(value: unknown): Cell {
@@ -91,7 +94,7 @@ function openText(bytes: Buffer): Sheet[] {
     ltrim: delimiter !== '\t',
     record_delimiter: ['\r\n', '\n', '\r'],
   };
-  return [toSheet('CSV', parse(text, { delimiter, ...lenient }))];
+  return [toSheet('CSV', parse(text, { delimiter, to: MAX_CSV_ROWS, ...lenient }))];
 }
 
 /** A file's kind is told from its bytes, whatever its name says. */

@@ -19,10 +19,11 @@ export function DepartureProgress({ roster }: RosterProps): ReactElement {
       ['passports', asked - count('noPassport'), asked],
       ['visas', count('issued'), hasVisaDesk(departure.category) ? people.length : 0],
       ['rooms', people.length - count('noRoom'), hotels.length > 0 ? people.length : 0],
+      ['buses', people.length - count('noBus'), hotels.length > 0 && !wide ? people.length : 0],
     ] as const
   ).filter(([, , total]) => total > 0);
   return (
-    <Grid minItemWidth={widths.smallTile} maxColumns={5} gap={wide ? 'md' : 'sm'}>
+    <Grid minItemWidth={widths.smallTile} maxColumns={wide ? 5 : 3} gap={wide ? 'md' : 'sm'}>
       {figures.map(([name, done, total]) => (
         <Card key={name} fill variant="outlined" gap="xs" padding={wide ? 'md' : 'sm'}>
           <Text variant="caption" tone="muted">

@@ -9,9 +9,12 @@ import { ChoiceChips, EmptyState, PagedList } from '@/components/ui';
 import { useDepartures } from '@/hooks/console/partner/use-partner-console';
 
 export function Departures(): ReactElement {
-  const { t } = useTranslation(['partner', 'departures']);
-  const [when, setWhen] = useLinkedChoice('when', ['past']);
-  const query = useDepartures({ past: when === 'past' });
+  const { t } = useTranslation(['partner', 'departures', 'roster']);
+  const [when, setWhen] = useLinkedChoice('when', ['booked', 'past']);
+  const query = useDepartures({ past: when === 'past', booked: when === 'booked' });
+  const emptyWords = ({ coming: 'departures:empty', booked: 'roster:empty', past: 'departures:emptyPast' } as const)[
+    when ?? 'coming'
+  ];
   const addDates = {
     icon: 'add',
     label: t('departures:add.action'),
@@ -24,6 +27,7 @@ export function Departures(): ReactElement {
         label={t('departures:when')}
         options={[
           { value: undefined, label: t('departures:current') },
+          { value: 'booked' as const, label: t('roster:withPilgrims') },
           { value: 'past' as const, label: t('departures:past') },
         ]}
         value={when}
@@ -40,7 +44,7 @@ export function Departures(): ReactElement {
         empty={
           <EmptyState
             icon="airplane"
-            {...t(when ? 'departures:emptyPast' : 'departures:empty', { returnObjects: true })}
+            {...t(emptyWords, { returnObjects: true })}
             action={when ? undefined : addDates}
           />
         }

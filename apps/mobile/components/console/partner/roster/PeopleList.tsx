@@ -28,15 +28,15 @@ export function PeopleList({
     dotted(
       sexAndAge(person, departure.startDate),
       person.order?.code ?? t('office'),
-      hotels.length > 0 &&
-        `${t(`terms:room.names.${person.roomType}`)} ${Object.keys(person.rooms).length > 0 ? roomNumbers(person, hotels) : ''}`.trim(),
+      hotels.length > 0 && t(`terms:room.names.${person.roomType}`),
+      Object.keys(person.rooms).length > 0 && t('arrangements:room', { number: roomNumbers(person, hotels) }),
       person.bus !== null && t('arrangements:bus', { bus: person.bus }),
     );
 
   const drawRow = (person: RosterPerson): ReactElement => (
     <Fragment key={person.id}>
       <Divider />
-      <Row gap="none" align="start" ground={selection.has(person) ? 'pale' : undefined}>
+      <Row gap="none" align="start">
         <Tick
           label={t('table:choose', { name: person.name })}
           value={selection.has(person)}

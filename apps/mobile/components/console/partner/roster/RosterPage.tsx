@@ -1,9 +1,9 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { widths } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DepartureGroup } from '@/components/console/partner/group/DepartureGroup';
-import { useLinkedChoice } from '@/components/console/use-filters';
 import { Column, Row, Segments, useEnlargement, usePullToRefresh, useWide } from '@/components/ui';
 import { BulkActions } from './BulkActions';
 import { Buses } from './Buses';
@@ -27,7 +27,8 @@ export function RosterPage({ roster, onRefresh }: RosterProps & { onRefresh: () 
     roster.hotels.length > 0
       ? (['people', 'rooms', 'buses', 'group', 'notices'] as const)
       : (['people', 'group', 'notices'] as const);
-  const [tab = 'people', setTab] = useLinkedChoice('tab', tabs);
+  const linked = useLocalSearchParams().tab;
+  const tab = tabs.find((name) => name === linked) ?? 'people';
   const view = useRosterView(roster);
   const [openId, setOpenId] = useState<string>();
   const opened = roster.people.find(({ id }) => id === openId);
@@ -51,7 +52,7 @@ export function RosterPage({ roster, onRefresh }: RosterProps & { onRefresh: () 
                 label={t('departure')}
                 options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
                 value={tab}
-                onChange={setTab}
+                onChange={(chosen) => router.setParams({ tab: chosen })}
               />
             </View>
             {tab === 'people' && roster.people.length > 0 && <RosterFilters roster={roster} view={view} />}
