@@ -1,7 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TabBar } from '@/components/shell/TabBar';
 import { useWide } from '@/components/ui';
+
+/** A browser would go on painting the tabs that lie under the open one. */
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
+}
 
 export default function TabsLayout(): ReactElement {
   const tabBarPosition = useWide() ? 'left' : 'bottom';
@@ -9,7 +16,13 @@ export default function TabsLayout(): ReactElement {
     <Tabs
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{ headerShown: false, tabBarPosition }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  covered: { ...Platform.select<object>({ web: { visibility: 'hidden' } }) },
+});

@@ -20,7 +20,7 @@ import { answerUpgrades, upgradeAnswer } from './answer-upgrades';
 /** Android cannot read back an AsyncStorage value of over 2 MB. */
 const MAX_CHARACTERS = 1_000_000;
 /** A long scroll through the catalog would crowd everything else out, and be written anew with each page. */
-const MAX_PUBLIC_PAGES = 5;
+const MAX_PUBLIC_PAGES = 3;
 const RELEASE = `${Constants.expoConfig?.version}/${answerUpgrades.length}`;
 
 type SavedQuery = DehydratedState['queries'][number];
