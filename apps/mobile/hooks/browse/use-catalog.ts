@@ -4,8 +4,11 @@ import { MINUTE_MS } from '@sesafar/rules';
 import { type ApiList, type ApiQuery, useApiList, useApiQuery } from '@/hooks/use-api';
 import { useSeenOfferings } from '@/stores/seen-offerings';
 
+/** Each page that comes in mid-scroll costs a slow phone a few frames, so there are few of them. */
+const LATER_PAGE_SIZE = 60;
+
 export function useOfferings(filters: Input<'listOfferings'>): ApiList<'listOfferings'> {
-  return useApiList('listOfferings', filters);
+  return useApiList('listOfferings', filters, { laterLimit: LATER_PAGE_SIZE });
 }
 
 /** The first few, and the number of all. */

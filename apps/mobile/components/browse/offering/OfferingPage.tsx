@@ -3,8 +3,7 @@ import { space } from '@sesafar/design-tokens';
 import { formatRupiah } from '@sesafar/rules';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, View, type ScrollView } from 'react-native';
 import { SaveButton } from '@/components/browse/catalog/SaveButton';
 import { IconButton, Page } from '@/components/ui';
 import { useLinkedWish } from '@/hooks/browse/use-choice';
@@ -44,14 +43,15 @@ export function OfferingPage({ offering }: { offering: Offering }): ReactElement
   const { wish, onWish } = useLinkedWish();
   const choice = choose(offering, wish, useSaleDay());
   const [prompted, setPrompted] = useState(false);
-  const animated = !useReducedMotion();
+
   const scroller = useRef<ScrollView>(null);
   const body = useRef<View>(null);
   const dates = useRef<View>(null);
   useEffect(() => noteSeen(id), [id]);
 
-  function leadToDates(): void {
+  async function leadToDates(): Promise<void> {
     setPrompted(true);
+    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
     if (body.current)
       dates.current?.measureLayout(body.current, (_x, y) => scroller.current?.scrollTo({ y: y - space.lg, animated }));
   }
@@ -69,7 +69,7 @@ export function OfferingPage({ offering }: { offering: Offering }): ReactElement
           <SaveButton offeringId={id} />
         </>
       }
-      footer={<BookBar offering={offering} choice={choice} onDatesNeeded={leadToDates} />}
+      footer={<BookBar offering={offering} choice={choice} onDatesNeeded={() => void leadToDates()} />}
     >
       <View ref={body} collapsable={false}>
         <OfferingBody offering={offering} wish={wish} onWish={onWish} datesRef={dates} prompted={prompted}>
