@@ -138,6 +138,7 @@ export const roster = {
     spare_other: '{{count}} spare beds',
     who: { female: 'Women', male: 'Men', family: 'Family' },
     faults: { room_full: 'Overfull', room_mixed: 'Mixed' },
+    noAdult: 'No adult',
     waiting: 'No room yet',
     none: 'No room',
     new: 'A new room',

@@ -140,6 +140,7 @@ export const roster: typeof en = {
     spare_other: 'sisa {{count}} kasur',
     who: { female: 'Wanita', male: 'Pria', family: 'Keluarga' },
     faults: { room_full: 'Kelebihan', room_mixed: 'Campur' },
+    noAdult: 'Hanya anak',
     waiting: 'Belum dapat kamar',
     none: 'Tanpa kamar',
     new: 'Kamar baru',

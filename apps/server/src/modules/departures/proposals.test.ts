@@ -54,6 +54,10 @@ test('a small boy stays with his mother, and someone of unknown sex is left for 
   expect(sexesIn(roomsOf([...party('Fm', { orderId: 'a' }), ...party('MMF?')]))).toEqual(['fm', 'f', 'mm']);
 });
 
+test('a child with no family mark is not the one who gets a room alone', () => {
+  expect(roomsOf(party('MMMMm')).at(-1)).toMatchObject([{ birthDate: '1960-01-01' }]);
+});
+
 test('latecomers take spare beds first, and nobody who has a room moves', () => {
   const rooms = roomsOf([...party('MMM', { rooms: { makkah: '1201' } }), ...party('MM')]);
   expect(rooms.map((guests) => [guests[0]?.rooms.makkah, guests.length])).toEqual([

@@ -74,7 +74,13 @@ export function proposeRoomsIn<Person extends Placeable>(
         .map(([, guests]) => guests)
         .filter((guests) => guests.every(isOfSex) && roomTypeOf(guests) === type);
       const parties = householdsOf(waiting.filter((person) => isOfSex(person) && !proposal.has(person)));
-      pack(parties, roomBeds[type], started).forEach(give);
+      // Children first, so that the one who is left over for the last room is an adult.
+      const isAdults = (party: Person[]): number => Number(party.some(({ birthDate }) => !isChildOn(day, birthDate)));
+      pack(
+        parties.sort((one, other) => isAdults(one) - isAdults(other)),
+        roomBeds[type],
+        started,
+      ).forEach(give);
     }
   }
   return proposal;

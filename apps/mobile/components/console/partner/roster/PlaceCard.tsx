@@ -3,7 +3,7 @@ import { sizes, space, widths } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Grid, Row, Text, Touchable } from '@/components/ui';
+import { Card, Column, Grid, Icon, Row, Text, Touchable } from '@/components/ui';
 import { sexAndAge } from '@/lib/console/partner/roster-words';
 import { FirstFew } from './FirstFew';
 import type { RosterProps } from './open-roster';
@@ -34,6 +34,7 @@ export function PlaceCard({
   const { t } = useTranslation('roster');
   const drawPerson = (person: RosterPerson): ReactElement => (
     <Touchable key={person.id} onPress={() => onMove(person)} style={styles.person}>
+      <Icon name="swap-horizontal" size="xs" tone="muted" />
       <Text variant="small">{person.name}</Text>
       <Text variant="caption" tone="muted" style={styles.whole}>
         {sexAndAge(person, roster.departure.startDate)}

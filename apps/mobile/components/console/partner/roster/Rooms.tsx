@@ -1,6 +1,6 @@
 import type { RosterPerson } from '@sesafar/contract';
 import { widths } from '@sesafar/design-tokens';
-import { roomFault, roomsIn, roomTypeOf, spareBeds } from '@sesafar/rules';
+import { isChildOn, roomFault, roomsIn, roomTypeOf, spareBeds } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -66,8 +66,10 @@ export function Rooms({ roster }: RosterProps): ReactElement {
     const [title, fault, beds] = [t('arrangements:room', { number }), roomFault(guests), spareBeds(guests)];
     const [sex, otherSex] = new Set(guests.flatMap(({ gender }) => gender ?? []));
     const who = otherSex ? !fault && t('rooms.who.family') : sex && t(`rooms.who.${sex}`);
+    const hasNoAdult = guests.every(({ birthDate }) => isChildOn(departure.startDate, birthDate));
     const trailing = (
       <>
+        {hasNoAdult && !fault && <Tag tone="waiting" label={t('rooms.noAdult')} />}
         {fault && <Tag tone="wrong" label={t(`rooms.faults.${fault}`)} />}
         <IconButton
           icon="pencil"
