@@ -58,7 +58,7 @@ test('with the network off from its first day, Home and the lost card are right 
     await expect(main.getByText('Meet at the lobby')).toHaveCount(index <= 2 ? 1 : 0);
     await expect(main).toContainText(/Fajr 0[45]:\d\d/);
     for (const name of ['Call Ahmad Fauzi, +966 50 000 0100', 'Voucher'])
-      await expect(main.getByRole('button', { name })).toBeVisible();
+      await expect(main.getByRole('button', { name, exact: true })).toBeVisible();
     if (index === 2) await expectAccessible(page);
 
     await press(page, 'I am lost');

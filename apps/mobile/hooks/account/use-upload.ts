@@ -8,7 +8,6 @@ import type { PickedFile } from '@/platform/types/file-picker';
 /** Sends a file and answers with its `fileKey`. `progress` runs from 0 to 1. Leaving the screen stops it. */
 export function useUpload(): UseMutationResult<string, Error, PickedFile> & {
   progress: number;
-  wasStopped: () => boolean;
 } {
   const { upload } = useBackend();
   const [progress, setProgress] = useState(0);
@@ -29,5 +28,5 @@ export function useUpload(): UseMutationResult<string, Error, PickedFile> & {
       return fileKey;
     },
   });
-  return { ...mutation, progress, wasStopped: () => sending.current?.signal.aborted === true };
+  return { ...mutation, progress };
 }

@@ -14,17 +14,20 @@ import { describeToday } from './trip-words';
 
 export type Check = ReadinessCheck & Pick<Task, 'traveller'>;
 
-type Fact = 'name' | 'noun' | 'title' | 'partner' | 'time' | 'amount' | 'reason' | 'date' | 'years';
+type Fact = 'name' | 'whose' | 'noun' | 'title' | 'partner' | 'time' | 'amount' | 'reason' | 'date' | 'years';
 
 const t = i18n.getFixedT(null, 'readiness');
 
+export const isUser = ({ id }: Task['traveller'], { travels, focus }: ShownTrip): boolean => travels && id === focus.id;
+
 function factsOf(
   { step, traveller, orderId, rejectReason = '', validUntil, label }: Check,
-  { orders }: ShownTrip,
+  trip: ShownTrip,
 ): Record<Fact, string> {
-  const order = orders.find(({ id }) => id === orderId);
+  const order = trip.orders.find(({ id }) => id === orderId);
   return {
     name: traveller.name,
+    whose: t(isUser(traveller, trip) ? 'whose.own' : 'whose.other', { name: traveller.name }),
     noun: label ?? (isDocumentStep(step) ? t(`nouns.${step}`) : ''),
     title: order?.title ?? '',
     partner: order?.partnerName ?? '',
@@ -38,7 +41,7 @@ function factsOf(
 
 /** Replace Sumarni's photo */
 export function describeTask(task: Task, trip: ShownTrip): string {
-  return t(`next.${task.finding}`, factsOf(task, trip));
+  return t(`next.${task.finding}`, factsOf(task, trip)).replace(/^./, (first) => first.toUpperCase());
 }
 
 /** Due by 30 Jan 2027 */

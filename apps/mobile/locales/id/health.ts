@@ -3,8 +3,6 @@ import type { health as en } from '../en/health';
 export const health: typeof en = {
   vaccination: 'Vaksinasi',
   rule: 'Vaksin meningitis diberikan paling lambat {{days}} hari sebelum tiba.',
-  shotOn: 'Divaksin {{date}}',
-  missing: 'Belum ada sertifikat. Ketuk untuk mengunggah.',
   signIn: 'Masuk untuk melihat sertifikat tiap jemaah',
   stroke: {
     title: 'Sengatan panas itu darurat',

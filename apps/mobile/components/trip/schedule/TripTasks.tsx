@@ -6,6 +6,7 @@ import { CheckRow } from '@/components/trip/readiness/CheckRow';
 import { useMend } from '@/components/trip/readiness/use-mend';
 import { CardList, ListRow, Notice, Section } from '@/components/ui';
 import type { ShownTrip } from '@/lib/shown-trip';
+import { isUser } from '@/lib/trip/readiness-words';
 
 const SHOWN = 3;
 
@@ -34,7 +35,9 @@ export function TripTasks({ trip }: { trip: ShownTrip }): ReactElement | null {
             return (
               <CheckRow
                 key={index}
-                title={ofAnOrder ? step : t('stepFor', { step, name: task.traveller.name })}
+                title={
+                  ofAnOrder || isUser(task.traveller, trip) ? step : t('stepFor', { step, name: task.traveller.name })
+                }
                 check={task}
                 trip={trip}
                 onMend={mend}
