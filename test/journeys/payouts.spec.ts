@@ -1,3 +1,5 @@
+import { openAccount } from '../../dev/accounts';
+import { newEmail } from '../support/given';
 import { sheetsOf } from '../support/spreadsheets';
 import { expect, expectAccessible, test } from './support';
 import { choose, fillIn, press } from './support/controls';
@@ -74,18 +76,23 @@ test('a clerk joins, works without seeing the money, and loses the console when 
   await expectAccessible(owners);
   await press(owners, 'Remove');
   await press(owners.getByRole('dialog'), 'Remove');
-  await expect(hers.getByRole('heading', { name: 'Waiting for you' })).toBeHidden();
+  await expect(hers).toHaveURL(/\/$/);
 });
 
-test('an expired passport is not verified unasked, a decision can be reopened, and a clash is told', async ({
+test('a new admin is asked no role, is warned of an expired passport, reopens it, and is told of a clash', async ({
   page,
+  stack,
   given,
   open,
 }) => {
-  const [pilgrim, admin] = [await given.pilgrim({ name: 'Zubaidah Harahap' }), await given.admin()];
+  const pilgrim = await given.pilgrim({ name: 'Zubaidah Harahap' });
   const { id } = await given.document(pilgrim, 'passport', { expiryDate: '2020-05-17', passportNo: 'B4471902' });
   await page.setViewportSize(DESK);
-  await open(`/admin/verification?id=${id}`, admin);
+  await open(`/admin/verification?id=${id}`, await openAccount(stack, newEmail(), { role: 'admin' }));
+  await expect(page).toHaveURL(/welcome/);
+  await page.getByRole('textbox').fill('Nadia Putri');
+  await expect(page.getByRole('radio')).toHaveCount(0);
+  await press(page, 'Continue');
   await expect(page.getByText('This document expired on 17 May 2020.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Verify and next' })).toBeEnabled();
   await page.keyboard.type('v');

@@ -1,6 +1,6 @@
 import { isRefusal, type Partner } from '@sesafar/contract';
 import { Redirect } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/account/auth/RequireAccount';
 import { SignOutButton } from '@/components/account/auth/SignOutButton';
@@ -40,10 +40,15 @@ function OnceApproved({ children }: PartnerGateProps): ReactElement {
 
 /** Goes round every screen of the console, and opens it only to an approved partner. A pilgrim is invited to apply. */
 export function PartnerGate({ children }: PartnerGateProps): ReactElement {
-  const applied = useUser()?.role === 'partner';
+  const user = useUser();
+  const [openedAsStaff] = useState(user?.staff);
   return (
     <RequireAccount>
-      {applied ? <OnceApproved>{children}</OnceApproved> : <Redirect href={APPLICATION_PAGE} />}
+      {user?.role === 'partner' ? (
+        <OnceApproved>{children}</OnceApproved>
+      ) : (
+        <Redirect href={openedAsStaff ? '/' : APPLICATION_PAGE} />
+      )}
     </RequireAccount>
   );
 }

@@ -9,6 +9,10 @@ export const staff = {
     title: 'A new member of staff',
     body: `${name} has accepted your invitation, and can now work in the Partner Console.`,
   }),
+  removed: (companyName: string): Message => ({
+    title: 'You are no longer on the staff',
+    body: `${companyName} has ended your access to its Partner Console. Your own account stays as it is.`,
+  }),
   changeApproved: (companyName: string, licenseNo: string): Message => ({
     title: 'Your company’s new details are approved',
     body: `Pilgrims now see ${companyName}, licence ${licenseNo}.`,

@@ -9,6 +9,10 @@ export const staff: Words['staff'] = {
     title: 'Staf baru bergabung',
     body: `${name} menerima undangan Anda dan kini bisa bekerja di Konsol Mitra.`,
   }),
+  removed: (companyName) => ({
+    title: 'Anda bukan lagi staf',
+    body: `${companyName} menutup akses Anda ke Konsol Mitra. Akun pribadi Anda tetap seperti semula.`,
+  }),
   changeApproved: (companyName, licenseNo) => ({
     title: 'Perubahan data perusahaan disetujui',
     body: `Jemaah kini melihat ${companyName}, nomor izin ${licenseNo}.`,

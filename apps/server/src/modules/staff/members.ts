@@ -9,6 +9,7 @@ import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { accountsAt, targetsOf } from '../family/links';
 import { withdrawNotifications } from '../notifications/inbox';
+import { notify } from '../notifications/notify';
 import { accountsOfCompany, ownedCompanyOf } from '../people/company-accounts';
 import { noticesFromWork } from './work-notices';
 
@@ -62,6 +63,9 @@ export function removeStaff({ transact }: Services, viewer: Viewer, { id }: Pars
     await tx.update(partnerStaff).set({ state: 'ended' }).where(eq(partnerStaff.id, id));
     if (!memberId) return;
     await withdrawNotifications(tx, memberId, noticesFromWork(memberId, partnerId));
+    const { companyName } = await readMember(tx, id);
+    if (memberId !== viewer.id)
+      notify(tx, { userIds: [memberId], target: '/dashboard', text: ({ staff }) => staff.removed(companyName) });
     markStale(tx, [memberId], 'account');
     // Their sockets may have joined the company's threads. The app connects again, with the rights that are left.
     tx.realtime.disconnect(userRoom(memberId));
