@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackend } from '@/contexts/backend';
 import { useNotificationChannel, useSendReadNotices } from '@/hooks/account/use-notifications';
+import { useForgetEmployer } from '@/hooks/shell/use-forget-employer';
 import { useLiveAnswers } from '@/hooks/shell/use-live-answers';
 import { useOutboxes } from '@/hooks/shell/use-outboxes';
 import { useApiQuery } from '@/hooks/use-api';
@@ -42,6 +43,7 @@ export function LiveAccount(): null {
   useLiveAnswers();
   useEffect(() => keepConnected(backend), [backend]);
   useOutboxes();
+  useForgetEmployer();
   useNotificationChannel();
   useSendReadNotices();
 
