@@ -3,6 +3,8 @@ import { busySlots } from './busy-slots';
 import { companionGroup } from './companion-group';
 import { content } from './content';
 import { documents } from './documents';
+import { inTouch } from './in-touch';
+import { departureGroup } from './in-touch';
 import { invitations } from './invitations';
 import { notifications } from './notifications';
 import { officeRoster } from './office-roster';
@@ -26,6 +28,8 @@ export const stories: Story[] = [
   companionGroup,
   content,
   documents,
+  inTouch,
+  departureGroup,
   invitations,
   notifications,
   officeRoster,

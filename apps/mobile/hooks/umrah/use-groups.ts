@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import type { Output, RouteName } from '@sesafar/contract';
 import { useQueryClient } from '@tanstack/react-query';
+import { MINUTE_MS } from '@sesafar/rules';
 import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from '@/hooks/use-api';
 import { usePollingWithoutSocket } from '@/hooks/use-polling';
 import { useUser } from '@/hooks/use-session';
@@ -18,7 +19,15 @@ export function useGroups(): ApiQuery<'listGroups'> {
     (page: Output<'listGroups'>) => ({ ...page, items: page.items.map((group) => sheets.reduce(withSheet, group)) }),
     [sheets],
   );
-  return useApiQuery('listGroups', undefined, { ...usePollingWithoutSocket(), enabled: useUser() !== null, select });
+  const user = useUser();
+  return useApiQuery('listGroups', undefined, {
+    // A departure's leader hears nothing of its orders, so no event says that someone has booked or withdrawn.
+    refetchInterval: ({ state }) =>
+      state.data?.items.some(({ departure, ownerId }) => departure && ownerId === user?.id) && MINUTE_MS,
+    ...usePollingWithoutSocket(),
+    enabled: user !== null,
+    select,
+  });
 }
 
 /** The group of each order that the user owns or follows, under that order's id. */

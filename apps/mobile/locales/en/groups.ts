@@ -38,6 +38,7 @@ export const groups = {
   codeOnDeparture:
     'For pilgrims who booked at the agency’s office, and for guides. Those who booked here are already in.',
   bus: 'Bus {{bus}}',
+  rooms: 'Room: {{rooms}}',
   with: 'With {{name}}',
   search: 'Search by name',
   searchRooms: 'Search by name or room',

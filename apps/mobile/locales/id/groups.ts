@@ -44,6 +44,7 @@ export const groups: typeof en = {
   codeOnDeparture:
     'Untuk jemaah yang mendaftar di kantor travel dan para pembimbing. Yang memesan di sini otomatis masuk.',
   bus: 'Bus {{bus}}',
+  rooms: 'Kamar {{rooms}}',
   with: 'Bersama {{name}}',
   search: 'Cari nama',
   searchRooms: 'Cari nama atau kamar',

@@ -42,9 +42,10 @@ export function PersonRow({ group, person }: { group: CompanionGroup; person: Ro
   const rollCall = entry && group.rollCall;
 
   const title = dotted(name, id === userId && t('you'));
+  const rooms = entry?.rooms.map(({ city, room }) => `${t(`catalog:cities.${city}`)} ${room}`).join(', ');
   const details = dotted(
     entry?.bus ? t('bus', { bus: entry.bus }) : undefined,
-    ...(entry?.rooms ?? []).map(({ city, room }) => `${t(`catalog:cities.${city}`)} ${room}`),
+    rooms && t('rooms', { rooms }),
     answerer && !member && t('with', { name: answerer.name }),
     member && (formatPhone(member.phone) || (!group.departure && t('noPhone'))),
   );

@@ -5,7 +5,8 @@ import { deadline, type Job } from '../../jobs/job';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { notify, type Notice } from '../notifications/notify';
-import { accountsOfCompany } from '../people/company-accounts';
+import { partnerOf } from '../orders/audience';
+import { lockOrder } from '../orders/load-order';
 import { reassignLanes } from './lanes';
 
 const NOTIFIED_AT_ONCE = 200;
@@ -29,7 +30,7 @@ async function takeDue(tx: Transaction, wait: 'notifyAt' | 'notifyPartnerAt') {
       chatThreads.id,
       taken.map(({ id }) => id),
     ),
-    with: { order: { columns: { code: true } }, partner: { columns: { companyName: true } } },
+    with: { partner: { columns: { companyName: true } } },
   });
 }
 
@@ -41,10 +42,11 @@ function notifyOfUnreadMessages({ transact }: Services): Promise<void> {
       text: ({ support }) => (partner ? support.fromPartner(partner.companyName) : support.chatReply),
       urgent: true,
     }));
-    for (const { id, partnerId, order } of await takeDue(tx, 'notifyPartnerAt')) {
-      if (!partnerId || !order) continue;
+    for (const { id, orderId } of await takeDue(tx, 'notifyPartnerAt')) {
+      if (!orderId) continue;
+      const order = await lockOrder(tx, orderId);
       notices.push({
-        userIds: await accountsOfCompany(tx, partnerId),
+        userIds: partnerOf(order),
         target: partnerChatPath(id),
         text: ({ support }) => support.fromPilgrim(order.code),
         urgent: true,
