@@ -42,6 +42,6 @@ export const upload = {
   interrupted: 'The app was closed while the camera was open, and the photo was lost. Take it again.',
   sending: 'Sending',
   sent: 'Uploaded. Our team will check it.',
-  privacy: 'Only you and the Sesafar team can open these files.',
+  privacy: 'Only you and the Sesafar team can open these files, unless you send a partner a copy.',
   discard: { title: 'Discard this file?', body: 'It has not been uploaded yet.', action: 'Discard', keep: 'Keep it' },
 };

@@ -44,6 +44,6 @@ export const upload: typeof en = {
   interrupted: 'Aplikasi tertutup saat kamera terbuka, sehingga fotonya hilang. Silakan foto ulang.',
   sending: 'Mengirim',
   sent: 'Berhasil diunggah. Tim kami akan memeriksanya.',
-  privacy: 'Hanya Anda dan tim Sesafar yang bisa membuka berkas ini.',
+  privacy: 'Hanya Anda dan tim Sesafar yang bisa membuka berkas ini, kecuali Anda mengirim salinannya ke mitra.',
   discard: { title: 'Buang berkas ini?', body: 'Berkas ini belum diunggah.', action: 'Buang', keep: 'Jangan buang' },
 };
