@@ -73,7 +73,7 @@ describe('chat', () => {
     await say('Mine 1');
     act(() => server.setOnline(false));
     await say('Mine 2');
-    act(() => router.push('/settings'));
+    act(() => router.push('/profile'));
     await press(/^\W*Sign out\W*$/);
     expect(screen.getByText('A message has not been sent yet. Signing out discards it.')).toBeOnTheScreen();
   });
