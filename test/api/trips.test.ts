@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import type { Trip } from '@sesafar/contract';
 import { isOpenCheck } from '@sesafar/rules';
 import type { Person } from '../support/given';
+import { appointLeader } from '../support/groups';
 import { bookHotel, preparedPilgrim, threeHotels } from '../support/trips';
 import { nextEvent, outcomeOf, testStack } from './test-stack';
 
@@ -149,6 +150,30 @@ test('the lost card lists each hotel with its dates, and names the leader of the
   expect(totalPages).toBe(1);
   for (const part of ['Wisma Aziziyah', 'Dar Ajyad', 'Ajyad Street 12', '13 February 2027'])
     expect(text).toContain(part);
+});
+
+test('a departure’s visa, room, leader and new dates reach the trip, the lost card and the calendar', async () => {
+  const pilgrim = await preparedPilgrim(given, { visa: null });
+  const { partner, slot, order } = await given.confirmedOrder({ pilgrim, facts: threeHotels });
+  const { id } = slot;
+  const personId = (await partner.getRoster({ id })).people[0]!.id;
+  await partner.markRoster({ id, personIds: [personId], visaState: 'refused' });
+  expect(openSteps((await tripsOf(pilgrim))[0])).toContain('visa visa_refused');
+  await partner.markRoster({ id, personIds: [personId], visaState: 'issued' });
+  expect(openSteps((await tripsOf(pilgrim))[0])).toEqual([]);
+
+  await partner.assignRooms({ id, hotel: 'makkah-2', places: [{ personId, number: '1204' }] });
+  await appointLeader(partner, slot, await given.pilgrim({ name: 'Ahmad Fauzi' }));
+  await pilgrim.createGroup({ name: 'Keluarga' });
+  await partner.moveDeparture({ id, startDate: inDays(62), endDate: inDays(70), note: 'The flight moved' });
+  const [card] = (await pilgrim.listLostCards()).items;
+  expect(card).toMatchObject({ leaderName: 'Ahmad Fauzi', leaderPhone: '+966500000100' });
+  expect(card?.stays?.[2]).toMatchObject({ name: 'Dar Ajyad', room: '1204', startDate: inDays(64) });
+
+  const events = (await (await pilgrim.getCalendarFile()).text()).split('BEGIN:VEVENT');
+  expect(events.filter((event) => event.includes('STATUS:CANCELLED'))).toEqual(
+    [60, 61].map((days) => expect.stringContaining(`UID:${order.code}-${inDays(days)}`)),
+  );
 });
 
 describe('notices', () => {

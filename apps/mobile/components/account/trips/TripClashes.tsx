@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 import { useToday, useTrips } from '@/hooks/use-trips';
 import { formatDayRange } from '@/lib/dates';
-import { describeWarning } from '@/lib/warning-words';
+import { describeWarning } from '@/lib/account/trip-warning-words';
 
 interface TripClashesProps {
   offering: Offering;

@@ -7,7 +7,7 @@ import { useGoToTab } from '@/components/account/use-console-switch';
 import { Button, Notice, Row } from '@/components/ui';
 import type { ShownTrip } from '@/lib/shown-trip';
 import { partsOf } from '@/lib/trip/trip-words';
-import { describeWarning } from '@/lib/warning-words';
+import { describeWarning } from '@/lib/account/trip-warning-words';
 
 interface TripWarningsProps {
   trip: ShownTrip;

@@ -1,7 +1,7 @@
 import { daysBetween, lastNightOf, type TripWarning } from '@sesafar/rules';
-import { formatDay, formatDayInFull, formatDayRange } from './dates';
-import { i18n } from './i18n';
-import type { IconName } from './ui/icons';
+import { formatDay, formatDayInFull, formatDayRange } from '@/lib/dates';
+import { i18n } from '@/lib/i18n';
+import type { IconName } from '@/lib/ui/icons';
 
 const t = i18n.getFixedT(null, 'schedule', 'warnings');
 
