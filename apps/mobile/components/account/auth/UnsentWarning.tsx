@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ui';
 import { useChatOutbox } from '@/stores/chat-outbox';
+import { useRollSheets } from '@/stores/roll-sheets';
 import { useSession } from '@/stores/session';
 import { useUploadQueue } from '@/stores/upload-queue';
 
@@ -9,7 +10,11 @@ import { useUploadQueue } from '@/stores/upload-queue';
 export function countUnsentOfOthers(userId: string): number {
   const { expiredUserId } = useSession.getState();
   if (!expiredUserId || expiredUserId === userId) return 0;
-  return useUploadQueue.savedFor(expiredUserId).uploads.length + useChatOutbox.savedFor(expiredUserId).queued.length;
+  return (
+    useUploadQueue.savedFor(expiredUserId).uploads.length +
+    useChatOutbox.savedFor(expiredUserId).queued.length +
+    useRollSheets.savedFor(expiredUserId).sheets.length
+  );
 }
 
 interface UnsentWarningProps {
