@@ -137,7 +137,7 @@ export const groupsRoutes = {
     summary:
       'An “I am lost” card for the user and each traveller in their care, filled in from their bookings and group',
     access: 'user',
-    reads: ['groups', 'travellers', 'orders'],
+    reads: ['groups', 'travellers', 'orders', 'trips', 'roster'],
     output: pageOf(lostCard),
   },
   printLostCard: {
