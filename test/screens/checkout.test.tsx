@@ -1,4 +1,4 @@
-import { type Offering, type Payment } from '@sesafar/contract';
+import { Refusal, type Offering, type Payment } from '@sesafar/contract';
 import type { PaymentState } from '@sesafar/rules';
 import { act, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -156,7 +156,7 @@ test('after a declined payment, booking the same date offers the open order, and
   expect(server.data.orders).toHaveLength(2);
 });
 
-test('with several dates none is chosen unasked, and more travellers than beds are warned of', async () => {
+test('with several dates none is chosen unasked, and too few beds or a shared passport number are named', async () => {
   const hotel: Partial<Offering> = { category: 'hotel', unit: 'room', facts: { beds: 2 } };
   const offering = anOffering({ ...hotel, slots: [aSlot({ quota: 3 }), aSlot({ quota: 4 })] });
   const server = createFakeServer({ offerings: [offering] });
@@ -171,4 +171,9 @@ test('with several dates none is chosen unasked, and more travellers than beds a
   expect(screen.getByText('3 travellers, but 2 beds')).toBeOnTheScreen();
   await press('Book 2 rooms');
   expect(screen.getByText('2 × Rp 31.900.000')).toBeOnTheScreen();
+
+  const problems = [{ reason: 'same_number' as const, travellerId: travellers[1]!.id, travellerName: 'Slamet' }];
+  server.handle({ placeOrder: () => Promise.reject(new Refusal('document_missing', { problems })) });
+  await press('Confirm and pay');
+  expect(await screen.findByText(/^Slamet’s passport has the same number/)).toBeOnTheScreen();
 });

@@ -1,7 +1,5 @@
 import type { CheckoutTraveller, DocumentProblem, Offering } from '@sesafar/contract';
-import { sharedPassports } from '@sesafar/rules';
 import { type ApiQuery, useApiQuery } from '@/hooks/use-api';
-import { useDocuments } from '@/hooks/use-party';
 import type { CheckoutValues } from '@/lib/order/checkout-form';
 import type { Sale } from '@/lib/order/checkout-sale';
 
@@ -36,16 +34,5 @@ export function useCheckoutParty({ daily }: Offering, values: CheckoutValues, { 
   const isAlone = everyone.length === 1 && pilgrims.length === 0;
   const travellers = everyone.filter(({ id }) => travellerIds?.includes(id) ?? isAlone);
 
-  const kept = useDocuments().data ?? [];
-  const documented = travellers.map(({ id, name }) => ({
-    id,
-    name,
-    userId: id,
-    documents: kept.filter(({ travellerId }) => travellerId === id),
-  }));
-  return {
-    people,
-    travellers,
-    problems: [...travellers.flatMap((each) => each.problems), ...sharedPassports(documented)],
-  };
+  return { people, travellers, problems: travellers.flatMap((each) => each.problems) };
 }

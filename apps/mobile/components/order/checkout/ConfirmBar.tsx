@@ -22,7 +22,7 @@ const shownInTheForm: RefusalCode[] = [
   'terms_changed',
   'insufficient_balance',
 ];
-/** The form cannot see the passport of a traveller who has their own account. */
+/** The form knows whether each traveller is ready, and only the server compares their passports. */
 const passportSharer = (error: unknown): string | undefined =>
   detailsOf(error, 'document_missing')?.problems.find(({ reason }) => reason === 'same_number')?.travellerName;
 const isShownInTheForm = (error: unknown): boolean =>

@@ -11,17 +11,9 @@ import { whenOnline } from '@/lib/when-online';
 import { accountIdOf, useSession } from '@/stores/session';
 import { Crowding } from './Crowding';
 
-function ReadinessTag({
-  traveller,
-  checkout,
-}: {
-  traveller: CheckoutTraveller;
-  checkout: CheckoutState;
-}): ReactElement {
+function ReadinessTag({ traveller, chosen }: { traveller: CheckoutTraveller; chosen: boolean }): ReactElement {
   const { t } = useTranslation('checkout');
-  const { id, alreadyBooked } = traveller;
-  const chosen = checkout.travellers.includes(traveller);
-  const problems = chosen ? checkout.problems.filter(({ travellerId }) => travellerId === id) : traveller.problems;
+  const { problems, alreadyBooked } = traveller;
   const tone = chosen ? 'wrong' : 'neutral';
   if (alreadyBooked) return <Tag label={t('booked')} tone="waiting" />;
   if (problems.length === 0) return <Tag label={t('ready')} tone="good" />;
@@ -88,7 +80,7 @@ export function TravellerPicker({ checkout }: { checkout: CheckoutState }): Reac
                 key={traveller.id}
                 label={traveller.name}
                 hint={(traveller.tie === 'care' && traveller.kinship) || t(`ties.${traveller.tie}`)}
-                trailing={<ReadinessTag traveller={traveller} checkout={checkout} />}
+                trailing={<ReadinessTag traveller={traveller} chosen={travellers.includes(traveller)} />}
                 value={travellers.includes(traveller)}
                 onChange={(chosen) => setChosen(traveller.id, chosen)}
               />
