@@ -6,6 +6,18 @@ import { expect, expectAccessible, test } from './support';
 const turnOn = (page: Page, name: RegExp) => page.getByRole('switch', { name }).click();
 const inDialog = (page: Page) => page.getByRole('dialog').or(page.getByRole('alertdialog')).last();
 
+async function keepDraftAsFirstReleaseDid(page: Page) {
+  const key = await page.waitForFunction(() =>
+    Object.keys(localStorage).find((name) => name.includes('offering-drafts') && localStorage[name].includes('Safa')),
+  );
+  await page.evaluate((name) => {
+    const { daily, depositIdr, balanceDueDays, laterDocs, docsDueDays, cancelFees, roomExtras, ...older } = JSON.parse(
+      localStorage[name!],
+    ).state.drafts.new;
+    localStorage[name!] = JSON.stringify({ state: { drafts: { new: older } }, version: 1 });
+  }, key);
+}
+
 test('an edit left on a phone adds rooms and terms, keeps what a desk saved meanwhile, and shows a conflict', async ({
   given,
   open,
@@ -69,8 +81,12 @@ test('a hotel is sold by the night: its season gets dearer days, refuses last ye
   const partner = await given.partner({ category: 'hotel' });
   const first = `${monthsLater(monthOf(given.inDays(0)), 2)}-01`;
   const page = await open('/partner/offerings/new', partner);
+  await fillIn(page, { Name: 'Hotel Safa' });
+  await keepDraftAsFirstReleaseDid(page);
+  await page.reload();
+  await expect(field(page, 'Name')).toHaveValue('Hotel Safa');
   await choose(page, 'By the night');
-  await fillIn(page, { Name: 'Hotel Safa', 'Price per room, for one night': '1.600.000' });
+  await fillIn(page, { 'Price per room, for one night': '1.600.000' });
   await press(page, 'Publish');
   await expect(page.getByText('Published, but not in the catalog yet. Add a date with a quota.')).toBeVisible();
 
@@ -95,6 +111,6 @@ test('a hotel is sold by the night: its season gets dearer days, refuses last ye
   await press(page, 'Save');
   await press(page, 'Delete');
   await press(page, 'Delete dates');
-  await expect(page.getByText('No dates coming up')).toBeVisible();
+  await expect(page.getByText('only while it has an open date')).toBeVisible();
   expect((await partner.listOfferings(stay)).total).toBe(0);
 });

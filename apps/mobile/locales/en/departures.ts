@@ -37,7 +37,7 @@ export const departures = {
     spoken: '{{price}}, {{booked}} of {{quota}} booked',
     chooseFirst: 'Choose days to change',
     change: 'Change {{dates}}',
-    quotaHint: 'Up to {{most, number}}. 0 closes the day.',
+    quotaHint: 'Up to {{most, number}}, or 0 to close.',
     quotaBooked: 'From the {{booked, number}} booked up to {{most, number}}.',
     comesTo: 'Comes to {{price}}',
     differ: 'These days are not all the same. A field that you leave blank stays as each day has it.',

@@ -23,8 +23,17 @@ export function headerOf({ headers }: Request, name: string): string | undefined
 export const pathOf = ({ url = '' }: Request): string => url.replace(/\?.*/, '');
 export const queryOf = ({ url = '' }: Request): ParsedUrlQuery => parse(url.replace(/^[^?]*\??/, ''));
 
+/** An answer that PostgreSQL has already written. No schema sees it, so a test must hold it to its route's. */
+export class JsonText {
+  readonly text: string;
+
+  constructor(text: string) {
+    this.text = text;
+  }
+}
+
 export function sendJson(response: Response, status: number, body: unknown): void {
   response.statusCode = status;
   if (body !== undefined) response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  response.end(JSON.stringify(body));
+  response.end(body instanceof JsonText ? body.text : JSON.stringify(body));
 }

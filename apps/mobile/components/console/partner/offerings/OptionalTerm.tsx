@@ -14,7 +14,7 @@ export function OptionalTerm({ children, ...toggle }: OptionalTermProps): ReactE
   return (
     <CardList>
       <SwitchRow {...toggle} />
-      {toggle.value && <Column padding="md">{children}</Column>}
+      {toggle.value && <Column paddingY="md">{children}</Column>}
     </CardList>
   );
 }
