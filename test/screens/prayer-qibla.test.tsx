@@ -1,12 +1,22 @@
 import { HOUR_MS, KAABA } from '@sesafar/rules';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-import Constants from 'expo-constants';
 import { haptics } from '@/lib/haptics';
 import { setPrefs } from '@/stores/local-prefs';
 import { notificationCentre } from '../stand-ins/notifications';
 import { sensors } from '../stand-ins/sensors';
 import { letTimePass, press, renderApp, type } from './render-app';
+
+const mockBuild: { adhanFile?: string } = {};
+jest.mock('expo-constants', () => {
+  const real = jest.requireActual<{ default: object }>('expo-constants');
+  const expoConfig = {
+    get extra() {
+      return mockBuild;
+    },
+  };
+  return { __esModule: true, ...real, default: { ...real.default, expoConfig } };
+});
 
 const jakarta = { lat: -6.2088, lng: 106.8456 };
 const makkah = { name: 'Makkah', lat: 21.427, lng: 39.826, timeZone: 'Asia/Riyadh' };
@@ -149,8 +159,7 @@ test('an adhan in the build sounds a prayer that is on time, and nothing else', 
   await screen.findByText('Prayer reminders');
   expect(screen.queryByText('Sound the adhan')).toBeNull();
 
-  const { expoConfig } = Constants;
-  Object.defineProperty(Constants, 'expoConfig', { configurable: true, value: { extra: { adhanFile: 'adhan.wav' } } });
+  mockBuild.adhanFile = 'adhan.wav';
   jest.setSystemTime(new Date('2027-01-07T12:00+03:00'));
   const plain = [true, 'prayer'];
   await press('10 min before', 'radio');
@@ -159,7 +168,7 @@ test('an adhan in the build sounds a prayer that is on time, and nothing else', 
   expect(rings()).toEqual([['adhan.wav', 'prayer-adhan.wav'], plain]);
   await press(/^Sound the adhan/, 'switch');
   expect(rings()).toEqual([plain, plain]);
-  Object.defineProperty(Constants, 'expoConfig', { value: expoConfig });
+  delete mockBuild.adhanFile;
 });
 
 test('a chosen city outlasts a refusal of location, Friday says Jumu’ah, and the month has Imsak', async () => {

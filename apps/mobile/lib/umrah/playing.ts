@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { type AyahRef, isSameAyah } from '@sesafar/companion';
 import { usePlaying } from '@/stores/recitation';
 
@@ -27,4 +28,9 @@ export function playOn(): void {
   if (timesHeard + 1 < TIMES[repeat]) playAt(index, timesHeard + 1);
   else if (index + 1 < list.length || repeat === 'all') playAt((index + 1) % list.length);
   else stopPlaying();
+}
+
+/** Scrolls to what is being heard: smoothly, unless the device asks for less motion. */
+export function followAlong(scroll: (animated: boolean) => unknown): void {
+  void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => scroll(!reduced));
 }

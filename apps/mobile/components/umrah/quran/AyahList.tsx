@@ -5,11 +5,11 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+
 import { Button, ContentWidth } from '@/components/ui';
 import { ayahLink } from '@/hooks/umrah/use-quran';
 import { useLanguage } from '@/hooks/use-language';
-import { play } from '@/lib/umrah/playing';
+import { followAlong, play } from '@/lib/umrah/playing';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
 import { usePlaying } from '@/stores/recitation';
 import { AyahCard } from './AyahCard';
@@ -31,7 +31,6 @@ export function AyahList({ surah, next, start, children }: AyahListProps): React
   const { t } = useTranslation('quran');
   const language = useLanguage();
   const list = useRef<FlashListRef<Ayah>>(null);
-  const animated = !useReducedMotion();
   const playing = usePlaying((state) => state.list[state.index]);
   const playFrom = useCallback((from: AyahRef) => play(ayahsOf([surah]), from), [surah]);
   useEffect(
@@ -39,8 +38,9 @@ export function AyahList({ surah, next, start, children }: AyahListProps): React
     [surah, start],
   );
   useEffect(() => {
-    if (playing?.surah === surah.number) void list.current?.scrollToIndex({ index: playing.ayah - 1, animated });
-  }, [playing, surah, animated]);
+    if (playing?.surah === surah.number)
+      followAlong((animated) => list.current?.scrollToIndex({ index: playing.ayah - 1, animated }));
+  }, [playing, surah]);
 
   const follow = ({ viewableItems }: { viewableItems: ViewToken<Ayah>[] }): void => {
     const inView = viewableItems.map(({ item }) => item.number);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type ScrollView, Text as Span } from 'react-native';
 import { ArabicText, Card, Scroll, Sheet, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
+import { followAlong } from '@/lib/umrah/playing';
 import { useLocalPrefs } from '@/stores/local-prefs';
 import { usePlaying } from '@/stores/recitation';
 import { AyahCard } from './AyahCard';
@@ -12,6 +13,8 @@ import { useReadingLook, withSignsAttached } from './use-reading-look';
 
 /** A page is read in one sweep, so it is set a little smaller than single ayahs are. */
 const PAGE_SHARE = 0.85;
+/** Where an ayah starts is an estimate, so this much of the page stays in view above it. */
+const LEAD_SHARE = 0.1;
 const ARABIC_ZERO = 0x660;
 
 /** The font draws the digits after this sign inside it. */
@@ -40,7 +43,9 @@ export function MushafPage({ surahs, onPlay }: { surahs: Surah[]; onPlay: (from:
   const height = useRef(0);
   const heardShare = shareBefore(surahs, playing);
   useEffect(() => {
-    if (heardShare !== undefined) scroller.current?.scrollTo({ y: Math.max(0, (heardShare - 0.1) * height.current) });
+    if (heardShare === undefined) return;
+    const y = (): number => Math.max(0, (heardShare - LEAD_SHARE) * height.current);
+    followAlong((animated) => scroller.current?.scrollTo({ y: y(), animated }));
   }, [heardShare]);
 
   return (

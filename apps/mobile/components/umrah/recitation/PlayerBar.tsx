@@ -11,7 +11,7 @@ import { repeats, usePlaying, useRecitation } from '@/stores/recitation';
 import { Reciter } from './Reciter';
 
 const mainIcons = { playing: 'pause', paused: 'play', failed: 'refresh' } as const;
-const stopOnLeaving = (): (() => void) => stopPlaying;
+const stopOnLeaving = () => (): void => usePlaying.setState({ list: [], repeat: 'off' });
 
 /** The foot of a screen that can play. It shows while something does, and leaving the screen stops the sound. */
 export function PlayerBar(): ReactElement | null {
