@@ -2,6 +2,8 @@ import { createElement, type ReactElement } from 'react';
 import { DuasScreen } from '@/components/umrah/duas/DuasScreen';
 import { DuaTopicScreen } from '@/components/umrah/duas/DuaTopicScreen';
 import { ExploreScreen } from '@/components/umrah/explore/ExploreScreen';
+import { GroupScreen } from '@/components/umrah/groups/GroupScreen';
+import { GroupsScreen } from '@/components/umrah/groups/GroupsScreen';
 import { HealthTab } from '@/components/umrah/health/HealthTab';
 import { IqraTab } from '@/components/umrah/iqra/IqraTab';
 import { LessonScreen } from '@/components/umrah/iqra/LessonScreen';
@@ -34,6 +36,8 @@ const screens = {
   DuaTopicScreen,
   EmergencyScreen,
   ExploreScreen,
+  GroupScreen,
+  GroupsScreen,
   HealthTab,
   IqraTab,
   LessonScreen,
