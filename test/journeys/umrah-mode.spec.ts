@@ -94,6 +94,11 @@ test('a flag that 1.0.0 saved stays put while the reader looks elsewhere, by aya
   await page.goto('/umrah/quran');
   await expect(button(page, 'Continue reading Al-Baqarah 2:100')).toBeVisible();
   await expect(button(page, /^Last opened: .* 3:1$/)).toBeVisible();
+
+  await page.goto('/quran/2?ayah=255');
+  await button(page, 'Bookmark 2:255').click();
+  await page.mouse.wheel(0, 2500);
+  await page.waitForFunction(() => /"lastOpenedAyah":{"surah":2,"ayah":25[6-9]/.test(localStorage['local-prefs']));
 });
 
 test('saving a recitation goes on after a cut and a restart, says when it is complete, and plays offline', async ({

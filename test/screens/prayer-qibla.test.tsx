@@ -174,7 +174,7 @@ test('an adhan in the build sounds a prayer that is on time, and nothing else', 
 test('a chosen city outlasts a refusal of location, Friday says Jumu’ah, and the month has Imsak', async () => {
   setPrefs({ chosenPlace: { ...jakarta, name: 'Jakarta', timeZone: 'Asia/Jakarta' } });
   await renderApp({ link: '/umrah?date=2027-01-08' });
-  await screen.findByText('Jumu’ah');
+  await screen.findByText('Jumu’ah / Dhuhr');
   await press(/^Jakarta · Kemenag/);
   await press('Use my location');
   await screen.findByText(/^Sesafar is not allowed to use your location/);

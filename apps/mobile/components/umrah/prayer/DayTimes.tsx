@@ -29,6 +29,8 @@ export function DayTimes({ place, date, next }: { place: Place; date: CalendarDa
         {dayTimes.map((name) => {
           const isPrayer = fivePrayers.includes(name);
           const tone = name === next ? 'inverse' : isPrayer ? 'plain' : 'muted';
+          // Women and travellers may pray Dhuhr on a Friday too.
+          const names = new Set([formatPrayerName(name, date), t(`names.${name}`)]);
           const rings = reminders?.on.includes(name);
           return (
             <Row
@@ -39,7 +41,7 @@ export function DayTimes({ place, date, next }: { place: Place; date: CalendarDa
             >
               <Row grow paddingX="md" paddingY="xs" accessible>
                 <Text grow strong={isPrayer} tone={tone}>
-                  {formatPrayerName(name, date)}
+                  {[...names].join(' / ')}
                 </Text>
                 <Text strong={isPrayer} tone={tone} style={styles.time}>
                   {formatTimeAt(place, day[name])}

@@ -21,12 +21,12 @@ function Qibla(): ReactElement {
   if (place && !isBesideKaaba(place)) return <QiblaCompass place={place} status={status} />;
   return (
     <>
-      <Picture source={art.kaabaDay} aspectRatio={3 / 2} radius="banner" />
       {place ? (
         <Banner icon="kaaba" title={t('beside.title')} body={t('beside.body')} />
       ) : (
         <LocationNeeded title={t('needed.title')} body={t(city ? 'needed.inMakkah' : 'needed.body')} />
       )}
+      <Picture source={art.kaabaDay} aspectRatio={3 / 2} radius="banner" />
     </>
   );
 }

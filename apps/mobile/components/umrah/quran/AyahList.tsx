@@ -1,3 +1,4 @@
+import { useDebouncedCallback } from 'use-debounce';
 import { type Ayah, type AyahRef, ayahsOf, type Surah, type SurahSummary } from '@sesafar/companion';
 import { space } from '@sesafar/design-tokens';
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
@@ -15,8 +16,9 @@ import { usePlaying } from '@/stores/recitation';
 import { AyahCard } from './AyahCard';
 import { SurahHeading } from './SurahHeading';
 
-/** An ayah counts as open once it has stood whole in view, or has filled this much of it, for a moment. */
-const viewability = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 400 };
+/** The list's own delay is off, since it can report only some of the ayahs in view, and so skip the first. */
+const viewability = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 0 };
+const SCROLL_PAUSE_MS = 400;
 
 interface AyahListProps {
   surah: Surah;
@@ -42,12 +44,12 @@ export function AyahList({ surah, next, start, children }: AyahListProps): React
       followAlong((animated) => list.current?.scrollToIndex({ index: playing.ayah - 1, animated }));
   }, [playing, surah]);
 
-  const follow = ({ viewableItems }: { viewableItems: ViewToken<Ayah>[] }): void => {
+  const follow = useDebouncedCallback(({ viewableItems }: { viewableItems: ViewToken<Ayah>[] }): void => {
     const inView = viewableItems.map(({ item }) => item.number);
     const last = useLocalPrefs.getState().lastOpenedAyah;
     if (inView.length > 0 && last?.surah === surah.number && !inView.includes(last.ayah))
       setPrefs({ lastOpenedAyah: { surah: surah.number, ayah: Math.min(...inView) } });
-  };
+  }, SCROLL_PAUSE_MS);
 
   return (
     <View style={styles.fill}>
