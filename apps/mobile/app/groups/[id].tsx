@@ -1,1 +1,3 @@
-export { GroupScreen as default } from '@/components/umrah/groups/GroupScreen';
+import { umrahScreen } from '@/components/shell/load-umrah';
+
+export default umrahScreen('GroupScreen');

@@ -1,1 +1,3 @@
-export { GroupsScreen as default } from '@/components/umrah/groups/GroupsScreen';
+import { umrahScreen } from '@/components/shell/load-umrah';
+
+export default umrahScreen('GroupsScreen');

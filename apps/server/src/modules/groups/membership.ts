@@ -50,7 +50,7 @@ export function setGroupPhone(
 export async function tellPartner(tx: Transaction, { departure }: Group, text: Notice['text']): Promise<void> {
   if (!departure) return;
   const userIds = await accountsOfCompany(tx, departure.partnerId);
-  notify(tx, { userIds, target: `/partner/departures/${departure.slotId}`, text });
+  notify(tx, { userIds, target: `/partner/departures/${departure.slotId}?tab=group`, text });
   markStale(tx, userIds, 'groups');
 }
 

@@ -13,7 +13,7 @@ import { isLive, openCopies, readCopies, readLiveCopies, selectCopies } from './
 export const isCopyOf = ({ id, documentId }: Parsed<'getSharedDocument'>): SQL | undefined =>
   and(eq(sharedDocuments.orderId, id), eq(sharedDocuments.documentId, documentId));
 
-export const sentBy = ({ id }: Viewer): SQL => eq(sharedDocuments.ownerId, id);
+const sentBy = ({ id }: Viewer): SQL => eq(sharedDocuments.ownerId, id);
 
 async function mayOpen({ db }: Services, viewer: Viewer, orderId: string): Promise<boolean> {
   const relation = await requireReader(db, viewer, await findById(db, orders, orderId));
