@@ -60,6 +60,8 @@ interface PagedListProps<Item> extends Pick<ScrollViewProps, 'onScroll'> {
   /** Makes it a grid with as many columns as fit. */
   minItemWidth?: number;
   gap?: Space;
+  /** How far beyond the screen rows are kept drawn. */
+  drawDistance?: number;
 }
 
 /** An endless list with the states of `Loaded`. It scrolls by itself, so its page takes `scroll={false}`. */
@@ -72,6 +74,7 @@ export function PagedList<Item extends { id: string | number }>({
   footer,
   minItemWidth = Infinity,
   gap = 'md',
+  drawDistance,
   onScroll,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation('kit');
@@ -93,6 +96,7 @@ export function PagedList<Item extends { id: string | number }>({
         <FlashList
           data={query.data?.items}
           numColumns={columns}
+          drawDistance={drawDistance}
           keyExtractor={keyOf}
           renderItem={renderCell}
           renderScrollComponent={Platform.OS === 'web' ? YieldingScroll : undefined}

@@ -34,10 +34,10 @@ export function SlotPicker({ offering, slot: chosen, room, onChooseSlot, childre
   const { t } = useTranslation(['offering', 'facts']);
   const slots = offering.slots.filter((slot) => slot.onSale);
   const [expanded, setExpanded] = useState(false);
-  const [first] = useState(() => Math.max(0, (chosen ? slots.indexOf(chosen) : 0) + 1 - DATES_SHOWN_AT_FIRST));
+  const [lastShown] = useState(Math.max(DATES_SHOWN_AT_FIRST, chosen ? slots.indexOf(chosen) + 1 : 0));
   if (slots.length === 0) return <OffSale />;
 
-  const shown = expanded ? slots : slots.slice(0, first + DATES_SHOWN_AT_FIRST).slice(-DATES_SHOWN_AT_FIRST);
+  const shown = expanded ? slots : slots.slice(0, lastShown).slice(-DATES_SHOWN_AT_FIRST);
   const nights = chosen && offering.category === 'hotel' ? daysBetween(chosen.startDate, chosen.endDate) : 0;
   const roomy = shown.some(
     ({ startDate, endDate }) => formatDayRange(startDate, endDate).length > LONGEST_NARROW_RANGE,
