@@ -38,6 +38,9 @@ export function showsArrangements({ category, status }: { category: Category; st
   );
 }
 
+export const takesMinistryDetails = (status: OrderStatus, visaState?: VisaState): boolean =>
+  (status === 'paid' || status === 'confirmed') && visaState !== 'issued';
+
 /** Only Indonesians have a NIK. */
 export function missingMinistryFields(
   details: Partial<Record<MinistryField, string | null>>,

@@ -11,7 +11,7 @@ import {
   travellers,
   type Database,
 } from '@sesafar/database';
-import { fileNameOf, hotelsOf, missingMinistryFields, showsArrangements } from '@sesafar/rules';
+import { fileNameOf, hotelsOf, missingMinistryFields, showsArrangements, takesMinistryDetails } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
 import { findById, found, permit } from '../../http/records';
 import type { Services } from '../../services';
@@ -19,8 +19,6 @@ import { downloadFile } from '../files/download-file';
 import { requireReader, roomsOf } from '../orders/audience';
 import { lockOrder, type OrderRow } from '../orders/load-order';
 import { ministryDetailsOf, saveEntries } from './entries';
-
-const takesDetails = ({ status }: OrderRow): boolean => status === 'paid' || status === 'confirmed';
 
 async function readParty(db: Database, viewer: Viewer, order: OrderRow) {
   await requireReader(db, viewer, order);
@@ -79,7 +77,7 @@ export async function getArrangements(
   const arranged = party.map(({ id, entry, person, isKept, seesVisa, ...traveller }): Arrangement => {
     const visaState = entry?.visaState ?? 'not_started';
     const details = ministryDetailsOf(entry, traveller.passportNo);
-    const asked = isKept && takesDetails(order) && visaState !== 'issued';
+    const asked = isKept && takesMinistryDetails(order.status, visaState);
     return {
       ...traveller,
       visaState,
@@ -104,7 +102,7 @@ export function giveMinistryDetails(
   return transact(async (tx) => {
     const order = await lockOrder(tx, orderId);
     const party = await readParty(tx, viewer, order);
-    if (!takesDetails(order)) throw new Refusal('invalid_transition', { status: order.status });
+    if (!takesMinistryDetails(order.status)) throw new Refusal('invalid_transition', { status: order.status });
     const { id, entry, passportNo, isKept } = found(party.filter((each) => each.travellerId === travellerId));
     permit(isKept);
     await saveEntries(tx, order.slotId, [
