@@ -66,7 +66,7 @@ test('on phones, a pilgrim gives the details, and gets the visa and the new hote
   open,
   openOnAnotherDevice,
 }) => {
-  const { partner, slot, pilgrim, order } = await given.confirmedOrder({
+  const { partner, pilgrim, order } = await given.confirmedOrder({
     facts: { stays: [{ city: 'makkah', hotelName: 'Menara Ajyad', lat: 21.41, lng: 39.83 }] },
   });
   const tracker = await openOnAnotherDevice(`/orders/${order.id}`, pilgrim);

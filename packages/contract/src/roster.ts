@@ -7,6 +7,7 @@ import {
   roomSharings,
   tidyName,
   visaStates,
+  type DocumentType,
 } from '@sesafar/rules';
 import { clearable, ministryDetails, ministryForm, pastDate, rosterHotel, visaFile } from './arrangements';
 import { passportNo } from './documents';
@@ -102,3 +103,7 @@ export const departureChange = z.object({
   dates: z.object({ from: dates, to: dates }).nullable(),
   at: instant,
 });
+
+/** One that still awaits checking is not lacked. */
+export const lackedDocuments = ({ documents }: Pick<RosterPerson, 'documents'>): DocumentType[] =>
+  documents.filter(({ state }) => state !== 'verified' && state !== 'uploaded').map(({ type }) => type);

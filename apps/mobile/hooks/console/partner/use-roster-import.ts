@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { type ApiMutation, useApi, useApiMutation } from '@/hooks/use-api';
 import type { PickedSheet } from '@/platform/types/file-picker';
 
-export interface SheetChoices {
+interface SheetChoices {
   sheet?: number;
   dateOrder?: DateOrder;
   /** By the column's letter. */

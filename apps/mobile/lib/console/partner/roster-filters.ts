@@ -1,13 +1,10 @@
-import type { RosterPerson } from '@sesafar/contract';
+import { lackedDocuments, type RosterPerson } from '@sesafar/contract';
 import { bareCode, foldName, type RosterHotel } from '@sesafar/rules';
 
 type Test = (person: RosterPerson, hotels: RosterHotel[]) => boolean;
 
 const lacksPassport: Test = ({ passport }) =>
   passport === 'missing' || passport === 'rejected' || passport === 'expires_too_soon';
-
-export const lackedDocuments = ({ documents }: RosterPerson): RosterPerson['documents'] =>
-  documents.filter(({ state }) => state !== 'verified' && state !== 'uploaded');
 
 export const rosterFilters = {
   all: () => true,

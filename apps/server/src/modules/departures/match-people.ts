@@ -6,7 +6,7 @@ type NumberField = (typeof numberFields)[number];
 type Described = Pick<OfficeDetails, 'name'> &
   Partial<Pick<OfficeDetails, 'gender' | 'birthDate' | 'fatherName' | NumberField>>;
 
-export interface Match<Listed> {
+interface Match<Listed> {
   /** The person on the roster whom the row describes. */
   listed?: Listed;
   /** An earlier row describes the same person. */

@@ -9,6 +9,7 @@ import {
   MAX_ROSTER_PEOPLE,
   missingMinistryFields,
   passportLasts,
+  takesMinistryDetails,
   type CalendarDate,
   type HeldDocument,
 } from '@sesafar/rules';
@@ -91,7 +92,8 @@ export async function readRoster(db: Database, departure: Departure): Promise<Pe
   const hotelKeys = hotelsOn(departure).map(({ key }) => key);
   return everyone.map((person) => {
     const { visaState = 'not_started', familyId = null, rooms = {}, bus = null, roomType } = person.entry ?? {};
-    const isAsked = hasVisaDesk(offering.category) && visaState !== 'issued' && person.order?.status !== 'in_progress';
+    const isAsked =
+      hasVisaDesk(offering.category) && takesMinistryDetails(person.order?.status ?? 'confirmed', visaState);
     return {
       ...person,
       ...{ visaState, familyId, bus },

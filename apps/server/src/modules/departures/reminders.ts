@@ -1,5 +1,5 @@
-import type { Parsed } from '@sesafar/contract';
-import { DAY_MS, groupedBy, later, type DocumentType } from '@sesafar/rules';
+import { lackedDocuments, type Parsed } from '@sesafar/contract';
+import { DAY_MS, groupedBy, later } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import type { Words } from '../../locales';
 import type { Services } from '../../services';
@@ -8,9 +8,6 @@ import { orderPage } from '../orders/pages';
 import { companyNameOf } from '../partner-console/company';
 import { changePeople, choose, lockRoster, readAudiences } from './change-roster';
 import type { Person } from './read-roster';
-
-const lackedDocuments = ({ documents }: Person): DocumentType[] =>
-  documents.filter(({ state }) => state !== 'verified' && state !== 'uploaded').map(({ type }) => type);
 
 const lacksPapers = (person: Person): boolean => lackedDocuments(person).length + person.missingDetails.length > 0;
 

@@ -1,11 +1,10 @@
-import type { RosterPerson } from '@sesafar/contract';
+import { lackedDocuments, type RosterPerson } from '@sesafar/contract';
 import { formatRupiah } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VisaTag } from '@/components/order/arrangements/VisaTag';
 import { Icon, Row, Tag, Text } from '@/components/ui';
-import { lackedDocuments } from '@/lib/console/partner/roster-filters';
 
 interface OfPerson {
   person: RosterPerson;
@@ -57,7 +56,7 @@ export function Visa({ person: { visaState, visaFile }, bare }: OfPerson & { bar
 export function Lacking({ person }: OfPerson): ReactElement | null {
   const { t } = useTranslation(['roster', 'catalog']);
   const lacking = [
-    ...lackedDocuments(person).flatMap(({ type }) =>
+    ...lackedDocuments(person).flatMap((type) =>
       type === 'passport' ? [] : t(`catalog:documents.${type}`).toLowerCase(),
     ),
     ...(person.passport === 'no_expiry' ? [t('lacking.expiry')] : []),
