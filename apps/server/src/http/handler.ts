@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { Parsed, RouteName, routes } from '@sesafar/contract';
 import type { Language, Role, UserStatus } from '@sesafar/rules';
 import type { Services } from '../services';
+import type { JsonText } from './exchange';
 
 /** Whoever calls a public route. Their token, if they send one, is not read. */
 export interface Caller {
@@ -54,6 +55,6 @@ export type Handler<Name extends RouteName> = (
   services: Services,
   caller: Routes[Name]['access'] extends 'public' ? Caller : Caller & Viewer,
   input: Parsed<Name>,
-) => Promise<Answer<Name>> | Answer<Name>;
+) => Promise<Answer<Name> | JsonText> | Answer<Name>;
 
 export type Handlers = { [Name in RouteName]: Handler<Name> };

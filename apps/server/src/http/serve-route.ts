@@ -18,7 +18,7 @@ import { actingForCompany } from '../modules/staff/company-acts';
 import { markStale } from '../realtime/rooms';
 import { inScratchFolder } from '../scratch-folder';
 import type { Services } from '../services';
-import { headerOf, sendJson, type Middleware, type Request, type Response } from './exchange';
+import { headerOf, JsonText, sendJson, type Middleware, type Request, type Response } from './exchange';
 import type { Caller, Download, Viewer } from './handler';
 import { withIdempotencyKey } from './idempotency';
 import { readCaller } from './read-caller';
@@ -85,7 +85,7 @@ export function serveRoute(services: Services, name: RouteName): Middleware {
       // On first use, since compiling every route's would slow the start.
       output ??= route.output && z.compile(route.output);
       if (route.output === download) await sendDownload(response, answer as Download);
-      else sendJson(response, successStatus(route), output?.parse(answer));
+      else sendJson(response, successStatus(route), answer instanceof JsonText ? answer : output?.parse(answer));
     } catch (error) {
       throw withOperatorContact(error, services.settings);
     }
