@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support';
-import { chooseScan, press } from './support/controls';
+import { chooseScan, fillIn, press } from './support/controls';
 
 test('a daughter who stays at home gets both her parents ready to go', async ({ open, given }) => {
   const { offering, partner } = await given.offering({ requiredDocs: ['passport'], facts: { visaIncluded: true } });
@@ -45,7 +45,18 @@ test('a daughter who stays at home gets both her parents ready to go', async ({ 
   await press(page, 'Pay Rp 2.000.000');
   await press(page, 'Back to Home');
   await page.getByRole('tab', { name: 'Dashboard' }).click();
-  await expect(page.getByText('Waiting for Cahaya Zaitun to confirm')).toBeVisible();
+  for (const [index, [name]] of parents.entries()) {
+    await press(page, `Give ${name}’s details for the ministry`);
+    await fillIn(page, {
+      NIK: `990101010101000${index}`,
+      'Place of birth': 'Klaten',
+      'Father’s name': 'Karto',
+      'Passport’s place of issue': 'Surakarta',
+    });
+    await page.getByLabel('Passport’s date of issue').fill(given.inDays(-600));
+    await press(page, 'Send to the agency');
+  }
+  await expect(page.getByRole('button', { name: 'Waiting for Cahaya Zaitun to confirm' })).toBeVisible();
 
   const order = (await daughter.listOrders()).items[0]!;
   expect(order.travellers.map(({ name }) => name)).toEqual(['Sumarni', 'Slamet Riyadi']);

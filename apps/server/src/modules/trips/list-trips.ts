@@ -5,6 +5,8 @@ import {
   isBuyer,
   isCurrent,
   missingMinistryFields,
+  passportNoOf,
+  takesMinistryDetails,
   tripsOf,
 } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
@@ -19,11 +21,10 @@ function lacksDetails(
   { id, entry }: BookedTraveller,
   { people }: Records,
 ): boolean {
-  const isAsked =
-    hasVisaDesk(category) && (status === 'paid' || status === 'confirmed') && entry?.visaState !== 'issued';
+  const isAsked = hasVisaDesk(category) && takesMinistryDetails(status, entry?.visaState);
   const person = isAsked && people.find((each) => each.id === id);
   if (!person) return false;
-  const passportNo = person.documents.find(({ type }) => type === 'passport')?.passportNo ?? null;
+  const passportNo = passportNoOf(person) ?? null;
   return missingMinistryFields(ministryDetailsOf(entry, passportNo), person.nationality).length > 0;
 }
 
