@@ -2,10 +2,9 @@ import type { Language } from '@sesafar/rules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import * as en from '@/locales/en';
+import type * as en from '@/locales/en';
 import type * as consoleOnly from '@/locales/en/console-only';
 import type * as umrahOnly from '@/locales/en/umrah';
-import * as id from '@/locales/id';
 import { useDeviceSettings } from '@/stores/device-settings';
 
 declare module 'i18next' {
@@ -23,20 +22,36 @@ export function currentLanguage(): Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { ...en }, id: { ...id } satisfies typeof en },
+  resources: {},
   lng: currentLanguage(),
-  fallbackLng: 'en',
   initAsync: false,
   // React shows text as text already.
   interpolation: { escapeValue: false },
 });
 
+const locales: Record<Language, () => Promise<typeof en>> = {
+  en: () => import('@/locales/en'),
+  id: () => import('@/locales/id'),
+};
+
+function addNamespaces(language: string, namespaces: object): void {
+  for (const [namespace, texts] of Object.entries(namespaces)) i18n.addResourceBundle(language, namespace, texts);
+}
+
+/** A browser fetches only the language that it speaks. */
+export async function speakCurrentLanguage(): Promise<void> {
+  const language = currentLanguage();
+  addNamespaces(language, await locales[language]());
+  if (language === currentLanguage()) await i18n.changeLanguage(language);
+}
+
 useDeviceSettings.subscribe(({ language }, before) => {
-  if (language !== before.language) void i18n.changeLanguage(currentLanguage());
+  // A language that cannot be fetched is not left chosen.
+  if (language !== before.language)
+    speakCurrentLanguage().catch(() => useDeviceSettings.setState({ language: i18n.language as Language }));
 });
 
 /** For words that only some screens use, and that come with them, which spares the first load. */
 export function addWords<Words extends object>(words: { en: Words; id: NoInfer<Words> }): void {
-  for (const [language, namespaces] of Object.entries(words))
-    for (const [namespace, texts] of Object.entries(namespaces)) i18n.addResourceBundle(language, namespace, texts);
+  for (const [language, namespaces] of Object.entries(words)) addNamespaces(language, namespaces);
 }

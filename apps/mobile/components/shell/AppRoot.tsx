@@ -2,10 +2,10 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BackendContext } from '@/contexts/backend';
 import { ServicesContext, type AppServices } from '@/contexts/services';
 import { useQueriesRestored, useStoresRestored } from '@/hooks/shell/use-restored';
+import { useWordsLoaded } from '@/hooks/shell/use-words-loaded';
 import { createBackend } from '@/lib/backend';
 import { readDevice } from '@/lib/device-storage';
 import { i18n } from '@/lib/i18n';
@@ -24,6 +24,7 @@ async function followOtherTab(changedKey: string): Promise<void> {
 function Providers({ services, children }: AppRootProps): ReactNode {
   const [backend] = useState(() => createBackend(services));
   const restored = useQueriesRestored(backend.queryClient);
+  const worded = useWordsLoaded();
 
   useEffect(() => {
     onlineManager.setEventListener(services.network.watch);
@@ -38,9 +39,7 @@ function Providers({ services, children }: AppRootProps): ReactNode {
     <ServicesContext value={services}>
       <BackendContext value={backend}>
         <QueryClientProvider client={backend.queryClient}>
-          <I18nextProvider i18n={i18n}>
-            <GestureHandlerRootView>{restored && children}</GestureHandlerRootView>
-          </I18nextProvider>
+          <I18nextProvider i18n={i18n}>{restored && worded && children}</I18nextProvider>
         </QueryClientProvider>
       </BackendContext>
     </ServicesContext>

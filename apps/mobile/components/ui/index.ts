@@ -19,6 +19,7 @@ export * from './EmptyState';
 export * from './Field';
 export * from './FormField';
 export * from './FormSheet';
+export * from './GestureArea';
 export * from './Grid';
 export * from './Header';
 export * from './Icon';

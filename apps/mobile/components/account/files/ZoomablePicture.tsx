@@ -2,9 +2,8 @@ import { colors } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { IconButton, Picture, Row } from '@/components/ui';
+import { Column, GestureArea, IconButton, Picture, Row } from '@/components/ui';
 
 const MAX_ZOOM = 6;
 const ZOOM_STEP = 1.5;
@@ -30,19 +29,21 @@ export function ZoomablePicture({ uri, title }: { uri: string; title: string }):
     });
   }
 
-  const gestures = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => adjust(scaleChange)),
-    Gesture.Pan().onChange(({ changeX, changeY }) => adjust(1, changeX, changeY)),
-  );
   const placed = useAnimatedStyle(() => {
     const { zoom, x, y, degrees } = view.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }, { rotate: `${degrees}deg` }] };
   });
 
   return (
-    // A modal is a window of its own, which the app's root view for gestures does not reach.
-    <GestureHandlerRootView>
-      <GestureDetector gesture={gestures}>
+    <Column grow gap="none">
+      <GestureArea
+        gesture={(Gesture) =>
+          Gesture.Simultaneous(
+            Gesture.Pinch().onChange(({ scaleChange }) => adjust(scaleChange)),
+            Gesture.Pan().onChange(({ changeX, changeY }) => adjust(1, changeX, changeY)),
+          )
+        }
+      >
         <View
           collapsable={false}
           style={styles.frame}
@@ -52,7 +53,7 @@ export function ZoomablePicture({ uri, title }: { uri: string; title: string }):
             <Picture source={{ uri }} alt={title} contentFit="contain" radius="none" cachePolicy="none" />
           </Animated.View>
         </View>
-      </GestureDetector>
+      </GestureArea>
       <Row justify="center" gap="lg" paddingY="xs" ground="white">
         <IconButton variant="cream" icon="remove" label={t('zoomOut')} onPress={() => adjust(1 / ZOOM_STEP)} />
         <IconButton variant="cream" icon="add" label={t('zoomIn')} onPress={() => adjust(ZOOM_STEP)} />
@@ -63,7 +64,7 @@ export function ZoomablePicture({ uri, title }: { uri: string; title: string }):
           onPress={() => adjust(1, 0, 0, QUARTER_TURN_DEGREES)}
         />
       </Row>
-    </GestureHandlerRootView>
+    </Column>
   );
 }
 
