@@ -51,6 +51,7 @@ export function DateChoice({ checkout, onChosen }: { checkout: CheckoutState; on
         <SlotPicker
           offering={offering}
           slot={slot}
+          room={values.room}
           onChooseSlot={(slotId) => {
             pick({ slotId });
             onChosen();
