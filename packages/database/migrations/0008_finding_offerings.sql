@@ -3,7 +3,7 @@ ALTER TABLE "listings" DROP COLUMN "words";
 --> statement-breakpoint
 CREATE TABLE "offering_cards" (
 	"offering_id" uuid PRIMARY KEY NOT NULL,
-	"card" json NOT NULL
+	"members" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "offering_words" (

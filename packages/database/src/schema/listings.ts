@@ -5,13 +5,11 @@ import {
   doublePrecision,
   index,
   integer,
-  json,
   pgTable,
   smallint,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { OfferingCard } from '@sesafar/contract';
 import { categories, cities, DEFAULT_DUE_DAYS } from '@sesafar/rules';
 import { idr, moment } from '../columns';
 import { offerings } from './catalog';
@@ -76,11 +74,11 @@ export const listings = pgTable(
   ],
 );
 
-/** The card of each offering that was ever published, as it would be with no slot on sale. */
+/** For each offering that was ever published, what its card says whichever slot it shows. */
 export const offeringCards = pgTable('offering_cards', {
   offeringId: offeringKey(),
-  // Unlike `jsonb`, it is sent as it is stored.
-  card: json().$type<OfferingCard>().notNull(),
+  /** A JSON object without its braces, so that the slot's members can follow. */
+  members: text().notNull(),
 });
 
 /** What each of them can be found by, weighted from A for what it is to D for what it only mentions. */

@@ -1,50 +1,39 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { OfferingCard } from '@sesafar/contract';
+import { offeringCard, type OfferingCard } from '@sesafar/contract';
 import { listingPasses } from './conditions';
 import { referencePriceIdr } from './operator-settings';
-import { shownSlot, slotsAsked, type Asked, type Shown } from './slots-asked';
+import { commas, isSeason, shownSlot, slotsAsked, type Asked, type Shown } from './slots-asked';
 
-type ShownSlot = [
-  id: string,
-  startDate: string,
-  endDate: string,
-  quota: number,
-  booked: number,
-  mostLeft: number | null,
-  slotCount: number,
-  priceIdr: number,
-  dayCount: number | null,
-  depositIdr: number | null,
-  belowReferenceIdr: number | null,
-  stay: OfferingCard['stay'],
-];
+const ofSlot = {
+  nextSlot: true,
+  slotCount: true,
+  priceIdr: true,
+  dayPriceIdr: true,
+  depositIdr: true,
+  belowReferenceIdr: true,
+  stay: true,
+} as const;
+const storedCard = offeringCard.omit(ofSlot);
 
-/** A stored card, its slot, and its values of the columns that the list is sorted by. */
-export type CardParts = [stored: OfferingCard, slot: ShownSlot | null, ...place: unknown[]];
-
-export interface Cards {
-  cards: CardParts[];
+export function toStoredCard(card: Omit<OfferingCard, keyof typeof ofSlot>): string {
+  return JSON.stringify(storedCard.parse(card)).slice(1, -1);
 }
 
-export function toCard([stored, slot]: CardParts): OfferingCard {
-  if (!slot) return stored;
-  const [
-    id,
-    startDate,
-    endDate,
-    quota,
-    booked,
-    mostLeft,
-    slotCount,
-    priceIdr,
-    dayCount,
-    depositIdr,
-    belowReferenceIdr,
+function slotColumns(asked: Asked): SQL {
+  const { dayCount, takesDeposit, stay, mostLeft } = slotsAsked(asked);
+  const price = sql`shown_price_idr`;
+  const seats = sql`'id', id, 'startDate', start_date, 'endDate', end_date, 'quota', quota, 'booked', booked`;
+  const columns: Record<keyof typeof ofSlot, SQL> = {
+    nextSlot: sql`case when ${isSeason} then json_build_object(${seats}, 'mostLeft', ${mostLeft})
+      when id is not null then json_build_object(${seats}) end`,
+    slotCount: sql`slot_count`,
+    priceIdr: price,
+    dayPriceIdr: sql`round(${price}::numeric / nullif(${dayCount}, 0))`,
+    depositIdr: sql`case when ${takesDeposit(price)} then deposit_idr end`,
+    belowReferenceIdr: sql`case when category = 'package' and ${price} < ${referencePriceIdr} then ${referencePriceIdr} end`,
     stay,
-  ] = slot;
-  const nextSlot = { id, startDate, endDate, quota, booked, mostLeft: mostLeft ?? undefined };
-  const dayPriceIdr = dayCount ? Math.round(priceIdr / dayCount) : null;
-  return Object.assign(stored, { nextSlot, slotCount, priceIdr, dayPriceIdr, depositIdr, belowReferenceIdr, stay });
+  };
+  return commas(...Object.entries(columns).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`));
 }
 
 /** What `cardsOf` needs of a listing. */
@@ -55,29 +44,32 @@ export function withShownSlots(chosen: SQL, asked: Asked, shown: Shown = 'next')
   const slots = slotsAsked(asked);
   const columns = sql`id as slot_id, (count(*) over ())::integer as slot_count, ${slots.price} as shown_price_idr`;
   return sql`(
-    select chosen.*, shown.* from ${chosen} chosen left join lateral (
+    select chosen.*, ${termsOfListing}, slot_id, coalesce(slot_count, 0) as slot_count,
+      coalesce(shown_price_idr, (select price_idr from offerings where id = chosen.offering_id)) as shown_price_idr
+    from ${chosen} chosen left join lateral (
       select ${termsOfListing}, slot.* from listings, lateral ${shownSlot(slots, shown, columns)} slot
       where listings.offering_id = chosen.offering_id and ${listingPasses({ now: asked.now })} limit 1
     ) shown on true
   )`;
 }
 
+export interface Cards {
+  /** An array in JSON. Parsing and writing it again would take Node a third of a catalog page's time. */
+  cards: string;
+}
+
+export const parseCards = ({ cards }: Cards): OfferingCard[] => JSON.parse(cards) as OfferingCard[];
+
 /**
- * The cards of the rows of `picked`, which has an `offering_id`, the columns of `keys`, `termsOfListing`, a `slot_id`,
- * a `slot_count` and a `shown_price_idr`. They come as one JSON value, which Node reads several times faster than rows.
+ * Aggregates the cards of the rows called `listings` that pass `which`, by their `place`. Each also has an
+ * `offering_id`, `termsOfListing`, a `slot_id`, a `slot_count` and a `shown_price_idr`.
  */
-export function cardsOf(picked: SQL, asked: Asked, { keys, order }: { keys: SQL; order: SQL }): SQL {
-  const { dayCount, takesDeposit, stay, mostLeft } = slotsAsked(asked);
-  const price = sql`shown_price_idr`;
-  const ofSlot = sql`(
-    select json_build_array(
-      id, start_date, end_date, quota, booked, ${mostLeft}, slot_count, ${price}, ${dayCount},
-      case when ${takesDeposit(price)} then deposit_idr end,
-      case when category = 'package' and ${price} < ${referencePriceIdr} then ${referencePriceIdr} end, ${stay}
-    ) from slots where id = listings.slot_id
+export function cardsOf(asked: Asked, which = sql`true`): SQL {
+  const card = sql`concat(
+    '{', (select members from offering_cards where offering_id = listings.offering_id), ',',
+    (select substr(row_to_json(shown)::text, 2) from (
+      select ${slotColumns(asked)} from (select) one left join slots on id = listings.slot_id
+    ) shown)
   )`;
-  const stored = sql`(select card from offering_cards where offering_id = listings.offering_id)`;
-  return sql`(
-    select coalesce(json_agg(json_build_array(${stored}, ${ofSlot}, ${keys}) order by ${order}), '[]') from ${picked} listings
-  ) as cards`;
+  return sql`concat('[', string_agg(${card}, ',' order by place) filter (where ${which}), ']') as cards`;
 }

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { CatalogFilters } from '@sesafar/contract';
 import { argsOf, onlyRow, statement, type Args, type Database, type Statement } from '@sesafar/database';
-import { cardsOf, termsOfListing, withShownSlots, type CardParts, type Cards } from './cards';
+import { cardsOf, termsOfListing, withShownSlots, type Cards } from './cards';
 import { askedBy, filtersSetIn, listingPasses } from './conditions';
 import { allOf, commas, firstRankedDay, slotFilters, slotsAsked, type Asked, type Filter } from './slots-asked';
 import { sorts, type Sort, type SortKey, type SortName, type SortPlace } from './sorts';
@@ -22,6 +22,8 @@ export interface CatalogRequest {
 }
 
 export interface CatalogRows extends Cards {
+  /** The sort's keys for the last card of a full page, and for the one that would follow it. */
+  ends: unknown[][];
   total: number;
 }
 
@@ -31,7 +33,7 @@ interface QueryShape extends Pick<CatalogRequest, 'sort' | 'match'> {
   hasCursor: boolean;
 }
 
-type Values = CatalogFilters & SortPlace & { now: Date; limit: number };
+type Values = CatalogFilters & SortPlace & { now: string; limit: number };
 
 const sortColumns = ({ names }: Sort, ofSlot: Partial<Record<SortKey, SQL>>): SQL =>
   commas(...names.map((name) => sql`${ofSlot[name] ?? sql.raw(`listings.${name}`)} as ${sql.raw(name)}`));
@@ -93,7 +95,7 @@ function build(db: Database, shape: QueryShape, args: Args<Values>, readsSlots: 
   // PostgreSQL plans a prepared statement anew on every run if it can see the limit's value.
   const pageOf = (source: SQL): SQL => sql`(
     select * from ${source} source where ${shape.hasCursor ? sort.afterCursor(args) : sql`true`}
-    order by ${sort.order} limit (select ${args.limit}::integer)
+    order by ${sort.order} limit (select ${args.limit}::integer + 1)
   )`;
 
   const parts = [
@@ -104,15 +106,21 @@ function build(db: Database, shape: QueryShape, args: Args<Values>, readsSlots: 
     parts.map(({ page }) => page),
     sql` union all `,
   );
-  return db.select({ total: sql<number>`total`, cards: sql<CardParts[]>`cards`, anyStale: sql<boolean>`any_stale` })
-    .from(sql`(
+  const page = parts.length > 1 ? pageOf(sql`(${pages})`) : pages;
+  const counts = parts.map(({ all }) => sql`(select count(*)::integer from ${all} part)`);
+  const total = sql.join(counts, sql` + `);
+  const answer = {
+    total: sql<number>`total`,
+    cards: sql<string>`cards`,
+    ends: sql<unknown[][]>`ends`,
+    anyStale: sql<boolean>`any_stale`,
+  };
+  return db.select(answer).from(sql`(
     with matches as ${matches} ${readsSlots ? sql`, by_slots as materialized ${bySlots(asked, sort, needsSlots)}` : undefined}
-    select ${sql.join(
-      parts.map(({ all }) => sql`(select count(*)::integer from ${all} part)`),
-      sql` + `,
-    )} as total,
-      ${cardsOf(parts.length > 1 ? pageOf(sql`(${pages})`) : pages, asked, sort)},
+    select ${total} as total, ${cardsOf(asked, sql`place <= ${args.limit}`)},
+      coalesce(json_agg(json_build_array(${sort.keys}) order by place) filter (where place >= ${args.limit}), '[]') as ends,
       (select min(fresh_until) from listings) <= ${asked.now} as any_stale
+    from (select *, row_number() over (order by ${sort.order}) as place from ${page} page) listings
   ) catalog`);
 }
 
@@ -127,7 +135,7 @@ export async function queryCatalog(
   { filters, match, sort, after, limit, now }: CatalogRequest,
 ): Promise<CatalogRows> {
   const shape = { filters: filtersSetIn(filters), sort, hasCursor: after !== undefined, match };
-  const values = { limit, now, ...after, ...filters };
+  const values = { limit, now: now.toISOString(), ...after, ...filters };
   if (isBrowsing(shape)) {
     const key = JSON.stringify(shape);
     const run = browsing.get(key) ?? statement((on, args: Args<Values>) => build(on, shape, args, false));

@@ -5,7 +5,8 @@ import { allOf, slotFilters, slotsAsked, type Asked, type Filter, type SlotFilte
 
 const listingFilters: Record<Exclude<Filter, SlotFilter>, (value: SQL) => SQL> = {
   category: (category) => eq(listings.category, category),
-  city: (city) => sql`${city} = any(${listings.cities})`,
+  // Without `coalesce`, a prepared plan expects one listing in 200 to pass, and sorts them all for a page.
+  city: (city) => sql`coalesce(${city} = any(${listings.cities}), false)`,
   partnerId: (partnerId) => eq(listings.partnerId, partnerId),
   ids: (ids) => sql`${listings.offeringId} = any(${ids}::uuid[])`,
   rating: (rating) => gte(listings.rating, rating),

@@ -2,10 +2,11 @@ import { isNotNull, sql } from 'drizzle-orm';
 import type { Parsed } from '@sesafar/contract';
 import { listings, onlyRow, sqlStatement, statement, type Args } from '@sesafar/database';
 import { dayInRiyadh, type Category, type City } from '@sesafar/rules';
+import { JsonText } from '../../http/exchange';
 import type { Answer } from '../../http/handler';
 import { readCursor, toPage } from '../../http/paging';
 import type { Services } from '../../services';
-import { cardsOf, toCard, withShownSlots, type Cards } from './cards';
+import { cardsOf, parseCards, withShownSlots, type Cards } from './cards';
 import { queryCatalog } from './catalog-query';
 import { isListed } from './conditions';
 import { findShownOffering } from './read-offering';
@@ -14,22 +15,20 @@ import { searchCatalog } from './search';
 import { allOf, slotsAsked } from './slots-asked';
 import { sorts } from './sorts';
 
-export async function listOfferings(
-  { db, clock }: Services,
-  query: Parsed<'listOfferings'>,
-): Promise<Answer<'listOfferings'>> {
+export async function listOfferings({ db, clock }: Services, query: Parsed<'listOfferings'>): Promise<JsonText> {
   const { sort: chosen, cursor, limit, ...filters } = query;
   filters.dateTo ??= filters.date;
   const now = clock.now();
   const search = filters.q ? readSearch(filters.q, dayInRiyadh(now)) : undefined;
   const sort = chosen ?? search?.sort ?? 'soonest';
-  const request = { filters, sort, after: readCursor(cursor, sorts[sort].cursor), limit: limit + 1, now };
+  const request = { filters, sort, after: readCursor(cursor, sorts[sort].cursor), limit, now };
 
-  const { cards, total, nearest, elsewhere } = search
+  const { cards, ends, total, nearest, elsewhere } = search
     ? await searchCatalog(db, request, search)
     : { nearest: false, elsewhere: [], ...(await queryCatalog(db, request)) };
-  const { items, nextCursor } = toPage(cards, limit, sorts[sort].cursorOf);
-  return { items: items.map(toCard), nextCursor, total, nearest, elsewhere };
+  const { nextCursor } = toPage(ends, 1, sorts[sort].cursorOf);
+  const rest: Omit<Answer<'listOfferings'>, 'items'> = { nextCursor, total, nearest, elsewhere };
+  return new JsonText(`{"items":${cards},${JSON.stringify(rest).slice(1)}`);
 }
 
 const SIMILAR_SHOWN = 8;
@@ -40,13 +39,13 @@ const selectSimilar = sqlStatement<{ id: string; category: Category; city: City;
   ({ id, category, city, priceIdr, now }) => {
     const order = sql`gap, offering_id`;
     const nearestWithSeats = sql`(
-      select * from (
+      select offering_id, gap as place from (
         select offering_id, abs(price_idr - ${priceIdr}) as gap from listings
         where ${isListed({ category, city, now })} and offering_id <> ${id} order by ${order} limit ${SIMILAR_CONSIDERED}
       ) listings
       where exists (select from ${slotsAsked({ seats: sql`1`, now }).passing}) order by ${order} limit ${SIMILAR_SHOWN}
     )`;
-    return sql`select ${cardsOf(withShownSlots(nearestWithSeats, { now }), { now }, { keys: order, order })}`;
+    return sql`select ${cardsOf({ now })} from ${withShownSlots(nearestWithSeats, { now })} listings`;
   },
 );
 
@@ -55,8 +54,8 @@ export async function listSimilarOfferings(
   id: string,
 ): Promise<Answer<'listSimilarOfferings'>> {
   const offering = await findShownOffering(db, id);
-  const { cards } = onlyRow(await selectSimilar(db, { ...offering, now: clock.now() }));
-  return { items: cards.map(toCard), nextCursor: null };
+  const cards = onlyRow(await selectSimilar(db, { ...offering, now: clock.now() }));
+  return { items: parseCards(cards), nextCursor: null };
 }
 
 const MAX_DEPARTURE_CITIES = 50;

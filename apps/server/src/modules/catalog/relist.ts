@@ -1,9 +1,9 @@
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { offeringCard, type OfferingCard } from '@sesafar/contract';
 import { listings, offeringCards, offerings, offeringWords, onlyRow, partners, slots } from '@sesafar/database';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
+import { toStoredCard } from './cards';
 import { hotelStandard, isAccessible } from './listed-facts';
 import { lockOffering } from './lock-offering';
 import { learnWords } from './mistyped-words';
@@ -13,20 +13,14 @@ import { toTsvector, wordsIn } from './words';
 
 export type OfferingRow = typeof offerings.$inferSelect;
 
-function cardWithoutSlot(offering: OfferingRow, partnerName: string): OfferingCard {
-  return offeringCard.parse({
+function cardOf(offering: OfferingRow, partnerName: string): string {
+  return toStoredCard({
     ...offering,
     partnerName,
     facts: { ...offering.facts, itinerary: undefined },
     photo: offering.photos[0] ?? null,
     placeholder: offering.placeholders[0] ?? null,
-    belowReferenceIdr: null,
-    dayPriceIdr: offering.daily ? offering.priceIdr : null,
-    depositIdr: null,
-    stay: null,
-    nextSlot: null,
-    slotCount: 0,
-  } satisfies OfferingCard);
+  });
 }
 
 async function saveListing(tx: Transaction, offering: OfferingRow): Promise<void> {
@@ -76,11 +70,11 @@ export async function relist(tx: Transaction, offeringId: string): Promise<void>
   );
   if (!offering.publishedAt) return;
   const texts = searchableTexts(offering, partnerName);
-  const [card, words] = [cardWithoutSlot(offering, partnerName), toTsvector(texts)];
+  const [members, words] = [cardOf(offering, partnerName), toTsvector(texts)];
   await tx
     .insert(offeringCards)
-    .values({ offeringId, card })
-    .onConflictDoUpdate({ target: offeringCards.offeringId, set: { card } });
+    .values({ offeringId, members })
+    .onConflictDoUpdate({ target: offeringCards.offeringId, set: { members } });
   await tx
     .insert(offeringWords)
     .values({ offeringId, words })

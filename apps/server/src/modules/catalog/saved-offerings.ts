@@ -6,7 +6,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { lockUser } from '../people/users';
-import { cardsOf, toCard, withShownSlots, type Cards } from './cards';
+import { cardsOf, parseCards, withShownSlots, type Cards } from './cards';
 import { findShownOffering } from './read-offering';
 
 // One page holds them all, so the app can draw every heart from one request.
@@ -14,7 +14,7 @@ const MAX_SAVED = MAX_PAGE_SIZE;
 
 const selectCards = sqlStatement<{ ids: string[]; now: Date }, Cards>(({ ids, now }) => {
   const saved = sql`(select * from unnest(${ids}::uuid[]) with ordinality as saved(offering_id, place))`;
-  return sql`select ${cardsOf(withShownSlots(saved, { now }), { now }, { keys: sql`place`, order: sql`place` })}`;
+  return sql`select ${cardsOf({ now })} from ${withShownSlots(saved, { now })} listings`;
 });
 
 export async function listSavedOfferings(
@@ -24,8 +24,8 @@ export async function listSavedOfferings(
 ): Promise<Answer<'listSavedOfferings'>> {
   const theirs = { by: [savedOfferings.id], where: eq(savedOfferings.userId, viewer.id) };
   const { items, nextCursor } = await selectPage(db.select().from(savedOfferings), theirs, page);
-  const { cards } = onlyRow(await selectCards(db, { ids: items.map((row) => row.offeringId), now: clock.now() }));
-  return { items: cards.map(toCard), nextCursor };
+  const cards = onlyRow(await selectCards(db, { ids: items.map((row) => row.offeringId), now: clock.now() }));
+  return { items: parseCards(cards), nextCursor };
 }
 
 export function saveOffering({ transact }: Services, viewer: Viewer, { id }: Parsed<'saveOffering'>): Promise<void> {

@@ -43,7 +43,7 @@ async function findNearest(db: Database, request: CatalogRequest, terms: Term[])
   if (terms.length === 0) return queryCatalog(db, request);
   const any = matchingAny(terms);
   const best = await queryCatalog(db, { ...request, match: any, sort: 'best', after: undefined, limit: 1 });
-  const [, , fewestLacked] = best.cards[0] ?? [];
+  const [fewestLacked] = best.ends[0] ?? [];
   if (fewestLacked === undefined) return best;
   const isFound = allOf(any.isFound, sql`${any.miss} = ${fewestLacked}`);
   return queryCatalog(db, { ...request, match: { isFound, miss: matchingAll(terms).miss } });

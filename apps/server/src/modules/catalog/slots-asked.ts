@@ -128,7 +128,7 @@ export function slotsAsked(asked: Asked): SlotsAsked {
     startDate,
     price,
     takesDeposit,
-    mostLeft: bySale(season.left, sql`null`),
+    mostLeft: season.left,
     dayCount: bySale(season.dayCount, sql`(slots.end_date - slots.start_date) * ${daysUntaken}`),
     stay: checkIn
       ? sql`json_build_object('startDate', ${checkIn}, 'endDate', ${bySale(sql`${lastDay} + ${daysUntaken}`, sql`slots.end_date`)})`

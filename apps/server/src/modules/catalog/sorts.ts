@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { calendarDate, id, type CatalogSort } from '@sesafar/contract';
 import type { Args } from '@sesafar/database';
-import type { CardParts } from './cards';
+
 import type { Shown } from './slots-asked';
 
 /** The columns to sort by, each with what a cursor may hold for it. The date and the price are the shown slot's. */
@@ -26,7 +26,7 @@ export interface Sort {
   order: SQL;
   afterCursor: (place: Args<SortPlace>) => SQL;
   cursor: z.ZodType<SortPlace>;
-  cursorOf: (card: CardParts) => object;
+  cursorOf: (keys: unknown[]) => object;
 }
 
 function sortBy(columns: SortKey[], direction: 'asc' | 'desc', shown: Shown = 'next'): Sort {
@@ -48,7 +48,7 @@ function sortBy(columns: SortKey[], direction: 'asc' | 'desc', shown: Shown = 'n
       .transform((place: Record<string, unknown>) =>
         Object.fromEntries(names.map((name) => [`after_${name}`, place[name]])),
       ),
-    cursorOf: ([, , ...place]) => ({ direction, ...Object.fromEntries(names.map((name, at) => [name, place[at]])) }),
+    cursorOf: (place) => ({ direction, ...Object.fromEntries(names.map((name, at) => [name, place[at]])) }),
   };
 }
 
