@@ -56,6 +56,19 @@ test('money from before the ledger is neither held nor payable, not even as an a
   expect((await admin.getMonthBooks()).lines.closing).toMatchObject({ orders: 0, partners: 0, operator: 0 });
 });
 
+test('what 1.0.0 listed has its card, its date and its words as soon as the server has started', async () => {
+  const { rows } = await db.$client.query(
+    'select offering_id as id from listings join partners on partners.id = partner_id where verified and on_sale_until > $1',
+    [facts.now],
+  );
+  const { items } = await mother.listOfferings({ limit: 100 });
+  expect(items.map(({ id }) => id).sort()).toEqual(rows.map(({ id }) => id).sort());
+  const trip = items.find(({ category }) => category === 'package')!;
+  const { title, priceIdr, slots } = await mother.getOffering({ id: trip.id });
+  expect(trip).toMatchObject({ title, priceIdr, nextSlot: { id: slots[0]!.id, booked: slots[0]!.booked } });
+  expect((await mother.listOfferings({ q: 'paket umroh' })).items).toContainEqual(trip);
+});
+
 test('the migration says how far it is', () => {
   expect([progress[0], progress.at(-1)]).toEqual([
     expect.stringContaining('1 of 7'),
