@@ -1,8 +1,9 @@
 import { durationsMs, sizes } from '@sesafar/design-tokens';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import { GestureArea } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useOnScreen } from '@/hooks/use-on-screen';
 
@@ -24,25 +25,26 @@ export function PageTurner({
   const pressKey = useEffectEvent((key: string) => keySteps[key] && onTurn(keySteps[key]));
   useEffect(() => (onScreen ? watchKeys?.((key) => pressKey(key)) : undefined), [watchKeys, onScreen]);
 
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP, SLOP])
-    .onUpdate(({ translationX }) => pulled.set(translationX))
-    .onEnd(({ translationX }, finished) => {
-      const step = translationX > 0 ? 1 : -1;
-      const turns = finished && Math.abs(translationX) > sizes.target;
-      const settle = withTiming(0, { duration: durationsMs.enter });
-      pulled.set(turns ? withSequence(withTiming(-step * sizes.target, { duration: 0 }), settle) : settle);
-      if (turns) onTurn(step);
-    });
+  const swipe = (pan: PanGesture): PanGesture =>
+    pan
+      .runOnJS(true)
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-SLOP, SLOP])
+      .onUpdate(({ translationX }) => pulled.set(translationX))
+      .onEnd(({ translationX }, finished) => {
+        const step = translationX > 0 ? 1 : -1;
+        const turns = finished && Math.abs(translationX) > sizes.target;
+        const settle = withTiming(0, { duration: durationsMs.enter });
+        pulled.set(turns ? withSequence(withTiming(-step * sizes.target, { duration: 0 }), settle) : settle);
+        if (turns) onTurn(step);
+      });
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureArea gesture={(Gesture) => swipe(Gesture.Pan())} touchAction="pan-y">
       <View collapsable={false} style={[styles.fill, styles.clipped]}>
         <Animated.View style={[styles.fill, followsFinger]}>{children}</Animated.View>
       </View>
-    </GestureDetector>
+    </GestureArea>
   );
 }
 
