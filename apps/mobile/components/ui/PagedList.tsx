@@ -39,10 +39,16 @@ function useNextPage({
   return () => setEndedAt(data?.items.length);
 }
 
+const SCROLL_REPORT_MS = 40;
+
 /** A browser scrolls and draws on one thread. As a transition, a new row is drawn in slices between the frames. */
 function YieldingScroll({ onScroll, ...props }: ScrollViewProps): ReactElement {
   return (
-    <ScrollView scrollEventThrottle={1} {...props} onScroll={(event) => startTransition(() => onScroll?.(event))} />
+    <ScrollView
+      scrollEventThrottle={SCROLL_REPORT_MS}
+      {...props}
+      onScroll={(event) => startTransition(() => onScroll?.(event))}
+    />
   );
 }
 

@@ -4,7 +4,7 @@ import { formatRupiah } from '@sesafar/rules';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Card, Column, Grid, IconText, Row, Skeleton, SkeletonText, Tag, Text, useWide } from '@/components/ui';
 import { describeAvailability } from '@/lib/browse/availability';
 import type { Narrowing } from '@/lib/browse/catalog-link';
@@ -49,7 +49,7 @@ export const OfferingCard = memo(function OfferingCard({ offering, ...filtered }
   }
 
   return (
-    <Card variant="raised" padding="none" gap="none" fill onPress={open}>
+    <Card variant="raised" padding="none" gap="none" fill onPress={open} style={styles.card}>
       <CardPicture
         offeringId={id}
         category={category}
@@ -109,6 +109,8 @@ export function OfferingCardsSkeleton({ count = 8 }: { count?: number }): ReactE
 }
 
 const styles = StyleSheet.create({
+  // Lets a browser pass over the other cards when one of them changes.
+  card: { ...Platform.select<object>({ web: { contain: 'content' } }) },
   words: { flexGrow: 1, padding: space.sm + space.xxs },
   price: { marginTop: 'auto' },
   corner: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
