@@ -27,7 +27,6 @@ export const partnerBalance = z.object({
   payableIdr: z.number(),
   paidOutIdr: z.number(),
 });
-export type PartnerBalance = z.output<typeof partnerBalance>;
 
 /** A partner as someone to be paid. */
 export const payee = partnerBalance.extend({

@@ -40,4 +40,3 @@ export const companyAct = z.object({
   startDate: z.string().nullable(),
   at: instant,
 });
-export type CompanyAct = z.output<typeof companyAct>;

@@ -11,7 +11,7 @@ type ReadView = (services: Services, page: PageQuery) => Promise<Paged<{ id: str
 
 export const isUnfinished = inArray(orders.status, committedStatuses);
 export const isOpenRequest = eq(cancelRequests.state, 'open');
-export const isSuspended = eq(partners.state, 'suspended');
+const isSuspended = eq(partners.state, 'suspended');
 export const flagsActiveOrder = sql`(select status from ${orders} where id = order_id) in ${tabStatuses.active}`;
 
 /** Its last day has passed, and nobody has completed it. */
