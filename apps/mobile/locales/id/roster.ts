@@ -78,7 +78,7 @@ export const roster: typeof en = {
   save: 'Simpan',
   saved: 'Tersimpan',
   add: {
-    action: 'Tambah atau impor',
+    action: 'Tambah/impor',
     title: 'Tambah jemaah kantor',
     intro:
       'Mereka memakai kuota yang sama dan membayar langsung kepada Anda. Datanya dihapus 90 hari setelah perjalanan.',

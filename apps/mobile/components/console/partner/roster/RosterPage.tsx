@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { widths } from '@sesafar/design-tokens';
+import { colors, space, widths } from '@sesafar/design-tokens';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -47,7 +47,7 @@ export function RosterPage({ roster, onRefresh }: RosterProps & { onRefresh: () 
           <DepartureHeading roster={roster} />
           <DepartureProgress roster={roster} />
           <Toolbar {...(wide && { wrap: true })} gap="md" justify="between">
-            <View style={wide && [styles.tabs, { width: widths.listPane * enlargement }]}>
+            <View style={wide ? [styles.tabs, { width: widths.listPane * enlargement }] : styles.band}>
               <Segments
                 label={t('departure')}
                 options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
@@ -78,4 +78,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { width: '100%', maxWidth: widths.content, alignSelf: 'center' },
   tabs: { maxWidth: '100%' },
+  // Five words need a small phone's whole width.
+  band: { marginHorizontal: -space.lg, backgroundColor: colors.cream },
 });
