@@ -13,7 +13,7 @@ export interface ShownTrip extends Trip {
   focus: { id: string; name: string };
 }
 
-export interface Device {
+interface Device {
   userId: string;
   localDay: CalendarDate;
   saudiDay: CalendarDate;

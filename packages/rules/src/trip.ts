@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from './calendar';
+import { DAY_MS } from './limits';
 import { slotIsWindow, type SlotDates } from './sales';
 import type { OrderPlan } from './trip-plan';
 import type { Category, City, OrderStatus } from './vocabulary';
@@ -70,8 +71,9 @@ export function travellersOf({ orders }: TripOf): Named[] {
   return [...new Map(named.map(({ id, name }) => [id, { id, name }])).values()];
 }
 
+// It runs for every order of every traveller's journey, where dayjs would take most of a request's time.
 const reaches = ({ dates }: TripOf, date: CalendarDate): boolean =>
-  dates !== null && date <= addDays(dates.endDate, TRIP_GAP_DAYS);
+  dates !== null && Date.parse(date) - Date.parse(dates.endDate) <= TRIP_GAP_DAYS * DAY_MS;
 
 function tripForVisa<Trip extends TripOf>(trips: Trip[], visa: PlannedOrder): Trip | undefined {
   const ahead = trips.filter(({ dates }) => dates && dates.startDate >= visa.orderedOn);

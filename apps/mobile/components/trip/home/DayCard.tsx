@@ -1,4 +1,4 @@
-import type { Place } from '@sesafar/companion';
+import { isInSaudiArabia, type Place } from '@sesafar/companion';
 import { type City, cityOn, KAABA, type Position, PROPHETS_MOSQUE, type SlotDates } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,14 +26,14 @@ export function DayCard({ trip, dates }: { trip: ShownTrip; dates: SlotDates }):
   const { t } = useTranslation(['home', 'catalog']);
   const now = useTripNow();
   const city = cityOn(trip, trip.today, trip.focus.id);
-  // On the first and the last day, a traveller is seldom where the day ends.
-  const here = useDeviceLocation().here;
-  const found = trip.travels ? here : undefined;
+  const [day, total] = [dayNumber(dates, trip.today), dayNumber(dates, dates.endDate)];
+  // On a day of travel, the next prayer may come before the city does.
+  const { here } = useDeviceLocation();
+  const found = trip.travels && here && (isInSaudiArabia(here) || day === 1 || day === total) ? here : undefined;
   const place = found ?? places[city ?? 'makkah'];
   const prayer = useNextPrayer(place, now);
   const cityName = t(`catalog:cities.${city ?? 'makkah'}`);
   const elsewhere = found ? found.name !== cityName && found.name : !city && cityName;
-  const [day, total] = [dayNumber(dates, trip.today), dayNumber(dates, dates.endDate)];
 
   return (
     <Card variant="cream" padding="lg">
