@@ -39,16 +39,10 @@ function useNextPage({
   return () => setEndedAt(data?.items.length);
 }
 
-const SCROLL_REPORT_MS = 40;
-
 /** A browser scrolls and draws on one thread. As a transition, a new row is drawn in slices between the frames. */
 function YieldingScroll({ onScroll, ...props }: ScrollViewProps): ReactElement {
   return (
-    <ScrollView
-      scrollEventThrottle={SCROLL_REPORT_MS}
-      {...props}
-      onScroll={(event) => startTransition(() => onScroll?.(event))}
-    />
+    <ScrollView scrollEventThrottle={1} {...props} onScroll={(event) => startTransition(() => onScroll?.(event))} />
   );
 }
 
@@ -66,8 +60,6 @@ interface PagedListProps<Item> extends Pick<ScrollViewProps, 'onScroll'> {
   /** Makes it a grid with as many columns as fit. */
   minItemWidth?: number;
   gap?: Space;
-  /** How far beyond the screen rows are kept drawn. */
-  drawDistance?: number;
 }
 
 /** An endless list with the states of `Loaded`. It scrolls by itself, so its page takes `scroll={false}`. */
@@ -80,7 +72,6 @@ export function PagedList<Item extends { id: string | number }>({
   footer,
   minItemWidth = Infinity,
   gap = 'md',
-  drawDistance,
   onScroll,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation('kit');
@@ -102,7 +93,7 @@ export function PagedList<Item extends { id: string | number }>({
         <FlashList
           data={query.data?.items}
           numColumns={columns}
-          drawDistance={drawDistance}
+
           keyExtractor={keyOf}
           renderItem={renderCell}
           renderScrollComponent={Platform.OS === 'web' ? YieldingScroll : undefined}

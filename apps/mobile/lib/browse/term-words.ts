@@ -15,7 +15,7 @@ import { i18n } from '@/lib/i18n';
 export type StatedTerms = Omit<SaleTerms, 'roomUpgrades' | 'daily'> & Pick<Offering, 'unit' | 'priceIdr'>;
 
 /** With a start, terms are said as dates. Without one, as days before it. */
-export interface TermDays {
+interface TermDays {
   today: CalendarDate;
   startDate?: CalendarDate;
 }

@@ -10,9 +10,6 @@ import { ResultsBar } from './ResultsBar';
 import { SearchNotes } from './SearchNotes';
 import { StaySearch } from './StaySearch';
 
-/** About one row. A browser paints and measures every card that is kept drawn each time a row comes. */
-const DRAW_DISTANCE = 250;
-
 // Each page that is fetched in mid-scroll draws the list again twice.
 const Results = memo(ResultsBar);
 const Nights = memo(StaySearch);
@@ -31,7 +28,7 @@ export function CatalogList({ offerings, onScroll, ...controls }: CatalogListPro
     <PagedList
       query={offerings}
       minItemWidth={useCardWidth()}
-      drawDistance={DRAW_DISTANCE}
+
       onScroll={onScroll}
       header={
         <>
