@@ -1,8 +1,17 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { chatMessages, chatThreads, findableText, hasWords, tickets, ticketText, users } from '@sesafar/database';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import {
+  chatMessages,
+  chatThreads,
+  findableText,
+  hasWords,
+  tickets,
+  ticketText,
+  users,
+  type Database,
+} from '@sesafar/database';
 import { parseOrderCode, readPhones, type InboxView } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
-import type { List } from '../../http/paging';
+import { type List, type PageWindow } from '../../http/paging';
 import type { ConversationTable } from './conversations';
 
 export type Selection = List<ConversationTable['lane' | 'since' | 'id']>;
@@ -33,10 +42,24 @@ export function isFoundBy(table: ConversationTable, searcher: Viewer, typed: str
       ? sql`select thread_id from ${chatMessages} where ${hasWords(chatMessages.text, typed)}`
       : sql`select id from ${tickets} where ${hasWords(ticketText(tickets), typed)}`;
   const [number = typed] = readPhones(typed);
-  const ids = sql`
+  const code = parseOrderCode(typed);
+  const onOrder = sql`union select id from ${table} where order_id = (select id from orders where code = ${code})`;
+  return sql`${table.id} in (
     select id from ${table} where user_id in (select id from ${users} where ${hasWords(user, number)})
-    union select id from ${table} where order_id = (select id from orders where code = ${parseOrderCode(typed) ?? ''})
-    union ${written}`;
-  // As a wrapper, it keeps its columns: a relational query would rename them all to its own table's.
-  return sql`${table.id} in ${{ getSQL: () => ids }}`;
+    union ${written} ${onOrder.if(code)})`;
+}
+
+/** Picks a page's rows first, so that users, orders and last messages are joined to those alone. */
+export function onlyThePage(
+  db: Database,
+  table: ConversationTable,
+  { where, orderBy, limit }: PageWindow,
+): Partial<PageWindow> {
+  const ids = db
+    .select({ id: table.id })
+    .from(table)
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  return { where: inArray(table.id, ids), orderBy };
 }

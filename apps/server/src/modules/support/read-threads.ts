@@ -8,7 +8,7 @@ import { findById, permit } from '../../http/records';
 import type { Services } from '../../services';
 import { requireRelation } from '../orders/audience';
 import { asSeenBy, partyTo, userAndOrder } from './conversations';
-import { inInbox, isFoundBy, latestFirst, type Selection } from './inboxes';
+import { inInbox, isFoundBy, latestFirst, onlyThePage, type Selection } from './inboxes';
 
 export type ThreadRow = typeof chatThreads.$inferSelect;
 export type MessageRow = typeof chatMessages.$inferSelect;
@@ -63,7 +63,7 @@ async function readThreads(
   selection: Selection,
   page: PageQuery,
 ): Promise<Threads> {
-  const threads = await readPage((window) => findThreads(db, window), selection, page);
+  const threads = await readPage((window) => findThreads(db, onlyThePage(db, chatThreads, window)), selection, page);
   return mapPage(threads, (row) => present(viewer, clock.now(), row));
 }
 

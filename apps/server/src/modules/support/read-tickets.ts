@@ -8,7 +8,7 @@ import type { Services } from '../../services';
 import { recordRead } from '../audit/record-act';
 import { downloadFile } from '../files/download-file';
 import { answers, asSeenBy, partyTo, userAndOrder } from './conversations';
-import { inInbox, isFoundBy, latestFirst, type Selection } from './inboxes';
+import { inInbox, isFoundBy, latestFirst, onlyThePage, type Selection } from './inboxes';
 
 export async function getTicket(
   { db }: Services,
@@ -42,7 +42,7 @@ async function readTickets(
   page: PageQuery,
 ): Promise<Answer<'listTickets'>> {
   const listed = await readPage(
-    (window) => db.query.tickets.findMany({ ...window, with: userAndOrder }),
+    (window) => db.query.tickets.findMany({ ...onlyThePage(db, tickets, window), with: userAndOrder }),
     selection,
     page,
   );
