@@ -93,7 +93,6 @@ export function PagedList<Item extends { id: string | number }>({
         <FlashList
           data={query.data?.items}
           numColumns={columns}
-
           keyExtractor={keyOf}
           renderItem={renderCell}
           renderScrollComponent={Platform.OS === 'web' ? YieldingScroll : undefined}

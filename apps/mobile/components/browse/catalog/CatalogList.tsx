@@ -28,7 +28,6 @@ export function CatalogList({ offerings, onScroll, ...controls }: CatalogListPro
     <PagedList
       query={offerings}
       minItemWidth={useCardWidth()}
-
       onScroll={onScroll}
       header={
         <>
