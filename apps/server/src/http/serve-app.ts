@@ -34,8 +34,11 @@ const policyWith = (playerOrigins: string[], soundOrigins: string[]): RequestHan
     },
   });
 
+// Every call to the API comes through here, and the first test spares it the negotiation.
 const wantsPage = (request: Request): boolean =>
-  accepts(request).types('json', 'html') === 'html' && !pathOf(request).startsWith(routes.getHealth.path);
+  /text\//i.test(request.headers.accept ?? '') &&
+  accepts(request).types('json', 'html') === 'html' &&
+  !pathOf(request).startsWith(routes.getHealth.path);
 
 /** Serves the browser build beside the API. `/orders/:id` is in both, so only a request for a page gets the app. */
 export function serveApp(folder: string, { videoPlayerUrl, recitation }: Settings): Middleware {
