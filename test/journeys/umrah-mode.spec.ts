@@ -81,6 +81,8 @@ test('a flag that 1.0.0 saved stays put while the reader looks elsewhere, by aya
   await button(page, 'Reading options').click();
   await page.getByRole('dialog').getByText('Page view').click();
   await expect(page.getByText('Page 47 · Juz 3')).toBeVisible();
+  // Gestures load on first use.
+  await page.locator('[style*="touch-action: pan-y"]').waitFor();
   await page.mouse.move(80, 300);
   await page.mouse.down();
   await page.mouse.move(280, 300, { steps: 8 });

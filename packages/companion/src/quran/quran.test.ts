@@ -152,6 +152,8 @@ test.each([
   ['QS Al Baqarah (2) Ayat 187', 2, 187],
   ['Q.S. Al-Baqarah/2: 183–185', 2, 183],
   ['Al Baqarah 2-5', 2, 2],
+  ['Al-Baqarah ayat 285 sampai 286', 2, 285],
+  ['alkaosar', 108, undefined],
   ['ayat 9 surat yasin', 36, 9],
   ['surat ke-3 ayat 26', 3, 26],
   ['juz 30', 78, 1],

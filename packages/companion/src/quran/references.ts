@@ -8,7 +8,7 @@ import type { AyahRef, SurahSummary } from './surah';
 const FILLER = /\b(qs|q s|(al )?quran|sur[ao][ht]?|suratul|ayat|ayah|verse|ke|no|nomor)\b/g;
 const ARTICLE = /^a(l|n|r|t|s|d|z|[sd][hyz]|th) /;
 /** The end of "255-257". In "2-255" there is nothing before the first number, which is then the surah. */
-const RANGE_END = /(?<=(?:[a-z]|\d\D)\D*\d+)\s*(?:[-–—]|s[./]?d\.?|sampai|hingga|to)\s*\d+\W*$/i;
+const RANGE_END = /(?<=(?:[a-z]|\d\D)\D*\d+)\s*(?:[-–—&]|s[./]?d\.?|sampai|hingga|dan|to|and)\s*\d+\W*$/i;
 const SHORTEST_START = 3;
 const SHORTEST_MISSPELLED = 5;
 
@@ -47,11 +47,10 @@ export function findSurahs(typed: string, language: Language): SurahSummary[] {
 
 /** Reads `2:255`, `QS Al Baqarah (2) Ayat 187` or `ayat 9 surat Yasin`. The ayah may lie past the surah's end. */
 export function readAyahRef(typed: string, language: Language): AyahRef | undefined {
-  const whole = plain(typed);
-  const name = whole.replace(/\d+/g, '').trim();
-  const numbersIn = (words: string): number[] => (words.match(/\d+/g) ?? []).map(Number);
+  const words = plain(asciiDigits(typed).replace(RANGE_END, ''));
+  const name = words.replace(/\d+/g, '').trim();
   // With no name, the first two numbers are the surah and the ayah, whatever stands between them.
-  const [first, second] = numbersIn(name ? asciiDigits(typed).replace(RANGE_END, '') : whole);
+  const [first, second] = ((name ? words : plain(typed)).match(/\d+/g) ?? []).map(Number);
   if (first === undefined) return undefined;
   if (!name) return second !== undefined && surahs[first - 1] ? { surah: first, ayah: second } : undefined;
 

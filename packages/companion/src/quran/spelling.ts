@@ -4,7 +4,7 @@ const ARTICLE = /^(al|el|a[sdt][hyz]|a[nrtsdz]) ?/;
 export function skeleton(name: string): string {
   return name
     .replace(/ee/g, 'i')
-    .replace(/oo|w/g, 'u')
+    .replace(/oo|w|(?<=a)o/g, 'u')
     .replace(/o/g, 'a')
     .replace(/ts|st|sy/g, 's')
     .replace(/[ey]/g, 'i')
