@@ -18,6 +18,8 @@ function toTsquery({ typed, spellings }: Term, weights: string, asPrefix: boolea
 
 const anywhere = (term: Term): string => toTsquery(term, weightsFor(term), true);
 const has = (tsquery: string): SQL => sql`words @@ ${tsquery}::tsquery`;
+// If the planner can see a common word, it reads every row in place of the index, at several times the cost.
+const hasByIndex = (tsquery: string): SQL => sql`words @@ (select ${tsquery}::tsquery)`;
 const sumOf = (parts: SQL[]): SQL => sql`(${sql.join(parts, sql` + `)})`;
 
 function missOf(term: Term): SQL {
@@ -29,13 +31,13 @@ function missOf(term: Term): SQL {
 
 export function matchingAll(terms: Term[]): WordMatch {
   const required = terms.filter(({ isOptional }) => !isOptional);
-  return { isFound: has(required.map(anywhere).join(' & ')), miss: sumOf(terms.map(missOf)) };
+  return { isFound: hasByIndex(required.map(anywhere).join(' & ')), miss: sumOf(terms.map(missOf)) };
 }
 
 /** Its `miss` counts the terms that an offering lacks, and an optional one for less. */
 export function matchingAny(terms: Term[]): WordMatch {
   return {
-    isFound: has(terms.map(anywhere).join(' | ')),
+    isFound: hasByIndex(terms.map(anywhere).join(' | ')),
     miss: sumOf(
       terms.map((term) => sql`case when ${has(anywhere(term))} then 0 else ${term.isOptional ? 1 : 2}::integer end`),
     ),
