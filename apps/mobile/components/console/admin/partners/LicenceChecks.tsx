@@ -33,7 +33,7 @@ export function WaitingChange({ partner }: { partner: PartnerRecord }): ReactEle
   const { askedAt, ...asked } = partner.change;
   const seen = { id: partner.id, ...asked };
   return (
-    <Card variant="featured" gap="md">
+    <Card variant="outlined" gap="md">
       <Text variant="heading" level={3}>
         {t('change.title')}
       </Text>
