@@ -10,7 +10,10 @@ test('docs/openapi.json is current: `npm run openapi` writes it', async () => {
 
 test("a route's fields are described where they are sent", () => {
   const { post } = described.paths['/orders/{id}/pay'];
-  expect(post.parameters).toMatchObject([{ in: 'path', name: 'id', required: true }]);
+  expect(post.parameters).toMatchObject([
+    { in: 'path', name: 'id', required: true },
+    { $ref: '#/components/parameters/idempotencyKey' },
+  ]);
   expect(post.requestBody.content['application/json'].schema.required).toEqual(['paymentMethod']);
 
   const { get } = described.paths['/offerings'];

@@ -53,6 +53,7 @@ export const chatRoutes = {
     path: '/threads/:id/messages',
     summary: 'What `message:send` does, for a client that has no socket',
     access: 'user',
+    changes: [],
     input: postedMessage,
     output: chatMessage,
   },
@@ -61,6 +62,7 @@ export const chatRoutes = {
     path: '/threads/:id/read',
     summary: 'What `thread:read` does, for a client that has no socket',
     access: 'user',
+    changes: [],
     input: byId.extend({ seq: z.int().min(1) }),
   },
   getChatAttachment: {
