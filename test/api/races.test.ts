@@ -5,7 +5,7 @@ import { checkoutOf } from '../support/given';
 import { orderRow, racing, row } from './race';
 import { testStack } from './test-stack';
 
-const { stack, services, db, given, guest } = await testStack();
+const { stack, services, given, guest } = await testStack();
 
 const race = racing(services);
 

@@ -8,7 +8,7 @@ import { invalidInput, notNow, type OrderActOf, type OrderRefusal } from './comm
 import { whyNotRun } from './permission';
 import { stillGoing, type OrderRecord } from './record';
 
-export const dueDateFields = { balance: 'balanceDueDate', documents: 'docsDueDate' } as const;
+const dueDateFields = { balance: 'balanceDueDate', documents: 'docsDueDate' } as const;
 
 interface Due {
   matter: DueMatter;

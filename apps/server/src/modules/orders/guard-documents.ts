@@ -48,7 +48,7 @@ async function revisitOrders(tx: Transaction, traveller: TravellerRow, type: Doc
   }
 }
 
-export async function addDocument(
+async function addDocument(
   { db, transactOnce }: Services,
   viewer: Viewer,
   sent: Parsed<'addDocument'>,
@@ -78,11 +78,7 @@ export async function addDocument(
   return filed;
 }
 
-export function deleteDocument(
-  { transact }: Services,
-  viewer: Viewer,
-  { id }: Parsed<'deleteDocument'>,
-): Promise<void> {
+function deleteDocument({ transact }: Services, viewer: Viewer, { id }: Parsed<'deleteDocument'>): Promise<void> {
   return transact(async (tx) => {
     const locked = await lockDocument(tx, id);
     if (!locked) throw new Refusal('not_found');
@@ -97,7 +93,7 @@ export function deleteDocument(
 
 const decidingRoutes = { verified: 'verifyDocument', rejected: 'rejectDocument', uploaded: 'reopenDocument' } as const;
 
-export function reviewDocument({ transact }: Services, admin: Viewer, decision: Decision): Promise<DocumentRow> {
+function reviewDocument({ transact }: Services, admin: Viewer, decision: Decision): Promise<DocumentRow> {
   return transact(async (tx) => {
     const { document, traveller, changed } = await decideDocument(tx, decision);
     if (!changed) return document;
