@@ -32,6 +32,8 @@ test('with the network off from its first day, Home and the lost card are right 
   await pilgrim.joinGroup({ code: group.joinCode });
   await leader.setMeeting({ id: group.id, place: 'the lobby', date: inDays(12), time: '22.30' });
 
+  const answers: Promise<unknown>[] = [];
+  page.on('request', (request) => answers.push(request.response()));
   await open('/', pilgrim);
   const main = page.getByRole('main');
   await expect(main).toContainText(/\d+ days to go/);
@@ -39,6 +41,8 @@ test('with the network off from its first day, Home and the lost card are right 
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .toMatch(/(?=.*tripEndDate)(?=.*the lobby)(?=.*"review\\")/);
   await context.setOffline(true);
+  // An answer that was still on its way would set the app's clock back to the server's.
+  await Promise.all(answers);
 
   // At nine in the evening there, the phone's own calendar is already on the next day.
   const setDay = (days: number) => page.clock.setSystemTime(later(startInRiyadh(inDays(days)), 21 * HOUR_MS));

@@ -47,7 +47,7 @@ test('a new price and a rearranged itinerary outlive the app, and say that order
   await letTimePass(1000);
 
   await restart();
-  await screen.findByText('Your unsaved changes have been restored.');
+  await screen.findByText(/^Your unsaved changes have been restored: (?=.*Price)(?=.*Included)(?=.*Itinerary)/);
   expect(screen.getByText(/^Existing orders keep .* Rp 32\.500\.000 instead of Rp 31\.900\.000/)).toBeOnTheScreen();
   await press('Save changes');
   await screen.findByText('Offering saved');
@@ -69,7 +69,7 @@ test('a change that was put back leaves nothing unsaved', async () => {
   await letTimePass(1000);
   await restart();
   await screen.findByText('The basics');
-  expect(screen.queryByText('Your unsaved changes have been restored.')).toBeNull();
+  expect(screen.queryByText(/^Your unsaved changes/)).toBeNull();
 });
 
 test('a suspension closes the console and says what happens to the orders', async () => {
