@@ -25,8 +25,8 @@ await s3.makeBucket(bucket);
 afterAll(() => s3.removeBucket(bucket));
 const { stack, given } = await testStack({ env });
 
-test('the S3 store keeps, replaces and removes a file', () =>
-  expectToKeepFiles(createS3FileStore({ url: url.origin, bucket, ...login })));
+test('the S3 store keeps, replaces and removes a file', async () =>
+  expectToKeepFiles(await createS3FileStore({ url: url.origin, bucket, ...login })));
 
 test('a document sent to one server opens on another, lies encrypted in the bucket, and leaves it when deleted', async () => {
   const [pilgrim, scan] = [await given.pilgrim(), await passportPdf()];

@@ -1,13 +1,15 @@
 import http from 'node:http';
 import https from 'node:https';
-import { Client } from 'minio';
+
 import { SECOND_MS } from '@sesafar/rules';
 import type { FileStore } from '../outside';
 import type { Bucket } from '../settings';
 
 const SILENCE_TIMEOUT_MS = 30 * SECOND_MS;
 
-export function createS3FileStore({ url, bucket, ...login }: Bucket): FileStore {
+export async function createS3FileStore({ url, bucket, ...login }: Bucket): Promise<FileStore> {
+  // The client is large, so a server that keeps files in a folder never loads it.
+  const { Client } = await import('minio');
   const { hostname, port, protocol } = new URL(url);
   const useSSL = protocol === 'https:';
 
