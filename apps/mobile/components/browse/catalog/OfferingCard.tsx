@@ -109,8 +109,8 @@ export function OfferingCardsSkeleton({ count = 8 }: { count?: number }): ReactE
 }
 
 const styles = StyleSheet.create({
-  // Lets a browser pass over the other cards when one of them changes.
-  card: { ...Platform.select<object>({ web: { contain: 'content' } }) },
+  // Each card has a layer of its own, so a browser paints no other when one of them changes or moves.
+  card: { ...Platform.select<object>({ web: { contain: 'content', willChange: 'transform' } }) },
   words: { flexGrow: 1, padding: space.sm + space.xxs },
   price: { marginTop: 'auto' },
   corner: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
