@@ -43,17 +43,23 @@ export function openDatabase(url: string, poolSize = 10, { settings, ...limits }
 
 const byConnection = new WeakMap<pg.PoolClient, Database>();
 
+/** One `Database` for each connection, so that its statements stay built. */
+export function onConnection(connection: pg.PoolClient): Database {
+  const bound = byConnection.get(connection) ?? drizzle(connection, options);
+  byConnection.set(connection, bound);
+  return bound;
+}
+
 /** Takes a write that was sent and whose result nobody reads. The commit follows it in the same round trip, or fails with it. */
 export type WithCommit = (write: Promise<unknown>) => void;
 
-/** Unlike Drizzle's own transaction, this keeps one `Database` for each connection, so its statements stay built. */
+/** Drizzle's own transaction would build every statement anew. */
 export async function inTransaction<Result>(
   db: PooledDatabase,
   work: (db: Database, withCommit: WithCommit) => Promise<Result>,
 ): Promise<Result> {
   const connection = await db.$client.connect();
-  const bound = byConnection.get(connection) ?? drizzle(connection, options);
-  byConnection.set(connection, bound);
+  const bound = onConnection(connection);
   const writes: Promise<unknown>[] = [];
   const failures: unknown[] = [];
   let broken = false;

@@ -6,3 +6,4 @@ export * from './migrate';
 export * from './schema';
 export * from './statement';
 export * from './writes';
+export * from './short-reads';

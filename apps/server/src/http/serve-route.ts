@@ -66,10 +66,17 @@ export function serveRoute(services: Services, name: RouteName): Middleware {
   const route: Route = routes[name];
   const handler = handlers[name] as (services: Services, caller: Caller, input: unknown) => unknown;
 
-  let output: Route['output'];
+  // On first use, since compiling every route's schemas would slow the start.
+  let compiled: Route | undefined;
+  const compile = (): Route =>
+    (compiled ??= {
+      ...route,
+      input: route.input && z.compile(route.input),
+      output: route.output && z.compile(route.output),
+    });
 
   async function serve(request: Request, response: Response, viewer?: Viewer, uploadFolder?: string): Promise<unknown> {
-    const input = await readInput(route, request, response, uploadFolder);
+    const input = await readInput(compile(), request, response, uploadFolder);
     const scoped = viewer ? await servicesFor(services, name, request, viewer, input) : services;
     return handler(scoped, Object.assign(readCaller(request, services.settings.trustedProxies), viewer), input);
   }
@@ -82,10 +89,10 @@ export function serveRoute(services: Services, name: RouteName): Middleware {
         ? inScratchFolder((folder) => serve(request, response, viewer, folder))
         : serve(request, response, viewer));
       if (viewer && route.changes?.length) markStale(services, [viewer.id], ...route.changes);
-      // On first use, since compiling every route's would slow the start.
-      output ??= route.output && z.compile(route.output);
+
       if (route.output === download) await sendDownload(response, answer as Download);
-      else sendJson(response, successStatus(route), answer instanceof JsonText ? answer : output?.parse(answer));
+      else
+        sendJson(response, successStatus(route), answer instanceof JsonText ? answer : compile().output?.parse(answer));
     } catch (error) {
       throw withOperatorContact(error, services.settings);
     }

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { Refusal, type Parsed, type Slot } from '@sesafar/contract';
-import { offerings, partners, slots, statement, type Args, type Database } from '@sesafar/database';
+import { offerings, partners, shortRead, slots, statement, type Args, type Database } from '@sesafar/database';
 import type { Answer, Download } from '../../http/handler';
 import { found } from '../../http/records';
 import type { Services } from '../../services';
@@ -47,7 +47,7 @@ const selectForPartner = statement((db, { id, now }: Opened) =>
 );
 
 export async function getOffering({ db, clock }: Services, id: string): Promise<OfferingView> {
-  return found(await selectForAnyone(db, { id, now: clock.now() }));
+  return found(await shortRead(db, (on) => selectForAnyone(on, { id, now: clock.now() })));
 }
 
 /** An offering as its partner sees it: in any status, and with every slot. */
