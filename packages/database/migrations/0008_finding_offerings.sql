@@ -87,6 +87,27 @@ FOR EACH ROW WHEN ((OLD.booked = OLD.quota) <> (NEW.booked = NEW.quota)) EXECUTE
 CREATE TRIGGER fullness_changed AFTER UPDATE OF booked ON slot_days
 FOR EACH ROW WHEN ((OLD.booked = OLD.quota) <> (NEW.booked = NEW.quota)) EXECUTE FUNCTION outdate_listing();
 --> statement-breakpoint
+CREATE TABLE "listing_counts" (
+	"partner_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"cities" text[] NOT NULL,
+	"listed" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE FUNCTION count_listing() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO listing_counts (partner_id, category, cities, listed)
+  SELECT partner_id, category, cities, sum(listed) FROM (
+    SELECT OLD.partner_id, OLD.category, OLD.cities, -1 WHERE OLD.slot_count > 0
+    UNION ALL SELECT NEW.partner_id, NEW.category, NEW.cities, 1 WHERE NEW.slot_count > 0
+  ) AS changes (partner_id, category, cities, listed)
+  GROUP BY partner_id, category, cities HAVING sum(listed) <> 0;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER counted AFTER INSERT OR DELETE OR UPDATE OF partner_id, category, cities, slot_count ON listings
+FOR EACH ROW EXECUTE FUNCTION count_listing();
+--> statement-breakpoint
 -- An older article is English if it has more of English's commonest words than of Indonesian's.
 UPDATE articles SET language = 'en'
 WHERE cardinality(regexp_split_to_array(lower(title || ' ' || body), '\m(the|and|of|to|is|for|with|you|your)\M'))

@@ -52,3 +52,9 @@ export function sqlStatement<Values extends object, Row extends object = never>(
       .query<Row>({ name, text, values: fillPlaceholders(params, values as Record<string, unknown>) })
       .then(({ rows }) => rows);
 }
+
+/** Runs SQL that was written with `Args`, and keeps no plan for it. */
+export async function runOnce<Row extends object>(db: Database, query: SQL, values: object): Promise<Row[]> {
+  const { sql: text, params } = dialect.sqlToQuery(query);
+  return (await db.$client.query<Row>(text, fillPlaceholders(params, values as Record<string, unknown>))).rows;
+}

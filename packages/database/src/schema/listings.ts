@@ -74,6 +74,14 @@ export const listings = pgTable(
   ],
 );
 
+/** Summed, `listed` is the number of such listings whose summary has a slot on sale. A trigger keeps it so. */
+export const listingCounts = pgTable('listing_counts', {
+  partnerId: uuid().notNull(),
+  category: text({ enum: categories }).notNull(),
+  cities: text({ enum: cities }).array().notNull(),
+  listed: integer().notNull(),
+});
+
 /** For each offering that was ever published, what its card says whichever slot it shows. */
 export const offeringCards = pgTable('offering_cards', {
   offeringId: offeringKey(),

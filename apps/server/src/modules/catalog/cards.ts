@@ -19,21 +19,37 @@ export function toStoredCard(card: Omit<OfferingCard, keyof typeof ofSlot>): str
   return JSON.stringify(storedCard.parse(card)).slice(1, -1);
 }
 
-function slotColumns(asked: Asked): SQL {
+/** Arguments of `concat` that write these values, each already JSON. `json_build_object` takes three times as long. */
+const asMembers = (values: Record<string, SQL>): SQL =>
+  commas(
+    ...Object.entries(values).flatMap(([name, value], at) => [sql.raw(`'${at > 0 ? ',' : ''}"${name}":'`), value]),
+  );
+/** For an id or a date, which needs no escaping. */
+const quoted = (value: SQL): SQL => sql`'"', ${value}, '"'`;
+const orNull = (value: SQL): SQL => sql`coalesce((${value})::text, 'null')`;
+
+function slotMembers(asked: Asked): SQL {
   const { dayCount, takesDeposit, stay, mostLeft } = slotsAsked(asked);
   const price = sql`shown_price_idr`;
-  const seats = sql`'id', id, 'startDate', start_date, 'endDate', end_date, 'quota', quota, 'booked', booked`;
-  const columns: Record<keyof typeof ofSlot, SQL> = {
-    nextSlot: sql`case when ${isSeason} then json_build_object(${seats}, 'mostLeft', ${mostLeft})
-      when id is not null then json_build_object(${seats}) end`,
+  const seats = asMembers({
+    id: quoted(sql`id`),
+    startDate: quoted(sql`start_date`),
+    endDate: quoted(sql`end_date`),
+    quota: sql`quota`,
+    booked: sql`booked`,
+  });
+  const ofSeason = sql`case when ${isSeason} then ',"mostLeft":' || ${mostLeft} end`;
+  return asMembers({
+    nextSlot: orNull(sql`case when id is not null then concat('{', ${seats}, ${ofSeason}, '}') end`),
     slotCount: sql`slot_count`,
     priceIdr: price,
-    dayPriceIdr: sql`round(${price}::numeric / nullif(${dayCount}, 0))`,
-    depositIdr: sql`case when ${takesDeposit(price)} then deposit_idr end`,
-    belowReferenceIdr: sql`case when category = 'package' and ${price} < ${referencePriceIdr} then ${referencePriceIdr} end`,
-    stay,
-  };
-  return commas(...Object.entries(columns).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`));
+    dayPriceIdr: orNull(sql`case when ${dayCount} > 0 then round(${price}::numeric / ${dayCount}) end`),
+    depositIdr: orNull(sql`case when ${takesDeposit(price)} then deposit_idr end`),
+    belowReferenceIdr: orNull(
+      sql`case when category = 'package' and ${price} < ${referencePriceIdr} then ${referencePriceIdr} end`,
+    ),
+    stay: orNull(stay),
+  } satisfies Record<keyof typeof ofSlot, SQL>);
 }
 
 /** What `cardsOf` needs of a listing. */
@@ -65,11 +81,9 @@ export const parseCards = ({ cards }: Cards): OfferingCard[] => JSON.parse(cards
  * `offering_id`, `termsOfListing`, a `slot_id`, a `slot_count` and a `shown_price_idr`.
  */
 export function cardsOf(asked: Asked, which = sql`true`): SQL {
-  const card = sql`concat(
-    '{', (select members from offering_cards where offering_id = listings.offering_id), ',',
-    (select substr(row_to_json(shown)::text, 2) from (
-      select ${slotColumns(asked)} from (select) one left join slots on id = listings.slot_id
-    ) shown)
+  const card = sql`(
+    select concat('{', (select members from offering_cards where offering_id = listings.offering_id), ',', ${slotMembers(asked)}, '}')
+    from (select) one left join slots on id = listings.slot_id
   )`;
   return sql`concat('[', string_agg(${card}, ',' order by place) filter (where ${which}), ']') as cards`;
 }

@@ -1,8 +1,18 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { CatalogFilters } from '@sesafar/contract';
-import { argsOf, onlyRow, statement, type Args, type Database, type Statement } from '@sesafar/database';
+import {
+  argsOf,
+  onlyRow,
+  runOnce,
+  shortRead,
+  sqlStatement,
+  type Args,
+  type PooledDatabase,
+  type Statement,
+} from '@sesafar/database';
 import { cardsOf, termsOfListing, withShownSlots, type Cards } from './cards';
 import { askedBy, filtersSetIn, listingPasses } from './conditions';
+import { countListed } from './listing-counts';
 import { allOf, commas, firstRankedDay, slotFilters, slotsAsked, type Asked, type Filter } from './slots-asked';
 import { sorts, type Sort, type SortKey, type SortName, type SortPlace } from './sorts';
 
@@ -79,7 +89,8 @@ function bySlots(asked: Asked, sort: Sort, which: SQL): SQL {
   )`;
 }
 
-function build(db: Database, shape: QueryShape, args: Args<Values>, readsSlots: boolean) {
+/** Unless it `readsSlots`, it is for browsing, and has no row while any summary is stale. */
+function build(shape: QueryShape, args: Args<Values>, readsSlots: boolean): SQL {
   const { match } = shape;
   const [asked, sort] = [askedBy(shape.filters, args), sorts[shape.sort]];
   const readsSummaries = slotFilters.every((name) => name === 'price' || name === 'minPrice' || !asked[name]);
@@ -108,40 +119,33 @@ function build(db: Database, shape: QueryShape, args: Args<Values>, readsSlots: 
   );
   const page = parts.length > 1 ? pageOf(sql`(${pages})`) : pages;
   const counts = parts.map(({ all }) => sql`(select count(*)::integer from ${all} part)`);
-  const total = sql.join(counts, sql` + `);
-  const answer = {
-    total: sql<number>`total`,
-    cards: sql<string>`cards`,
-    ends: sql<unknown[][]>`ends`,
-    anyStale: sql<boolean>`any_stale`,
-  };
-  return db.select(answer).from(sql`(
+  const total = readsSlots ? sql.join(counts, sql` + `) : countListed(asked);
+  return sql`
     with matches as ${matches} ${readsSlots ? sql`, by_slots as materialized ${bySlots(asked, sort, needsSlots)}` : undefined}
     select ${total} as total, ${cardsOf(asked, sql`place <= ${args.limit}`)},
-      coalesce(json_agg(json_build_array(${sort.keys}) order by place) filter (where place >= ${args.limit}), '[]') as ends,
-      (select min(fresh_until) from listings) <= ${asked.now} as any_stale
-    from (select *, row_number() over (order by ${sort.order}) as place from ${page} page) listings
-  ) catalog`);
+      coalesce(json_agg(json_build_array(${sort.keys}) order by place) filter (where place >= ${args.limit}), '[]') as ends
+    from (select *, row_number() over (order by ${sort.order} rows current row) as place from ${page} page) listings
+    ${readsSlots ? undefined : sql`having (select min(fresh_until) from listings) > ${asked.now}`}`;
 }
 
 /** Browsing by category and city is most of the traffic, and has few enough shapes to keep them all prepared. */
 const isBrowsing = ({ filters, match }: QueryShape): boolean =>
   !match && filters.every((name) => name === 'category' || name === 'city');
 
-const browsing = new Map<string, Statement<Values, (CatalogRows & { anyStale: boolean })[]>>();
+const browsing = new Map<string, Statement<Values, CatalogRows[]>>();
 
 export async function queryCatalog(
-  db: Database,
+  db: PooledDatabase,
   { filters, match, sort, after, limit, now }: CatalogRequest,
 ): Promise<CatalogRows> {
   const shape = { filters: filtersSetIn(filters), sort, hasCursor: after !== undefined, match };
-  const values = { limit, now: now.toISOString(), ...after, ...filters };
+  const values = Object.assign({}, filters, after, { limit, now: now.toISOString() });
   if (isBrowsing(shape)) {
-    const key = JSON.stringify(shape);
-    const run = browsing.get(key) ?? statement((on, args: Args<Values>) => build(on, shape, args, false));
+    const key = [sort, shape.hasCursor, shape.filters].join();
+    const run = browsing.get(key) ?? sqlStatement<Values, CatalogRows>((args) => build(shape, args, false));
     browsing.set(key, run);
-    const rows = onlyRow(await run(db, values));
-    if (!rows.anyStale) return rows;
+    const [rows] = await shortRead(db, (on) => run(on, values));
+    if (rows) return rows;
   }
-  return onlyRow(await build(db, shape, argsOf(), true).execute(values));
+  return onlyRow(await runOnce<CatalogRows>(db, build(shape, argsOf(), true), values));
 }

@@ -1,5 +1,5 @@
 import { isNotNull, sql } from 'drizzle-orm';
-import type { Parsed } from '@sesafar/contract';
+import type { CatalogFilters, Parsed } from '@sesafar/contract';
 import { listings, onlyRow, sqlStatement, statement, type Args } from '@sesafar/database';
 import { dayInRiyadh, type Category, type City } from '@sesafar/rules';
 import { JsonText } from '../../http/exchange';
@@ -16,7 +16,8 @@ import { allOf, slotsAsked } from './slots-asked';
 import { sorts } from './sorts';
 
 export async function listOfferings({ db, clock }: Services, query: Parsed<'listOfferings'>): Promise<JsonText> {
-  const { sort: chosen, cursor, limit, ...filters } = query;
+  const { sort: chosen, cursor, limit } = query;
+  const filters: CatalogFilters = query;
   filters.dateTo ??= filters.date;
   const now = clock.now();
   const search = filters.q ? readSearch(filters.q, dayInRiyadh(now)) : undefined;

@@ -1,5 +1,5 @@
 import { eq, ne, sql } from 'drizzle-orm';
-import { argsOf, listings, offeringWords, type Database } from '@sesafar/database';
+import { argsOf, listings, offeringWords, type PooledDatabase } from '@sesafar/database';
 import type { Answer } from '../../http/handler';
 import { queryCatalog, type CatalogRequest, type CatalogRows } from './catalog-query';
 import { askedBy, filtersSetIn, isListed } from './conditions';
@@ -11,7 +11,7 @@ import { matchingAll, matchingAny } from './word-match';
 type Found = CatalogRows & Pick<Answer<'listOfferings'>, 'nearest' | 'elsewhere'>;
 
 async function countElsewhere(
-  db: Database,
+  db: PooledDatabase,
   { filters, after, now }: CatalogRequest,
   { terms, implied }: Search,
 ): Promise<Found['elsewhere']> {
@@ -28,7 +28,7 @@ async function countElsewhere(
     .execute({ ...implied, now });
 }
 
-async function findAll(db: Database, request: CatalogRequest, search: Search): Promise<Found> {
+async function findAll(db: PooledDatabase, request: CatalogRequest, search: Search): Promise<Found> {
   const chosen = Object.fromEntries(filtersSetIn(request.filters).map((name) => [name, request.filters[name]]));
   const match = search.terms.length > 0 ? matchingAll(search.terms) : undefined;
   const [rows, elsewhere] = await Promise.all([
@@ -39,7 +39,7 @@ async function findAll(db: Database, request: CatalogRequest, search: Search): P
 }
 
 /** Those that lack the fewest terms. The caller's filters still hold, and a month or a price in the text does not. */
-async function findNearest(db: Database, request: CatalogRequest, terms: Term[]): Promise<CatalogRows> {
+async function findNearest(db: PooledDatabase, request: CatalogRequest, terms: Term[]): Promise<CatalogRows> {
   if (terms.length === 0) return queryCatalog(db, request);
   const any = matchingAny(terms);
   const best = await queryCatalog(db, { ...request, match: any, sort: 'best', after: undefined, limit: 1 });
@@ -50,7 +50,7 @@ async function findNearest(db: Database, request: CatalogRequest, terms: Term[])
 }
 
 /** Looks for every word as typed, then for every word with its slips forgiven, and last for the nearest. */
-export async function searchCatalog(db: Database, request: CatalogRequest, search: Search): Promise<Found> {
+export async function searchCatalog(db: PooledDatabase, request: CatalogRequest, search: Search): Promise<Found> {
   const asTyped = await findAll(db, request, search);
   if (asTyped.total > 0) return asTyped;
   const terms = await forgiveSlips(db, search.terms);

@@ -187,6 +187,7 @@ export const impersonalTables: PgTable[] = [
   db.slots,
   db.slotDays,
   db.listings,
+  db.listingCounts,
   db.offeringCards,
   db.offeringWords,
 ];
