@@ -1,5 +1,5 @@
 import { typeScale } from '@sesafar/design-tokens';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text, type TextProps } from './Text';
@@ -11,6 +11,18 @@ interface IconTextProps extends TextProps {
   iconTone?: Tone;
 }
 
+type LeadProps = Required<Pick<IconTextProps, 'icon' | 'tone' | 'variant'>>;
+
+/** In a list's reused row, the words change and the icon seldom does. */
+const Lead = memo(function Lead({ icon, tone, variant }: LeadProps): ReactElement {
+  const firstLine = { height: typeScale[variant].lineHeight * useEnlargement() };
+  return (
+    <Column justify="center" style={firstLine}>
+      <Icon name={icon} size={variant === 'caption' ? 'xs' : 'sm'} inline tone={tone} />
+    </Column>
+  );
+});
+
 /** Text led by a small icon. Left alone, it is a muted footnote. */
 export function IconText({
   icon,
@@ -20,12 +32,9 @@ export function IconText({
   ...rest
 }: IconTextProps): ReactElement {
   const footnote = variant === 'caption';
-  const firstLine = { height: typeScale[variant].lineHeight * useEnlargement() };
   return (
     <Row gap={footnote ? 'xs' : 'sm'} align="start" justify={rest.align === 'center' ? 'center' : 'start'} shrink>
-      <Column justify="center" style={firstLine}>
-        <Icon name={icon} size={footnote ? 'xs' : 'sm'} inline tone={iconTone} />
-      </Column>
+      <Lead icon={icon} tone={iconTone} variant={variant} />
       <Text variant={variant} tone={tone} {...rest} />
     </Row>
   );
