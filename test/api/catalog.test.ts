@@ -80,6 +80,25 @@ describe('what the catalog shows', () => {
     expect((await guest.listOfferings({ limit: 100 })).items).toContainEqual(atOnce[0]);
   });
 
+  test('a shelf’s total follows an offering that moves, closes, reopens and is archived', async () => {
+    const { partner, offering, slot } = await given.offering({ category: 'guide', city: 'jeddah' });
+    await given.offering({ partner, category: 'guide', city: 'jeddah' });
+    for (const change of [
+      () => partner.updateOffering({ id: offering.id, city: 'madinah' }),
+      () => partner.updateSlot({ id: slot.id, closed: true }),
+      () => stack.server.runDeadlines(),
+      () => partner.updateSlot({ id: slot.id, closed: false }),
+      () => partner.archiveOffering({ id: offering.id }),
+      () => stack.server.runDeadlines(),
+    ]) {
+      await change();
+      for (const city of ['jeddah', 'madinah', undefined] as const) {
+        const { items, total } = await guest.listOfferings({ category: 'guide', city, limit: 100 });
+        expect(total).toBe(items.length);
+      }
+    }
+  });
+
   test('a hotel is listed for a stay until one of its nights is sold out, and is full only when all are', async () => {
     const [checkIn, second, third, checkOut] = [30, 31, 32, 33].map(given.inDays) as [string, string, string, string];
     const { partner, offering, slot } = await given.offering({
