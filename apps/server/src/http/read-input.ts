@@ -37,10 +37,8 @@ async function readFile(request: Request, response: Response, folder: string): P
 /** In `?cursor&tab=`, neither is set. */
 function readQuery(request: Request): object {
   const search = headerOf(request, SEARCH_HEADER);
-  const query = queryOf(request);
-  if (search) query.q = unescape(search);
-  for (const name in query) if (!String(query[name]).trim()) delete query[name];
-  return query;
+  const query = search ? { ...queryOf(request), q: unescape(search) } : queryOf(request);
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => String(value).trim()));
 }
 
 async function readFields(route: Route, request: Request, response: Response): Promise<object | undefined> {
