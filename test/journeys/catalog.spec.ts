@@ -66,7 +66,12 @@ test('a sorted list pages to its end, and keeps its place', async ({ given, open
   await context.setOffline(false);
   const cheapest = cards(page, 'Kurma 1 kg');
   await scrollTo(cheapest);
-  await cheapest.click();
+  // Opened while the list still moves.
+  await cheapest.evaluate(async (card: HTMLElement) => {
+    card.scrollIntoView({ block: 'end' });
+    await new Promise(requestAnimationFrame);
+    card.click();
+  });
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: 'Services' })).toBeVisible();
   await expect(cheapest).toBeInViewport();

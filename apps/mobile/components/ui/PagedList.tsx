@@ -41,9 +41,11 @@ function useNextPage({
 
 /** A browser scrolls and draws on one thread. As a transition, a new row is drawn in slices between the frames. */
 function YieldingScroll({ onScroll, ...props }: ScrollViewProps): ReactElement {
-  return (
-    <ScrollView scrollEventThrottle={1} {...props} onScroll={(event) => startTransition(() => onScroll?.(event))} />
-  );
+  const report: typeof onScroll = (event) => {
+    // The end of a scroll is reported late. A list that is covered by then has no size, and reads as being at its top.
+    if (event.nativeEvent.layoutMeasurement.height > 0) startTransition(() => onScroll?.(event));
+  };
+  return <ScrollView scrollEventThrottle={1} {...props} onScroll={report} />;
 }
 
 const keyOf = (item: { id: string | number }): string => String(item.id);
