@@ -1,6 +1,6 @@
 import { fontWeights, typeScale, type TypeVariant } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { stylesOf } from './styles-of';
 import { type Tone, toneColors } from './tones';
@@ -38,10 +38,14 @@ export function Text({
 }: TextProps): ReactElement {
   const type = typeScale[variant];
   const limit = maxScale ?? (type.fontSize > typeScale.body.fontSize ? 1 + TITLE_GROWTH / type.fontSize : undefined);
-  const scale = Math.min(useTextScale(), limit ?? Infinity);
+  const textScale = useTextScale();
+  // Android holds the letters to the limit but not their line height, so text that reaches it is sized here.
+  const held = Platform.OS === 'android' && limit !== undefined && textScale * PixelRatio.getFontScale() > limit;
+  const scale = held ? limit : Math.min(textScale, limit ?? Infinity);
   return (
     <PaperText
       {...(level && { role: 'heading', 'aria-level': level })}
+      allowFontScaling={!held}
       maxFontSizeMultiplier={limit && limit / scale}
       {...rest}
       style={[
