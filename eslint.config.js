@@ -6,7 +6,7 @@ import tseslint from 'typescript-eslint';
 
 /** A server module imports only from the layers before its own. One that is not listed imports none, and none imports it. */
 const moduleLayers = [
-  ['audit', 'health', 'invariants', 'ledger', 'notifications', 'people', 'recitation'],
+  ['audit', 'crashes', 'health', 'invariants', 'ledger', 'notifications', 'people', 'recitation'],
   ['auth', 'broadcasts', 'family', 'faq', 'files', 'travel-facts', 'videos', 'wallet'],
   ['articles', 'catalog', 'documents', 'payments'],
   ['orders'],

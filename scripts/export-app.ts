@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readdir, readFile, rm } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { spawnExpo } from './expo';
@@ -37,8 +37,6 @@ export async function exportApp(name: string, platforms: string[], flags: string
   await once(expo, 'exit');
   if (expo.exitCode !== 0) throw new Error('Expo could not export the app.');
 
-  const maps = await filesUnder(folder, /\.map$/);
-  await refuseTooling(maps, platforms);
-  await Promise.all(maps.map((map) => rm(map)));
+  await refuseTooling(await filesUnder(folder, /\.map$/), platforms);
   return folder;
 }

@@ -1,7 +1,7 @@
 // Lets this file import other TypeScript.
 import 'tsx/cjs';
 import { colors } from '@sesafar/design-tokens';
-import { APP_ID, APP_SCHEME } from '@sesafar/rules';
+import { APP_ID, APP_SCHEME, APP_VERSION } from '@sesafar/rules';
 import type { ExpoConfig } from 'expo/config';
 import { permissionReasons } from './locales/permission-reasons';
 
@@ -21,7 +21,7 @@ export function appConfig(folder: string): ExpoConfig {
     name: 'Sesafar',
     slug: 'sesafar',
     scheme: APP_SCHEME,
-    version: '1.0.0',
+    version: APP_VERSION,
     platforms: ['android', 'ios', 'web'],
     orientation: 'portrait',
     userInterfaceStyle: 'light',

@@ -9,6 +9,7 @@ import { startClock, type DevClock } from './clock';
 import { openCharges, type Charges } from './gateway/charges';
 import { gatewaySandbox } from './gateway/sandbox';
 import { createInbox, type Inbox, type InboxMessage } from './inbox';
+import { sampleLegalPages } from './legal';
 import { samplePlayer } from './player';
 import { sampleRecitation } from './recitation';
 import { answerBadInput, thisMachineOnly, toolRoutes } from './routes';
@@ -69,7 +70,7 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
   app.use(smsGateway(inbox));
   app.use(toolRoutes({ inbox, clock, appUrl, runDeadlines: async () => server()?.runDeadlines?.() }));
   app.use(gatewaySandbox(charges, { own: url, api: () => `http://${LOOPBACK}:${server()?.port}` }));
-  app.use(samplePlayer, sampleRecitation);
+  app.use(sampleLegalPages, samplePlayer, sampleRecitation);
   app.use(answerBadInput);
 
   return {
@@ -85,6 +86,8 @@ export async function startDevTools(options: DevToolsOptions): Promise<DevTools>
       SMTP_URL: smtp.url,
       MAIL_FROM: 'Sesafar <salam@sesafar.test>',
       SUPPORT_PHONE: '+6281200000000',
+      TERMS_URL: `${url}/legal/terms`,
+      PRIVACY_URL: `${url}/legal/privacy`,
       SMS_URL: `http://${LOOPBACK}:${port}/cgi-bin/sendsms`,
       VIDEO_PLAYER_URL: `${url}/player/{sourceId}`,
       RECITATION_URL: `${url}/recitation`,

@@ -19,7 +19,7 @@ interface ToolParts {
   appUrl?: string;
 }
 
-const FOR_A_PHONE = /^\/(assets|logins|pay|player|recitation)(\/|$)/;
+const FOR_A_PHONE = /^\/(assets|legal|logins|pay|player|recitation)(\/|$)/;
 
 /** Whoever reads the inbox can sign in as anyone, so the network gets only what a phone needs. */
 export const thisMachineOnly: RequestHandler = ({ path, socket }, response, next) => {

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
-import { email, phone } from '@sesafar/contract';
-import { SECOND_MS } from '@sesafar/rules';
+import { appVersion, email, phone } from '@sesafar/contract';
+import { APP_ID, APP_VERSION, SECOND_MS } from '@sesafar/rules';
+import { isOlder } from './app-version';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_VARIETY = 10;
@@ -12,9 +13,9 @@ const secret = z
     (value) => value.length >= MIN_SECRET_LENGTH && new Set(value).size >= MIN_SECRET_VARIETY,
     'is too weak: make one with `openssl rand -base64 32`',
   );
-const webAddress = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
-const playerAddress = z
-  .url({ protocol: /^https?$/ })
+const pageAddress = z.url({ protocol: /^https?$/ });
+const webAddress = pageAddress.overwrite((url) => url.replace(/\/+$/, ''));
+const playerAddress = pageAddress
   // In the host, an id could send the player to any site.
   .regex(/^https?:\/\/[\w.:-]+[/?].*\{sourceId\}/, 'must hold {sourceId} in its path or query');
 const whole = z.coerce.number().int().min(0);
@@ -65,6 +66,8 @@ const environment = z
     MAIL_FROM: z.string(),
     SUPPORT_EMAIL: email.optional(),
     SUPPORT_PHONE: phone.optional(),
+    TERMS_URL: pageAddress.optional(),
+    PRIVACY_URL: pageAddress.optional(),
     SMS_URL: webAddress.optional(),
     SMS_PREFIXES: z
       .string()
@@ -83,6 +86,11 @@ const environment = z
       .toUpperCase()
       .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be 32 pairs such as 14:6D:E9')
       .optional(),
+    MIN_APP_VERSION: appVersion
+      .refine((oldest) => !isOlder(APP_VERSION, oldest), `would shut out this release's own app, ${APP_VERSION}`)
+      .optional(),
+    PLAY_STORE_URL: pageAddress.default(`https://play.google.com/store/apps/details?id=${APP_ID}`),
+    APP_STORE_URL: pageAddress.optional(),
     GATEWAY_URL: webAddress,
     GATEWAY_KEY: secret,
     GATEWAY_WEBHOOK_SECRET: secret
@@ -106,6 +114,8 @@ const environment = z
     recitation: { url: env.RECITATION_URL ?? null, reciter: env.RECITER_NAME ?? null },
     iosTeamId: env.IOS_TEAM_ID,
     androidCertificate: env.ANDROID_CERT_SHA256,
+    updates: { oldest: env.MIN_APP_VERSION, stores: { android: env.PLAY_STORE_URL, ios: env.APP_STORE_URL ?? null } },
+    legal: { termsUrl: env.TERMS_URL, privacyUrl: env.PRIVACY_URL },
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
     support: { email: env.SUPPORT_EMAIL ?? env.MAIL_FROM.replace(/^.*<|>$/g, ''), phone: env.SUPPORT_PHONE ?? null },
     sms: { url: env.SMS_URL, prefixes: env.SMS_PREFIXES.split(/\s*,\s*/), dailyCap: env.SMS_DAILY_CAP },

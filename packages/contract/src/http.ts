@@ -9,12 +9,15 @@ export const SERVER_TIME_HEADER = 'X-Server-Time';
 
 /** A random name that a device gives itself, by which the server knows that it has signed in before. */
 export const DEVICE_HEADER = 'X-Device-Key';
+/** A caller that leaves it out is never refused as too old. */
+export const VERSION_HEADER = 'X-App-Version';
 /** Holds a signed-in search's `q`, percent-encoded. It may be a name or a phone number, and proxies log addresses. */
 export const SEARCH_HEADER = 'X-Search';
 
 export interface HttpOptions extends CallOptions {
   token?: string;
   deviceKey?: string;
+  appVersion?: string;
   language?: Language;
   onServerTime?: (epochMs: number) => void;
 }
@@ -50,11 +53,13 @@ export function routePath<Name extends RouteName>(name: Name, input: Input<Name>
   return placeInput(routes[name], input).path;
 }
 
-export function requestHeaders({ token, deviceKey, language, idempotencyKey }: HttpOptions): Record<string, string> {
+export function requestHeaders(options: HttpOptions): Record<string, string> {
+  const { token, deviceKey, appVersion, language, idempotencyKey } = options;
   return {
     Accept: 'application/json',
     ...(token && { Authorization: `Bearer ${token}` }),
     ...(deviceKey && { [DEVICE_HEADER]: deviceKey }),
+    ...(appVersion && { [VERSION_HEADER]: appVersion }),
     ...(language && { 'Accept-Language': language }),
     ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
   };

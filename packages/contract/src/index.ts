@@ -12,6 +12,7 @@ export * from './faq';
 export * from './fields';
 export * from './groups';
 export * from './http';
+export * from './installed-app';
 export * from './money';
 export * from './notifications';
 export * from './offering-facts';

@@ -1,5 +1,6 @@
 import { type OrderStatus, type PartnerState, type PaymentLinkState } from '@sesafar/rules';
 import type { DocumentProblem } from './documents';
+import type { StoreLinks } from './installed-app';
 import type { SupportContact } from './sessions';
 
 /** What must end before an account can be deleted or change its role. */
@@ -41,6 +42,7 @@ export interface DetailsByCode {
   document_missing: { problems: DocumentProblem[] };
   insufficient_balance: { shortIdr: number };
   phone_unsupported: { reason: 'country' | 'landline' };
+  app_outdated: { stores: StoreLinks };
   rate_limited: { retryAfterSeconds: number; reason?: 'unpaid_holds' | 'reminded' };
   not_ready: { reason: string };
 }

@@ -63,6 +63,7 @@ export const refusals = {
   insufficient_balance: [422, 'The wallet balance is too low'],
   phone_unsupported: [422, 'SMS does not reach this phone number. Use e-mail'],
   address_refused: [422, 'Mail to this address was refused. Check the address'],
+  app_outdated: [426, 'This version of the app is too old. Update it'],
   rate_limited: [429, 'Too many tries. Wait a little'],
   server_error: [500, 'Something went wrong on our side'],
   not_ready: [503, 'The server is not ready'],

@@ -53,6 +53,8 @@ export interface Route {
   changes?: readonly Topic[];
   /** A suspended account may call it too. */
   whileSuspended?: true;
+  /** An app that is older than the server allows may call it too. */
+  whileOutdated?: true;
   /** The path's parameters together with the query (GET, DELETE) or the body. */
   input?: z.ZodType<object, object>;
   /** The server sends only these fields. Without an output the answer is 204. */

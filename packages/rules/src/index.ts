@@ -1,6 +1,7 @@
 export * from './calendar';
 export * from './contact';
 export * from './content';
+export * from './crash';
 export * from './document-gate';
 export * from './document-wants';
 export * from './exchange';

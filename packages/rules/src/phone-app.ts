@@ -3,3 +3,6 @@ export const APP_ID = 'id.sesafar.app';
 
 /** `sesafar://orders` opens the phone app at `/orders`. */
 export const APP_SCHEME = 'sesafar';
+
+/** What the stores list, About shows, and each request tells the server. */
+export const APP_VERSION = '1.0.0';

@@ -1,3 +1,4 @@
+import { aCrash } from '../../support/crashes';
 import { newEmail } from '../../support/given';
 import { all, anyone, bookers, except, idOf, row, users } from '../row';
 import type { Scene } from '../scene';
@@ -8,6 +9,7 @@ export const accountRows = [
   row('getHealth', anyone),
   row('getLiveness', anyone),
   row('getSignInOptions', anyone),
+  row('reportCrash', anyone, () => aCrash()),
   row('requestCode', anyone, () => ({ email: newEmail() })),
   row('verifyCode', anyone, (s) => s.fresh.code()),
   row('refreshSession', anyone, newSession),

@@ -94,6 +94,7 @@ export const errors = {
     insufficient_balance: 'The wallet balance is too low.',
     phone_unsupported: 'We cannot send an SMS to this number. Use e-mail.',
     address_refused: 'Mail to this address was refused. Check the address.',
+    app_outdated: 'This needs a newer version of Sesafar. Update the app first.',
     rate_limited: 'Too many tries. Wait a little and try again.',
     server_error: 'Something went wrong on our side. Try again.',
     not_ready: 'Sesafar is not available right now. Try again in a moment.',

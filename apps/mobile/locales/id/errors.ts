@@ -94,6 +94,7 @@ export const errors: typeof en = {
     insufficient_balance: 'Saldo dompet tidak cukup.',
     phone_unsupported: 'SMS tidak bisa dikirim ke nomor ini. Gunakan email.',
     address_refused: 'Email ke alamat ini ditolak. Periksa kembali alamatnya.',
+    app_outdated: 'Perlu Sesafar versi terbaru. Perbarui aplikasinya dulu.',
     rate_limited: 'Terlalu banyak percobaan. Tunggu sebentar, lalu coba lagi.',
     server_error: 'Sistem kami sedang terkendala. Silakan coba lagi.',
     not_ready: 'Sesafar sedang tidak dapat diakses. Silakan coba sebentar lagi.',

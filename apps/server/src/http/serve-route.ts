@@ -8,9 +8,11 @@ import {
   routes,
   successStatus,
   takesKey,
+  VERSION_HEADER,
   type Route,
   type RouteName,
 } from '@sesafar/contract';
+import { refuseIfOutdated } from '../app-version';
 import { handlers } from '../modules';
 import { authenticate } from '../modules/auth/authenticate';
 import { withOperatorContact } from '../modules/auth/operator-contact';
@@ -85,6 +87,8 @@ export function serveRoute(services: Services, name: RouteName): Middleware {
     try {
       const viewer = await admit(services, route, request);
       request.userId = viewer?.id;
+      // After the token, so that an old app still hears that its session has ended.
+      if (!route.whileOutdated) refuseIfOutdated(services.settings.updates, headerOf(request, VERSION_HEADER));
       const answer = await (route.body === 'file'
         ? inScratchFolder((folder) => serve(request, response, viewer, folder))
         : serve(request, response, viewer));

@@ -11,6 +11,8 @@ import { broadcastsHandlers } from './broadcasts/routes';
 import { catalogJobs } from './catalog/jobs';
 import { catalogHandlers } from './catalog/routes';
 import { checkoutHandlers } from './checkout/routes';
+import { crashesJobs } from './crashes/jobs';
+import { crashesHandlers } from './crashes/routes';
 import { departuresJobs } from './departures/jobs';
 import { departuresHandlers } from './departures/routes';
 import { documentsHandlers } from './documents/routes';
@@ -54,6 +56,7 @@ export const handlers: Handlers = {
   ...broadcastsHandlers,
   ...catalogHandlers,
   ...checkoutHandlers,
+  ...crashesHandlers,
   ...departuresHandlers,
   ...documentsHandlers,
   ...familyHandlers,
@@ -88,6 +91,7 @@ export const jobs: Job[] = [
   ...authJobs,
   ...broadcastsJobs,
   ...catalogJobs,
+  ...crashesJobs,
   ...departuresJobs,
   ...filesJobs,
   ...financeJobs,

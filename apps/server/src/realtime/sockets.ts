@@ -3,6 +3,7 @@ import { Server, type DefaultEventsMap } from 'socket.io';
 import { isRefusal } from '@sesafar/contract';
 import type { PooledDatabase } from '@sesafar/database';
 import { SECOND_MS } from '@sesafar/rules';
+import { refuseIfOutdated } from '../app-version';
 import { authenticate, type Bearer } from '../modules/auth/authenticate';
 import { tooSoon } from '../rate-limit';
 import type { Services } from '../services';
@@ -31,7 +32,8 @@ export function createSockets(db: PooledDatabase, log: Logger): { io: Sockets; r
 }
 
 export function admitSockets(io: Sockets, services: Services): void {
-  async function admit(token: unknown): Promise<Bearer> {
+  async function admit({ token, appVersion }: Record<string, unknown>): Promise<Bearer> {
+    refuseIfOutdated(services.settings.updates, appVersion);
     const bearer = await authenticate(services, token);
     const open = io.sockets.adapter.rooms.get(userRoom(bearer.id))?.size ?? 0;
     if (open >= MAX_SOCKETS_AN_ACCOUNT) throw tooSoon(SIGN_IN_WITHIN_MS);
@@ -39,7 +41,7 @@ export function admitSockets(io: Sockets, services: Services): void {
   }
 
   io.use((socket, next) => {
-    admit(socket.handshake.auth.token).then(
+    admit(socket.handshake.auth).then(
       (bearer) => {
         socket.data = bearer;
         next();

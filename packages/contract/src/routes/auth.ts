@@ -10,12 +10,14 @@ export const authRoutes = {
     method: 'GET',
     path: '/auth/options',
     summary:
-      'How to reach the operator, and the calling codes that SMS reaches. With none, phone sign-in is not offered',
+      "The operator's contact, terms and privacy policy, and the calling codes that SMS reaches. With none, phone sign-in is not offered",
     access: 'public',
     reads: [],
     output: z.object({
       phonePrefixes: z.array(z.string()),
       support: supportContact,
+      termsUrl: z.string().optional(),
+      privacyUrl: z.string().optional(),
     }),
   },
   requestCode: {
@@ -49,6 +51,8 @@ export const authRoutes = {
     path: '/auth/refresh',
     summary: 'Trades a refresh token for a new pair',
     access: 'public',
+    // So that a session outlasts the wait for an update, and a lost phone still learns that it was signed out.
+    whileOutdated: true,
     changes: [],
     input: byRefreshToken,
     output: session,
@@ -58,6 +62,7 @@ export const authRoutes = {
     path: '/auth/logout',
     summary: 'Ends this session',
     access: 'public',
+    whileOutdated: true,
     changes: [],
     input: byRefreshToken,
   },

@@ -7,6 +7,7 @@ import { broadcastsRoutes } from './broadcasts';
 import { cancellationsRoutes } from './cancellations';
 import { catalogRoutes } from './catalog';
 import { chatRoutes } from './chat';
+import { crashesRoutes } from './crashes';
 import { departureGroupsRoutes } from './departure-groups';
 import { departuresRoutes } from './departures';
 import { documentsRoutes } from './documents';
@@ -48,6 +49,7 @@ export const routes = {
   ...cancellationsRoutes,
   ...catalogRoutes,
   ...chatRoutes,
+  ...crashesRoutes,
   ...departureGroupsRoutes,
   ...departuresRoutes,
   ...documentsRoutes,

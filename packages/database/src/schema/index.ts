@@ -3,6 +3,7 @@ export * from './books';
 export * from './broadcasts';
 export * from './catalog';
 export * from './content';
+export * from './crashes';
 export * from './documents';
 export * from './faq';
 export * from './files';

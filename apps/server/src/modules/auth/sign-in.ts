@@ -10,7 +10,7 @@ import { deviceOf } from './devices';
 import { openSession } from './sessions';
 
 export function getSignInOptions(services: Services): Answer<'getSignInOptions'> {
-  return { phonePrefixes: smsPrefixes(services), support: services.settings.support };
+  return { phonePrefixes: smsPrefixes(services), support: services.settings.support, ...services.settings.legal };
 }
 
 export async function verifyCode(
