@@ -7,6 +7,7 @@ import type { FilePicker } from '@/platform/types/file-picker';
 import type { HotelMapProps } from '@/platform/types/hotel-map';
 import type { WatchKeys } from '@/platform/types/keyboard';
 import type { Locator } from '@/platform/types/locator';
+import type { MotionProps } from '@/platform/types/motion';
 import type { Network } from '@/platform/types/network';
 import type { NotificationChannel } from '@/platform/types/notification-channel';
 import type { PaymentPage } from '@/platform/types/payment-page';
@@ -39,6 +40,7 @@ export interface AppServices {
   /** Only in a browser. */
   watchKeys?: WatchKeys;
   DatePicker: ComponentType<DatePickerProps>;
+  Motion: ComponentType<MotionProps>;
   PdfView: ComponentType<PdfViewProps>;
   Sound: ComponentType<SoundProps>;
   VideoFrame: ComponentType<VideoFrameProps>;

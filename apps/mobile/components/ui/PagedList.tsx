@@ -39,13 +39,16 @@ function useNextPage({
   return () => setEndedAt(data?.items.length);
 }
 
+/** Rows are drawn well ahead, so the list need not hear of each frame. After 100 ms of silence it takes a scroll as over. */
+const SCROLL_REPORT_MS = 60;
+
 /** A browser scrolls and draws on one thread. As a transition, a new row is drawn in slices between the frames. */
 function YieldingScroll({ onScroll, ...props }: ScrollViewProps): ReactElement {
   const report: typeof onScroll = (event) => {
     // The end of a scroll is reported late. A list that is covered by then has no size, and reads as being at its top.
     if (event.nativeEvent.layoutMeasurement.height > 0) startTransition(() => onScroll?.(event));
   };
-  return <ScrollView scrollEventThrottle={1} {...props} onScroll={report} />;
+  return <ScrollView {...props} scrollEventThrottle={SCROLL_REPORT_MS} onScroll={report} />;
 }
 
 const keyOf = (item: { id: string | number }): string => String(item.id);

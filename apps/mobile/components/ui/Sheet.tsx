@@ -1,13 +1,13 @@
-import { colors, durationsMs, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { colors, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import { Column, Row } from './Layout';
+import { Motion } from './Motion';
 import { OnOlive } from './OnOlive';
 import { Text } from './Text';
 import { useWide } from './use-wide';
@@ -30,13 +30,7 @@ type OverlayProps = SheetProps & { placement: 'bottom' | 'centre' | 'side'; asks
 function Overlay({ placement, asks, title, onClose, children, footer, tall, broad }: OverlayProps): ReactElement {
   const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
-  const arrived = useSharedValue(0);
-  useEffect(() => arrived.set(withTiming(1, { duration: durationsMs.enter })), [arrived]);
-  const fade = useAnimatedStyle(() => ({ opacity: arrived.get() }));
-  const slide = useAnimatedStyle(() => {
-    const distance = (1 - arrived.get()) * sizes.target;
-    return { transform: [placement === 'side' ? { translateX: distance } : { translateY: distance }] };
-  });
+  const shift = placement === 'side' ? 'translateX' : 'translateY';
   const safeArea = {
     paddingTop: placement === 'side' ? insets.top : 0,
     paddingBottom: placement === 'centre' ? 0 : insets.bottom,
@@ -52,13 +46,17 @@ function Overlay({ placement, asks, title, onClose, children, footer, tall, broa
             placement !== 'side' && { paddingTop: insets.top },
           ]}
         >
-          <Animated.View
-            style={[styles.scrim, fade]}
+          <Motion
+            from={{ opacity: 0 }}
+            to={{ opacity: 1 }}
+            style={styles.scrim}
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
-          <Animated.View
-            style={[styles.panel, styles[placement], safeArea, tall && styles.tall, broad && styles.broad, slide]}
+          <Motion
+            style={[styles.panel, styles[placement], safeArea, tall && styles.tall, broad && styles.broad]}
+            from={{ transform: `${shift}(${sizes.target}px)` }}
+            to={{ transform: `${shift}(0px)` }}
           >
             <Row style={styles.head}>
               <Text variant="heading" level={2} grow>
@@ -70,7 +68,7 @@ function Overlay({ placement, asks, title, onClose, children, footer, tall, broa
               {children}
             </ScrollView>
             {footer ? <Column style={styles.footer}>{footer}</Column> : null}
-          </Animated.View>
+          </Motion>
         </AboveKeyboard>
       </OnOlive>
     </Layer>

@@ -1,10 +1,10 @@
-import { colors, durationsMs, opacities, radii, type Radius, sizes, typeScale } from '@sesafar/design-tokens';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { colors, opacities, radii, type Radius, sizes, typeScale } from '@sesafar/design-tokens';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
+import { Motion } from './Motion';
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -62,15 +62,16 @@ export function SkeletonRows({ count = 4, picture }: { count?: number; picture?:
 /** Makes a skeleton breathe, and tells screen readers that it is loading. */
 export function Pulse({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation('kit');
-  const opacity = useSharedValue(1);
-  useEffect(
-    () => opacity.set(withRepeat(withTiming(opacities.faded, { duration: durationsMs.pulse }), -1, true)),
-    [opacity],
-  );
-  const breathing = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={breathing}>
+    <Motion
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      from={{ opacity: opacities.faded }}
+      to={{ opacity: 1 }}
+      repeats
+    >
       <Column gap="lg">{children}</Column>
-    </Animated.View>
+    </Motion>
   );
 }

@@ -1,7 +1,6 @@
 import { fontWeights, typeScale, type TypeVariant } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, Platform, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { PixelRatio, Platform, StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { stylesOf } from './styles-of';
 import { type Tone, toneColors } from './tones';
 import { useTextScale } from './use-text-scale';
@@ -15,7 +14,7 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
   strong?: boolean;
   underline?: boolean;
-  align?: TextStyle['textAlign'];
+  align?: keyof typeof alignments;
   /** Takes the rest of a row. */
   grow?: boolean;
   /** Makes it a heading for screen readers. The page's title is level 1. */
@@ -43,7 +42,7 @@ export function Text({
   const held = Platform.OS === 'android' && limit !== undefined && textScale * PixelRatio.getFontScale() > limit;
   const scale = held ? limit : Math.min(textScale, limit ?? Infinity);
   return (
-    <PaperText
+    <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       allowFontScaling={!held}
       maxFontSizeMultiplier={limit && limit / scale}
@@ -54,7 +53,7 @@ export function Text({
         'fontFamily' in type && styles.unhinted,
         tones[tone],
         scale !== 1 && { fontSize: type.fontSize * scale, lineHeight: type.lineHeight * scale },
-        align && { textAlign: align },
+        align && alignments[align],
         strong && styles.strong,
         underline && styles.underline,
         grow && styles.grow,
@@ -66,8 +65,12 @@ export function Text({
 
 const variants = stylesOf(typeScale, (type) => ({ ...type }));
 const tones = stylesOf(toneColors, (color) => ({ color }));
+const alignments = stylesOf(
+  { left: 'left', center: 'center', right: 'right', justify: 'justify' } as const,
+  (textAlign) => ({ textAlign }),
+);
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
+  text: { flexShrink: 1, maxWidth: '100%', minWidth: 0, textAlign: 'left', writingDirection: 'ltr' },
   // A browser's hinting joins the dot of Fahkwang's i to its stem.
   unhinted: { ...Platform.select<object>({ web: { textRendering: 'geometricPrecision' } }) },
   strong: { fontWeight: fontWeights.strong },

@@ -5,6 +5,7 @@ import { filePicker, readFile } from './file-picker';
 import { takeFullScreen } from './full-screen';
 import { watchKeys } from './keyboard';
 import { locator } from './locator';
+import { Motion } from './Motion';
 import { network } from './network';
 import { paymentPage } from './payment-page';
 import { PdfView } from './PdfView';
@@ -28,6 +29,7 @@ export function browserServices(apiUrl: string): AppServices {
     locator,
     watchKeys,
     DatePicker,
+    Motion,
     PdfView,
     Sound,
     VideoFrame,

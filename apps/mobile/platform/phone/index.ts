@@ -10,6 +10,7 @@ import { filePicker, readFile } from './file-picker';
 import { takeFullScreen } from './full-screen';
 import { HotelMap } from './HotelMap';
 import { locator } from './locator';
+import { Motion } from './Motion';
 import { network } from './network';
 import { paymentPage } from './payment-page';
 import { PdfView } from './PdfView';
@@ -37,6 +38,7 @@ export function phoneServices(apiUrl: string): AppServices {
     compass,
     writeCalendar,
     DatePicker,
+    Motion,
     PdfView,
     Sound,
     VideoFrame,

@@ -1,7 +1,7 @@
-import { durationsMs, sizes, space } from '@sesafar/design-tokens';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { sizes, space } from '@sesafar/design-tokens';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Motion } from '@/components/ui';
 
 /** More than the list moves by when the band itself folds, so that folding can never undo itself. */
 const TURNING_DISTANCE = 3 * sizes.target;
@@ -34,17 +34,15 @@ export function useFoldOnScroll(listKey: string): {
 
 export function Folding({ folded, children }: { folded: boolean; children: ReactNode }): ReactElement {
   const [height, setHeight] = useState(0);
-  const hidden = useSharedValue(0);
-  useEffect(() => hidden.set(withTiming(folded ? 1 : 0, { duration: durationsMs.enter })), [folded, hidden]);
-  const slide = useAnimatedStyle(() => ({ marginTop: hidden.get() * (space.sm - height), opacity: 1 - hidden.get() }));
   return (
     <View style={styles.window}>
-      <Animated.View
-        style={[styles.content, slide]}
+      <Motion
+        style={styles.content}
+        to={folded ? { marginTop: space.sm - height, opacity: 0 } : { marginTop: 0, opacity: 1 }}
         onLayout={(event) => setHeight(event.nativeEvent.layout.height || height)}
       >
         {children}
-      </Animated.View>
+      </Motion>
     </View>
   );
 }

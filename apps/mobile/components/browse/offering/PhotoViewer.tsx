@@ -1,30 +1,10 @@
 import type { Offering } from '@sesafar/contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfferingPicture } from '@/components/browse/catalog/OfferingPicture';
-import { Column, GestureArea, IconButton, Layer, Row, Text, useWide } from '@/components/ui';
+import { Column, IconButton, Layer, Pinchable, Row, Text, useWide } from '@/components/ui';
 import { PhotoPager } from './PhotoPager';
-
-function Pinchable({ children }: { children: ReactNode }): ReactElement {
-  const scale = useSharedValue(1);
-  const zoom = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  return (
-    <GestureArea
-      touchAction="pan-x"
-      style={StyleSheet.absoluteFill}
-      gesture={(Gesture) =>
-        Gesture.Pinch()
-          .onUpdate((event) => scale.set(Math.max(1, event.scale)))
-          .onFinalize(() => scale.set(withTiming(1)))
-      }
-    >
-      <Animated.View style={[StyleSheet.absoluteFill, zoom]}>{children}</Animated.View>
-    </GestureArea>
-  );
-}
 
 interface PhotoViewerProps {
   offering: Offering;

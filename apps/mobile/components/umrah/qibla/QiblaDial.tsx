@@ -1,10 +1,9 @@
-import { colors, durationsMs, fonts, sizes, strokes, typeScale } from '@sesafar/design-tokens';
+import { colors, fonts, sizes, strokes, typeScale } from '@sesafar/design-tokens';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
-import { Icon } from '@/components/ui';
+import { Icon, Motion } from '@/components/ui';
 
 const TICK_DEGREES = 5;
 const ticks = Array.from({ length: 360 / TICK_DEGREES }, (_, index) => index * TICK_DEGREES);
@@ -59,21 +58,18 @@ interface QiblaDialProps {
 
 export function QiblaDial({ bearing, heading, facing = false }: QiblaDialProps): ReactElement {
   const { t } = useTranslation('qibla');
-  const rotation = `${-(heading ?? 0)}deg`;
-  const turned = useAnimatedStyle(() => ({
-    transform: [{ rotate: withTiming(rotation, { duration: durationsMs.enter, easing: Easing.out(Easing.quad) }) }],
-  }));
   return (
     <View style={styles.frame}>
       {heading !== undefined && <Icon name="caret-down" size="xl" tone={facing ? 'good' : 'star'} />}
-      <Animated.View
+      <Motion
         accessible
         role="img"
         aria-label={t('bearing', { degrees: Math.round(bearing) % 360 })}
-        style={[styles.dial, turned]}
+        style={styles.dial}
+        to={{ transform: `rotate(${-(heading ?? 0)}deg)` }}
       >
         <Face bearing={bearing} facing={facing} />
-      </Animated.View>
+      </Motion>
     </View>
   );
 }

@@ -1,0 +1,3 @@
+export { Pinchable } from './Pinchable';
+export { Swipeable } from './Swipeable';
+export { Zoomable } from './Zoomable';
