@@ -40,7 +40,7 @@ const signature = z.object({
 });
 
 const search = z.object({
-  [SEARCH_HEADER]: z.string().optional().describe('`q`, percent-encoded, kept out of the address'),
+  [SEARCH_HEADER]: z.string().optional().describe('`q`, percent-encoded, to keep it out of the URL'),
 });
 const KNOWS_DEVICES = ['requestCode', 'verifyCode', 'refreshSession', 'changeContact'];
 
@@ -48,7 +48,7 @@ const json = (schema: z.ZodType): ZodOpenApiContentObject => ({ 'application/jso
 
 function request(route: Route): Pick<ZodOpenApiOperationObject, 'requestParams' | 'requestBody'> {
   if (route.body === 'signed') {
-    const description = 'The callback of gateway-protocol.md';
+    const description = 'The webhook described in gateway-protocol.md';
     return { requestParams: { header: signature }, requestBody: { description, content: json(z.looseObject({})) } };
   }
   const fields = Object.entries<z.ZodType>(route.input ? (route.input as z.ZodObject).shape : {});

@@ -35,7 +35,7 @@ test('a mail server that quotes the message in its refusal does not get the code
   const failure = await failureOf(
     mailer.send({ to: 'b@example.test', subject: 'Code 481516', text: '481516', html: '' }),
   );
-  expect(failure).toContain('did not take the message (EMESSAGE 450)');
+  expect(failure).toContain('SMTP delivery failed (EMESSAGE 450)');
   expect(failure).not.toContain('481516');
 });
 
@@ -72,8 +72,8 @@ describe('Kannel', () => {
   });
 
   test.each<[string, http.RequestListener]>([
-    ['answered 403', (request, response) => response.writeHead(403).end(request.url)],
-    ['did not answer', (request) => request.socket.destroy()],
+    ['returned HTTP 403', (request, response) => response.writeHead(403).end(request.url)],
+    ['did not respond', (request) => request.socket.destroy()],
   ])('that %s leaves neither password nor code in the error', async (reason, answer) => {
     const sms = createKannelSms(`${await serve(answer)}/?password=rahasia`);
     const failure = await failureOf(sms.send({ to: '+6281234567890', text: '481516' }));
@@ -103,12 +103,12 @@ describe('the payment gateway', () => {
     ['a fraction of a rupiah', 200, { ...charge, amountIdr: 0.5 }],
     ['a payment page that is a script', 200, { ...charge, paymentUrl: 'javascript:void 0' }],
   ])('leaves the outcome unknown after %s', async (_name, status, body) => {
-    await expect((await answering(status, body)).readCharge('r1')).rejects.toThrow('unexpected answer');
+    await expect((await answering(status, body)).readCharge('r1')).rejects.toThrow('unexpected response');
   });
 
   test('is given up on when it stalls in mid-answer', async () => {
     const gateway = gatewayAt(await serve((_request, response) => response.write('{')));
-    await expect(gateway.readCharge('r1')).rejects.toThrow('did not answer (TimeoutError)');
+    await expect(gateway.readCharge('r1')).rejects.toThrow('did not respond (TimeoutError)');
   });
 
   test('has a callback taken only if it is fresh and unchanged', async () => {
@@ -133,6 +133,6 @@ test('the disk store keeps, replaces and removes a file, and stays inside its fo
   const store = createDiskFileStore(path.join(folder, 'files'));
 
   await expectToKeepFiles(store);
-  await expect(store.put('../b', Buffer.from('x'))).rejects.toThrow('out of the store');
+  await expect(store.put('../b', Buffer.from('x'))).rejects.toThrow('outside FILES_DIR');
   expect(await readdir(folder, { recursive: true })).toEqual(['files']);
 });

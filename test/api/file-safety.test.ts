@@ -35,7 +35,7 @@ test('the audit fails when the files are lost, or the secret does not open them'
   await rename(FILES_DIR, `${FILES_DIR}.away`);
   await expect(audit().finally(() => rename(`${FILES_DIR}.away`, FILES_DIR))).rejects.toMatchObject(failure);
   await expect(audit({ FILE_SECRET: WRONG_SECRET })).rejects.toMatchObject(failure);
-  expect((await audit()).stdout).toContain('Every file that was tried opens');
+  expect((await audit()).stdout).toContain('Every checked file is readable');
 });
 
 test('a picture that the disk will not take is the server’s fault, and is not called damaged', async () => {

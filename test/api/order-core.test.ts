@@ -80,8 +80,8 @@ test('several transfers of one wallet in one save each get their own balance', a
 
 test.each([
   ['update payments set received_idr = 1 where order_id = $1', 'is in the ledger once'],
-  ["update orders set status = 'completed' where id = $1", 'has passed it on'],
-  ['update wallets set balance_idr = 1 where user_id = (select user_id from orders where id = $1)', "its account's"],
+  ["update orders set status = 'completed' where id = $1", 'went to the partner'],
+  ['update wallets set balance_idr = 1 where user_id = (select user_id from orders where id = $1)', 'balance matches'],
 ])('the invariants notice: %s', async (damage, invariant) => {
   const { order } = await given.paidOrder({ by: 'wallet' });
   const undone = services.transact(async (tx) => {

@@ -65,7 +65,7 @@ test('a backup holds the file of a document that is replaced while its dump is b
 
   const restored = await restore();
   expect(await readdir(restored.FILES_DIR)).toEqual([fileKey]);
-  expect((await npmRun(restored, 'audit', '--all-files')).stdout).toContain('Every file that was tried opens');
+  expect((await npmRun(restored, 'audit', '--all-files')).stdout).toContain('Every checked file is readable');
 });
 
 test('a backup taken under load opens elsewhere, with its documents, its money and its unsent mail', async () => {

@@ -139,6 +139,6 @@ test('after all that, each server in turn stops cleanly under load', async () =>
   await expectNothingLost(load);
 
   const said = cluster.log.slice(logged).map((line) => JSON.parse(line).msg);
-  const stopping = ['Finishing the work under way', 'Stopped'];
+  const stopping = ['Shutting down after running requests and jobs finish', 'Stopped'];
   expect(said.filter((message) => message !== 'Request')).toEqual([...stopping, ...stopping]);
 });

@@ -72,7 +72,7 @@ function unpaidCases(gateway: PaymentGateway, { settings }: Checking): Case[] {
       },
     ],
     [
-      'Asking again gives the same charge',
+      'A repeated request returns the same charge',
       async () => expectSame(await gateway.createCharge(asked), await gateway.readCharge(reference)),
     ],
     [
@@ -80,7 +80,7 @@ function unpaidCases(gateway: PaymentGateway, { settings }: Checking): Case[] {
       async () => expectSame(await refundOf(gateway, reference, PART_IDR)(), 'refused'),
     ],
     [
-      'Expiring ends a charge for good',
+      'An expired charge stays expired',
       async () => {
         const charges = [
           await gateway.expireCharge(reference),
@@ -103,7 +103,7 @@ function paidCases(gateway: PaymentGateway, { askToPay, callbacks }: Checking): 
   const isCalledBack = (): boolean | undefined =>
     callbacks?.some((each) => each.reference === reference && each.state === 'succeeded');
   const calledBack: Case = [
-    'Its signed callback arrives',
+    'Its signed webhook arrives',
     async () => expectSame(await settled(isCalledBack, false, SETTLING_MS), true),
   ];
   return [
@@ -118,9 +118,9 @@ function paidCases(gateway: PaymentGateway, { askToPay, callbacks }: Checking): 
     ...(callbacks ? [calledBack] : []),
     ['Expiring leaves it paid', async () => expectSame((await gateway.expireCharge(reference))?.state, 'succeeded')],
     ['A part of it is refunded', async () => expectSame(await refundPart(), 'sent')],
-    ['That key gets the same answer again', async () => expectSame(await refundPart(), 'sent')],
+    ['A repeated refund key returns the same state', async () => expectSame(await refundPart(), 'sent')],
     [
-      'More than is left is refused',
+      'A refund above the remaining amount is refused',
       async () => expectSame(await refundOf(gateway, reference, AMOUNT_IDR)(), 'refused'),
     ],
     [

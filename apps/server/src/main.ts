@@ -16,9 +16,9 @@ await runCommand(async () => {
   log.info({ host: settings.host, port: server.port, metricsPort: server.metricsPort }, 'Listening');
 
   await stopped;
-  log.info('Finishing the work under way');
+  log.info('Shutting down after running requests and jobs finish');
   const late = await Promise.race([server.close(), sleep(settings.shutdownDelayMs + SHUTDOWN_GRACE_MS, true)]);
-  if (late) log.warn('Stopped with work still under way');
+  if (late) log.warn('Shutdown timed out with requests or jobs still running');
   else log.info('Stopped');
   process.exit();
 });

@@ -45,20 +45,20 @@ export async function serveMetrics(
   const pool = db.$client;
   gauge('sockets', 'Open sockets', openSockets);
   gauge('database_connections_busy', 'Connections in use', () => pool.totalCount - pool.idleCount);
-  gauge('database_queries_waiting', 'Queries that wait for a connection', () => pool.waitingCount);
+  gauge('database_queries_waiting', 'Queries waiting for a connection', () => pool.waitingCount);
   gauge(
     'deliveries_waiting',
-    'Mail, SMS and file removals not yet done. A batch counts as one',
+    'Queued mail, SMS and file deletion jobs. A batch counts as one',
     ofDeliveries(db, 'count(*)'),
   );
   gauge(
     'oldest_delivery_seconds',
-    'How long the oldest delivery has waited',
+    'Age of the oldest queued job',
     ofDeliveries(db, 'extract(epoch from now() - min(created_at))'),
   );
   const requests = new Histogram({
     name: 'sesafar_request_seconds',
-    help: 'The time taken to answer a request',
+    help: 'Request duration',
     labelNames: ['method', 'route', 'status'],
     buckets: [0.005, 0.025, 0.1, 0.25, 1, 2.5, 10],
     registers: [register],

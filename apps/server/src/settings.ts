@@ -17,13 +17,13 @@ const pageAddress = z.url({ protocol: /^https?$/ });
 const webAddress = pageAddress.overwrite((url) => url.replace(/\/+$/, ''));
 const playerAddress = pageAddress
   // In the host, an id could send the player to any site.
-  .regex(/^https?:\/\/[\w.:-]+[/?].*\{sourceId\}/, 'must hold {sourceId} in its path or query');
+  .regex(/^https?:\/\/[\w.:-]+[/?].*\{sourceId\}/, 'must contain {sourceId} in its path or query');
 const whole = z.coerce.number().int().min(0);
 const port = whole.max(65_535);
 
 const bucket = z
   .object({
-    S3_URL: webAddress.regex(/^https?:\/\/[^/?@]+$/, 'must be an address with no path, such as http://files:8333'),
+    S3_URL: webAddress.regex(/^https?:\/\/[^/?@]+$/, 'must be a URL with no path, such as http://files:8333'),
     S3_BUCKET: z.string(),
     S3_REGION: z.string().default('us-east-1'),
     S3_ACCESS_KEY: z.string(),
@@ -60,7 +60,7 @@ const environment = z
     TOKEN_SECRET: secret,
     WEB_DIR: z
       .string()
-      .refine((dir) => existsSync(`${dir}/index.html`), 'holds no browser app: run `npm run build`')
+      .refine((dir) => existsSync(`${dir}/index.html`), 'contains no browser build: run `npm run build`')
       .optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),
@@ -75,11 +75,11 @@ const environment = z
       .default('+62,+966'),
     SMS_DAILY_CAP: whole.default(5000),
     VIDEO_PLAYER_URL: playerAddress.optional(),
-    RECITATION_URL: webAddress.regex(/^[^?#@]+$/, 'must be the address of a folder, with no login or query').optional(),
+    RECITATION_URL: webAddress.regex(/^[^?#@]+$/, 'must be the URL of a folder, with no login or query').optional(),
     RECITER_NAME: z.string().max(80).optional(),
     IOS_TEAM_ID: z
       .string()
-      .regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits')
+      .regex(/^[A-Z\d]{10}$/, 'must be ten upper-case letters or digits')
       .optional(),
     ANDROID_CERT_SHA256: z
       .string()

@@ -29,14 +29,14 @@ export interface ClientEvent {
 /** What a client may emit. As with a route, the server's checks and the app's types come from the entry. */
 export const clientEvents = {
   'thread:join': {
-    summary: "Starts the thread's `message:new` events, for its user or an admin, and gives the thread",
+    summary: "Subscribes to the thread's `message:new` events, and returns the thread",
     access: 'user',
     input: z.object({ threadId: id }),
     output: chatThread,
     limit: { times: 300, perMs: MINUTE_MS },
   },
   'message:send': {
-    summary: "Adds a message, as the thread's user or an admin, and gives it. A closed thread opens again",
+    summary: 'Sends a message and returns it. This reopens a closed thread',
     access: 'user',
     input: newMessage,
     output: chatMessage,

@@ -5,7 +5,7 @@ export const refusals = {
   invalid_request: [400, 'The request is malformed'],
   unauthorized: [401, 'Sign in to continue'],
   invalid_code: [401, 'That code is wrong or has expired'],
-  invalid_signature: [401, 'The signature does not hold'],
+  invalid_signature: [401, 'The signature is invalid'],
   forbidden: [403, 'You are not allowed to do this'],
   account_suspended: [403, 'This account is suspended'],
   wallet_disabled: [403, 'The wallet is not enabled for this account'],
@@ -22,7 +22,7 @@ export const refusals = {
   applicant_suspended: [409, "The applicant's account is suspended. Restore it first"],
   already_employed: [409, 'This account already belongs to a company'],
 
-  bank_account_changed: [409, 'Another bank account has been named since'],
+  bank_account_changed: [409, 'The bank account has changed'],
   reference_used: [409, 'Another payout has this transfer reference'],
   quota_full: [409, 'Full'],
   quota_below_booked: [409, 'The quota cannot be less than what is booked'],
@@ -51,8 +51,8 @@ export const refusals = {
   account_in_use: [409, 'An order, a payment, a refund or a balance is still open'],
   too_many_tickets: [409, 'Wait for an answer to one of the open tickets first'],
   unseen_message: [409, 'A new message has come. Read it first'],
-  last_admin: [409, 'The last admin must stay'],
-  contact_taken: [409, 'Another account signs in with this'],
+  last_admin: [409, 'The last admin cannot be removed'],
+  contact_taken: [409, 'Another account uses this e-mail address or phone'],
   last_contact: [409, 'Add an e-mail address first, or there would be no way to sign in'],
   traveller_in_use: [409, 'This traveller is on an active order'],
   body_too_large: [413, 'The request is too large'],
@@ -67,7 +67,7 @@ export const refusals = {
   rate_limited: [429, 'Too many tries. Wait a little'],
   server_error: [500, 'Something went wrong on our side'],
   not_ready: [503, 'The server is not ready'],
-  gateway_unavailable: [503, 'The payment gateway did not answer. Try again'],
+  gateway_unavailable: [503, 'The payment gateway did not respond. Try again'],
   delivery_failed: [503, 'The code could not be sent. Try again'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 

@@ -16,7 +16,7 @@ export function callService(
     .then(async ({ statusCode, body }) => ({ ok: statusCode < 300, status: statusCode, body: await body.text() }))
     .catch((error: unknown) => {
       const { name: kind, code } = error as NodeJS.ErrnoException;
-      const message = `${name} did not answer (${typeof code === 'string' ? code : kind})`;
+      const message = `${name} did not respond (${typeof code === 'string' ? code : kind})`;
       throw kind === 'TimeoutError' ? new LateAnswer(message) : new Error(message);
     });
 }

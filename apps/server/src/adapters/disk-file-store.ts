@@ -8,7 +8,7 @@ export function createDiskFileStore(folder: string): FileStore {
 
   function locate(name: string): string {
     const file = path.resolve(root, name);
-    if (!file.startsWith(root + path.sep)) throw new Error('A file name leads out of the store');
+    if (!file.startsWith(root + path.sep)) throw new Error('The file path is outside FILES_DIR');
     return file;
   }
 

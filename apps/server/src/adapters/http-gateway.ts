@@ -34,7 +34,7 @@ function readJson(text: string): unknown {
 
 function expected<Answer>(schema: z.ZodType<Answer>, { ok, status, json }: Reply): Answer {
   const answer = schema.safeParse(json);
-  if (!ok || !answer.success) throw new Error(`The payment gateway gave an unexpected answer (${status})`);
+  if (!ok || !answer.success) throw new Error(`The payment gateway sent an unexpected response (${status})`);
   return answer.data;
 }
 

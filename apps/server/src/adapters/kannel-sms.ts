@@ -16,7 +16,7 @@ export function createKannelSms(sendsmsUrl: string): SmsSender {
     for (const [name, value] of Object.entries(fields)) url.searchParams.set(name, value);
     try {
       const { ok, status } = await callService('The SMS gateway', url);
-      if (!ok) throw new Error(`The SMS gateway answered ${status}`);
+      if (!ok) throw new Error(`The SMS gateway returned HTTP ${status}`);
       return 'accepted';
     } catch (error) {
       if (error instanceof LateAnswer) return 'unconfirmed';

@@ -16,7 +16,7 @@ export async function createS3FileStore({ url, bucket, ...login }: Bucket): Prom
   // The client has no time-out of its own, and two stalled uploads would hold up all the others.
   function request(options: http.RequestOptions, onAnswer: (answer: http.IncomingMessage) => void): http.ClientRequest {
     const call = (useSSL ? https : http).request({ ...options, timeout: SILENCE_TIMEOUT_MS }, onAnswer);
-    return call.once('timeout', () => call.destroy(new Error('The file store did not answer')));
+    return call.once('timeout', () => call.destroy(new Error('The S3 request timed out')));
   }
 
   const client = new Client({

@@ -27,7 +27,7 @@ function step(connection: SMTPConnection, start: (done: (error?: Error | null) =
       connection.close();
       reject(error);
     }
-    const ended = (): void => done(Object.assign(new Error('The connection ended'), { code: 'ECONNECTION' }));
+    const ended = (): void => done(Object.assign(new Error('SMTP connection closed'), { code: 'ECONNECTION' }));
     connection.once('error', done).once('end', ended);
     start(done);
   });

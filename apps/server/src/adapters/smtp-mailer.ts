@@ -16,7 +16,7 @@ const NO_SUCH_MAILBOX = /^(501|55[013])(?![ -]5\.7\.)/;
 function explain({ code, command, response = '', responseCode }: SmtpError): Handover {
   if (command === 'RCPT TO' && NO_SUCH_MAILBOX.test(response)) return 'undeliverable';
   // A mail server's reply can quote the message, sign-in code and all, so only its numbers are kept.
-  throw new Error(`The mail server did not take the message (${[code, responseCode].join(' ').trim()})`);
+  throw new Error(`SMTP delivery failed (${[code, responseCode].join(' ').trim()})`);
 }
 
 export function createSmtpMailer({ url, from }: Settings['mail']): Mailer & { close: () => void } {
@@ -37,7 +37,7 @@ export function createSmtpMailer({ url, from }: Settings['mail']): Mailer & { cl
         let givenUp = false;
         const timer = setTimeout(() => {
           givenUp = true;
-          reject(new Error('The mail server did not take the message in time'));
+          reject(new Error('SMTP delivery timed out'));
         }, SEND_TIMEOUT_MS);
         inTurn(async () => givenUp || connections.send(compose(mail)))
           .then((): Handover => 'accepted', explain)

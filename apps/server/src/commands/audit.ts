@@ -9,7 +9,7 @@ import { runCommand } from './run-command';
 async function checkFiles(db: Database, extent: 'sample' | 'all'): Promise<Breach[]> {
   const settings = readStorageSettings(process.env);
   const lost = await findLostFiles({ db, settings, fileStore: await openFileStore(settings) }, extent);
-  const invariant = 'Every file that a record names is in the store, and opens with FILE_SECRET';
+  const invariant = 'Every attached file exists in the store and decrypts with FILE_SECRET';
   return lost.length > 0 ? [{ invariant, ids: lost.slice(0, IDS_SHOWN) }] : [];
 }
 
@@ -25,9 +25,11 @@ await runCommand(async () => {
   await db.$client.end();
 
   if (breaches.length > 0)
-    throw new Error(breaches.map(({ invariant, ids }) => `Broken: ${invariant}\n  ${ids.join('\n  ')}`).join('\n'));
+    throw new Error(
+      breaches.map(({ invariant, ids }) => `Failed check: ${invariant}\n  ${ids.join('\n  ')}`).join('\n'),
+    );
   const ofFiles = withFiles
-    ? 'Every file that was tried opens.'
-    : 'No file was tried: neither FILES_DIR nor S3_URL is set.';
+    ? 'Every checked file is readable.'
+    : 'Files were not checked: neither FILES_DIR nor S3_URL is set.';
   process.stdout.write(`Seats, the ledger, wallets, payments, refunds and timelines all agree. ${ofFiles}\n`);
 });

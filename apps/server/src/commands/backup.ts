@@ -15,6 +15,6 @@ await runCommand(async () => {
   const source = { ...settings, db, fileStore: await openFileStore(settings) };
   const lost = await backUp(source, folder).finally(() => db.$client.end());
   if (lost.length > 0)
-    throw new Error(`The backup lacks these files, which the store did not give:\n  ${lost.join('\n  ')}`);
+    throw new Error(`The backup is incomplete. These files could not be read:\n  ${lost.join('\n  ')}`);
   process.stdout.write(`The backup in ${folder} is up to date.\n`);
 });

@@ -53,8 +53,6 @@ export async function forEachDue<Item>(
   handle: (item: Item) => Promise<unknown>,
 ): Promise<void> {
   await pLimit(DUE_AT_ONCE).map(due, (item) =>
-    handle(item).catch((error: unknown) =>
-      log.warn({ error }, 'Something that fell due failed, and will be tried again'),
-    ),
+    handle(item).catch((error: unknown) => log.warn({ error }, 'A scheduled task failed and will be retried')),
   );
 }

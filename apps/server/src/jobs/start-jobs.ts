@@ -17,7 +17,7 @@ export interface RunningJobs {
 
 function taskOf(services: Services, { name, run: deliver }: Delivery<never>): (payload: never) => Promise<unknown> {
   function fail(error: unknown): never {
-    services.log.warn({ error, job: name }, 'A delivery failed, and will be tried again');
+    services.log.warn({ error, job: name }, 'A queued job failed and will be retried');
     // The queue stores the message of what is thrown, and the original may hold personal data.
     throw new Error('See the log');
   }

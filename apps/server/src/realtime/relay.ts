@@ -21,7 +21,7 @@ export function openRelay(options: pg.PoolOptions, log: Logger, afterGap: () => 
   pool.on('acquire', (connection) => taken.add(connection));
   pool.on('release', (_error, connection) => taken.delete(connection));
   pool.on('connect', (connection) => {
-    connection.on('error', (error) => log.warn({ error }, 'This server stopped hearing the others'));
+    connection.on('error', (error) => log.warn({ error }, 'The socket relay lost its database connection'));
     // The adapter opens another listening connection, but never gives back the one that broke.
     connection.on('end', () => {
       if (!taken.has(connection)) return;
@@ -32,7 +32,7 @@ export function openRelay(options: pg.PoolOptions, log: Logger, afterGap: () => 
     connection.once('notification', () => deaf && afterGap());
   });
 
-  const errorHandler = (error: Error): void => log.warn({ error }, 'An event did not reach the other servers');
+  const errorHandler = (error: Error): void => log.warn({ error }, 'Relaying a socket event failed');
   return {
     adapter: createAdapter(pool, { errorHandler }),
     close() {

@@ -40,7 +40,7 @@ export function serveEvents(services: Services, socket: Socket): void {
       if (inTurn.pendingCount >= MAX_WAITING_EVENTS) throw tooSoon(SECOND_MS);
       return { ok: true, ...(await inTurn(handle, services, socket, name, input)) };
     } catch (error) {
-      if (!isRefusal(error)) services.log.error({ error, event: emitted }, 'An event failed');
+      if (!isRefusal(error)) services.log.error({ error, event: emitted }, 'A socket event failed');
       return { ok: false, ...(isRefusal(error) ? error : new Refusal('server_error')).toJSON() };
     }
   }

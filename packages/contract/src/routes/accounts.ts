@@ -34,7 +34,7 @@ export const accountsRoutes = {
   updateUser: {
     method: 'PATCH',
     path: '/admin/users/:id',
-    summary: "Suspends or restores an account, a partner's included, or switches its wallet",
+    summary: "Suspends or restores an account (including a partner's), or enables or disables its wallet",
     access: 'admin',
     changes: ['account', 'partners', 'orders'],
     input: byId.extend({

@@ -35,7 +35,7 @@ export const adminRoutes = {
   getQueues: {
     ...read,
     path: '/admin/queues',
-    summary: 'How much waits in each queue, and since when',
+    summary: 'The size and longest wait of each queue',
     reads: [
       'documents',
       'threads',
@@ -81,8 +81,7 @@ export const adminRoutes = {
   findOrders: {
     ...readPersonal,
     path: '/admin/orders',
-    summary:
-      'The orders that pass the filters and were placed on these days, newest first unless sorted. A `view` takes the place of the filters',
+    summary: 'Orders matching the filters and dates, newest first by default. `view` overrides the filters',
     reads: ['orders'],
     input: tableQuery
       .extend({
@@ -96,7 +95,7 @@ export const adminRoutes = {
   exportOrders: {
     ...readPersonal,
     path: '/admin/orders/export',
-    summary: 'The orders that pass the filters, as an .xlsx file',
+    summary: 'Exports the orders matching the filters as an .xlsx file',
     input: orderExport,
     output: download,
   },
@@ -104,7 +103,7 @@ export const adminRoutes = {
     ...readPersonal,
     path: '/admin/refunds',
     summary:
-      'Refunds that the gateway refused or has not sent in a day, oldest first, or those of stray payments or all, newest first',
+      "Refused or stuck refunds, oldest first. Can also list stray payments' refunds or all refunds, newest first",
     reads: ['refunds'],
     input: tableQuery
       .extend({
@@ -127,7 +126,7 @@ export const adminRoutes = {
     ...readPersonal,
     path: '/admin/partners',
     summary:
-      'Partners and applicants, newest first. Pending ones come oldest first. `changing` ones ask for a new name or licence number',
+      'Partners and applicants, newest first (oldest first if pending). `changing` lists name or licence change requests',
     reads: ['partners'],
     input: tableQuery
       .extend({
@@ -150,7 +149,7 @@ export const adminRoutes = {
   previewSuspension: {
     ...readPersonal,
     path: '/admin/partners/:id/suspension',
-    summary: 'The orders that suspending a partner would touch',
+    summary: 'The orders that suspending a partner would affect',
     reads: ['orders'],
     input: byId,
     output: suspensionEffects,
@@ -171,7 +170,7 @@ export const adminRoutes = {
   getModeratedOffering: {
     ...read,
     path: '/admin/offerings/:id',
-    summary: 'Where an offering stands with the admins',
+    summary: "An offering's moderation status",
     reads: ['offerings'],
     input: byId,
     output: moderatedOffering,
@@ -195,7 +194,7 @@ export const adminRoutes = {
   acceptOfferingPrice: {
     ...change,
     path: '/admin/offerings/:id/accept-price',
-    summary: 'Clears the flag until the price drops below this one. Pilgrims still see the caution',
+    summary: 'Clears the low-price flag until the price drops further. Pilgrims still see the warning',
     changes: ['offerings'],
     input: byId.extend({ priceIdr: rupiah(1, MAX_PRICE_IDR) }),
     output: moderatedOffering,
@@ -203,7 +202,7 @@ export const adminRoutes = {
   listModeratedReviews: {
     ...readPersonal,
     path: '/admin/reviews',
-    summary: 'Reviews with their authors in full, newest first. `low` is one or two stars',
+    summary: "Reviews with their authors' full names, newest first. `low` selects one or two stars",
     reads: ['reviews'],
     input: pageQuery.extend({ view: z.enum(reviewViews).optional(), partnerId: id.optional() }),
     output: pageOf(moderatedReview),
@@ -219,7 +218,7 @@ export const adminRoutes = {
   hideReview: {
     ...change,
     path: '/admin/reviews/:id/hide',
-    summary: 'Takes a review out of the lists and the rating',
+    summary: 'Hides a review from lists and the rating',
     changes: ['reviews', 'offerings'],
     input: withReason,
     output: moderatedReview,
@@ -254,8 +253,7 @@ export const adminRoutes = {
   replacePhone: {
     ...change,
     path: '/admin/users/:id/phone',
-    summary:
-      "Replaces a lost phone number, tells the earlier contacts and ends every session. Not for an admin's account",
+    summary: "Replaces a non-admin's lost phone number, alerts the previous contacts and revokes every session",
     changes: ['account'],
     input: withReason.extend({ phone }),
     output: account,
@@ -271,7 +269,7 @@ export const adminRoutes = {
   payOutWallet: {
     ...change,
     path: '/admin/users/:id/payouts',
-    summary: "Takes a bank transfer off a wallet's balance. A transfer's reference counts once",
+    summary: 'Records a wallet payout to a bank account. Repeating a transfer reference deducts nothing more',
     changes: ['wallet'],
     input: payout.extend({ id }),
     output: account,
@@ -281,7 +279,7 @@ export const adminRoutes = {
   listAuditEntries: {
     ...readPersonal,
     path: '/admin/audit',
-    summary: 'What admins changed and which files they read, newest first',
+    summary: "The audit trail of admins' changes and file access, newest first",
     reads: ['auditTrail'],
     input: tableQuery
       .extend({ actorId: id.optional(), aboutId: id.optional(), sort: z.enum(['date', 'name', 'action']).optional() })

@@ -18,7 +18,7 @@ export const arrangementsRoutes = {
   giveMinistryDetails: {
     method: 'PATCH',
     path: '/orders/:id/travellers/:travellerId/ministry-details',
-    summary: "Gives the order's partner what the ministry asks about a traveller whom the user keeps",
+    summary: "Sends the partner the ministry's required details for one of the user's travellers",
     access: 'booker',
     changes: ['roster', 'trips'],
     input: ofTraveller.extend(ministryForm.shape),
@@ -26,7 +26,7 @@ export const arrangementsRoutes = {
   getTravellerVisa: {
     method: 'GET',
     path: '/orders/:id/travellers/:travellerId/visa',
-    summary: "The visa that the partner attached, for the order's pilgrim or the account that keeps the traveller",
+    summary: "The visa that the partner attached, for the order's pilgrim or the account that manages the traveller",
     access: 'booker',
     input: ofTraveller,
     output: download,

@@ -11,8 +11,7 @@ export const articlesRoutes = {
   listArticles: {
     method: 'GET',
     path: '/articles',
-    summary:
-      "Published articles, news and experiences without their bodies: the newest first, and the caller's `Accept-Language` before the other",
+    summary: 'Published articles, news and experiences, without bodies. Sorted by `Accept-Language`, then newest first',
     access: 'public',
     reads: ['articles'],
     input: feedQuery,
@@ -30,7 +29,7 @@ export const articlesRoutes = {
   getArticleCover: {
     method: 'GET',
     path: '/articles/:id/cover/:key',
-    summary: "An article's cover, which may be cached for good",
+    summary: "An article's cover, cacheable indefinitely",
     access: 'public',
     input: byId.extend({ key: id, size: z.enum(pictureSizes).default('full') }),
     output: download,
@@ -80,7 +79,7 @@ export const articlesRoutes = {
   createArticle: {
     method: 'POST',
     path: '/admin/articles',
-    summary: 'Writes an article, which is a draft until it has `publishedAt`',
+    summary: 'Creates an article, which is a draft until it has `publishedAt`',
     access: 'admin',
     changes: ['articles'],
     input: articleDetails,

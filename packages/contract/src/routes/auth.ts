@@ -49,7 +49,7 @@ export const authRoutes = {
   refreshSession: {
     method: 'POST',
     path: '/auth/refresh',
-    summary: 'Trades a refresh token for a new pair',
+    summary: 'Exchanges a refresh token for new access and refresh tokens',
     access: 'public',
     // So that a session outlasts the wait for an update, and a lost phone still learns that it was signed out.
     whileOutdated: true,
@@ -76,7 +76,7 @@ export const authRoutes = {
   listSessions: {
     method: 'GET',
     path: '/auth/sessions',
-    summary: "The account's live sessions, newest first",
+    summary: "The account's active sessions, newest first",
     access: 'user',
     reads: ['sessions'],
     input: pageQuery,

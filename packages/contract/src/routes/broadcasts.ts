@@ -18,7 +18,7 @@ export const broadcastsRoutes = {
   listBroadcasts: {
     method: 'GET',
     path: '/admin/broadcasts',
-    summary: 'Broadcasts and how far each has got, newest first',
+    summary: 'Broadcasts and their progress, newest first',
     access: 'admin',
     reads: ['broadcasts'],
     input: pageQuery,

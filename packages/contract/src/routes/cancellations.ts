@@ -12,7 +12,7 @@ export const cancellationsRoutes = {
   getCancelQuote: {
     method: 'GET',
     path: '/orders/:id/cancel-quote',
-    summary: 'What it would cost today for so many travellers to leave, or all. Both are null where there is no figure',
+    summary: "Today's fee and refund for cancelling some or all travellers. Both are null when there is no quote",
     access: 'user',
     reads: ['orders', 'payments'],
     input: byId.extend({ travellers: ifStated(count(1, MAX_QUANTITY)) }),
@@ -21,7 +21,7 @@ export const cancellationsRoutes = {
   requestCancellation: {
     method: 'POST',
     path: '/orders/:id/cancel-request',
-    summary: 'Asks an admin to cancel a confirmed order, or to take some travellers off it. This fixes the fee',
+    summary: 'Requests cancellation of a confirmed order, or withdrawal of some travellers. This locks in the fee',
     access: 'booker',
     changes: ['orders'],
     input: byId.extend({
@@ -36,7 +36,7 @@ export const cancellationsRoutes = {
   getCancelLetter: {
     method: 'GET',
     path: '/orders/:id/cancel-requests/:requestId/letter',
-    summary: "A request's doctor's letter, for the pilgrim, whoever asked, or an admin",
+    summary: "The doctor's letter on a cancellation request, for the pilgrim, the requester or an admin",
     access: 'user',
     input: byId.extend({ requestId: id }),
     output: download,
@@ -53,7 +53,8 @@ export const cancellationsRoutes = {
   withdrawTravellers: {
     method: 'POST',
     path: '/orders/:id/withdraw',
-    summary: 'Takes some travellers off a per-person order. Once confirmed only an admin can, and may set the fee',
+    summary:
+      'Withdraws some travellers from a per-person order. After confirmation only an admin can, and may set the fee',
     access: 'user',
     changes: ['orders', 'seats', 'wallet', 'refunds', 'vouchers'],
     input: byId.extend({
@@ -68,7 +69,7 @@ export const cancellationsRoutes = {
   refundOrder: {
     method: 'POST',
     path: '/admin/orders/:id/refund',
-    summary: 'Gives back a part of what any order keeps. It makes no debt',
+    summary: "Refunds part of an order's net payments, without increasing its balance",
     access: 'admin',
     changes: ['orders', 'refunds'],
     input: byId.extend({ amountIdr: paidAmount, note: text(1000) }),

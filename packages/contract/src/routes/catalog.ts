@@ -12,7 +12,7 @@ export const catalogRoutes = {
   listOfferings: {
     method: 'GET',
     path: '/offerings',
-    summary: 'The offerings on sale that pass every filter, and their number',
+    summary: 'The offerings on sale that match every filter, and their total count',
     access: 'public',
     reads: ['offerings', 'seats'],
     input: catalogFilters
@@ -44,7 +44,7 @@ export const catalogRoutes = {
   getOffering: {
     method: 'GET',
     path: '/offerings/:id',
-    summary: 'An offering with its slots. It still opens after leaving the catalog, but never as a draft',
+    summary: 'An offering with its slots, even if no longer on sale. Drafts are not returned',
     access: 'public',
     reads: ['offerings', 'seats'],
     input: byId,
@@ -53,7 +53,7 @@ export const catalogRoutes = {
   getOfferingPhoto: {
     method: 'GET',
     path: '/offerings/:id/photos/:key',
-    summary: "One of an offering's photos, which may be cached for good",
+    summary: "An offering's photo, cacheable indefinitely",
     access: 'public',
     input: byId.extend({ key: id, size: z.enum(pictureSizes).default('full') }),
     output: download,
@@ -70,7 +70,7 @@ export const catalogRoutes = {
   listOfferingReviews: {
     method: 'GET',
     path: '/offerings/:id/reviews',
-    summary: 'Reviews, newest first. `starCounts` counts those with one star to those with five',
+    summary: 'Reviews, newest first. `starCounts` is the number of reviews for each rating, from one star to five',
     access: 'public',
     reads: ['reviews'],
     input: pageQuery.extend({ id }),
@@ -79,7 +79,7 @@ export const catalogRoutes = {
   listSavedOfferings: {
     method: 'GET',
     path: '/saved-offerings',
-    summary: 'Saved offerings, the latest first. A page of 100 holds them all',
+    summary: 'Saved offerings, newest first. They all fit in a page of 100',
     access: 'user',
     reads: ['savedOfferings'],
     input: pageQuery,
@@ -88,7 +88,7 @@ export const catalogRoutes = {
   saveOffering: {
     method: 'PUT',
     path: '/saved-offerings/:id',
-    summary: 'Saves an offering to the account, or answers `limit_reached`',
+    summary: 'Saves an offering to the account, or returns `limit_reached`',
     access: 'user',
     changes: ['savedOfferings'],
     input: byId,

@@ -9,8 +9,7 @@ export const chatRoutes = {
   openThread: {
     method: 'POST',
     path: '/threads',
-    summary:
-      "The open chat with the team, or between an order's pilgrim and its partner, made if need be. Not for admins",
+    summary: "Gets or creates a support chat, or the chat between an order's pilgrim and partner. Not for admins",
     access: 'user',
     changes: ['threads'],
     input: z.object({ orderId: id.nullish(), with: z.enum(chatParties).default('team') }),
@@ -20,7 +19,7 @@ export const chatRoutes = {
   listThreads: {
     method: 'GET',
     path: '/threads',
-    summary: "The user's chats that hold a message, latest first, or the one `about` an order or `general`",
+    summary: "The user's non-empty chats, latest first. `about` selects an order's chat or the `general` one",
     access: 'user',
     reads: ['threads'],
     input: pageQuery.extend({
@@ -51,7 +50,7 @@ export const chatRoutes = {
   postMessage: {
     method: 'POST',
     path: '/threads/:id/messages',
-    summary: 'What `message:send` does, for a client that has no socket',
+    summary: 'Sends a message. The REST fallback for `message:send`',
     access: 'user',
     changes: [],
     input: postedMessage,
@@ -60,7 +59,7 @@ export const chatRoutes = {
   markThreadRead: {
     method: 'POST',
     path: '/threads/:id/read',
-    summary: 'What `thread:read` does, for a client that has no socket',
+    summary: 'Marks messages as read. The REST fallback for `thread:read`',
     access: 'user',
     changes: [],
     input: byId.extend({ seq: z.int().min(1) }),
@@ -87,7 +86,7 @@ export const chatRoutes = {
   countUnreadPartnerThreads: {
     method: 'GET',
     path: '/partner/threads/unread',
-    summary: "How many of the company's chats hold a message that nobody there has read",
+    summary: "The number of the company's chats with unread messages",
     access: 'partner',
     reads: ['threads'],
     output: z.object({ unread: z.number() }),
@@ -95,7 +94,7 @@ export const chatRoutes = {
   listInboxThreads: {
     method: 'GET',
     path: '/admin/threads',
-    summary: "The team's chats. Open ones come from abroad first, then longest wait first. `q` searches every chat",
+    summary: 'Support chats. Open ones list travelling users first, then the longest wait. `q` searches every chat',
     access: 'admin',
     reads: ['threads'],
     input: pageQuery.extend({ view: z.enum(chatViews).default('open'), q: searchWords }),
@@ -104,7 +103,7 @@ export const chatRoutes = {
   openThreadWithUser: {
     method: 'POST',
     path: '/admin/threads',
-    summary: 'The open chat with a user, in general or about an order of theirs, made if need be',
+    summary: 'Gets or creates the support chat with a user, either general or about one of their orders',
     access: 'admin',
     changes: ['threads'],
     input: z.object({ userId: id, orderId: id.nullish() }),
@@ -114,7 +113,7 @@ export const chatRoutes = {
   assignThread: {
     method: 'POST',
     path: '/admin/threads/:id/assign',
-    summary: 'Gives a chat to an admin, or to nobody',
+    summary: 'Assigns a chat to an admin, or unassigns it',
     access: 'admin',
     changes: ['threads'],
     input: byId.extend({ assigneeId: id.nullable() }),
@@ -123,7 +122,7 @@ export const chatRoutes = {
   removeMessage: {
     method: 'POST',
     path: '/admin/threads/:id/remove-message',
-    summary: "Takes a partner's message out of a chat, and tells its writer why",
+    summary: "Removes a partner's message from a chat, and tells its author why",
     access: 'admin',
     changes: ['threads', 'reports'],
     input: byId.extend({ seq: z.int32().min(1), note: text(500) }),
@@ -131,7 +130,7 @@ export const chatRoutes = {
   closeThread: {
     method: 'POST',
     path: '/admin/threads/:id/close',
-    summary: 'Closes a chat, unless it has gone past the given `lastSeq`',
+    summary: 'Closes a chat, unless it has messages after `lastSeq`',
     access: 'admin',
     changes: ['threads'],
     input: byId.extend({ lastSeq: z.int().min(0).optional() }),

@@ -35,7 +35,7 @@ export const departureGroupsRoutes = {
   dismissLeader: {
     method: 'DELETE',
     path: '/partner/slots/:id/group/leader',
-    summary: 'Takes the group from its leader. Its pilgrims see it again once it has another',
+    summary: "Removes the group's leader, which hides the group from pilgrims until it has another",
     access: 'partner',
     changes: ['groups'],
     input: byId,
@@ -60,7 +60,7 @@ export const departureGroupsRoutes = {
   declineLeaderInvitation: {
     method: 'DELETE',
     path: '/groups/:id/invitation',
-    summary: 'Declines to lead it',
+    summary: 'Declines an invitation to lead a group',
     access: 'user',
     changes: ['groups'],
     input: byId,

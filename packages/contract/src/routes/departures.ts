@@ -31,7 +31,7 @@ export const departuresRoutes = {
   getRoster: {
     ...read,
     path: '/partner/slots/:id/roster',
-    summary: 'Everyone on a departure, booked here or sold in the office, with their visa, rooms and bus',
+    summary: "A departure's roster of booked travellers and office pilgrims, with their visa, rooms and bus",
     reads: ['roster', 'orders', 'offerings', 'sharedDocuments'],
     input: byId,
     output: roster,
@@ -40,7 +40,7 @@ export const departuresRoutes = {
   addOfficePilgrim: {
     ...takesSeats,
     path: '/partner/slots/:id/roster',
-    summary: 'Adds someone whom the agency sold in its own office. They take a seat',
+    summary: "Adds a pilgrim who booked at the agency's office. They use a seat",
     input: byId.extend(officePilgrimForm.shape),
     output: z.object({ id: z.string() }),
     creates: true,
@@ -48,7 +48,7 @@ export const departuresRoutes = {
   importRoster: {
     ...takesSeats,
     path: '/partner/slots/:id/import',
-    summary: 'Adds the office pilgrims in an .xlsx, .xlsm or .csv file, all or none. With `preview`, it saves nothing',
+    summary: 'Imports office pilgrims from an .xlsx, .xlsm or .csv file, atomically. `preview` saves nothing',
     body: 'file',
     input: byId.extend({ file: upload, preview: flag.default(false), ...importChoices.shape }),
     output: importReport,
@@ -79,7 +79,7 @@ export const departuresRoutes = {
   remindRoster: {
     ...write,
     path: '/partner/slots/:id/reminders',
-    summary: 'Tells booked travellers what is still missing, each at most once a day',
+    summary: 'Reminds booked travellers of what is missing, each at most once a day',
     input: ofPeople,
     output: z.object({ reminded: z.number() }),
   },
@@ -87,7 +87,7 @@ export const departuresRoutes = {
     ...write,
     method: 'PUT',
     path: '/partner/slots/:id/roster/:personId/visa',
-    summary: "Attaches a person's visa and marks it issued. A null `fileKey` takes the file back",
+    summary: "Attaches a person's visa and marks it issued. A null `fileKey` removes the file",
     input: ofPerson.extend({ fileKey: id.nullable() }),
   },
   getRosterVisa: {
@@ -100,14 +100,14 @@ export const departuresRoutes = {
   proposeRooms: {
     ...write,
     path: '/partner/slots/:id/room-proposal',
-    summary: 'Gives a room in each hotel to those who have none, by room type, sex and family',
+    summary: 'Assigns rooms in each hotel to those without one, by room type, sex and family',
     input: byId,
     output: proposed,
   },
   assignRooms: {
     ...write,
     path: '/partner/slots/:id/rooms',
-    summary: 'Moves people between the rooms of one hotel, all or none. A null `number` is no room',
+    summary: "Moves people between one hotel's rooms, atomically. A null `number` unassigns the room",
     input: byId.extend({
       hotel,
       places: z
@@ -119,14 +119,15 @@ export const departuresRoutes = {
   proposeBuses: {
     ...write,
     path: '/partner/slots/:id/bus-proposal',
-    summary: 'Gives a bus to those who have none, keeping orders and families together',
+    summary: 'Assigns buses to those without one, keeping orders and families together',
     input: byId.extend(busForm.shape),
     output: proposed,
   },
   getRosterDownload: {
     ...read,
     path: '/partner/slots/:id/downloads/:kind',
-    summary: "The flight manifest, rooming list or SISKOPATUH sheet, everyone's lost card, or a ZIP of the copies sent",
+    summary:
+      'Downloads the flight manifest, rooming list, SISKOPATUH sheet, “I am lost” cards or a ZIP of shared documents',
     input: byId.extend({ kind: z.enum(rosterDownloads) }),
     output: download,
   },
@@ -134,7 +135,7 @@ export const departuresRoutes = {
     ...read,
     access: 'user',
     path: '/partner/slots/:id/move',
-    summary: 'Whom a change would reach, and whose documents would fail on these dates. For its partner or an admin',
+    summary: 'Previews who a move would affect and whose documents would expire too soon. For its partner or an admin',
     reads: ['roster', 'orders'],
     input: newDates.safeExtend({ id }),
     output: changePreview,
@@ -145,7 +146,7 @@ export const departuresRoutes = {
     access: 'user',
     path: '/partner/slots/:id/move',
     summary:
-      'Moves a departure with its orders, as its partner or an admin. Only an admin shortens it or gives short notice',
+      'Reschedules a departure and its orders, as its partner or an admin. Only an admin can shorten it or give short notice',
     input: moveForm.safeExtend({ id }),
     output: slot,
   },

@@ -21,7 +21,7 @@ export const documentsRoutes = {
     method: 'POST',
     path: '/documents',
     summary:
-      'Files a document. Any type but `other` replaces the one before. With `replaces`, that must be the one named (or none, for null), or else `edited_meanwhile`',
+      'Saves a document, replacing the previous one unless its type is `other`. An outdated `replaces` (null for none) returns `edited_meanwhile`',
     access: 'booker',
     changes: ['documents', 'orders'],
     input: z
@@ -68,7 +68,7 @@ export const documentsRoutes = {
   reopenDocument: {
     method: 'POST',
     path: '/admin/documents/:id/reopen',
-    summary: 'Takes a decision back, which returns the document to the verification queue',
+    summary: 'Reopens a verified or rejected document, returning it to the verification queue',
     access: 'admin',
     changes: ['documents', 'orders'],
     input: decision,

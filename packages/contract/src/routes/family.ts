@@ -7,7 +7,7 @@ export const familyRoutes = {
   listFamilyLinks: {
     method: 'GET',
     path: '/family/links',
-    summary: 'Live links and open invitations, sent or received',
+    summary: 'Active family links and open invitations, sent or received',
     access: 'user',
     reads: ['family'],
     input: pageQuery,
@@ -16,8 +16,7 @@ export const familyRoutes = {
   inviteFamily: {
     method: 'POST',
     path: '/family/links',
-    summary:
-      "Invites an e-mail address or a phone to follow the user's orders. For someone who already does, it gives their link",
+    summary: "Invites an e-mail address or phone to follow the user's orders, or returns their existing link",
     access: 'booker',
     changes: ['family'],
     input: z.object({ target, canBook: z.boolean().default(false) }),
@@ -45,7 +44,7 @@ export const familyRoutes = {
   updateFamilyLink: {
     method: 'PATCH',
     path: '/family/links/:id',
-    summary: 'Grants or takes back the right to book',
+    summary: 'Grants or revokes permission to book',
     access: 'booker',
     changes: ['family'],
     input: byId.extend({ canBook: z.boolean() }),

@@ -24,7 +24,7 @@ export const faqRoutes = {
   updateFaqEntry: {
     method: 'PUT',
     path: '/admin/faq/:id',
-    summary: 'Rewrites a question and its answer',
+    summary: 'Updates a question and its answer',
     access: 'admin',
     changes: ['faq'],
     input: faqDetails.extend({ id }),

@@ -44,7 +44,7 @@ export const groupsRoutes = {
   setGroupPhone: {
     method: 'PUT',
     path: '/groups/:id/phone',
-    summary: 'Changes or hides the number that the group can call the user on',
+    summary: "Changes or hides the user's phone number in the group",
     access: 'user',
     changes: ['groups'],
     input: memberPhone.extend({ id }),
@@ -115,8 +115,7 @@ export const groupsRoutes = {
   saveRollCall: {
     method: 'PUT',
     path: '/groups/:id/roll-calls/:rollCallId',
-    summary:
-      'Starts, marks or ends a roll call that the leader may have held with no signal. The later of two marks stands',
+    summary: "Syncs a roll call that the leader may have taken offline. A person's latest mark wins",
     access: 'user',
     changes: ['groups'],
     input: rollSheet.extend({ id }),
@@ -125,7 +124,7 @@ export const groupsRoutes = {
   endRollCall: {
     method: 'DELETE',
     path: '/groups/:id/roll-call',
-    summary: "Ends the roll call. A pilgrim's own group forgets its answers",
+    summary: 'Ends the roll call. A personal group discards its answers',
     access: 'user',
     changes: ['groups'],
     input: byId,

@@ -5,7 +5,7 @@ export const healthRoutes = {
   getHealth: {
     method: 'GET',
     path: '/health',
-    summary: 'Whether to send this server requests. `not_ready` gives the cause as `details.reason`',
+    summary: 'Readiness check. `not_ready` gives the cause in `details.reason`',
     access: 'public',
     reads: [],
     output: z.object({ status: z.literal('ready') }),
@@ -13,7 +13,7 @@ export const healthRoutes = {
   getLiveness: {
     method: 'GET',
     path: '/health/live',
-    summary: 'Answers as long as the process does, with or without its database',
+    summary: 'Liveness check. Succeeds even when the database is unreachable',
     access: 'public',
     reads: [],
     output: z.object({ status: z.literal('alive') }),

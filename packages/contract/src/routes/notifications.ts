@@ -17,7 +17,7 @@ export const notificationsRoutes = {
   countUnreadNotifications: {
     method: 'GET',
     path: '/notifications/unread',
-    summary: 'How many are unread',
+    summary: 'The number of unread notifications',
     access: 'user',
     reads: ['notifications'],
     output: z.object({ unread: z.number() }),

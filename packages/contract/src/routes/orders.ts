@@ -34,7 +34,7 @@ export const ordersRoutes = {
   placeOrder: {
     method: 'POST',
     path: '/orders',
-    summary: 'Holds the seats. With the wallet it also pays',
+    summary: 'Creates an order and holds its seats. A wallet checkout also pays',
     access: 'booker',
     changes: ['orders', 'seats', 'wallet'],
     input: checkout,
@@ -44,7 +44,7 @@ export const ordersRoutes = {
   recoverCheckout: {
     method: 'POST',
     path: '/checkout/recover',
-    summary: 'Gives the order that a checkout with this `Idempotency-Key` made. If it made none, it now never will',
+    summary: 'Returns the order created with this `Idempotency-Key`, or guarantees that the key will never create one',
     access: 'booker',
     changes: [],
     input: z.object({ key: text(200) }),
@@ -71,7 +71,7 @@ export const ordersRoutes = {
   getOrderTerms: {
     method: 'GET',
     path: '/orders/:id/terms',
-    summary: 'What the offering promised when the order was placed. Editing the offering never changes it',
+    summary: "The offering's terms when the order was placed. Editing the offering never changes them",
     access: 'user',
     reads: ['roster'],
     input: byId,
@@ -96,7 +96,7 @@ export const ordersRoutes = {
     ...orderStep,
     path: '/orders/:id/cancel',
     summary:
-      "Cancels with a full refund. Once confirmed only an admin can, with a note, and the refund starts from the request's quote",
+      "Cancels with a full refund. After confirmation only an admin can, with a note, and the refund defaults to the request's quote",
     input: withNote.extend({ refundIdr: orderAmount.optional(), requestId: id.optional() }),
     movesMoney: true,
   },
@@ -114,14 +114,14 @@ export const ordersRoutes = {
   extendOrder: {
     ...orderStep,
     path: '/orders/:id/extend',
-    summary: 'Gives more time for the balance or the later documents, as the partner or an admin',
+    summary: 'Extends the due date of the balance or later documents, as the partner or an admin',
     changes: ['orders'],
     input: byId.extend({ matter: z.enum(dueMatters), dueDate: calendarDate }),
   },
   acceptTravellerChange: {
     method: 'POST',
     path: '/orders/:id/travellers/:travellerId/accept',
-    summary: "Puts a traveller's new name, sex and birth date on the order, as its partner or an admin saw them",
+    summary: "Accepts a traveller's new name, sex and birth date on the order, as its partner or an admin",
     access: 'user',
     changes: ['orders', 'vouchers'],
     input: byId.extend({ travellerId: id, seen: identity }),

@@ -87,8 +87,7 @@ export const partnerConsoleRoutes = {
   listDepartures: {
     ...read,
     path: '/partner/slots',
-    summary:
-      'Slots that are to come or still have orders to finish, soonest first. With `past`, the others, latest first',
+    summary: 'Upcoming slots and those with unfinished orders, soonest first. `past` lists the others, latest first',
     reads: ['offerings', 'orders'],
     input: pageQuery.extend({ offeringId: id.optional(), past: flag.default(false), booked: flag.optional() }),
     output: pageOf(departure),
@@ -96,7 +95,7 @@ export const partnerConsoleRoutes = {
   getDeparture: {
     ...read,
     path: '/partner/slots/:id',
-    summary: 'A slot, and the steps that its orders can take together',
+    summary: 'A slot, and the bulk actions available for its orders',
     reads: ['offerings', 'orders'],
     input: byId,
     output: departureDetail,
@@ -113,7 +112,7 @@ export const partnerConsoleRoutes = {
   getManifest: {
     ...read,
     path: '/partner/slots/:id/manifest',
-    summary: 'The same travellers as an .xlsx file',
+    summary: "A slot's manifest as an .xlsx file",
     input: byId,
     output: download,
   },
@@ -158,7 +157,7 @@ export const partnerConsoleRoutes = {
   moveOrders: {
     ...write,
     path: '/partner/orders/steps',
-    summary: 'Takes one step with many orders. It moves those that it can, and reports each of the rest',
+    summary: 'Applies one action to many orders, and reports each that failed',
     changes: ['orders', 'seats'],
     input: z
       .object({
@@ -189,7 +188,7 @@ export const partnerConsoleRoutes = {
   getSalesStatement: {
     ...read,
     path: '/partner/sales/statement',
-    summary: 'The same months, and every payment and refund in them, as an .xlsx file',
+    summary: 'The sales statement as an .xlsx file, with monthly totals and every payment and refund',
     input: salesPeriod,
     output: download,
   },

@@ -20,7 +20,7 @@ export const partnerOfferingsRoutes = {
   updateOffering: {
     method: 'PATCH',
     path: '/partner/offerings/:id',
-    summary: 'Replaces the fields that are sent. Orders keep what they were bought with',
+    summary: 'Updates the given fields. Existing orders keep their original terms',
     access: 'partner',
     changes: ['offerings'],
     input: offeringDetails.partial().extend({
@@ -39,7 +39,7 @@ export const partnerOfferingsRoutes = {
   archiveOffering: {
     ...statusChange,
     path: '/partner/offerings/:id/archive',
-    summary: 'Takes an offering out of the catalog. Its orders run on',
+    summary: 'Archives an offering. Its orders continue',
     changes: ['offerings'],
   },
   updateSlot: {
@@ -54,7 +54,7 @@ export const partnerOfferingsRoutes = {
   setSeasonDays: {
     method: 'PUT',
     path: '/partner/slots/:id/days',
-    summary: "Lowers the quota, or sets an extra, for some days of a daily offering's season",
+    summary: 'Sets a lower quota or a surcharge for some days of a season',
     access: 'partner',
     changes: ['offerings'],
     input: seasonDays.safeExtend({ id }),

@@ -35,7 +35,7 @@ export const partnersRoutes = {
   getPartnerApplication: {
     method: 'GET',
     path: '/partner/application',
-    summary: "The user's own application, and where it stands",
+    summary: "The user's partner application and its status",
     access: 'user',
     reads: ['partners'],
     output: partner,
@@ -43,7 +43,7 @@ export const partnersRoutes = {
   withdrawApplication: {
     method: 'POST',
     path: '/partner/application/withdraw',
-    summary: 'Takes a pending application back. The account is a pilgrim again',
+    summary: 'Withdraws a pending application. The account becomes a pilgrim again',
     access: 'user',
     changes: ['partners', 'account'],
     output: partner,

@@ -9,7 +9,7 @@ export const paymentLinksRoutes = {
   sendPaymentLink: {
     method: 'POST',
     path: '/orders/:id/payment-links',
-    summary: 'Makes a link by which anyone can pay this amount, once, within 7 days',
+    summary: 'Creates a link with which anyone signed in can pay this amount, once, within 7 days',
     access: 'booker',
     changes: ['orders'],
     input: byId.extend({ amountIdr: paidAmount }),
@@ -28,7 +28,7 @@ export const paymentLinksRoutes = {
   withdrawPaymentLink: {
     method: 'DELETE',
     path: '/payment-links/:id',
-    summary: "Ends a link that has not been paid, as its order's buyer",
+    summary: "Revokes an unpaid payment link, as the order's buyer",
     access: 'booker',
     changes: ['orders'],
     input: byId,
@@ -36,7 +36,7 @@ export const paymentLinksRoutes = {
   getPaymentLink: {
     method: 'GET',
     path: '/payment-links/:id',
-    summary: 'What a link asks its holder to pay for',
+    summary: "A payment link's amount and what it pays for",
     access: 'booker',
     reads: ['payments'],
     input: byId,

@@ -7,7 +7,7 @@ export const paymentsRoutes = {
   gatewayCallback: {
     method: 'POST',
     path: '/payments/callback',
-    summary: "Takes a charge's new state from the gateway, signed as in Standard Webhooks",
+    summary: "The gateway's webhook for a charge's new state, signed according to Standard Webhooks",
     access: 'public',
     changes: ['payments', 'orders', 'refunds', 'wallet'],
     body: 'signed',
@@ -42,7 +42,7 @@ export const paymentsRoutes = {
   resumeTopUp: {
     method: 'POST',
     path: '/wallet/topups/:id/resume',
-    summary: "Gives the gateway's page of a top-up that is still open",
+    summary: 'Returns the payment page of an open top-up',
     access: 'booker',
     changes: ['payments'],
     input: byId.extend({ returnTo }),
@@ -51,7 +51,7 @@ export const paymentsRoutes = {
   listRefunds: {
     method: 'GET',
     path: '/refunds',
-    summary: 'Money owed or sent back to the user, newest first',
+    summary: "The user's pending and sent refunds, newest first",
     access: 'user',
     reads: ['refunds'],
     whileSuspended: true,
@@ -61,7 +61,7 @@ export const paymentsRoutes = {
   setRefundAccount: {
     method: 'POST',
     path: '/refunds/:id/bank-account',
-    summary: 'Names the bank account for a refund that the gateway refused',
+    summary: 'Sets the bank account for a refund that the gateway refused',
     access: 'user',
     changes: ['refunds'],
     whileSuspended: true,
@@ -71,7 +71,7 @@ export const paymentsRoutes = {
   takeOverRefund: {
     method: 'POST',
     path: '/admin/refunds/:id/take-over',
-    summary: 'Stops asking the gateway for a refund. It goes to the account given here, or the payer is asked for one',
+    summary: 'Switches a refund to a manual transfer, to the given bank account or one requested from the payer',
     access: 'admin',
     changes: ['refunds'],
     input: byId.extend({ bankAccount: bankAccount.optional() }),
@@ -80,7 +80,7 @@ export const paymentsRoutes = {
   recordRefundTransfer: {
     method: 'POST',
     path: '/admin/refunds/:id/transfer',
-    summary: 'Records the bank transfer that settled a refund, whatever it was waiting for',
+    summary: 'Records the bank transfer that settled a refund, in any unsent state',
     access: 'admin',
     changes: ['refunds', 'orders'],
     input: byId.extend({

@@ -24,7 +24,7 @@ export const payoutsRoutes = {
   setBankAccount: {
     method: 'PUT',
     path: '/partner/bank-account',
-    summary: "The owner names the company's bank account, and is told of it by mail and SMS",
+    summary: "Sets the company's bank account, as its owner, who is alerted by e-mail and SMS",
     access: 'partner',
     changes: ['payouts'],
     input: bankAccount,
@@ -33,7 +33,7 @@ export const payoutsRoutes = {
   getPartnerBalance: {
     ...read,
     path: '/partner/balance',
-    summary: 'What is held, payable and paid out, after commission. Only for the owner',
+    summary: 'The held, payable and paid-out amounts, after commission. Only for the owner',
     access: 'partner',
     output: partnerBalance,
   },
@@ -58,7 +58,7 @@ export const payoutsRoutes = {
   getSettlement: {
     ...read,
     path: '/payees/:id/settlement',
-    summary: 'The payments, refunds and commission behind a payout, or without `payoutId` behind the next one',
+    summary: "A payout's statement of payments, refunds and commission. Without `payoutId`, the next payout's",
     access: 'user',
     input: byId.extend({ payoutId: id.optional() }),
     output: settlement,
@@ -66,7 +66,7 @@ export const payoutsRoutes = {
   listSettledOrders: {
     ...read,
     path: '/payees/:id/settlement/orders',
-    summary: 'The same for each order, newest first',
+    summary: "A payout's statement by order, newest first",
     access: 'user',
     input: pageQuery.extend({ id, payoutId: id.optional() }),
     output: pageOf(settledOrder),
@@ -84,7 +84,7 @@ export const payoutsRoutes = {
   recordPayout: {
     method: 'POST',
     path: '/admin/partners/:id/payouts',
-    summary: "Records a bank transfer to a partner. A transfer's reference counts once",
+    summary: 'Records a bank transfer to a partner. Each transfer reference can be used once per partner',
     access: 'admin',
     changes: ['payouts'],
     input: partnerTransfer.extend({ id }),
@@ -94,7 +94,7 @@ export const payoutsRoutes = {
   setPartnerCommission: {
     method: 'PUT',
     path: '/admin/partners/:id/commission',
-    summary: "Gives a partner's new orders a commission of their own, or with null the operator's",
+    summary: "Sets the commission for a partner's new orders. Null restores the operator's default",
     access: 'admin',
     changes: ['payouts'],
     input: byId.extend({ commissionPercent: commissionPercent.nullable() }),
@@ -104,7 +104,7 @@ export const payoutsRoutes = {
   getMonthBooks: {
     ...read,
     path: '/admin/finance',
-    summary: "A month's opening balance, movements and closing balance, by whom the money belongs to",
+    summary: "A month's opening balance, movements and closing balance, split by who owns the money",
     access: 'admin',
     reads: ['payouts', 'orders', 'refunds', 'wallet'],
     input: z.object({ month }),
@@ -113,7 +113,7 @@ export const payoutsRoutes = {
   exportLedger: {
     method: 'GET',
     path: '/admin/finance/ledger',
-    summary: "A month's books and its transfers, or those of some of its days, as an .xlsx file",
+    summary: "A month's accounts and transfers as an .xlsx file, optionally limited to some days",
     access: 'admin',
     confidential: true,
     input: dayRange.extend({ month: month.unwrap() }).check(daysInOrder),

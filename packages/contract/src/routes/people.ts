@@ -16,7 +16,7 @@ export const peopleRoutes = {
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Changes personal details or the language of notices',
+    summary: 'Changes personal details or the notification language',
     access: 'user',
     changes: ['account', 'travellers', 'documents', 'orders'],
     input: personalDetails.extend({ language: z.enum(languages) }).partial(),

@@ -5,7 +5,7 @@ export const recitationRoutes = {
   getRecitation: {
     method: 'GET',
     path: '/recitation',
-    summary: "The folder that holds the operator's recitation, one SSSAAA.mp3 for each ayah, or null",
+    summary: "The URL of the operator's recitation folder, with one SSSAAA.mp3 per ayah, or null",
     access: 'public',
     // A setting, which changes only when the server restarts.
     reads: [],

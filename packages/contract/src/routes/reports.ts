@@ -10,8 +10,7 @@ export const reportsRoutes = {
   sendReport: {
     method: 'POST',
     path: '/reports',
-    summary:
-      "Reports a review, an offering or a partner's message. A second one replaces the user's open one. Not for admins",
+    summary: "Reports a review, offering or partner's message, replacing the user's open report of it. Not for admins",
     access: 'user',
     changes: ['reports'],
     input: newReport,
@@ -38,7 +37,7 @@ export const reportsRoutes = {
     method: 'POST',
     path: '/admin/reports/:id/decide',
     summary:
-      'Ends every open report of the same thing, and tells those who sent them. Withdraw the thing before upholding',
+      'Closes all open reports of an item and notifies the reporters. To uphold one, first hide or remove the item',
     access: 'admin',
     changes: ['reports'],
     input: byId.extend({ state: state.exclude(['open']) }),

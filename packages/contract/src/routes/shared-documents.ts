@@ -10,7 +10,7 @@ export const sharedDocumentsRoutes = {
   shareDocuments: {
     method: 'POST',
     path: '/orders/:id/shared-documents',
-    summary: "Lets an active order's partner open these documents of the user's, whose travellers are on the order",
+    summary: "Shares documents with an active order's partner. Their travellers must be on the order",
     access: 'user',
     changes: ['sharedDocuments'],
     input: byId.extend({ documentIds: z.array(id).min(1).max(MAX_PAGE_SIZE) }),
@@ -19,7 +19,7 @@ export const sharedDocumentsRoutes = {
   listSharedDocuments: {
     method: 'GET',
     path: '/orders/:id/shared-documents',
-    summary: 'The copies that the partner or an admin can open on an order. Anyone else gets those that they sent',
+    summary: "An order's shared documents. The partner and admins see all, and others see those that they shared",
     access: 'user',
     reads: ['sharedDocuments', 'documents', 'orders'],
     confidential: true,
@@ -29,7 +29,7 @@ export const sharedDocumentsRoutes = {
   getSharedDocument: {
     method: 'GET',
     path: '/orders/:id/shared-documents/:documentId',
-    summary: "A copy's file. Its owner sees each time that anyone else opens it",
+    summary: "A shared document's file. Each access by someone else is logged for its owner",
     access: 'user',
     input: oneCopy,
     output: download,
@@ -37,7 +37,7 @@ export const sharedDocumentsRoutes = {
   takeBackDocument: {
     method: 'DELETE',
     path: '/orders/:id/shared-documents/:documentId',
-    summary: 'Takes a copy back, as its owner',
+    summary: 'Stops sharing a document, as its owner',
     access: 'user',
     changes: ['sharedDocuments'],
     input: oneCopy,
@@ -45,7 +45,7 @@ export const sharedDocumentsRoutes = {
   listSentCopies: {
     method: 'GET',
     path: '/shared-documents',
-    summary: "The user's documents that some partner can open now",
+    summary: "The user's documents that are currently shared with partners",
     access: 'user',
     reads: ['sharedDocuments', 'documents', 'orders'],
     input: pageQuery,
@@ -54,7 +54,7 @@ export const sharedDocumentsRoutes = {
   listCopyOpenings: {
     method: 'GET',
     path: '/shared-documents/:id/openings',
-    summary: 'Who opened a copy and when, newest first, for its owner',
+    summary: "A shared document's access log, newest first, for its owner",
     access: 'user',
     reads: ['sharedDocuments'],
     input: pageQuery.extend({ id }),

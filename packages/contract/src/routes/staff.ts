@@ -54,7 +54,7 @@ export const staffRoutes = {
   listCompanyActs: {
     ...read,
     path: '/partner/activity',
-    summary: "Who did what in the company's console, newest first, for its owner",
+    summary: "The company's activity log, newest first, for its owner",
     reads: ['staff', 'offerings', 'roster', 'partners'],
     input: pageQuery,
     output: pageOf(companyAct),
@@ -79,7 +79,7 @@ export const staffRoutes = {
   approveCompanyChange: {
     ...decision,
     path: '/admin/partners/:id/change/approve',
-    summary: 'Gives a company the new name and licence number that the admin checked',
+    summary: "Approves a company's new name and licence number",
     input: registration.extend({ id }),
   },
   refuseCompanyChange: {

@@ -9,7 +9,7 @@ export const ticketsRoutes = {
   openTicket: {
     method: 'POST',
     path: '/tickets',
-    summary: 'Puts a question to the team. Not for admins',
+    summary: 'Creates a support ticket. Not for admins',
     access: 'user',
     changes: ['tickets'],
     input: ticketDetails,
@@ -45,7 +45,7 @@ export const ticketsRoutes = {
   replyToTicket: {
     method: 'POST',
     path: '/tickets/:id/replies',
-    summary: "Adds a reply. The user's makes the ticket open, and an admin's answered",
+    summary: "Adds a reply. A user's reply marks the ticket `open`, and an admin's marks it `answered`",
     access: 'user',
     changes: ['tickets'],
     input: newReply,
@@ -63,7 +63,7 @@ export const ticketsRoutes = {
   closeTicket: {
     method: 'POST',
     path: '/tickets/:id/close',
-    summary: 'Closes a ticket, as its user or an admin, unless it has gone past the given `replyCount`',
+    summary: 'Closes a ticket, as its user or an admin, unless it has more replies than `replyCount`',
     access: 'user',
     changes: ['tickets'],
     input: byId.extend({ replyCount: z.int().min(0).optional() }),
@@ -72,7 +72,7 @@ export const ticketsRoutes = {
   listInboxTickets: {
     method: 'GET',
     path: '/admin/tickets',
-    summary: "The team's tickets. Open ones come from abroad first, then longest wait first. `q` searches them all",
+    summary: 'Support tickets. Open ones list travelling users first, then the longest wait. `q` searches every ticket',
     access: 'admin',
     reads: ['tickets'],
     input: pageQuery.extend({ view: z.enum(inboxViews).default('open'), q: searchWords }),
@@ -81,7 +81,7 @@ export const ticketsRoutes = {
   assignTicket: {
     method: 'POST',
     path: '/admin/tickets/:id/assign',
-    summary: 'Gives a ticket to an admin, or to nobody',
+    summary: 'Assigns a ticket to an admin, or unassigns it',
     access: 'admin',
     changes: ['tickets'],
     input: byId.extend({ assigneeId: id.nullable() }),

@@ -24,7 +24,7 @@ export const travelFactsRoutes = {
   updateEmergencyNumber: {
     method: 'PUT',
     path: '/admin/emergency-numbers/:id',
-    summary: 'Rewrites an emergency number',
+    summary: 'Updates an emergency number',
     access: 'admin',
     changes: ['emergencyNumbers'],
     input: emergencyNumberDetails.extend({ id }),
@@ -49,7 +49,7 @@ export const travelFactsRoutes = {
   setExchangeRate: {
     method: 'PUT',
     path: '/admin/rates',
-    summary: "Sets today's rates. The dollar's, if left out, follows from the riyal's peg",
+    summary: "Sets today's exchange rates. An omitted dollar rate is derived from the riyal's peg",
     access: 'admin',
     changes: ['rates'],
     input: typedRates,

@@ -15,7 +15,7 @@ export const videosRoutes = {
   previewVideo: {
     method: 'GET',
     path: '/admin/videos/preview',
-    summary: "The player's address for an id that is not saved yet",
+    summary: 'The player URL for previewing an unsaved video',
     access: 'admin',
     reads: [],
     input: videoDetails.pick({ sourceId: true }),
@@ -34,7 +34,7 @@ export const videosRoutes = {
   updateVideo: {
     method: 'PUT',
     path: '/admin/videos/:id',
-    summary: 'Rewrites a video',
+    summary: 'Updates a video',
     access: 'admin',
     changes: ['videos'],
     input: videoDetails.extend({ id }),

@@ -108,7 +108,7 @@ export async function sendCode(services: Services, caller: Caller, target: strin
     if (isRefusal(error, 'address_refused')) throw error;
     // An outage of mail or SMS uses up nobody's codes for the hour.
     for (const counter of codeCounters(asker)) await uncountUse(db, ...counter);
-    log.warn({ error }, 'A code could not be sent');
+    log.warn({ error }, 'A sign-in code could not be sent');
     throw isRefusal(error) ? error : new Refusal('delivery_failed');
   }
 }

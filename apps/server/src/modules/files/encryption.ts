@@ -44,6 +44,6 @@ export async function* decrypt(secret: string, name: string, stored: AsyncIterab
     decipher = createDecipheriv(CIPHER, keyFor(secret, name), start.subarray(0, NONCE_BYTES));
     yield decipher.setAuthTag(start.subarray(NONCE_BYTES, HEADER_BYTES)).update(start.subarray(HEADER_BYTES));
   }
-  if (!decipher) throw new Error('A stored file is cut short');
+  if (!decipher) throw new Error('A stored file is truncated');
   decipher.final();
 }

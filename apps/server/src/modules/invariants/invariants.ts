@@ -40,11 +40,11 @@ const transfersMade = sql`
 
 /** Each query finds the records that break its invariant. Being one statement, it is right on a database in use. */
 export const invariants: Record<string, SQL> = {
-  "A slot's booked is what its active and completed orders hold, within its quota": sql`
+  "A slot's booked count equals its seats in use, and is within its quota": sql`
     select id from slots left join (${seatsTaken}) as taken on slot_id = id where days_version is null
     group by id having booked <> coalesce(sum(quantity), 0) or booked not between 0 and quota`,
 
-  "Each day's booked is what its active and completed orders hold, within its quota": sql`
+  "Each day's booked count equals its seats in use, and is within its quota": sql`
     select slot_id as id from slot_days full join (
       select slot_id, start_date + step as day, sum(quantity) as seats
       from orders, generate_series(0, end_date - start_date - (category = 'hotel')::int) as step
@@ -52,7 +52,7 @@ export const invariants: Record<string, SQL> = {
     ) as taken using (slot_id, day)
     where booked is distinct from coalesce(seats, 0) or booked not between 0 and quota`,
 
-  'A season has each of its days, and its booked is its fullest': sql`
+  'A season has a row for each day, and the booked count of its fullest day': sql`
     select id from slots left join slot_days on slot_id = id where days_version is not null and not removed group by id
     having slots.booked is distinct from max(slot_days.booked) or max(slot_days.quota) > slots.quota
       or (count(day), min(day), max(day)) <> (end_date - start_date + 1, start_date, end_date)`,
@@ -62,7 +62,7 @@ export const invariants: Record<string, SQL> = {
       ((${transfersDue}) except all (${transfersMade})) union all ((${transfersMade}) except all (${transfersDue}))
     ) as unmatched(id)`,
 
-  "A wallet's balance is its account's in the ledger, and is not negative": sql`
+  "A wallet's balance matches the ledger, and is not negative": sql`
     select user_id as id from wallets full join (select * from ledger where user_id is not null) as entry using (user_id)
     group by user_id, balance_idr having coalesce(balance_idr, 0) <> coalesce(sum(${addedTo('wallet')}), 0) or balance_idr < 0`,
 
@@ -72,12 +72,12 @@ export const invariants: Record<string, SQL> = {
       from ledger where user_id is not null
     ) as entry where balance_after <> running or running < 0`,
 
-  'An order keeps between 0 and its total plus its fees, and its balance is the rest less its credits': sql`
+  'Net payments on an order are between 0 and its total plus fees, and its balance is the remainder less credits': sql`
     select id from ${ordersKeeping} as orders
     where kept_idr not between 0 and total_idr + fees_idr or balance_idr <> case when status in ${tabStatuses.active}
       then greatest(0, total_idr + fees_idr - credits_idr - kept_idr) else 0 end`,
 
-  "An active order holds what it keeps. An ended one has passed it on, as the partner's share and the commission": sql`
+  "An active order's ledger balance is its net payments. An ended order's went to the partner and the commission": sql`
     select id from ${ordersKeeping} as orders left join (
       select order_id as id, sum(${addedTo('order')}) as held, sum(${addedTo('partner')}) as shared, sum(${addedTo('commission')}) as earned
       from ledger where order_id is not null group by 1
@@ -85,7 +85,7 @@ export const invariants: Record<string, SQL> = {
     where array[coalesce(held, 0), coalesce(shared, 0), coalesce(earned, 0)]
       <> case when status in ${tabStatuses.active} then array[kept_idr, 0, 0] else array[0, kept_idr - commission, commission] end`,
 
-  'An order took at least its deposit or its total if it reached paid, and otherwise nothing. None starts with a balance': sql`
+  'A paid order received at least its deposit or total, and an unpaid one nothing. None starts with a balance': sql`
     select orders.id from orders left join payments on order_id = orders.id and applied group by orders.id
     having case when paid_at is null then count(received_idr) > 0
         else coalesce(sum(received_idr), 0) < coalesce(deposit_idr, price_idr) * quantity end
@@ -96,13 +96,13 @@ export const invariants: Record<string, SQL> = {
     select coalesce(payouts.id, cause_id) as id from payouts full join (select * from ledger where kind = 'payout') as entry
       on cause_id = payouts.id where payouts.partner_id is distinct from entry.partner_id`,
 
-  "A month's sums are the ledger's, as far as they go": sql`
+  'Stored monthly totals match the ledger': sql`
     select month as id from month_sums full join (
       select to_char(at at time zone 'Asia/Jakarta', 'YYYY-MM') as month, kind, from_account, to_account, settled_outside, sum(amount_idr)
       from ledger where seq <= (select summed_seq from books) group by 1, 2, 3, 4, 5
     ) as moved using (month, kind, from_account, to_account, settled_outside) where amount_idr is distinct from sum`,
 
-  "What a partner has held, payable and paid out is the ledger's, as far as the sums go": sql`
+  'Stored partner balances match the ledger': sql`
     select partner_id as id from partner_sums full join (
       select partner_id, order_id, sum(${addedTo('order')}) as kept, sum(${addedTo('partner')}) as payable,
         sum(amount_idr) filter (where kind = 'payout') as paid_out
@@ -118,18 +118,18 @@ export const invariants: Record<string, SQL> = {
     select order_id as id from ledger
     where kind = 'share' and not exists (select from order_events where order_id = ledger.order_id and status = 'confirmed')`,
 
-  'An order is refunded once all its refunds are sent, if it gave any back for ending': sql`
+  'An order has the status refunded exactly when its cancellation or rejection refunds are sent': sql`
     select orders.id from orders left join refunds on order_id = orders.id and reason not in ${strayReasons} group by orders.id
     having case
       when status = 'refunded' then bool_and(state = 'sent') filter (where reason = 'order_ended') is not true
       else bool_or(reason = 'order_ended') and (status in ${orderSteps} or bool_and(state = 'sent')) end`,
 
-  'Refunds go to their payer, the way that they paid, and never exceed the payment. Stray money goes back in full': sql`
+  'Refunds use the original payer and method, and never exceed the payment. Stray payments are refunded in full': sql`
     select payments.id from payments left join refunds on payment_id = payments.id group by payments.id
     having sum(refunds.amount_idr) > received_idr or (not applied and coalesce(sum(refunds.amount_idr), 0) <> received_idr)
       or bool_or(refunds.payer_id <> payments.payer_id or refunds.method <> payments.method)`,
 
-  'A timeline is a path through the table of transitions': sql`
+  'A timeline has only valid status transitions': sql`
     select order_id as id from (
       select order_id, lag(status, 1, 'draft') over (partition by order_id order by seq) || '>' || status as step
       from order_events where status is not null

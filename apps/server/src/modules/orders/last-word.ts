@@ -28,7 +28,7 @@ export function askingLastWord({
         [answeredAt, failingSince, away] = [performance.now(), Infinity, false];
         return charge;
       } catch (error) {
-        log.warn({ error, reference: attempt.id }, 'The gateway did not say whether a hold was paid');
+        log.warn({ error, reference: attempt.id }, 'Polling the gateway for an expiring hold failed');
         failingSince = Math.min(failingSince, Math.max(askedAt, answeredAt));
         away = performance.now() - failingSince >= AWAY_AFTER_MS;
         await sleep(PAUSE_MS);

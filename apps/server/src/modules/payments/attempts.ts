@@ -76,7 +76,7 @@ export async function openCharge(
   try {
     return await gateway.createCharge({ reference, amountIdr, expiresAt, returnUrl, description: page.description });
   } catch (error) {
-    log.warn({ error, reference }, 'The gateway did not open a charge');
+    log.warn({ error, reference }, 'Creating a gateway charge failed');
     throw new Refusal('gateway_unavailable');
   }
 }
