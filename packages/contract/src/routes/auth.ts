@@ -10,7 +10,7 @@ export const authRoutes = {
     method: 'GET',
     path: '/auth/options',
     summary:
-      "The operator's contact, terms and privacy policy, and the calling codes that SMS reaches. With none, phone sign-in is not offered",
+      "The operator's contact, terms and privacy policy, and the calling codes allowed for SMS. With none, phone sign-in is disabled",
     access: 'public',
     reads: [],
     output: z.object({

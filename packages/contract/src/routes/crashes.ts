@@ -5,7 +5,7 @@ export const crashesRoutes = {
   reportCrash: {
     method: 'POST',
     path: '/crashes',
-    summary: "Counts a crash of the app. Only known phrases and places in the app's code are kept. At most 30 an hour",
+    summary: 'Reports an app crash. Only standard error phrases and code locations are stored',
     access: 'public',
     whileOutdated: true,
     changes: [],
