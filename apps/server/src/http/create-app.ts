@@ -34,7 +34,7 @@ export function createApp(services: Services, count?: (answered: Answered) => vo
   });
   app.use(serveAppLinks(services.settings));
   if (services.settings.webDir) app.use(serveApp(services.settings.webDir, services.settings));
-  app.use(serveApi(services));
+  serveApi(app, services);
 
   // Its types ask for Express's own request, of which a router uses nothing.
   const route = app as unknown as Middleware;
