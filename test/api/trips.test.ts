@@ -188,11 +188,13 @@ describe('notices', () => {
     expect((await pilgrim.listNotifications()).items).toEqual([]);
   });
 
-  test('all 141 unread ones are counted', async () => {
+  test('all 141 unread ones are counted, and counting stops at a thousand', async () => {
     const pilgrim = await given.pilgrim();
-    const fill = `insert into notifications (user_id, title, body, target, created_at) select $1, 'a', 'b', '/', now() from generate_series(1, 141)`;
-    await db.$client.query(fill, [pilgrim.id]);
+    const fill = `insert into notifications (user_id, title, body, target, created_at) select $1, 'a', 'b', '/', now() from generate_series(1, $2)`;
+    await db.$client.query(fill, [pilgrim.id, 141]);
     expect(await pilgrim.countUnreadNotifications()).toEqual({ unread: 141 });
+    await db.$client.query(fill, [pilgrim.id, 900]);
+    expect(await pilgrim.countUnreadNotifications()).toEqual({ unread: 1000 });
   });
 });
 

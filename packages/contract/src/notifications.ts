@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { instant } from './fields';
 
+export const MAX_UNREAD_COUNTED = 1000;
+
 export const notification = z.object({
   id: z.string(),
   userId: z.string(),

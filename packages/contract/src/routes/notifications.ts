@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_PAGE_SIZE } from '@sesafar/rules';
 import { count, pageOf, pageQuery } from '../fields';
-import { notification } from '../notifications';
+import { MAX_UNREAD_COUNTED, notification } from '../notifications';
 import type { RouteTable } from '../route';
 
 export const notificationsRoutes = {
@@ -17,7 +17,7 @@ export const notificationsRoutes = {
   countUnreadNotifications: {
     method: 'GET',
     path: '/notifications/unread',
-    summary: 'The number of unread notifications',
+    summary: `The number of unread notifications, up to ${MAX_UNREAD_COUNTED}`,
     access: 'user',
     reads: ['notifications'],
     output: z.object({ unread: z.number() }),

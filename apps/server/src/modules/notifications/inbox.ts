@@ -1,5 +1,5 @@
 import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
-import type { PageQuery, Parsed } from '@sesafar/contract';
+import { MAX_UNREAD_COUNTED, type PageQuery, type Parsed } from '@sesafar/contract';
 import { notifications } from '@sesafar/database';
 import type { Answer, Viewer } from '../../http/handler';
 import { mapPage, selectPage } from '../../http/paging';
@@ -18,7 +18,13 @@ export async function listNotifications(
 }
 
 export async function countUnreadNotifications({ db }: Services, viewer: Viewer): Promise<{ unread: number }> {
-  return { unread: await db.$count(notifications, and(eq(notifications.userId, viewer.id), not(notifications.read))) };
+  const unread = db
+    .select({ userId: notifications.userId })
+    .from(notifications)
+    .where(and(eq(notifications.userId, viewer.id), not(notifications.read)))
+    .limit(MAX_UNREAD_COUNTED)
+    .as('unread');
+  return { unread: await db.$count(unread) };
 }
 
 async function markRead(tx: Transaction, userId: string, which: SQL | undefined): Promise<void> {
