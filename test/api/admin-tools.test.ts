@@ -40,6 +40,8 @@ test('the tables sort across pages, and keep to their days', async () => {
   expect(await totals({ sort: 'totalIdr', q: 'lubis' })).toEqual([100, 200, 300, 300]);
   expect(await totals({ sort: 'date' })).toEqual([300, 100, 300, 200]);
   expect(await totals(middle)).toEqual([300, 100]);
+  expect(await totals({ ...middle, sort: 'date', status: 'confirmed' })).toEqual([100, 300]);
+  expect(await totals({ from: middle.from })).toEqual([200, 300, 100]);
   expect(await outcomeOf(admin.findOrders({ from: middle.to, to: middle.from }))).toBe('400 invalid_request');
 
   const people = await everyPage((page) => admin.listAccounts({ ...page, view: 'pilgrim', sort: 'name' }));
@@ -56,6 +58,20 @@ test('the tables sort across pages, and keep to their days', async () => {
     { companyName: 'Kafilah' },
   ]);
   expect((await admin.listPartners({ from: given.inDays(0) })).items).toMatchObject([{ companyName: 'Kafilah' }]);
+});
+
+test('sorted orders of different statuses come in one order across pages', async () => {
+  const partner = await given.partner();
+  await given.order({ partner, priceIdr: 9_000_001 });
+  await given.completedOrder({ partner, priceIdr: 9_000_002 });
+  await given.paidOrder({ partner, priceIdr: 9_000_003 });
+  await given.order({ partner, priceIdr: 9_000_004 });
+  const dearest = async (query?: Input<'findOrders'>) =>
+    (await everyPage((page) => admin.findOrders({ sort: 'totalIdr', descending: true, ...query, ...page })))
+      .map(({ totalIdr }) => totalIdr - 9_000_000)
+      .filter((over) => over > 0);
+  expect(await dearest()).toEqual([4, 3, 2, 1]);
+  expect(await dearest({ status: 'active' })).toEqual([4, 3, 1]);
 });
 
 test("a passport's number finds its account, its orders and its document, and a name searches the queue", async () => {

@@ -46,6 +46,8 @@ export const listings = pgTable(
     accessible: boolean(),
     depositIdr: idr(),
     balanceDueDays: integer().notNull().default(DEFAULT_DUE_DAYS),
+    /** Its `offering_words` without those that it only mentions: all that ranks a match, in a fifth of the bytes. */
+    mainWords: tsvector().notNull().default(''),
     /**
      * The columns from here on sum up its slots on sale, and hold until then. A trigger puts this in the past when a
      * slot or a day sells out or gets a seat back. Null with no slot on sale.

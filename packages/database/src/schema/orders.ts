@@ -98,6 +98,11 @@ export const orders = pgTable(
     index('orders_by_partner').on(t.partnerId, t.status, t.id),
     index('orders_by_slot').on(t.slotId, t.id),
     index('orders_by_code_end').on(sql`right(code, 4)`),
+    index('orders_by_placing').on(t.createdAt, t.id),
+    // The status leads, or the first active order by its start would lie behind every completed one.
+    index('orders_by_start').on(t.status, t.startDate, t.id),
+    index('orders_by_total').on(t.status, t.totalIdr, t.id),
+    index('orders_by_balance').on(t.status, t.balanceIdr, t.id),
     index('unpaid_by_booker')
       .on(t.bookerId, t.createdAt)
       .where(sql`paid_at is null`),

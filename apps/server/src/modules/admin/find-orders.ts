@@ -1,9 +1,9 @@
-import { and, between, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { OrderFilters, Paged, Parsed } from '@sesafar/contract';
 import { orders, orderTravellers, users, type Database } from '@sesafar/database';
 import { orderCodesStarting, orderStatuses, parseOrderCode, tabStatuses, type OrderStatus } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
-import { readPage, selectPage } from '../../http/paging';
+import { readPage, selectPage, type PageWindow } from '../../http/paging';
 import { onDays, sortedAs } from '../../http/table-query';
 import type { Services } from '../../services';
 import { newestOrders, presentPage } from '../orders/list-orders';
@@ -16,6 +16,9 @@ const MAX_ACCOUNTS_MATCHED = 100;
 
 /** Sorting what a search found sorts this many of the newest. */
 const MAX_MATCHES_SORTED = 1000;
+
+const indexedByStatus = { startDate: orders.startDate, totalIdr: orders.totalIdr, balanceIdr: orders.balanceIdr };
+const sortColumns = { code: orders.code, ...indexedByStatus };
 
 type Query = Parsed<'findOrders'>;
 
@@ -87,17 +90,42 @@ async function conditionOf({ db, clock }: Services, query: Query, placed: SQL | 
   );
 }
 
+/** Of an order: it is on the page of its own status. So the page of them all is sorted from a few rows of each. */
+function amongFirstOfEach(statuses: readonly OrderStatus[], { where, orderBy, limit }: PageWindow): SQL {
+  const each = statuses.map(
+    (status) => sql`(select id from ${orders} where ${and(eq(orders.status, status), where)}
+      order by ${sql.join(orderBy, sql`, `)} limit ${limit})`,
+  );
+  return sql`${orders.id} in (${sql.join(each, sql` union all `)})`;
+}
+
 async function findIds(services: Services, query: Query): Promise<Paged<{ id: string }>> {
   const { view, sort } = query;
   const placed = onDays(orders.createdAt, query);
+  const isOfEveryone = !view && !query.q && !ofOwners(query);
+  const selection = services.db.select({ id: orders.id, createdAt: orders.createdAt, ...sortColumns }).from(orders);
+  const order = sortedAs(query, orders.id, sortColumns);
+
+  if (isOfEveryone && placed && (sort ?? 'date') === 'date') {
+    const where = await conditionOf(services, query, placed);
+    return selectPage(selection, { ...order, by: [orders.createdAt, orders.id], where }, query);
+  }
+  if (isOfEveryone && !placed && sort && sort in indexedByStatus) {
+    const statuses = statusesOf(query.status);
+    return readPage(
+      (window) =>
+        selection
+          .where(amongFirstOfEach(statuses, window))
+          .orderBy(...window.orderBy)
+          .limit(window.limit),
+      order,
+      query,
+    );
+  }
   if (view && !sort && !placed) return readView[view](services, query);
   if (!view && !sort)
     return readPage((window) => filterOrders(services.db, query, window), { by: [orders.id], where: placed }, query);
-
-  const { id, code, startDate, totalIdr, balanceIdr } = orders;
-  const columns = { code, startDate, totalIdr, balanceIdr };
-  const list = { ...sortedAs(query, id, columns), where: await conditionOf(services, query, placed) };
-  return selectPage(services.db.select({ id, ...columns }).from(orders), list, query);
+  return selectPage(selection, { ...order, where: await conditionOf(services, query, placed) }, query);
 }
 
 export async function findOrders(

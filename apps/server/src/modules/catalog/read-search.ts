@@ -63,11 +63,13 @@ function toTerm(typed: string, at: number, all: string[]): Term {
   };
 }
 
+export const ANY_WEIGHT = '';
+
 /** The weights of the words that can match a term. A description also names cities and categories that are not its own. */
 export function weightsFor({ typed, isOptional }: Term): string {
   const name = synonyms.get(typed)?.[0];
   if (isOptional || cities.some((city) => city === name)) return 'AB';
-  return Object.values(categoryWords).some((word) => word === name) ? 'ABC' : '';
+  return Object.values(categoryWords).some((word) => word === name) ? 'ABC' : ANY_WEIGHT;
 }
 
 export function readSearch(typed: string, today: CalendarDate): Search {

@@ -23,7 +23,7 @@ function cardOf(offering: OfferingRow, partnerName: string): string {
   });
 }
 
-async function saveListing(tx: Transaction, offering: OfferingRow): Promise<void> {
+async function saveListing(tx: Transaction, offering: OfferingRow, mainWords: string): Promise<void> {
   const {
     id: offeringId,
     partnerId,
@@ -51,6 +51,7 @@ async function saveListing(tx: Transaction, offering: OfferingRow): Promise<void
     departureCity: sql`lower(${facts.departureCity ?? null})`,
     days: facts.days ?? null,
     directFlight: facts.directFlight ?? null,
+    mainWords,
   };
   await tx
     .insert(listings)
@@ -80,7 +81,7 @@ export async function relist(tx: Transaction, offeringId: string): Promise<void>
     .values({ offeringId, words })
     .onConflictDoUpdate({ target: offeringWords.offeringId, set: { words } });
   await learnWords(tx, wordsIn(Object.values(texts).flat().join(' ')));
-  if (offering.status === 'published') await saveListing(tx, offering);
+  if (offering.status === 'published') await saveListing(tx, offering, toTsvector({ ...texts, D: [] }));
   else await tx.delete(listings).where(eq(listings.offeringId, offeringId));
 }
 

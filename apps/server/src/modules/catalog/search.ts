@@ -1,7 +1,8 @@
 import { eq, ne, sql } from 'drizzle-orm';
 import { argsOf, listings, offeringWords, type PooledDatabase } from '@sesafar/database';
 import type { Answer } from '../../http/handler';
-import { queryCatalog, type CatalogRequest, type CatalogRows } from './catalog-query';
+import type { CatalogRows } from './catalog-page';
+import { queryCatalog, type CatalogRequest } from './catalog-query';
 import { askedBy, filtersSetIn, isListed } from './conditions';
 import { forgiveSlips } from './mistyped-words';
 import type { Search, Term } from './read-search';
@@ -21,7 +22,7 @@ async function countElsewhere(
   return db
     .select({ category: listings.category, total: sql<number>`count(*)::integer` })
     .from(listings)
-    .innerJoin(offeringWords, eq(offeringWords.offeringId, listings.offeringId))
+    .leftJoin(offeringWords, eq(offeringWords.offeringId, listings.offeringId))
     .where(allOf(ne(listings.category, filters.category), isListed(asked), isFound))
     .groupBy(listings.category)
     .orderBy(sql`min(${miss}), count(*) desc`, listings.category)

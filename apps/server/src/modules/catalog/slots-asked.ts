@@ -74,11 +74,13 @@ interface SlotsAsked extends Record<'passes' | 'startDate' | 'price' | 'mostLeft
   passing: SQL;
   /** Numbers by which the slot to show comes first. */
   rank: Record<Shown, SQL>;
+  /** Aggregates over a listing's slots that give what the shown one is sorted by, without sorting them. */
+  shownKeys: Record<Shown, { start_date?: SQL; price_idr: SQL }>;
   takesDeposit: (price: SQL) => SQL;
 }
 
 /** `rank` counts a slot's start from here. */
-export const firstRankedDay = sql`date '2000-01-01'`;
+const firstRankedDay = sql`date '2000-01-01'`;
 
 export function slotsAsked(asked: Asked): SlotsAsked {
   const [date, dateTo, departFrom, departTo, checkIn, checkOut] = [
@@ -107,6 +109,7 @@ export function slotsAsked(asked: Asked): SlotsAsked {
       allOf(sql`slots.start_date = ${start}`, checkOut && sql`slots.end_date = ${checkOut}`),
     );
 
+  const needsSeats = checkIn ?? asked.seats;
   const passes = allOf(
     salesAreOpen(asked.now),
     date && sql`slots.end_date >= ${date}`,
@@ -115,16 +118,23 @@ export function slotsAsked(asked: Asked): SlotsAsked {
     departTo && sql`slots.start_date <= ${departTo}`,
     (dateTo ?? departFrom ?? departTo) && sql`(slots.days_version is null or ${from} <= ${to})`,
     checkIn && isTheStay(checkIn),
-    (checkIn ?? asked.seats) && hasSeats,
+    needsSeats && hasSeats,
     asked.price && sql`${price} <= ${asked.price}`,
     asked.minPrice && sql`${price} >= ${asked.minPrice}`,
     asked.deposit && sql`${takesDeposit(price)} = ${asked.deposit}`,
   );
   const [isFull, day] = [sql`(not ${hasSeats})::integer`, sql`${startDate} - ${firstRankedDay}`];
+  const rank = { next: commas(isFull, day, price), cheapest: commas(isFull, price, day) };
+  const leastWithSeats = (value: SQL): SQL =>
+    needsSeats ? sql`min(${value})` : sql`coalesce(min(${value}) filter (where ${hasSeats}), min(${value}))`;
   return {
     passes,
     passing: sql`slots where slots.offering_id = listings.offering_id and ${passes}`,
-    rank: { next: commas(isFull, day, price), cheapest: commas(isFull, price, day) },
+    rank,
+    shownKeys: {
+      next: { start_date: leastWithSeats(startDate), price_idr: sql`(min(array[${rank.next}]))[3]` },
+      cheapest: { price_idr: leastWithSeats(price) },
+    },
     startDate,
     price,
     takesDeposit,

@@ -1,7 +1,13 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { WordMatch } from './catalog-query';
-import { weightsFor, type Term } from './read-search';
+import { ANY_WEIGHT, weightsFor, type Term } from './read-search';
+import { allOf } from './slots-asked';
 import { lexeme } from './words';
+
+/** SQL about a listing and its row of `offering_words`: whether it is a match, and by how much it misses being a perfect one. */
+export interface WordMatch {
+  isFound: SQL;
+  miss: SQL;
+}
 
 /** A word may be one that is still being typed. A number is not: "9" should not find 90 days. */
 const MAY_BE_UNFINISHED = /\p{L}.|.\p{L}/u;
@@ -20,10 +26,11 @@ const anywhere = (term: Term): string => toTsquery(term, weightsFor(term), true)
 const has = (tsquery: string): SQL => sql`words @@ ${tsquery}::tsquery`;
 // If the planner can see a common word, it reads every row in place of the index, at several times the cost.
 const hasByIndex = (tsquery: string): SQL => sql`words @@ (select ${tsquery}::tsquery)`;
+const hasAsMain = (tsquery: string): SQL => sql`main_words @@ ${tsquery}::tsquery`;
 const sumOf = (parts: SQL[]): SQL => sql`(${sql.join(parts, sql` + `)})`;
 
 function missOf(term: Term): SQL {
-  const isIn = (weight: string): SQL => has(toTsquery(term, weight, !term.isKnown));
+  const isIn = (weight: string): SQL => hasAsMain(toTsquery(term, weight, !term.isKnown));
   return term.isOptional
     ? sql`case when ${isIn('A')} then 0 when ${isIn('BC')} then 1 else 2 end`
     : sql`case when ${isIn('A')} then 0 when ${isIn('B')} then 3 when ${isIn('C')} then 6 else 12 end`;
@@ -31,7 +38,13 @@ function missOf(term: Term): SQL {
 
 export function matchingAll(terms: Term[]): WordMatch {
   const required = terms.filter(({ isOptional }) => !isOptional);
-  return { isFound: hasByIndex(required.map(anywhere).join(' & ')), miss: sumOf(terms.map(missOf)) };
+  // A city or a category is in much of the catalog, so an index would spare few rows. It has to be a main word.
+  const main = required.filter((term) => weightsFor(term) !== ANY_WEIGHT).map(anywhere);
+  const others = required.filter((term) => weightsFor(term) === ANY_WEIGHT).map(anywhere);
+  return {
+    isFound: allOf(...main.map(hasAsMain), others.length > 0 ? hasByIndex(others.join(' & ')) : undefined),
+    miss: sumOf(terms.map(missOf)),
+  };
 }
 
 /** Its `miss` counts the terms that an offering lacks, and an optional one for less. */
