@@ -6,7 +6,7 @@ import { unreadableSheet } from '../sheets/reading/import-problem';
 import type { FileReading, RosterFile } from '../sheets/reading/read-roster-file';
 import type * as papers from './papers';
 import type * as sheets from './sheets';
-import { openThread } from './thread';
+import { openThread, type Bundle } from './thread';
 
 type Papers = typeof papers;
 type Sheets = typeof sheets;
@@ -42,15 +42,15 @@ function withinOpeningLimits<Result>(work: (signal: AbortSignal) => Promise<Resu
 
 export function openWorkshop(): Workshop {
   const threads = {
-    papers: openThread('papers', MAX_WAITING_PDFS),
-    sheets: openThread('sheets', MAX_WAITING_SHEETS),
-    uploads: openThread('uploads', MAX_WAITING_PDFS),
+    papers: openThread(MAX_WAITING_PDFS),
+    sheets: openThread(MAX_WAITING_SHEETS),
+    uploads: openThread(MAX_WAITING_PDFS),
   };
 
-  function openUpload<Result>(task: string, input: unknown, pastLimits: Result): Promise<Result> {
+  function openUpload<Result>(bundle: Bundle, task: string, input: unknown, pastLimits: Result): Promise<Result> {
     return threads.uploads.inTurn((run) =>
       withinOpeningLimits((signal) =>
-        run<Result>(task, input, signal).catch((error: unknown) => {
+        run<Result>(bundle, task, input, signal).catch((error: unknown) => {
           if (signal.aborted) return pastLimits;
           throw error;
         }),
@@ -59,14 +59,15 @@ export function openWorkshop(): Workshop {
   }
 
   return {
-    print: async (paper, input) => Buffer.from(await threads.papers.inTurn((run) => run<Uint8Array>(paper, input))),
+    print: async (paper, input) => Buffer.from(await threads.papers.inTurn((run) => run<Uint8Array>('papers', paper, input))),
     async tabulate(sheet, title, read) {
-      const bytes = await threads.sheets.inTurn(async (run) => run<Uint8Array>(sheet, await read()));
+      const bytes = await threads.sheets.inTurn(async (run) => run<Uint8Array>('sheets', sheet, await read()));
       return { mediaType: XLSX, fileName: fileNameOf(title, XLSX), body: Buffer.from(bytes) };
     },
-    findPdfFault: (path) => openUpload<PdfFault | undefined>('findPdfFault', path, 'damaged_pdf'),
+    findPdfFault: (path) => openUpload<PdfFault | undefined>('pdf-uploads', 'findPdfFault', path, 'damaged_pdf'),
     async readRosterFile(file) {
       const read = await openUpload<FileReading | RefusalBody>(
+        'roster-uploads',
         'readRosterFile',
         file,
         unreadableSheet('unpacks_too_large'),

@@ -1,3 +1,1 @@
-export { findPdfFault } from '../pdf/inspect';
-
 export { readRosterFile } from '../sheets/reading/read-roster-file';

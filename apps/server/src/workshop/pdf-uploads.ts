@@ -1,0 +1,1 @@
+export { findPdfFault } from '../pdf/inspect';
