@@ -21,7 +21,13 @@ async function replaceIfChanged(file: string, code: string): Promise<void> {
 export async function bundleServer(): Promise<string> {
   const { outputFiles } = await build({
     absWorkingDir: SERVER_FOLDER,
-    entryPoints: ['src/main.ts', 'src/workshop/papers.ts', 'src/workshop/sheets.ts', 'src/workshop/pdf-uploads.ts', 'src/workshop/roster-uploads.ts'],
+    entryPoints: [
+      'src/main.ts',
+      'src/workshop/papers.ts',
+      'src/workshop/sheets.ts',
+      'src/workshop/pdf-uploads.ts',
+      'src/workshop/roster-uploads.ts',
+    ],
     entryNames: '[name]',
     outdir: 'dist',
     external: Object.keys(server.dependencies).filter((name) => !name.startsWith('@sesafar/')),

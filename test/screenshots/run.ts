@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { chromium } from '@playwright/test';
 import pLimit from 'p-limit';
-import { findChromium } from '../../dev/chromium';
+import { chromiumOptions } from '../../dev/chromium';
 import { WEB_BUILD } from '../../dev/environment';
 import { withSampleTour, type SampleTour } from '../support/sample-tour';
 import { photograph, type Condition } from './photograph';
@@ -24,7 +24,7 @@ async function tour({ stack, visits, signIn }: SampleTour): Promise<void> {
     .flatMap((condition) => visits.map((visit) => ({ condition, visit, name: `${condition.name}/${visit.name}` })))
     .filter(({ name }) => wanted.test(name));
 
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(chromiumOptions());
   const failures = await pLimit(availableParallelism())
     .map(shots, async ({ condition, visit, name }) => {
       const faults = await photograph(browser, stack.apiUrl, await signIn(visit), visit, condition);

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Account } from '../../../dev/accounts';
-import { findChromium } from '../../../dev/chromium';
+import { chromiumOptions } from '../../../dev/chromium';
 import { WEB_BUILD } from '../../../dev/environment';
 import { DEFAULT_PORTS } from '../../../dev/options';
 import { createScratchDatabase, startStack, type Stack } from '../../../dev/stack';
@@ -45,10 +45,7 @@ export const test = base.extend<TestFixtures, { stack: Stack; given: Given }>({
         `MAP localhost:${DEFAULT_PORTS.PORT} ${new URL(stack.apiUrl).host}`,
         `MAP localhost:${DEFAULT_PORTS.DEV_TOOLS_PORT} ${new URL(stack.toolsUrl).host}`,
       ];
-      return use({
-        executablePath: findChromium(),
-        args: devAppUrl ? [`--host-resolver-rules=${ownPorts.join()}`] : [],
-      });
+      return use(devAppUrl ? chromiumOptions(`--host-resolver-rules=${ownPorts.join()}`) : chromiumOptions());
     },
     { scope: 'worker' },
   ],

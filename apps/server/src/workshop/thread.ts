@@ -25,7 +25,8 @@ export interface Thread {
 /** It starts with its first job. */
 export function openThread(maxWaiting: number): Thread {
   const pool = new Piscina({ minThreads: 0, maxThreads: 1, idleTimeout: IDLE_MS, recordTiming: false });
-  const run: Run = (bundle, task, input, signal) => pool.run(input, { filename: path.join(BUNDLES, `${bundle}.js`), name: task, signal });
+  const run: Run = (bundle, task, input, signal) =>
+    pool.run(input, { filename: path.join(BUNDLES, `${bundle}.js`), name: task, signal });
   const turns = pLimit(1);
   return {
     inTurn: (job) => (turns.pendingCount < maxWaiting ? turns(job, run) : Promise.reject(tooSoon(RETRY_MS))),

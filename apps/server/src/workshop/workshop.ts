@@ -59,7 +59,8 @@ export function openWorkshop(): Workshop {
   }
 
   return {
-    print: async (paper, input) => Buffer.from(await threads.papers.inTurn((run) => run<Uint8Array>('papers', paper, input))),
+    print: async (paper, input) =>
+      Buffer.from(await threads.papers.inTurn((run) => run<Uint8Array>('papers', paper, input))),
     async tabulate(sheet, title, read) {
       const bytes = await threads.sheets.inTurn(async (run) => run<Uint8Array>('sheets', sheet, await read()));
       return { mediaType: XLSX, fileName: fileNameOf(title, XLSX), body: Buffer.from(bytes) };
