@@ -7,20 +7,24 @@ import { creations } from './support/creations';
 const pathOf = (name: RouteName) => new RegExp(`^http://[^/]+${routes[name].path.replace(/:\w+/g, '[^/]+')}$`);
 const isCallTo = (name: RouteName, request: Request) => request.method() === 'POST' && pathOf(name).test(request.url());
 
-/** The first call to the route takes effect, and its answer never arrives. Resolves then, with what `first` gave. */
+/**
+ * The first call to the route takes effect, and no answer arrives to it or to the app's own second try. Resolves then,
+ * with what `first` gave.
+ */
 async function loseFirstReply<Result>(page: Page, name: RouteName, first: () => Promise<Result>) {
-  let lost: { before: Result } | undefined;
+  const tries = name === 'uploadFile' ? 1 : 2;
+  const befores: Result[] = [];
   await page.route(pathOf(name), async (route) => {
-    if (lost || !isCallTo(name, route.request())) return route.continue();
+    if (befores.length === tries || !isCallTo(name, route.request())) return route.continue();
     const before = await first();
     // Playwright cannot read a file's bytes out of a request, so an upload is lost on its way there.
     if (name !== 'uploadFile') expect((await route.fetch()).ok()).toBe(true);
-    lost = { before };
+    befores.push(before);
     await route.abort('internetdisconnected');
   });
   return async () => {
-    await expect.poll(() => lost).toBeDefined();
-    return lost!.before;
+    await expect.poll(() => befores).toHaveLength(tries);
+    return befores[0]!;
   };
 }
 

@@ -111,7 +111,7 @@ test('a part whose reply is lost is paid once, a link is withdrawn, and the part
   const byDeposit = { by: 'wallet', depositIdr: 200_000, checkout: { plan: 'deposit' } } as const;
   const { order, pilgrim, partner } = await given.confirmedOrder(byDeposit);
   await open(`/orders/${order.id}/balance`, pilgrim);
-  await page.route('**/pay', (route) => route.fetch().then(() => route.abort('internetdisconnected')), { times: 1 });
+  await page.route('**/pay', (route) => route.fetch().then(() => route.abort('internetdisconnected')), { times: 2 });
 
   // The second part is for the same amount, and must not pass for a retry of the first.
   for (const left of ['500.000', '200.000']) {

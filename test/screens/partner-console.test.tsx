@@ -1,5 +1,8 @@
 import { Refusal, type Partner } from '@sesafar/contract';
+import { addDays, dayInRiyadh } from '@sesafar/rules';
 import { act, screen } from '@testing-library/react-native';
+import { ConnectionError } from '@/lib/connection-error';
+import { findDateProblem } from '@/lib/console/partner/date-problems';
 import { createFakeServer } from '../stand-ins/fake-server';
 import { anOffering, aUser } from '../stand-ins/records';
 import { letTimePass, press, renderApp, type } from './render-app';
@@ -70,6 +73,26 @@ test('a change that was put back leaves nothing unsaved', async () => {
   await restart();
   await screen.findByText('The basics');
   expect(screen.queryByText(/^Your unsaved changes/)).toBeNull();
+});
+
+test('a save whose connection drops is sent once more, and only then is the partner asked to try again', async () => {
+  const { server } = await openEditor();
+  server.handle({ updateOffering: () => Promise.reject(new ConnectionError('offline')) });
+  await type('Price per person', '32.500.000');
+  await press('Save changes');
+  expect(await screen.findByText(/the answer was lost\. Try again/)).toBeOnTheScreen();
+  expect(server.callsTo('updateOffering')).toHaveLength(2);
+});
+
+test('a new season cannot start on a day that has passed, and a running one keeps its start', () => {
+  const today = dayInRiyadh(new Date());
+  const [hotel, season] = [
+    { category: 'hotel', daily: true } as const,
+    { startDate: addDays(today, -300), endDate: addDays(today, 90) },
+  ];
+  expect(findDateProblem(hotel, season)?.field).toBe('startDate');
+  expect(findDateProblem(hotel, season, season)).toBeUndefined();
+  expect(findDateProblem(hotel, { ...season, startDate: today })).toBeUndefined();
 });
 
 test('a suspension closes the console and says what happens to the orders', async () => {

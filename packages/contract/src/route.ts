@@ -61,8 +61,8 @@ export interface Route {
   output?: z.ZodType;
   /** Answers 201 and takes an `Idempotency-Key`. */
   creates?: true;
-  /** Takes an `Idempotency-Key` too, and answers 200. */
-  movesMoney?: true;
+  /** A repeat would act again or be refused, so it takes an `Idempotency-Key` too. */
+  once?: true;
   status?: 202;
   /** Its answer holds other people's personal details, so the app never saves it on the device. */
   confidential?: true;
@@ -85,8 +85,8 @@ export function sendsQuery(route: Route): boolean {
   return route.method === 'GET' || route.method === 'DELETE';
 }
 
-export function takesKey({ creates, movesMoney }: Route): boolean {
-  return creates ?? movesMoney ?? false;
+export function takesKey({ creates, once }: Route): boolean {
+  return creates ?? once ?? false;
 }
 
 export function successStatus(route: Route): number {

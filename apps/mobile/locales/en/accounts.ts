@@ -24,7 +24,7 @@ export const accounts = {
   suspend: {
     action: 'Suspend',
     title: 'Suspend {{name}}?',
-    body: 'They are locked out at once. Their orders continue, and their money is untouched.',
+    body: 'They are locked out at once. Their unpaid orders are cancelled. Paid ones continue, and their money is untouched.',
     partnerBody: 'They are locked out at once, and their offerings leave the catalog.',
     done: 'Account suspended',
     untouched: 'This partner has no active orders.',

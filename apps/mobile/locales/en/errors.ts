@@ -2,6 +2,7 @@ import type { FieldProblem, RefusalCode } from '@sesafar/contract';
 
 export const errors = {
   offline: "You're offline",
+  unanswered: "You're offline, or the answer was lost. Try again: nothing is done twice.",
   timeout: 'The server is taking too long. Check your connection and try again.',
   unknown: 'Something went wrong. Try again.',
   tooOften: {

@@ -57,5 +57,6 @@ export const rosterImport = {
   add_other: 'Add {{count, number}} pilgrims',
   added_one: '{{count, number}} pilgrim added',
   added_other: '{{count, number}} pilgrims added',
+  allListed: 'Everyone in the file is on the roster',
   completed: 'Blanks filled in for {{total, number}}',
 };

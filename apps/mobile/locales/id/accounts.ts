@@ -26,7 +26,7 @@ export const accounts: typeof en = {
   suspend: {
     action: 'Tangguhkan',
     title: 'Tangguhkan {{name}}?',
-    body: 'Akunnya langsung terkunci. Pesanannya tetap berjalan dan dananya tetap utuh.',
+    body: 'Akunnya langsung terkunci. Pesanan yang belum dibayar batal. Yang sudah dibayar tetap berjalan, dan dananya tetap utuh.',
     partnerBody: 'Akunnya langsung terkunci dan layanannya hilang dari katalog.',
     done: 'Akun ditangguhkan',
     untouched: 'Mitra ini tidak punya pesanan aktif.',

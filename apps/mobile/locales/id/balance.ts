@@ -49,7 +49,7 @@ export const balance: typeof en = {
   held: {
     guest: {
       title: 'Ada yang meminta bantuan Anda untuk membayar',
-      body: 'Masuk dengan nomor HP atau e-mail untuk melihat siapa dan berapa. Kuitansinya tersimpan di akun Anda.',
+      body: 'Masuk dengan nomor HP atau email untuk melihat siapa dan berapa. Kuitansinya tersimpan di akun Anda.',
       action: 'Masuk',
     },
     asks: '{{name}} meminta bantuan Anda',

@@ -6,7 +6,7 @@ export const departureGroup: typeof en = {
   invite: 'Undang ketua',
   inviteAnother: 'Undang ketua lain',
   name: 'Nama rombongan',
-  target: 'E-mail atau nomor HP ketua',
+  target: 'Email atau nomor HP ketua',
   targetHint: 'Dipakai untuk masuk dan menerima undangan. Sampai saat itu, ketua lama tetap bertugas.',
   privacy: 'Ketua hanya melihat nama, kamar, dan bus. NIK, paspor, dan pembayaran tidak terlihat.',
   send: 'Kirim undangan',

@@ -2,6 +2,7 @@ import type { errors as en } from '../en/errors';
 
 export const errors: typeof en = {
   offline: 'Anda sedang offline',
+  unanswered: 'Anda sedang offline, atau sambungan terputus. Coba lagi: tidak akan tercatat dua kali.',
   timeout: 'Sambungan terlalu lambat. Periksa koneksi, lalu coba lagi.',
   unknown: 'Terjadi kendala. Silakan coba lagi.',
   tooOften: {

@@ -1,7 +1,7 @@
 import type { report as en } from '../en/report';
 
 export const report: typeof en = {
-  action: { review: 'Laporkan ulasan ini', offering: 'Laporkan penawaran ini', message: 'Laporkan pesan ini' },
+  action: { review: 'Laporkan ulasan ini', offering: 'Laporkan layanan ini', message: 'Laporkan pesan ini' },
   who: 'Laporan hanya dibaca tim Sesafar. Hasilnya akan kami kabarkan.',
   why: 'Apa masalahnya?',
   reasons: {

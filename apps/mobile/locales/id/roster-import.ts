@@ -58,5 +58,6 @@ export const rosterImport: typeof en = {
   add_other: 'Tambah {{count, number}} jemaah',
   added_one: '{{count, number}} jemaah ditambahkan',
   added_other: '{{count, number}} jemaah ditambahkan',
+  allListed: 'Semua jemaah di berkas ini sudah masuk daftar',
   completed: 'Data {{total, number}} jemaah dilengkapi',
 };

@@ -109,7 +109,7 @@ export const roster: typeof en = {
   remind: {
     action: 'Ingatkan',
     title: 'Kirim pengingat?',
-    body: 'Jemaah yang dokumen, data visa, atau pelunasannya masih kurang diberi tahu kekurangannya, di aplikasi dan lewat e-mail atau SMS. Paling banyak sekali sehari.',
+    body: 'Jemaah yang dokumen, data visa, atau pelunasannya masih kurang diberi tahu kekurangannya, di aplikasi dan lewat email atau SMS. Paling banyak sekali sehari.',
     office_one: '{{count}} jemaah kantor tidak punya akun di sini. Hubungi sendiri.',
     office_other: '{{count}} jemaah kantor tidak punya akun di sini. Hubungi sendiri.',
     send: 'Kirim pengingat',

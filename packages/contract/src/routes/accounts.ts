@@ -30,6 +30,7 @@ export const accountsRoutes = {
     access: 'booker',
     changes: ['travellers', 'documents'],
     input: byId,
+    once: true,
   },
   updateUser: {
     method: 'PATCH',

@@ -49,6 +49,7 @@ export const cancellationsRoutes = {
     changes: ['orders'],
     input: byId.extend({ note: text(1000), requestId }),
     output: order,
+    once: true,
   },
   withdrawTravellers: {
     method: 'POST',
@@ -64,7 +65,7 @@ export const cancellationsRoutes = {
       requestId,
     }),
     output: order,
-    movesMoney: true,
+    once: true,
   },
   refundOrder: {
     method: 'POST',
@@ -74,6 +75,6 @@ export const cancellationsRoutes = {
     changes: ['orders', 'refunds'],
     input: byId.extend({ amountIdr: paidAmount, note: text(1000) }),
     output: order,
-    movesMoney: true,
+    once: true,
   },
 } as const satisfies RouteTable;

@@ -64,6 +64,7 @@ export const departureGroupsRoutes = {
     access: 'user',
     changes: ['groups'],
     input: byId,
+    once: true,
   },
   listOrderGroups: {
     method: 'GET',

@@ -82,6 +82,7 @@ export const departuresRoutes = {
     summary: 'Reminds booked travellers of what is missing, each at most once a day',
     input: ofPeople,
     output: z.object({ reminded: z.number() }),
+    once: true,
   },
   attachVisa: {
     ...write,
@@ -103,6 +104,7 @@ export const departuresRoutes = {
     summary: 'Assigns rooms in each hotel to those without one, by room type, sex and family',
     input: byId,
     output: proposed,
+    once: true,
   },
   assignRooms: {
     ...write,
@@ -122,6 +124,7 @@ export const departuresRoutes = {
     summary: 'Assigns buses to those without one, keeping orders and families together',
     input: byId.extend(busForm.shape),
     output: proposed,
+    once: true,
   },
   getRosterDownload: {
     ...read,

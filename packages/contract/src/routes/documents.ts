@@ -46,6 +46,7 @@ export const documentsRoutes = {
     access: 'booker',
     changes: ['documents', 'orders'],
     input: byId,
+    once: true,
   },
   verifyDocument: {
     method: 'POST',

@@ -37,6 +37,7 @@ export const faqRoutes = {
     access: 'admin',
     changes: ['faq'],
     input: byId,
+    once: true,
   },
   deleteFaqEntry: {
     method: 'DELETE',

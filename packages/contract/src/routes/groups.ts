@@ -67,6 +67,7 @@ export const groupsRoutes = {
     changes: ['groups'],
     input: byId.extend({ memberId: id }),
     output: companionGroup,
+    once: true,
   },
   removeGroupMember: {
     method: 'DELETE',
@@ -75,6 +76,7 @@ export const groupsRoutes = {
     access: 'user',
     changes: ['groups'],
     input: byId.extend({ memberId: id }),
+    once: true,
   },
   setMeeting: {
     method: 'PUT',

@@ -90,7 +90,7 @@ export const ordersRoutes = {
       amountIdr: ifStated(paidAmount),
     }),
     output: z.object({ order, paymentUrl: z.string().optional(), paymentId: z.string().optional() }),
-    movesMoney: true,
+    once: true,
   },
   cancelOrder: {
     ...orderStep,
@@ -98,7 +98,7 @@ export const ordersRoutes = {
     summary:
       "Cancels with a full refund. After confirmation only an admin can, with a note, and the refund defaults to the request's quote",
     input: withNote.extend({ refundIdr: orderAmount.optional(), requestId: id.optional() }),
-    movesMoney: true,
+    once: true,
   },
   acceptOrder: { ...orderStep, path: '/orders/:id/accept', summary: 'Confirms a paid order' },
   rejectOrder: { ...orderStep, path: '/orders/:id/reject', summary: 'Rejects a paid order and refunds it' },
@@ -110,6 +110,7 @@ export const ordersRoutes = {
     summary: 'Reminds the pilgrim of the balance and the documents still due, as the partner or an admin, once a day',
     changes: ['orders'],
     input: byId,
+    once: true,
   },
   extendOrder: {
     ...orderStep,

@@ -50,6 +50,6 @@ export const paymentLinksRoutes = {
     changes: ['payments', 'wallet', 'orders'],
     input: byId.extend({ paymentMethod: z.enum(paymentMethods), returnTo }),
     output: z.object({ paymentUrl: z.string().optional() }),
-    movesMoney: true,
+    once: true,
   },
 } as const satisfies RouteTable;

@@ -81,11 +81,13 @@ export const staffRoutes = {
     path: '/admin/partners/:id/change/approve',
     summary: "Approves a company's new name and licence number",
     input: registration.extend({ id }),
+    once: true,
   },
   refuseCompanyChange: {
     ...decision,
     path: '/admin/partners/:id/change/refuse',
     summary: 'Refuses a new name or licence number, with a reason',
     input: registration.extend({ id, note: text(1000) }),
+    once: true,
   },
 } as const satisfies RouteTable;

@@ -1,4 +1,4 @@
-import { type ColumnField, type DateOrder, type ImportReport, Refusal } from '@sesafar/contract';
+import { type ColumnField, type DateOrder, type ImportReport, Refusal, stopsImport } from '@sesafar/contract';
 import { MAX_SHEET_BYTES } from '@sesafar/rules';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -45,9 +45,12 @@ export function useRosterImport(slotId: string, file: PickedSheet): RosterImport
   const saving = useApiMutation('importRoster');
 
   function save(onSaved: (report: ImportReport) => void): void {
-    // If nothing was saved, the roster has changed since the preview.
+    // A row that stops it now means that the roster has changed since the preview.
     saving.mutate(input, {
-      onSettled: (report) => (report && report.added + report.completed > 0 ? onSaved(report) : void preview.refetch()),
+      onSettled: (report) =>
+        report && !report.rows.some(({ problems }) => problems.some(stopsImport))
+          ? onSaved(report)
+          : void preview.refetch(),
     });
   }
 

@@ -17,8 +17,7 @@ export function findDateProblem(
   const now = new Date(serverNow());
   const { startDate, endDate } = dates;
   if (endDate < dayInRiyadh(now)) return { field: 'endDate', message: t('passed') };
-  if (had && startDate !== had.startDate && startDate < dayInRiyadh(now))
-    return { field: 'startDate', message: t('passed') };
+  if (startDate !== had?.startDate && startDate < dayInRiyadh(now)) return { field: 'startDate', message: t('passed') };
   if (slotClosesAt(offering, dates) <= now) return { field: 'startDate', message: t('tooSoon') };
   if (offering.daily && daysBetween(startDate, endDate) >= MAX_SEASON_DAYS)
     return { field: 'endDate', message: t('tooLong') };

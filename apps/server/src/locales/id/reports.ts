@@ -3,7 +3,7 @@ import type { Words } from '..';
 
 const subjects: Record<ReportKind, string> = {
   review: 'ulasan untuk',
-  offering: 'penawaran',
+  offering: 'layanan',
   message: 'pesan mitra tentang',
 };
 

@@ -53,6 +53,8 @@ export async function changeContact(
   viewer: Caller & Viewer,
   { target, code }: Parsed<'changeContact'>,
 ): Promise<User> {
+  // A repeat, whose code the first request used up.
+  if (viewer[targetKind(target)] === target) return readUser(services.db, viewer.id);
   // The code comes first, so that only whoever holds the address learns that an account has it.
   await redeemCode(services, viewer, target, code);
   return setContact(services, viewer, targetKind(target), target);

@@ -10,11 +10,11 @@ import { activeOrdersOf, keepOnlyBookedName } from '../orders/booked-travellers'
 import { lockTraveller } from '../people/travellers';
 
 export function removeTraveller(
-  { transact }: Services,
+  { transactOnce }: Services,
   viewer: Viewer,
   { id }: Parsed<'removeTraveller'>,
-): Promise<void> {
-  return transact(async (tx) => {
+): Promise<unknown> {
+  return transactOnce(async (tx) => {
     const traveller = await lockTraveller(tx, id);
     permit(traveller.userId === viewer.id);
     if (id === viewer.id) throw invalidField('id', 'This is you. Delete the account instead');

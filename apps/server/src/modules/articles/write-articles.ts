@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import type { Parsed } from '@sesafar/contract';
 import { articles, onlyRow } from '@sesafar/database';
@@ -54,6 +55,7 @@ export function updateArticle(
     const cover = coverChanges && (await attachCover(tx, admin, coverKey));
     const row = { ...changes, ...cover, readingMinutes: readingMinutes(changes.body ?? before.body) };
     const article = onlyRow(await tx.update(articles).set(row).where(eq(articles.id, id)).returning());
+    if (isDeepStrictEqual(article, before)) return article;
     const publication = publicationOf(before.publishedAt, article.publishedAt, tx.now);
     await recordAct(tx, admin, 'updateArticle', { ...deedOn(article), publication });
     return article;

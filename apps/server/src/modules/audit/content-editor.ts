@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { Refusal } from '@sesafar/contract';
@@ -52,6 +53,8 @@ export function contentEditor<Table extends ContentTable>(
     },
     update: ({ transact }, admin, { id, ...details }) =>
       transact(async (tx) => {
+        const before: Row<Table> = { ...(await findById(tx, table, id)), id };
+        if (isDeepStrictEqual({ ...before, ...details }, before)) return before;
         const updated = await tx.update<PgTable>(table).set(details).where(eq(table.id, id)).returning();
         return found(await record(tx, admin, 'update', updated));
       }),

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'drizzle-orm';
 import type { OperatorSettings, Parsed } from '@sesafar/contract';
 import { offerings, operatorSettings, type Database } from '@sesafar/database';
@@ -30,13 +31,16 @@ export function updateOperatorSettings(
   { referencePriceIdr: amountIdr, commissionPercent }: Parsed<'updateOperatorSettings'>,
 ): Promise<OperatorSettings> {
   return transact(async (tx) => {
+    const before = await readOperatorSettings(tx);
     const row = {
       referencePriceIdr: amountIdr,
       commissionBp: commissionPercent && basisPointsOf(commissionPercent),
       single: true,
     };
     await tx.insert(operatorSettings).values(row).onConflictDoUpdate({ target: operatorSettings.single, set: row });
-    await recordAct(tx, admin, 'updateOperatorSettings', { amountIdr, commissionPercent });
-    return readOperatorSettings(tx);
+    const saved = await readOperatorSettings(tx);
+    if (!isDeepStrictEqual(saved, before))
+      await recordAct(tx, admin, 'updateOperatorSettings', { amountIdr, commissionPercent });
+    return saved;
   });
 }

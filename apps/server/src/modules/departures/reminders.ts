@@ -16,12 +16,12 @@ function describeLack(person: Person, { documents, roster }: Words): string {
   return `${person.name}: ${[...papers, ...(person.missingDetails.length > 0 ? [roster.ministryDetails] : [])].join(', ')}`;
 }
 
-export function remindRoster(
-  { transact }: Services,
+export async function remindRoster(
+  { transactOnce }: Services,
   partner: Viewer,
   { id, personIds }: Parsed<'remindRoster'>,
 ): Promise<Answer<'remindRoster'>> {
-  return transact(async (tx) => {
+  const { count = 0 } = await transactOnce(async (tx) => {
     const roster = await lockRoster(tx, partner, id);
     const yesterday = later(tx.now, -DAY_MS);
     const due = choose(roster.people, partner, personIds).filter(
@@ -55,6 +55,7 @@ export function remindRoster(
       roster,
       [...reminded].map((person) => [person, { remindedAt: tx.now }]),
     );
-    return { reminded: reminded.size };
+    return { id, count: reminded.size };
   });
+  return { reminded: count };
 }

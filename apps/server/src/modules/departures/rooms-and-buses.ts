@@ -6,20 +6,21 @@ import { hotelsOn } from './departure';
 import { proposeRoomsIn, proposeSeats } from './proposals';
 import type { Person } from './read-roster';
 
-export function proposeRooms(
-  { transact }: Services,
+export async function proposeRooms(
+  { transactOnce }: Services,
   partner: Viewer,
   { id }: Parsed<'proposeRooms'>,
 ): Promise<Answer<'proposeRooms'>> {
-  return transact(async (tx) => {
+  const { count = 0 } = await transactOnce(async (tx) => {
     const roster = await lockRoster(tx, partner, id);
     const placed = new Map<Person, Pick<Person, 'rooms'>>();
     for (const { key } of hotelsOn(roster))
       for (const [person, number] of proposeRoomsIn(key, roster.people, roster.slot.startDate))
         placed.set(person, { rooms: { ...(placed.get(person) ?? person).rooms, [key]: number } });
     await changePeople(tx, roster, [...placed]);
-    return { placed: placed.size };
+    return { id, count: placed.size };
   });
+  return { placed: count };
 }
 
 export function assignRooms(
@@ -43,15 +44,16 @@ export function assignRooms(
   });
 }
 
-export function proposeBuses(
-  { transact }: Services,
+export async function proposeBuses(
+  { transactOnce }: Services,
   partner: Viewer,
   { id, seats }: Parsed<'proposeBuses'>,
 ): Promise<Answer<'proposeBuses'>> {
-  return transact(async (tx) => {
+  const { count = 0 } = await transactOnce(async (tx) => {
     const roster = await lockRoster(tx, partner, id);
     const changes = proposeSeats(roster.people, seats).map(([person, bus]): Change => [person, { bus }]);
     await changePeople(tx, roster, changes);
-    return { placed: changes.length };
+    return { id, count: changes.length };
   });
+  return { placed: count };
 }

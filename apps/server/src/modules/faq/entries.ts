@@ -1,6 +1,6 @@
 import { asc, eq } from 'drizzle-orm';
 import type { FaqEntry, Parsed } from '@sesafar/contract';
-import { faqEntries, onlyRow } from '@sesafar/database';
+import { faqEntries } from '@sesafar/database';
 import { MAX_FAQ_ENTRIES } from '@sesafar/rules';
 import type { Answer, Viewer } from '../../http/handler';
 import { found } from '../../http/records';
@@ -18,21 +18,19 @@ export async function listFaq({ db }: Services): Promise<Answer<'listFaq'>> {
 }
 
 export function raiseFaqEntry(
-  { transact }: Services,
+  { transactOnce }: Services,
   admin: Viewer,
   { id }: Parsed<'raiseFaqEntry'>,
-): Promise<FaqEntry> {
-  return transact(async (tx) => {
+): Promise<unknown> {
+  return transactOnce(async (tx) => {
     const all = await tx.select().from(faqEntries).orderBy(asc(faqEntries.id)).for('update');
     const entry = found(all.filter((each) => each.id === id));
     const [above] = all
       .filter(({ topic, position }) => topic === entry.topic && position < entry.position)
       .sort((a, b) => b.position - a.position);
-    if (!above) return entry;
+    if (!above) return;
     await tx.update(faqEntries).set({ position: entry.position }).where(eq(faqEntries.id, above.id));
     await recordAct(tx, admin, 'raiseFaqEntry', { subjectId: id, label: labelOf(entry) });
-    return onlyRow(
-      await tx.update(faqEntries).set({ position: above.position }).where(eq(faqEntries.id, id)).returning(),
-    );
+    await tx.update(faqEntries).set({ position: above.position }).where(eq(faqEntries.id, id));
   });
 }

@@ -74,8 +74,12 @@ export function acceptLeaderInvitation(
   });
 }
 
-export function declineLeaderInvitation({ transact }: Services, viewer: Viewer, { id }: { id: string }): Promise<void> {
-  return transact(async (tx) => {
+export function declineLeaderInvitation(
+  { transactOnce }: Services,
+  viewer: Viewer,
+  { id }: { id: string },
+): Promise<unknown> {
+  return transactOnce(async (tx) => {
     const group = await lockGroup(tx, id);
     await takeInvitation(tx, group, viewer);
     await tellPartner(tx, group, ({ groups }) => groups.leaderDeclined(group.name));

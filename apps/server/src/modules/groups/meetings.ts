@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import { inArray } from 'drizzle-orm';
 import { invalidField, type Parsed } from '@sesafar/contract';
 import { users } from '@sesafar/database';
-import { DAY_MS, dayInRiyadh, type CalendarDate, type Language } from '@sesafar/rules';
+import { DAY_MS, dayInRiyadh, MINUTE_MS, type CalendarDate, type Language } from '@sesafar/rules';
 import type { Viewer } from '../../http/handler';
 import { countUse, type RateLimit } from '../../rate-limit';
 import type { Services } from '../../services';
@@ -18,6 +19,17 @@ function spellDay(date: CalendarDate, language: Language): string {
   return new Date(date).toLocaleDateString(language === 'en' ? 'en-GB' : language, format);
 }
 
+/** After this long, the same meeting is a reminder and not a retry. */
+const RETRY_MS = 5 * MINUTE_MS;
+
+function wasJustSent({ meeting }: Group, plan: object, now: Date): boolean {
+  if (!meeting) return false;
+  return (
+    isDeepStrictEqual({ ...plan, sentAt: meeting.sentAt }, meeting) &&
+    now.getTime() - Date.parse(meeting.sentAt) < RETRY_MS
+  );
+}
+
 export async function setMeeting(
   { db, transact }: Services,
   leader: Viewer,
@@ -27,6 +39,7 @@ export async function setMeeting(
   return transact(async (tx) => {
     const group = await lockAs('leader', tx, leader, id);
     if (plan.date < dayInRiyadh(tx.now)) throw invalidField('date', 'This day has passed');
+    if (wasJustSent(group, plan, tx.now)) return showGroup(group, leader.id);
     const readers = await tx
       .select()
       .from(users)

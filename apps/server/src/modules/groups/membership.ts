@@ -16,6 +16,7 @@ import {
   membership,
   newJoinCode,
   pageOfGroup,
+  readGroup,
   showGroup,
   type Group,
   type ShownGroup,
@@ -60,17 +61,20 @@ async function appoint(tx: Transaction, group: Group, ownerId: string): Promise<
 }
 
 /** A departure's leader is its partner's to choose. */
-export function handOverGroup(
-  { transact }: Services,
+export async function handOverGroup(
+  { db, transactOnce }: Services,
   leader: Viewer,
   { id, memberId }: Parsed<'handOverGroup'>,
 ): Promise<ShownGroup> {
-  return transact(async (tx) => {
+  await transactOnce(async (tx) => {
     const group = await lockAs('leader', tx, leader, id);
     permit(!group.departure);
     if (!group.memberIds.includes(memberId)) throw new Refusal('not_found');
-    return showGroup(memberId === leader.id ? group : await appoint(tx, group, memberId), leader.id);
+    if (memberId !== leader.id) await appoint(tx, group, memberId);
   });
+  const group = await readGroup(db, id);
+  permit(group.memberIds.includes(leader.id));
+  return showGroup(group, leader.id);
 }
 
 export async function dropMember(tx: Transaction, group: Group, userId: string): Promise<Group> {
@@ -94,11 +98,11 @@ async function leave(tx: Transaction, before: Group, userId: string): Promise<vo
 }
 
 export function removeGroupMember(
-  { transact }: Services,
+  { transactOnce }: Services,
   viewer: Viewer,
   { id, memberId }: Parsed<'removeGroupMember'>,
-): Promise<void> {
-  return transact(async (tx) => {
+): Promise<unknown> {
+  return transactOnce(async (tx) => {
     const leaving = memberId === viewer.id;
     const group = await lockAs(leaving ? 'member' : 'leader', tx, viewer, id);
     if (!group.memberIds.includes(memberId)) return;

@@ -78,8 +78,12 @@ async function addDocument(
   return filed;
 }
 
-function deleteDocument({ transact }: Services, viewer: Viewer, { id }: Parsed<'deleteDocument'>): Promise<void> {
-  return transact(async (tx) => {
+function deleteDocument(
+  { transactOnce }: Services,
+  viewer: Viewer,
+  { id }: Parsed<'deleteDocument'>,
+): Promise<unknown> {
+  return transactOnce(async (tx) => {
     const locked = await lockDocument(tx, id);
     if (!locked) throw new Refusal('not_found');
     const { document, traveller } = locked;

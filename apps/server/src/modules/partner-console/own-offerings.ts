@@ -8,7 +8,7 @@ import {
   type Parsed,
 } from '@sesafar/contract';
 import { offerings, slots } from '@sesafar/database';
-import { slotClosesAt, weeklySlots } from '@sesafar/rules';
+import { dayInRiyadh, slotClosesAt, weeklySlots } from '@sesafar/rules';
 import type { Answer, Download, Viewer } from '../../http/handler';
 import { selectPage } from '../../http/paging';
 import { permit } from '../../http/records';
@@ -88,6 +88,8 @@ export async function addOfferingSlots(
     const offering = await lockOwnOffering(tx, partner, id);
     if (slotClosesAt(offering, series) <= tx.now)
       throw invalidField('startDate', 'Sales for these dates would already have closed');
+    if (offering.daily && series.startDate < dayInRiyadh(tx.now))
+      throw invalidField('startDate', 'This day has passed');
 
     const existing = await tx
       .select()

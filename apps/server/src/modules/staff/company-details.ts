@@ -92,13 +92,13 @@ async function endChange(
   markStale(tx, await accountsOfCompany(tx, id), 'partners');
 }
 
-export function approveCompanyChange(
-  { transact }: Services,
+export async function approveCompanyChange(
+  { db, transactOnce }: Services,
   admin: Viewer,
   checked: Parsed<'approveCompanyChange'>,
 ): Promise<Company> {
   const { id, ...registered } = checked;
-  return transact(async (tx) => {
+  await transactOnce(async (tx) => {
     await endChange(tx, admin, checked);
     await tx.update(partners).set(registered).where(eq(partners.id, id));
     // The catalog finds offerings by their partner's name.
@@ -109,17 +109,15 @@ export function approveCompanyChange(
       .orderBy(offerings.id)
       .for('no key update');
     for (const offering of published) await relist(tx, offering.id);
-    return readCompany(tx, id);
   });
+  return readCompany(db, id);
 }
 
-export function refuseCompanyChange(
-  { transact }: Services,
+export async function refuseCompanyChange(
+  { db, transactOnce }: Services,
   admin: Viewer,
   refused: Parsed<'refuseCompanyChange'>,
 ): Promise<Company> {
-  return transact(async (tx) => {
-    await endChange(tx, admin, refused);
-    return readCompany(tx, refused.id);
-  });
+  await transactOnce((tx) => endChange(tx, admin, refused));
+  return readCompany(db, refused.id);
 }

@@ -1,4 +1,4 @@
-import { desc } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import type { ExchangeRate, Parsed } from '@sesafar/contract';
 import { exchangeRates } from '@sesafar/database';
 import { dayInJakarta, withDollarRate } from '@sesafar/rules';
@@ -20,6 +20,8 @@ export function setExchangeRate(
 ): Promise<ExchangeRate> {
   return transact(async (tx) => {
     const rate = { date: dayInJakarta(tx.now), ...withDollarRate(typed) };
+    const [before] = await tx.select().from(exchangeRates).where(eq(exchangeRates.date, rate.date));
+    if (before?.idrPerSar === rate.idrPerSar && before.idrPerUsd === rate.idrPerUsd) return rate;
     await tx.insert(exchangeRates).values(rate).onConflictDoUpdate({ target: exchangeRates.date, set: rate });
     await recordAct(tx, admin, 'setExchangeRate', { amountIdr: rate.idrPerSar });
     return rate;

@@ -67,7 +67,10 @@ export function ImportSheet({
 
   function finish({ added, completed }: ImportReport): void {
     onClose();
-    toast(dotted(added > 0 && t('added', { count: added }), completed > 0 && t('completed', { total: completed })));
+    toast(
+      dotted(added > 0 && t('added', { count: added }), completed > 0 && t('completed', { total: completed })) ||
+        t('allListed'),
+    );
   }
 
   const footer = (
