@@ -13,8 +13,9 @@ import { LostCheckouts } from '@/components/order/checkout/LostCheckouts';
 import { OwedRefunds } from '@/components/order/refunds/OwedRefunds';
 import { KeptVouchers } from '@/components/order/vouchers/KeptVouchers';
 import { LiveAccount } from '@/components/shell/LiveAccount';
+import { SideRail } from '@/components/shell/SideRail';
 import { KeptForTheTrip } from '@/components/trip/dashboard/KeptForTheTrip';
-import { Column, KitProvider } from '@/components/ui';
+import { Column, KitProvider, Row, useWide } from '@/components/ui';
 import { KeptForEmergencies } from '@/components/umrah/emergency/KeptForEmergencies';
 import { PrayerReminders } from '@/components/umrah/prayer/PrayerReminders';
 import { useSession } from '@/stores/session';
@@ -26,13 +27,19 @@ const screenOptions = { headerShown: false, contentStyle: { backgroundColor: col
 
 export default function RootLayout(): ReactElement {
   const { user, expiredUserId } = useSession();
+  const wide = useWide();
   return (
     <KitProvider>
       <StatusBar style="light" />
       <Column grow gap="none" onLayout={hide}>
         <StillOpen value={<OwedRefunds />}>
           <UrgentBanner>
-            <Stack screenOptions={screenOptions} />
+            <Row grow gap="none" align="stretch">
+              {wide && <SideRail />}
+              <Column grow gap="none">
+                <Stack screenOptions={screenOptions} />
+              </Column>
+            </Row>
           </UrgentBanner>
         </StillOpen>
       </Column>

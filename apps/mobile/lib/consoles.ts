@@ -10,6 +10,11 @@ export function consoleOf(user: { role: Role } | null): ConsoleName | undefined 
   return consoleRoles.find((role) => role === user?.role);
 }
 
+/** Applying and joining lie under `/partner`, but come before the console. */
+export function isConsolePage(name: ConsoleName, pathname: string): boolean {
+  return `${pathname}/`.startsWith(`/${name}/`) && ![APPLICATION_PAGE, '/partner/join'].includes(pathname);
+}
+
 /** Where someone starts after signing in. */
 export function landingOf(user: { role: Role } | null): string {
   return `/${consoleOf(user) ?? ''}`;

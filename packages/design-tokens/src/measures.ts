@@ -16,7 +16,7 @@ export const sizes = {
   pill: 36,
   header: 60,
   tabBar: 62,
-  rail: 104,
+  rail: 105,
   badge: 20,
   progress: 6,
   disc: 44,

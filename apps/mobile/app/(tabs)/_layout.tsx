@@ -11,13 +11,13 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
 }
 
 export default function TabsLayout(): ReactElement {
-  const tabBarPosition = useWide() ? 'left' : 'bottom';
+  const wide = useWide();
   return (
     <Tabs
       backBehavior="history"
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => !wide && <TabBar {...props} />}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
-      screenOptions={{ headerShown: false, tabBarPosition }}
+      screenOptions={{ headerShown: false }}
     />
   );
 }

@@ -1,9 +1,10 @@
 import { sizes, space } from '@sesafar/design-tokens';
 import { type ReactElement, type Ref, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { Chip } from './Chip';
 import { useOnOlive } from './OnOlive';
 import type { ChoiceProps } from './options';
+import { useWidthBesideRail } from './use-wide';
 
 interface ChipRowProps extends Pick<ViewProps, 'children' | 'role' | 'aria-label'> {
   /** One line that scrolls out to the page's edges. Otherwise chips wrap. */
@@ -37,7 +38,7 @@ export function ChoiceChips<Value>({
   const onOlive = useOnOlive();
   const scrolls = scroll ?? onOlive;
   const scroller = useRef<ScrollView>(null);
-  const { width } = useWindowDimensions();
+  const width = useWidthBesideRail();
   const [ends, setEnds] = useState<Record<string, number>>({});
   const chosenEnd = ends[String(value)];
   useEffect(() => {

@@ -1,7 +1,8 @@
 import { space, widths } from '@sesafar/design-tokens';
 import { useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { useEnlargement } from './use-text-scale';
+import { useWidthBesideRail } from './use-wide';
 
 interface Columns {
   columns: number;
@@ -10,10 +11,10 @@ interface Columns {
 
 /** How many columns fit in the view that takes `onLayout`. Enlarged text gets fewer. */
 export function useColumns(minItemWidth: number, gap: number, inset = 0): Columns {
-  const window = useWindowDimensions();
+  const pageWidth = useWidthBesideRail();
   const enlargement = useEnlargement();
   const [measured, setMeasured] = useState<number>();
-  const width = Math.min(measured ?? window.width - 2 * space.lg + inset, widths.content) - inset;
+  const width = Math.min(measured ?? pageWidth - 2 * space.lg + inset, widths.content) - inset;
   return {
     columns: Math.max(1, Math.floor((width + gap) / (minItemWidth * enlargement + gap))),
     onLayout: ({ nativeEvent: { layout } }) => {

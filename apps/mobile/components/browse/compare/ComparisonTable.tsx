@@ -3,7 +3,7 @@ import { radii, space, widths } from '@sesafar/design-tokens';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { OfferingPicture } from '@/components/browse/catalog/OfferingPicture';
 import {
   Column,
@@ -17,6 +17,7 @@ import {
   useEnlargement,
   useLargeText,
   useWide,
+  useWidthBesideRail,
 } from '@/components/ui';
 import { useLinkedWish } from '@/hooks/browse/use-choice';
 import { useSaleDay } from '@/hooks/browse/use-sale-day';
@@ -79,7 +80,7 @@ export function ComparisonTable({ offerings }: { offerings: readonly Offering[] 
   const wide = useWide();
   const largeText = useLargeText();
   const leastWidth = offerings.length * (widths.smallTile * useEnlargement() + space.sm) + 2 * space.lg;
-  const { width } = useWindowDimensions();
+  const width = useWidthBesideRail();
   const { wish } = useLinkedWish();
   const rows = compare(offerings, wish, useSaleDay()).filter((row) => row.differs || !onlyDifferences);
   const dense = !wide && offerings.length > 2;

@@ -19,6 +19,7 @@ import {
 } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useOnScreen } from '@/hooks/use-on-screen';
+import { useFullScreen } from '@/stores/full-screen';
 import { Player, VIDEO_SHAPE } from './Player';
 
 interface TheatreProps {
@@ -40,7 +41,15 @@ export function Theatre({ video, onReload, children }: TheatreProps): ReactEleme
   // A stream would use data in a pocket. A recording stays while the app is away, to keep its place.
   const playing = video.kind === 'live' ? onScreen : focused;
   useDocumentTitle(video.title);
-  useEffect(() => (full ? takeFullScreen(() => setWantsFull(false)) : undefined), [full, takeFullScreen]);
+  useEffect(() => {
+    if (!full) return;
+    useFullScreen.setState(true);
+    const giveBack = takeFullScreen(() => setWantsFull(false));
+    return () => {
+      giveBack();
+      useFullScreen.setState(false);
+    };
+  }, [full, takeFullScreen]);
 
   function retry(): void {
     setTries(tries + 1);
