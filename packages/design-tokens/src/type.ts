@@ -1,7 +1,6 @@
 export const fonts = {
   title: 'Fahkwang_700Bold',
   arabic: 'ScheherazadeNew_400Regular',
-  system: 'System',
   /** The system's font, for mail and server-made pages. */
   systemStack: "-apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif",
 } as const;

@@ -1,11 +1,16 @@
 import { colors, radii, sizes, space, strokes } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
+import { stylesOf } from './styles-of';
 import { Text } from './Text';
 import type { Tone } from './tones';
-import { Touchable } from './Touchable';
+import { useDimming } from './use-dimming';
+
+/** What Paper puts at the left of a compact button's icon. */
+const ICON_MARGIN = 8;
 
 const looks = {
   primary: { ground: colors.olive, edge: colors.olive, ink: 'inverse' },
@@ -44,69 +49,87 @@ export function Button({
   grow,
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
-  const look = looks[variant];
+  const [pressProps, dimmed] = useDimming();
   const bare = variant === 'link' || variant === 'plain';
   const compact = bare || small;
-  const ink = disabled ? 'muted' : look.ink;
+  const ink = disabled ? 'muted' : looks[variant].ink;
   const titled = variant === 'featured' && !small;
   const size = compact ? 'label' : 'body';
+  const words = (
+    <View style={[styles.words, compact && styles.compactWords]}>
+      {busy ? (
+        <Spinner tone={ink} size="sm" />
+      ) : (
+        icon && <Icon inline name={icon} tone={ink} size={compact ? 'sm' : 'md'} />
+      )}
+      <Text
+        variant={titled ? 'heading' : size}
+        strong={!titled}
+        tone={ink}
+        underline={variant === 'link'}
+        align="center"
+      >
+        {label}
+      </Text>
+    </View>
+  );
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
+    <PaperButton
+      compact
+      mode="contained"
+      accessibilityLabel={accessibilityLabel}
       aria-busy={busy}
       disabled={Boolean(disabled) || busy}
-      onPress={onPress}
-      style={[styles.target, compact && styles.compactTarget, grow && styles.grow]}
+      onPress={() => onPress()}
+      {...pressProps}
+      // Paper cuts its label at one line. In the icon's place, the words can wrap.
+      icon={() => words}
+      labelStyle={styles.unused}
+      style={[styles.target, compact && styles.compactTarget, grow && styles.grow, dimmed]}
+      contentStyle={[
+        styles.face,
+        faces[variant],
+        compact && styles.compactFace,
+        bare ? styles.bare : disabled && styles.disabled,
+      ]}
     >
-      <View
-        style={[
-          styles.face,
-          { backgroundColor: look.ground, borderColor: look.edge },
-          compact && styles.compactFace,
-          bare ? styles.bare : disabled && styles.disabled,
-        ]}
-      >
-        {busy ? (
-          <Spinner tone={ink} size="sm" />
-        ) : (
-          icon && <Icon inline name={icon} tone={ink} size={compact ? 'sm' : 'md'} />
-        )}
-        <Text
-          variant={titled ? 'heading' : size}
-          strong={!titled}
-          tone={ink}
-          underline={variant === 'link'}
-          align="center"
-        >
-          {label}
-        </Text>
-      </View>
-    </Touchable>
+      {null}
+    </PaperButton>
   );
 }
 
+const aroundPill = (sizes.target - sizes.pill) / 2;
+
+const faces = stylesOf(looks, ({ ground, edge }) => ({ backgroundColor: ground, borderColor: edge }));
 const styles = StyleSheet.create({
   target: {
-    minHeight: sizes.target,
     minWidth: sizes.target,
     maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: radii.control,
+    backgroundColor: colors.clear,
   },
-  compactTarget: { paddingVertical: (sizes.target - sizes.pill) / 2, marginVertical: (sizes.pill - sizes.target) / 2 },
+  compactTarget: { marginVertical: -aroundPill },
   grow: { flexGrow: 1, flexShrink: 1 },
   face: {
     minHeight: sizes.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
+    flexDirection: 'column',
+    alignItems: 'stretch',
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderRadius: radii.control,
     borderWidth: strokes.outline,
   },
-  compactFace: { minHeight: sizes.pill, paddingHorizontal: space.md, gap: space.xs },
+  compactFace: { minHeight: sizes.pill, marginVertical: aroundPill, paddingHorizontal: space.md },
   bare: { paddingHorizontal: 0, borderWidth: 0 },
   disabled: { backgroundColor: colors.rule, borderColor: colors.rule },
+  words: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    marginLeft: -ICON_MARGIN,
+  },
+  compactWords: { gap: space.xs },
+  unused: { display: 'none' },
 });

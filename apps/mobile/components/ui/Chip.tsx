@@ -1,11 +1,26 @@
 import { colors, opacities, radii, sizes, space, strokes } from '@sesafar/design-tokens';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { useOnOlive } from './OnOlive';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** What Paper puts around a chip's icon. */
+const ICON_PADDING = { left: 8, vertical: 4 };
+
+/**
+ * Paper's chip, inside a `Touchable` that takes the press: by itself it is under 48 tall, and does not tell a browser
+ * that it is chosen.
+ */
+function Face({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
+  const words = <View style={styles.words}>{children}</View>;
+  // Paper cuts its label at one line. A style undoes that in a browser, and on a phone the words go in the icon's place.
+  const content = Platform.OS === 'web' ? { children: words } : { icon: () => words, children: null };
+  return <PaperChip accessibilityRole="none" {...content} style={style} textStyle={styles.label} />;
+}
 
 interface ChipProps extends Pick<TouchableProps, 'onPress' | 'onLayout' | 'disabled'> {
   label: string;
@@ -22,12 +37,12 @@ export function Chip({ label, icon, selected, role = 'checkbox', ...rest }: Chip
   const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
   return (
     <Touchable {...(selected !== undefined && { role, ...state })} {...rest} aria-label={label} style={styles.target}>
-      <View style={[styles.pill, selected ? chosen : resting, rest.disabled && styles.disabled]}>
+      <Face style={[styles.pill, selected ? chosen : resting, rest.disabled && styles.disabled]}>
         {icon && <Icon inline name={icon} size="xs" tone={ink} />}
         <Text variant="label" tone={ink}>
           {label}
         </Text>
-      </View>
+      </Face>
     </Touchable>
   );
 }
@@ -37,23 +52,15 @@ export function RemovableChip({ label, onRemove }: { label: string; onRemove: ()
   const { t } = useTranslation('kit');
   return (
     <Touchable aria-label={t('remove', { label })} onPress={onRemove} style={styles.target}>
-      <View style={styles.removable}>
+      <Face style={styles.removable}>
         <Text variant="caption" strong tone="inverse">
           {label}
         </Text>
         <Icon inline name="close" size="xs" tone="inverse" />
-      </View>
+      </Face>
     </Touchable>
   );
 }
-
-const face = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  justifyContent: 'center',
-  gap: space.xs,
-  paddingVertical: space.xs,
-} as const;
 
 const styles = StyleSheet.create({
   target: {
@@ -63,13 +70,29 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: radii.control,
+    pointerEvents: 'box-only',
+  },
+  label: {
+    ...Platform.select<object>({ web: { display: 'flex', whiteSpace: 'normal' }, default: { display: 'none' } }),
+    marginLeft: ICON_PADDING.left,
+    marginRight: 0,
+    marginVertical: ICON_PADDING.vertical,
+  },
+  words: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minWidth: sizes.target - 2 * (space.md + strokes.hairline),
   },
   pill: {
-    ...face,
+    // Paper lays a chip out as a row in a browser, and as a column on a phone.
+    ...Platform.select<ViewStyle>({ web: { alignItems: 'center' }, default: { justifyContent: 'center' } }),
     minHeight: sizes.pill,
-    paddingHorizontal: space.md,
+    paddingLeft: space.md - ICON_PADDING.left,
+    paddingRight: space.md,
     borderRadius: radii.round,
-    borderWidth: strokes.hairline,
     borderColor: colors.olive,
     backgroundColor: colors.white,
   },
@@ -77,5 +100,5 @@ const styles = StyleSheet.create({
   onBand: { backgroundColor: colors.oliveLight, borderColor: colors.oliveLight },
   chosenOnBand: { borderColor: colors.white },
   disabled: { opacity: opacities.faded },
-  removable: { ...face, paddingHorizontal: space.sm, borderRadius: radii.tag, backgroundColor: colors.olive },
+  removable: { paddingRight: space.sm, borderWidth: 0, borderRadius: radii.tag, backgroundColor: colors.olive },
 });

@@ -1,11 +1,16 @@
-import { colors, radii, sizes, space } from '@sesafar/design-tokens';
+import { sizes } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CardList } from './Card';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
+import { RadioMark, SwitchMark } from './Marks';
 import type { ChoiceProps } from './options';
+import { Touchable } from './Touchable';
+
+// Paper's checkbox can only be drawn from Material's icon font, which weighs 1.3 MB.
+const ticks = { true: 'checkbox', false: 'square-outline', mixed: 'remove-circle' } as const;
 
 interface ChoiceRowProps extends Pick<ListRowProps, 'trailing' | 'action' | 'disabled' | 'children'> {
   label: string;
@@ -32,9 +37,7 @@ function asRow({ label, hint, trailing, action, disabled, children }: ChoiceRowP
 }
 
 export function CheckboxRow({ value = false, onChange, error, ...row }: ToggleProps): ReactElement {
-  const mark = (
-    <Icon inline name={value ? 'checkbox' : 'square-outline'} size="lg" tone={row.disabled ? 'disabled' : 'plain'} />
-  );
+  const mark = <Icon inline name={ticks[`${value}`]} size="lg" tone={row.disabled ? 'disabled' : 'plain'} />;
   return (
     <Field label={row.label} hideLabel error={error}>
       <ListRow {...asRow(row)} role="checkbox" aria-checked={value} leading={mark} onPress={() => onChange(!value)} />
@@ -42,12 +45,23 @@ export function CheckboxRow({ value = false, onChange, error, ...row }: TogglePr
   );
 }
 
-export function SwitchRow({ value = false, onChange, ...row }: ToggleProps): ReactElement {
-  const track = (
-    <View style={[styles.track, value && styles.on, row.disabled && styles.disabled]}>
-      <View style={styles.thumb}>{value && <Icon name="checkmark" size="xs" />}</View>
-    </View>
+interface TickProps {
+  label: string;
+  value: boolean | 'mixed';
+  onPress: () => void;
+}
+
+/** A checkbox whose row says what it is for. */
+export function Tick({ label, value, onPress }: TickProps): ReactElement {
+  return (
+    <Touchable role="checkbox" aria-label={label} aria-checked={value} onPress={onPress} style={styles.target}>
+      <Icon name={ticks[`${value}`]} />
+    </Touchable>
   );
+}
+
+export function SwitchRow({ value = false, onChange, ...row }: ToggleProps): ReactElement {
+  const track = <SwitchMark on={value} disabled={row.disabled} />;
   return (
     <ListRow {...asRow(row)} role="switch" aria-checked={value} trailing={track} onPress={() => onChange(!value)} />
   );
@@ -59,9 +73,7 @@ interface RadioRowProps extends ChoiceRowProps {
 }
 
 function RadioRow({ selected, onPress, ...row }: RadioRowProps): ReactElement {
-  const mark = (
-    <Icon inline name={selected ? 'radio-button-on' : 'radio-button-off'} tone={row.disabled ? 'disabled' : 'plain'} />
-  );
+  const mark = <RadioMark on={selected} disabled={row.disabled} />;
   return <ListRow {...asRow(row)} role="radio" aria-checked={selected} leading={mark} onPress={onPress} />;
 }
 
@@ -90,15 +102,5 @@ export function RadioGroup<Value>({ label, options, value, onChange }: ChoicePro
 }
 
 const styles = StyleSheet.create({
-  track: { width: sizes.target, padding: space.xs, borderRadius: radii.round, backgroundColor: colors.disabled },
-  on: { alignItems: 'flex-end', backgroundColor: colors.olive },
-  disabled: { backgroundColor: colors.rule },
-  thumb: {
-    width: sizes.badge,
-    height: sizes.badge,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.white,
-  },
+  target: { width: sizes.target, height: sizes.target, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import { sizes } from '@sesafar/design-tokens';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '@/contexts/services';
 import type { DatePickerProps } from '@/platform/types/date-picker';
@@ -11,20 +11,16 @@ type DateFieldProps = Omit<FieldProps, 'disabled'> &
 
 export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactElement {
   const { DatePicker } = useServices();
-  const [focused, setFocused] = useState(false);
   return (
     <Field {...field}>
-      <FieldBox error={field.error} focused={focused}>
-        <Row
-          grow
-          paddingX="md"
-          style={styles.control}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-        >
-          <DatePicker label={field.label} value={value ?? undefined} onChange={onChange} min={min} max={max} />
-        </Row>
-      </FieldBox>
+      <FieldBox
+        error={field.error}
+        render={({ onFocus, onBlur }) => (
+          <Row grow paddingX="md" style={styles.control} onFocus={onFocus} onBlur={onBlur}>
+            <DatePicker label={field.label} value={value ?? undefined} onChange={onChange} min={min} max={max} />
+          </Row>
+        )}
+      />
     </Field>
   );
 }

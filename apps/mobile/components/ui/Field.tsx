@@ -1,6 +1,7 @@
-import { colors, radii, sizes, space, strokes } from '@sesafar/design-tokens';
-import type { ReactElement, ReactNode } from 'react';
+import { colors, sizes, space, strokes } from '@sesafar/design-tokens';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { IconText } from './IconText';
 import { Column } from './Layout';
@@ -46,26 +47,39 @@ export function Field({
   );
 }
 
-interface FieldBoxProps extends Pick<FieldProps, 'error' | 'disabled'> {
-  focused?: boolean;
-  children: ReactNode;
+export interface FieldBoxProps extends Omit<TextInputProps, 'error' | 'onFocus' | 'onBlur'>, Pick<FieldProps, 'error'> {
+  /** Draws what is inside the outline, from the props that Paper has made for a text input. */
+  render: NonNullable<TextInputProps['render']>;
+  /** With round ends, for writing a message. */
+  round?: boolean;
+  onBlur?: () => void;
 }
 
-/** The outline that every input shares. */
-export function FieldBox({ error, disabled, focused, children }: FieldBoxProps): ReactElement {
-  const onOlive = useOnOlive();
+/** Paper's outlined input, which every field shares. */
+export function FieldBox({ error, round, render, onBlur, ...input }: FieldBoxProps): ReactElement {
+  const edge = useOnOlive() ? colors.gold : colors.olive;
+  const [focused, setFocused] = useState(false);
   return (
-    <View
-      style={[
-        styles.box,
-        onOlive && styles.onOlive,
-        focused && styles.focused,
-        Boolean(error) && styles.wrong,
-        disabled && styles.disabled,
-      ]}
-    >
-      <OnOlive value={false}>{children}</OnOlive>
-    </View>
+    <TextInput
+      mode="outlined"
+      dense
+      error={Boolean(error)}
+      textColor={colors.text}
+      outlineColor={edge}
+      activeOutlineColor={edge}
+      outlineStyle={[styles.box, round && styles.round, focused && styles.focused, input.disabled && styles.disabled]}
+      {...input}
+      onFocus={() => setFocused(true)}
+      onBlur={() => {
+        setFocused(false);
+        onBlur?.();
+      }}
+      render={(props) => (
+        <View style={styles.inside}>
+          <OnOlive value={false}>{render(props)}</OnOlive>
+        </View>
+      )}
+    />
   );
 }
 
@@ -79,39 +93,35 @@ interface PickerFieldProps extends FieldProps {
 
 /** A field that opens something to choose from. */
 export function PickerField({ text, placeholder, icon, onPress, trailing, ...field }: PickerFieldProps): ReactElement {
+  const chosen = (
+    <>
+      <Touchable
+        aria-label={`${field.label}: ${text ?? placeholder}`}
+        disabled={field.disabled}
+        onPress={onPress}
+        style={styles.picker}
+      >
+        <Text grow tone={text ? 'plain' : 'muted'}>
+          {text ?? placeholder}
+        </Text>
+        {!trailing && <Icon name={icon} />}
+      </Touchable>
+      {trailing}
+    </>
+  );
   return (
     <Field {...field}>
-      <FieldBox error={field.error} disabled={field.disabled}>
-        <Touchable
-          aria-label={`${field.label}: ${text ?? placeholder}`}
-          disabled={field.disabled}
-          onPress={onPress}
-          style={styles.picker}
-        >
-          <Text grow tone={text ? 'plain' : 'muted'}>
-            {text ?? placeholder}
-          </Text>
-          {!trailing && <Icon name={icon} />}
-        </Touchable>
-        {trailing}
-      </FieldBox>
+      <FieldBox error={field.error} disabled={field.disabled} render={() => chosen} />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.control,
-    borderWidth: strokes.outline,
-    borderColor: colors.olive,
-    backgroundColor: colors.white,
-  },
-  onOlive: { borderColor: colors.gold },
+  box: { borderWidth: strokes.outline, backgroundColor: colors.white },
+  round: { borderRadius: sizes.target / 2 },
   focused: { outlineColor: colors.gold, outlineStyle: 'solid', outlineWidth: strokes.outline },
-  wrong: { borderColor: colors.wrong },
   disabled: { borderColor: colors.rule, backgroundColor: colors.paper },
+  inside: { flexDirection: 'row', alignItems: 'center', padding: strokes.outline },
   picker: {
     flex: 1,
     flexDirection: 'row',

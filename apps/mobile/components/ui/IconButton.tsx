@@ -1,12 +1,12 @@
-import { colors, type IconSize, radii, sizes, space } from '@sesafar/design-tokens';
+import { colors, type IconSize, radii, sizes } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
+import { CornerBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { useOnOlive } from './OnOlive';
-import { shortCount } from './Tag';
-import { Text } from './Text';
 import type { Tone } from './tones';
-import { Touchable } from './Touchable';
+import { useDimming } from './use-dimming';
 
 const grounds = { plain: colors.clear, cream: colors.cream, white: colors.white, solid: colors.olive };
 
@@ -35,35 +35,31 @@ export function IconButton({
   const onOlive = useOnOlive();
   const light = variant === 'solid' || (variant === 'plain' && onOlive);
   const ink = tone ?? (light ? 'inverse' : 'plain');
+  const [pressProps, dimmed] = useDimming();
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={styles.target}>
-      <View style={[styles.face, { backgroundColor: grounds[variant] }]}>
-        <Icon name={icon} size={size} tone={disabled ? 'disabled' : ink} />
-      </View>
-      {count > 0 && (
-        <View style={styles.count}>
-          <Text variant="caption" strong maxScale={1}>
-            {shortCount(count)}
-          </Text>
-        </View>
+    <PaperIconButton
+      accessibilityLabel={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      {...pressProps}
+      icon={() => (
+        <>
+          <Icon name={icon} size={size} tone={disabled ? 'disabled' : ink} />
+          {count > 0 && <CornerBadge count={count} />}
+        </>
       )}
-    </Touchable>
+      containerColor={grounds[variant]}
+      borderless={false}
+      hitSlop={0}
+      style={[styles.disc, dimmed]}
+      contentStyle={styles.target}
+    />
   );
 }
 
-const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round } as const;
+const aroundDisc = (sizes.target - sizes.disc) / 2;
 
 const styles = StyleSheet.create({
-  target: { ...centred, width: sizes.target, height: sizes.target },
-  face: { ...centred, width: sizes.disc, height: sizes.disc },
-  count: {
-    ...centred,
-    position: 'absolute',
-    top: space.xxs,
-    right: 0,
-    minWidth: sizes.badge,
-    height: sizes.badge,
-    paddingHorizontal: space.xs,
-    backgroundColor: colors.cream,
-  },
+  disc: { width: sizes.disc, height: sizes.disc, margin: aroundDisc, borderRadius: radii.round, overflow: 'visible' },
+  target: { width: sizes.target, height: sizes.target, margin: -aroundDisc, borderRadius: radii.round },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { Badge } from './Badge';
 import { Card } from './Card';
 import { IconDisc } from './Disc';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
-import { shortCount, Tag } from './Tag';
 import { Text } from './Text';
 import type { Signal } from './tones';
 
@@ -20,19 +20,12 @@ interface IconTileProps extends ShortcutProps {
 }
 
 /** A door to another screen, for a `Grid`. */
-export function IconTile({
-  icon,
-  title,
-  subtitle,
-  count = 0,
-  countTone = 'solid',
-  onPress,
-}: IconTileProps): ReactElement {
+export function IconTile({ icon, title, subtitle, count = 0, countTone, onPress }: IconTileProps): ReactElement {
   return (
     <Card variant="outlined" fill onPress={onPress} aria-label={subtitle ? `${title}, ${subtitle}` : title}>
       <Row justify="between">
         <IconDisc icon={icon} />
-        {count > 0 && <Tag label={shortCount(count)} tone={countTone} />}
+        <Badge count={count} tone={countTone} />
       </Row>
       <Column gap="xxs">
         <Text variant="label">{title}</Text>

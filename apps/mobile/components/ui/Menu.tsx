@@ -1,11 +1,12 @@
 import { colors, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
 import { Fragment, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { List } from 'react-native-paper';
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Drawer, Sheet, type SheetProps } from './Sheet';
-import { shortCount, Tag } from './Tag';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { useDimming } from './use-dimming';
 
 export interface MenuItem {
   label: string;
@@ -21,18 +22,24 @@ export interface MenuItem {
 
 function MenuRow({ label, icon, onPress, count = 0, current, danger }: MenuItem): ReactElement {
   const tone = danger ? 'wrong' : 'plain';
+  const [pressProps, dimmed] = useDimming();
   return (
-    <Touchable
+    <List.Item
+      role="button"
       aria-current={current ? 'page' : undefined}
-      onPress={onPress}
-      style={[styles.row, current && styles.current]}
-    >
-      <Icon name={icon} tone={tone} />
-      <Text variant="label" tone={tone} grow>
-        {label}
-      </Text>
-      {count > 0 && <Tag label={shortCount(count)} tone="solid" />}
-    </Touchable>
+      onPress={() => onPress()}
+      {...pressProps}
+      left={() => <Icon name={icon} tone={tone} />}
+      title={() => (
+        <Text variant="label" tone={tone}>
+          {label}
+        </Text>
+      )}
+      right={() => <Badge count={count} />}
+      style={[styles.item, current && styles.current, dimmed]}
+      containerStyle={styles.row}
+      contentStyle={styles.words}
+    />
   );
 }
 
@@ -86,15 +93,15 @@ export function SideMenu({ label, items }: { label: string; items: readonly Menu
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+  item: {
+    justifyContent: 'center',
     minHeight: sizes.target,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.md,
     borderRadius: radii.control,
   },
+  row: { alignItems: 'center', gap: space.md, marginVertical: 0 },
+  words: { paddingLeft: 0 },
   current: { backgroundColor: colors.cream },
   group: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
   side: {

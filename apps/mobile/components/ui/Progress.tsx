@@ -1,6 +1,7 @@
 import { colors, radii, sizes } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -47,21 +48,24 @@ export function ProgressSteps({ label, done, total, names }: ProgressStepsProps)
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
   const percent = Math.round(100 * Math.min(1, Math.max(0, fraction)));
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.bar}
-    >
-      <View style={[styles.bar, styles.done, { width: `${percent}%` }]} />
+    // In a browser, Paper's bar takes the whole height of its parent.
+    <View style={styles.bar}>
+      <PaperProgressBar
+        progress={percent / 100}
+        aria-label={label}
+        aria-busy={false}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.bar}
+        fillStyle={styles.fill}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { height: sizes.progress, borderRadius: radii.round, backgroundColor: colors.rule },
+  fill: { borderRadius: radii.round },
   done: { backgroundColor: colors.olive },
 });

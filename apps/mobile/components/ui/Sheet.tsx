@@ -1,7 +1,8 @@
 import { colors, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
@@ -10,6 +11,7 @@ import { Column, Row } from './Layout';
 import { Motion } from './Motion';
 import { OnOlive } from './OnOlive';
 import { Text } from './Text';
+import { useKeyboardHeight } from './use-keyboard-height';
 import { useWide } from './use-wide';
 
 export interface SheetProps {
@@ -27,47 +29,67 @@ export interface SheetProps {
 
 type OverlayProps = SheetProps & { placement: 'bottom' | 'centre' | 'side'; asks?: boolean };
 
-function Overlay({ placement, asks, title, onClose, children, footer, tall, broad }: OverlayProps): ReactElement {
+/** Shares of the window. */
+const DIALOG_WIDTH = 0.92;
+const DRAWER_WIDTH = 0.9;
+const AROUND_DIALOG = 0.06;
+const ABOVE_SHEET = 0.1;
+
+/** Paper keeps it below the status bar, whose light icons would be lost on white. */
+function Panel({ placement, tall, broad, onClose, children }: OverlayProps): ReactElement {
   const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
-  const shift = placement === 'side' ? 'translateX' : 'translateY';
-  const safeArea = {
-    paddingTop: placement === 'side' ? insets.top : 0,
-    paddingBottom: placement === 'centre' ? 0 : insets.bottom,
+  const window = useWindowDimensions();
+  const height = window.height - useKeyboardHeight();
+  // In points, since on iOS Paper splits a style between two views, and a percentage would be of the wrong one.
+  const measures = {
+    bottom: { marginTop: height * ABOVE_SHEET, paddingBottom: insets.bottom },
+    centre: {
+      width: Math.min(window.width * DIALOG_WIDTH, broad ? widths.reading : widths.form),
+      marginVertical: height * AROUND_DIALOG,
+    },
+    side: { width: Math.min(window.width * DRAWER_WIDTH, widths.drawer), paddingBottom: insets.bottom },
   };
+  return (
+    <Modal
+      visible
+      onDismiss={onClose}
+      overlayAccessibilityLabel={t('returnToPage')}
+      style={placement !== 'centre' && styles.toTheFoot}
+      contentContainerStyle={[styles.panel, styles[placement], measures[placement], tall && styles.tall]}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+function Overlay(props: OverlayProps): ReactElement {
+  const { placement, asks, title, onClose, children, footer } = props;
+  const { t } = useTranslation('kit');
+  const shift = placement === 'side' ? 'translateX' : 'translateY';
 
   return (
     <Layer label={title} mayCloseParent={asks} onClose={onClose}>
       <OnOlive value={false}>
-        <AboveKeyboard
-          style={[
-            styles.screen,
-            placement === 'centre' && styles.centred,
-            placement !== 'side' && { paddingTop: insets.top },
-          ]}
-        >
+        <AboveKeyboard style={styles.screen}>
+          <Motion from={{ opacity: 0 }} to={{ opacity: 1 }} style={styles.scrim} />
           <Motion
-            from={{ opacity: 0 }}
-            to={{ opacity: 1 }}
-            style={styles.scrim}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
-          <Motion
-            style={[styles.panel, styles[placement], safeArea, tall && styles.tall, broad && styles.broad]}
             from={{ transform: `${shift}(${sizes.target}px)` }}
             to={{ transform: `${shift}(0px)` }}
+            style={styles.fill}
           >
-            <Row style={styles.head}>
-              <Text variant="heading" level={2} grow>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('close')} onPress={onClose} />
-            </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+            <Panel {...props}>
+              <Row style={styles.head}>
+                <Text variant="heading" level={2} grow>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('close')} onPress={onClose} />
+              </Row>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+              {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+            </Panel>
           </Motion>
         </AboveKeyboard>
       </OnOlive>
@@ -93,27 +115,25 @@ export function Dialog(props: SheetProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
-  centred: { justifyContent: 'center' },
+  fill: { flex: 1 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  panel: { flexShrink: 1, borderColor: colors.olive, backgroundColor: colors.white },
+  toTheFoot: { justifyContent: 'flex-end', marginBottom: 0 },
+  panel: {
+    flexShrink: 1,
+    maxHeight: '100%',
+    borderColor: colors.olive,
+    backgroundColor: colors.white,
+    shadowOpacity: 0,
+  },
   bottom: {
-    maxHeight: '90%',
     borderWidth: strokes.outline,
     borderBottomWidth: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  centre: {
-    alignSelf: 'center',
-    width: '92%',
-    maxWidth: widths.form,
-    maxHeight: '88%',
-    borderWidth: strokes.outline,
-    borderRadius: radii.sheet,
-  },
-  side: { flexGrow: 1, alignSelf: 'flex-end', width: '90%', maxWidth: widths.drawer, borderLeftWidth: strokes.outline },
-  tall: { height: '88%' },
-  broad: { maxWidth: widths.reading },
+  centre: { alignSelf: 'center', borderWidth: strokes.outline, borderRadius: radii.sheet },
+  side: { height: '100%', alignSelf: 'flex-end', borderLeftWidth: strokes.outline },
+  tall: { height: '100%' },
   head: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   footer: {

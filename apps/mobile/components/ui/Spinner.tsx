@@ -1,7 +1,7 @@
 import { type IconSize, iconSizes } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { type Tone, toneColors } from './tones';
 
 export function Spinner({ size = 'md', tone = 'olive' }: { size?: IconSize; tone?: Tone }): ReactElement {

@@ -1,7 +1,9 @@
-import { colors, radii, sizes, space, strokes } from '@sesafar/design-tokens';
+import { colors, radii, sizes, space, strokes, typeScale } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { DataTable } from 'react-native-paper';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 // Left out of the kit's index, so that Paper's table loads with the consoles and not with a pilgrim's first page.
 
@@ -59,6 +61,31 @@ export function TableCell({ width, fixed, numeric, ...rest }: TableCellProps): R
   );
 }
 
+interface TableTitleProps extends Pick<TableCellProps, 'width' | 'numeric'> {
+  title: string;
+  /** Set on the column that the rows are sorted by. */
+  descending?: boolean;
+  onSort?: () => void;
+}
+
+export function TableTitle({ title, descending, onSort, ...cell }: TableTitleProps): ReactElement {
+  const sorted = descending !== undefined && { 'aria-sort': descending ? 'descending' : 'ascending' };
+  const words = <Text variant="label">{title}</Text>;
+  return (
+    <TableCell role="columnheader" {...cell} {...sorted}>
+      {onSort ? (
+        <DataTable.Title role="button" numberOfLines={0} onPress={onSort} style={styles.title} textStyle={styles.words}>
+          {words}
+        </DataTable.Title>
+      ) : (
+        words
+      )}
+      {/* Paper's own arrow comes from Material's icon font. */}
+      {sorted && <Icon name={descending ? 'arrow-up' : 'arrow-down'} size="sm" />}
+    </TableCell>
+  );
+}
+
 const styles = StyleSheet.create({
   table: {
     flexShrink: 1,
@@ -76,6 +103,17 @@ const styles = StyleSheet.create({
     borderTopWidth: strokes.hairline,
     borderTopColor: colors.rule,
   },
+  // It reaches over the arrow beside it, which can then be pressed too.
+  title: {
+    flex: -1,
+    zIndex: 1,
+    paddingRight: space.xl,
+    marginRight: -space.xl,
+    minHeight: sizes.target,
+    alignItems: 'center',
+    paddingVertical: 0,
+  },
+  words: { maxHeight: '100%', lineHeight: typeScale.caption.lineHeight },
   marked: { backgroundColor: colors.pale },
   cells: { flexDirection: 'row' },
   cell: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

@@ -1,23 +1,21 @@
 import { colors, sizes, space, typeScale } from '@sesafar/design-tokens';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { Field, FieldBox, type FieldProps } from './Field';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Field, FieldBox, type FieldBoxProps, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { useTextScale } from './use-text-scale';
 
 export interface TextFieldProps
-  extends FieldProps, Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'onBlur' | 'onFocus'> {
+  extends FieldProps, Omit<FieldBoxProps, 'label' | 'value' | 'onChange' | 'onChangeText' | 'render'> {
   value: string | null | undefined;
   onChange: (text: string) => void;
-  onBlur?: () => void;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Large, spaced and centred, for a sign-in code. */
   code?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -25,11 +23,9 @@ export function TextField({
   hideLabel,
   hint,
   error,
-  disabled,
   grow,
   value,
   onChange,
-  onBlur,
   icon,
   leading,
   trailing,
@@ -37,40 +33,43 @@ export function TextField({
   style,
   ...input
 }: TextFieldProps): ReactElement {
-  const [focused, setFocused] = useState(false);
   const fontSize = typeScale[code ? 'total' : 'body'].fontSize * useTextScale();
   const lead = leading ?? (icon && <Icon name={icon} />);
   return (
     <Field {...{ label, hideLabel, hint, error, grow }}>
-      <FieldBox {...{ error, disabled, focused }}>
-        {lead ? <View style={styles.leading}>{lead}</View> : null}
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          readOnly={disabled}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.olive}
-          // A field grows with its text. iOS lifts it above the keyboard only if it does not scroll by itself.
-          scrollEnabled={false}
-          {...input}
-          value={value ?? ''}
-          onChangeText={onChange}
-          onFocus={() => setFocused(true)}
-          onBlur={() => {
-            setFocused(false);
-            onBlur?.();
-          }}
-          style={[
-            styles.input,
-            { fontSize },
-            Boolean(lead) && styles.led,
-            input.multiline && styles.multiline,
-            code && styles.code,
-            style,
-          ]}
-        />
-        {trailing}
-      </FieldBox>
+      <FieldBox
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        error={error}
+        cursorColor={colors.olive}
+        // Lifts Paper's limit of one and a half times.
+        maxFontSizeMultiplier={0}
+        // A field grows with its text. iOS lifts it above the keyboard only if it does not scroll by itself.
+        scrollEnabled={false}
+        {...input}
+        value={value ?? ''}
+        onChangeText={onChange}
+        render={(props) => (
+          <>
+            {lead ? <View style={styles.leading}>{lead}</View> : null}
+            <TextInput
+              {...props}
+              placeholderTextColor={colors.muted}
+              // Paper would measure it for a floating label, and fix its height.
+              onLayout={input.onLayout}
+              style={[
+                styles.input,
+                { fontSize },
+                Boolean(lead) && styles.led,
+                input.multiline && styles.multiline,
+                code && styles.code,
+                style,
+              ]}
+            />
+            {trailing}
+          </>
+        )}
+      />
     </Field>
   );
 }

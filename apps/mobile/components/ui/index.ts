@@ -1,6 +1,7 @@
 export * from './AboveKeyboard';
 export * from './ActionButton';
 export * from './ArabicText';
+export * from './Badge';
 export * from './Banner';
 export * from './BarChart';
 export * from './BelowTheFold';

@@ -1,6 +1,7 @@
 export const kit = {
   back: 'Back',
   close: 'Close',
+  returnToPage: 'Return to the page',
   notNow: 'Not now',
   choose: 'Choose',
   switchTo: 'Switch to',

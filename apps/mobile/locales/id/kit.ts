@@ -3,6 +3,7 @@ import type { kit as en } from '../en/kit';
 export const kit: typeof en = {
   back: 'Kembali',
   close: 'Tutup',
+  returnToPage: 'Kembali ke halaman',
   notNow: 'Nanti saja',
   choose: 'Pilih',
   switchTo: 'Pindah ke',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Animated, { type CSSStyle, useReducedMotion } from 'react-native-reanimated';
+import Animated, { type CSSStyle } from 'react-native-reanimated';
 import type { MotionProps } from '../types/motion';
 
 export function Motion({ from, to, repeats, durationMs, style, ...view }: MotionProps): ReactElement {
@@ -11,5 +11,5 @@ export function Motion({ from, to, repeats, durationMs, style, ...view }: Motion
         animationDirection: 'alternate',
       }
     : { transitionProperty: ['opacity', 'marginTop', 'transform'], transitionDuration: `${durationMs}ms` };
-  return <Animated.View {...view} style={[style, to, !useReducedMotion() && moving]} />;
+  return <Animated.View {...view} style={[style, to, durationMs > 0 && moving]} />;
 }

@@ -2,12 +2,10 @@ import { sizes, space } from '@sesafar/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text, Touchable, useEnlargement } from '@/components/ui';
-import { Table, TableCell, TableHead, TableRow } from '@/components/ui/Table';
-import { ColumnHeading } from './ColumnHeading';
+import { Text, Tick, Touchable, useEnlargement } from '@/components/ui';
+import { Table, TableCell, TableHead, TableRow, TableTitle } from '@/components/ui/Table';
 import type { Sorting, TableColumn } from './columns';
 import { type MoreRows, Pager, usePaging } from './Pager';
-import { Tick } from './Tick';
 import type { Selection } from './use-selection';
 
 interface DeskTableProps<Item> extends Partial<Sorting> {
@@ -40,6 +38,12 @@ export function DeskTable<Item extends { id: string }>(props: DeskTableProps<Ite
   const minWidth = columns.reduce((sum, { width }) => sum + width, space.md + (selection ? sizes.target : 0));
   const listKey = JSON.stringify([filterKey, sort]);
   const paging = usePaging(items.length, listKey, more);
+
+  function drawTitle({ key, title, width, numeric, sortBy }: TableColumn<Item>): ReactElement {
+    const descending = sort?.key === key ? sort.descending : undefined;
+    const turn = sortBy && onSort && (() => onSort({ key, descending: descending === false }));
+    return <TableTitle key={key} {...{ title, width, numeric, descending }} onSort={turn} />;
+  }
 
   const drawRow = (item: Item): ReactElement => (
     <TableRow key={item.id} marked={item.id === openId} onPress={onOpen && (() => onOpen(item))}>
@@ -81,9 +85,7 @@ export function DeskTable<Item extends { id: string }>(props: DeskTableProps<Ite
                 <Tick label={t('chooseAll')} value={selection.all} onPress={selection.toggleAll} />
               </TableCell>
             )}
-            {columns.map((column) => (
-              <ColumnHeading key={column.key} column={column} sort={sort} onSort={onSort} />
-            ))}
+            {columns.map(drawTitle)}
           </TableHead>
           <ScrollView
             key={`${listKey}${paging.from}`}

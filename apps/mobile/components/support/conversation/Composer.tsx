@@ -1,10 +1,12 @@
-import { colors, sizes, space, strokes, typeScale } from '@sesafar/design-tokens';
+import { colors, sizes, space, strokes } from '@sesafar/design-tokens';
 import { MAX_MESSAGE_LENGTH } from '@sesafar/rules';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
-import { ContentWidth, IconButton, Row, Text, useTextScale, useWide } from '@/components/ui';
+import { Platform, StyleSheet, type TextInputKeyPressEvent, View } from 'react-native';
+import { ContentWidth, IconButton, Row, Text, TextField, useWide } from '@/components/ui';
 import { editReplyDraft, useReplyDrafts } from '@/stores/reply-drafts';
+
+const ONE_LINE = sizes.target - 2 * strokes.outline;
 
 interface ComposerProps {
   /** The chat or ticket whose draft this edits. */
@@ -20,10 +22,8 @@ interface ComposerProps {
 export function Composer({ id, label, onSend, busy, children }: ComposerProps): ReactElement {
   const { t } = useTranslation(['chat', 'errors']);
   const draft = useReplyDrafts(({ drafts }) => drafts[id] ?? '');
-  const [focused, setFocused] = useState(false);
   const [textHeight, setTextHeight] = useState(0);
   const atDesk = useWide();
-  const fontSize = typeScale.body.fontSize * useTextScale();
   const text = draft.trim();
   const tooLong = text.length > MAX_MESSAGE_LENGTH;
   const canSend = text !== '' && !tooLong && !busy;
@@ -46,29 +46,24 @@ export function Composer({ id, label, onSend, busy, children }: ComposerProps): 
         )}
         <Row gap="xs" align="end">
           <Row gap="none">{children}</Row>
-          <TextInput
+          <TextField
+            grow
+            round
             multiline
-            aria-label={label}
+            scrollEnabled
+            hideLabel
+            label={label}
             placeholder={label}
-            placeholderTextColor={colors.muted}
-            cursorColor={colors.olive}
             readOnly={busy}
             value={draft}
-            onChangeText={(typed) => editReplyDraft(id, () => typed)}
+            onChange={(typed) => editReplyDraft(id, () => typed)}
             onKeyPress={sendOnEnter}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
             // A phone's field grows with its text by itself.
             {...(Platform.OS === 'web' && {
               rows: 1,
               onContentSizeChange: ({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height),
             })}
-            style={[
-              styles.input,
-              { fontSize },
-              draft !== '' && { minHeight: Math.min(Math.max(sizes.target, textHeight), sizes.hero) },
-              focused && styles.focused,
-            ]}
+            style={[styles.input, draft !== '' && { minHeight: Math.min(Math.max(ONE_LINE, textHeight), sizes.hero) }]}
           />
           <IconButton
             icon="send"
@@ -86,18 +81,5 @@ export function Composer({ id, label, onSend, busy, children }: ComposerProps): 
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: strokes.outline, borderColor: colors.olive, backgroundColor: colors.white },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.target,
-    maxHeight: sizes.hero,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    paddingBottom: space.md,
-    borderRadius: sizes.target / 2,
-    borderWidth: strokes.outline,
-    borderColor: colors.olive,
-    color: colors.text,
-  },
-  focused: { outlineColor: colors.gold, outlineStyle: 'solid', outlineWidth: strokes.outline },
+  input: { minHeight: ONE_LINE, maxHeight: sizes.hero, paddingHorizontal: space.lg },
 });
