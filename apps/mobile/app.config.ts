@@ -3,6 +3,9 @@ import 'tsx/cjs';
 import { colors } from '@sesafar/design-tokens';
 import { APP_ID, APP_SCHEME, APP_VERSION } from '@sesafar/rules';
 import type { ExpoConfig } from 'expo/config';
+import { buildNumber } from './config/build-number';
+import { privacyManifests } from './config/privacy-manifest';
+import { withTextAdvances } from './config/with-text-advances';
 import { permissionReasons } from './locales/permission-reasons';
 
 /** The site that links in e-mails, shares and QR codes lead to. A phone opens only an https one in the app. */
@@ -14,10 +17,15 @@ const adhanFile = adhanPath?.split(/[\\/]/).at(-1);
 if (adhanPath && !/^[a-z][a-z\d_]*\.wav$/.test(adhanFile ?? ''))
   throw new Error('ADHAN_FILE must be a .wav file named in small letters, digits and _, such as /sounds/adhan.wav');
 
+const build = buildNumber(APP_VERSION, process.env.BUILD_NUMBER);
+
+/** Android cuts the splash picture to a circle of 192 dp. */
+const SPLASH_SEAL_WIDTH = 184;
+
 /** `folder` is this folder as seen from the Expo project that uses the settings. */
 export function appConfig(folder: string): ExpoConfig {
   const image = (name: string): string => `${folder}/assets/images/${name}.png`;
-  return {
+  return withTextAdvances({
     name: 'Sesafar',
     slug: 'sesafar',
     scheme: APP_SCHEME,
@@ -30,13 +38,18 @@ export function appConfig(folder: string): ExpoConfig {
     locales: { id: { ios: permissionReasons.id }, en: { ios: permissionReasons.en } },
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: String(build),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: { ...permissionReasons.en },
+      privacyManifests,
+      // Lets the reminder for Fajr sound through Sleep Focus.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     },
     android: {
       package: APP_ID,
+      versionCode: build,
       // The device's cache holds passport numbers, which do not belong in a cloud backup.
       allowBackup: false,
       // Without it Android may hold a prayer reminder back for many minutes.
@@ -49,13 +62,17 @@ export function appConfig(folder: string): ExpoConfig {
         category: ['BROWSABLE', 'DEFAULT'],
         data: { scheme: 'https', host },
       })),
-      adaptiveIcon: { foregroundImage: image('adaptive-icon'), backgroundColor: colors.olive },
+      adaptiveIcon: {
+        foregroundImage: image('adaptive-icon'),
+        monochromeImage: image('monochrome-icon'),
+        backgroundColor: colors.olive,
+      },
     },
     web: { output: 'single', favicon: image('favicon'), lang: 'id', themeColor: colors.olive },
     extra: { adhanFile },
     plugins: [
       ['expo-router', { sitemap: false }],
-      ['expo-splash-screen', { image: image('splash'), imageWidth: 200, backgroundColor: colors.olive }],
+      ['expo-splash-screen', { image: image('splash'), imageWidth: SPLASH_SEAL_WIDTH, backgroundColor: colors.olive }],
       ['expo-localization', { supportedLocales: ['id', 'en'], supportsRTL: false }],
       [
         'react-native-maps',
@@ -75,7 +92,7 @@ export function appConfig(folder: string): ExpoConfig {
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-image-picker', { microphonePermission: false }],
     ],
-  };
+  });
 }
 
 export default appConfig('.');
