@@ -1,6 +1,6 @@
 import { type ColorName, colors, type Space, space, strokes } from '@sesafar/design-tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider as PaperDivider } from 'react-native-paper';
 import { stylesOf } from './styles-of';
 
@@ -62,8 +62,14 @@ export function Column({
   );
 }
 
-export function Row({ wrap, style, ...rest }: BoxProps & { wrap?: boolean }): ReactElement {
-  return <Column gap="sm" align="center" {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row({ wrap, style, children, ...rest }: BoxProps & { wrap?: boolean }): ReactElement {
+  return (
+    <Column gap="sm" align="center" {...rest} style={[styles.row, wrap && styles.wrap, style]}>
+      {children}
+      {/* Yoga gives a row's only flexible child a basis of 0, so that the row never wraps. With this it has two. */}
+      {wrap && Platform.OS !== 'web' && <View style={styles.unseen} />}
+    </Column>
+  );
 }
 
 export function Divider({ strong }: { strong?: boolean }): ReactElement {
@@ -75,6 +81,7 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+  unseen: { display: 'none', flexShrink: 1 },
   hairline: { height: strokes.hairline, backgroundColor: colors.rule },
   outline: { height: strokes.outline, backgroundColor: colors.olive },
 });

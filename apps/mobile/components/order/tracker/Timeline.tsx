@@ -20,7 +20,7 @@ function Mark({ state }: Pick<TimelineStep, 'state'>): ReactElement {
 function Step({ step, next }: { step: TimelineStep; next: TimelineStep | undefined }): ReactElement {
   return (
     <Row role="listitem" aria-current={step.state === 'current' ? 'step' : undefined} gap="md" align="stretch">
-      <Column gap="none" align="center">
+      <Column gap="none" align="center" style={styles.rail}>
         <Mark state={step.state} />
         {next && <View style={[styles.line, next.state !== 'upcoming' && styles.travelled]} />}
       </Column>
@@ -86,6 +86,8 @@ const styles = StyleSheet.create({
   stopped: { backgroundColor: colors.wrong },
   upcoming: { borderWidth: strokes.outline, borderColor: colors.disabled },
   dot: { width: space.sm, height: space.sm, borderRadius: radii.round, backgroundColor: colors.white },
+  // On a phone the line would otherwise sink behind the page's own ground.
+  rail: { isolation: 'isolate' },
   line: { flex: 1, width: strokes.outline, backgroundColor: colors.rule, zIndex: -1 },
   travelled: { backgroundColor: colors.olive },
   words: { paddingTop: space.xxs },

@@ -40,7 +40,7 @@ function Stop({ item: { source: part, date, kind, time }, last, onEdit }: StopPr
   return (
     <View role="listitem">
       <Frame {...(onPress && { onPress })} style={styles.stop}>
-        <Column gap="none" align="center">
+        <Column gap="none" align="center" style={styles.rail}>
           <View style={[styles.mark, !settled && styles.open]}>
             <Icon name={settled ? 'checkmark' : iconOf(part)} size="xs" tone="inverse" />
           </View>
@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.olive,
   },
   open: { outlineColor: colors.gold, outlineStyle: 'solid', outlineWidth: strokes.outline + strokes.hairline },
+  // On a phone the line would otherwise sink behind the page's own ground.
+  rail: { isolation: 'isolate' },
   line: { flex: 1, width: strokes.outline, backgroundColor: colors.rule, zIndex: -1 },
   travelled: { backgroundColor: colors.olive },
   words: { paddingTop: space.xxs },

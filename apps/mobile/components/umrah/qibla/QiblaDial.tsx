@@ -61,20 +61,24 @@ export function QiblaDial({ bearing, heading, facing = false }: QiblaDialProps):
   return (
     <View style={styles.frame}>
       {heading !== undefined && <Icon name="caret-down" size="xl" tone={facing ? 'good' : 'star'} />}
-      <Motion
-        accessible
-        role="img"
-        aria-label={t('bearing', { degrees: Math.round(bearing) % 360 })}
-        style={styles.dial}
-        to={{ transform: `rotate(${-(heading ?? 0)}deg)` }}
-      >
-        <Face bearing={bearing} facing={facing} />
-      </Motion>
+      <View style={styles.room}>
+        <Motion
+          accessible
+          role="img"
+          aria-label={t('bearing', { degrees: Math.round(bearing) % 360 })}
+          style={styles.dial}
+          to={{ transform: `rotate(${-(heading ?? 0)}deg)` }}
+        >
+          <Face bearing={bearing} facing={facing} />
+        </Motion>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', overflow: 'hidden' },
-  dial: { width: '100%', maxWidth: sizes.dial, aspectRatio: 1 },
+  // Two boxes, because Yoga works the height out before it applies maxWidth.
+  room: { width: '100%', maxWidth: sizes.dial },
+  dial: { width: '100%', aspectRatio: 1 },
 });
