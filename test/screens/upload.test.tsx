@@ -6,12 +6,14 @@ import { getDocumentAsync } from 'expo-document-picker';
 import {
   getPendingResultAsync,
   launchCameraAsync,
+  launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type PermissionResponse,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { UploadSheet } from '@/components/account/documents/UploadSheet';
 import { createAuth } from '@/lib/auth';
+import { i18n } from '@/lib/i18n';
 import { phoneServices } from '@/platform/phone';
 import { expireSession } from '@/stores/session';
 import { openSession } from '../stand-ins/fake-accounts';
@@ -21,17 +23,27 @@ import { aDocument, aUser } from '../stand-ins/records';
 import { letTimePass, press, renderApp, type } from './render-app';
 
 const mockResize = jest.fn();
+const mockBitmaps = { held: 0 };
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual<object>('expo-image-picker'),
   getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => {
   const picture = { width: 3000, height: 4000, saveAsync: () => Promise.resolve({ uri: 'file:///redrawn.jpg' }) };
-  const manipulate = () => ({ resize: mockResize, renderAsync: () => Promise.resolve(picture) });
+  function hold(bitmap: object): object {
+    mockBitmaps.held += 1;
+    return { ...bitmap, release: () => (mockBitmaps.held -= 1) };
+  }
+  const manipulate = (uri: string) =>
+    hold({
+      resize: mockResize,
+      renderAsync: async () => (uri.endsWith('hdr.heic') ? Promise.reject(new Error('Context lost')) : hold(picture)),
+    });
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
 });
 
@@ -82,6 +94,20 @@ test('a HEIC picture is sent as a smaller JPEG', async () => {
   await press('Upload');
   expect(mockResize).toHaveBeenCalledWith({ height: 2400 });
   expect(server.callsTo('uploadFile')).toMatchObject([{ input: { file: { name: 'paspor.jpg', type: 'image/jpeg' } } }]);
+});
+
+test('an HDR screenshot is taken from the library as a JPEG, and no bitmap is kept, even after a failure', async () => {
+  jest.mocked(launchImageLibraryAsync).mockImplementation(async (options) => {
+    const fileName = options?.preferredAssetRepresentationMode === 'compatible' ? 'hdr.jpeg' : 'hdr.heic';
+    return { canceled: false, assets: [{ uri: `file:///${fileName}`, fileName, width: 1206, height: 2622 }] };
+  });
+  offerFile('hdr.heic', 'image/heic', 900_000);
+  await openSheet('visa');
+  await press('Choose a file');
+  await screen.findByText(/^That file could not be opened/);
+  await press(i18n.t('choosePhoto', { ns: 'upload' }));
+  await screen.findByText('hdr.jpg');
+  expect(mockBitmaps.held).toBe(0);
 });
 
 test('a passport is sent only with its number and expiry date', async () => {

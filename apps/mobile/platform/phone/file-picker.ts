@@ -8,14 +8,34 @@ import type { FilePicker, PickedFile } from '../types/file-picker';
 const LONGEST_SIDE_PX = 2400;
 const JPEG_QUALITY = 0.85;
 
+/** Has iOS hand over a JPEG. expo-image-manipulator cannot draw the 10-bit HEIC of an HDR screenshot. */
+const fromLibrary: ImagePicker.ImagePickerOptions = {
+  preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+/** A camera's photo takes 50 to 200 MB when decoded, which would stay until JavaScript next collects its garbage. */
+async function releasing<Bitmap extends { release: () => void }, Result>(
+  bitmap: Bitmap,
+  work: (bitmap: Bitmap) => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work(bitmap);
+  } finally {
+    bitmap.release();
+  }
+}
+
 /** Every picture is drawn again whatever its name says, because the server cannot read HEIC. */
 async function toJpeg(uri: string, name: string): Promise<PickedFile> {
-  const picture = ImageManipulator.manipulate(uri);
-  const { width, height } = await picture.renderAsync();
-  if (Math.max(width, height) > LONGEST_SIDE_PX) {
-    picture.resize(width > height ? { width: LONGEST_SIDE_PX } : { height: LONGEST_SIDE_PX });
-  }
-  const saved = await (await picture.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const saved = await releasing(ImageManipulator.manipulate(uri), async (picture) => {
+    await releasing(await picture.renderAsync(), ({ width, height }) => {
+      if (Math.max(width, height) > LONGEST_SIDE_PX)
+        picture.resize(width > height ? { width: LONGEST_SIDE_PX } : { height: LONGEST_SIDE_PX });
+    });
+    return releasing(await picture.renderAsync(), (drawn) =>
+      drawn.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }),
+    );
+  });
   return {
     uri: saved.uri,
     name: `${name.replace(/\.\w+$/, '')}.jpg`,
@@ -47,10 +67,11 @@ export const filePicker: FilePicker = {
     const pending = await ImagePicker.getPendingResultAsync();
     return pending && 'assets' in pending ? firstPhoto(pending) : null;
   },
-  choosePhoto: async () => firstPhoto(await ImagePicker.launchImageLibraryAsync()),
+  choosePhoto: async () => firstPhoto(await ImagePicker.launchImageLibraryAsync(fromLibrary)),
 
   async choosePictures(limit) {
     const { assets } = await ImagePicker.launchImageLibraryAsync({
+      ...fromLibrary,
       allowsMultipleSelection: limit > 1,
       selectionLimit: limit,
       orderedSelection: true,
