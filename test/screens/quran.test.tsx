@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AppState } from 'react-native';
 import { useLocalPrefs } from '@/stores/local-prefs';
 import { speaker } from '../stand-ins/audio';
 import { createFakeServer } from '../stand-ins/fake-server';
@@ -58,6 +59,17 @@ test('it plays on from any ayah, from the device where that is saved, repeats, a
   await press('Play');
   await letTimePass(21_000);
   expect(screen.getByText(/^112:1 could not be played/)).toBeOnTheScreen();
+});
+
+test('leaving the app pauses the recitation, which is not then taken to have failed', async () => {
+  await withRecitation('/quran/112');
+  const listeners = jest.mocked(AppState.addEventListener).mockClear();
+  await press('Play from 112:2');
+  act(() => listeners.mock.calls.forEach(([, onChange]) => onChange('background')));
+  await letTimePass(21_000);
+  expect(speaker.sounding).toBe(false);
+  await press('Play');
+  expect([played(), speaker.sounding]).toEqual([['112002'], true]);
 });
 
 test('a dua from the Quran plays its ayahs, and leaving the screen stops it', async () => {

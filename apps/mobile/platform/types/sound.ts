@@ -7,4 +7,6 @@ export interface SoundProps {
   onProgress: () => void;
   onEnded: () => void;
   onFailed: () => void;
+  /** A phone silences an app that leaves the screen. */
+  onInterrupted: () => void;
 }

@@ -11,6 +11,7 @@ import { usePlaying } from '@/stores/recitation';
 const STALLED_AFTER_MS = 20 * SECOND_MS;
 
 const fail = (): void => usePlaying.setState({ status: 'failed' });
+const pause = (): void => usePlaying.setState({ status: 'paused' });
 
 /** Sounds an ayah, from the device if it is saved there. */
 export function Reciter({
@@ -40,5 +41,16 @@ export function Reciter({
     return () => failUnlessHeard.cancel();
   }, [failUnlessHeard, paused, turn]);
 
-  return source && <Sound {...source} paused={paused} onProgress={failUnlessHeard} onEnded={playOn} onFailed={fail} />;
+  return (
+    source && (
+      <Sound
+        {...source}
+        paused={paused}
+        onProgress={failUnlessHeard}
+        onEnded={playOn}
+        onFailed={fail}
+        onInterrupted={pause}
+      />
+    )
+  );
 }
