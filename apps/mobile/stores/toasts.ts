@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
 
 interface ToastOptions {
@@ -17,6 +18,8 @@ export const useToasts = create<Toasts>(() => ({ shownCount: 0, hostIds: [] }));
 /** Says briefly that something happened. It can be called from anywhere. */
 export function toast(message: string, options?: ToastOptions): void {
   useToasts.setState(({ shownCount }) => ({ current: { message, ...options }, shownCount: shownCount + 1 }));
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function dismissToast(): void {
