@@ -116,7 +116,15 @@ const notOnPhones = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/generated', '**/.expo', '.data', 'test-results', 'screenshots']),
+  globalIgnores([
+    '**/dist',
+    '**/generated',
+    '**/.expo',
+    '{apps/mobile,dev/app}/{android,ios}',
+    '.data',
+    'test-results',
+    'screenshots',
+  ]),
   js.configs.recommended,
   tseslint.configs.strict,
   {
@@ -136,6 +144,11 @@ export default defineConfig(
         {
           selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
           message: 'The product never asks whether it runs in development.',
+        },
+        {
+          selector:
+            'CallExpression:matches([callee.name=dayjs], [callee.property.name=/^(get(FullYear|Month|Date|Day|Hours|Minutes)|toLocale(Date|Time)String)$/])',
+          message: "A phone's JavaScript keeps its old time zone after a flight. Use lib/device-zone.ts, or dayjs.utc.",
         },
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',

@@ -1,9 +1,12 @@
 import { HOUR_MS, KAABA } from '@sesafar/rules';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { Platform } from 'react-native';
 import { haptics } from '@/lib/haptics';
 import { setPrefs } from '@/stores/local-prefs';
-import { notificationCentre } from '../stand-ins/notifications';
+import { lookAround } from '@/stores/session';
+import { notificationCentre, tapNotification } from '../stand-ins/notifications';
 import { sensors } from '../stand-ins/sensors';
 import { letTimePass, press, renderApp, type } from './render-app';
 
@@ -121,6 +124,7 @@ test('reminders are set weeks ahead, follow the place and the lead time, and can
   expect(waiting()).toHaveLength(50);
   expect(waiting()[0]).toMatchObject({
     title: 'Maghrib 17:54',
+    interruptionLevel: 'timeSensitive',
     body: 'Makkah · Saudi time (UTC+3)',
     at: new Date('2027-01-07T17:54+03:00'),
   });
@@ -136,6 +140,68 @@ test('reminders are set weeks ahead, follow the place and the lead time, and can
   await press('Turn off the Maghrib reminder');
   await letTimePass(1000);
   expect(waiting()).toEqual([]);
+});
+
+if (Platform.OS === 'android') {
+  test('without exact alarms the screen asks for them, and the reminders are set again once allowed', async () => {
+    const exact = (): unknown[] => [...new Set([...notificationCentre.waiting.values()].map(({ exact }) => exact))];
+    notificationCentre.exact = false;
+    setPrefs({ chosenPlace: makkah });
+    await renderApp({ link: '/umrah' });
+    await screen.findByRole('button', { name: 'Turn on the Maghrib reminder' });
+    expect(screen.queryByText('Reminders may ring late')).toBeNull();
+    await press('Turn on the Maghrib reminder');
+    await screen.findByText('Reminders may ring late');
+    expect(exact()).toEqual([false]);
+
+    jest.mocked(startActivityAsync).mockImplementationOnce(async () => {
+      notificationCentre.exact = true;
+      return { resultCode: -1 };
+    });
+    await press('Allow alarms');
+    await letTimePass(1000);
+    expect(startActivityAsync).toHaveBeenLastCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
+      data: 'package:id.sesafar.app',
+    });
+    expect(screen.queryByText('Reminders may ring late')).toBeNull();
+    expect(exact()).toEqual([true]);
+  });
+}
+
+test('a tap on a reminder opens the prayer times, once, whether or not the app was running', async () => {
+  lookAround();
+  tapNotification('prayer:3');
+  const app = await renderApp();
+  await screen.findByRole('tab', { name: 'Prayer Times' });
+  expect(app.currentLink()).toBe('/umrah');
+
+  await app.restart('/prayer/settings');
+  await screen.findByText('Prayer reminders');
+  expect(app.currentLink()).toBe('/prayer/settings');
+  act(() => tapNotification('prayer:4'));
+  await letTimePass(0);
+  expect(app.currentLink()).toBe('/umrah');
+});
+
+test('a phone that lands with the app open moves its reminders to where it is', async () => {
+  Object.assign(sensors, { permission: 'granted', position: jakarta, timeZone: 'Asia/Jakarta' });
+  notificationCentre.granted = true;
+  setPrefs({ reminders: ['maghrib'] });
+  await renderApp({ link: '/umrah' });
+  await screen.findByText(/^Jakarta.* · Kemenag/);
+  Object.assign(sensors, { position: makkah, timeZone: 'Asia/Riyadh' });
+  await letTimePass(1000);
+  await screen.findByText('Makkah · Umm al-Qura');
+  await letTimePass(0);
+  expect(waiting()[0]!.body).toBe('Makkah · Saudi time (UTC+3)');
+});
+
+test('location that was allowed only once is asked for again, and not taken as refused', async () => {
+  Object.assign(sensors, { permission: 'lapsed', reply: 'granted', position: jakarta });
+  await renderApp({ link: '/umrah/qibla' });
+  await screen.findByText('Your position stays on this device.');
+  await press('Use my location');
+  expect(await screen.findByText('Waiting for the compass')).toBeOnTheScreen();
 });
 
 test('with notifications denied the bell stays off, and the screen says why', async () => {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { restoreDevice } from '@/lib/device-storage';
 import { resetSpeaker } from '../stand-ins/audio';
-import { resetNotifications } from '../stand-ins/notifications';
+import { exactAlarms, resetNotifications } from '../stand-ins/notifications';
 import { keychain } from '../stand-ins/secure-store';
 import { resetSensors } from '../stand-ins/sensors';
 
@@ -12,6 +12,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
 jest.mock('expo-audio', () => jest.requireActual<{ audio: object }>('../stand-ins/audio').audio);
 jest.mock('expo-location', () => jest.requireActual<{ location: object }>('../stand-ins/sensors').location);
 jest.mock('expo-sensors', () => jest.requireActual<{ motion: object }>('../stand-ins/sensors').motion);
@@ -19,6 +22,10 @@ jest.mock(
   'expo-notifications',
   () => jest.requireActual<{ notifications: object }>('../stand-ins/notifications').notifications,
 );
+jest.mock('expo-localization', () => {
+  const { sensors } = jest.requireActual<typeof import('../stand-ins/sensors')>('../stand-ins/sensors');
+  return { ...jest.requireActual<object>('expo-localization'), getCalendars: () => [{ timeZone: sensors.timeZone }] };
+});
 jest.mock('expo-secure-store', () => jest.requireActual<object>('../stand-ins/secure-store'));
 jest.mock('@react-native-community/datetimepicker', () => jest.requireActual<object>('../stand-ins/date-time-picker'));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
@@ -36,6 +43,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(120),
   };
 });
+
+Object.assign(globalThis.expo, { modules: { ...globalThis.expo.modules, ExactAlarms: exactAlarms } });
 
 // Every test starts on a fresh install.
 beforeEach(async () => {

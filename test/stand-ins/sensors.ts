@@ -1,27 +1,41 @@
 import type { Position } from '@sesafar/rules';
+import { Platform } from 'react-native';
 
 interface Sensors {
-  permission: 'undetermined' | 'granted' | 'denied';
+  /** `lapsed` is an "Only this time" that has run out. */
+  permission: 'undetermined' | 'granted' | 'denied' | 'lapsed';
   /** What the user replies when asked. */
   reply: 'granted' | 'denied';
   /** `null` is a phone that never gets a fix. */
   position: Position | null;
   hasMagnetometer: boolean;
+  /** The system's, which JavaScript's own `Date` does not follow. */
+  timeZone: string;
   /** These two are set for as long as the app listens. */
   onHeading?: (reading: { trueHeading: number; accuracy: number }) => void;
   onField?: (microtesla: { x: number; y: number; z: number }) => void;
 }
 
-const fresh = (): Sensors => ({ permission: 'undetermined', reply: 'denied', position: null, hasMagnetometer: true });
+const fresh = (): Sensors => ({
+  permission: 'undetermined',
+  reply: 'denied',
+  position: null,
+  hasMagnetometer: true,
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+});
 
-/** The phone that expo-location and expo-sensors would read. */
+/** The phone that expo-location, expo-sensors and expo-localization would read. */
 export const sensors = fresh();
 
 export function resetSensors(): void {
   Object.assign(sensors, fresh());
 }
 
-const permission = (): object => ({ status: sensors.permission, granted: sensors.permission === 'granted' });
+function permission(): object {
+  const lapsed = Platform.OS === 'android' ? 'denied' : 'undetermined';
+  const status = sensors.permission === 'lapsed' ? lapsed : sensors.permission;
+  return { status, granted: status === 'granted' };
+}
 
 function listen<Name extends 'onHeading' | 'onField'>(name: Name, listener: Sensors[Name]): { remove: () => void } {
   sensors[name] = listener;
@@ -34,7 +48,7 @@ export const location = {
   PermissionStatus: { DENIED: 'denied' },
   getForegroundPermissionsAsync: async () => permission(),
   async requestForegroundPermissionsAsync() {
-    if (sensors.permission === 'undetermined') sensors.permission = sensors.reply;
+    if (['undetermined', 'lapsed'].includes(sensors.permission)) sensors.permission = sensors.reply;
     return permission();
   },
   getLastKnownPositionAsync: async () => null,

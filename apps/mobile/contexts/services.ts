@@ -5,7 +5,7 @@ import type { Compass } from '@/platform/types/compass';
 import type { DatePickerProps } from '@/platform/types/date-picker';
 import type { FilePicker } from '@/platform/types/file-picker';
 import type { HotelMapProps } from '@/platform/types/hotel-map';
-import type { WatchKeys } from '@/platform/types/keyboard';
+import type { SoftKeyboard, WatchKeys } from '@/platform/types/keyboard';
 import type { Locator } from '@/platform/types/locator';
 import type { MotionProps } from '@/platform/types/motion';
 import type { Network } from '@/platform/types/network';
@@ -31,6 +31,7 @@ export interface AppServices {
   saveFile: SaveFile;
   shareText: ShareText;
   locator: Locator;
+  softKeyboard: SoftKeyboard;
   /** Only on a phone. */
   compass?: Compass;
   /** Only on a phone. */

@@ -1,7 +1,7 @@
 import { type CalendarDate, dayInRiyadh, isCurrent, MINUTE_MS } from '@sesafar/rules';
 import { useQueryClient } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import { useMemo, useSyncExternalStore } from 'react';
+import { dayOnDevice } from '@/lib/device-zone';
 import { joinQueries } from '@/lib/join-queries';
 import type { QueryState } from '@/lib/query-state';
 import { serverClock, serverNow } from '@/lib/server-clock';
@@ -18,7 +18,7 @@ function watchClock(onTick: () => void): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-const localDay = (): CalendarDate => dayjs(serverNow()).format('YYYY-MM-DD');
+const localDay = (): CalendarDate => dayOnDevice(serverNow());
 const saudiDay = (): CalendarDate => dayInRiyadh(new Date(serverNow()));
 const thisMinute = (): number => Math.floor(serverNow() / MINUTE_MS);
 

@@ -1,17 +1,15 @@
-import dayjs from 'dayjs';
 import 'dayjs/locale/id';
-import { DAY_MS } from '@sesafar/rules';
+import { addMonths, DAY_MS } from '@sesafar/rules';
+import { onDeviceClock, type When } from './device-zone';
 import { i18n } from './i18n';
 import { serverNow } from './server-clock';
 
-/**
- * A calendar date (`2027-03-15`), which dayjs reads as local midnight so that it shows the same in every
- * time zone, or an instant (ISO text or epoch ms), which shows in the device's zone.
- */
-type When = string | number;
-
 function show(when: When, pattern: string): string {
-  return dayjs(when).locale(i18n.language).format(pattern);
+  return onDeviceClock(when).locale(i18n.language).format(pattern);
+}
+
+export function isSame(unit: 'day' | 'month' | 'year', one: When, other: When): boolean {
+  return onDeviceClock(one).isSame(onDeviceClock(other), unit);
 }
 
 /** 15 Mar 2027 */
@@ -22,7 +20,7 @@ export function formatDate(when: When): string {
 /** Under half a year, so that two dates a year apart can never both be near. */
 const NEAR_MS = 180 * DAY_MS;
 
-const isNear = (when: When): boolean => Math.abs(dayjs(when).valueOf() - serverNow()) <= NEAR_MS;
+const isNear = (when: When): boolean => Math.abs(new Date(when).getTime() - serverNow()) <= NEAR_MS;
 
 /** 15 Mar, where something else already says the year */
 export function formatDayAndMonth(when: When): string {
@@ -32,6 +30,16 @@ export function formatDayAndMonth(when: When): string {
 /** 15 Mar, with its year unless it is near */
 export function formatDay(when: When): string {
   return isNear(when) ? formatDayAndMonth(when) : formatDate(when);
+}
+
+/** 15 */
+export function formatDayOfMonth(when: When): string {
+  return show(when, 'D');
+}
+
+/** 15/3 */
+export function formatDayInFigures(when: When): string {
+  return show(when, 'D/M');
 }
 
 /** 15 March */
@@ -46,7 +54,7 @@ export function formatMonthInFull(when: When): string {
 
 /** January to December */
 export function monthNames(): string[] {
-  return Array.from({ length: 12 }, (_, month) => show(new Date(2024, month).getTime(), 'MMMM'));
+  return Array.from({ length: 12 }, (_, month) => show(addMonths('2024-01-01', month), 'MMMM'));
 }
 
 /** Monday */
@@ -80,8 +88,8 @@ export function formatDateTime(when: When): string {
 }
 
 function showDays(start: When, end: When): string {
-  if (dayjs(start).isSame(end, 'day')) return formatDayAndMonth(end);
-  if (dayjs(start).isSame(end, 'month')) return `${show(start, 'D')}–${formatDayAndMonth(end)}`;
+  if (isSame('day', start, end)) return formatDayAndMonth(end);
+  if (isSame('month', start, end)) return `${formatDayOfMonth(start)}–${formatDayAndMonth(end)}`;
   return `${formatDayAndMonth(start)} – ${formatDayAndMonth(end)}`;
 }
 
@@ -92,7 +100,7 @@ export function formatDayRange(start: When, end: When): string {
 
 /** 15–23 Mar 2027, or 28 Dec 2027 – 5 Jan 2028 */
 export function formatDateRange(start: When, end: When): string {
-  if (dayjs(start).isSame(end, 'year')) return `${showDays(start, end)} ${show(end, 'YYYY')}`;
+  if (isSame('year', start, end)) return `${showDays(start, end)} ${show(end, 'YYYY')}`;
   return `${formatDate(start)} – ${formatDate(end)}`;
 }
 

@@ -1,21 +1,22 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sesafar/rules';
-import dayjs from 'dayjs';
-import { formatDate, formatDay, formatTime } from './dates';
+import { DAY_MS, daysBetween, HOUR_MS, MINUTE_MS } from '@sesafar/rules';
+import { formatDate, formatDay, formatTime, isSame } from './dates';
+import { dayOnDevice } from './device-zone';
 import { i18n } from './i18n';
 import { serverNow } from './server-clock';
 
 const t = i18n.getFixedT(null, 'elapsed');
 
 export function isSameDay(one: string | number, other: string | number | undefined): boolean {
-  return other !== undefined && dayjs(one).isSame(other, 'day');
+  return other !== undefined && isSame('day', one, other);
 }
 
 /** Today, Yesterday, 15 Mar, or 15 Mar 2026 in another year */
 export function formatPastDay(when: string): string {
-  const now = dayjs(serverNow());
-  if (now.isSame(when, 'day')) return t('today');
-  if (now.subtract(1, 'day').isSame(when, 'day')) return t('yesterday');
-  return now.isSame(when, 'year') ? formatDay(when) : formatDate(when);
+  const today = dayOnDevice(serverNow());
+  const daysAgo = daysBetween(dayOnDevice(when), today);
+  if (daysAgo === 0) return t('today');
+  if (daysAgo === 1) return t('yesterday');
+  return isSame('year', today, when) ? formatDay(when) : formatDate(when);
 }
 
 /** The time if it was today, and else the day. */

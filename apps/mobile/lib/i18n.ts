@@ -21,13 +21,21 @@ export function currentLanguage(): Language {
 
 export const i18n = createInstance();
 
+const REWORD = 'reword';
+
 void i18n.use(initReactI18next).init({
   resources: {},
   lng: currentLanguage(),
   initAsync: false,
   // React shows text as text already.
   interpolation: { escapeValue: false },
+  react: { bindI18n: `languageChanged ${REWORD}` },
 });
+
+/** Draws all text again, as a change of language does. */
+export function rewordScreens(): void {
+  i18n.emit(REWORD);
+}
 
 const locales: Record<Language, () => Promise<typeof en>> = {
   en: () => import('@/locales/en'),

@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
 import { BackendContext } from '@/contexts/backend';
 import { ServicesContext, type AppServices } from '@/contexts/services';
+import { useFollowZone } from '@/hooks/shell/use-follow-zone';
 import { useQueriesRestored, useStoresRestored } from '@/hooks/shell/use-restored';
 import { useWordsLoaded } from '@/hooks/shell/use-words-loaded';
 import { createBackend } from '@/lib/backend';
@@ -25,6 +26,7 @@ function Providers({ services, children }: AppRootProps): ReactNode {
   const [backend] = useState(() => createBackend(services));
   const restored = useQueriesRestored(backend.queryClient);
   const worded = useWordsLoaded();
+  useFollowZone();
 
   useEffect(() => {
     onlineManager.setEventListener(services.network.watch);
@@ -39,7 +41,9 @@ function Providers({ services, children }: AppRootProps): ReactNode {
     <ServicesContext value={services}>
       <BackendContext value={backend}>
         <QueryClientProvider client={backend.queryClient}>
-          <I18nextProvider i18n={i18n}>{restored && worded && children}</I18nextProvider>
+          <I18nextProvider i18n={i18n}>
+            <services.softKeyboard.Provider>{restored && worded && children}</services.softKeyboard.Provider>
+          </I18nextProvider>
         </QueryClientProvider>
       </BackendContext>
     </ServicesContext>

@@ -2,6 +2,7 @@ import { loadTowns, type NamedPlace } from '@sesafar/companion';
 import { MINUTE_MS } from '@sesafar/rules';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/services';
+import { useDeviceZone } from '@/lib/device-zone';
 import type { Locator } from '@/platform/types/locator';
 import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
 
@@ -36,13 +37,13 @@ async function findDevice(locator: Locator): Promise<Fix> {
 }
 
 /**
- * Where the device is, looked up when a screen opens, when the app comes back and every `everyMs`.
- * It never raises the system's question by itself, and the position never leaves the device.
+ * Where the device is, looked up when a screen opens, when the app comes back, in a new time zone
+ * and every `everyMs`. It never raises the system's question by itself, and the position never leaves the device.
  */
 export function useDeviceLocation(everyMs?: number): DeviceLocation {
   const { locator } = useServices();
   const fix = useQuery({
-    queryKey: ['device', 'location'],
+    queryKey: ['device', 'location', useDeviceZone()],
     queryFn: () => findDevice(locator),
     networkMode: 'always',
     refetchOnWindowFocus: 'always',

@@ -27,7 +27,10 @@ export interface ReminderSwitches {
   on: DayTime[];
   /** The user wants a reminder, and the phone does not allow it. */
   refused: boolean;
+  /** A reminder is on, and the phone may hold it back until `allowOnTime` is answered. */
+  mayBeLate: boolean;
   toggle: (name: DayTime) => void;
+  allowOnTime: () => void;
 }
 
 /** Gives nothing where there are no reminders, as in a browser. */
@@ -36,11 +39,11 @@ export function useReminderSwitches(): ReminderSwitches | undefined {
   const wanted = useLocalPrefs((prefs) => prefs.reminders);
   const permitted = useQuery({
     queryKey: ['device', 'reminders'],
-    queryFn: async () => (await reminders?.isPermitted()) ?? false,
+    queryFn: async () => ({ toRing: (await reminders?.isPermitted()) ?? false, onTime: reminders?.isPunctual() }),
     networkMode: 'always',
     refetchOnWindowFocus: 'always',
   });
-  const blocked = permitted.data === false;
+  const blocked = permitted.data?.toRing === false;
   const on = blocked ? [] : wanted;
   const toggling = useMutation({
     async mutationFn(name: DayTime) {
@@ -51,5 +54,17 @@ export function useReminderSwitches(): ReminderSwitches | undefined {
       await permitted.refetch();
     },
   });
-  return reminders && { on, refused: blocked && (toggling.isSuccess || wanted.length > 0), toggle: toggling.mutate };
+  const allowing = useMutation({
+    mutationFn: async () => reminders?.askToBePunctual(),
+    onSettled: () => permitted.refetch(),
+  });
+  return (
+    reminders && {
+      on,
+      refused: blocked && (toggling.isSuccess || wanted.length > 0),
+      mayBeLate: on.length > 0 && permitted.data?.onTime === false,
+      toggle: toggling.mutate,
+      allowOnTime: () => allowing.mutate(),
+    }
+  );
 }

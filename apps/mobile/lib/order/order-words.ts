@@ -1,7 +1,15 @@
 import type { Order } from '@sesafar/contract';
-import { countDaysTaken, dueNowIdr, formatRupiah, isBuyer, type CalendarDate, type Identity } from '@sesafar/rules';
-import dayjs from 'dayjs';
+import {
+  countDaysTaken,
+  daysBetween,
+  dueNowIdr,
+  formatRupiah,
+  isBuyer,
+  type CalendarDate,
+  type Identity,
+} from '@sesafar/rules';
 import { formatDate, formatDateRange, formatDay, formatMoment, formatTime } from '@/lib/dates';
+import { dayOnDevice } from '@/lib/device-zone';
 import { dotted } from '@/lib/figures';
 import { i18n } from '@/lib/i18n';
 import { endingRefunds, owesBalance } from './order-money';
@@ -11,7 +19,7 @@ const progress = i18n.getFixedT(null, 'tracker', 'progress');
 
 /** "today", "tomorrow" or "in 67 days". Nothing for a day that has passed. */
 export function describeWait(date: CalendarDate, nowMs: number): string | undefined {
-  const days = dayjs(date).diff(dayjs(nowMs).startOf('day'), 'day');
+  const days = daysBetween(dayOnDevice(nowMs), date);
   return days > 1 ? t('inDays', { days }) : [t('today'), t('tomorrow')][days];
 }
 

@@ -1,7 +1,6 @@
 import type { Trip, TripEntry, TripOrder } from '@sesafar/contract';
 import { cityOn, daysBetween, type SlotDates } from '@sesafar/rules';
-import dayjs from 'dayjs';
-import { formatDateRange, formatDayInFull, formatDayRange, formatTime } from '@/lib/dates';
+import { formatDateRange, formatDayInFull, formatDayOfMonth, formatDayRange, formatTime, isSame } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 import type { ShownTrip } from '@/lib/shown-trip';
 import type { IconName } from '@/lib/ui/icons';
@@ -34,9 +33,9 @@ export const dayNumber = ({ startDate }: SlotDates, date: string): number => day
 export function formatTripDates({ dates, today }: ShownTrip): string {
   if (!dates) return t('undated');
   const { startDate, endDate } = dates;
-  if (!dayjs(endDate).isSame(today, 'year')) return formatDateRange(startDate, endDate);
-  if (!dayjs(startDate).isSame(endDate, 'month')) return formatDayRange(startDate, endDate);
-  return (startDate === endDate ? '' : `${dayjs(startDate).date()}–`) + formatDayInFull(endDate);
+  if (!isSame('year', endDate, today)) return formatDateRange(startDate, endDate);
+  if (!isSame('month', startDate, endDate)) return formatDayRange(startDate, endDate);
+  return (startDate === endDate ? '' : `${formatDayOfMonth(startDate)}–`) + formatDayInFull(endDate);
 }
 
 /** Sumarni's trip, where the user is not on it. */

@@ -53,6 +53,11 @@ export const prayer = {
     turnOn: 'Turn on the {{name}} reminder',
     turnOff: 'Turn off the {{name}} reminder',
     refused: 'Notifications are off for Sesafar, so no reminder can ring.',
+    late: {
+      title: 'Reminders may ring late',
+      body: 'Android can hold them back for up to an hour. Allow “Alarms & reminders” for Sesafar to have them on time.',
+      allow: 'Allow alarms',
+    },
     failed: 'The prayer reminders could not be set',
     last: 'Open Sesafar to keep your reminders coming',
   },

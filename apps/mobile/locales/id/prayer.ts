@@ -59,6 +59,11 @@ export const prayer: typeof en = {
     turnOn: 'Nyalakan pengingat {{name}}',
     turnOff: 'Matikan pengingat {{name}}',
     refused: 'Notifikasi Sesafar dimatikan, jadi pengingat tidak bisa berbunyi.',
+    late: {
+      title: 'Pengingat bisa terlambat',
+      body: 'Android bisa menundanya hingga satu jam. Izinkan “Alarm & pengingat” untuk Sesafar agar berbunyi tepat waktu.',
+      allow: 'Izinkan alarm',
+    },
     failed: 'Pengingat salat gagal dipasang',
     last: 'Buka Sesafar agar pengingat terus berlanjut',
   },

@@ -11,6 +11,7 @@ import { paymentPage } from './payment-page';
 import { PdfView } from './PdfView';
 import { privateFiles, saveFile } from './private-files';
 import { shareText } from './share-text';
+import { softKeyboard } from './soft-keyboard';
 import { Sound } from './Sound';
 import { tokenStore } from './token-store';
 import { VideoFrame } from './VideoFrame';
@@ -27,6 +28,7 @@ export function browserServices(apiUrl: string): AppServices {
     saveFile,
     shareText,
     locator,
+    softKeyboard,
     watchKeys,
     DatePicker,
     Motion,

@@ -1,19 +1,19 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { colors, sizes, space } from '@sesafar/design-tokens';
-import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, Icon, Sheet, Text, Touchable } from '@/components/ui';
 import { formatDate } from '@/lib/dates';
+import { dayOnDevice, hourOnDevice } from '@/lib/device-zone';
 import type { DatePickerProps } from '../types/date-picker';
 
 /** Given only a last day, Android's picker turns every date before 1970 into 1 January 1970. */
 const EARLIEST = '1900-01-01';
 
 // Noon, because JavaScript and the native picker can disagree by an hour about a zone's offset in past decades.
-const toDate = (date?: string): Date => dayjs(date).hour(12).toDate();
-const toCalendarDate = (date: Date): string => dayjs(date).format('YYYY-MM-DD');
+const toDate = (date: string): Date => hourOnDevice(date, 12);
+const toCalendarDate = (date: Date): string => dayOnDevice(date.getTime());
 
 export function DatePicker({ label, value, onChange, min, max }: DatePickerProps): ReactElement {
   const { t, i18n } = useTranslation('shell');

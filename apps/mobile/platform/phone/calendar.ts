@@ -1,8 +1,10 @@
-import { addDays, type CalendarEvent } from '@sesafar/rules';
-import dayjs from 'dayjs';
+import { addDays, type CalendarEvent, DAY_MS, later } from '@sesafar/rules';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
+import { hourOnDevice } from '@/lib/device-zone';
 import type { WriteCalendar } from '../types/calendar';
+
+const YEAR_MS = 365 * DAY_MS;
 
 async function ownCalendar(): Promise<Calendar.Calendar | undefined> {
   if (Platform.OS === 'ios') return Calendar.getDefaultCalendarAsync();
@@ -13,7 +15,7 @@ async function ownCalendar(): Promise<Calendar.Calendar | undefined> {
 /** iOS takes whole days in local time, the last one included. Android takes them in UTC, up to the midnight after. */
 function wholeDays({ startDate, endDate }: CalendarEvent): Partial<Calendar.Event> {
   return Platform.OS === 'ios'
-    ? { allDay: true, startDate: dayjs(startDate).toDate(), endDate: dayjs(endDate).toDate() }
+    ? { allDay: true, startDate: hourOnDevice(startDate, 0), endDate: hourOnDevice(endDate, 0) }
     : { allDay: true, startDate: new Date(startDate), endDate: new Date(addDays(endDate, 1)), timeZone: 'UTC' };
 }
 
@@ -24,8 +26,8 @@ export const writeCalendar: WriteCalendar = async (signature, events) => {
   // iOS searches four years at most.
   const existing = await Calendar.getEventsAsync(
     [calendar.id],
-    dayjs().subtract(1, 'year').toDate(),
-    dayjs().add(3, 'year').toDate(),
+    later(new Date(), -YEAR_MS),
+    later(new Date(), 3 * YEAR_MS),
   );
   for (const { id, notes } of existing) {
     if (notes?.endsWith(signature)) await Calendar.deleteEventAsync(id);

@@ -9,13 +9,14 @@ import { DatePicker } from './DatePicker';
 import { filePicker, readFile } from './file-picker';
 import { takeFullScreen } from './full-screen';
 import { HotelMap } from './HotelMap';
-import { locator } from './locator';
+import { createLocator } from './locator';
 import { Motion } from './Motion';
 import { network } from './network';
 import { paymentPage } from './payment-page';
 import { PdfView } from './PdfView';
 import { privateFiles, saveFile } from './private-files';
 import { createShareText } from './share-text';
+import { softKeyboard } from './soft-keyboard';
 import { Sound } from './Sound';
 import { tokenStore } from './token-store';
 import { VideoFrame } from './VideoFrame';
@@ -34,7 +35,8 @@ export function phoneServices(apiUrl: string): AppServices {
     privateFiles,
     saveFile,
     shareText: createShareText(apiUrl),
-    locator,
+    locator: createLocator(),
+    softKeyboard,
     compass,
     writeCalendar,
     DatePicker,

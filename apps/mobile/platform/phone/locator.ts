@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { FIX_GOOD_FOR_MS, FIX_WITHIN_MS, type LocationPermission, type Locator } from '../types/locator';
 
 const GOOD_FIX_METRES = 200;
@@ -19,16 +19,28 @@ function freshFix(): Promise<Location.LocationObject> {
   });
 }
 
-export const locator: Locator = {
-  permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
-  askPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
-  async position() {
-    const recent = await Location.getLastKnownPositionAsync({
-      maxAge: FIX_GOOD_FOR_MS,
-      requiredAccuracy: GOOD_FIX_METRES,
-    });
-    const { coords } = recent ?? (await freshFix());
-    return { lat: coords.latitude, lng: coords.longitude };
-  },
-  openSettings: () => Linking.openSettings(),
+const position: Locator['position'] = async () => {
+  const recent = await Location.getLastKnownPositionAsync({
+    maxAge: FIX_GOOD_FOR_MS,
+    requiredAccuracy: GOOD_FIX_METRES,
+  });
+  const { coords } = recent ?? (await freshFix());
+  return { lat: coords.latitude, lng: coords.longitude };
 };
+
+export function createLocator(): Locator {
+  let reply: LocationPermission = 'unasked';
+  return {
+    async permission() {
+      const permission = toPermission(await Location.getForegroundPermissionsAsync());
+      // On Android an "Only this time" that has run out reads exactly as a refusal, and only asking tells them apart.
+      return Platform.OS === 'android' && permission === 'denied' && reply !== 'denied' ? 'unasked' : permission;
+    },
+    async askPermission() {
+      reply = toPermission(await Location.requestForegroundPermissionsAsync());
+      return reply;
+    },
+    position,
+    openSettings: () => Linking.openSettings(),
+  };
+}

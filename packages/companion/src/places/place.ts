@@ -1,5 +1,17 @@
-import { fromDate, toCalendarDate } from '@internationalized/date';
-import { type CalendarDate, distanceMetres, MINUTE_MS, type Position } from '@sesafar/rules';
+import { fromDate, setLocalTimeZone } from '@internationalized/date';
+import { type CalendarDate, distanceMetres, later, MINUTE_MS, type Position } from '@sesafar/rules';
+
+// For what it takes to be the device's zone the library asks `Date`, which answers for another zone after a flight.
+setLocalTimeZone('UTC');
+
+/** Minutes ahead of UTC. These keep no summer time, and asking Intl is slow on a phone. */
+const fixedOffsets: Record<string, number> = {
+  'Asia/Riyadh': 180,
+  'Asia/Jakarta': 420,
+  'Asia/Pontianak': 420,
+  'Asia/Makassar': 480,
+  'Asia/Jayapura': 540,
+};
 
 export interface Place extends Position {
   /** An IANA name, such as `Asia/Jakarta`. */
@@ -32,12 +44,14 @@ export function isInSaudiArabia({ timeZone }: Place): boolean {
 }
 
 /** The day on the place's own calendar, whatever zone the device keeps. */
-export function dayAt({ timeZone }: Place, moment: Date): CalendarDate {
-  return toCalendarDate(fromDate(moment, timeZone)).toString();
+export function dayAt(place: Place, moment: Date): CalendarDate {
+  return later(moment, utcOffsetMinutes(place, moment) * MINUTE_MS)
+    .toISOString()
+    .slice(0, 'YYYY-MM-DD'.length);
 }
 
-export function utcOffsetMinutes({ timeZone }: Place, moment: Date): number {
-  return fromDate(moment, timeZone).offset / MINUTE_MS;
+export function utcOffsetMinutes({ timeZone }: Pick<Place, 'timeZone'>, moment: Date): number {
+  return fixedOffsets[timeZone] ?? fromDate(moment, timeZone).offset / MINUTE_MS;
 }
 
 export function nearestWithin<Point extends Position>(

@@ -1,11 +1,11 @@
 import type { Traveller } from '@sesafar/contract';
-import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TravellerSheet } from '@/components/account/travellers/TravellerSheet';
 import { ActionButton, Avatar, Button, CardList, ConfirmDialog, ListRow, Row, Section } from '@/components/ui';
 import { useApiMutation } from '@/hooks/use-api';
+import { onDeviceClock } from '@/lib/device-zone';
 import { dotted } from '@/lib/figures';
 import { whenOnline } from '@/lib/when-online';
 
@@ -16,7 +16,7 @@ function TravellerCard({ traveller }: { traveller: Traveller }): ReactElement {
   const { id, name, kinship, gender, birthDate } = traveller;
   const about = dotted(
     kinship || (gender && t(`traveller:genders.${gender}`)),
-    birthDate && t('care.age', { count: dayjs().diff(birthDate, 'year') }),
+    birthDate && t('care.age', { count: onDeviceClock(Date.now()).diff(onDeviceClock(birthDate), 'year') }),
   );
 
   return (

@@ -1,6 +1,5 @@
 import { type Traveller, travellerDetails } from '@sesafar/contract';
 import { genders, identityChanged, isOneWordName } from '@sesafar/rules';
-import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -9,6 +8,7 @@ import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useIsBooker, useUser } from '@/hooks/use-session';
 import { countryOptions, HOME_COUNTRY } from '@/lib/account/countries';
+import { dayOnDevice } from '@/lib/device-zone';
 import { ChangeWarning } from './ChangeWarning';
 
 const commonKinships = [
@@ -94,7 +94,7 @@ export function TravellerSheet({ traveller, onSaved, onClose }: TravellerSheetPr
           onChange={gender.onChange}
         />
       </Field>
-      <DateField label={t('birthDate')} max={dayjs().format('YYYY-MM-DD')} {...birthDate} />
+      <DateField label={t('birthDate')} max={dayOnDevice(Date.now())} {...birthDate} />
       <SelectField
         label={t('nationality')}
         options={countries}

@@ -1,10 +1,10 @@
 import type { ministryForm } from '@sesafar/contract';
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { DateField, TextField, useField } from '@/components/ui';
+import { dayOnDevice } from '@/lib/device-zone';
 
 /** For a form in a `FormProvider`. */
 export function MinistryFields(): ReactElement {
@@ -18,7 +18,7 @@ export function MinistryFields(): ReactElement {
       <TextField label={t('fields.fatherName')} {...words} {...useField(control, 'fatherName')} />
       <DateField
         label={t('fields.passportIssuedOn')}
-        max={dayjs().format('YYYY-MM-DD')}
+        max={dayOnDevice(Date.now())}
         {...useField(control, 'passportIssuedOn')}
       />
       <TextField

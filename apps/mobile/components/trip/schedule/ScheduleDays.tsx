@@ -1,12 +1,11 @@
 import { colors, radii, sizes, space, strokes } from '@sesafar/design-tokens';
 import { type ScheduleDay, type ScheduleItem } from '@sesafar/rules';
-import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Column, IconText, Row, Tag, Text } from '@/components/ui';
-import { formatDate, formatMonthName, formatWeekday } from '@/lib/dates';
+import { formatDate, formatDayOfMonth, formatMonthName, formatWeekday } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { formatHijriDate } from '@/lib/hijri-dates';
 import type { ShownTrip } from '@/lib/shown-trip';
@@ -65,7 +64,7 @@ export function ScheduleDays({
             <Column aria-hidden gap="none" align="center">
               <View style={[styles.leaf, date === today && styles.today, date < today && styles.past]}>
                 <Text variant="heading" tone={tone} maxScale={1}>
-                  {dayjs(date).date()}
+                  {formatDayOfMonth(date)}
                 </Text>
                 <Text variant="caption" tone={tone} maxScale={1}>
                   {formatMonthName(date)}

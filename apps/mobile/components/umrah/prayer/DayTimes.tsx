@@ -25,6 +25,14 @@ export function DayTimes({ place, date, next }: { place: Place; date: CalendarDa
           action={{ label: t('place:openSettings'), onPress: () => void Linking.openSettings() }}
         />
       )}
+      {reminders?.mayBeLate && (
+        <Notice
+          tone="waiting"
+          title={t('reminders.late.title')}
+          body={t('reminders.late.body')}
+          action={{ label: t('reminders.late.allow'), onPress: reminders.allowOnTime }}
+        />
+      )}
       <Card role="list" padding="xs" gap="none">
         {dayTimes.map((name) => {
           const isPrayer = fivePrayers.includes(name);

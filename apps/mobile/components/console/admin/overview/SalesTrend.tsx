@@ -1,12 +1,11 @@
 import type { Output } from '@sesafar/contract';
 import { sizes, widths } from '@sesafar/design-tokens';
 import { formatRupiah } from '@sesafar/rules';
-import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart, Card, ChoiceChips, Fact, Grid, Loaded, Row, Skeleton, Text } from '@/components/ui';
 import { useSalesTrend } from '@/hooks/console/admin/use-admin';
-import { formatDayRange } from '@/lib/dates';
+import { formatDayInFigures, formatDayRange } from '@/lib/dates';
 import { dotted, formatNumber } from '@/lib/figures';
 
 type Period = Output<'getSalesTrend'>['periods'][number];
@@ -35,7 +34,7 @@ function Charts({ periods, span }: { periods: Period[]; span: string }): ReactEl
             bars={periods.map((period) => ({
               key: period.to,
               value: of(period),
-              tick: dayjs(period.to).format('D/M'),
+              tick: formatDayInFigures(period.to),
               label: `${formatDayRange(period.from, period.to)}, ${format(of(period))}`,
             }))}
           />

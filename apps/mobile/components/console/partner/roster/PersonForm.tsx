@@ -1,6 +1,5 @@
 import { officeFields, officePilgrimForm, type RosterPerson } from '@sesafar/contract';
 import { genders, hasVisaDesk, ministryFields, roomSharings } from '@sesafar/rules';
-import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { MinistryFields } from '@/components/order/arrangements/MinistryFields';
 import { ChoiceChips, DateField, Field, FormSheet, Text, TextField, toast, useField } from '@/components/ui';
 import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { dayOnDevice } from '@/lib/device-zone';
 import type { RosterProps, RosterSheetProps } from './open-roster';
 
 type Typed = z.input<typeof officePilgrimForm>;
@@ -33,7 +33,7 @@ function OfficeFields({ roster }: RosterProps): ReactElement {
           {...useField(control, 'gender')}
         />
       </Field>
-      <DateField label={t('fields.birthDate')} max={dayjs().format('YYYY-MM-DD')} {...useField(control, 'birthDate')} />
+      <DateField label={t('fields.birthDate')} max={dayOnDevice(Date.now())} {...useField(control, 'birthDate')} />
       <TextField label={t('fields.phone')} inputMode="tel" {...useField(control, 'phone')} />
       {roster.hotels.length > 0 && (
         <Field label={t('fields.roomType')}>
