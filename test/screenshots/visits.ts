@@ -30,7 +30,7 @@ const seenByOthers: [Visit['visitor'], string[]][] = [
   ['payingPilgrim', ['/', '/orders', '/orders/in-parts', '/orders/[id]/balance']],
   ['overduePilgrim', ['/', '/orders', '/orders/overdue']],
   ['pendingPartner', ['/partner']],
-  ['guest', ['/', '/orders', '/dashboard', '/help', '/umrah/health']],
+  ['guest', ['/', '/orders', '/dashboard', '/help', '/umrah/health', '/delete-account']],
 ];
 
 /** These show an order that the first pilgrim cannot open. */

@@ -8,6 +8,8 @@ import { emptyData, onePage, type FakeData, type FakeHandlers } from './fake-dat
 import { orderHandlers } from './fake-orders';
 import { createFakeSocket, type FakeSocket } from './fake-socket';
 
+export const storeLinks = { android: 'https://play.sesafar.test', ios: 'https://apps.sesafar.test' };
+
 interface ReceivedCall {
   name: RouteName;
   input: unknown;
@@ -25,6 +27,8 @@ export interface FakeServer {
   handle: (handlers: FakeHandlers) => void;
   callsTo: (name: RouteName) => ReceivedCall[];
   setOnline: (online: boolean) => void;
+  /** Refuses whichever version the app names. */
+  setOutdated: (outdated: boolean) => void;
   /** The next call to this route takes effect, and its answer never arrives. */
   loseNextReply: (name: RouteName) => void;
 }
@@ -35,10 +39,12 @@ export function createFakeServer(records: Partial<FakeData> = {}): FakeServer {
     ...accountHandlers(data),
     ...orderHandlers(data),
     getRecitation: () => ({ url: null, reciter: null }),
+    reportCrash: () => undefined,
   };
   const calls: ReceivedCall[] = [];
   const repliesToLose = new Set<RouteName>();
   let online = true;
+  let outdated = false;
   let onNetworkChange: ((online: boolean) => void) | undefined;
   let readSocketToken: (() => Promise<string | undefined>) | undefined;
 
@@ -46,16 +52,17 @@ export function createFakeServer(records: Partial<FakeData> = {}): FakeServer {
   let socketUser: User | undefined;
   async function handshake(): Promise<boolean> {
     socketUser = viewerOf(await readSocketToken?.());
-    return online && socketUser !== undefined;
+    return online && !outdated && socketUser !== undefined;
   }
   const socket = createFakeSocket(handshake, (name, input) => chat.answer(name, input, socketUser!));
   const chat: FakeChat = createFakeChat(socket);
   Object.assign(handlers, chat.handlers);
 
-  function answer(name: RouteName, input: unknown, viewer: User | undefined): unknown {
+  function answer(name: RouteName, input: unknown, viewer: User | undefined, appVersion?: string): unknown {
     const route: Route = routes[name];
     if (!viewer && route.access !== 'public') throw new Refusal('unauthorized');
     if (viewer && !hasAccess(route.access, viewer)) throw new Refusal('forbidden');
+    if (outdated && appVersion && !route.whileOutdated) throw new Refusal('app_outdated', { stores: storeLinks });
     const parsed = route.input?.safeParse(input ?? {});
     if (parsed?.error) throw new Refusal('invalid_request', { field: parsed.error.issues[0]?.path.join('.') });
 
@@ -65,10 +72,10 @@ export function createFakeServer(records: Partial<FakeData> = {}): FakeServer {
     throw new Error(`The fake server has no handler for ${name}: add one with server.handle()`);
   }
 
-  const request: ServerLink['request'] = async (name, input, { token, idempotencyKey }) => {
+  const request: ServerLink['request'] = async (name, input, { token, idempotencyKey, appVersion }) => {
     if (!online) throw new ConnectionError('offline');
     calls.push({ name, input, idempotencyKey });
-    const output = await answer(name, input, viewerOf(token));
+    const output = await answer(name, input, viewerOf(token), appVersion);
     if (repliesToLose.delete(name)) throw new ConnectionError('timeout');
     // A copy, as from a real wire, so that the app never holds the fake's own records.
     return (output && JSON.parse(JSON.stringify(output))) as never;
@@ -100,6 +107,7 @@ export function createFakeServer(records: Partial<FakeData> = {}): FakeServer {
       online = next;
       onNetworkChange?.(next);
     },
+    setOutdated: (next) => void (outdated = next),
     loseNextReply: (name) => void repliesToLose.add(name),
   };
 }

@@ -14,6 +14,7 @@ import { OwedRefunds } from '@/components/order/refunds/OwedRefunds';
 import { KeptVouchers } from '@/components/order/vouchers/KeptVouchers';
 import { LiveAccount } from '@/components/shell/LiveAccount';
 import { SideRail } from '@/components/shell/SideRail';
+import { UpdateGate } from '@/components/shell/UpdateGate';
 import { KeptForTheTrip } from '@/components/trip/dashboard/KeptForTheTrip';
 import { Column, KitProvider, Row, useWide } from '@/components/ui';
 import { KeptForEmergencies } from '@/components/umrah/emergency/KeptForEmergencies';
@@ -33,14 +34,16 @@ export default function RootLayout(): ReactElement {
       <StatusBar style="light" />
       <Column grow gap="none" onLayout={hide}>
         <StillOpen value={<OwedRefunds />}>
-          <UrgentBanner>
-            <Row grow gap="none" align="stretch">
-              {wide && <SideRail />}
-              <Column grow gap="none">
-                <Stack screenOptions={screenOptions} />
-              </Column>
-            </Row>
-          </UrgentBanner>
+          <UpdateGate>
+            <UrgentBanner>
+              <Row grow gap="none" align="stretch">
+                {wide && <SideRail />}
+                <Column grow gap="none">
+                  <Stack screenOptions={screenOptions} />
+                </Column>
+              </Row>
+            </UrgentBanner>
+          </UpdateGate>
         </StillOpen>
       </Column>
       <WelcomeRedirect />

@@ -11,6 +11,7 @@ const stored = [
   ['orders', 'receipt'],
   ['words', 'chatbubbles'],
   ['device', 'phone-portrait'],
+  ['crashes', 'bug'],
 ] as const;
 const seen = [
   ['team', 'shield-checkmark'],

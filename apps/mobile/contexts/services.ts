@@ -30,6 +30,8 @@ export interface AppServices {
   privateFiles: PrivateFiles;
   saveFile: SaveFile;
   shareText: ShareText;
+  /** Shows a web page and leaves the app as it is. */
+  openPage: (url: string) => Promise<unknown>;
   locator: Locator;
   softKeyboard: SoftKeyboard;
   /** Only on a phone. */

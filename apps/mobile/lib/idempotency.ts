@@ -7,9 +7,9 @@ import { newKey } from './new-key';
 /** After this long, the same input is a new wish and not a retry. It outlasts a flight with no signal. */
 const RETRY_WINDOW_MS = DAY_MS;
 
-/** Whether the request may yet succeed, or may have already. A 401 or a 429 comes before the key is looked up. */
+/** Whether the request may yet succeed, or may have already. A 401, 426 or 429 comes before the key is looked up. */
 export function isUndecided(error: unknown): boolean {
-  return !(error instanceof Refusal) || error.status >= 500 || [401, 429].includes(error.status);
+  return !(error instanceof Refusal) || error.status >= 500 || [401, 426, 429].includes(error.status);
 }
 
 /** Gives the same request the same key until the server has said yes or no to it. */

@@ -1,4 +1,5 @@
 import { download, Refusal, routes, sendOverHttp, type Route } from '@sesafar/contract';
+import { APP_VERSION } from '@sesafar/rules';
 import { io } from 'socket.io-client';
 import { ConnectionError } from '@/lib/connection-error';
 import { noteServerTime } from '@/lib/server-clock';
@@ -47,7 +48,7 @@ export function createServerLink(apiUrl: string, readFile: (file: PickedFile) =>
         transports: ['websocket'],
         ackTimeout: TIMEOUT_MS,
         reconnectionDelayMax: 15_000,
-        auth: (send) => void readToken().then((token) => send({ token })),
+        auth: (send) => void readToken().then((token) => send({ token, appVersion: APP_VERSION })),
       }) as AppSocket,
   };
 }

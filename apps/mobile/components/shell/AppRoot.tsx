@@ -10,6 +10,7 @@ import { useWordsLoaded } from '@/hooks/shell/use-words-loaded';
 import { createBackend } from '@/lib/backend';
 import { readDevice } from '@/lib/device-storage';
 import { i18n } from '@/lib/i18n';
+import { sendCrashes } from '@/lib/shell/crash-reports';
 import { SESSION_KEY, useSession } from '@/stores/session';
 
 interface AppRootProps {
@@ -35,6 +36,11 @@ function Providers({ services, children }: AppRootProps): ReactNode {
       return () => subscription.remove();
     });
     return services.tokenStore.watch?.((key) => void followOtherTab(key));
+  }, [services]);
+
+  useEffect(() => {
+    void sendCrashes(services.serverLink);
+    return onlineManager.subscribe((online) => online && void sendCrashes(services.serverLink));
   }, [services]);
 
   return (

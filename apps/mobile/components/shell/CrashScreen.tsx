@@ -1,11 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, EmptyState, KitProvider } from '@/components/ui';
+import { useServices } from '@/contexts/services';
+import { reportCrash } from '@/lib/shell/crash-reports';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation('shell');
+  const { serverLink } = useServices();
+  useEffect(() => void reportCrash(serverLink, 'render', error), [serverLink, error]);
   return (
     <KitProvider>
       <Column grow justify="center" ground="paper" role="main" onLayout={hide}>

@@ -2,7 +2,11 @@ import type { Order, OrderFile } from '@sesafar/contract';
 import { useEffect } from 'react';
 import { type PrivateFile, storedName, useKeptFiles, usePrivateFolder } from '@/hooks/account/use-private-files';
 import { type ApiQuery, useApiQuery } from '@/hooks/use-api';
+import { useOrders } from '@/hooks/use-order-list';
+import { useIsBooker } from '@/hooks/use-session';
+import { useToday } from '@/hooks/use-trips';
 import { i18n } from '@/lib/i18n';
+import { needsPapersOffline } from '@/lib/order/kept-vouchers';
 
 const PDF = 'application/pdf';
 const prefixOf = ({ id }: Order): string => `order-${id}-`;
@@ -39,6 +43,15 @@ export function useVoucherPdf(order: Order): PrivateFile {
 
 export function useVoucher({ id }: Order): ApiQuery<'getVoucher'> {
   return useApiQuery('getVoucher', { id }, { staleTime: 0 });
+}
+
+export function useOrdersWithKeptPapers(): Order[] {
+  const [books, today] = [useIsBooker(), useToday()];
+  return [useOrders('active', books), useOrders('completed', books)]
+    .flatMap(({ data }) => data?.items ?? [])
+    .filter(
+      (order, index, all) => needsPapersOffline(order, today) && all.findIndex(({ id }) => id === order.id) === index,
+    );
 }
 
 /** Keeps a voucher and its files on the device, and deletes those that the partner has taken back. */

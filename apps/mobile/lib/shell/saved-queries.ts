@@ -1,4 +1,5 @@
 import { download, routes, type Route, type RouteName } from '@sesafar/contract';
+import { APP_VERSION } from '@sesafar/rules';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   dehydrate,
@@ -10,7 +11,6 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { accountStorage } from '@/lib/account-storage';
 import { SAVED_QUERIES } from '@/lib/device-storage';
 import { PAGES } from '@/lib/query-client';
@@ -21,7 +21,7 @@ import { answerUpgrades, upgradeAnswer } from './answer-upgrades';
 const MAX_CHARACTERS = 1_000_000;
 /** A long scroll through the catalog would crowd everything else out, and be written anew with each page. */
 const MAX_PUBLIC_PAGES = 3;
-const RELEASE = `${Constants.expoConfig?.version}/${answerUpgrades.length}`;
+const RELEASE = `${APP_VERSION}/${answerUpgrades.length}`;
 
 type SavedQuery = DehydratedState['queries'][number];
 

@@ -2,6 +2,7 @@ export const about = {
   title: 'About Sesafar',
   version: 'Version {{version}}',
   meaning: 'From the Indonesian se- and the Arabic safar: on one journey together.',
+  legal: { terms: 'Terms of service', privacy: 'Privacy policy', noBrowser: 'No browser could open {{url}}' },
   sources: 'Sources and credits',
   credits: {
     quran: {

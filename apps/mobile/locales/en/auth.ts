@@ -52,6 +52,8 @@ export const auth = {
       'Your orders, documents and balance are kept. Ask the Sesafar team why, and how to open the account again. Prayer times, the Quran and manasik still work.',
     partner:
       'Your offerings are hidden, and the Sesafar team looks after your confirmed orders. Ask the team why, and how to sell again.',
+  },
+  team: {
     write: 'Write to the Sesafar team',
     call: 'Call the Sesafar team',
     noMailApp: 'No e-mail app could be opened',

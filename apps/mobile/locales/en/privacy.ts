@@ -26,6 +26,10 @@ export const privacy = {
       title: 'On this device',
       body: 'A copy of your orders, your travel documents and the files that you open, for use offline. Signing out wipes it. Prayer times and qibla use your location on the device only.',
     },
+    crashes: {
+      title: 'If the app fails',
+      body: 'It tells our own server its version and where in its code it failed. The report holds nothing about you, and nothing that you typed.',
+    },
   },
   seen: {
     title: 'Who sees it',
@@ -72,6 +76,58 @@ export const privacy = {
       topup: 'A top-up is waiting for its payment.',
       refund: 'A refund has not reached you yet.',
       balance: 'Your wallet still holds money. Ask our team to pay it out.',
+    },
+  },
+  deletion: {
+    title: 'How to delete your account',
+    lead: {
+      title: 'Delete your Sesafar account',
+      body: 'You can do it on this page, in any browser, without the app. It cannot be undone.',
+    },
+    steps: [
+      'Sign in with your account’s phone number or e-mail.',
+      'Choose “Delete my account”, here or under Dashboard, “Privacy and your data”.',
+      'Tick the box, then choose “Delete for good”.',
+    ],
+    signIn: 'Sign in to delete',
+    signedInAs: 'Signed in as {{name}} ({{contact}})',
+    downloadFirst: 'Download my data first',
+    erased: {
+      title: 'What is erased',
+      hint: 'As soon as you confirm.',
+      points: [
+        'Your name, phone number and e-mail, and the details of each traveller in your care.',
+        'Passports, visas and other documents, with their files and the copies that you sent to partners here.',
+        'Your chats, tickets, notifications, order notes, schedule, saved items and the text of your reviews.',
+        'Family links, your place in any group, and bank accounts that you gave for refunds.',
+        'The app’s saved data on your devices. Another device wipes it when it next opens Sesafar online.',
+      ],
+    },
+    kept: {
+      title: 'What is kept, and why',
+      hint: 'Records of money have no end date, because the books must add up.',
+      points: [
+        'Orders, payments, refunds and wallet history, without your name or contact details.',
+        'The stars of your reviews, so that no rating changes.',
+        'The log of what our team did on your account, without its notes, so that their work can be checked.',
+        'For a partner: the company’s name, licence, offerings, payouts and messages to customers, who need them for their own records.',
+        'Backups that were made before the deletion, until they are replaced.',
+        'Whatever a partner has already downloaded for your trip, such as a manifest. Ask that partner to erase it.',
+      ],
+    },
+    blocked: {
+      title: 'What must be settled first',
+      hint: 'So that you lose no money and no seat. If one of these is open, we tell you which.',
+      points: [
+        'An active order that you booked, paid for or travel on. Finish or cancel it.',
+        'A payment, top-up or refund that is still on its way.',
+        'Money in your wallet. Ask our team to pay it out.',
+        'For a partner: customers’ active orders, and any balance between us.',
+      ],
+    },
+    help: {
+      title: 'If you cannot sign in',
+      hint: 'If you have lost your number or e-mail, or your account is suspended, contact us. We check that the account is yours, and help you back in to delete it.',
     },
   },
 };

@@ -4,6 +4,11 @@ export const about: typeof en = {
   title: 'Tentang Sesafar',
   version: 'Versi {{version}}',
   meaning: 'Dari awalan se- dan kata Arab safar: bersama dalam satu perjalanan.',
+  legal: {
+    terms: 'Syarat dan ketentuan',
+    privacy: 'Kebijakan privasi',
+    noBrowser: 'Tidak ada peramban untuk membuka {{url}}',
+  },
   sources: 'Sumber dan penghargaan',
   credits: {
     quran: {

@@ -54,6 +54,8 @@ export const auth: typeof en = {
       'Pesanan, dokumen, dan saldo Anda tetap tersimpan. Tanyakan alasan dan cara memulihkannya kepada tim Sesafar. Jadwal salat, Al-Qur’an, dan manasik tetap bisa dibuka.',
     partner:
       'Layanan Anda disembunyikan, dan pesanan yang sudah dikonfirmasi ditangani tim Sesafar. Tanyakan alasan dan cara memulihkannya kepada kami.',
+  },
+  team: {
     write: 'Kirim email ke tim Sesafar',
     call: 'Telepon tim Sesafar',
     noMailApp: 'Aplikasi email tidak bisa dibuka',

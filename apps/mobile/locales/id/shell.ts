@@ -8,6 +8,16 @@ export const shell: typeof en = {
   goHome: 'Ke Beranda',
   notFound: { title: 'Halaman tidak ditemukan', body: 'Tautannya mungkin sudah lama atau salah ketik.' },
   otherRole: { title: 'Bukan untuk akun ini', body: 'Halaman ini khusus untuk jenis akun lain.' },
+  update: {
+    title: 'Saatnya memperbarui Sesafar',
+    body: 'Pemesanan, pembayaran, dan chat memerlukan versi terbaru. Akun, pesanan, dan dokumen Anda tetap aman. Yang belum terkirim akan dikirim setelah pembaruan.',
+    stores: { android: 'Google Play', ios: 'App Store' },
+    openStore: 'Perbarui di {{store}}',
+    findIn: 'Buka {{store}}, cari Sesafar, lalu ketuk Perbarui.',
+    reload: 'Muat ulang untuk memperbarui',
+    stillOpen: 'Sedang dalam perjalanan?',
+    stillOpenHint: 'Semua ini tetap bisa dibuka dari perangkat ini, tanpa pembaruan dan tanpa internet.',
+  },
   crash: {
     title: 'Terjadi kendala',
     body: 'Layar ini gagal ditampilkan. Pesanan dan dokumen Anda tetap aman.',

@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import type { AppServices } from '@/contexts/services';
 import { createServerLink } from '../server-link';
 import { DatePicker } from './DatePicker';
@@ -27,6 +28,7 @@ export function browserServices(apiUrl: string): AppServices {
     privateFiles,
     saveFile,
     shareText,
+    openPage: (url) => Linking.openURL(url),
     locator,
     softKeyboard,
     watchKeys,

@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import type { AppServices } from '@/contexts/services';
 import { createServerLink } from '../server-link';
@@ -37,6 +38,8 @@ export function phoneServices(apiUrl: string): AppServices {
     shareText: createShareText(apiUrl),
     locator: createLocator(),
     softKeyboard,
+    // As a plain link, a page on the server's own site would lead back into the app.
+    openPage: openBrowserAsync,
     compass,
     writeCalendar,
     DatePicker,

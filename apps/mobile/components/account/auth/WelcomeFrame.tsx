@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { art } from '@/assets/art';
 import { AboveKeyboard, Column, Picture, useDocumentTitle, useWide } from '@/components/ui';
 import { LanguageSwitch } from './LanguageSwitch';
+import { LegalLinks } from './LegalLinks';
 
 /** Leaves the form's button above the fold on a small phone. */
 const PICTURE_SHARE_OF_HEIGHT = 0.32;
@@ -33,7 +34,10 @@ export function WelcomeFrame({ children }: { children: ReactNode }): ReactElemen
             <Picture source={art.seal} size={sizes.seal} contentFit="contain" />
           </View>
           {children}
-          <LanguageSwitch />
+          <Column gap="none">
+            <LanguageSwitch />
+            <LegalLinks />
+          </Column>
         </Column>
       </ScrollView>
       <View style={[styles.statusBar, { height: insets.top }]} />
