@@ -57,6 +57,16 @@ test.each([
   ['the road from Jayapura to the border', 'Asia/Jayapura', -2.63, 140.95],
   ['the other side of that border', 'Pacific/Port_Moresby', -3.25, 141.05],
   ['Kelua, which the map puts in the next province', 'Asia/Makassar', -2.29, 115.3],
+  ['Entikong', 'Asia/Jakarta', 0.967, 110.35],
+  ['Tebedu, across the border from it', 'Asia/Kuching', 1.017, 110.367],
+  ['Lubok Antu', 'Asia/Kuching', 1.04, 111.83],
+  ['Sungai Nyamuk on Sebatik', 'Asia/Makassar', 4.14, 117.9],
+  ['Tawau', 'Asia/Kuching', 4.25, 117.89],
+  ['Motaain', 'Asia/Makassar', -8.97, 124.93],
+  ['Batugade', 'Asia/Dili', -8.947, 124.972],
+  ['Wini', 'Asia/Makassar', -9.18, 124.49],
+  ['Oecusse', 'Asia/Dili', -9.2, 124.38],
+  ['Wonreli on Kisar', 'Asia/Jayapura', -8.08, 127.16],
 ])('%s keeps the time of %s', (_where, timeZone, lat, lng) => {
   expect(placeAt({ lat, lng }).timeZone).toBe(timeZone);
 });

@@ -1,5 +1,6 @@
 import zoneOnMap from '@photostructure/tz-lookup';
 import type { Position } from '@sesafar/rules';
+import { onOwnSideOfBorder } from './land-borders';
 import { nearestWithin, type Place } from './place';
 
 /** The zone map is coarse along coasts and borders. A town this near knows better. */
@@ -19,5 +20,6 @@ export function zoneAt({ lat, lng }: Position, towns: readonly Place[]): string 
     (line) => lat > line.south && lat < line.north && Math.abs(lng - line.lng) < line.reachDegrees,
   );
   if (border) return lng < border.lng ? border.west : border.east;
-  return nearestWithin(SAME_ZONE_WITHIN_METRES, { lat, lng }, towns)?.timeZone ?? zoneOnMap(lat, lng);
+  const town = nearestWithin(SAME_ZONE_WITHIN_METRES, { lat, lng }, towns);
+  return onOwnSideOfBorder({ lat, lng }, town?.timeZone ?? zoneOnMap(lat, lng));
 }
