@@ -32,7 +32,7 @@ export const papers = {
   paidOn: 'Paid on',
   method: 'Paid with',
   methods: {
-    gateway: 'Payment gateway',
+    gateway: 'Online payment',
     wallet: 'Sesafar wallet',
     card: 'Card',
     bank_transfer: 'Bank transfer',

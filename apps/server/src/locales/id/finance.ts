@@ -20,8 +20,8 @@ export const finance: Words['finance'] = {
   to: 'Ke',
   amount: 'Jumlah (Rp)',
   walletOf: 'Pemilik dompet',
-  gatewayRef: 'Referensi gateway',
-  refundKey: 'Kunci pengembalian gateway',
+  gatewayRef: 'Referensi gerbang pembayaran',
+  refundKey: 'Kunci pengembalian gerbang pembayaran',
   bankRef: 'Referensi bank',
   yes: 'Ya',
   purposes: {
@@ -53,7 +53,7 @@ export const finance: Words['finance'] = {
     total: 'Total (Rp)',
   },
   accounts: {
-    gateway: 'Gateway',
+    gateway: 'Gerbang pembayaran',
     bank: 'Bank',
     wallet: 'Dompet',
     order: 'Pesanan',
