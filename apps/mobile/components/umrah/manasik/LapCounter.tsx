@@ -83,30 +83,30 @@ export function LapCounter({ open, rite, onFinish }: LapCounterProps): ReactElem
         <Column gap={dense ? 'sm' : 'md'} paddingX="lg" paddingY={dense ? 'sm' : 'lg'}>
           <LapBanner rite={rite} done={laps.length} />
           {open.duas.map((dua) => saidEachLap.includes(dua.name) && <LapDua key={dua.name} dua={dua} fit={fit} />)}
-          <Row>
-            {last && previous && last - previous < QUICKEST_LAP_MS ? (
-              <Text grow strong role="status" variant="caption" tone="waiting">
-                {t('counter.twice')}
-              </Text>
-            ) : (
-              <Text grow variant="caption" tone="muted">
-                {last
-                  ? t('counter.lastAt', { time: formatRecent(new Date(last).toISOString()) })
-                  : t(`counter.${rite}.hint`)}
-              </Text>
-            )}
-            <Button
-              small
-              variant="outline"
-              icon="arrow-undo"
-              label={t('counter.undo')}
-              disabled={!last || !settled}
-              onPress={undo}
-            />
-          </Row>
         </Column>
       </Scroll>
-      <ContentWidth padding="lg" style={styles.foot}>
+      <ContentWidth padding="lg" gap="sm" style={styles.foot}>
+        <Row>
+          {last && previous && last - previous < QUICKEST_LAP_MS ? (
+            <Text grow strong role="status" variant="caption" maxScale={1.2} tone="waiting">
+              {t('counter.twice')}
+            </Text>
+          ) : (
+            <Text grow variant="caption" maxScale={1.2} tone="muted">
+              {last
+                ? t('counter.lastAt', { time: formatRecent(new Date(last).toISOString()) })
+                : t(`counter.${rite}.hint`)}
+            </Text>
+          )}
+          <Button
+            small
+            variant="outline"
+            icon="arrow-undo"
+            label={t('counter.undo')}
+            disabled={!last || !settled}
+            onPress={undo}
+          />
+        </Row>
         <Card
           variant={complete ? 'cream' : 'featured'}
           padding="xs"
@@ -144,7 +144,7 @@ export function LapCounter({ open, rite, onFinish }: LapCounterProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  foot: { paddingTop: space.xs, paddingBottom: space.md },
+  foot: { paddingTop: space.sm, paddingBottom: space.md },
   bigButton: { justifyContent: 'center' },
   resting: { opacity: opacities.pressed },
 });
