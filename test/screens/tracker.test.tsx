@@ -5,7 +5,7 @@ import { addDays, dayInRiyadh } from '@sesafar/rules';
 import { onePage } from '../stand-ins/fake-data';
 import { createFakeServer } from '../stand-ins/fake-server';
 import { anOffering, anOrder, aUser, newId } from '../stand-ins/records';
-import { press, renderApp } from './render-app';
+import { letTimePass, press, renderApp } from './render-app';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(() => new Promise(() => undefined)) }));
 
@@ -79,4 +79,14 @@ test('a moved order says that it cancels free, and shows the hotel that was prom
   await press('See what changed');
   expect(await screen.findByText(/^Promised: .*Ajyad/)).toBeOnTheScreen();
   expect(screen.getByText(/^Now: .*Aziziyah/)).toBeOnTheScreen();
+});
+
+test('where the socket is blocked, the list of orders still follows the server', async () => {
+  const [user, server] = [aUser(), createFakeServer()];
+  Object.assign(server.socket, { connect: jest.fn(), active: true });
+  await renderApp({ user, server, link: '/orders' });
+  await letTimePass(1000);
+  server.data.orders.push(anOrder(user, anOffering({ title: 'Umrah Rajab' })));
+  await letTimePass(15_000);
+  expect(await screen.findByText('Umrah Rajab')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Grid, Icon, Pulse, Rail, SkeletonRows, useWide } from '@/components/ui';
-import { useOrders } from '@/hooks/use-order-list';
+import { useShownOrders } from '@/hooks/use-order-list';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useIsBooker } from '@/hooks/use-session';
 import { formatDay } from '@/lib/dates';
@@ -20,7 +20,7 @@ const CARDS_ON_A_DESK = 3;
 export function ActiveOrders({ fallback }: { fallback: ReactNode }): ReactNode {
   const { t } = useTranslation('orders');
   const books = useIsBooker();
-  const { data, isLoading } = useOrders('active', books);
+  const { data, isLoading } = useShownOrders('active', books);
   const orders = data?.items ?? [];
   const nowMs = useServerNow(MINUTE_MS);
   const wide = useWide();

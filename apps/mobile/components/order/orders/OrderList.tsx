@@ -7,14 +7,14 @@ import { TabPage } from '@/components/account/TabPage';
 import { DraftReminder } from '@/components/order/checkout/DraftReminder';
 import { TrackerPane } from '@/components/order/tracker/TrackerPane';
 import { Column, EmptyState, PagedList, Segments, SkeletonRows, SplitView, Text, useWide } from '@/components/ui';
-import { useOrders } from '@/hooks/use-order-list';
+import { useShownOrders } from '@/hooks/use-order-list';
 import { byUrgency, isFollowed, ownFirst } from '@/lib/order/order-sorting';
 import { OrderCard } from './OrderCard';
 import { ScheduleButton } from './ScheduleButton';
 
 function OrderTabs({ tab }: { tab: OrderTab }): ReactElement {
   const { t } = useTranslation('orders');
-  const { data, hasNextPage } = useOrders('active');
+  const { data, hasNextPage } = useShownOrders('active');
   const count = data?.items.length ? ` ${data.items.length}${hasNextPage ? '+' : ''}` : '';
   const options = orderTabs.map((value) => ({ value, label: t(`tabs.${value}`) + (value === 'active' ? count : '') }));
   return (
@@ -29,7 +29,7 @@ function OrderTabs({ tab }: { tab: OrderTab }): ReactElement {
 
 export function OrderList({ tab }: { tab: OrderTab }): ReactElement {
   const { t } = useTranslation('orders');
-  const list = useOrders(tab);
+  const list = useShownOrders(tab);
   const items = list.data && [...list.data.items].sort(tab === 'active' ? byUrgency : ownFirst);
   const firstFollowed = items?.find(isFollowed);
   const wide = useWide();
