@@ -1,26 +1,20 @@
-import { type CalendarDate, dayInRiyadh, isCurrent, MINUTE_MS } from '@sesafar/rules';
+import { type CalendarDate, dayInRiyadh, isCurrent } from '@sesafar/rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import { dayOnDevice } from '@/lib/device-zone';
 import { joinQueries } from '@/lib/join-queries';
 import type { QueryState } from '@/lib/query-state';
-import { serverClock, serverNow } from '@/lib/server-clock';
+import { serverNow } from '@/lib/server-clock';
 import { type ShownTrip, showTrip } from '@/lib/shown-trip';
 import { tripsFromSavedOrders } from '@/lib/trips-from-orders';
 import { accountIdOf, useSession } from '@/stores/session';
 import { useUploadQueue } from '@/stores/upload-queue';
 import { useApiQuery } from './use-api';
-import { everySecond } from './use-now';
+import { useNow, watchClock } from './use-now';
 import { useIsBooker } from './use-session';
-
-function watchClock(onTick: () => void): () => void {
-  const stops = [everySecond(onTick), serverClock.subscribe(onTick)];
-  return () => stops.forEach((stop) => stop());
-}
 
 const localDay = (): CalendarDate => dayOnDevice(serverNow());
 const saudiDay = (): CalendarDate => dayInRiyadh(new Date(serverNow()));
-const thisMinute = (): number => Math.floor(serverNow() / MINUTE_MS);
 
 /** The day where the user is. */
 export function useToday(): CalendarDate {
@@ -29,8 +23,7 @@ export function useToday(): CalendarDate {
 
 /** The start of this minute, by the clock that a trip's days are counted on. */
 export function useTripNow(): Date {
-  const minute = useSyncExternalStore(watchClock, thisMinute);
-  return useMemo(() => new Date(minute * MINUTE_MS), [minute]);
+  return useNow(serverNow);
 }
 
 /** The user's own trips, soonest first, and then those that they follow. The day is the device's, so it moves on offline. */

@@ -2,15 +2,13 @@ import { type Order, orderFileDetails } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FileChooser } from '@/components/account/documents/FileChooser';
-import { FilePreview } from '@/components/account/documents/FilePreview';
-import { ChoiceChips, Field, FormSheet, TextField, toast, useField } from '@/components/ui';
+import { FileField, pickedFile } from '@/components/account/documents/FileField';
+import { ChoiceChips, FormSheet, TextField, toast, useField } from '@/components/ui';
 import { useUpload } from '@/hooks/account/use-upload';
 import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import type { PickedFile } from '@/platform/types/file-picker';
 
-const attachment = orderFileDetails.extend({ file: z.custom<PickedFile>(Boolean) });
+const attachment = orderFileDetails.extend({ file: pickedFile });
 
 /** It shows for as long as it is mounted. */
 export function AttachFileSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
@@ -35,17 +33,7 @@ export function AttachFileSheet({ order, onClose }: { order: Order; onClose: () 
         value={name.value}
         onChange={name.onChange}
       />
-      <Field hideLabel label={t('title')} error={picked.error && t('fileNeeded')}>
-        {picked.value ? (
-          <FilePreview
-            file={picked.value}
-            progress={upload.isPending ? upload.progress : undefined}
-            onChange={() => picked.onChange(undefined)}
-          />
-        ) : (
-          <FileChooser onPicked={picked.onChange} />
-        )}
-      </Field>
+      <FileField label={t('title')} upload={upload} {...picked} />
     </FormSheet>
   );
 }

@@ -3,8 +3,7 @@ import { visaStates } from '@sesafar/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FileChooser } from '@/components/account/documents/FileChooser';
-import { FilePreview } from '@/components/account/documents/FilePreview';
+import { FileField, pickedFile } from '@/components/account/documents/FileField';
 import { FileViewer } from '@/components/account/files/FileViewer';
 import {
   ActionButton,
@@ -12,7 +11,6 @@ import {
   CardList,
   ChoiceChips,
   ConfirmDialog,
-  Field,
   FormSheet,
   ListRow,
   Section,
@@ -23,11 +21,10 @@ import { useUpload } from '@/hooks/account/use-upload';
 import { useApiMutation } from '@/hooks/use-api';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { whenOnline } from '@/lib/when-online';
-import type { PickedFile } from '@/platform/types/file-picker';
 import type { RosterProps } from './open-roster';
 import { useRosterAct } from './use-roster-act';
 
-const attachment = z.object({ file: z.custom<PickedFile>(Boolean) });
+const attachment = z.object({ file: pickedFile });
 
 interface Whose {
   id: string;
@@ -48,17 +45,7 @@ function AttachSheet({ whose, name, onClose }: { whose: Whose; name: string; onC
 
   return (
     <FormSheet form={form} title={`Visa ${name}`} submitLabel={t('visa.attach')} onSubmit={send} onClose={onClose}>
-      <Field hideLabel label={t('visa.attach')} error={picked.error && t('voucher:attach.fileNeeded')}>
-        {picked.value ? (
-          <FilePreview
-            file={picked.value}
-            progress={upload.isPending ? upload.progress : undefined}
-            onChange={() => picked.onChange(undefined)}
-          />
-        ) : (
-          <FileChooser onPicked={picked.onChange} />
-        )}
-      </Field>
+      <FileField label={t('visa.attach')} upload={upload} {...picked} />
     </FormSheet>
   );
 }
