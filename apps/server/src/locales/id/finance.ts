@@ -20,8 +20,8 @@ export const finance: Words['finance'] = {
   to: 'Ke',
   amount: 'Jumlah (Rp)',
   walletOf: 'Pemilik dompet',
-  gatewayRef: 'Referensi gerbang pembayaran',
-  refundKey: 'Kunci pengembalian gerbang pembayaran',
+  gatewayRef: 'Referensi pembayaran online',
+  refundKey: 'Kunci pengembalian online',
   bankRef: 'Referensi bank',
   yes: 'Ya',
   purposes: {
@@ -53,7 +53,7 @@ export const finance: Words['finance'] = {
     total: 'Total (Rp)',
   },
   accounts: {
-    gateway: 'Gerbang pembayaran',
+    gateway: 'Pembayaran online',
     bank: 'Bank',
     wallet: 'Dompet',
     order: 'Pesanan',
