@@ -10,6 +10,7 @@ import {
   Column,
   ConfirmDialog,
   ContentWidth,
+  Icon,
   IconButton,
   Page,
   Row,
@@ -45,7 +46,7 @@ export function LapCounter({ open, rite, onFinish }: LapCounterProps): ReactElem
   const { laps, isVoluntary, count, undo, reset } = useLaps(open);
   const settled = useSettled(laps.length);
   const fit = fits[rite][useWindowDimensions().height < ROOMY_FROM_HEIGHT ? 'short' : 'tall'];
-  const dense = fit !== 'roomy';
+  const [dense, tight] = [fit !== 'roomy', fit === 'tight'];
   const { from, to } = saiLeg(laps.length + 1);
   const [resetting, setResetting] = useState(false);
   const [last, previous] = [laps.at(-1), laps.at(-2)];
@@ -58,6 +59,17 @@ export function LapCounter({ open, rite, onFinish }: LapCounterProps): ReactElem
   const main = complete
     ? afterSeven
     : { label: t(`counter.${rite}.finish`, { number: laps.length + 1 }), onPress: count };
+  const undoing = { disabled: !last || !settled, onPress: undo };
+  const countedTwice = Boolean(last && previous && last - previous < QUICKEST_LAP_MS);
+  const note = countedTwice ? (
+    <Text grow strong role="status" variant="caption" tone="waiting" maxScale={1.2}>
+      {t('counter.twice')}
+    </Text>
+  ) : (
+    <Text grow variant="caption" tone="muted" maxScale={1.2}>
+      {last ? t('counter.lastAt', { time: formatRecent(new Date(last).toISOString()) }) : t(`counter.${rite}.hint`)}
+    </Text>
+  );
 
   return (
     <Page
@@ -83,49 +95,58 @@ export function LapCounter({ open, rite, onFinish }: LapCounterProps): ReactElem
         <Column gap={dense ? 'sm' : 'md'} paddingX="lg" paddingY={dense ? 'sm' : 'lg'}>
           <LapBanner rite={rite} done={laps.length} />
           {open.duas.map((dua) => saidEachLap.includes(dua.name) && <LapDua key={dua.name} dua={dua} fit={fit} />)}
+          {tight && !countedTwice && <Row>{note}</Row>}
         </Column>
       </Scroll>
       <ContentWidth padding="lg" gap="sm" style={styles.foot}>
-        <Row>
-          {last && previous && last - previous < QUICKEST_LAP_MS ? (
-            <Text grow strong role="status" variant="caption" maxScale={1.2} tone="waiting">
-              {t('counter.twice')}
-            </Text>
-          ) : (
-            <Text grow variant="caption" maxScale={1.2} tone="muted">
-              {last
-                ? t('counter.lastAt', { time: formatRecent(new Date(last).toISOString()) })
-                : t(`counter.${rite}.hint`)}
-            </Text>
+        {tight ? (
+          countedTwice && <Row>{note}</Row>
+        ) : (
+          <Row>
+            {note}
+            <Button small variant="outline" icon="arrow-undo" label={t('counter.undo')} {...undoing} />
+          </Row>
+        )}
+        <Row align="stretch">
+          {tight && (
+            <Card
+              variant="outlined"
+              padding="xs"
+              gap="none"
+              {...undoing}
+              style={[styles.undo, undoing.disabled && styles.resting]}
+            >
+              <Icon name="arrow-undo" />
+              <Text strong variant="caption" maxScale={1}>
+                {t('counter.undo')}
+              </Text>
+            </Card>
           )}
-          <Button
-            small
-            variant="outline"
-            icon="arrow-undo"
-            label={t('counter.undo')}
-            disabled={!last || !settled}
-            onPress={undo}
-          />
+          <Card
+            variant={complete ? 'cream' : 'featured'}
+            padding="xs"
+            gap="none"
+            aria-label={main.label}
+            accessibilityHint={way}
+            disabled={!settled}
+            onPress={main.onPress}
+            style={[styles.bigButton, { minHeight: BUTTON_HEIGHTS[fit] }, !settled && styles.resting]}
+          >
+            <Text
+              variant={tight ? 'heading' : 'title'}
+              tone={complete ? 'plain' : 'inverse'}
+              align="center"
+              maxScale={1.2}
+            >
+              {main.label}
+            </Text>
+            {way && (
+              <Text variant="label" tone="inverse" align="center" maxScale={1.2}>
+                {way}
+              </Text>
+            )}
+          </Card>
         </Row>
-        <Card
-          variant={complete ? 'cream' : 'featured'}
-          padding="xs"
-          gap="none"
-          aria-label={main.label}
-          accessibilityHint={way}
-          disabled={!settled}
-          onPress={main.onPress}
-          style={[styles.bigButton, { minHeight: BUTTON_HEIGHTS[fit] }, !settled && styles.resting]}
-        >
-          <Text variant="title" tone={complete ? 'plain' : 'inverse'} align="center" maxScale={1.2}>
-            {main.label}
-          </Text>
-          {way && (
-            <Text variant="label" tone="inverse" align="center" maxScale={1.2}>
-              {way}
-            </Text>
-          )}
-        </Card>
       </ContentWidth>
       <ConfirmDialog
         danger
@@ -144,7 +165,8 @@ export function LapCounter({ open, rite, onFinish }: LapCounterProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  foot: { paddingTop: space.sm, paddingBottom: space.md },
-  bigButton: { justifyContent: 'center' },
+  foot: { paddingTop: space.xs, paddingBottom: space.md },
+  undo: { minWidth: BUTTON_HEIGHTS.tight, alignItems: 'center', justifyContent: 'center' },
+  bigButton: { flex: 1, justifyContent: 'center' },
   resting: { opacity: opacities.pressed },
 });
