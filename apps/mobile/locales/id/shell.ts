@@ -9,7 +9,7 @@ export const shell: typeof en = {
   notFound: { title: 'Halaman tidak ditemukan', body: 'Tautannya mungkin sudah lama atau salah ketik.' },
   otherRole: { title: 'Bukan untuk akun ini', body: 'Halaman ini khusus untuk jenis akun lain.' },
   update: {
-    title: 'Saatnya memperbarui Sesafar',
+    title: 'Sesafar perlu diperbarui',
     body: 'Pemesanan, pembayaran, dan chat memerlukan versi terbaru. Akun, pesanan, dan dokumen Anda tetap aman. Yang belum terkirim akan dikirim setelah pembaruan.',
     stores: { android: 'Google Play', ios: 'App Store' },
     openStore: 'Perbarui di {{store}}',

@@ -8,7 +8,7 @@ import { LanguageSwitch } from './LanguageSwitch';
 import { LegalLinks } from './LegalLinks';
 
 /** Leaves the form's button above the fold on a small phone. */
-const PICTURE_SHARE_OF_HEIGHT = 0.32;
+const PICTURE_SHARE_OF_HEIGHT = 0.29;
 
 /** The night picture and the seal: above the form on a phone, and beside it on a desk. */
 export function WelcomeFrame({ children }: { children: ReactNode }): ReactElement {
