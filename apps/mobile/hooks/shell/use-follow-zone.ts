@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { everySecond } from '@/hooks/use-now';
+import { watchClock } from '@/hooks/use-now';
 import { checkDeviceZone, useDeviceZone } from '@/lib/device-zone';
 import { rewordScreens } from '@/lib/i18n';
 
@@ -8,6 +8,6 @@ export function useFollowZone(): void {
   useEffect(() => useDeviceZone.subscribe(rewordScreens), []);
   useEffect(() => {
     checkDeviceZone();
-    return everySecond(checkDeviceZone);
+    return watchClock(checkDeviceZone);
   }, []);
 }
