@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { createClient, sendOverHttp, session as sessionSchema, type ApiClient, type Session } from '@sesafar/contract';
 import { travellers } from '@sesafar/database';
-import { openSession } from '../apps/server/src/modules/auth/sessions';
+import { addSession, firstTokens } from '../apps/server/src/modules/auth/sessions';
 import { changeUser, ensureUser, type UserRow } from '../apps/server/src/modules/people/users';
 import type { Services } from '../apps/server/src/services';
 
@@ -26,7 +26,7 @@ export async function openAccount(
       const id = await ensureUser(tx, target, 'id');
       await changeUser(tx, id, changes);
       if (changes.name) await tx.update(travellers).set({ name: changes.name }).where(eq(travellers.id, id));
-      return openSession(tx, settings, id);
+      return firstTokens(tx, settings, await addSession(tx, id));
     }),
   );
   const api = createClient((name, input, options) =>

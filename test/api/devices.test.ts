@@ -5,7 +5,7 @@ import { openAccount } from '../../dev/accounts';
 import { untilDelivered } from '../../dev/deliveries';
 import { bankAccount, refundToTransfer } from '../support/admin-cases';
 import { callerWith } from '../support/callers';
-import { codesOf } from '../support/codes';
+import { codesOf, otherThan } from '../support/codes';
 import { outcomeOf, testStack } from './test-stack';
 
 const { stack, db, given, guest } = await testStack();
@@ -34,6 +34,23 @@ async function sentTo(to: string) {
   await untilDelivered(db);
   return stack.inbox.list(to).map(({ text }) => text);
 }
+
+test('a device that lost the answer to its code gets the same session with it, and nobody else gets any', async () => {
+  const deviceWith = (key: string) => callerWith(stack.apiUrl, { 'X-Device-Key': key });
+  const [hers, his] = [deviceWith('her phone'), deviceWith('his phone')];
+  const proof = await codeFor({ phone: newPhone() }, hers);
+  await hers.verifyCode(proof);
+  for (const other of [his, guest]) expect(await outcomeOf(other.verifyCode(proof))).toBe('401 invalid_code');
+  expect(await outcomeOf(hers.verifyCode({ ...proof, code: otherThan(proof.code) }))).toBe('401 invalid_code');
+
+  await hers.verifyCode(proof);
+  const session = await hers.verifyCode(proof);
+  const signedIn = callerWith(stack.apiUrl, { Authorization: `Bearer ${session.accessToken}` });
+  expect((await signedIn.listSessions()).items).toMatchObject([{ current: true }]);
+
+  await hers.signOut(session);
+  expect(await outcomeOf(hers.verifyCode(proof))).toBe('401 invalid_code');
+});
 
 /** What a device is told when it next renews its session. */
 const fateOf = ({ session: { refreshToken } }: { session: { refreshToken: string } }) =>

@@ -2,7 +2,10 @@ import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-
 import { moment, primaryId } from '../columns';
 import { userRef } from './people';
 
-/** A target has one unused code for each device that it knows, and one for all others. */
+/**
+ * A target has one unused code for each device that it knows, and one for all others. A code that has signed a device
+ * in stays until it lapses, with that session's id as its `deviceHash`.
+ */
 export const signInCodes = pgTable(
   'sign_in_codes',
   {

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, gt, inArray, lt, lte, sql } from 'drizzle-orm';
-import { isRefusal, Refusal } from '@sesafar/contract';
+import { isRefusal, Refusal, type Parsed } from '@sesafar/contract';
 import { onlyRow, signInCodes } from '@sesafar/database';
 import {
   CODE_DIGITS,
@@ -39,6 +39,7 @@ interface Asker {
   deviceHash: string;
 }
 
+type Code = typeof signInCodes.$inferSelect;
 type Counter = [RateLimit, subject: string];
 
 function codeCounters({ target, address, deviceHash }: Asker): Counter[] {
@@ -114,7 +115,7 @@ export async function sendCode(services: Services, caller: Caller, target: strin
 }
 
 /** The codes stay locked until the guess is counted, so that guesses made at once gain nothing. */
-async function tryCode(tx: Transaction, asker: Asker, guessHash: string): Promise<boolean> {
+async function tryCode(tx: Transaction, asker: Asker, guessHash: string, sessionId = ''): Promise<Code | undefined> {
   const { target, deviceHash } = asker;
   // The owner cannot tell her own code from one that a stranger had sent to her, so either works.
   const live = await tx
@@ -123,30 +124,47 @@ async function tryCode(tx: Transaction, asker: Asker, guessHash: string): Promis
     .where(
       and(
         eq(signInCodes.target, target),
-        inArray(signInCodes.deviceHash, ['', deviceHash]),
+        inArray(signInCodes.deviceHash, ['', deviceHash, sessionId]),
         lt(signInCodes.tries, TRIES_PER_CODE),
         gt(signInCodes.sentAt, later(new Date(), -CODE_MINUTES * MINUTE_MS)),
       ),
     )
     .returning();
-  if (live.length === 0) return false;
+  if (live.length === 0) return undefined;
   for (const counter of guessCounters(asker)) await countUse(tx, ...counter);
-  if (!live.some(({ codeHash }) => codeHash === guessHash)) return false;
+  const right = live.find(({ codeHash }) => codeHash === guessHash);
+  if (!right) return undefined;
 
   for (const counter of guessCounters(asker)) await uncountUse(tx, ...counter);
   await tx.delete(signInCodes).where(isCode(target, guessHash));
-  return true;
+  return right;
 }
 
-/** Uses a code up, or refuses. Tells whether the device has signed in to the account at `target` before. */
+/**
+ * Uses a code up, or refuses. Tells whether the device has signed in to the account at `target` before, and whether
+ * the code is the one kept for `sessionId`.
+ */
 export async function redeemCode(
   services: Services,
   caller: Caller,
   target: string,
   code: string,
-): Promise<{ returning: boolean }> {
+  sessionId?: string,
+): Promise<{ returning: boolean; repeated: boolean }> {
   const asker = await askerOf(services, caller, target);
-  const right = await services.transact((tx) => tryCode(tx, asker, hashCode(services, target, code)));
+  const right = await services.transact((tx) => tryCode(tx, asker, hashCode(services, target, code), sessionId));
   if (!right) throw new Refusal('invalid_code');
-  return { returning: asker.deviceHash !== '' };
+  return { returning: asker.deviceHash !== '', repeated: right.deviceHash === sessionId };
+}
+
+/** Files a used code under the session that it opened, for a device that never got the answer and sends it again. */
+export async function keepCode(
+  tx: Transaction,
+  services: Services,
+  { target, code }: Parsed<'verifyCode'>,
+  sessionId: string,
+): Promise<void> {
+  await tx
+    .insert(signInCodes)
+    .values({ target, deviceHash: sessionId, codeHash: hashCode(services, target, code), sentAt: new Date() });
 }

@@ -20,6 +20,7 @@ export const SESSION_IDLE_MS = 30 * DAY_MS;
 const ADMIN_SESSION_IDLE_MS = 12 * HOUR_MS;
 
 type Session = Answer<'verifyCode'>;
+export type SessionRow = typeof sessions.$inferSelect;
 
 /** A session that has not been used since then has run out. */
 const liveSince = (role: Role): Date => later(new Date(), role === 'admin' ? -ADMIN_SESSION_IDLE_MS : -SESSION_IDLE_MS);
@@ -29,26 +30,25 @@ async function refuseIfShutOut(tx: Transaction, user: Session['user']): Promise<
   if (user.status === 'suspended' && (await countUnsentRefunds(tx, user.id)) === 0) refuseIfSuspended(user);
 }
 
-export async function openSession(
-  tx: Transaction,
-  settings: Settings,
-  userId: string,
-  device?: Device,
-): Promise<Session> {
-  const user = await readUser(tx, userId);
-  await refuseIfShutOut(tx, user);
+export async function addSession(tx: Transaction, userId: string, device?: Device): Promise<SessionRow> {
   const session = onlyRow(
     await tx
       .insert(sessions)
       .values({ ...device, userId, usedAt: new Date() })
       .returning(),
   );
+  await rememberDevice(tx, userId, session.deviceHash);
+  markStale(tx, [userId], 'sessions');
+  return session;
+}
+
+export async function firstTokens(tx: Transaction, settings: Settings, session: SessionRow): Promise<Session> {
+  const user = await readUser(tx, session.userId);
+  await refuseIfShutOut(tx, user);
   const refreshToken = randomBytes(32).toString('base64url');
   await tx
     .insert(refreshTokens)
     .values({ tokenHash: hashRefreshToken(settings, refreshToken), sessionId: session.id, generation: 0 });
-  await rememberDevice(tx, userId, session.deviceHash);
-  markStale(tx, [userId], 'sessions');
   return { accessToken: await signAccessToken(settings, session), refreshToken, user };
 }
 
