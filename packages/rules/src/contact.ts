@@ -1,9 +1,6 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { asciiDigits, visibleText } from './typed-text';
 
-const SHORT_NAME_WORDS = 2;
-const SHORT_NAME_LETTERS = 24;
-
 /**
  * Ten digits from 05 are a Saudi mobile, or a landline in Kalimantan, whose area codes start with 051 to 056. Only
  * their grouping tells them apart.
@@ -37,16 +34,4 @@ export function isCountryCode(code: string): boolean {
 /** A target is where a code or an invitation goes: an e-mail address or a phone number. */
 export function targetKind(target: string): 'email' | 'phone' {
   return target.includes('@') ? 'email' : 'phone';
-}
-
-/** An umrah visa needs two words in the passport. A one-word name is still valid here. */
-export function isOneWordName(name: string): boolean {
-  return /^\S+$/.test(name.trim());
-}
-
-/** The start of a name, for a message to someone who did not ask for it. It cannot hold a link, a number or a sentence. */
-export function shortName(name: string): string {
-  const words = name.replace(/[‘’]/g, "'").split(' ');
-  const start = words.filter((word) => /^[\p{L}\p{M}'-]+\.?$/u.test(word)).slice(0, SHORT_NAME_WORDS);
-  return [...start.join(' ')].slice(0, SHORT_NAME_LETTERS).join('');
 }

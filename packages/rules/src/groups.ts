@@ -20,12 +20,21 @@ export function formatJoinCode(code: string): string {
   return `${code.slice(0, JOIN_CODE_LENGTH / 2)}-${code.slice(JOIN_CODE_LENGTH / 2)}`;
 }
 
-/** Reads "16.30", "16:30", "1630", "4:30 pm" or "16" as HH:mm. */
+const CLOCK_TIME = /^(?:(?:jam|pukul)\s*)?(\d{1,2})(?:[.:, ]?([0-5]\d))?\s*(am|pm|pagi|siang|sore|malam)?$/;
+/** The first hour of each part of the day, and how many it has. */
+const DAY_PARTS = { am: [0, 12], pm: [12, 12], pagi: [0, 12], siang: [9, 7], sore: [14, 6], malam: [18, 11] } as const;
+
+function hourIn(part: keyof typeof DAY_PARTS, said: number): number | undefined {
+  const [first, length] = DAY_PARTS[part];
+  return (said > 12 ? [said] : [said % 12, (said % 12) + 12]).find((hour) => (hour - first + 24) % 24 < length);
+}
+
+/** Reads "16.30", "16:30", "1630", "4:30 pm", "jam 4 sore" or "16" as HH:mm. */
 export function parseClockTime(typed: string): string | undefined {
-  const [, hours, minutes = '00', half] =
-    /^(\d{1,2})(?:[.:, ]?([0-5]\d))?\s*(?:([ap])m)?$/i.exec(asciiDigits(typed).trim()) ?? [];
-  if (hours === undefined || Number(hours) > (half ? 12 : 23)) return undefined;
-  const hour = half ? (Number(hours) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hours);
+  const [, hours, minutes = '00', part] = CLOCK_TIME.exec(asciiDigits(typed).trim().toLowerCase()) ?? [];
+  if (hours === undefined || Number(hours) > 23) return undefined;
+  const hour = part ? hourIn(part as keyof typeof DAY_PARTS, Number(hours)) : Number(hours);
+  if (hour === undefined) return undefined;
   return `${String(hour).padStart(2, '0')}:${minutes}`;
 }
 
@@ -37,7 +46,7 @@ export interface MeetingTime {
 /** "Meet at 16.30", sent at 16.35, means now. */
 const JUST_PAST_MS = 15 * MINUTE_MS;
 /** People say "2.00" for the afternoon, yet pilgrims also meet at two for the night prayer. */
-const SMALL_HOUR = /^[1-5]([.:, ]?\d\d)?$/;
+const SMALL_HOUR = /^\D*[1-5]([.:, ]?\d\d)?$/;
 
 /**
  * What a leader may have meant, where that is in doubt: the time has passed in Saudi Arabia, or is a small hour typed

@@ -1,5 +1,5 @@
 import type { CalendarDate } from './calendar';
-import { isOneWordName } from './contact';
+import { isOneWordName } from './names';
 import {
   byUrgency,
   isDocumentStep,

@@ -1,12 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
+  firstName,
   formatRupiah,
+  initialsOf,
   parseClockTime,
   parseMoney,
   parseOrderCode,
   parsePosition,
   parseRupiah,
+  publicSignature,
   readCalendarDates,
   readPhones,
   shortName,
@@ -31,6 +34,9 @@ describe('rupiah', () => {
     '31.900.000,00',
     '31900000.00',
     'Rp\u00a031 900 000',
+    '31,9 juta',
+    'Rp 31.90JT',
+    '31900 rb',
   ])('typed as %j are 31900000', (typed) => {
     expect(parseRupiah(typed)).toBe(31_900_000);
   });
@@ -46,7 +52,8 @@ describe('rupiah', () => {
     '0.500',
     '-5000',
     '1e6',
-    '31,9 juta',
+    '31.900 juta',
+    'juta',
     '99999999999999999',
   ])('typed as %j are not guessed at', (typed) => {
     expect(parseRupiah(typed)).toBeUndefined();
@@ -103,11 +110,25 @@ test.each([
 test.each([
   ['Siti Nur Rahmawati', 'Siti Nur'],
   ['Hj. Ma’rufah', "Hj. Ma'rufah"],
+  ['Dr. H. Slamet Riyadi', 'H. Slamet'],
   ['Hadiah hadiah.example/klaim 0812345678', 'Hadiah'],
   ['https://hadiah.example', ''],
   ['A'.repeat(100), 'A'.repeat(24)],
 ])('the name %j is shortened to %j', (name, short) => {
   expect(shortName(name)).toBe(short);
+});
+
+test.each([
+  ['Siti Nur Aminah', 'Siti', 'Siti A.', 'SN'],
+  ['hj. siti aminah', 'hj. siti', 'hj. siti A.', 'SA'],
+  ['M Rizky Pratama', 'M Rizky', 'M Rizky P.', 'RP'],
+  ['Ust.Ahmad Fauzi, Lc.', 'Ust. Ahmad', 'Ust. Ahmad F.', 'AF'],
+  ['PT Cahaya Zaitun', 'PT Cahaya', 'PT Cahaya Z.', 'CZ'],
+  ['Sumarni', 'Sumarni', 'Sumarni', 'S'],
+  ['Haji', 'Haji', 'Haji', 'H'],
+  ['', '', '', ''],
+])('%j is called %j, signs a review as %j and has the initials %j', (name, ...shown) => {
+  expect([firstName(name), publicSignature(name), initialsOf(name)]).toEqual(shown);
 });
 
 test.each([

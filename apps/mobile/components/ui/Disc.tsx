@@ -1,4 +1,5 @@
 import { colors, radii, sizes, strokes } from '@sesafar/design-tokens';
+import { initialsOf } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
@@ -21,12 +22,7 @@ export function IconDisc({ icon, large, tone = 'olive' }: IconDiscProps): ReactE
 }
 
 export function Avatar({ name, large }: { name: string; large?: boolean }): ReactElement {
-  const initials = name
-    .trim()
-    .split(/\s+/, 2)
-    .map(([letter]) => letter)
-    .join('')
-    .toUpperCase();
+  const initials = initialsOf(name);
   return (
     <View aria-hidden style={[styles.disc, large && styles.large]}>
       {initials ? (

@@ -1,6 +1,7 @@
 import { and, count, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import { Refusal, type PageQuery, type Parsed } from '@sesafar/contract';
 import { offerings, onlyRow, reviews, users, type Database } from '@sesafar/database';
+import { publicSignature } from '@sesafar/rules';
 import type { Answer, Caller } from '../../http/handler';
 import { mapPage, selectPage } from '../../http/paging';
 import { found } from '../../http/records';
@@ -50,13 +51,6 @@ export async function setReviewHidden(tx: Transaction, id: string, hidden: boole
   return rowCount === 1;
 }
 
-/** Anyone can read a review, so "Siti Nur Aminah" signs it as "Siti A." */
-function signature(name: string): string {
-  const [first = '', ...others] = name.split(' ');
-  const [initial] = others.at(-1) ?? '';
-  return initial ? `${first} ${initial.toUpperCase()}.` : first;
-}
-
 export function selectReviews(db: Database) {
   return db
     .select({ ...getTableColumns(reviews), offeringTitle: offerings.title, authorName: users.name })
@@ -67,7 +61,7 @@ export function selectReviews(db: Database) {
 
 export async function listReviews(db: Database, which: SQL, page: PageQuery): Promise<Answer<'listPartnerReviews'>> {
   const listed = await selectPage(selectReviews(db), { by: [reviews.id], where: shown(which) }, page);
-  return mapPage(listed, (review) => ({ ...review, authorName: signature(review.authorName) }));
+  return mapPage(listed, (review) => ({ ...review, authorName: publicSignature(review.authorName) }));
 }
 
 export async function listOfferingReviews(

@@ -13,7 +13,7 @@ import {
   type Args,
   type Database,
 } from '@sesafar/database';
-import { type OrderEvent, type OrderRecord, type PaymentRecord } from '@sesafar/rules';
+import { firstName, type OrderEvent, type OrderRecord, type PaymentRecord } from '@sesafar/rules';
 import { found } from '../../http/records';
 import type { Transaction } from '../../transaction';
 import { followersOf } from '../family/ties';
@@ -45,7 +45,7 @@ export function pilgrimNameOf({ userId, pilgrim, travellers }: WholeOrder): stri
 }
 
 /** All that a link's holder is told of who travels. */
-export const pilgrimFirstNameOf = (order: WholeOrder): string => pilgrimNameOf(order).split(' ', 1).join();
+export const pilgrimFirstNameOf = (order: WholeOrder): string => firstName(pilgrimNameOf(order));
 
 const wholeOrders = (db: Database, where: SQL) =>
   db.query.orders.findMany({
