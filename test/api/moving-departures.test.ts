@@ -35,7 +35,9 @@ test('a move is previewed, takes orders and holds with their due dates, and happ
   });
   expect(await hold.pilgrim.getOrder({ id: hold.order.id })).toMatchObject(days(80));
   expect(await pilgrim.getCancelQuote({ id: sale.order.id })).toMatchObject({ feeIdr: 0, refundIdr: 200_000 });
-  expect((await pilgrim.listNotifications()).items.filter(({ body }) => body.includes(note))).toHaveLength(1);
+  expect((await pilgrim.listNotifications()).items.filter(({ body }) => body.includes(note))).toMatchObject([
+    { body: expect.stringMatching(/Rp 800\.000 is left to pay by .* no fee for 7 days/) },
+  ]);
   expect((await partner.getRoster({ id })).people[0]).toMatchObject({ passport: 'expires_too_soon' });
   expect((await partner.listDepartureChanges({ id })).items).toMatchObject([
     { actorName: 'Hasan Basri', people: 2, note, dates: { from: days(60), to: days(80) } },

@@ -23,7 +23,12 @@ export const dues = {
   }),
   withdrawn: (order: Told, names: string, feeIdr: number, refundIdr: number): Message => ({
     title: 'A traveller has withdrawn',
-    body: `No longer travelling on ${order.title} (${order.code}): ${names}. The fee is ${formatRupiah(feeIdr)}, and ${formatRupiah(refundIdr)} goes back to whoever paid. ${left(order)}`,
+    body: [
+      `No longer travelling on ${order.title} (${order.code}): ${names}.`,
+      feeIdr > 0 ? `The fee is ${formatRupiah(feeIdr)}.` : 'There is no fee.',
+      ...(refundIdr > 0 ? [`${formatRupiah(refundIdr)} goes back to whoever paid.`] : []),
+      left(order),
+    ].join(' '),
   }),
   credited: ({ title, code }: Told, amountIdr: number, note: string): Message => ({
     title: 'A part is refunded',

@@ -19,7 +19,7 @@ export const groups = {
   }),
   invitedToLead: (partner: string, days: number): Message => ({
     title: `${partner} asks you to lead a group`,
-    body: `Sign in to Sesafar with this address or number within ${days} days to accept.`,
+    body: `Sign in to Sesafar with this address or number within ${days} days, and accept under Umrah > Tools > Group.`,
   }),
   leaderAccepted: (group: string): Message => ({
     title: `${group} has its leader`,

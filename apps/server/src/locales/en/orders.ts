@@ -1,4 +1,4 @@
-import { formatRupiah, HOLD_MINUTES, type Identity, type SlotDates } from '@sesafar/rules';
+import { formatRupiah, FREE_CANCEL_DAYS, HOLD_MINUTES, type Identity, type SlotDates } from '@sesafar/rules';
 import type { Message } from '..';
 import { describeDays } from '../describe-days';
 import { describeIdentity } from '../describe-identity';
@@ -9,12 +9,15 @@ interface Told {
   totalIdr: number;
 }
 
-/** `amountIdr` is what the step paid or gave back. */
-type Stepped = Told & { amountIdr: number; balanceIdr: number; balanceDueDate: string | null };
+type Owing = Told & { balanceIdr: number; balanceDueDate: string | null; paidAt: Date | null };
+/** `amountIdr` is what the step asks for, paid or gave back. */
+type Stepped = Owing & { amountIdr: number };
 
 const { day, days } = describeDays('en-GB');
-const owing = ({ balanceIdr, balanceDueDate }: Stepped): string =>
+const owing = ({ balanceIdr, balanceDueDate }: Owing): string =>
   balanceIdr > 0 && balanceDueDate ? ` ${formatRupiah(balanceIdr)} is left to pay by ${day(balanceDueDate)}.` : '';
+const afterMove = (order: Owing): string =>
+  order.paidAt ? `${owing(order)} Cancelling has no fee for ${FREE_CANCEL_DAYS} days, or until it starts.` : '';
 
 const person = (identity: Identity): string => describeIdentity(identity, 'en-GB', { female: 'female', male: 'male' });
 
@@ -31,14 +34,15 @@ export const orders = {
   },
   depositPaid: 'Deposit paid',
   toPilgrim: {
-    awaiting_payment: ({ title, code, totalIdr }: Told) =>
-      `${title} (${code}) is held for ${HOLD_MINUTES} minutes. The total is ${formatRupiah(totalIdr)}.`,
+    awaiting_payment: ({ title, code, totalIdr, amountIdr }: Stepped) =>
+      `${title} (${code}) is held for ${HOLD_MINUTES} minutes. The ${amountIdr < totalIdr ? 'deposit' : 'total'} is ${formatRupiah(amountIdr)}.`,
     paid: (order: Stepped) =>
       `We received ${formatRupiah(order.amountIdr)} for ${order.title} (${order.code}).${owing(order)} The partner answers next.`,
     confirmed: (order: Stepped) => `${order.title} (${order.code}) is confirmed. Your voucher is ready.${owing(order)}`,
     in_progress: ({ title, code }: Told) => `${title} (${code}) has begun.`,
     completed: ({ title, code }: Told) => `${title} (${code}) is complete. Your review helps other pilgrims choose.`,
-    cancelled: ({ title, code }: Told) => `${title} (${code}) is cancelled. Any refund shows on the order.`,
+    cancelled: ({ title, code, paidAt }: Owing) =>
+      `${title} (${code}) is cancelled.${paidAt ? ' Any refund shows on the order.' : ''}`,
     rejected: ({ title, code, amountIdr }: Stepped) =>
       `${title} (${code}) could not be confirmed. You get all ${formatRupiah(amountIdr)} back.`,
     refunded: ({ title, code }: Told) => `The refund for ${title} (${code}) has been sent to the one who paid.`,
@@ -63,9 +67,9 @@ export const orders = {
     title: "A traveller's new details were accepted",
     body: `${title} (${code}) now has the new details of ${name}.`,
   }),
-  moved: (order: Told & SlotDates, from: SlotDates, note: string): Message => ({
+  moved: (order: Owing & SlotDates, from: SlotDates, note: string): Message => ({
     title: 'Your dates have moved',
-    body: `${order.title} (${order.code}) is now on ${days(order)}, not ${days(from)}. Reason: ${note}`,
+    body: `${order.title} (${order.code}) is now on ${days(order)}, not ${days(from)}.${afterMove(order)} Reason: ${note}`,
   }),
   revised: ({ title, code }: Told, note: string): Message => ({
     title: 'Your hotel or itinerary has changed',

@@ -17,7 +17,12 @@ export const dues: Words['dues'] = {
   }),
   withdrawn: (order, names, feeIdr, refundIdr) => ({
     title: 'Ada jemaah yang batal berangkat',
-    body: `Batal berangkat pada ${order.title} (${order.code}): ${names}. Biayanya ${formatRupiah(feeIdr)}, dan ${formatRupiah(refundIdr)} kembali kepada pembayarnya. ${left(order)}`,
+    body: [
+      `Batal berangkat pada ${order.title} (${order.code}): ${names}.`,
+      feeIdr > 0 ? `Biayanya ${formatRupiah(feeIdr)}.` : 'Tidak ada biaya.',
+      ...(refundIdr > 0 ? [`${formatRupiah(refundIdr)} kembali kepada pembayarnya.`] : []),
+      left(order),
+    ].join(' '),
   }),
   credited: ({ title, code }, amountIdr, note) => ({
     title: 'Sebagian dana dikembalikan',

@@ -21,7 +21,7 @@ export const groups: Words['groups'] = {
   }),
   invitedToLead: (partner, days) => ({
     title: `${partner} meminta Anda memimpin rombongan`,
-    body: `Masuk ke Sesafar dengan alamat atau nomor ini dalam ${days} hari untuk menerimanya.`,
+    body: `Masuk ke Sesafar dengan alamat atau nomor ini dalam ${days} hari, lalu terima di Umrah > Alat > Rombongan.`,
   }),
   leaderAccepted: (group) => ({
     title: `${group} sudah punya ketua`,

@@ -1,13 +1,21 @@
-import { formatRupiah, HOLD_MINUTES, type Identity } from '@sesafar/rules';
+import { formatRupiah, FREE_CANCEL_DAYS, HOLD_MINUTES, type Identity } from '@sesafar/rules';
 import type { Words } from '..';
 import { describeDays } from '../describe-days';
 import { describeIdentity } from '../describe-identity';
 
+interface Owing {
+  balanceIdr: number;
+  balanceDueDate: string | null;
+  paidAt: Date | null;
+}
+
 const { day, days } = describeDays('id');
-const owing = ({ balanceIdr, balanceDueDate }: { balanceIdr: number; balanceDueDate: string | null }): string =>
+const owing = ({ balanceIdr, balanceDueDate }: Owing): string =>
   balanceIdr > 0 && balanceDueDate
     ? ` Sisa ${formatRupiah(balanceIdr)} dilunasi paling lambat ${day(balanceDueDate)}.`
     : '';
+const afterMove = (order: Owing): string =>
+  order.paidAt ? `${owing(order)} Pembatalan bebas biaya selama ${FREE_CANCEL_DAYS} hari, atau sampai berangkat.` : '';
 
 const person = (identity: Identity): string =>
   describeIdentity(identity, 'id', { female: 'perempuan', male: 'laki-laki' });
@@ -25,14 +33,15 @@ export const orders: Words['orders'] = {
   },
   depositPaid: 'DP diterima',
   toPilgrim: {
-    awaiting_payment: ({ title, code, totalIdr }) =>
-      `Kuota ${title} (${code}) kami amankan selama ${HOLD_MINUTES} menit. Totalnya ${formatRupiah(totalIdr)}.`,
+    awaiting_payment: ({ title, code, totalIdr, amountIdr }) =>
+      `Kuota ${title} (${code}) kami amankan selama ${HOLD_MINUTES} menit. ${amountIdr < totalIdr ? 'DP-nya' : 'Totalnya'} ${formatRupiah(amountIdr)}.`,
     paid: (order) =>
       `Pembayaran ${formatRupiah(order.amountIdr)} untuk ${order.title} (${order.code}) sudah kami terima.${owing(order)} Tinggal menunggu jawaban mitra.`,
     confirmed: (order) => `${order.title} (${order.code}) sudah dikonfirmasi. Voucher Anda siap.${owing(order)}`,
     in_progress: ({ title, code }) => `${title} (${code}) sudah dimulai.`,
     completed: ({ title, code }) => `${title} (${code}) telah selesai. Ulasan Anda membantu jemaah lain memilih.`,
-    cancelled: ({ title, code }) => `${title} (${code}) dibatalkan. Pengembalian dana, jika ada, tertera di pesanan.`,
+    cancelled: ({ title, code, paidAt }) =>
+      `${title} (${code}) dibatalkan.${paidAt ? ' Pengembalian dana, jika ada, tertera di pesanan.' : ''}`,
     rejected: ({ title, code, amountIdr }) =>
       `${title} (${code}) tidak dapat dikonfirmasi. Dana ${formatRupiah(amountIdr)} kembali seluruhnya.`,
     refunded: ({ title, code }) => `Pengembalian dana ${title} (${code}) sudah dikirim kepada pembayarnya.`,
@@ -59,7 +68,7 @@ export const orders: Words['orders'] = {
   }),
   moved: (order, from, note) => ({
     title: 'Tanggal Anda berubah',
-    body: `${order.title} (${order.code}) kini pada ${days(order)}, bukan ${days(from)}. Alasan: ${note}`,
+    body: `${order.title} (${order.code}) kini pada ${days(order)}, bukan ${days(from)}.${afterMove(order)} Alasan: ${note}`,
   }),
   revised: ({ title, code }, note) => ({
     title: 'Hotel atau acara perjalanan berubah',

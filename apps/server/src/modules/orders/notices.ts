@@ -1,4 +1,5 @@
 import {
+  dueNowIdr,
   HOUR_MS,
   isBuyer,
   MINUTE_MS,
@@ -23,11 +24,15 @@ function ofStatus(order: LockedOrder, { by, reason, note, data }: OrderEvent, st
     title: status === 'paid' && order.balanceIdr > 0 ? orders.depositPaid : orders.headline[status],
     body: [body, reason && orders.because[reason], shown && orders.note(shown)].filter(Boolean).join(' '),
   });
+  const amountIdr =
+    status === 'awaiting_payment'
+      ? dueNowIdr({ ...order, status, balanceIdr: order.totalIdr })
+      : (data?.amountIdr ?? 0);
   return [
     {
       userIds: [order.userId],
       urgent: URGENT.has(status),
-      text: (words) => told(words, words.orders.toPilgrim[status]({ ...order, amountIdr: data?.amountIdr ?? 0 }), note),
+      text: (words) => told(words, words.orders.toPilgrim[status]({ ...order, amountIdr }), note),
     },
     {
       userIds: [...order.followerIds, ...partnerOf(order)],
