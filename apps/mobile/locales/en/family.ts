@@ -47,7 +47,7 @@ export const family = {
     orders: 'Orders',
     endBody: 'You will no longer see the orders or schedule of {{name}}, even those that you placed.',
   },
-  paid: { title: 'You paid for', hint: 'These receipts stay yours, also once a link has ended.' },
+  paid: { title: 'You paid for', hint: 'What you paid for other people’s orders. The receipts stay yours.' },
   end: { action: 'End link', title: 'End the link with {{name}}?', done: 'Link ended' },
   invite: {
     title: 'Invite family',

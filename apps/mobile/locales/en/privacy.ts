@@ -8,7 +8,7 @@ export const privacy = {
     title: 'What we store',
     account: {
       title: 'Who you are',
-      body: 'Your phone number or e-mail, the devices that you sign in on, and the name, date of birth, gender and nationality of each traveller.',
+      body: 'Your phone number or e-mail, the devices that you sign in on, and the name, date of birth, gender and nationality of each traveller. For a package, also the NIK and other details that you give for the visa.',
     },
     documents: {
       title: 'Your documents',
@@ -35,11 +35,11 @@ export const privacy = {
     title: 'Who sees it',
     team: {
       title: 'The Sesafar team',
-      body: 'Opens your documents to check them, and your orders to help you. Each opening of a document is recorded.',
+      body: 'Opens your documents to check them, and your orders and chats with partners to help you. Each opening of a document is recorded.',
     },
     partner: {
       title: 'The partner you book with',
-      body: 'Sees your name and notes on the order. From payment until it ends, also each traveller’s typed details and passport number. Never the files.',
+      body: 'Sees your name and notes on the order. From payment until it ends, also each traveller’s typed details and passport number, and your phone number once it has confirmed. It gets a file only if you send it a copy.',
     },
     family: {
       title: 'Family you invite',
@@ -47,7 +47,7 @@ export const privacy = {
     },
     group: {
       title: 'A group you join',
-      body: 'Sees your name, and a phone number if you give one. Never where you are.',
+      body: 'Sees your name, and a phone number if you give one. An agency’s leader also sees your room and bus. Never where you are.',
     },
     everyone: {
       title: 'Everyone else',

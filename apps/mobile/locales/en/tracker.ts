@@ -221,7 +221,7 @@ export const tracker = {
     verdicts: ['Poor', 'Fair', 'Good', 'Very good', 'Excellent'],
     tapAStar: 'Tap a star',
     text: 'What should other pilgrims know?',
-    hint: 'Optional. It is shown with your first name.',
+    hint: 'Optional. It is shown with your first name and an initial.',
     send: 'Send review',
     sent: 'Thank you. Your review helps other pilgrims.',
     given: 'Review',

@@ -21,14 +21,15 @@ export const arrangements: typeof en = {
   issuePlaceHint: 'Kantor yang mengeluarkan, di halaman foto',
   task: {
     title: 'Data untuk visa',
-    why: 'Biro memerlukannya untuk mendaftarkan tiap jemaah ke kementerian.',
+    why: 'Pihak travel memerlukannya untuk mendaftarkan tiap jemaah ke kementerian.',
     missing_one: '{{count}} data belum diisi',
     missing_other: '{{count}} data belum diisi',
     fill: 'Lengkapi',
     fillFor: 'Lengkapi data {{name}}',
     correct: 'Ubah data visa',
-    privacy: 'Hanya Anda dan biro ini yang melihatnya. Data dihapus setelah perjalanan. Boleh dikirim sebagian dulu.',
-    send: 'Kirim ke biro',
+    privacy:
+      'Hanya Anda dan pihak travel yang melihatnya. Data dihapus setelah perjalanan. Boleh dikirim sebagian dulu.',
+    send: 'Kirim ke travel',
     done: 'Data terkirim',
   },
 };

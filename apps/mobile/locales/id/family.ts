@@ -49,7 +49,10 @@ export const family: typeof en = {
     orders: 'Pesanan',
     endBody: 'Anda tidak bisa lagi melihat pesanan dan jadwal {{name}}, termasuk yang Anda pesankan.',
   },
-  paid: { title: 'Yang Anda bayarkan', hint: 'Kuitansi ini tetap milik Anda, meski akses keluarga sudah berakhir.' },
+  paid: {
+    title: 'Yang Anda bayarkan',
+    hint: 'Pembayaran Anda untuk pesanan orang lain. Kuitansinya tetap milik Anda.',
+  },
   end: { action: 'Akhiri akses', title: 'Akhiri akses keluarga dengan {{name}}?', done: 'Akses diakhiri' },
   invite: {
     title: 'Undang keluarga',

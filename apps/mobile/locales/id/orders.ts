@@ -38,7 +38,7 @@ export const orders: typeof en = {
   next: {
     answer: 'Konfirmasi mitra paling lambat {{when}}',
     documents: 'Ada dokumen yang perlu diperbaiki',
-    documentsDue: 'Lengkapi dokumen sampai {{day}}',
+    documentsDue: 'Lengkapi dokumen paling lambat {{day}}',
     balance: 'Sisa {{amount}}, sampai {{day}}',
     overdue: 'Sisa {{amount}}, lewat tempo {{day}}',
     withdrawalRequest: 'Ada yang mengajukan batal ikut',

@@ -10,7 +10,7 @@ export const privacy: typeof en = {
     title: 'Yang kami simpan',
     account: {
       title: 'Identitas',
-      body: 'Nomor HP atau email Anda, perangkat yang dipakai untuk masuk, serta nama, tanggal lahir, jenis kelamin, dan kewarganegaraan tiap jemaah.',
+      body: 'Nomor HP atau email Anda, perangkat yang dipakai untuk masuk, serta nama, tanggal lahir, jenis kelamin, dan kewarganegaraan tiap jemaah. Untuk paket umrah, juga NIK dan data lain yang Anda isi untuk visa.',
     },
     documents: {
       title: 'Dokumen',
@@ -37,11 +37,11 @@ export const privacy: typeof en = {
     title: 'Siapa yang bisa melihat',
     team: {
       title: 'Tim Sesafar',
-      body: 'Membuka dokumen untuk diperiksa dan pesanan untuk membantu Anda. Setiap pembukaan dokumen tercatat.',
+      body: 'Membuka dokumen untuk diperiksa, serta pesanan dan chat dengan mitra untuk membantu Anda. Setiap pembukaan dokumen tercatat.',
     },
     partner: {
       title: 'Mitra tempat Anda memesan',
-      body: 'Melihat nama dan catatan Anda di pesanan. Sejak dibayar sampai pesanan berakhir, juga data tiap jemaah dan nomor paspornya. Berkasnya tidak pernah diberikan.',
+      body: 'Melihat nama dan catatan Anda di pesanan. Sejak dibayar sampai pesanan berakhir, juga data tiap jemaah dan nomor paspornya, serta nomor HP Anda setelah pesanan dikonfirmasi. Berkas hanya diberikan jika Anda mengirim salinannya.',
     },
     family: {
       title: 'Keluarga yang Anda undang',
@@ -49,7 +49,7 @@ export const privacy: typeof en = {
     },
     group: {
       title: 'Rombongan yang Anda ikuti',
-      body: 'Melihat nama Anda, dan nomor HP jika Anda mengisinya. Lokasi Anda tidak pernah dibagikan.',
+      body: 'Melihat nama Anda, dan nomor HP jika Anda mengisinya. Ketua dari pihak travel juga melihat kamar dan bus Anda. Lokasi Anda tidak pernah dibagikan.',
     },
     everyone: { title: 'Orang lain', body: 'Hanya ulasan yang Anda tulis, dengan nama depan dan satu inisial.' },
   },

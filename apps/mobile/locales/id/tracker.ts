@@ -232,7 +232,7 @@ export const tracker: typeof en = {
     verdicts: ['Buruk', 'Kurang', 'Cukup', 'Baik', 'Sangat baik'],
     tapAStar: 'Ketuk bintang',
     text: 'Apa yang perlu diketahui jemaah lain?',
-    hint: 'Boleh dikosongkan. Ulasan tampil dengan nama depan Anda.',
+    hint: 'Boleh dikosongkan. Ulasan tampil dengan nama depan dan satu inisial.',
     send: 'Kirim ulasan',
     sent: 'Terima kasih. Ulasan Anda membantu jemaah lain.',
     given: 'Ulasan',
