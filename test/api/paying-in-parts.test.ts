@@ -25,6 +25,9 @@ describe('a deposit', () => {
       balanceDueDate,
     });
     expect(await titlesOf(daughter)).toContain('Deposit paid');
+    expect((await daughter.listNotifications()).items.map(({ body }) => body).join()).toContain(
+      'The deposit is Rp 10.000.000.',
+    );
     const papers = [await daughter.getReceiptPdf({ id }), await daughter.getVoucherPdf({ id })];
     for (const text of await Promise.all(papers.map(textOfPdf))) {
       expect(text).toContain('Left to pay Rp 54.000.000');
@@ -160,6 +163,17 @@ test('the balance and later documents are recalled 7 days and 1 day before and o
   const extend = (days: number) =>
     outcomeOf(partner.extendOrder({ id, matter: 'documents', dueDate: given.inDays(days) }));
   expect([await extend(30), await extend(10), await isFlagged()]).toEqual(['400 invalid_request', 'ok', false]);
+});
+
+test('a checkout tells whose documents are still to follow', async () => {
+  const { offering, slot } = await given.offering({ partner, laterDocs: ['passport'] });
+  const pilgrim = await given.pilgrim();
+  await given.document(pilgrim);
+  await pilgrim.addTraveller({ name: 'Sumarni' });
+  expect((await pilgrim.prepareCheckout({ offeringId: offering.id, slotId: slot.id })).travellers).toMatchObject([
+    { problems: [], documentsFollow: false },
+    { problems: [], documentsFollow: true },
+  ]);
 });
 
 test('later documents whose day has passed, expired ones, and one passport number twice all block a checkout', async () => {

@@ -48,6 +48,15 @@ test('the schedule opens offline after a restart, though it was never opened bef
   expect(await screen.findByText('Fly to Madinah')).toBeOnTheScreen();
 });
 
+test('the trip’s total has the fee of a traveller who withdrew, less what the team gave back', async () => {
+  const user = aUser();
+  const money = { totalIdr: 68_000_000, feesIdr: 3_400_000, creditsIdr: 400_000 };
+  const server = createFakeServer({ orders: [anOrder(user, anOffering(), { status: 'paid', ...money })] });
+  server.handle(tripHandlers(server.data));
+  await renderApp({ user, server, link: '/schedule' });
+  expect(await screen.findByText('Rp 71.000.000')).toBeOnTheScreen();
+});
+
 test('after an update, what an earlier release saved opens offline, unless its shape has changed', async () => {
   const { server, restart, user } = await openApp('/settings');
   for (let second = 0; second < 4; second++) await letTimePass(1000);

@@ -82,6 +82,11 @@ export function formatTime(when: When): string {
   return show(when, i18n.t('timePattern', { ns: 'shell' }));
 }
 
+/** The same for an HH:mm, which belongs to no time zone. */
+export function formatClock(time: string): string {
+  return i18n.t('timePattern', { ns: 'shell' }).replace('HH', time.slice(0, 2)).replace('mm', time.slice(3));
+}
+
 /** 15 Mar 2027, 16:05 */
 export function formatDateTime(when: When): string {
   return `${formatDate(when)}, ${formatTime(when)}`;

@@ -60,6 +60,8 @@ export const checkoutTraveller = z.object({
   /** The booker manages the documents of `self` and `care`, and never those of `family`. */
   tie: z.enum(['self', 'care', 'family']),
   problems: z.array(documentProblem),
+  /** They lack a document that is due later, which does not block the checkout. */
+  documentsFollow: z.boolean().optional(),
   /** They are on another active per-person order for this slot. */
   alreadyBooked: z.boolean(),
 });

@@ -68,6 +68,8 @@ const tripOrder = dates.extend({
   orderedOn: z.string(),
   expiresAt: instant,
   totalIdr: z.number(),
+  feesIdr: z.number(),
+  creditsIdr: z.number(),
   balanceIdr: z.number(),
   balanceDueDate: z.string().nullable(),
   reviewed: z.boolean(),

@@ -45,6 +45,8 @@ export interface CheckoutState extends Sale, CheckoutParty {
   dueIdr: number;
   payment: MethodChoice;
   placing: Placing;
+  /** It may have made its order by now, which is no earlier booking to warn of. */
+  sent: boolean;
   /** An unpaid order for this date, until the booker says that they want another. */
   openHold: Order | undefined;
   bookAnother: () => void;
@@ -104,8 +106,8 @@ export function useCheckout(offering: Offering): CheckoutState {
   const placing = usePlaceOrder(offering);
   const unanswered = useLostCheckouts().some(({ offeringId }) => offeringId === offering.id);
   const [hold, bookAnother] = useOpenHold(sale, values.pilgrimId);
-  // The hold that this very checkout has just made is not an earlier one.
-  const openHold = placing.isPending || placing.isSuccess || unanswered ? undefined : hold;
+  const sent = placing.isPending || placing.isSuccess || unanswered;
+  const openHold = sent ? undefined : hold;
   const obstacles: [Obstacle, boolean][] = [
     ['unanswered', unanswered],
     ['held', openHold !== undefined],
@@ -126,7 +128,7 @@ export function useCheckout(offering: Offering): CheckoutState {
   return {
     ...sale,
     ...party,
-    ...{ offering, form, values, pick, slotTrouble, changes, placing, openHold, bookAnother },
+    ...{ offering, form, values, pick, slotTrouble, changes, placing, sent, openHold, bookAnother },
     ...{ quantity, priceIdr, totalIdr, deposit, dueIdr, payment },
     plan: byDeposit ? 'deposit' : 'full',
     acceptChanges: () => setAgreed(offering),

@@ -1,6 +1,6 @@
 import type { Trip, TripEntry, TripOrder } from '@sesafar/contract';
 import { cityOn, daysBetween, type SlotDates } from '@sesafar/rules';
-import { formatDateRange, formatDayInFull, formatDayOfMonth, formatDayRange, formatTime, isSame } from '@/lib/dates';
+import { formatDateRange, formatDayInFull, formatDayOfMonth, formatDayRange, isSame } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 import type { ShownTrip } from '@/lib/shown-trip';
 import type { IconName } from '@/lib/ui/icons';
@@ -23,9 +23,6 @@ const icons = {
 export const partsOf = ({ orders, entries }: Trip): TripPart[] => [...orders, ...entries];
 export const kindOf = (part: TripPart): keyof typeof icons => ('kind' in part ? part.kind : part.category);
 export const iconOf = (part: TripPart): IconName => icons[kindOf(part)];
-
-/** 16:30 as it was typed, which Indonesian writes 16.30 */
-export const formatClock = (time: string): string => formatTime(`2000-01-01T${time}`);
 
 export const dayNumber = ({ startDate }: SlotDates, date: string): number => daysBetween(startDate, date) + 1;
 

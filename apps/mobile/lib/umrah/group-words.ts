@@ -1,6 +1,6 @@
 import { type CompanionGroup, type RollEntry } from '@sesafar/contract';
 import { dayInRiyadh, startInRiyadh, type MeetingTime } from '@sesafar/rules';
-import { formatDay, formatTime, formatWeekday } from '@/lib/dates';
+import { formatClock, formatDay, formatWeekday } from '@/lib/dates';
 import { serverNow } from '@/lib/server-clock';
 
 /** Those whom the user has yet to answer for in the roll call under way: themselves, and anyone in their care. */
@@ -24,7 +24,6 @@ export function meetingDay({ date }: MeetingTime): string {
   return `${formatWeekday(date)}, ${formatDay(date)}`;
 }
 
-/** Read and shown in the device's own zone, so it stays as the leader typed it. */
-export function meetingTime({ date, time }: MeetingTime): string {
-  return formatTime(`${date}T${time}`);
+export function meetingTime({ time }: MeetingTime): string {
+  return formatClock(time);
 }

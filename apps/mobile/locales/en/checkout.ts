@@ -10,6 +10,7 @@ export const checkout = {
   add: 'Add',
   ties: { self: 'You', care: 'In your care', family: 'Family' },
   ready: 'Ready',
+  documentsFollow: 'Files later',
   missing: '{{count}} missing',
   toFix: '{{count}} to fix',
   notReady: 'Not ready',

@@ -21,7 +21,7 @@ import { TravellerPicker } from './TravellerPicker';
 export function CheckoutForm({ offering }: { offering: Offering }): ReactElement {
   const { t } = useTranslation(['checkout', 'payment']);
   const checkout = useCheckout(offering);
-  const { form, values, slot, quote, placing } = checkout;
+  const { form, values, slot, quote, sent } = checkout;
   const travellerIds = checkout.travellers.map(({ id }) => id);
   const notes = useField(form.control, 'notes');
   const page = useRef<ScrollView>(null);
@@ -47,7 +47,7 @@ export function CheckoutForm({ offering }: { offering: Offering }): ReactElement
           {checkout.openHold && <OpenHold hold={checkout.openHold} checkout={checkout} />}
           <ChosenOffering checkout={checkout} />
           {slot?.onSale && <TravellerPicker checkout={checkout} />}
-          {quote && travellerIds.length > 0 && !placing.isPending && !placing.isSuccess && (
+          {quote && travellerIds.length > 0 && !sent && (
             <TripClashes offering={offering} dates={quote} travellerIds={travellerIds} pilgrimId={values.pilgrimId} />
           )}
           <RoomPicker

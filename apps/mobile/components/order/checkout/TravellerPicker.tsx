@@ -13,10 +13,15 @@ import { Crowding } from './Crowding';
 
 function ReadinessTag({ traveller, chosen }: { traveller: CheckoutTraveller; chosen: boolean }): ReactElement {
   const { t } = useTranslation('checkout');
-  const { problems, alreadyBooked } = traveller;
+  const { problems, alreadyBooked, documentsFollow } = traveller;
   const tone = chosen ? 'wrong' : 'neutral';
   if (alreadyBooked) return <Tag label={t('booked')} tone="waiting" />;
-  if (problems.length === 0) return <Tag label={t('ready')} tone="good" />;
+  if (problems.length === 0)
+    return documentsFollow ? (
+      <Tag label={t('documentsFollow')} tone="neutral" />
+    ) : (
+      <Tag label={t('ready')} tone="good" />
+    );
   if (problems.some(({ reason }) => reason === 'not_ready')) return <Tag label={t('notReady')} tone={tone} />;
   const onlyMissing = problems.every(({ reason }) => reason === 'missing');
   return <Tag label={t(onlyMissing ? 'missing' : 'toFix', { count: problems.length })} tone={tone} />;
@@ -90,7 +95,7 @@ export function TravellerPicker({ checkout }: { checkout: CheckoutState }): Reac
       </Loaded>
       {travellers.length > MAX_QUANTITY && <Notice tone="wrong" body={t('blocked.tooMany', { limit: MAX_QUANTITY })} />}
       {travellers
-        .filter(({ alreadyBooked }) => alreadyBooked)
+        .filter(({ alreadyBooked }) => alreadyBooked && !checkout.sent)
         .map(({ id, name }) => (
           <Notice
             key={id}

@@ -7,7 +7,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatPhone, formatRupiah } from '@sesafar/rules';
 import { CardList, Column, Fact, ListRow, Row, type Signal, Tag, Text, useEnlargement } from '@/components/ui';
 import { countryName } from '@/lib/account/countries';
-import { formatDate, formatDateRange } from '@/lib/dates';
+import { formatClock, formatDate, formatDateRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { StatusTag } from './StatusTag';
 
@@ -96,7 +96,12 @@ export function ManifestCard({ order, quantity }: { order: ManifestOrder; quanti
     room && t(`orders:rooms.${room}`),
     balanceIdr > 0 && t('owes', { amount: formatRupiah(balanceIdr) }),
   );
-  const where = dotted(meeting?.time, meeting?.place, meeting?.flightNo, meeting?.phone && formatPhone(meeting.phone));
+  const where = dotted(
+    meeting?.time && formatClock(meeting.time),
+    meeting?.place,
+    meeting?.flightNo,
+    meeting?.phone && formatPhone(meeting.phone),
+  );
   const inColumns = useWindowDimensions().width >= widths.content * useEnlargement();
   return (
     <CardList>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BalanceProgress } from '@/components/order/balance/BalanceProgress';
+import { BookAgainButton, holdExpired } from '@/components/order/orders/BookAgainButton';
 import { HoldCountdown } from '@/components/order/orders/HoldCountdown';
 import { AccountNeeded } from '@/components/order/refunds/AccountNeeded';
 import { RefundRow } from '@/components/order/refunds/RefundRow';
@@ -29,6 +30,7 @@ export function OrderResult({ order, part, advice, retry, ...card }: OrderResult
   const { t } = useTranslation(['payment', 'orders', 'checkout', 'tracker']);
   const refunds = order.refunds.filter(({ paymentId }) => !part || paymentId === part.id);
   const settled = card.outcome === 'paid' || card.outcome === 'ended';
+  const again = holdExpired(order) ? <BookAgainButton order={order} /> : retry;
   return (
     <ResultCard {...card} subject={order.title} category={order.category}>
       {order.status === 'awaiting_payment' && <HoldCountdown centred order={order} />}
@@ -54,9 +56,9 @@ export function OrderResult({ order, part, advice, retry, ...card }: OrderResult
       {refunds.map((refund) => (
         <AccountNeeded key={refund.id} refund={refund} />
       ))}
-      {retry}
+      {again}
       <Button
-        variant={retry ? 'outline' : 'primary'}
+        variant={again ? 'outline' : 'primary'}
         label={t('track')}
         onPress={() => router.dismissTo(`/orders/${order.id}`)}
       />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, CardList, FactRow } from '@/components/ui';
 import { call } from '@/lib/call';
-import { formatDay } from '@/lib/dates';
+import { formatClock, formatDay } from '@/lib/dates';
 
 /** Where and when the driver or the guide finds the party. */
 export function MeetingCard({ order: { meeting, relation, startDate } }: { order: Order }): ReactElement | null {
@@ -14,7 +14,9 @@ export function MeetingCard({ order: { meeting, relation, startDate } }: { order
   return (
     <CardList variant="pale">
       {place ? <FactRow label={t('place')} value={place} /> : null}
-      {time ? <FactRow label={t('time')} value={t('localTime', { day: formatDay(startDate), time })} /> : null}
+      {time ? (
+        <FactRow label={t('time')} value={t('localTime', { day: formatDay(startDate), time: formatClock(time) })} />
+      ) : null}
       {flightNo ? <FactRow label={t('flightNo')} value={flightNo} /> : null}
       {phone ? (
         <FactRow

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, Column, ListRow, Text } from '@/components/ui';
 import type { TripGroup } from '@/hooks/trip/use-trip-group';
-import { formatDay } from '@/lib/dates';
+import { formatClock, formatDay } from '@/lib/dates';
 import { type ShownTrip, tripLink } from '@/lib/shown-trip';
-import { formatClock, iconOf, kindOf, partsOf } from '@/lib/trip/trip-words';
+import { iconOf, kindOf, partsOf } from '@/lib/trip/trip-words';
 
 const MOST_ITEMS = 3;
 

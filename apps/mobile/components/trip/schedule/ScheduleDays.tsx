@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Column, IconText, Row, Tag, Text } from '@/components/ui';
-import { formatDate, formatDayOfMonth, formatMonthName, formatWeekday } from '@/lib/dates';
+import { formatClock, formatDate, formatDayOfMonth, formatMonthName, formatWeekday } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { formatHijriDate } from '@/lib/hijri-dates';
 import type { ShownTrip } from '@/lib/shown-trip';
-import { dayNumber, formatClock, iconOf, kindOf, type TripPart } from '@/lib/trip/trip-words';
+import { dayNumber, iconOf, kindOf, type TripPart } from '@/lib/trip/trip-words';
 function Item({ item, trip }: { item: ScheduleItem<TripPart>; trip: ShownTrip }): ReactElement {
   const { t } = useTranslation('schedule');
   const { source, kind, date, title, description, time } = item;

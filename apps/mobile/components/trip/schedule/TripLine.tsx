@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Column, Icon, Row, Text, Touchable } from '@/components/ui';
-import { formatDay, formatDayRange } from '@/lib/dates';
+import { formatClock, formatDay, formatDayRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import type { ShownTrip } from '@/lib/shown-trip';
-import { formatClock, iconOf, kindOf, partsOf, type TripPart } from '@/lib/trip/trip-words';
+import { iconOf, kindOf, partsOf, type TripPart } from '@/lib/trip/trip-words';
 
 interface StopProps {
   item: ScheduleItem<TripPart>;

@@ -9,8 +9,9 @@ import { formatTripDates, whoseTrip } from '@/lib/trip/trip-words';
 export function TripSummary({ trip }: { trip: ShownTrip }): ReactElement {
   const { t } = useTranslation('schedule');
   const { orders, checklists } = trip;
-  const sum = (field: 'totalIdr' | 'balanceIdr'): number => orders.reduce((total, order) => total + order[field], 0);
-  const [totalIdr, leftIdr] = [sum('totalIdr'), sum('balanceIdr')];
+  const sum = (field: `${'total' | 'fees' | 'credits' | 'balance'}Idr`): number =>
+    orders.reduce((total, order) => total + order[field], 0);
+  const [totalIdr, leftIdr] = [sum('totalIdr') + sum('feesIdr') - sum('creditsIdr'), sum('balanceIdr')];
   return (
     <Banner title={formatTripDates(trip)} eyebrow={whoseTrip(trip)}>
       {orders.length > 0 && (

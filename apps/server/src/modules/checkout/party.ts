@@ -69,6 +69,7 @@ export async function prepareCheckout(
       ...traveller,
       tie: tieOf(booker, traveller),
       problems: documentProblems(traveller, needs, traveller.userId === booker.id),
+      documentsFollow: documentProblems(traveller, { ...needs, requiredDocs: needs.laterDocs }, false).length > 0,
     })),
     pilgrims: await db.select().from(users).where(inArray(users.id, booksFor)),
   };
