@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutDialog } from '@/components/account/auth/SignOutDialog';
@@ -10,7 +9,7 @@ export function DashboardMenu(): ReactElement {
   const [showing, setShowing] = useState<'menu' | 'signOut'>();
   const close = (): void => setShowing(undefined);
   const items: MenuItem[] = [
-    ...useAccountMenu((href) => router.navigate(href)),
+    ...useAccountMenu(),
     { label: t('auth:signOut.action'), icon: 'log-out', danger: true, onPress: () => setShowing('signOut') },
   ];
 
