@@ -4,7 +4,7 @@ export default defineConfig({
   testDir: 'test/journeys',
   fullyParallel: true,
   // Each worker has a browser, a server and a database of its own.
-  workers: 2,
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   // These only bound a failure, and leave room for a busy machine.
   timeout: 120_000,

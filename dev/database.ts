@@ -58,6 +58,10 @@ export async function createDatabase(name: string, template = 'template0'): Prom
   return localDatabaseUrl(name);
 }
 
+export function commitWithoutWaiting(name: string): Promise<void> {
+  return administer(`ALTER DATABASE ${pg.escapeIdentifier(name)} SET synchronous_commit = off`);
+}
+
 export function dropDatabase(name: string): Promise<void> {
   return administer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
 }

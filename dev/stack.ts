@@ -6,7 +6,7 @@ import type { RunningServer } from '../apps/server/src/create-server';
 import { readSettings } from '../apps/server/src/settings';
 import { startServer, type HandedIn } from '../apps/server/src/start-server';
 import { bundleServer } from '../scripts/bundle-server';
-import { createDatabase, dropDatabase } from './database';
+import { commitWithoutWaiting, createDatabase, dropDatabase } from './database';
 import { filesFolder } from './environment';
 import { startDevTools, type DevTools, type DevToolsOptions } from './tools';
 
@@ -71,11 +71,22 @@ export async function startStack({ ports, env, handIn, ...options }: StackOption
   };
 }
 
+interface ScratchOptions {
+  /** A migrated database to copy. */
+  template?: string;
+  /** Commits wait for the disk, as in production. That matters only to timings, and if PostgreSQL itself crashes. */
+  isDurable?: boolean;
+}
+
 /** A migrated, empty database that `remove` drops together with its files. */
-export async function createScratchDatabase(purpose: string): Promise<{ url: string; remove: () => Promise<void> }> {
+export async function createScratchDatabase(
+  purpose: string,
+  { template, isDurable }: ScratchOptions = {},
+): Promise<{ url: string; remove: () => Promise<void> }> {
   const name = `sesafar_${purpose}_${randomBytes(4).toString('hex')}`;
-  const url = await createDatabase(name);
-  await migrateDatabase(url);
+  const url = await createDatabase(name, template);
+  if (!isDurable) await commitWithoutWaiting(name);
+  if (!template) await migrateDatabase(url);
   return {
     url,
     async remove() {

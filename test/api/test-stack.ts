@@ -1,5 +1,5 @@
 import type { Socket } from 'socket.io-client';
-import { afterAll, afterEach, expect, onTestFinished } from 'vitest';
+import { afterAll, afterEach, expect, inject, onTestFinished } from 'vitest';
 import { createClient, isRefusal, sendOverHttp } from '@sesafar/contract';
 import { addDays, dayInRiyadh, HOUR_MS, startInRiyadh } from '@sesafar/rules';
 import { findBreaches } from '../../apps/server/src/modules/invariants/find-breaches';
@@ -18,7 +18,7 @@ const guestOf = ({ apiUrl }: Stack) =>
 
 /** Starts the real server on a database of its own for this file, and checks its invariants after every test. */
 export async function testStack(options: Omit<StackOptions, 'databaseUrl'> = {}) {
-  const database = await createScratchDatabase('test');
+  const database = await createScratchDatabase('test', { template: inject('templateDatabase') });
   const stack = await startStack({
     databaseUrl: database.url,
     ...options,

@@ -8,6 +8,7 @@ const project = (platform) => ({
   displayName: platform,
   rootDir,
   roots: ['test/screens', 'test/stand-ins', 'apps/mobile', 'packages'],
+  modulePathIgnorePatterns: ['<rootDir>/apps/mobile/dist/'],
   testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/$1' },
   transform: {
