@@ -68,7 +68,7 @@ test('each secret was in some answer, so a leak of it would have been seen', () 
 });
 
 // What an admin does for themselves is no act of the operator's.
-const PERSONAL = /^\/(auth|files|groups|lost-cards|notifications|saved-)/;
+const PERSONAL = /^\/(auth|crashes|files|groups|lost-cards|notifications|saved-)/;
 const isAudited = (name: RouteName) =>
   routes[name].method !== 'GET' &&
   !PERSONAL.test(routes[name].path) &&
