@@ -1,13 +1,11 @@
-import { type Href, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '@/components/ui';
 import { useIsBooker, useUser } from '@/hooks/use-session';
 import { type Destination, destinations } from './destinations';
 
-/** The same menu as a phone's drawer and as a desk's sidebar. */
-export function useAccountMenu(open: (href: Href) => void): MenuItem[] {
+export function useAccountMenu(): MenuItem[] {
   const { t } = useTranslation('dashboard');
-  const pathname = usePathname();
   const books = useIsBooker();
   const isStaff = useUser()?.staff === true;
   const hasWallet = useUser()?.walletEnabled === true;
@@ -17,8 +15,7 @@ export function useAccountMenu(open: (href: Href) => void): MenuItem[] {
       .filter((name) => name !== false)
       .map((name) => {
         const { icon, href } = destinations[name];
-        const current = href === pathname;
-        return { group, icon, current, label: t(`destinations.${name}`), onPress: () => !current && open(href) };
+        return { group, icon, label: t(`destinations.${name}`), onPress: () => router.navigate(href) };
       });
 
   return [
