@@ -11,10 +11,8 @@ const BUNDLES = path.join(createRequire(import.meta.url).resolve('@sesafar/serve
 const IDLE_MS = 30 * SECOND_MS;
 const RETRY_MS = 30 * SECOND_MS;
 
-/** A task is an export of one of these files, which a thread loads only when it is first needed. */
-export type Bundle = 'papers' | 'sheets' | 'pdf-uploads' | 'roster-uploads';
-
-type Run = <Result>(bundle: Bundle, task: string, input: unknown, signal?: AbortSignal) => Promise<Result>;
+type ThreadName = 'papers' | 'sheets' | 'pdf-uploads' | 'roster-uploads';
+type Run = <Result>(task: string, input: unknown, signal?: AbortSignal) => Promise<Result>;
 
 export interface Thread {
   /** Gives `job` the thread to itself, or refuses if too many wait for it. */
@@ -22,11 +20,11 @@ export interface Thread {
   close: () => Promise<void>;
 }
 
-/** It starts with its first job. */
-export function openThread(maxWaiting: number): Thread {
-  const pool = new Piscina({ minThreads: 0, maxThreads: 1, idleTimeout: IDLE_MS, recordTiming: false });
-  const run: Run = (bundle, task, input, signal) =>
-    pool.run(input, { filename: path.join(BUNDLES, `${bundle}.js`), name: task, signal });
+/** A thread whose tasks are the exports of the file of this name. It starts with its first job. */
+export function openThread(name: ThreadName, maxWaiting: number, idleMs = IDLE_MS): Thread {
+  const filename = path.join(BUNDLES, `${name}.js`);
+  const pool = new Piscina({ filename, minThreads: 0, maxThreads: 1, idleTimeout: idleMs, recordTiming: false });
+  const run: Run = (task, input, signal) => pool.run(input, { name: task, signal });
   const turns = pLimit(1);
   return {
     inTurn: (job) => (turns.pendingCount < maxWaiting ? turns(job, run) : Promise.reject(tooSoon(RETRY_MS))),

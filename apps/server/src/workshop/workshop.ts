@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { toRefusal, type RefusalBody } from '@sesafar/contract';
 import { fileNameOf, SECOND_MS, XLSX } from '@sesafar/rules';
 import type { Download } from '../http/handler';
@@ -6,7 +7,7 @@ import { unreadableSheet } from '../sheets/reading/import-problem';
 import type { FileReading, RosterFile } from '../sheets/reading/read-roster-file';
 import type * as papers from './papers';
 import type * as sheets from './sheets';
-import { openThread, type Bundle } from './thread';
+import { openThread, type Thread } from './thread';
 
 type Papers = typeof papers;
 type Sheets = typeof sheets;
@@ -27,6 +28,9 @@ export interface Workshop {
 
 const MAX_WAITING_PDFS = 200;
 const MAX_WAITING_SHEETS = 20;
+const MAX_WAITING_UPLOADS = 200;
+// An idle thread collects no garbage, and this one's is whole files: up to 70 MB in all.
+const PDF_THREAD_IDLE_MS = SECOND_MS;
 // A PDF of one megabyte can be made to unpack to a thousand.
 const OPENING_LIMITS = { ms: 10 * SECOND_MS, bytes: 400 * 1024 ** 2, checkEveryMs: 100 };
 
@@ -42,15 +46,18 @@ function withinOpeningLimits<Result>(work: (signal: AbortSignal) => Promise<Resu
 
 export function openWorkshop(): Workshop {
   const threads = {
-    papers: openThread(MAX_WAITING_PDFS),
-    sheets: openThread(MAX_WAITING_SHEETS),
-    uploads: openThread(MAX_WAITING_PDFS),
+    papers: openThread('papers', MAX_WAITING_PDFS),
+    sheets: openThread('sheets', MAX_WAITING_SHEETS),
+    pdfs: openThread('pdf-uploads', MAX_WAITING_UPLOADS, PDF_THREAD_IDLE_MS),
+    rosters: openThread('roster-uploads', MAX_WAITING_UPLOADS),
   };
+  // The limit on memory is on the whole process, so only one upload is open at a time.
+  const oneUploadAtATime = pLimit(1);
 
-  function openUpload<Result>(bundle: Bundle, task: string, input: unknown, pastLimits: Result): Promise<Result> {
-    return threads.uploads.inTurn((run) =>
-      withinOpeningLimits((signal) =>
-        run<Result>(bundle, task, input, signal).catch((error: unknown) => {
+  function openUpload<Result>(thread: Thread, task: string, input: unknown, pastLimits: Result): Promise<Result> {
+    return thread.inTurn((run) =>
+      oneUploadAtATime(withinOpeningLimits<Result>, (signal) =>
+        run<Result>(task, input, signal).catch((error: unknown) => {
           if (signal.aborted) return pastLimits;
           throw error;
         }),
@@ -59,16 +66,15 @@ export function openWorkshop(): Workshop {
   }
 
   return {
-    print: async (paper, input) =>
-      Buffer.from(await threads.papers.inTurn((run) => run<Uint8Array>('papers', paper, input))),
+    print: async (paper, input) => Buffer.from(await threads.papers.inTurn((run) => run<Uint8Array>(paper, input))),
     async tabulate(sheet, title, read) {
-      const bytes = await threads.sheets.inTurn(async (run) => run<Uint8Array>('sheets', sheet, await read()));
+      const bytes = await threads.sheets.inTurn(async (run) => run<Uint8Array>(sheet, await read()));
       return { mediaType: XLSX, fileName: fileNameOf(title, XLSX), body: Buffer.from(bytes) };
     },
-    findPdfFault: (path) => openUpload<PdfFault | undefined>('pdf-uploads', 'findPdfFault', path, 'damaged_pdf'),
+    findPdfFault: (path) => openUpload<PdfFault | undefined>(threads.pdfs, 'findPdfFault', path, 'damaged_pdf'),
     async readRosterFile(file) {
       const read = await openUpload<FileReading | RefusalBody>(
-        'roster-uploads',
+        threads.rosters,
         'readRosterFile',
         file,
         unreadableSheet('unpacks_too_large'),

@@ -42,11 +42,8 @@ function bySummaries(asked: Asked, sort: Sort, { isFound, miss }: WordMatch): SQ
   const { passing, shownKeys } = slotsAsked(asked);
   const key = sort.names.includes('price_idr') ? 'price_idr' : 'start_date';
   // The summary's slot stays the one to show if it has the seats. Few lack them, so those are the ones to look for.
-  const lackingSeats =
-    asked.seats &&
-    sql`left join (
-    select id from slots where ${isSeason} or quota - booked < ${asked.seats}
-  ) lacking on lacking.id = ${slotBySummary(sort)}`;
+  const mayLack = asked.seats && sql`(select id from slots where ${isSeason} or quota - booked < ${asked.seats})`;
+  const lackingSeats = mayLack && sql`left join ${mayLack} lacking on lacking.id = ${slotBySummary(sort)}`;
   const summaryTells = allOf(allSlotsPass(asked), lackingSeats && sql`lacking.id is null`);
   // Without `offset 0`, the slots would be read once for the condition and again for the key.
   const candidates = sql`(
