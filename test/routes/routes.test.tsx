@@ -12,6 +12,7 @@ import { phoneServices } from '@/platform/phone';
 import { reminders } from '@/platform/phone/reminders';
 import { useDeviceSettings } from '@/stores/device-settings';
 import { lookAround } from '@/stores/session';
+import { layoutFaults } from '../screens/layout-faults';
 import { createMemoryFiles } from '../stand-ins/memory-files';
 import { sensors } from '../stand-ins/sensors';
 import type { Tour } from './tour';
@@ -81,4 +82,5 @@ test.each(visits)('$name', async ({ link, sessions }) => {
   expect(app.pathname).toBe(link.split('?')[0]);
   expect(troubleOnScreen()).toEqual([]);
   expect(errors).not.toHaveBeenCalled();
+  expect(await layoutFaults()).toEqual([]);
 });

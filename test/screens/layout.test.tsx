@@ -2,7 +2,7 @@ import { sizes } from '@sesafar/design-tokens';
 import { renderAsync, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Dimensions, Platform, View } from 'react-native';
-import { Button, Notice, Row, Text } from '@/components/ui';
+import { Button, Chip, Dialog, Drawer, Notice, Row, Sheet, Text } from '@/components/ui';
 import { QiblaDial } from '@/components/umrah/qibla/QiblaDial';
 import { ServicesContext } from '@/contexts/services';
 import { addWords } from '@/lib/i18n';
@@ -10,6 +10,7 @@ import * as umrahWords from '@/locales/en/umrah';
 import { phoneServices } from '@/platform/phone';
 import { type Box, layOut } from '../stand-ins/yoga';
 import { layoutFaults } from './layout-faults';
+import { renderApp } from './render-app';
 
 addWords({ en: umrahWords, id: umrahWords });
 
@@ -38,6 +39,46 @@ test('a growing button takes a line of its own when its label has no room beside
     328,
   );
   expect(boxes[1]!.children[1]).toMatchObject({ left: 0, width: 328 });
+  expect(await layoutFaults()).toEqual([]);
+});
+
+test('a button and a chip that are as wide as their words keep them on one line', async () => {
+  await draw(
+    <Row>
+      <Button small label="Bayar" onPress={jest.fn()} />
+      <Button variant="link" label="Ubah" onPress={jest.fn()} />
+      <Chip label="Semua" onPress={jest.fn()} />
+    </Row>,
+    328,
+  );
+  expect(await layoutFaults()).toEqual([]);
+});
+
+test.each([
+  ['sheet', Sheet, false],
+  ['tall sheet', Sheet, true],
+  ['drawer', Drawer, false],
+  ['dialog', Dialog, false],
+])('a %s with a long form keeps its title and its button in the window', async (_, Overlay, tall) => {
+  Dimensions.set({ window: { width: 360, height: 640, scale: 3, fontScale: 1.3 } });
+  const part = () => (
+    <Overlay
+      visible
+      tall={tall}
+      title="Jemaah"
+      onClose={jest.fn()}
+      footer={<Button label="Simpan" onPress={jest.fn()} />}
+    >
+      <View style={{ height: 2000 }} />
+    </Overlay>
+  );
+  await renderApp({ link: '/part', screens: { part } });
+  await screen.findByText('Simpan');
+  const texts = everyBox(await layOut(screen.toJSON()!)).filter(({ longestWord }) => longestWord > 0);
+  expect(texts.find(({ text }) => text === 'Jemaah')!.top).toBeGreaterThan(0);
+  const save = texts.find(({ text }) => text === 'Simpan')!;
+  expect(save.top).toBeGreaterThan(500);
+  expect(save.top + save.height).toBeLessThan(640);
   expect(await layoutFaults()).toEqual([]);
 });
 

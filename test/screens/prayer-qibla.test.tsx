@@ -93,11 +93,12 @@ test('the compass takes the short way, buzzes once on the qibla, warns of metal 
   for (const [heading, rotate] of [
     [358, '2deg'],
     [1, '-1deg'],
+    [0.000_000_1, '0deg'],
     [359, '1deg'],
     [2, '-2deg'],
   ] as const) {
     point(heading);
-    expect(screen.getByRole('img', { name: 'Qibla: 295° from north' })).toHaveStyle({ transform: [{ rotate }] });
+    expect(screen.getByRole('img', { name: 'Qibla: 295° from north' })).toHaveStyle({ transform: `rotate(${rotate})` });
   }
   expect(screen.getByText('Turn left 67°')).toBeOnTheScreen();
   point(277);

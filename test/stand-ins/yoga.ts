@@ -15,8 +15,9 @@ const DEFAULT_FONT_SIZE = 14;
 export interface Box {
   drawn: Drawn;
   style: TextStyle;
-  /** From the window's left edge. */
+  /** From the window's edges. */
   left: number;
+  top: number;
   width: number;
   height: number;
   text: string;
@@ -73,7 +74,10 @@ function measureText(node: Node, drawn: Drawn, { fontSize = DEFAULT_FONT_SIZE, l
   return Math.max(...text.split(/[\s/-]/).map(widthOf));
 }
 
-function build(newNode: () => Node, drawn: Drawn): { node: Node; read: (parentLeft: number) => Box } {
+function build(
+  newNode: () => Node,
+  drawn: Drawn,
+): { node: Node; read: (parentLeft: number, parentTop: number) => Box } {
   const node = newNode();
   const style: TextStyle = StyleSheet.flatten(drawn.props.style) ?? {};
   for (const [name, value] of Object.entries(style)) if (value != null) applyStyle(node, name, value as never);
@@ -83,18 +87,20 @@ function build(newNode: () => Node, drawn: Drawn): { node: Node; read: (parentLe
   const children = inside.map((child) => build(newNode, asOnPhone(child)));
   children.forEach((child, index) => node.insertChild(child.node, index));
 
-  function read(parentLeft: number): Box {
-    const { width, height, left: offset } = node.getComputedLayout();
-    const left = parentLeft + offset;
-    const boxes = children.map((child) => child.read(left));
-    return { drawn, style, left, width, height, text: textOf(drawn), longestWord, children: boxes };
+  function read(parentLeft: number, parentTop: number): Box {
+    const { width, height, ...offset } = node.getComputedLayout();
+    const [left, top] = [parentLeft + offset.left, parentTop + offset.top];
+    const boxes = children.map((child) => child.read(left, top));
+    return { drawn, style, left, top, width, height, text: textOf(drawn), longestWord, children: boxes };
   }
   return { node, read };
 }
 
-/** Jest's scroll view lacks the styles that the real one gives itself and its content. */
+/** Adds the styles that the real components give themselves. FlashList could not measure its cells' room. */
 function asOnPhone(drawn: Drawn): Drawn {
   if (drawn.type === 'Modal') return { ...drawn, props: { style: StyleSheet.absoluteFill } };
+  if (drawn.type === 'KeyboardProvider') return { ...drawn, props: { style: { flex: 1 } } };
+  if ('index' in drawn.props) return { ...drawn, props: { style: [drawn.props.style, { maxWidth: '100%' }] } };
   if (drawn.type !== 'RCTScrollView') return drawn;
   const { horizontal, style, contentContainerStyle } = drawn.props;
   const flexDirection = horizontal ? 'row' : 'column';
@@ -118,7 +124,7 @@ export async function layOut(tree: Drawn | Drawn[]): Promise<Box> {
   const window = { type: 'View', props: { style: { width, height } }, children: [tree].flat() };
   const { node, read } = build(() => yoga.Node.create(config), window);
   node.calculateLayout(width, height);
-  const box = read(0);
+  const box = read(0, 0);
   node.freeRecursive();
   return box;
 }

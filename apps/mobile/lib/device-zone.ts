@@ -7,10 +7,10 @@ import { create } from 'zustand';
 
 dayjs.extend(utc);
 
-/** A calendar date (`2027-03-15`), which is the same in every time zone, or an instant (ISO text or epoch ms). */
+/** An instant (epoch ms, or ISO text with a zone), or a date with no zone (`2027-03-15`), which reads alike in all. */
 export type When = string | number;
 
-const DATE_PATTERN = 'YYYY-MM-DD';
+const NAMES_ITS_ZONE = /T.*[Z+-]/;
 
 const askSystem = (): string | null => getCalendars()[0].timeZone;
 
@@ -36,13 +36,13 @@ function offsetMs(moment: Date): number {
 
 /** What the device's clock and calendar read then. It is for showing and comparing, and is not the instant itself. */
 export function onDeviceClock(when: When): Dayjs {
-  if (typeof when === 'string' && when.length <= DATE_PATTERN.length) return dayjs.utc(when);
+  if (typeof when === 'string' && !NAMES_ITS_ZONE.test(when)) return dayjs.utc(when);
   const moment = new Date(when);
   return dayjs.utc(moment.getTime() + offsetMs(moment));
 }
 
 export function dayOnDevice(when: When): CalendarDate {
-  return onDeviceClock(when).format(DATE_PATTERN);
+  return onDeviceClock(when).format('YYYY-MM-DD');
 }
 
 /** The instant at which the device's clock reads that hour of that day. */

@@ -68,6 +68,7 @@ export function Button({
         tone={ink}
         underline={variant === 'link'}
         align="center"
+        style={styles.label}
       >
         {label}
       </Text>
@@ -130,6 +131,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginLeft: -ICON_MARGIN,
   },
+  // Yoga would take a text's 100% from Paper's box, which is narrower by that margin, and break the last letter off.
+  label: { maxWidth: null },
   compactWords: { gap: space.xs },
   unused: { display: 'none' },
 });

@@ -58,6 +58,8 @@ interface QiblaDialProps {
 
 export function QiblaDial({ bearing, heading, facing = false }: QiblaDialProps): ReactElement {
   const { t } = useTranslation('qibla');
+  // A hair off north would be written 1e-15, at which Reanimated throws.
+  const turn = -Math.round((heading ?? 0) * 10) / 10;
   return (
     <View style={styles.frame}>
       {heading !== undefined && <Icon name="caret-down" size="xl" tone={facing ? 'good' : 'star'} />}
@@ -67,7 +69,7 @@ export function QiblaDial({ bearing, heading, facing = false }: QiblaDialProps):
           role="img"
           aria-label={t('bearing', { degrees: Math.round(bearing) % 360 })}
           style={styles.dial}
-          to={{ transform: `rotate(${-(heading ?? 0)}deg)` }}
+          to={{ transform: `rotate(${turn}deg)` }}
         >
           <Face bearing={bearing} facing={facing} />
         </Motion>
