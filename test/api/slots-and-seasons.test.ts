@@ -160,6 +160,9 @@ describe('a season', () => {
     expect(await outcomeOf(partner.addOfferingSlots({ id: offering.id, ...season(46, 46 + 731) }))).toBe(
       '400 invalid_request',
     );
+    expect(await outcomeOf(partner.addOfferingSlots({ id: offering.id, ...season(-355, 20) }))).toBe(
+      '400 invalid_request',
+    );
     await partner.addOfferingSlots({ id: offering.id, ...season(46, 50) });
     expect(await outcomeOf(partner.updateSlot({ id, endDate: day(46) }))).toBe('409 dates_taken');
   });

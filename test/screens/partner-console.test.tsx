@@ -1,13 +1,13 @@
-import { Refusal, type Partner } from '@sesafar/contract';
+import { Refusal, type Order, type Partner } from '@sesafar/contract';
 import { addDays, dayInRiyadh } from '@sesafar/rules';
 import { act, screen } from '@testing-library/react-native';
 import { ConnectionError } from '@/lib/connection-error';
 import { findDateProblem } from '@/lib/console/partner/date-problems';
 import { createFakeServer } from '../stand-ins/fake-server';
-import { anOffering, aUser } from '../stand-ins/records';
+import { anOffering, anOrder, aUser } from '../stand-ins/records';
 import { letTimePass, press, renderApp, type } from './render-app';
 
-async function openEditor() {
+async function openConsole(page: (offeringId: string) => string, waiting: Order[] = []) {
   const user = aUser({ role: 'partner' });
   const offering = anOffering({
     priceIdr: 31_900_000,
@@ -27,17 +27,22 @@ async function openEditor() {
     getPartnerApplication: () => partner,
     getOwnOffering: () => offering,
     updateOffering: () => offering,
+    countUnreadPartnerThreads: () => ({ unread: 0 }),
     getPartnerOverview: () => ({
       waitingOrders: 0,
       activeOrders: 0,
       publishedOfferings: 1,
       draftOfferings: 0,
-      waiting: [],
+      waiting,
       departures: [],
       sales: { month: '2027-01', orders: 0, paidIdr: 0, refundedIdr: 0, netIdr: 0 },
     }),
   });
-  const app = await renderApp({ user, server, link: `/partner/offerings/${offering.id}` });
+  return renderApp({ user, server, link: page(offering.id) });
+}
+
+async function openEditor() {
+  const app = await openConsole((id) => `/partner/offerings/${id}`);
   await screen.findByText('The basics');
   return app;
 }
@@ -45,7 +50,8 @@ async function openEditor() {
 test('a new price and a rearranged itinerary outlive the app, and say that orders keep their price', async () => {
   const { server, restart } = await openEditor();
   await type('Price per person', '32.500.000');
-  await type('Included', 'Visa\n\n Zamzam \n');
+  await type('Included', '- Visa\n\n ✅Zamzam \n3. 5.5 kg of dates');
+  await type('Extra for triple', 'two');
   await press('Move Day 2 earlier');
   await letTimePass(1000);
 
@@ -58,7 +64,7 @@ test('a new price and a rearranged itinerary outlive the app, and say that order
     {
       input: {
         priceIdr: 32_500_000,
-        inclusions: ['Visa', 'Zamzam'],
+        inclusions: ['Visa', 'Zamzam', '5.5 kg of dates'],
         facts: { itinerary: [{ title: 'Makkah' }, { title: 'Madinah' }] },
       },
     },
@@ -93,6 +99,19 @@ test('a new season cannot start on a day that has passed, and a running one keep
   expect(findDateProblem(hotel, season)?.field).toBe('startDate');
   expect(findDateProblem(hotel, season, season)).toBeUndefined();
   expect(findDateProblem(hotel, { ...season, startDate: today })).toBeUndefined();
+});
+
+test('a waiting order whose documents are still to come does not say that it needs none', async () => {
+  const task = { travellerId: 'sumarni', travellerName: 'Sumarni', type: 'passport', reason: 'missing' } as const;
+  const order = anOrder({
+    status: 'paid',
+    requiredDocs: [],
+    laterDocs: ['passport'],
+    documentTasks: [task],
+    docsDueDate: '2057-01-18',
+  });
+  await openConsole(() => '/partner', [order]);
+  expect(await screen.findByText(/^Documents due 18 Jan/)).toBeOnTheScreen();
 });
 
 test('a suspension closes the console and says what happens to the orders', async () => {

@@ -25,6 +25,25 @@ describe('signing in', () => {
     expect(await everythingInAsyncStorage()).not.toMatch(/access-|refresh-/);
   });
 
+  test('a clerk who was invited before she had an account lands on the invitation without its link', async () => {
+    const { server, currentLink } = await renderApp();
+    const invitation = {
+      id: 'invitation',
+      companyName: 'Cahaya Zaitun',
+      target: 'wulan@example.com',
+      name: null,
+      state: 'invited',
+      expiresAt: '2057-01-01T00:00:00.000Z',
+      joinedAt: null,
+    } as const;
+    server.handle({ listEmployers: () => ({ items: [invitation], nextCursor: null }) });
+    await signIn(server, invitation.target);
+    await type('Full name', 'Wulan Sari');
+    await waitFor(() => expect(screen.queryByRole('radio', { name: /Partner/ })).toBeNull());
+    await press('Continue');
+    await waitFor(() => expect(currentLink()).toBe('/partner/join'));
+  });
+
   test('every spelling of a phone number reaches the same account', async () => {
     const { server } = await renderApp();
     for (const typed of ['0812-0000-0001', '+62 812 0000 0001', '6281200000001', '812 0000 0001']) {

@@ -1,5 +1,5 @@
 import type { Order } from '@sesafar/contract';
-import { formatRupiah, HOUR_MS, MINUTE_MS } from '@sesafar/rules';
+import { formatRupiah, HOUR_MS, isActive, MINUTE_MS } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusTag } from '@/components/order/orders/StatusTag';
@@ -31,6 +31,7 @@ export function OwedTag({ order }: { order: Order }): ReactElement | null {
 }
 
 export function OrderItem({ order, ...choice }: { order: Order } & Choosable): ReactElement {
+  const { t } = useTranslation('partner', { keyPrefix: 'orders' });
   return (
     <ItemCard
       {...choice}
@@ -45,6 +46,10 @@ export function OrderItem({ order, ...choice }: { order: Order } & Choosable): R
         <Text variant="label">{formatRupiah(order.totalIdr)}</Text>
       </Row>
       <OwedTag order={order} />
+      {order.cancelRequest?.state === 'open' && <Tag tone="waiting" label={t('askedToCancel')} />}
+      {isActive(order.status) && order.documentProblems.length > 0 && (
+        <Tag tone="wrong" label={t('documentsLacking')} />
+      )}
     </ItemCard>
   );
 }

@@ -52,6 +52,7 @@ export const accounts = {
     switchHint: 'A disabled wallet is hidden from its owner. It keeps its balance and still receives refunds.',
     enabled: 'Wallet enabled for {{name}}',
     disabled: 'Wallet disabled for {{name}}',
+    nobody: { title: 'No pilgrims yet', body: 'Each one appears here after signing in for the first time.' },
     noHistory: { title: 'No transactions yet', body: 'Top-ups, payments and refunds show here.' },
     payOut: 'Pay out',
     payOutTitle: 'Pay out to {{name}}',

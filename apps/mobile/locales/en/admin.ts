@@ -35,7 +35,7 @@ export const admin = {
     longest: 'Longest wait: {{queue}}, {{time}}',
     todo: 'To do',
     oldest: 'Oldest {{time}}',
-    allClear: 'All clear: {{queues}}',
+    allClear: 'Nothing waits in the other queues',
     setUp: 'Finish setting up',
     setUpHint: 'Pilgrims will look for these in the app.',
     trend: 'Orders and money',

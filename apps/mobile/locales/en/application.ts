@@ -4,7 +4,7 @@ export const application = {
   roleHint: 'Sell packages, visas, rooms or other services with a business licence.',
   pitch: 'Serve pilgrims through Sesafar',
   benefits: {
-    paid: 'Orders reach you already paid, from pilgrims who have the documents that you require.',
+    paid: 'Orders reach you paid in full or by deposit, and we chase the documents that you require.',
     quota: 'Your quota is never oversold, and the manifest writes itself.',
     licence: 'We check every licence, and pilgrims see that we did.',
   },

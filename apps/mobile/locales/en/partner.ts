@@ -42,6 +42,8 @@ export const partner = {
     minutesLeft: '{{minutes}} min left',
     documentsReady: 'Documents complete',
     documentsLacking: 'A document needs attention',
+    documentsToFollow: 'Documents due {{day}}',
+    askedToCancel: 'Asked to cancel',
     noDocuments: 'No documents needed',
     travellers: 'Travellers',
     request: 'Pilgrim’s request',

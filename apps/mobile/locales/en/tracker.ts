@@ -46,7 +46,7 @@ export const tracker = {
     nothingOwed: 'Under the cancellation policy, no money comes back.',
     feeKept: '{{amount}} was kept as the fee.',
     refundWaits: '{{amount}} will be transferred once we have a bank account for it.',
-    refunding: '{{amount}} is on its way back. We will say when it has been sent.',
+    refunding: '{{amount}} is on its way back. The payer is told once it is sent.',
     refunded: '{{amount}} was sent back to whoever paid.',
     refundedTo: {
       wallet: '{{amount}} is back in the wallet.',

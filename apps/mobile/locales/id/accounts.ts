@@ -54,6 +54,7 @@ export const accounts: typeof en = {
     switchHint: 'Dompet nonaktif tidak terlihat oleh pemiliknya. Saldonya utuh dan tetap menerima pengembalian dana.',
     enabled: 'Dompet {{name}} diaktifkan',
     disabled: 'Dompet {{name}} dinonaktifkan',
+    nobody: { title: 'Belum ada jemaah', body: 'Jemaah muncul di sini setelah pertama kali masuk.' },
     noHistory: { title: 'Belum ada transaksi', body: 'Isi saldo, pembayaran, dan pengembalian tampil di sini.' },
     payOut: 'Cairkan',
     payOutTitle: 'Cairkan saldo {{name}}',

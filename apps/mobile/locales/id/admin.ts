@@ -37,7 +37,7 @@ export const admin: typeof en = {
     longest: 'Paling lama: {{queue}}, {{time}}',
     todo: 'Perlu dikerjakan',
     oldest: 'Terlama {{time}}',
-    allClear: 'Sudah beres: {{queues}}',
+    allClear: 'Antrean lainnya sudah beres',
     setUp: 'Lengkapi konten',
     setUpHint: 'Jemaah akan mencarinya di aplikasi.',
     trend: 'Pesanan dan dana',

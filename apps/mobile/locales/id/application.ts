@@ -6,7 +6,7 @@ export const application: typeof en = {
   roleHint: 'Jual paket, visa, kamar, atau layanan lain dengan izin usaha resmi.',
   pitch: 'Layani jemaah bersama Sesafar',
   benefits: {
-    paid: 'Pesanan masuk sudah dibayar, dari jemaah yang dokumennya sudah lengkap.',
+    paid: 'Pesanan masuk sudah lunas atau sudah DP, dan jemaah kami ingatkan untuk melengkapi dokumennya.',
     quota: 'Pesanan tidak akan melebihi kuota, dan manifes tersusun sendiri.',
     licence: 'Setiap izin kami periksa, dan jemaah bisa melihatnya.',
   },

@@ -44,6 +44,8 @@ export const partner: typeof en = {
     minutesLeft: 'Sisa {{minutes}} menit',
     documentsReady: 'Dokumen lengkap',
     documentsLacking: 'Dokumen bermasalah',
+    documentsToFollow: 'Dokumen menyusul {{day}}',
+    askedToCancel: 'Minta batal',
     noDocuments: 'Tanpa syarat dokumen',
     travellers: 'Jemaah',
     request: 'Permintaan jemaah',

@@ -48,7 +48,7 @@ export const tracker: typeof en = {
     nothingOwed: 'Sesuai ketentuan pembatalan, tidak ada dana yang dikembalikan.',
     feeKept: 'Biaya pembatalannya {{amount}}.',
     refundWaits: '{{amount}} akan ditransfer setelah rekening tujuannya diisi.',
-    refunding: '{{amount}} sedang diproses. Kami kabari begitu dananya terkirim.',
+    refunding: '{{amount}} sedang diproses. Pembayar dikabari begitu dananya terkirim.',
     refunded: '{{amount}} sudah dikembalikan kepada pembayarnya.',
     refundedTo: {
       wallet: '{{amount}} sudah kembali ke dompet.',

@@ -236,7 +236,7 @@ export const adminRoutes = {
     ...readPersonal,
     path: '/admin/users',
     summary: 'Accounts, newest first. `q` is a passport number, or a name, a phone or an e-mail address or part of one',
-    reads: ['account', 'wallet'],
+    reads: ['account', 'wallet', 'orders'],
     input: tableQuery
       .extend({ view: peopleView.optional(), q: searchWords, sort: z.enum(['date', 'name', 'role']).optional() })
       .check(daysInOrder),
@@ -246,7 +246,7 @@ export const adminRoutes = {
     ...readPersonal,
     path: '/admin/users/:id',
     summary: "An account with its wallet's balance",
-    reads: ['account', 'wallet'],
+    reads: ['account', 'wallet', 'orders'],
     input: byId,
     output: account,
   },
@@ -262,7 +262,7 @@ export const adminRoutes = {
     ...readPersonal,
     path: '/admin/users/:id/wallet/tx',
     summary: "An account's wallet transactions, newest first, whether or not it is enabled",
-    reads: ['wallet'],
+    reads: ['wallet', 'orders'],
     input: pageQuery.extend({ id }),
     output: pageOf(walletTx),
   },

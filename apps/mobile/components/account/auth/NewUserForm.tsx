@@ -1,13 +1,14 @@
 import { personalDetails } from '@sesafar/contract';
 import { isOneWordName } from '@sesafar/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Field, Notice, RadioCard, Text, TextField, useField } from '@/components/ui';
 import { useBackend } from '@/contexts/backend';
+import { useInvitationPage } from '@/hooks/account/use-invitation-page';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useIsBooker, useUpdateMe } from '@/hooks/use-session';
-import { APPLICATION_PAGE } from '@/lib/consoles';
+import { APPLICATION_PAGE, JOIN_PAGE } from '@/lib/consoles';
 import { describeError } from '@/lib/describe-error';
 
 const schema = personalDetails.pick({ name: true });
@@ -21,7 +22,11 @@ export function NewUserForm(): ReactElement {
   const { next } = useLocalSearchParams<{ next?: string }>();
   const applying = next === APPLICATION_PAGE;
   const [nextAsPilgrim] = useState(applying ? undefined : next);
-  const choosesRole = useIsBooker() && next !== '/partner/join';
+  const choosesRole = useIsBooker() && next !== JOIN_PAGE;
+  const invitedTo = useInvitationPage();
+  useEffect(() => {
+    if (invitedTo && !next) router.setParams({ next: invitedTo });
+  }, [invitedTo, next]);
   const update = useUpdateMe();
   // Not `useSignOut`, which starts afresh: the other account is on its way to the same place.
   const { signOut } = useBackend().auth;

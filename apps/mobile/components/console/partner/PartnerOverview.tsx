@@ -61,6 +61,14 @@ function Tiles({ overview }: Part): ReactElement {
   const next = departures.find(({ onSale }) => onSale) ?? departures[0];
 
   const counts = useSectionCounts();
+
+  function describeNext(): string {
+    if (!next) return t('overview.noDates');
+    const { daily, startDate, booked, quota } = next;
+    if (daily) return t('departures:seasonLine', { quota, count: booked });
+    return `${formatDay(startDate)}: ${t('departures:filled', { booked, quota })}`;
+  }
+
   const tiles: [SectionName, string][] = [
     [
       'offerings',
@@ -71,12 +79,7 @@ function Tiles({ overview }: Part): ReactElement {
     ],
     ['orders', t('overview.active', { total: counted(overview.activeOrders) })],
     ['departures', t('overview.rosters')],
-    [
-      'quota',
-      next
-        ? `${formatDay(next.startDate)}: ${t('departures:filled', { booked: next.booked, quota: next.quota })}`
-        : t('overview.noDates'),
-    ],
+    ['quota', describeNext()],
     ['chats', t('overview.chats')],
     sales
       ? ['sales', `${formatMonthName(sales.month)}: ${formatRupiah(sales.netIdr)}`]

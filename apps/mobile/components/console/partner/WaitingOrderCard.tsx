@@ -7,22 +7,33 @@ import { OwedTag, TimeToAnswer } from '@/components/console/OrderItem';
 import { OrderActions } from '@/components/order/orders/OrderActions';
 import { OrderPicture } from '@/components/order/orders/OrderPicture';
 import { Card, Column, IconText, Row, Text, Touchable } from '@/components/ui';
-import { formatDay } from '@/lib/dates';
+import { formatDay, formatDayRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import { describeQuantity } from '@/lib/order/order-words';
+
+function documentsOf({
+  documentProblems,
+  documentTasks,
+  requiredDocs,
+  laterDocs,
+}: Order): 'documentsLacking' | 'documentsToFollow' | 'documentsReady' | 'noDocuments' {
+  if (documentProblems.length > 0) return 'documentsLacking';
+  if (documentTasks.length > 0) return 'documentsToFollow';
+  return requiredDocs.length + laterDocs.length > 0 ? 'documentsReady' : 'noDocuments';
+}
 
 /** A paid order with all that it takes to answer it on the spot. */
 export function WaitingOrderCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('partner', { keyPrefix: 'orders' });
   const lacking = order.documentProblems.length > 0;
-  const ready = order.requiredDocs.length > 0 ? 'documentsReady' : 'noDocuments';
+  const days = order.daily ? formatDayRange(order.startDate, order.endDate) : formatDay(order.startDate);
   return (
     <Card variant="outlined" gap="md">
       <Touchable onPress={() => router.push(`/partner/orders?id=${order.id}`)}>
         <Row gap="md">
           <OrderPicture order={order} />
           <Column grow gap="xxs">
-            <Text variant="label">{`${order.title}, ${formatDay(order.startDate)}`}</Text>
+            <Text variant="label">{`${order.title}, ${days}`}</Text>
             <Text variant="caption" tone="muted">
               {dotted(order.pilgrimName, describeQuantity(order))}
             </Text>
@@ -33,7 +44,7 @@ export function WaitingOrderCard({ order }: { order: Order }): ReactElement {
       <OwedTag order={order} />
       <Row wrap justify="between">
         <IconText icon={lacking ? 'alert-circle' : 'document-text-outline'} tone={lacking ? 'wrong' : 'muted'}>
-          {t(lacking ? 'documentsLacking' : ready)}
+          {t(documentsOf(order), { day: formatDay(order.docsDueDate ?? order.startDate) })}
         </IconText>
         {order.answerBy ? <TimeToAnswer answerBy={order.answerBy} /> : null}
       </Row>

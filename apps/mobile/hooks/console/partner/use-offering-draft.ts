@@ -26,10 +26,17 @@ export interface OfferingDraft extends Pick<Draft, 'seen'> {
   restartFrom: (latest: OfferingValues, kept: Part[]) => void;
 }
 
+/** A number that could not be read is kept as `null`, which only a deposit may be. It comes back as an empty field. */
+function withoutUnreadable(kept: OfferingValues): OfferingValues {
+  return JSON.parse(JSON.stringify(kept), (name, value: unknown) =>
+    name === 'depositIdr' ? value : (value ?? undefined),
+  ) as OfferingValues;
+}
+
 /** Only what was edited comes back. The rest is as it now stands. */
 function resume(id: string, current: OfferingValues): Draft {
   const { drafts, seen } = useOfferingDrafts.getState();
-  const [kept = current, before] = [drafts[id], seen[id]];
+  const [kept = current, before] = [drafts[id] && withoutUnreadable(drafts[id]), seen[id]];
   const typed = before ? kept : withParts(kept, saleTermParts, current);
   const edited = editedParts(before ?? current, typed);
   return { values: withParts(current, edited, typed), seen: withParts(current, edited, before ?? current) };

@@ -54,7 +54,10 @@ export type OfferingValues = TypedAsSaved & {
   series: SeriesValues;
 };
 
-const filledIn = (lines: string[]): string[] => lines.filter((line) => line.trim());
+/** As pasted from a brochure or WhatsApp. The offering's page draws its own. */
+const LIST_MARK = /^\s*(?:[•·●▪✓✔☑✅❌✗]\uFE0F?|(?:[-–*]|\d{1,2}[.)])\s)/;
+
+const filledIn = (lines: string[]): string[] => lines.map((line) => line.replace(LIST_MARK, '').trim()).filter(Boolean);
 
 export function withoutBlanks({
   inclusions,

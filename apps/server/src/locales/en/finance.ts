@@ -19,7 +19,7 @@ export const finance = {
   }),
   ledger: 'Ledger',
   summary: 'The month',
-  number: 'No.',
+  number: 'Transfer ID',
   date: 'Date (WIB)',
   time: 'Time (WIB)',
   purpose: 'For',

@@ -12,7 +12,7 @@ export const finance: Words['finance'] = {
   }),
   ledger: 'Buku besar',
   summary: 'Ringkasan bulan',
-  number: 'No.',
+  number: 'ID transaksi',
   date: 'Tanggal (WIB)',
   time: 'Pukul (WIB)',
   purpose: 'Keterangan',

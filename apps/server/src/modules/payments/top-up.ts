@@ -6,6 +6,7 @@ import type { Answer, Viewer } from '../../http/handler';
 import { permit } from '../../http/records';
 import { words } from '../../locales';
 import { countUse, type RateLimit } from '../../rate-limit';
+import { markStaleForAdmins } from '../../realtime/rooms';
 import type { Services } from '../../services';
 import type { Transaction } from '../../transaction';
 import { postTopUp } from '../ledger/wallets';
@@ -74,6 +75,7 @@ export async function listTopUps({ db, clock }: Services, viewer: Viewer): Promi
 export async function creditTopUp(tx: Transaction, payment: PaymentRecord): Promise<void> {
   saveOutcome(tx, { ...payment, applied: true });
   await postTopUp(tx, payment);
+  markStaleForAdmins(tx, 'wallet');
   notify(tx, {
     userIds: [payment.payerId],
     target: '/wallet',

@@ -25,7 +25,6 @@ import { useServerNow } from '@/hooks/use-server-now';
 import { formatWaiting } from '@/lib/console/admin/admin-words';
 import { formatDayInFull, formatWeekday } from '@/lib/dates';
 import { formatElapsed } from '@/lib/elapsed';
-import { dotted } from '@/lib/figures';
 import { SalesTrend } from './SalesTrend';
 import { SetUp } from './SetUp';
 
@@ -68,7 +67,6 @@ function ToDo({ queues }: { queues: Queues }): ReactElement {
   const now = useServerNow(MINUTE_MS);
   const all = backlogOf(queues, now);
   const waiting = all.filter(({ count }) => count > 0);
-  const clear = all.filter(({ count }) => count === 0).map(({ name }) => t(`queues.${name}`));
   const total = waiting.reduce((sum, { count }) => sum + count, 0);
   const longest = all.reduce((one, other) => (other.waitedMs > one.waitedMs ? other : one));
   const today = `${formatWeekday(now)}, ${formatDayInFull(now)}`;
@@ -95,9 +93,9 @@ function ToDo({ queues }: { queues: Queues }): ReactElement {
             <QueueCard key={queue.name} {...queue} />
           ))}
         </Grid>
-        {clear.length > 0 && (
+        {waiting.length < all.length && (
           <IconText icon="checkmark-circle" iconTone="good">
-            {t('overview.allClear', { queues: dotted(...clear) })}
+            {t('overview.allClear')}
           </IconText>
         )}
       </Section>

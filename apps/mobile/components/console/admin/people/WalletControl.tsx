@@ -36,7 +36,7 @@ export function WalletControl(): ReactElement {
       query={useAdminList('listAccounts', { view: view ?? 'bookers', q })}
       filters={filters}
       searched={q}
-      empty={t('empty', { returnObjects: true })}
+      empty={t(view ? 'empty' : 'wallets.nobody', { returnObjects: true })}
       renderItem={({ walletEnabled, balanceIdr, ...account }, choice) => (
         <ItemCard
           {...choice}
