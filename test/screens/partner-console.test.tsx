@@ -103,13 +103,16 @@ test('a new season cannot start on a day that has passed, and a running one keep
 
 test('a waiting order whose documents are still to come does not say that it needs none', async () => {
   const task = { travellerId: 'sumarni', travellerName: 'Sumarni', type: 'passport', reason: 'missing' } as const;
-  const order = anOrder({
+  const order: Order = {
+    ...anOrder(aUser(), anOffering()),
+    relation: 'partner',
+    allowedActions: [],
     status: 'paid',
     requiredDocs: [],
     laterDocs: ['passport'],
     documentTasks: [task],
     docsDueDate: '2057-01-18',
-  });
+  };
   await openConsole(() => '/partner', [order]);
   expect(await screen.findByText(/^Documents due 18 Jan/)).toBeOnTheScreen();
 });

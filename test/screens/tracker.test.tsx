@@ -5,7 +5,7 @@ import { addDays, dayInRiyadh } from '@sesafar/rules';
 import { onePage } from '../stand-ins/fake-data';
 import { createFakeServer } from '../stand-ins/fake-server';
 import { anOffering, anOrder, aUser, newId } from '../stand-ins/records';
-import { letTimePass, press, renderApp } from './render-app';
+import { letTimePass, press, renderApp, type } from './render-app';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(() => new Promise(() => undefined)) }));
 
@@ -22,6 +22,28 @@ test('an order rejected because its partner was suspended does not offer to book
   await renderApp({ user, server: createFakeServer({ orders: [order] }), link: `/orders/${order.id}` });
   await screen.findByText('The partner can no longer take orders on Sesafar');
   expect(screen.queryByRole('button', { name: 'Book again' })).toBeNull();
+});
+
+test('a quote that arrives late leaves the fee that the admin has typed', async () => {
+  const asked = { id: newId(), reason: 'Ill', answer: '', hasLetter: false, travellerIds: null, feeIdr: 500_000 };
+  const order: Order = {
+    ...anOrder(aUser(), anOffering()),
+    ...{ status: 'confirmed', relation: 'admin', paidIdr: 1_000_000, balanceIdr: 0, allowedActions: ['cancel'] },
+    cancelRequest: { ...asked, state: 'open', createdAt: now, decidedAt: null },
+  };
+  const server = createFakeServer();
+  const quote = { feeIdr: 500_000, refundIdr: 500_000 };
+  server.handle({
+    getOrder: () => order,
+    getCancelQuote: () => new Promise((resolve) => setTimeout(resolve, 5000, quote)),
+  });
+  await renderApp({ user: aUser({ role: 'admin' }), server, link: `/orders/${order.id}` });
+  await press('Cancel order');
+  await type('Fee', '100.000');
+  expect(screen.queryByText(/The quote is/)).toBeNull();
+  await letTimePass(5000);
+  await screen.findByText(/The quote is Rp 500\.000/);
+  expect(screen.getByText('Rp 900.000')).toBeOnTheScreen();
 });
 
 test('the papers of a completed visa are fetched unasked, and those of a trip long over are not', async () => {

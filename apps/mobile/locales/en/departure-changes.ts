@@ -25,10 +25,13 @@ export const departureChanges = {
   impact: {
     people_one: '{{count, number}} person is affected',
     people_other: '{{count, number}} people are affected',
-    moved_one: '{{count, number}} order is told, and can cancel with no fee for 7 days or until it leaves.',
-    moved_other: '{{count, number}} orders are told, and can cancel with no fee for 7 days or until it leaves.',
-    revised_one: '{{count, number}} order is told, and shows what was promised beside what now stands.',
-    revised_other: '{{count, number}} orders are told, and show what was promised beside what now stands.',
+    moved_one:
+      'The pilgrim of {{count, number}} order is told, and can cancel with no fee for 7 days or until it leaves.',
+    moved_other:
+      'The pilgrims of {{count, number}} orders are told, and can cancel with no fee for 7 days or until it leaves.',
+    revised_one: 'The pilgrim of {{count, number}} order is told, and sees what was promised beside what now stands.',
+    revised_other:
+      'The pilgrims of {{count, number}} orders are told, and see what was promised beside what now stands.',
     office_one: 'Tell the {{count, number}} office pilgrim yourself.',
     office_other: 'Tell the {{count, number}} office pilgrims yourself.',
     who: 'Show who',

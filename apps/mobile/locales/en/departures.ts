@@ -28,8 +28,8 @@ export const departures = {
   extraHint: 'Optional, as for Ramadan.',
   dayExtraHint: 'Optional, for each day.',
   seasonLine_zero: '{{quota, number}} each day · nothing booked yet',
-  seasonLine_one: '{{quota, number}} each day · 1 booked on the fullest',
-  seasonLine_other: '{{quota, number}} each day · {{count, number}} booked on the fullest',
+  seasonLine_one: '{{quota, number}} each day · 1 booked on the fullest day',
+  seasonLine_other: '{{quota, number}} each day · {{count, number}} booked on the fullest day',
   days: {
     title: 'Day by day',
     hint: 'Tap a day, or a first and a last day, to change their quota or price.',

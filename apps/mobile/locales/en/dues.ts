@@ -2,7 +2,7 @@ export const dues = {
   owing: 'Balance due',
   matters: { balance: 'Balance, due {{day}}', documents: 'Documents, due {{day}}' },
   reminded: 'Last reminded {{when}}',
-  notReminded: 'Not reminded yet',
+  notReminded: 'No reminder sent from this order',
   remind: {
     action: 'Remind',
     title: 'Send a reminder?',

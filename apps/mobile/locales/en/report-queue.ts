@@ -8,7 +8,7 @@ export const reportQueue = {
   noneDecided: { title: 'Nothing here yet', body: 'A report moves here once it is decided.' },
   reportedAt: 'Reported {{when}}',
   alike: '{{count}} people have reported this. One decision answers them all.',
-  author: 'Wrote it',
+  author: 'Author',
   noText: 'It has no text.',
   withdrawn: 'No longer shown',
   dismiss: {

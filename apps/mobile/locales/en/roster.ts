@@ -107,7 +107,7 @@ export const roster = {
   remind: {
     action: 'Remind',
     title: 'Send a reminder?',
-    body: 'Whoever of them still lacks a document, visa details or a payment is told what it is, in the app and by e-mail or SMS. Nobody is reminded twice in a day.',
+    body: 'Whoever of them still lacks a document, visa details or a payment is told what it is, in the app and by e-mail or SMS. Each gets this reminder at most once a day.',
     office_one: '{{count}} office pilgrim has no account here. Tell them yourself.',
     office_other: '{{count}} office pilgrims have no account here. Tell them yourself.',
     send: 'Send reminder',

@@ -4,7 +4,7 @@ export const dues: typeof en = {
   owing: 'Belum lunas',
   matters: { balance: 'Pelunasan, jatuh tempo {{day}}', documents: 'Dokumen, paling lambat {{day}}' },
   reminded: 'Terakhir diingatkan {{when}}',
-  notReminded: 'Belum pernah diingatkan',
+  notReminded: 'Belum ada pengingat dari pesanan ini',
   remind: {
     action: 'Ingatkan',
     title: 'Kirim pengingat?',

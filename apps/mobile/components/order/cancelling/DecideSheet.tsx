@@ -30,9 +30,16 @@ export function DecideSheet({ order, onClose }: { order: Order; onClose: () => v
 
   // A buyer who has not asked to leave pays no fee unless the admin sets one.
   const startIdr = request ? quotedIdr : 0;
+  // A quote that arrives late must not replace the fee that the admin has set for these travellers.
+  const [feeSetFor, setFeeSetFor] = useState<string[]>();
   useEffect(() => {
-    if (startIdr !== undefined) form.setValue('feeIdr', startIdr);
-  }, [form, startIdr]);
+    if (startIdr !== undefined && feeSetFor !== ticked) form.setValue('feeIdr', startIdr, { shouldValidate: true });
+  }, [form, startIdr, feeSetFor, ticked]);
+
+  function setFee(amountIdr: number | undefined): void {
+    setFeeSetFor(ticked);
+    fee.onChange(amountIdr);
+  }
 
   const deed = whole ? 'cancel' : 'withdraw';
   async function decide({ feeIdr, note }: { feeIdr: number; note: string }): Promise<void> {
@@ -60,12 +67,13 @@ export function DecideSheet({ order, onClose }: { order: Order; onClose: () => v
         label={t('quote.fee')}
         hint={[quoted, t('admin.feeRange', { amount: formatRupiah(mostIdr) })].filter(Boolean).join(' ')}
         {...fee}
+        onChange={setFee}
       />
       <ChoiceChips
         label={t('admin.shares')}
         options={usualPercents.map((value) => ({ value, label: `${value}%` }))}
         value={usualPercents.find((percent) => shareIdr(percent) === fee.value)}
-        onChange={(percent) => fee.onChange(shareIdr(percent))}
+        onChange={(percent) => setFee(shareIdr(percent))}
       />
       {fee.value <= mostIdr && (
         <QuoteCard
