@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { Badge, Button, Chip, Drawer, RadioCard, SwitchRow, Text, TextField } from '@/components/ui';
+import { Badge, Button, Chip, ChipRow, Dialog, Drawer, RadioCard, Sheet, SwitchRow, Text, TextField } from '@/components/ui';
+import { everyBox, layOut } from '../stand-ins/yoga';
 import { letTimePass, press, renderApp } from './render-app';
 
 const show = (part: ReactElement) => renderApp({ link: '/part', screens: { part: () => part } });
 const setWindow = (width: number, fontScale = 1) =>
   Dimensions.set({ window: { width, height: 740, scale: 3, fontScale } });
+const boxesOnScreen = async () => everyBox(await layOut(screen.toJSON()!));
 
 beforeEach(() => setWindow(360));
 
@@ -27,6 +29,39 @@ test('strong text names no font family, which would make Android draw it regular
     const { fontFamily, fontWeight } = StyleSheet.flatten(drawn.props.style);
     expect([fontFamily, Number(fontWeight) >= 600]).toEqual([undefined, true]);
   }
+});
+
+test('at double text, a button and a chip wrap their words, and a short chip stays short', async () => {
+  setWindow(360, 2);
+  const label = 'Nama di paspor berbeda dari profil';
+  await show(
+    <>
+      <Button label={label} onPress={jest.fn()} />
+      <ChipRow>
+        <Chip label={label} onPress={jest.fn()} />
+        <Chip label="1" onPress={jest.fn()} />
+      </ChipRow>
+    </>,
+  );
+  const boxes = await boxesOnScreen();
+  const words = boxes.filter(({ text, longestWord }) => text === label && longestWord > 0);
+  expect(words.map(({ height, style }) => height / (2 * style.lineHeight!))).toEqual([2, 2]);
+  expect(words.every(({ left, width }) => left + width <= 360)).toBe(true);
+  expect(boxes.find(({ drawn }) => drawn.props.accessibilityLabel === '1')!.width).toBe(48);
+});
+
+test.each(Object.entries({ Dialog, Sheet, Drawer }))('a long %s scrolls, and its footer stays in view', async (_, Frame) => {
+  await show(
+    <Frame visible title="Terms" onClose={jest.fn()} footer={<Button label="Agree" onPress={jest.fn()} />}>
+      <Text>{'word '.repeat(900)}</Text>
+    </Frame>,
+  );
+  await letTimePass(200);
+  const boxes = await boxesOnScreen();
+  const [around, panel] = ['modal-wrapper', 'modal-surface'].map((id) => boxes.find(({ drawn }) => drawn.props.testID === id));
+  const filled = panel!.children.reduce((sum, { height }) => sum + height, 0);
+  expect(filled).toBeGreaterThan(600);
+  expect(filled).toBeLessThanOrEqual(Math.min(around!.children[0]!.height, 740));
 });
 
 test('a row or a chip is one control, whatever Paper draws inside it', async () => {

@@ -8,13 +8,11 @@ import { ServicesContext } from '@/contexts/services';
 import { addWords } from '@/lib/i18n';
 import * as umrahWords from '@/locales/en/umrah';
 import { phoneServices } from '@/platform/phone';
-import { type Box, layOut } from '../stand-ins/yoga';
+import { type Box, everyBox, layOut } from '../stand-ins/yoga';
 import { layoutFaults } from './layout-faults';
 import { renderApp } from './render-app';
 
 addWords({ en: umrahWords, id: umrahWords });
-
-const everyBox = (box: Box): Box[] => [box, ...box.children.flatMap(everyBox)];
 
 async function draw(part: ReactElement, width: number, fontScale = 1): Promise<Box[]> {
   Dimensions.set({ window: { width, height: 740, scale: 3, fontScale } });

@@ -26,6 +26,8 @@ export interface Box {
   children: Box[];
 }
 
+export const everyBox = (box: Box): Box[] => [box, ...box.children.flatMap(everyBox)];
+
 const plain = 'flex flexGrow flexShrink flexBasis width height minWidth minHeight maxWidth maxHeight aspectRatio';
 const named = {
   flexDirection: enums.FlexDirection,
