@@ -4,7 +4,19 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { Badge, Button, Chip, ChipRow, Dialog, Drawer, RadioCard, Sheet, SwitchRow, Text, TextField } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Chip,
+  ChipRow,
+  Dialog,
+  Drawer,
+  RadioCard,
+  Sheet,
+  SwitchRow,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { everyBox, layOut } from '../stand-ins/yoga';
 import { letTimePass, press, renderApp } from './render-app';
 
@@ -50,19 +62,24 @@ test('at double text, a button and a chip wrap their words, and a short chip sta
   expect(boxes.find(({ drawn }) => drawn.props.accessibilityLabel === '1')!.width).toBe(48);
 });
 
-test.each(Object.entries({ Dialog, Sheet, Drawer }))('a long %s scrolls, and its footer stays in view', async (_, Frame) => {
-  await show(
-    <Frame visible title="Terms" onClose={jest.fn()} footer={<Button label="Agree" onPress={jest.fn()} />}>
-      <Text>{'word '.repeat(900)}</Text>
-    </Frame>,
-  );
-  await letTimePass(200);
-  const boxes = await boxesOnScreen();
-  const [around, panel] = ['modal-wrapper', 'modal-surface'].map((id) => boxes.find(({ drawn }) => drawn.props.testID === id));
-  const filled = panel!.children.reduce((sum, { height }) => sum + height, 0);
-  expect(filled).toBeGreaterThan(600);
-  expect(filled).toBeLessThanOrEqual(Math.min(around!.children[0]!.height, 740));
-});
+test.each(Object.entries({ Dialog, Sheet, Drawer }))(
+  'a long %s scrolls, and its footer stays in view',
+  async (_, Frame) => {
+    await show(
+      <Frame visible title="Terms" onClose={jest.fn()} footer={<Button label="Agree" onPress={jest.fn()} />}>
+        <Text>{'word '.repeat(900)}</Text>
+      </Frame>,
+    );
+    await letTimePass(200);
+    const boxes = await boxesOnScreen();
+    const [around, panel] = ['modal-wrapper', 'modal-surface'].map((id) =>
+      boxes.find(({ drawn }) => drawn.props.testID === id),
+    );
+    const filled = panel!.children.reduce((sum, { height }) => sum + height, 0);
+    expect(filled).toBeGreaterThan(600);
+    expect(filled).toBeLessThanOrEqual(Math.min(around!.children[0]!.height, 740));
+  },
+);
 
 test('a row or a chip is one control, whatever Paper draws inside it', async () => {
   const changed = jest.fn();

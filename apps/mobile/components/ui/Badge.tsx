@@ -32,7 +32,13 @@ export function CornerBadge({ count }: { count: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: 'center', paddingHorizontal: space.sm, borderRadius: radii.tag, fontWeight: fontWeights.strong },
+  badge: {
+    flexShrink: 0,
+    alignSelf: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radii.tag,
+    fontWeight: fontWeights.strong,
+  },
   corner: {
     position: 'absolute',
     top: space.xxs,
