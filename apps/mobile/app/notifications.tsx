@@ -18,7 +18,7 @@ function UnreadBar({ unread }: { unread: number }): ReactElement {
   return (
     <Row justify="between" wrap>
       <Text variant="small" tone="muted">
-        {t('unread', { unread: formatNumber(unread) })}
+        {t('unread', { unread: formatNumber(unread) + (unread < MAX_UNREAD_COUNTED ? '' : '+') })}
       </Text>
       <Button
         small

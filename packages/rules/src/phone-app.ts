@@ -5,4 +5,4 @@ export const APP_ID = 'id.sesafar.app';
 export const APP_SCHEME = 'sesafar';
 
 /** What the stores list, About shows, and each request tells the server. */
-export const APP_VERSION = '1.0.0';
+export const APP_VERSION = '1.1.0';
