@@ -27,3 +27,15 @@ test('check 1: a new account sees the categories, no order cards and an empty Or
   await expect(page.getByText('No active orders')).toBeVisible();
   await expectAccessible(page);
 });
+
+test('signing in goes on by itself when each step loses its reply', async ({ page, stack }) => {
+  for (const step of ['**/otp/request', '**/otp/verify'])
+    await page.route(step, (route) => route.fetch().then(() => route.abort('internetdisconnected')), { times: 1 });
+  await page.goto('/');
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('0812-7700-0001');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  const code = page.getByRole('textbox', { name: 'Sign-in code' });
+  await code.waitFor();
+  await code.fill(stack.inbox.latestCode('+6281277000001')!);
+  await expect(page.getByRole('textbox', { name: 'Full name' })).toBeVisible();
+});

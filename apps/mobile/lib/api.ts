@@ -1,4 +1,4 @@
-import { createClient, routes, takesKey, type ApiClient, type Route } from '@sesafar/contract';
+import { createClient, routes, takesKey, type ApiClient, type Route, type RouteName } from '@sesafar/contract';
 import { onlineManager } from '@tanstack/react-query';
 import type { ServerLink } from '@/platform/types/server-link';
 import type { Auth } from './auth';
@@ -12,24 +12,26 @@ export function requireOnline(): void {
 
 const wasDropped = (error: unknown): boolean => error instanceof ConnectionError && error.reason === 'offline';
 
-/** The server takes a repeat of each of these as it took the first. A sign-in code works only once. */
+/** The server takes a repeat of each of these as it took the first. */
 const isRepeatable = ({ method, access }: Route): boolean => method !== 'GET' && access !== 'public';
+/** A repeat of these sends no second code and opens no second session. */
+const SIGN_IN_STEPS: RouteName[] = ['requestCode', 'verifyCode'];
+
+function giveUp(error: unknown): never {
+  throw wasDropped(error) ? new ConnectionError('unanswered', { cause: error }) : error;
+}
 
 export function createApi(serverLink: ServerLink, auth: Auth): ApiClient {
   let changesSent = 0;
 
   /** A connection that drops may have lost only the answer, so the change is sent once more. */
-  async function sendChange<Result>(request: () => Promise<Result>): Promise<Result> {
+  function sendChange<Result>(request: () => Promise<Result>): Promise<Result> {
     const turn = ++changesSent;
-    try {
-      // Never after a later change, which it could undo.
-      return await request().catch((error: unknown) => {
-        if (wasDropped(error) && turn === changesSent && onlineManager.isOnline()) return request();
-        throw error;
-      });
-    } catch (error) {
-      throw wasDropped(error) ? new ConnectionError('unanswered', { cause: error }) : error;
-    }
+    // Never after a later change, which it could undo.
+    return request().catch((error: unknown) => {
+      if (wasDropped(error) && turn === changesSent && onlineManager.isOnline()) return request();
+      throw error;
+    });
   }
 
   return createClient(async (name, input, options) => {
@@ -38,7 +40,8 @@ export function createApi(serverLink: ServerLink, auth: Auth): ApiClient {
       auth.withToken((token) => {
         const request = () =>
           serverLink.request(name, input, { ...options, ...fromThisDevice(), token, idempotencyKey });
-        return isRepeatable(routes[name]) ? sendChange(request) : request();
+        if (SIGN_IN_STEPS.includes(name)) return sendChange(request);
+        return isRepeatable(routes[name]) ? sendChange(request).catch(giveUp) : request();
       });
 
     const needsKey = takesKey(routes[name]) && !options?.idempotencyKey;
