@@ -4,7 +4,7 @@ import { expect, expectAccessible, test } from './support';
 test('check 9: the wallet is hidden until an admin enables it, and then takes a top-up', async ({ open, given }) => {
   const pilgrim = await given.pilgrim();
   const page = await open('/dashboard', pilgrim);
-  await expect(page.getByText('No trip booked yet')).toBeVisible();
+  await expect(page.getByText('No upcoming trip')).toBeVisible();
   await page.getByRole('button', { name: 'Menu' }).click();
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeAttached();
   await expect(page.getByText(/wallet/i)).toHaveCount(0);

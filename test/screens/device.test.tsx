@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { ConfirmDialog, DateField, MenuSheet, Sheet, Text, useKeyboardHeight } from '@/components/ui';
 import { useToday } from '@/hooks/use-trips';
-import { formatDate, formatDateTime } from '@/lib/dates';
+import { formatClock, formatDate, formatDateTime } from '@/lib/dates';
 import { describeError } from '@/lib/describe-error';
 import { restoreDevice } from '@/lib/device-storage';
 import { checkDeviceZone, hourOnDevice } from '@/lib/device-zone';
@@ -89,6 +89,7 @@ test('after a flight, the times and days on an open screen are those of the new 
     sensors.timeZone = timeZone;
     await letTimePass(1000);
     expect(screen.getByText(shown)).toBeOnTheScreen();
+    expect(formatClock('16:30')).toBe('16:30');
   }
 });
 

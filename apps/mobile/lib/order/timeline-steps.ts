@@ -24,6 +24,8 @@ export function actorName(order: Order, { by: actor, byName }: Pick<TimelineEntr
   if (actor === 'partner' && byName) return `${byName} (${order.partnerName})`;
   if (actor === 'partner' && useSession.getState().user?.staff) return order.partnerName;
   if (actor === 'booker' ? order.bookerId === currentAccountId() : actor === order.relation) return t('actors.you');
+  // A follower is given no payer's name but their own.
+  if (actor === 'payer' && byName && order.relation === 'family') return t('actors.you');
   if (actor === 'partner') return order.partnerName;
   return actor === 'pilgrim' ? order.pilgrimName : byName || t(actor === 'payer' ? 'actors.payer' : 'actors.family');
 }

@@ -21,7 +21,7 @@ export const readiness = {
   ready: 'Ready',
   left: '{{count}} to go',
   none: {
-    title: 'No trip booked yet',
+    title: 'No upcoming trip',
     body: 'Once you book, this shows what each traveller still needs before you leave.',
     action: 'Browse packages',
   },

@@ -23,7 +23,7 @@ export const readiness: typeof en = {
   ready: 'Siap',
   left: '{{count}} langkah lagi',
   none: {
-    title: 'Belum ada perjalanan',
+    title: 'Belum ada rencana berangkat',
     body: 'Setelah Anda memesan, daftar persiapan tiap jemaah muncul di sini.',
     action: 'Lihat paket umrah',
   },

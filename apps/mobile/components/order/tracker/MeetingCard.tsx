@@ -1,5 +1,5 @@
 import type { Order } from '@sesafar/contract';
-import { formatPhone } from '@sesafar/rules';
+import { formatPhone, orderSteps } from '@sesafar/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, CardList, FactRow } from '@/components/ui';
@@ -7,9 +7,14 @@ import { call } from '@/lib/call';
 import { formatClock, formatDay } from '@/lib/dates';
 
 /** Where and when the driver or the guide finds the party. */
-export function MeetingCard({ order: { meeting, relation, startDate } }: { order: Order }): ReactElement | null {
+export function MeetingCard({
+  order: { meeting, relation, startDate, status },
+}: {
+  order: Order;
+}): ReactElement | null {
   const { t } = useTranslation('checkout', { keyPrefix: 'meeting' });
-  if (!meeting) return null;
+  const calledOff = !orderSteps.includes(status) && relation !== 'admin';
+  if (!meeting || calledOff) return null;
   const { place, time, flightNo, phone } = meeting;
   return (
     <CardList variant="pale">

@@ -6,7 +6,12 @@ import { art } from '@/assets/art';
 import { Picture, useWide } from '@/components/ui';
 import type { ShownTrip } from '@/lib/shown-trip';
 
-const pictures = { makkah: art.kaabaDay, madinah: art.nabawiDusk, jeddah: art.flightDusk };
+const flight = { source: art.flightDusk, contentPosition: { top: '36%' } } as const;
+const pictures = {
+  makkah: { source: art.kaabaDay, contentPosition: { top: '55%' } },
+  madinah: { source: art.nabawiDusk, contentPosition: { top: '38%' } },
+  jeddah: flight,
+} as const;
 
 /** Today's city, or the flight before and after. The trip's card overlaps its lower edge. */
 export function TripHero({ trip }: { trip: ShownTrip }): ReactElement {
@@ -14,9 +19,8 @@ export function TripHero({ trip }: { trip: ShownTrip }): ReactElement {
   return (
     <View style={styles.overlapped}>
       <Picture
-        source={trip.phase === 'after' ? art.flightDusk : pictures[city ?? 'makkah']}
+        {...(trip.phase === 'after' ? flight : pictures[city ?? 'makkah'])}
         height={useWide() ? sizes.map : sizes.hero - space.xl}
-        contentPosition={{ top: city === 'madinah' ? '38%' : '55%' }}
         radius="none"
       />
     </View>
