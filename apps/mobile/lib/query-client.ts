@@ -31,7 +31,7 @@ export function invalidateTopics(queryClient: QueryClient, topics: readonly Topi
 function isWorthRetrying(error: Error): boolean {
   return error instanceof Refusal
     ? error.status >= 500
-    : error instanceof ConnectionError && error.reason === 'offline';
+    : error instanceof ConnectionError && error.reason !== 'timeout';
 }
 
 /** It is gone, or no longer this user's to see. */
