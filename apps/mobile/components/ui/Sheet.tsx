@@ -85,7 +85,8 @@ function Overlay(props: OverlayProps): ReactElement {
                 </Text>
                 <IconButton icon="close" label={t('close')} onPress={onClose} />
               </Row>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {/* Paper makes the whole modal a live region, which would read a form out as it changes. */}
+              <ScrollView aria-live="off" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                 {children}
               </ScrollView>
               {footer ? <Column style={styles.footer}>{footer}</Column> : null}

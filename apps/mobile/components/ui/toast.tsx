@@ -27,11 +27,12 @@ export function ToastHost(): ReactElement | null {
       key={shownCount}
       visible
       elevation={0}
+      pointerEvents={current.action ? 'box-none' : 'none'}
       duration={durationsMs.toast}
       onDismiss={dismissToast}
       action={current.action && { ...current.action, textColor: colors.cream }}
       wrapperStyle={[styles.place, { marginBottom: keyboardHeight }]}
-      style={[styles.toast, current.tone === 'wrong' && styles.wrong, !current.action && styles.passive]}
+      style={[styles.toast, current.tone === 'wrong' && styles.wrong]}
     >
       <Text variant="small" tone="inverse">
         {current.message}
@@ -52,5 +53,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   wrong: { backgroundColor: colors.wrong },
-  passive: { pointerEvents: 'none' },
 });
