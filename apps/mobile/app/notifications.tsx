@@ -1,3 +1,4 @@
+import { MAX_UNREAD_COUNTED } from '@sesafar/contract';
 import type { AppNotification } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
