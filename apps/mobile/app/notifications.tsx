@@ -1,5 +1,4 @@
-import { MAX_UNREAD_COUNTED } from '@sesafar/contract';
-import type { AppNotification } from '@sesafar/contract';
+import { type AppNotification, MAX_UNREAD_COUNTED } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/account/auth/RequireAccount';
