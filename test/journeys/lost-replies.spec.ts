@@ -47,6 +47,16 @@ for (const name of routeNames.filter((each) => 'creates' in routes[each])) {
   });
 }
 
+test('a download whose first reply is lost needs no second press', async ({ page, given, open }) => {
+  const { pilgrim, order } = await given.paidOrder();
+  await open(`/orders/${order.id}`, pilgrim);
+  await page.route(pathOf('getPaymentReceiptPdf'), (route) => route.abort('internetdisconnected'), { times: 1 });
+  const [lost, saved] = [page.waitForEvent('requestfailed'), page.waitForEvent('download')];
+  await page.getByRole('button', { name: /Receipt/ }).click();
+  expect((await lost).url()).toMatch(pathOf('getPaymentReceiptPdf'));
+  expect((await saved).suggestedFilename()).toContain(order.code);
+});
+
 test('with under twice the total in the wallet, a checkout whose reply is lost ends at its paid order', async ({
   page,
   given,
