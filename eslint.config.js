@@ -85,6 +85,19 @@ const areaRules = Object.keys(foldersAbove).flatMap((folder) =>
   }),
 );
 
+const notInProduct = [
+  {
+    selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
+    message: 'The product never asks whether it runs in development.',
+  },
+  { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in @sesafar/design-tokens.' },
+];
+const localTime = {
+  selector:
+    'CallExpression:matches([callee.name=dayjs], [callee.property.name=/^(get(FullYear|Month|Date|Day|Hours|Minutes)|toLocale(Date|Time)String)$/])',
+  message: "A phone's JavaScript keeps its old time zone after a flight. Use lib/device-zone.ts, or dayjs.utc.",
+};
+
 const NOT_ON_PHONES = 'A phone does not have this, though Jest or the browser does.';
 const notOnPhones = {
   globals: [
@@ -139,25 +152,9 @@ export default defineConfig(
     rules: {
       ...restrictImports(),
       'no-console': 'error',
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
-          message: 'The product never asks whether it runs in development.',
-        },
-        {
-          selector:
-            'CallExpression:matches([callee.name=dayjs], [callee.property.name=/^(get(FullYear|Month|Date|Day|Hours|Minutes)|toLocale(Date|Time)String)$/])',
-          message: "A phone's JavaScript keeps its old time zone after a flight. Use lib/device-zone.ts, or dayjs.utc.",
-        },
-        {
-          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
-          message: 'Colours live in @sesafar/design-tokens.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...notInProduct],
     },
   },
-  { files: ['packages/design-tokens/**'], rules: { 'no-restricted-syntax': 'off' } },
   layerRules,
   {
     files: ['apps/mobile/**', 'dev/app/**'],
@@ -171,6 +168,7 @@ export default defineConfig(
     files: ['apps/mobile/**', 'dev/app/**', 'packages/{companion,contract,design-tokens,rules}/src/**'],
     ignores: ['**/*.test.ts', '**/*.web.tsx', 'apps/mobile/platform/browser/**', '**/use-document-title.ts'],
     rules: {
+      'no-restricted-syntax': ['error', ...notInProduct, localTime],
       'no-restricted-globals': ['error', ...notOnPhones.globals.map((name) => ({ name, message: NOT_ON_PHONES }))],
       'no-restricted-properties': [
         'error',
@@ -181,6 +179,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['packages/design-tokens/**'], rules: { 'no-restricted-syntax': 'off' } },
   // Metro finds assets through `require`, and Jest's mocks and CommonJS configs have no other way to import.
   {
     files: ['apps/mobile/**', 'dev/app/**', 'test/**', '**/*.cjs'],
