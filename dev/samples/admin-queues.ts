@@ -53,7 +53,7 @@ const changeOfPlans: Story = (world) => {
 const stuckRefund: Story = (world) => {
   const guide = world.offering('Mutawif Pribadi');
   world.at(-2, async () => {
-    const buyer = await signUp(world, ['Ratna Dewi', 'female', '1969-05-21']);
+    const buyer = await signUp(world, ['Rukmini Astuti', 'female', '1969-05-21']);
     const { id, payments } = await buyer.getOrder(await buy(world, buyer, guide, 8));
     await world.stack.charges.edit(cycle(payments, 0).id, (charge) => (charge.stuck = true));
     await buyer.cancelOrder({ id });

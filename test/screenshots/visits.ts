@@ -45,7 +45,9 @@ export async function listVisits(accounts: Record<Login, Account>): Promise<Visi
     return {
       visitor,
       link,
-      name: [visitor, ...(route.replace(`/${visitor}`, '').match(/\w+/g) ?? ['home'])].join('-'),
+      name: [visitor, ...(route.replace(visitor === 'family' ? '' : `/${visitor}`, '').match(/\w+/g) ?? ['home'])].join(
+        '-',
+      ),
     };
   };
   return [

@@ -10,7 +10,7 @@ export const regionalPackages: PackagePlan[] = [
     facts: { departureCity: 'Surabaya', airline: 'Lion Air', directFlight: true },
     nights: { madinah: 4, makkah: 6 },
     firstDeparture: 14,
-    art: ['nabawi-day', 'quba-day', 'kaaba-dusk'],
+    art: ['room-madinah-day', 'nabawi-day', 'kaaba-dusk'],
   },
   {
     seller: 'kafilah',

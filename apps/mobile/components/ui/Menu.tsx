@@ -1,6 +1,6 @@
 import { colors, radii, sizes, space, strokes, widths } from '@sesafar/design-tokens';
-import { Fragment, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Fragment, type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { List } from 'react-native-paper';
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -20,7 +20,15 @@ export interface MenuItem {
   group?: string;
 }
 
-function MenuRow({ label, icon, onPress, count = 0, current, danger }: MenuItem): ReactElement {
+function MenuRow({
+  label,
+  icon,
+  onPress,
+  count = 0,
+  current,
+  danger,
+  onLayout,
+}: MenuItem & Pick<ViewProps, 'onLayout'>): ReactElement {
   const tone = danger ? 'wrong' : 'plain';
   const [pressProps, dimmed] = useDimming();
   return (
@@ -28,6 +36,7 @@ function MenuRow({ label, icon, onPress, count = 0, current, danger }: MenuItem)
       role="button"
       aria-current={current ? 'page' : undefined}
       onPress={() => onPress()}
+      onLayout={onLayout}
       {...pressProps}
       left={() => <Icon name={icon} tone={tone} />}
       title={() => (
@@ -43,7 +52,13 @@ function MenuRow({ label, icon, onPress, count = 0, current, danger }: MenuItem)
   );
 }
 
-function MenuRows({ items, onChoose }: { items: readonly MenuItem[]; onChoose?: () => void }): ReactElement {
+interface MenuRowsProps {
+  items: readonly MenuItem[];
+  onChoose?: () => void;
+  onCurrentLayout?: ViewProps['onLayout'];
+}
+
+function MenuRows({ items, onChoose, onCurrentLayout }: MenuRowsProps): ReactElement {
   return (
     <View>
       {items.map((item, index) => (
@@ -55,6 +70,7 @@ function MenuRows({ items, onChoose }: { items: readonly MenuItem[]; onChoose?: 
           ) : null}
           <MenuRow
             {...item}
+            onLayout={item.current ? onCurrentLayout : undefined}
             onPress={() => {
               onChoose?.();
               item.onPress();
@@ -83,10 +99,18 @@ export function MenuSheet({ items, side, ...sheet }: MenuSheetProps): ReactEleme
 
 /** A menu that stays open on a desk, for a page's `sidebar`. */
 export function SideMenu({ label, items }: { label: string; items: readonly MenuItem[] }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const { height } = useWindowDimensions();
+  // Leaves room for the page's header above, and for a part of the next row below.
+  const reveal: ViewProps['onLayout'] = ({ nativeEvent: { layout } }) =>
+    scroller.current?.scrollTo({
+      y: Math.max(0, layout.y + layout.height + 2 * sizes.target - height),
+      animated: false,
+    });
   return (
     <View role="navigation" aria-label={label} style={styles.side}>
-      <ScrollView contentContainerStyle={styles.sideContent}>
-        <MenuRows items={items} />
+      <ScrollView ref={scroller} contentContainerStyle={styles.sideContent}>
+        <MenuRows items={items} onCurrentLayout={reveal} />
       </ScrollView>
     </View>
   );

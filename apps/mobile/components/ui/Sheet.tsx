@@ -86,7 +86,12 @@ function Overlay(props: OverlayProps): ReactElement {
                 <IconButton icon="close" label={t('close')} onPress={onClose} />
               </Row>
               {/* Paper makes the whole modal a live region, which would read a form out as it changes. */}
-              <ScrollView aria-live="off" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView
+                tabIndex={0}
+                aria-live="off"
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
                 {children}
               </ScrollView>
               {footer ? <Column style={styles.footer}>{footer}</Column> : null}

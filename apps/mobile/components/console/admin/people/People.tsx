@@ -23,14 +23,14 @@ export function People(): ReactElement {
     {
       key: 'name',
       title: t('columns.name'),
-      width: 225,
+      width: 205,
       sortBy: true,
       cell: (account) => <TwoLines strong title={nameAccount(account)} caption={describeContact(account)} />,
     },
     {
       key: 'role',
       title: t('columns.role'),
-      width: 105,
+      width: 125,
       sortBy: true,
       cell: (account) => <AccountTag account={account} />,
     },
