@@ -120,6 +120,7 @@ test('a leader gathers a group, calls the roll and hands over, and the meeting p
 
   await press(page, 'Set meeting point');
   await field(page, 'Place').fill('Gate 79');
+  await page.getByLabel('Day', { exact: true }).fill(given.inDays(2));
   await field(page, 'Time').fill('16.30');
   await press(page, 'Send to everyone');
   await expect(member.getByRole('heading', { name: 'Gate 79' })).toBeVisible();

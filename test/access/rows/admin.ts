@@ -12,7 +12,7 @@ export const adminRows = [
   row('exportOrders', admin, (s) => ({ userId: s.owner.id, from: s.given.inDays(-2), to: s.given.inDays(2) })),
   row('listAuditEntries', admin),
   row('getOperatorSettings', admin),
-  row('updateOperatorSettings', admin, () => ({ referencePriceIdr: 23_000_000 })),
+  row('updateOperatorSettings', admin, () => ({ referencePriceIdr: 23_500_000 })),
 
   row('listAccounts', admin, () => ({ q: 'siti' })),
   row('getAccount', admin, (s) => idOf(s.owner)),
