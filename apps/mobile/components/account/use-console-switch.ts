@@ -1,14 +1,8 @@
-import { router, useSegments } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '@/components/ui';
+import { useGoToTab } from '@/hooks/use-open-tab';
 import { useUser } from '@/hooks/use-session';
 import { consoleOf } from '@/lib/consoles';
-
-/** Opens a tab's screen, closing whatever lies over the tabs. */
-export function useGoToTab(): (href: string) => void {
-  const [group] = useSegments();
-  return (href) => (group === '(tabs)' ? router.navigate(href) : router.dismissTo(href));
-}
 
 /** The `titleMenu` that switches between the Dashboard and the user's console. A pilgrim has none. */
 export function useConsoleSwitch(current: 'dashboard' | 'console'): MenuItem[] | undefined {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NotificationBell } from '@/components/account/notifications/NotificationBell';
-import { useConsoleSwitch, useGoToTab } from '@/components/account/use-console-switch';
+import { useConsoleSwitch } from '@/components/account/use-console-switch';
 import {
   Button,
   type HeaderProps,
@@ -17,6 +17,7 @@ import {
   Text,
   useWide,
 } from '@/components/ui';
+import { useGoToTab } from '@/hooks/use-open-tab';
 import { useUser } from '@/hooks/use-session';
 import { landingOf } from '@/lib/consoles';
 import { useConsoleMenu } from './use-console-menu';

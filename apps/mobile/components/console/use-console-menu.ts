@@ -1,8 +1,8 @@
 import { router, usePathname } from 'expo-router';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGoToTab } from '@/components/account/use-console-switch';
 import type { MenuItem } from '@/components/ui';
+import { useGoToTab } from '@/hooks/use-open-tab';
 import { useUser } from '@/hooks/use-session';
 import { consoleOf } from '@/lib/consoles';
 

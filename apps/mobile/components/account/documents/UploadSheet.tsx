@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGoToTab } from '@/components/account/use-console-switch';
 import { Button, ConfirmDialog, IconText, Notice, Sheet, Text, toast } from '@/components/ui';
 import { useSendDocument } from '@/hooks/account/use-documents';
 import { useOnline } from '@/hooks/use-online';
+import { useGoToTab } from '@/hooks/use-open-tab';
 import { useDocuments } from '@/hooks/use-party';
 import { showRefusal } from '@/hooks/use-schema-form';
 import { documentTitle } from '@/lib/document-standing';

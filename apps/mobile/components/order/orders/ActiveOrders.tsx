@@ -2,7 +2,7 @@ import type { Order } from '@sesafar/contract';
 import { widths } from '@sesafar/design-tokens';
 import { MINUTE_MS, slotIsWindow } from '@sesafar/rules';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Grid, Icon, Pulse, Rail, SkeletonRows, useWide } from '@/components/ui';
 import { useShownOrders } from '@/hooks/use-order-list';
@@ -16,21 +16,11 @@ import { OrderCard } from './OrderCard';
 
 const CARDS_ON_A_DESK = 3;
 
-/** Home's cards. A guest, or someone with no active order, gets the fallback. */
-export function ActiveOrders({ fallback }: { fallback: ReactNode }): ReactNode {
+/** The query around them renders again at each change of tab, which they need not follow. */
+const Cards = memo(function Cards({ orders }: { orders: readonly Order[] }): ReactElement {
   const { t } = useTranslation('orders');
-  const books = useIsBooker();
-  const { data, isLoading } = useShownOrders('active', books);
-  const orders = data?.items ?? [];
   const nowMs = useServerNow(MINUTE_MS);
   const wide = useWide();
-  if (isLoading)
-    return (
-      <Pulse>
-        <SkeletonRows picture count={1} />
-      </Pulse>
-    );
-  if (!books || orders.length === 0) return fallback;
 
   function countdown({ category, startDate }: Order): string | undefined {
     const wait = describeWait(startDate, nowMs);
@@ -60,4 +50,17 @@ export function ActiveOrders({ fallback }: { fallback: ReactNode }): ReactNode {
       )}
     </Column>
   );
+});
+
+/** Home's cards. A guest, or someone with no active order, gets the fallback. */
+export function ActiveOrders({ fallback }: { fallback: ReactNode }): ReactNode {
+  const books = useIsBooker();
+  const { data, isLoading } = useShownOrders('active', books);
+  if (isLoading)
+    return (
+      <Pulse>
+        <SkeletonRows picture count={1} />
+      </Pulse>
+    );
+  return books && data?.items.length ? <Cards orders={data.items} /> : fallback;
 }

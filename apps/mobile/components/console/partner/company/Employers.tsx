@@ -1,9 +1,9 @@
 import type { StaffMember } from '@sesafar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGoToTab } from '@/components/account/use-console-switch';
 import { Banner, Button, ConfirmButton, EmptyState, IconText, Loaded, Page, Row, toast } from '@/components/ui';
 import { useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { useGoToTab } from '@/hooks/use-open-tab';
 import { useUser } from '@/hooks/use-session';
 import { toastError } from '@/lib/toast-error';
 

@@ -1,12 +1,23 @@
-import { CommonActions, StackActions } from '@react-navigation/native';
+import { CommonActions, type NavigationState, StackActions } from '@react-navigation/native';
 import { router, useNavigationContainerRef } from 'expo-router';
+
+/** expo-router keeps the app's stack inside a root route of its own. */
+const stackIn = (root?: NavigationState): NavigationState['routes'][number]['state'] => root?.routes[0]?.state;
+
+/** Opens a tab at this link, closing whatever lies over the tabs. Unlike `useSegments`, it causes no renders. */
+export function useGoToTab(): (href: string) => void {
+  const navigation = useNavigationContainerRef();
+  return (href) => {
+    const onTabs = stackIn(navigation.getRootState())?.routes.at(-1)?.name === '(tabs)';
+    return onTabs ? router.navigate(href) : router.dismissTo(href);
+  };
+}
 
 /** Opens one of the tabs' routes from any page, as it was left, and closes the pages that lie over the tabs. */
 export function useOpenTab(): (name: string) => void {
   const navigation = useNavigationContainerRef();
   return (name) => {
-    // expo-router keeps the app's stack inside a root route of its own.
-    const stack = navigation.getRootState()?.routes[0]?.state;
+    const stack = stackIn(navigation.getRootState());
     const pages = stack?.routes ?? [];
     const depth = pages.findLastIndex((page) => page.name === '(tabs)');
     const tabs = pages[depth]?.state;
