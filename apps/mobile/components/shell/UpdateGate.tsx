@@ -2,19 +2,19 @@ import { usePathname } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useAskIfStillOutdated, useOutdated } from '@/hooks/use-outdated';
+import { tabHolding } from '@/lib/shell/tabs';
 import { UpdateScreen } from './UpdateScreen';
 
+const PAPERS = /^\/(documents|schedule|orders\/[^/]+\/voucher)$/;
+
 /** What a pilgrim may need in Makkah, with too little data to update. */
-const STILL_OPEN = [
-  /^\/(umrah|duas|explore|groups|iqra|lost|manasik|prayer|quran|tools|videos)(\/|$)/,
-  /^\/(documents|schedule|orders\/[^/]+\/voucher)$/,
-];
+const staysOpen = (pathname: string): boolean => tabHolding(pathname) === 'umrah' || PAPERS.test(pathname);
 
 /** Covers the screens without leaving them, so that the link and whatever was typed are still there afterwards. */
 export function UpdateGate({ children }: { children: ReactNode }): ReactElement {
   const [stores, pathname] = [useOutdated(), usePathname()];
   useAskIfStillOutdated();
-  const covered = stores !== undefined && !STILL_OPEN.some((pattern) => pattern.test(pathname));
+  const covered = stores !== undefined && !staysOpen(pathname);
   return (
     <View style={styles.fill}>
       {/* Otherwise a phone would make this view only when it is covered, and move the native screens into it. */}
