@@ -17,6 +17,9 @@ interface BannerProps {
   children?: ReactNode;
 }
 
+/** Such as billions of rupiah, which at full enlargement would break in two on a small phone. */
+const LONG_WORD = /\S{13}/;
+
 /** The cream panel that opens a screen with its one most important fact. */
 export function Banner({ title, eyebrow, body, icon, trailing, children }: BannerProps): ReactElement {
   const largeText = useLargeText();
@@ -25,7 +28,7 @@ export function Banner({ title, eyebrow, body, icon, trailing, children }: Banne
       <Row gap="md">
         <Column grow gap="xxs">
           {eyebrow ? <Text variant="small">{eyebrow}</Text> : null}
-          <Text variant="title" level={2}>
+          <Text variant="title" level={2} maxScale={LONG_WORD.test(title) ? 1.3 : undefined}>
             {title}
           </Text>
           {body ? <Text variant="small">{body}</Text> : null}

@@ -32,6 +32,7 @@ export function ProgressSteps({ label, done, total, names }: ProgressStepsProps)
           {names && (
             <Text
               variant="small"
+              maxScale={1.4}
               align="center"
               strong={step === done - 1}
               tone={step === done - 1 ? 'plain' : 'muted'}

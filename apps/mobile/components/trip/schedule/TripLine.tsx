@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Card, Column, Icon, Row, Text, Touchable, useLargeText } from '@/components/ui';
 import { formatClock, formatDay, formatDayRange } from '@/lib/dates';
 import { dotted } from '@/lib/figures';
 import type { ShownTrip } from '@/lib/shown-trip';
@@ -22,6 +22,7 @@ const isSettled = ({ status, balanceIdr }: TripOrder): boolean =>
 
 function Stop({ item: { source: part, date, kind, time }, last, onEdit }: StopProps): ReactElement {
   const { t } = useTranslation(['schedule', 'orders', 'catalog']);
+  const largeText = useLargeText();
   const { title, city, startDate, endDate } = part;
   const onPress = 'kind' in part ? onEdit && (() => onEdit(part)) : () => router.push(`/orders/${part.id}`);
   const Frame = onPress ? Touchable : View;
@@ -47,8 +48,8 @@ function Stop({ item: { source: part, date, kind, time }, last, onEdit }: StopPr
           {!last && <View style={[styles.line, settled && styles.travelled]} />}
         </Column>
         <Column grow gap="none" style={[styles.words, !last && styles.spaced]}>
-          <Row justify="between" align="start">
-            <Text grow variant="label">
+          <Row wrap={largeText} justify="between" align="start">
+            <Text grow={!largeText} variant="label">
               {heading}
             </Text>
             <Text variant="caption" tone="muted">
