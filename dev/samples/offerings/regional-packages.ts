@@ -32,7 +32,7 @@ export const regionalPackages: PackagePlan[] = [
     facts: { departureCity: 'Solo', airline: 'Garuda Indonesia', directFlight: false },
     nights: { madinah: 3, makkah: 4 },
     firstDeparture: 23,
-    art: ['quba-dusk', 'kaaba-day'],
+    art: ['hotel-dusk', 'quba-dusk', 'kaaba-day'],
   },
   {
     seller: 'kafilah',
@@ -65,7 +65,7 @@ export const regionalPackages: PackagePlan[] = [
     facts: { departureCity: 'Medan', airline: 'Lion Air', directFlight: true },
     nights: { madinah: 4, makkah: 5 },
     firstDeparture: 17,
-    art: ['flight-day', 'nabawi-day'],
+    art: ['nabawi-day', 'flight-day'],
   },
   {
     seller: 'serambi',
