@@ -10,6 +10,10 @@ export function Motion({ from, to, repeats, durationMs, style, ...view }: Motion
         animationIterationCount: repeats ? 'infinite' : 1,
         animationDirection: 'alternate',
       }
-    : { transitionProperty: ['opacity', 'marginTop', 'transform'], transitionDuration: `${durationMs}ms` };
+    : {
+        transitionProperty: ['opacity', 'marginTop', 'transform'],
+        transitionDuration: `${durationMs}ms`,
+        transitionTimingFunction: 'ease-out',
+      };
   return <Animated.View {...view} style={[style, to, durationMs > 0 && moving]} />;
 }
