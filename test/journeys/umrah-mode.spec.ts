@@ -63,6 +63,30 @@ test.describe(() => {
   });
 });
 
+test('a busy browser opens the Quran at the ayah that was asked for, and lets the reader scroll', async ({ page }) => {
+  await page.addInitScript(() => {
+    const reportLate = (event: Event) => {
+      if (!event.isTrusted) return;
+      const scrolled = event.target!;
+      event.stopImmediatePropagation();
+      setTimeout(() => {
+        scrolled.dispatchEvent(new Event('scroll'));
+        requestIdleCallback(() => document.body.setAttribute('data-scrolled', ''));
+      }, 300);
+    };
+    addEventListener('scroll', reportLate, true);
+  });
+  await page.goto('/umrah/quran');
+  await page.getByLabel('Search the Quran').fill('2:281');
+  await button(page, /^2 Al-Baqarah 2:281/).click();
+  await expect(page.locator('body')).toHaveAttribute('data-scrolled');
+  const latin = page.getByText(/^Wattaqū yauman turja‘ūna/);
+  await expect(latin).toBeInViewport();
+  await latin.hover();
+  await page.mouse.wheel(0, -1500);
+  await expect(latin).not.toBeInViewport();
+});
+
 test('a flag that 1.0.0 saved stays put while the reader looks elsewhere, by ayahs or by pages', async ({ page }) => {
   await page.addInitScript(() => {
     const state = { lastQuranAyah: { surah: 2, ayah: 100 }, bookmarks: [{ surah: 2, ayah: 281 }], arabicZoom: 1 };

@@ -15,6 +15,7 @@ import { setPrefs, useLocalPrefs } from '@/stores/local-prefs';
 import { usePlaying } from '@/stores/recitation';
 import { AyahCard } from './AyahCard';
 import { SurahHeading } from './SurahHeading';
+import { useOpeningPlace } from './use-opening-place';
 
 /** The list's own delay is off, since it can report only some of the ayahs in view, and so skip the first. */
 const viewability = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 0 };
@@ -34,6 +35,9 @@ export function AyahList({ surah, next, start, children }: AyahListProps): React
   const language = useLanguage();
   const list = useRef<FlashListRef<Ayah>>(null);
   const playing = usePlaying((state) => state.list[state.index]);
+  const { hold, release } = useOpeningPlace(list, start - 1);
+  // A phone ignores those that only a browser has.
+  const readerMoves: object = { onTouchMove: release, onPointerDown: release, onWheel: release, onKeyDown: release };
   const playFrom = useCallback((from: AyahRef) => play(ayahsOf([surah]), from), [surah]);
   useEffect(
     () => void setPrefs({ quranView: 'ayahs', lastOpenedAyah: { surah: surah.number, ayah: start } }),
@@ -52,11 +56,12 @@ export function AyahList({ surah, next, start, children }: AyahListProps): React
   }, SCROLL_PAUSE_MS);
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} {...readerMoves}>
       <FlashList
         ref={list}
         data={surah.ayahs}
         initialScrollIndex={start > 1 ? start - 1 : undefined}
+        onCommitLayoutEffect={playing ? undefined : hold}
         keyExtractor={({ number }) => String(number)}
         renderItem={({ item }) => (
           <ContentWidth style={styles.row}>
