@@ -155,6 +155,10 @@ test('from a shared link, a guest keeps their place, their heart and their lists
   const card = page.getByRole('button', { name: 'Bus Kamboja' });
   await press(page, seller);
   await expect(card).toBeVisible();
+  // Answers are saved once a second, and only a test can sign in and out again sooner.
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toMatch(/"listOfferings",\{[^}]*partnerId/);
   await press(page, 'Back');
   await press(page, 'Save');
   await signIn(newEmail());

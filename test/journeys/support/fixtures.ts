@@ -30,8 +30,7 @@ export const test = base.extend<TestFixtures, { stack: Stack; given: Given }>({
       if (!devAppUrl && !existsSync(WEB_BUILD))
         throw new Error('There is no browser build: run `npm run build` first.');
       const database = await createScratchDatabase('journey');
-      // With the API tests running beside them, the servers must fit in PostgreSQL's default of 100 connections.
-      const env = { LOG_LEVEL: 'error', DATABASE_POOL_SIZE: '8', WEB_DIR: devAppUrl ? undefined : WEB_BUILD };
+      const env = { LOG_LEVEL: 'error', WEB_DIR: devAppUrl ? undefined : WEB_BUILD };
       const stack = await startStack({ databaseUrl: database.url, appUrl: devAppUrl, env });
       await use(stack);
       await stack.close().finally(database.remove);
